@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { App } from './App';
+import { name } from './app.json';
+import { registerNotifier } from './src/services/device/notifier';
 
-AppRegistry.registerComponent(appName, () => App);
+registerNotifier();
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,40 @@
+const path = require('node:path');
+
+const packages = path.resolve(__dirname, '../node_modules');
+
+// Packages that ship only ES modules, JSX or Flow to React Native.
+const UNCOMPILED = [
+  '(@[^/]+/)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'jsbarcode',
+  'uuid',
+];
+
+const phone = (platform, testMatch) => ({
+  displayName: platform,
+  preset: 'react-native',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/testing'],
+  testMatch,
+  setupFiles: ['<rootDir>/testing/nativeModules.js'],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$': `${packages}/lucide-react-native/dist/cjs/icons/$1.js`,
+  },
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+});
+
+module.exports = {
+  // Every test runs as iOS. Those named *.phones.test.* run as Android too.
+  projects: [
+    phone('ios', ['**/*.test.ts?(x)']),
+    phone('android', ['**/*.phones.test.ts?(x)']),
+  ],
+  testTimeout: 60_000,
+  watchman: false,
+};

@@ -1,0 +1,50 @@
+import FastImage from '@d11/react-native-fast-image';
+import type { ComponentProps, ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useMediaSource } from './useMediaSource';
+
+export interface PictureProps {
+  /** A path on our server, or a file:, blob: or data: URI. */
+  uri: string;
+  /** It must give a size: a picture does not size itself. */
+  style?: StyleProp<ViewStyle>;
+  fit?: 'cover' | 'contain';
+  /** Leave it out for decoration, which screen readers skip. */
+  label?: string;
+  onLoad?(size: { width: number; height: number }): void;
+  onError?(): void;
+}
+
+export function Picture({
+  uri,
+  style,
+  fit = 'cover',
+  label,
+  onLoad,
+  onError,
+}: PictureProps): ReactElement {
+  const { source, failed, fail } = useMediaSource(uri);
+  if (failed) return <View style={style} />;
+  return (
+    <FastImage
+      source={source}
+      style={style as ComponentProps<typeof FastImage>['style']}
+      resizeMode={fit}
+      accessible={label !== undefined}
+      accessibilityRole="image"
+      accessibilityLabel={label}
+      onLoad={({ nativeEvent: { width, height } }) =>
+        onLoad?.({ width, height })
+      }
+      onError={() => {
+        fail();
+        onError?.();
+      }}
+    />
+  );
+}
+
+/** The disk cache is keyed by address alone, so it must not outlast a sign-in. */
+export async function clearPictureCache(): Promise<void> {
+  await Promise.all([FastImage.clearMemoryCache(), FastImage.clearDiskCache()]);
+}

@@ -1,0 +1,11 @@
+// Hermes has no crypto; this adds getRandomValues. Browsers get an empty module.
+import 'react-native-get-random-values';
+import { bytesToHex } from '@noble/hashes/utils';
+import { v4 } from 'uuid';
+
+/** `byteCount` bytes from the system's secure generator, as hex. */
+export function randomHex(byteCount: number): string {
+  return bytesToHex(crypto.getRandomValues(new Uint8Array(byteCount)));
+}
+
+export const uuid = (): string => v4();

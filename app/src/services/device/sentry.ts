@@ -1,0 +1,31 @@
+import * as Sentry from '@sentry/react-native';
+
+export type PrivacyOptions = Pick<
+  Sentry.ReactNativeOptions,
+  'dsn' | 'maxBreadcrumbs' | 'sendDefaultPii' | 'sendClientReports'
+>;
+
+export function startSentry(options: PrivacyOptions): void {
+  Sentry.init({
+    ...options,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    enableAutoBreadcrumbTracking: false,
+    enableNetworkBreadcrumbs: false,
+    enableCaptureFailedRequests: false,
+    enableMemoryIntrospection: false,
+    enableNativeNagger: false,
+  });
+}
+
+export function setSentryUser(id: string | null): void {
+  Sentry.setUser(id === null ? null : { id });
+}
+
+export function captureError(error: unknown): void {
+  Sentry.captureException(error);
+}
+
+export async function stopSentry(): Promise<void> {
+  await Sentry.close();
+}

@@ -1,0 +1,41 @@
+interface Access {
+  /** The server's origin, with no slash at the end. Empty in a browser. */
+  address: string;
+  accessToken: string | null;
+}
+
+export interface MediaSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+let access: Access = { address: '', accessToken: null };
+let version = 0;
+const listeners = new Set<() => void>();
+
+/** What native image, video and download code needs to reach our server. */
+export const serverAccess = {
+  /** Each call also makes media that failed to load try again. */
+  set(next: Access): void {
+    access = next;
+    version += 1;
+    listeners.forEach(listener => listener());
+  },
+
+  version: (): number => version,
+
+  subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  },
+
+  /** A path is on our server and gets the token. A local URI never does. */
+  source(pathOrUri: string): MediaSource {
+    if (!pathOrUri.startsWith('/')) return { uri: pathOrUri };
+    const { address, accessToken } = access;
+    return {
+      uri: address + pathOrUri,
+      headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+    };
+  },
+};

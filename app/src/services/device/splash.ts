@@ -1,0 +1,6 @@
+import BootSplash from 'react-native-bootsplash';
+
+/** Call it once the first screen is drawn. */
+export function hideSplash(): void {
+  void BootSplash.hide({ fade: true });
+}
