@@ -1,0 +1,243 @@
+import * as v from 'valibot';
+import { ById, Count, Id, idList, nameText, Timestamp } from '../fields';
+import { LIMITS } from '../limits';
+import type { RouteTable } from '../route';
+import { Person } from './accounts';
+import { Message } from './messages';
+
+export const Role = v.picklist(['admin', 'member']);
+export type Role = v.InferOutput<typeof Role>;
+
+/** A chat as one member sees it. */
+export const Chat = v.object({
+  id: Id,
+  type: v.picklist(['direct', 'group']),
+  title: v.nullable(v.string()),
+  photoUrl: v.nullable(v.string()),
+  /** The other person in a direct chat. `phone` is set only on a request. */
+  peer: v.nullable(
+    v.object({ ...Person.entries, phone: v.nullable(v.string()) }),
+  ),
+  memberCount: Count,
+  role: Role,
+  /** True until the caller accepts. */
+  request: v.boolean(),
+  /** Who brought the caller into this chat. */
+  addedBy: v.nullable(Id),
+  /** For admins: people who wait for approval. */
+  applicantCount: Count,
+  unreadCount: Count,
+  lastMessage: v.nullable(Message),
+  createdAt: Timestamp,
+  pinned: v.boolean(),
+  mutedUntil: v.nullable(Timestamp),
+
+  /** Rises with each new or changed message. */
+  rev: Count,
+  /** Rises when anything else here changes, and with each delete for me. */
+  memberRev: Count,
+  lastSeq: Count,
+  /** The caller sees only messages after this seq. If it moves, caches are void. */
+  visibleAfter: Count,
+  /** The caller's own marks. */
+  lastReadSeq: Count,
+  lastDeliveredSeq: Count,
+  /** How far every other member has read, and received. */
+  readSeq: Count,
+  deliveredSeq: Count,
+});
+export type Chat = v.InferOutput<typeof Chat>;
+
+export const Member = v.object({
+  ...Person.entries,
+  role: Role,
+  joinedAt: Timestamp,
+});
+export type Member = v.InferOutput<typeof Member>;
+
+export const GroupTitle = nameText(LIMITS.groupTitle);
+
+export const MuteSpan = v.picklist(['off', 'hours8', 'week', 'always']);
+export type MuteSpan = v.InferOutput<typeof MuteSpan>;
+
+// Roomy enough that too many people get "Group is full" and not a schema error.
+const Newcomers = idList(10 * LIMITS.groupMembers);
+const ByMember = v.object({ id: Id, userId: Id });
+const ByCode = v.object({
+  code: v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/)),
+});
+
+const Invite = v.object({
+  /** The link is `/app/join/CODE` on this server. */
+  code: v.nullable(v.string()),
+  applicants: v.array(Person),
+});
+
+const InvitePreview = v.object({
+  title: v.string(),
+  memberCount: Count,
+  state: v.picklist(['open', 'pending', 'member']),
+  /** Only for a member. */
+  chatId: v.nullable(Id),
+});
+
+export const chatRoutes = {
+  listChats: {
+    method: 'GET',
+    path: '/chats',
+    summary: 'Chats and requests, latest message first',
+    response: v.object({ chats: v.array(Chat) }),
+  },
+  sync: {
+    method: 'POST',
+    path: '/sync',
+    summary: 'The chats whose stamps differ from those that a device holds',
+    body: v.object({
+      /** With another epoch than the server's, `stamps` is ignored. */
+      epoch: v.nullable(v.pipe(v.string(), v.maxLength(64))),
+      stamps: v.record(Id, v.number()),
+    }),
+    response: v.object({
+      epoch: v.string(),
+      userRev: Count,
+      chats: v.array(Chat),
+      removedChatIds: v.array(Id),
+      blockedIds: v.array(Id),
+    }),
+  },
+  createChat: {
+    method: 'POST',
+    path: '/chats',
+    summary: "Open a pair's one direct chat, or create a group",
+    body: v.variant('type', [
+      v.object({ type: v.literal('direct'), userId: Id }),
+      v.object({
+        type: v.literal('group'),
+        title: GroupTitle,
+        memberIds: Newcomers,
+        photoId: v.optional(v.nullable(Id)),
+        /** A retry with the same id creates no second group. */
+        clientId: v.optional(Id),
+      }),
+    ]),
+    response: Chat,
+  },
+  getChat: {
+    method: 'GET',
+    path: '/chats/:id',
+    summary: 'One chat',
+    params: ById,
+    response: Chat,
+  },
+  updateGroup: {
+    method: 'PATCH',
+    path: '/chats/:id',
+    summary: 'For admins: rename a group or change its photo',
+    params: ById,
+    body: v.object({
+      title: v.optional(GroupTitle),
+      photoId: v.optional(v.nullable(Id)),
+    }),
+    response: Chat,
+  },
+  updateChatSettings: {
+    method: 'PATCH',
+    path: '/chats/:id/settings',
+    summary: 'Pin or mute a chat for oneself',
+    params: ById,
+    body: v.object({
+      pinned: v.optional(v.boolean()),
+      mute: v.optional(MuteSpan),
+    }),
+    response: Chat,
+  },
+  acceptRequest: {
+    method: 'POST',
+    path: '/chats/:id/request',
+    summary: 'Accept a request; a direct one adds its sender to the Circle',
+    params: ById,
+    response: Chat,
+  },
+  deleteRequest: {
+    method: 'DELETE',
+    path: '/chats/:id/request',
+    summary: 'Delete a direct request, or leave a group request',
+    params: ById,
+  },
+  listMembers: {
+    method: 'GET',
+    path: '/chats/:id/members',
+    summary: 'Members, oldest first',
+    params: ById,
+    response: v.object({ members: v.array(Member) }),
+  },
+  addMembers: {
+    method: 'POST',
+    path: '/chats/:id/members',
+    summary: "For admins: add people from one's Circle, all or none",
+    params: ById,
+    body: v.object({ userIds: Newcomers }),
+    response: Chat,
+  },
+  setRole: {
+    method: 'PATCH',
+    path: '/chats/:id/members/:userId',
+    summary: 'For admins: promote or demote',
+    params: ByMember,
+    body: v.object({ role: Role }),
+    response: Chat,
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/chats/:id/members/:userId',
+    summary: "Remove a member, or leave with one's own id",
+    params: ByMember,
+  },
+  getInvite: {
+    method: 'GET',
+    path: '/chats/:id/invite',
+    summary: 'For admins: the invite link and who waits for approval',
+    params: ById,
+    response: Invite,
+  },
+  createInvite: {
+    method: 'POST',
+    path: '/chats/:id/invite',
+    summary: 'For admins: create the invite link, if there is none',
+    params: ById,
+    response: Invite,
+  },
+  revokeInvite: {
+    method: 'DELETE',
+    path: '/chats/:id/invite',
+    summary: 'For admins: revoke the link, and turn away those who wait',
+    params: ById,
+  },
+  approveApplicant: {
+    method: 'POST',
+    path: '/chats/:id/applicants/:userId',
+    summary: 'For admins: let an applicant in',
+    params: ByMember,
+    response: Chat,
+  },
+  declineApplicant: {
+    method: 'DELETE',
+    path: '/chats/:id/applicants/:userId',
+    summary: 'For admins: turn an applicant away',
+    params: ByMember,
+  },
+  previewInvite: {
+    method: 'GET',
+    path: '/invites/:code',
+    summary: 'The title and size of the group behind a link',
+    params: ByCode,
+    response: InvitePreview,
+  },
+  applyToJoin: {
+    method: 'POST',
+    path: '/invites/:code',
+    summary: 'Ask to join the group behind a link',
+    params: ByCode,
+    response: InvitePreview,
+  },
+} as const satisfies RouteTable;

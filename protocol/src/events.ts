@@ -1,0 +1,108 @@
+import * as v from 'valibot';
+import { Mentions, type Message } from './api/messages';
+import type { ApiError } from './errors';
+import { Count, Id, idList, StorableText } from './fields';
+import { LIMITS } from './limits';
+
+export const SendMessage = v.object({
+  clientId: Id,
+  chatId: Id,
+  text: v.nullish(StorableText),
+  mentions: v.nullish(Mentions),
+  attachmentIds: v.nullish(idList(LIMITS.attachmentsPerMessage)),
+  quotedMessageId: v.nullish(Id),
+  forwardedFromId: v.nullish(Id),
+  wishId: v.nullish(Id),
+});
+export type SendMessage = v.InferOutput<typeof SendMessage>;
+
+/** What the app may emit. */
+export const clientEvents = {
+  'message.send': SendMessage,
+  read: v.object({ chatId: Id, lastReadMessageId: Id }),
+  /** This device holds the chat's messages, or at least its summary, up to `seq`. */
+  delivered: v.object({ chatId: Id, seq: Count }),
+  typing: v.object({ chatId: Id }),
+  /** Answered by a `heartbeat` event. */
+  heartbeat: v.object({}),
+};
+
+export type ClientEventName = keyof typeof clientEvents;
+
+export type ClientEvents = {
+  [K in ClientEventName]: (
+    payload: v.InferOutput<(typeof clientEvents)[K]>,
+  ) => void;
+};
+
+export type MessageAck =
+  | { clientId: string; status: 'sent'; message: Message }
+  | { clientId: string | null; status: 'failed'; error: ApiError }
+  | {
+      clientId: string;
+      status: 'retry';
+      /** Seconds. */
+      retryAfter: number;
+      error: ApiError;
+    };
+
+/**
+ * Takes a device that holds `fromRev` to `rev`. The list can be short or empty
+ * when the viewer may not see what changed.
+ */
+export interface MessageBatch {
+  chatId: string;
+  messages: Message[];
+  fromRev: number;
+  rev: number;
+}
+
+/** Parts of a user's own data that a device fetches again when they change. */
+export const TOPICS = [
+  'chats',
+  'me',
+  'sessions',
+  'people',
+  'circle',
+  'blocks',
+  'wishes',
+  'goals',
+  'cards',
+] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export interface Heartbeat {
+  epoch: string;
+  userRev: number;
+  /** The sum of `chatStamp` over the user's chats. */
+  stamp: number;
+}
+
+/** What the server emits. Each is only the fast path: a heartbeat reveals any that was lost. */
+export interface ServerEvents {
+  'message.ack': (ack: MessageAck) => void;
+  /** A socket gets no batch made only of its own sends: their acks hold them. */
+  'message.new': (batch: MessageBatch) => void;
+  /** Edited, reacted to, or deleted for everyone. */
+  'message.changed': (batch: MessageBatch) => void;
+  'read.update': (ticks: {
+    chatId: string;
+    readSeq: number;
+    deliveredSeq: number;
+  }) => void;
+  /** The user's own read mark rose, on this device or another. */
+  'read.own': (mark: { chatId: string; lastReadSeq: number }) => void;
+  /** The chat's members, title or settings changed, or the user lost it: sync. */
+  'member.changed': (change: { chatId: string }) => void;
+  /** A `userRev` that skips a number means that any topic may have changed. */
+  'account.changed': (change: { userRev: number; topics: Topic[] }) => void;
+  'session.started': (session: { id: string; deviceName: string }) => void;
+  typing: (typist: { chatId: string; userId: string }) => void;
+  heartbeat: (state: Heartbeat) => void;
+  /** An event other than `message.send` was refused. */
+  'event.error': (refusal: { event: string; error: ApiError }) => void;
+}
+
+export type ServerEvent<K extends keyof ServerEvents> = Parameters<
+  ServerEvents[K]
+>[0];

@@ -1,0 +1,64 @@
+const MB = 1024 * 1024;
+const HOUR = 3600;
+const DAY = 24 * HOUR;
+
+/** Sizes and counts that both sides enforce. */
+export const LIMITS = {
+  displayName: 40,
+  groupTitle: 60,
+  groupMembers: 100,
+  contactGroupName: 30,
+  contactGroups: 100,
+  messageText: 4000,
+  mentions: 100,
+  attachmentsPerMessage: 10,
+  photoBytes: 100 * MB,
+  videoBytes: 100 * MB,
+  fileBytes: 50 * MB,
+  forwardTargets: 5,
+  /** Messages a stranger may send before their request is accepted. */
+  requestMessages: 10,
+  editWindowMs: DAY * 1000,
+  searchMinimum: 2,
+  searchMaximum: 200,
+  hashesPerMatch: 10_000,
+  page: 200,
+  /** A device more changes behind than this reloads the chat instead. */
+  catchUp: 1000,
+  codeDigits: 6,
+  codeTries: 5,
+  codeLifetimeMs: 10 * 60_000,
+  jsonBytes: MB,
+  jsonDepth: 8,
+  eventBytes: 128 * 1024,
+  requestTimeoutMs: 15_000,
+} as const;
+
+export interface Rate {
+  points: number;
+  seconds: number;
+}
+
+/** Every rate limit: so many points in so many seconds. A host can override each. */
+export const RATES = {
+  codeResend: { points: 1, seconds: 60 },
+  codesPerNumber: { points: 10, seconds: DAY },
+  codesPerAddress: { points: 30, seconds: HOUR },
+  wrongCodesPerNumber: { points: 15, seconds: DAY },
+  wrongCodesPerAddress: { points: 60, seconds: HOUR },
+  smsPerDay: { points: 200, seconds: DAY },
+  contactHashes: { points: 30_000, seconds: DAY },
+  newDirectChats: { points: 30, seconds: HOUR },
+  newGroups: { points: 20, seconds: HOUR },
+  groupRequests: { points: 300, seconds: DAY },
+  joinRequests: { points: 20, seconds: HOUR },
+  exports: { points: 10, seconds: HOUR },
+  messages: { points: 5, seconds: 1 },
+  /** Spent only once `messages` is used up. */
+  messageBurst: { points: 300, seconds: 600 },
+  typing: { points: 1, seconds: 2 },
+  events: { points: 3000, seconds: 10 },
+  calls: { points: 3000, seconds: 10 },
+} as const satisfies Record<string, Rate>;
+
+export type RateName = keyof typeof RATES;

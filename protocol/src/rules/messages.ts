@@ -1,0 +1,79 @@
+import type { Chat } from '../api/chats';
+import type { Message, Tick } from '../api/messages';
+import type { ErrorCode } from '../errors';
+import { fitsIn, isBlank } from '../fields';
+import { LIMITS } from '../limits';
+
+type Marks = Pick<Chat, 'readSeq' | 'deliveredSeq'>;
+
+export function tickOf(
+  message: Pick<Message, 'seq' | 'undelivered'>,
+  marks: Marks,
+): Tick {
+  if (message.undelivered) return 'sent';
+  if (message.seq <= marks.readSeq) return 'read';
+  return message.seq <= marks.deliveredSeq ? 'delivered' : 'sent';
+}
+
+/** Whether a message past the read mark adds to its viewer's unread count. */
+export const countsAsUnread = (
+  message: Message,
+  viewerId: string,
+  blockedIds: readonly string[],
+): boolean =>
+  message.senderId !== viewerId &&
+  !message.notice &&
+  !message.deleted &&
+  !blockedIds.includes(message.senderId);
+
+/**
+ * One number for all that a device holds of a chat's summary. Its parts only
+ * rise, so a device whose stamp equals the server's has missed nothing.
+ */
+export const chatStamp = (
+  chat: Marks & Pick<Chat, 'rev' | 'memberRev' | 'lastReadSeq'>,
+): number =>
+  chat.rev +
+  chat.memberRev +
+  chat.lastReadSeq +
+  chat.readSeq +
+  chat.deliveredSeq;
+
+export const lastActiveAt = (chat: Chat): string =>
+  chat.lastMessage?.createdAt ?? chat.createdAt;
+
+export const isMuted = (chat: Chat, now: number): boolean =>
+  chat.mutedUntil !== null && Date.parse(chat.mutedUntil) > now;
+
+/** Why this text cannot be a message. A caption or a wish's text may be blank. */
+export function textProblem(
+  text: string,
+  hasOtherContent: boolean,
+): ErrorCode | null {
+  if (!fitsIn(text, LIMITS.messageText)) return 'message_too_long';
+  return isBlank(text) && !hasOtherContent ? 'empty_message' : null;
+}
+
+/** Why this user cannot edit this message now. */
+export function editProblem(
+  message: Message,
+  userId: string,
+  now: number,
+): ErrorCode | null {
+  if (message.senderId !== userId) return 'not_your_message';
+  if (message.notice || message.deleted || message.forwarded) {
+    return 'cannot_change';
+  }
+  return now - Date.parse(message.createdAt) > LIMITS.editWindowMs
+    ? 'edit_too_late'
+    : null;
+}
+
+export const mayDeleteForEveryone = (
+  message: Message,
+  userId: string,
+  chat: Pick<Chat, 'type' | 'role'>,
+): boolean =>
+  !message.notice &&
+  (message.senderId === userId ||
+    (chat.type === 'group' && chat.role === 'admin'));

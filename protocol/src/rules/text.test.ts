@@ -1,0 +1,75 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { expect, test } from 'vitest';
+import { nameText } from '../fields';
+import { isOneEmoji } from './emoji';
+import { foldText, splitAtMatch } from './folding';
+import { findLinks } from './links';
+import { textProblem } from './messages';
+
+test.each([
+  ['Подарок уже дома', 'подар', 'Подар'],
+  ['明天去公园野餐吧', '公园', '公园'],
+  ['en el café', 'cafe', 'café'],
+  ['en el cafe\u0301 hoy', 'CAFÉ', 'cafe\u0301'],
+  ['Die Straße', 'strasse', 'Straße'],
+  ['Die Straße', 'as', 'aß'],
+  ['ΟΔΟΣ μου', 'οδός', 'ΟΔΟΣ'],
+  ['İstanbul', 'ist', 'İst'],
+  ['ｶﾞｲﾄﾞです', 'ガイド', 'ｶﾞｲﾄﾞ'],
+  ['😀 ＰＩＣＮＩＣ', 'pic', 'ＰＩＣ'],
+  ['مَرْحَبًا', 'مرحب', 'مَرْحَبً'],
+  ['don’t', "n't", 'n’t'],
+])('%s holds %s', (text, query, match) => {
+  expect(splitAtMatch(text, query)?.match).toBe(match);
+});
+
+test('marks that make another letter count', () => {
+  expect(splitAtMatch('かぎ', 'かき')).toBeNull();
+  expect(splitAtMatch('काम', 'कम')).toBeNull();
+});
+
+test('any part of a text is found, and the split loses nothing', () => {
+  const word = fc
+    .array(fc.constantFrom(...'aÉßﬁЖ公😀ガ한'), { minLength: 1, maxLength: 6 })
+    .map(characters => characters.join(''));
+  fc.assert(
+    fc.property(word, word, word, (head, query, tail) => {
+      const { before, match, after } = splitAtMatch(head + query + tail, query);
+      expect(before + match + after).toBe(head + query + tail);
+      expect(foldText(match)).toContain(foldText(query));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test('only http and https links are found', () => {
+  const text = 'see example.org/a, javascript:alert(1) and ftp://example.org';
+  expect(findLinks(text)).toEqual([
+    { href: 'https://example.org/a', start: 4, end: 17 },
+  ]);
+});
+
+test('length is counted in characters', () => {
+  expect(textProblem('😀'.repeat(4000), false)).toBeNull();
+  expect(textProblem('a'.repeat(4001), false)).toBe('message_too_long');
+  expect(textProblem(' \n\u200b', false)).toBe('empty_message');
+  expect(textProblem('', true)).toBeNull();
+});
+
+test('a name is one visible, storable line', () => {
+  const Name = nameText(10);
+  expect(v.parse(Name, '  Ana \n 😀 ')).toBe('Ana 😀');
+  for (const bad of ['', '\u200b', 'a\0b', 'a\ud83d', 'a'.repeat(11)]) {
+    expect(v.is(Name, bad)).toBe(false);
+  }
+});
+
+test('a reaction is exactly one emoji', () => {
+  for (const emoji of ['👍', '❤️', '👍🏽', '👨‍👩‍👧‍👦', '🇲🇽', '1️⃣']) {
+    expect(isOneEmoji(emoji)).toBe(true);
+  }
+  for (const other of ['', 'a', '1', '👍👍', '👍 buy now']) {
+    expect(isOneEmoji(other)).toBe(false);
+  }
+});
