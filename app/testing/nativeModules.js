@@ -37,3 +37,31 @@ jest.mock('@d11/react-native-fast-image', () =>
     clearDiskCache: jest.fn(),
   }),
 );
+jest.mock('@dr.pogodin/react-native-fs', () => require('./fakeFileSystem'));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(async () => ({ didCancel: true })),
+  launchImageLibrary: jest.fn(async () => ({ didCancel: true })),
+}));
+jest.mock('@react-native-documents/picker', () => ({
+  ...jest.requireActual(
+    '../../node_modules/@react-native-documents/picker/src/errors',
+  ),
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  saveDocuments: jest.fn(),
+}));
+jest.mock('@react-native-documents/viewer', () => ({
+  viewDocument: jest.fn(),
+}));
+jest.mock('@react-native-camera-roll/camera-roll', () => ({
+  CameraRoll: { saveAsset: jest.fn() },
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-nitro-sound', () => ({ createSound: jest.fn() }));
+jest.mock('react-native-video', () => 'Video');
+jest.mock('react-native-date-picker', () => 'DatePicker');
+jest.mock('react-native-vision-camera', () => ({
+  Camera: 'Camera',
+  useCameraDevice: jest.fn(() => ({ id: 'back' })),
+  useCodeScanner: scanner => scanner,
+}));

@@ -1,0 +1,31 @@
+import type * as Phone from './DateField';
+
+export const DateField: typeof Phone.DateField = ({
+  label,
+  value,
+  onChange,
+  min,
+  locale,
+  dark,
+  color,
+}) => (
+  <input
+    type="date"
+    aria-label={label}
+    lang={locale}
+    value={value}
+    min={min}
+    max="9999-12-31"
+    onChange={event => onChange(event.target.value)}
+    style={{
+      minHeight: 52,
+      padding: '0 16px',
+      border: 0,
+      borderRadius: 'inherit',
+      background: 'none',
+      font: '1rem system-ui, sans-serif',
+      color,
+      colorScheme: dark ? 'dark' : 'light',
+    }}
+  />
+);

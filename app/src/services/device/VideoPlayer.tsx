@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Video, { type OnVideoErrorData } from 'react-native-video';
+import { useMediaSource } from './useMediaSource';
+
+interface Props {
+  /** A path on our server, or a local URI. */
+  uri: string;
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  /** It plays as soon as it can, unless this is set. */
+  paused?: boolean;
+  /** This device lacks the codec: offer a download. */
+  onUnsupported(): void;
+  /** Any other failure, such as a lost connection. */
+  onError?(): void;
+}
+
+// AVFoundation: decode failed, format not recognised, no decoder.
+const IOS_CODEC_ERRORS = [-11821, -11828, -11833];
+// "2", then ExoPlayer's code: 3xxx is for parsing and 4xxx for decoding.
+const ANDROID_CODEC_ERROR = /^2[34]\d{3}$/;
+
+const lacksCodec = ({ error }: OnVideoErrorData) =>
+  IOS_CODEC_ERRORS.includes(error.code ?? 0) ||
+  ANDROID_CODEC_ERROR.test(error.errorCode ?? '');
+
+export function VideoPlayer({
+  uri,
+  label,
+  style,
+  paused = false,
+  onUnsupported,
+  onError,
+}: Props): ReactElement {
+  const { source, failed, fail } = useMediaSource(uri);
+  if (failed) return <View style={style} />;
+  return (
+    <Video
+      source={source}
+      style={style}
+      accessibilityLabel={label}
+      controls
+      paused={paused}
+      resizeMode="contain"
+      ignoreSilentSwitch="ignore"
+      onError={event => {
+        if (lacksCodec(event)) return onUnsupported();
+        fail();
+        onError?.();
+      }}
+    />
+  );
+}

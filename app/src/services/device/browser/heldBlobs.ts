@@ -1,0 +1,25 @@
+import { UNKNOWN_MIME, type PickedFile } from '../pickedFile';
+
+// A PickedFile is plain data, so its bytes wait here under its blob: URI.
+const held = new Map<string, Blob>();
+
+export function holdBlob(blob: Blob, name: string): PickedFile {
+  const uri = URL.createObjectURL(blob);
+  held.set(uri, blob);
+  return { uri, name, mime: blob.type || UNKNOWN_MIME, size: blob.size };
+}
+
+export function heldBlob(uri: string): Blob {
+  const blob = held.get(uri);
+  if (!blob) throw new Error('The picked file is no longer available');
+  return blob;
+}
+
+export function releaseBlob(uri: string): void {
+  URL.revokeObjectURL(uri);
+  held.delete(uri);
+}
+
+export function releaseAllBlobs(): void {
+  [...held.keys()].forEach(releaseBlob);
+}

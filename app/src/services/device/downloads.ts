@@ -1,0 +1,67 @@
+import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import {
+  errorCodes,
+  isErrorWithCode,
+  saveDocuments,
+} from '@react-native-documents/picker';
+import { viewDocument } from '@react-native-documents/viewer';
+import { Platform } from 'react-native';
+import Share from 'react-native-share';
+import { cachedDownload, type ServerFile } from './cachedDownload';
+import { DeviceError } from './deviceError';
+
+const codeOf = (error: unknown) => (isErrorWithCode(error) ? error.code : '');
+
+function galleryKind(mime: string) {
+  // Before Android 10 the gallery needs a permission over all of storage.
+  if (Platform.OS === 'android' && Platform.Version < 29) return null;
+  if (/^image\/(jpeg|png|gif|webp|heic)$/.test(mime)) return 'photo';
+  return /^video\/(mp4|quicktime)$/.test(mime) ? 'video' : null;
+}
+
+async function saveToFiles(uri: string, { name, mime }: ServerFile) {
+  const [saved] = await saveDocuments({
+    sourceUris: [uri],
+    fileName: name,
+    mimeType: mime,
+    copy: true,
+  });
+  if (saved.error) throw new DeviceError('failed', saved.error);
+}
+
+/** What a user can do with a file on our server. */
+export const downloads = {
+  /** In the system's viewer. A browser downloads it instead. */
+  async open(file: ServerFile): Promise<void> {
+    const uri = await cachedDownload(file);
+    try {
+      await viewDocument({ uri, mimeType: file.mime, headerTitle: file.name });
+    } catch (error) {
+      const noViewer = codeOf(error) === errorCodes.UNABLE_TO_OPEN_FILE_TYPE;
+      throw noViewer ? new DeviceError('unavailable') : error;
+    }
+  },
+
+  /** Photos and videos go to the gallery, the rest where the user chooses. */
+  async save(file: ServerFile): Promise<'gallery' | 'files' | 'cancelled'> {
+    const uri = await cachedDownload(file);
+    const type = galleryKind(file.mime);
+    try {
+      if (type) await CameraRoll.saveAsset(uri, { type });
+      else await saveToFiles(uri, file);
+      return type ? 'gallery' : 'files';
+    } catch (error) {
+      const code = codeOf(error);
+      if (code === errorCodes.OPERATION_CANCELED) return 'cancelled';
+      const refused = code.startsWith('E_PHOTO_LIBRARY_AUTH');
+      throw refused ? new DeviceError('permission') : error;
+    }
+  },
+
+  canShare: true as boolean,
+
+  async share(file: ServerFile): Promise<void> {
+    const url = await cachedDownload(file);
+    await Share.open({ url, type: file.mime, failOnCancel: false });
+  },
+};

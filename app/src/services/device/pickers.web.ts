@@ -1,0 +1,66 @@
+import { holdBlob } from './browser/heldBlobs';
+import { measure } from './browser/measure';
+import type { PickedFile } from './pickedFile';
+import type * as Phone from './pickers';
+
+const describe = (files: Iterable<File>) =>
+  Promise.all([...files].map(file => measure(holdBlob(file, file.name))));
+
+function choose(
+  settings: Partial<Pick<HTMLInputElement, 'accept' | 'multiple' | 'capture'>>,
+): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement('input'), settings, {
+    type: 'file',
+    hidden: true,
+  });
+  // Safari reports nothing from an input that is not in the page.
+  document.body.append(input);
+  return new Promise(resolve => {
+    input.onchange = input.oncancel = () => {
+      input.remove();
+      resolve(describe(input.files ?? []));
+    };
+    input.click();
+  });
+}
+
+const PHOTOS = 'image/*,.heic,.heif';
+const VIDEOS = 'video/*,.mov';
+const ACCEPT = { photo: PHOTOS, video: VIDEOS, any: `${PHOTOS},${VIDEOS}` };
+
+export const pickMedia: typeof Phone.pickMedia = ({ kind, limit }) =>
+  choose({ accept: ACCEPT[kind], multiple: limit > 1 });
+
+export const hasCamera: typeof Phone.hasCamera =
+  'capture' in HTMLInputElement.prototype;
+
+export const takePhoto: typeof Phone.takePhoto = () =>
+  choose({ accept: 'image/*', capture: 'environment' });
+
+export const takeVideo: typeof Phone.takeVideo = () =>
+  choose({ accept: 'video/*', capture: 'environment' });
+
+export const pickDocuments: typeof Phone.pickDocuments = ({
+  limit,
+  extensions = [],
+}) => choose({ accept: extensions.join(','), multiple: limit > 1 });
+
+export const onFilesOffered: typeof Phone.onFilesOffered = handler => {
+  const take = (event: Event, data: DataTransfer | null) => {
+    if (!data?.files.length) return;
+    event.preventDefault();
+    void describe(data.files).then(handler);
+  };
+  const listening = new AbortController();
+  const options = { signal: listening.signal, capture: true };
+  window.addEventListener('paste', e => take(e, e.clipboardData), options);
+  window.addEventListener('drop', e => take(e, e.dataTransfer), options);
+  window.addEventListener(
+    'dragover',
+    event => {
+      if (event.dataTransfer?.types.includes('Files')) event.preventDefault();
+    },
+    options,
+  );
+  return () => listening.abort();
+};

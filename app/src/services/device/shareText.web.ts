@@ -1,0 +1,12 @@
+import { openShareSheet } from './browser/shareSheet';
+import { copyText } from './clipboard';
+import type * as Phone from './shareText';
+
+export const shareText: typeof Phone.shareText = async text => {
+  if ('share' in navigator) {
+    await openShareSheet({ text });
+    return 'shared';
+  }
+  await copyText(text);
+  return 'copied';
+};

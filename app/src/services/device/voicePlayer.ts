@@ -1,0 +1,72 @@
+import { createSound } from 'react-native-nitro-sound';
+import { cachedDownload } from './cachedDownload';
+
+interface Options {
+  /** A path on our server, or a local URI. */
+  uri: string;
+  mime: string;
+  fromMs: number;
+  speed: number;
+  onProgress(positionMs: number): void;
+  /** Called once, however it ends: "stopped" also when another note starts. */
+  onEnd(how: 'finished' | 'stopped' | 'failed'): void;
+}
+
+/** To pause, stop it, and later play from the last position. */
+export interface Playback {
+  seek(positionMs: number): void;
+  setSpeed(speed: number): void;
+  stop(): void;
+}
+
+let current: Playback | undefined;
+
+// On iOS the library drops a request's headers, so a note is downloaded first.
+async function localUri({ uri, mime }: Options) {
+  if (!uri.startsWith('/')) return uri;
+  const name = mime === 'audio/mpeg' ? 'voice.mp3' : 'voice.m4a';
+  return cachedDownload({ path: uri, name });
+}
+
+/** Plays one note at a time. */
+export function playVoice(options: Options): Playback {
+  current?.stop();
+  const sound = createSound();
+  let ended = false;
+  let steps: Promise<unknown> = Promise.resolve();
+
+  function end(how: Parameters<Options['onEnd']>[0]) {
+    if (ended) return;
+    ended = true;
+    sound.removePlayBackListener();
+    sound.removePlaybackEndListener();
+    steps.then(() => sound.stopPlayer()).catch(() => {});
+    options.onEnd(how);
+  }
+
+  // The native calls run on threads of their own, so they are put in line.
+  function next(step: () => Promise<unknown>) {
+    steps = steps.then(() => ended || step()).catch(() => end('failed'));
+  }
+
+  const playback: Playback = {
+    seek: positionMs => next(() => sound.seekToPlayer(positionMs)),
+    setSpeed: speed => next(() => sound.setPlaybackSpeed(speed)),
+    stop: () => end('stopped'),
+  };
+
+  sound.setSubscriptionDuration(0.1);
+  sound.addPlaybackEndListener(() => end('finished'));
+  next(async () => {
+    const uri = await localUri(options);
+    if (!ended) await sound.startPlayer(uri);
+  });
+  if (options.fromMs > 0) playback.seek(options.fromMs);
+  if (options.speed !== 1) playback.setSpeed(options.speed);
+  next(async () =>
+    sound.addPlayBackListener(({ currentPosition }) =>
+      options.onProgress(currentPosition),
+    ),
+  );
+  return (current = playback);
+}

@@ -1,0 +1,59 @@
+import { mkdir, stat } from '@dr.pogodin/react-native-fs';
+import { createSound } from 'react-native-nitro-sound';
+import { DeviceError } from './deviceError';
+import { removeIfPresent, SCRATCH, uriOf } from './localPaths';
+import { askPermission } from './permissions';
+import type { PickedFile } from './pickedFile';
+import { uuid } from './random';
+
+export interface Recording {
+  /** AAC from a phone and MP3 from a browser: everything plays both. */
+  finish(): Promise<PickedFile>;
+  cancel(): Promise<void>;
+}
+
+// Both systems write AAC in MP4 unless told otherwise.
+const SPEECH = {
+  AudioChannels: 1,
+  AudioSamplingRate: 44_100,
+  AudioEncodingBitRate: 64_000,
+};
+const SILENCE_DB = -60;
+
+/** `level` runs from 0 to 1. Rejects with a DeviceError without a microphone. */
+export async function recordVoice(
+  onProgress: (elapsedMs: number, level: number) => void,
+): Promise<Recording> {
+  if ((await askPermission('microphone')) !== 'granted') {
+    throw new DeviceError('permission');
+  }
+  await mkdir(SCRATCH);
+  const path = `${SCRATCH}/${uuid()}.m4a`;
+  const sound = createSound();
+  let durationMs = 0;
+  sound.setSubscriptionDuration(0.1);
+  sound.addRecordBackListener(({ currentPosition, currentMetering }) => {
+    durationMs = Math.round(currentPosition);
+    const level = 1 - (currentMetering ?? SILENCE_DB) / SILENCE_DB;
+    onProgress(durationMs, Math.min(1, Math.max(0, level)));
+  });
+  await sound.startRecorder(path, SPEECH, true);
+
+  const stop = () => {
+    sound.removeRecordBackListener();
+    return sound.stopRecorder();
+  };
+  return {
+    async finish() {
+      await stop();
+      const { size } = await stat(path);
+      const uri = uriOf(path);
+      return { uri, name: 'voice.m4a', mime: 'audio/mp4', size, durationMs };
+    },
+    async cancel() {
+      // Android rejects a stop that comes before any sound was written.
+      await stop().catch(() => {});
+      await removeIfPresent(path);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { holdBlob } from './browser/heldBlobs';
+import { closeStream, openStream } from './browser/mediaStream';
+import type * as Phone from './voiceRecorder';
+
+const SAMPLE_RATE = 44_100;
+
+function watchLevel(stream: MediaStream, onLevel: (level: number) => void) {
+  const context = new AudioContext();
+  const analyser = context.createAnalyser();
+  context.createMediaStreamSource(stream).connect(analyser);
+  const samples = new Float32Array(analyser.fftSize);
+  const timer = setInterval(() => {
+    analyser.getFloatTimeDomainData(samples);
+    onLevel(Math.min(1, Math.sqrt(Math.max(0, ...samples))));
+  }, 100);
+  return () => {
+    clearInterval(timer);
+    if (context.state !== 'closed') void context.close();
+  };
+}
+
+export const recordVoice: typeof Phone.recordVoice = async onProgress => {
+  // Browsers record in formats that others cannot play, so it is re-encoded.
+  // The encoder loads first, so that no recording is made only to be lost.
+  const { encodeMp3 } = await import('./browser/encodeMp3');
+  const stream = await openStream({ audio: { channelCount: 1 } });
+  const recorder = new MediaRecorder(stream);
+  const recorded = new Promise<Blob>(resolve => {
+    recorder.ondataavailable = ({ data }) => resolve(data);
+  });
+  recorder.start();
+  const startedAt = performance.now();
+  const stopWatching = watchLevel(stream, level =>
+    onProgress(Math.round(performance.now() - startedAt), level),
+  );
+
+  const stop = async () => {
+    stopWatching();
+    recorder.stop();
+    closeStream(stream);
+  };
+  return {
+    async finish() {
+      await stop();
+      const decoder = new OfflineAudioContext(1, 1, SAMPLE_RATE);
+      const sound = await decoder.decodeAudioData(
+        await (await recorded).arrayBuffer(),
+      );
+      return {
+        ...holdBlob(await encodeMp3(sound), 'voice.mp3'),
+        durationMs: Math.round(sound.duration * 1000),
+      };
+    },
+    cancel: stop,
+  };
+};

@@ -1,0 +1,28 @@
+// The fs library's calls on a real temporary folder. Like the library, it takes
+// paths literally, with no percent-decoding.
+const fs = require('node:fs');
+const os = require('node:os');
+const path = require('node:path');
+
+const root = path.join(os.tmpdir(), `kith-phone-${process.pid}`);
+
+module.exports = {
+  DocumentDirectoryPath: `${root}/Documents`,
+  CachesDirectoryPath: `${root}/Caches`,
+  LibraryDirectoryPath: `${root}/Library`,
+  exists: async file => fs.existsSync(file),
+  mkdir: jest.fn(
+    async folder => void fs.mkdirSync(folder, { recursive: true }),
+  ),
+  stat: async file => ({ size: fs.statSync(file).size }),
+  unlink: async file => fs.rmSync(file, { recursive: true }),
+  copyFile: async (from, to) => fs.copyFileSync(from, to),
+  moveFile: async (from, to) => fs.renameSync(from, to),
+  read: jest.fn(async (file, length, position, encoding) =>
+    fs
+      .readFileSync(file)
+      .subarray(position, position + length)
+      .toString(encoding),
+  ),
+  downloadFile: jest.fn(),
+};
