@@ -1,1 +1,135 @@
-export default [];
+// TypeScript checks the app against the DOM's types, since the same code runs in
+// browsers. These rules catch what would then compile, and crash on a phone.
+import globals from 'globals';
+
+/** The web APIs that React Native or Hermes provides. */
+const PROVIDED = new Set(
+  `AbortController AbortSignal Blob File FileReader FormData Headers Request
+  Response TextEncoder URL URLSearchParams WebSocket XMLHttpRequest atob btoa
+  cancelAnimationFrame cancelIdleCallback clearInterval clearTimeout console
+  fetch performance queueMicrotask requestAnimationFrame requestIdleCallback
+  setInterval setTimeout`.split(/\s+/),
+);
+
+const MISSING_GLOBALS = [
+  ...Object.keys(globals.browser).filter(name => !PROVIDED.has(name)),
+  ...['Buffer', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer'],
+];
+
+const MISSING_STATICS = {
+  AbortSignal: ['any', 'timeout'],
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+  URL: ['canParse', 'parse'],
+};
+
+const MISSING_METHODS = [
+  'arrayBuffer',
+  'throwIfAborted',
+  'toBase64',
+  'toHex',
+  'toSorted',
+];
+
+const MISSING_SYNTAX = {
+  'Literal[regex.flags=/v/]': 'Hermes lacks the regular expression flag v.',
+  'CallExpression[callee.property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|toArray|take|drop)$/][callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!="Object"]':
+    'Hermes lacks iterator helpers: spread into an array first.',
+  'NewExpression[callee.property.name="NumberFormat"] Property[key.name=/^(notation|signDisplay)$/]':
+    'Hermes on iOS ignores this option.',
+};
+
+/** services/device/ wraps each of these once. */
+const NATIVE_LIBRARIES = [
+  '@d11/react-native-fast-image',
+  '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
+  '@react-native-camera-roll/camera-roll',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  '@react-native-documents/viewer',
+  '@sentry/react-native',
+  ...[
+    'bootsplash',
+    'contacts',
+    'date-picker',
+    'device-info',
+    'edge-to-edge',
+    'image-picker',
+    'keychain',
+    'mmkv',
+    'nitro-sound',
+    'permissions',
+    'share',
+    'video',
+    'vision-camera',
+  ].map(name => `react-native-${name}`),
+];
+
+const TESTS = ['**/*.test.*', '**/testing/**'];
+const BROWSER_ONLY = ['**/*.web.*', 'app/web/**', '**/device/browser/**'];
+const message = 'Phones lack this. Use it only in a .web file.';
+
+export default [
+  {
+    files: ['app/App.tsx', 'app/src/**/*.{ts,tsx}', 'protocol/src/**/*.ts'],
+    ignores: [...TESTS, ...BROWSER_ONLY],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map(name => ({ name, message })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
+          properties.map(property => ({ object, property, message })),
+        ),
+        ...MISSING_METHODS.map(property => ({ property, message })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...Object.entries(MISSING_SYNTAX).map(([selector, why]) => ({
+          selector,
+          message: why,
+        })),
+      ],
+    },
+  },
+  {
+    files: ['app/App.tsx', 'app/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'app/src/services/device/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...NATIVE_LIBRARIES.map(name => ({
+          name,
+          message: 'Use its wrapper in services/device/.',
+        })),
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message:
+            'Its index adds 2 MB: import lucide-react-native/icons/NAME.',
+        },
+        {
+          name: 'react-native',
+          importNames: ['Alert', 'SafeAreaView', 'StatusBar'],
+          message: 'It fails in browsers or edge to edge: use the kit instead.',
+        },
+      ],
+    },
+  },
+];

@@ -5,6 +5,7 @@ import { v4 } from 'uuid';
 
 /** `byteCount` bytes from the system's secure generator, as hex. */
 export function randomHex(byteCount: number): string {
+  // eslint-disable-next-line no-restricted-globals -- added by the first import
   return bytesToHex(crypto.getRandomValues(new Uint8Array(byteCount)));
 }
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#0A0A0A</color>
+</resources>
