@@ -6,6 +6,8 @@ const project = (name, include, testTimeout) => ({
 
 export default defineConfig({
   test: {
+    // Worker threads and the `kith` command run from the build.
+    globalSetup: 'server/src/testing/build.ts',
     projects: [
       project('protocol', ['protocol/src/**/*.test.ts'], 30_000),
       project('server', ['server/src/**/*.test.ts'], 60_000),

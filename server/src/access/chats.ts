@@ -1,0 +1,101 @@
+import type { MessageKey } from '@kith/protocol';
+import {
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+import { isAmong } from '../platform/database/rows';
+import type { Db, Tables } from '../platform/database/tables';
+import type { MessageRow } from '../platform/database/tables/chats';
+import { found } from '../platform/refusal';
+
+type WithMe = Tables & { me: Tables['members'] };
+
+export type Membership = Selectable<Tables['members']>;
+
+/** The chats that a user is in now, as `me`. */
+export const memberships = (
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<WithMe, 'me', object> =>
+  db
+    .selectFrom('members as me')
+    .where('me.user_id', '=', userId)
+    .where('me.departure', 'is', null);
+
+/**
+ * Whether the member `me` may see the message `m`: it came after they joined,
+ * was not withheld from them, and they have not deleted it for themselves.
+ */
+export const isVisible = sql<SqlBool>`(
+  m.seq > me.visible_after
+  and (m.withheld = 0 or m.sender_id = me.user_id)
+  and not exists (
+    select 1 from hidden_messages hidden
+    where hidden.user_id = me.user_id and hidden.chat_id = m.chat_id and hidden.seq = m.seq
+  )
+)`;
+
+/** Every message that a user may see, as `m`. */
+export const visibleMessages = (
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<WithMe & { m: MessageRow }, 'me' | 'm', object> =>
+  memberships(db, userId)
+    .innerJoin('messages as m', 'm.chat_id', 'me.chat_id')
+    .where(isVisible);
+
+export const visibleAmong = (
+  db: Db,
+  userId: string,
+  keys: readonly MessageKey[],
+): Promise<MessageRow[]> =>
+  visibleMessages(db, userId)
+    .selectAll('m')
+    .where(isAmong('m', keys))
+    .execute();
+
+export const findVisible = (
+  db: Db,
+  userId: string,
+  { chatId, seq }: MessageKey,
+): Promise<MessageRow | undefined> =>
+  visibleMessages(db, userId)
+    .selectAll('m')
+    .where('me.chat_id', '=', chatId)
+    .where('m.seq', '=', seq)
+    .executeTakeFirst();
+
+/** The members who may see a message. */
+export async function viewersOf(
+  db: Db,
+  { chatId, seq }: MessageKey,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('members as me')
+    .innerJoin('messages as m', 'm.chat_id', 'me.chat_id')
+    .select('me.user_id')
+    .where('me.chat_id', '=', chatId)
+    .where('me.departure', 'is', null)
+    .where('m.seq', '=', seq)
+    .where(isVisible)
+    .execute();
+  return rows.map(row => row.user_id);
+}
+
+/** A user's membership and where its chat stands; to anyone else the chat does not exist. */
+export async function requireMembership(
+  db: Db,
+  userId: string,
+  chatId: string,
+): Promise<Membership & { chat_rev: number; last_seq: number }> {
+  return found(
+    await memberships(db, userId)
+      .innerJoin('chats', 'chats.id', 'me.chat_id')
+      .selectAll('me')
+      .select(['chats.rev as chat_rev', 'chats.last_seq'])
+      .where('me.chat_id', '=', chatId)
+      .executeTakeFirst(),
+  );
+}

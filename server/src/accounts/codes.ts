@@ -1,0 +1,123 @@
+import { LIMITS } from '@kith/protocol';
+import ipaddr from 'ipaddr.js';
+import { randomInt, randomUUID } from 'node:crypto';
+import {
+  checkAllowance,
+  refund,
+  spend,
+  type Spending,
+} from '../platform/allowance';
+import type { Context } from '../platform/context';
+import { STAND_IN_CODE } from '../platform/sms';
+import { transact, type Work } from '../platform/transaction';
+
+export const phoneKey = (ctx: Context, phone: string): string =>
+  ctx.secrets.sign('phone', phone);
+
+/** One household gets a whole IPv6 /64, so that is what counts as its address. */
+function networkOf(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
+}
+
+function byAddress(
+  ctx: Context,
+  limit: Spending['limit'],
+  address: string,
+): Spending[] {
+  if (ctx.config.standIn) return [];
+  return [{ limit, key: ctx.secrets.sign('address', networkOf(address)) }];
+}
+
+function newCode(ctx: Context): string {
+  if (ctx.config.standIn) return STAND_IN_CODE;
+  const { codeDigits } = LIMITS;
+  return String(randomInt(10 ** codeDigits)).padStart(codeDigits, '0');
+}
+
+async function storeCode(
+  ctx: Context,
+  phone: string,
+  code: string,
+): Promise<void> {
+  const fresh = {
+    hash: ctx.secrets.sign('code', phone + code),
+    tries: 0,
+    expires_at: ctx.now() + LIMITS.codeLifetimeMs,
+  };
+  await ctx.db
+    .insertInto('codes')
+    .values({ phone_key: phoneKey(ctx, phone), ...fresh })
+    .onConflict(conflict => conflict.column('phone_key').doUpdateSet(fresh))
+    .execute();
+}
+
+/** For the host to hand out. It also frees a number that someone's guesses have locked. */
+export async function issueCode(ctx: Context, phone: string): Promise<string> {
+  const code = newCode(ctx);
+  await storeCode(ctx, phone, code);
+  const key = phoneKey(ctx, phone);
+  await refund(ctx, { limit: 'wrongCodesPerNumber', key });
+  return code;
+}
+
+/** A code that could not be sent costs nothing, and leaves the last one good. */
+export async function sendCode(
+  ctx: Context,
+  phone: string,
+  address: string,
+): Promise<void> {
+  const key = phoneKey(ctx, phone);
+  const tag = randomUUID();
+  const costs: Spending[] = [
+    { limit: 'codeResend', key },
+    { limit: 'codesPerNumber', key },
+    ...byAddress(ctx, 'codesPerAddress', address),
+  ];
+  if (ctx.courier.delivery === 'sms') costs.push({ limit: 'smsPerDay', key: '' });
+  await transact(ctx, async work => {
+    for (const cost of costs) await spend(work, { ...cost, tag });
+  });
+  const code = newCode(ctx);
+  try {
+    await ctx.courier.send(phone, code);
+  } catch (error) {
+    for (const cost of costs) await refund(ctx, { ...cost, tag });
+    throw error;
+  }
+  await storeCode(ctx, phone, code);
+}
+
+/**
+ * Uses the code up if it is right, and counts the try if not. Wrong tries count
+ * by number across codes, so that asking for new ones buys no more guesses.
+ */
+export async function redeemCode(
+  work: Work,
+  attempt: { phone: string; code: string; address: string },
+): Promise<boolean> {
+  const { phone, code, address } = attempt;
+  const key = phoneKey(work, phone);
+  const penalties: Spending[] = [
+    { limit: 'wrongCodesPerNumber', key },
+    ...byAddress(work, 'wrongCodesPerAddress', address),
+  ];
+  for (const penalty of penalties) await checkAllowance(work, penalty);
+  const stored = await work.db
+    .updateTable('codes')
+    .set(eb => ({ tries: eb('tries', '+', 1) }))
+    .where('phone_key', '=', key)
+    .returningAll()
+    .executeTakeFirst();
+  const right = stored
+    ? stored.tries <= LIMITS.codeTries &&
+      stored.expires_at > work.now() &&
+      work.secrets.verify('code', phone + code, stored.hash)
+    : work.config.standIn && code === STAND_IN_CODE;
+  if (right) {
+    await work.db.deleteFrom('codes').where('phone_key', '=', key).execute();
+  } else {
+    for (const penalty of penalties) await spend(work, penalty);
+  }
+  return right;
+}

@@ -1,0 +1,98 @@
+import { routes } from '@kith/protocol';
+import type { FastifyReply } from 'fastify';
+import { isKnownTo, PERSON_COLUMNS, personView } from '../access/people';
+import type { Context } from '../platform/context';
+import type { Api } from '../platform/http/handle';
+import { Refusal } from '../platform/refusal';
+import { accessToken } from '../platform/tokens';
+import { transact } from '../platform/transaction';
+import { requireAdmitted } from './admission';
+import { redeemCode, sendCode } from './codes';
+import { clearCookies, REFRESH_COOKIE, setCookies } from './cookies';
+import {
+  endSessions,
+  type Grant,
+  listSessions,
+  rotate,
+  startSession,
+} from './sessions';
+import { findOrRegister, loadUser, updateProfile } from './users';
+
+/** With a reply to set cookies on, the refresh token stays out of the body. */
+async function tokensFor(
+  ctx: Context,
+  grant: Grant,
+  cookieReply: FastifyReply | null,
+): Promise<{ accessToken: string; refreshToken?: string }> {
+  if (cookieReply) setCookies(ctx, cookieReply, grant);
+  return {
+    accessToken: await accessToken(ctx, grant.sessionId),
+    refreshToken: cookieReply ? undefined : grant.refreshToken,
+  };
+}
+
+export function registerAccounts({ ctx, handle }: Api): void {
+  handle(routes.getSettings, async () => ({
+    codeDelivery: ctx.courier.delivery,
+    sentryDsn: ctx.config.sentryDsn,
+  }));
+
+  handle(routes.requestCode, async ({ body, request }) => {
+    await sendCode(ctx, body.phone, request.ip);
+    return { resendAfter: ctx.config.rates.codeResend.seconds };
+  });
+
+  handle(routes.verifyCode, async ({ body, request, reply }) => {
+    const signedIn = await transact(ctx, async work => {
+      // A wrong try must be committed, so it is refused only afterwards.
+      if (!(await redeemCode(work, { ...body, address: request.ip }))) return;
+      await requireAdmitted(work, body.phone);
+      const userId = await findOrRegister(work, body.phone);
+      const grant = await startSession(work, userId, body.deviceName ?? '');
+      return { grant, user: await loadUser(work.db, userId) };
+    });
+    if (!signedIn) throw new Refusal('incorrect_code');
+    const { grant, user } = signedIn;
+    const tokens = await tokensFor(ctx, grant, body.cookie ? reply : null);
+    return { ...tokens, user };
+  });
+
+  handle(routes.refresh, async ({ body, request, reply }) => {
+    const token = body.refreshToken ?? request.cookies[REFRESH_COOKIE] ?? '';
+    const grant = await rotate(ctx, token);
+    return tokensFor(ctx, grant, body.refreshToken ? null : reply);
+  });
+
+  handle(routes.signOut, async ({ userId, sessionId, reply }) => {
+    await transact(ctx, work => endSessions(work, userId, sessionId));
+    clearCookies(reply);
+  });
+
+  handle(routes.listSessions, async caller => ({
+    sessions: await listSessions(ctx, caller),
+  }));
+
+  handle(routes.endSession, ({ userId, params }) =>
+    transact(ctx, async work => {
+      const ended = await endSessions(work, userId, params.id);
+      if (ended === 0) throw new Refusal('not_found');
+    }),
+  );
+
+  handle(routes.getMe, ({ userId }) => loadUser(ctx.db, userId));
+
+  handle(routes.updateMe, async ({ userId, body }) => {
+    await transact(ctx, work => updateProfile(work, userId, body));
+    return loadUser(ctx.db, userId);
+  });
+
+  handle(routes.lookUpPeople, async ({ userId, body }) => {
+    const rows = await ctx.db
+      .selectFrom('users')
+      .select(PERSON_COLUMNS)
+      .where('id', 'in', body.ids)
+      .where(isKnownTo(userId))
+      .execute();
+    return { people: rows.map(personView) };
+  });
+}

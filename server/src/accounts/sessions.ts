@@ -1,0 +1,122 @@
+import type { Session } from '@kith/protocol';
+import { randomUUID } from 'node:crypto';
+import { touchUsers } from '../platform/announce';
+import type { Context } from '../platform/context';
+import type { Caller } from '../platform/realtime';
+import { Refusal } from '../platform/refusal';
+import { DAY_MS, isoTime } from '../platform/time';
+import { transact, type Work } from '../platform/transaction';
+
+/** A sign-in that is not used for this long has ended. */
+export const SESSION_IDLE_MS = 180 * DAY_MS;
+
+export interface Grant {
+  sessionId: string;
+  refreshToken: string;
+}
+
+// Derived and not stored, so that a lost reply can be given again.
+function grantOf(ctx: Context, sessionId: string, generation: number): Grant {
+  const claim = `${sessionId}.${generation}`;
+  const refreshToken = `${claim}.${ctx.secrets.sign('refresh', claim)}`;
+  return { sessionId, refreshToken };
+}
+
+export async function startSession(
+  work: Work,
+  userId: string,
+  deviceName: string,
+): Promise<Grant> {
+  const id = randomUUID();
+  const now = work.now();
+  await work.db
+    .insertInto('sessions')
+    .values({
+      id,
+      user_id: userId,
+      device_name: deviceName,
+      generation: 0,
+      created_at: now,
+      last_used_at: now,
+    })
+    .execute();
+  await touchUsers(work, [userId], ['sessions']);
+  work.afterCommit(() =>
+    work.realtime.emit([userId], 'session.started', { id, deviceName }),
+  );
+  return grantOf(work, id, 0);
+}
+
+/** Ends one of a user's sign-ins, or all of them. Answers how many. */
+export async function endSessions(
+  work: Work,
+  userId: string,
+  sessionId?: string,
+): Promise<number> {
+  const ended = await work.db
+    .updateTable('sessions')
+    .set({ ended_at: work.now() })
+    .where(eb => eb.and({ user_id: userId, id: sessionId }))
+    .where('ended_at', 'is', null)
+    .returning('id')
+    .execute();
+  work.afterCommit(() => work.realtime.disconnect(ended.map(row => row.id)));
+  await touchUsers(work, [userId], ['sessions']);
+  return ended.length;
+}
+
+/**
+ * The newest token gets its successor. The one before gets the same answer
+ * again, as its reply may have been lost. An older one means that two parties
+ * hold this sign-in, which ends it.
+ */
+export async function rotate(ctx: Context, token: string): Promise<Grant> {
+  const [id = '', generation = '', signature = ''] = token.split('.');
+  if (!ctx.secrets.verify('refresh', `${id}.${generation}`, signature)) {
+    throw new Refusal('unauthorized');
+  }
+  const next = Number(generation) + 1;
+  const grant = await transact(ctx, async work => {
+    const session = await work.db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('id', '=', id)
+      .where('ended_at', 'is', null)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!session) return null;
+    const idle = work.now() - session.last_used_at > SESSION_IDLE_MS;
+    if (idle || next < session.generation) {
+      await endSessions(work, session.user_id, id);
+      return null;
+    }
+    await work.db
+      .updateTable('sessions')
+      .set({ generation: next, last_used_at: work.now() })
+      .where('id', '=', id)
+      .execute();
+    return grantOf(work, id, next);
+  });
+  if (!grant) throw new Refusal('unauthorized');
+  return grant;
+}
+
+export async function listSessions(
+  ctx: Context,
+  { userId, sessionId }: Caller,
+): Promise<Session[]> {
+  const rows = await ctx.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .where('ended_at', 'is', null)
+    .orderBy('last_used_at', 'desc')
+    .execute();
+  return rows.map(row => ({
+    id: row.id,
+    deviceName: row.device_name,
+    createdAt: isoTime(row.created_at),
+    lastUsedAt: isoTime(row.last_used_at),
+    current: row.id === sessionId,
+  }));
+}

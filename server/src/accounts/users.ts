@@ -1,0 +1,104 @@
+import type { User } from '@kith/protocol';
+import { createHash, randomUUID } from 'node:crypto';
+import { acquaintancesOf, photoUrl } from '../access/people';
+import { requireOwnPhoto } from '../media/attachments';
+import { touchMemberships, touchUsers } from '../platform/announce';
+import type { Db } from '../platform/database/tables';
+import { isoTime } from '../platform/time';
+import type { Work } from '../platform/transaction';
+import { phoneKey } from './codes';
+
+export async function loadUser(db: Db, userId: string): Promise<User> {
+  const row = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return {
+    id: row.id,
+    phone: row.phone ?? '',
+    displayName: row.display_name,
+    avatarUrl: photoUrl(row.avatar_id),
+    createdAt: isoTime(row.created_at),
+  };
+}
+
+/** The id of the account of a verified number, new if there is none. */
+export async function findOrRegister(
+  work: Work,
+  phone: string,
+): Promise<string> {
+  const known = await work.db
+    .selectFrom('users')
+    .select('id')
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  if (known) return known.id;
+
+  const id = randomUUID();
+  const phone_key = phoneKey(work, phone);
+  await work.db
+    .insertInto('users')
+    .values({
+      id,
+      phone,
+      phone_hash: createHash('sha256').update(phone).digest('hex'),
+      phone_key,
+      created_at: work.now(),
+    })
+    .execute();
+  // Whoever blocked an earlier account of this number blocks this one.
+  const inherited = await work.db
+    .insertInto('blocks')
+    .columns(['owner_id', 'user_id', 'phone_key', 'created_at'])
+    .expression(eb =>
+      eb
+        .selectFrom('blocks')
+        .innerJoin('users', join => join.on('users.id', '=', id))
+        .select(['owner_id', 'id', 'users.phone_key', 'users.created_at'])
+        .distinct()
+        .where('blocks.phone_key', '=', phone_key),
+    )
+    .returning('owner_id')
+    .execute();
+  // The number is now the new block's, so that lifting that one is final.
+  await work.db
+    .updateTable('blocks')
+    .set({ phone_key: null })
+    .where('phone_key', '=', phone_key)
+    .where('user_id', '!=', id)
+    .execute();
+  const blockers = inherited.map(block => block.owner_id);
+  await touchUsers(work, blockers, ['blocks']);
+  return id;
+}
+
+/** Tells all who may hold a user's name or avatar that it has changed, or is gone. */
+export async function announceProfile(
+  work: Work,
+  userId: string,
+): Promise<void> {
+  await touchMemberships(work, eb => eb('peer_id', '=', userId));
+  await touchUsers(work, [userId], ['me', 'people']);
+  await touchUsers(work, await acquaintancesOf(work.db, userId), [
+    'people',
+    'circle',
+    'blocks',
+    'wishes',
+  ]);
+}
+
+export async function updateProfile(
+  work: Work,
+  userId: string,
+  { displayName, avatarId }: { displayName?: string; avatarId?: string | null },
+): Promise<void> {
+  if (displayName === undefined && avatarId === undefined) return;
+  await requireOwnPhoto(work.db, userId, avatarId);
+  await work.db
+    .updateTable('users')
+    .set({ display_name: displayName, avatar_id: avatarId })
+    .where('id', '=', userId)
+    .execute();
+  await announceProfile(work, userId);
+}

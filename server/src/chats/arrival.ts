@@ -1,0 +1,112 @@
+import { LIMITS, type Role } from '@kith/protocol';
+import { reachProblem, relationsOf } from '../access/consent';
+import { spend } from '../platform/allowance';
+import { touchUsers } from '../platform/announce';
+import { flag } from '../platform/database/tables/define';
+import { Refusal } from '../platform/refusal';
+import type { Work } from '../platform/transaction';
+import { type LockedChat, memberOf } from './lock';
+import { settleMarks } from './marks';
+
+interface Newcomer {
+  userId: string;
+  role: Role;
+  request: boolean;
+}
+
+function requireRoom(chat: LockedChat, count: number): void {
+  if (chat.members.length + count > LIMITS.groupMembers) {
+    throw new Refusal('group_full');
+  }
+}
+
+/** The one way into a group. Newcomers see, and count for, only what comes next. */
+export async function admit(
+  work: Work,
+  chat: LockedChat,
+  addedBy: string,
+  newcomers: Newcomer[],
+): Promise<void> {
+  if (newcomers.length === 0) return;
+  requireRoom(chat, newcomers.length);
+  const { last } = await work.db
+    .selectFrom('members')
+    .select(eb => eb.fn.max<number | null>('join_order').as('last'))
+    .where('chat_id', '=', chat.id)
+    .executeTakeFirstOrThrow();
+  const arrival = {
+    departure: null,
+    listed: 1,
+    added_by: addedBy,
+    joined_at: work.now(),
+    visible_after: chat.last_seq,
+    read_seq: chat.last_seq,
+    delivered_seq: chat.last_seq,
+    pinned: 0,
+    muted_until: null,
+  } as const;
+  await work.db
+    .insertInto('members')
+    .values(
+      newcomers.map(({ userId, role, request }, index) => ({
+        ...arrival,
+        chat_id: chat.id,
+        user_id: userId,
+        role,
+        request: flag(request),
+        join_order: (last ?? 0) + 1 + index,
+      })),
+    )
+    .onConflict(conflict =>
+      conflict.columns(['chat_id', 'user_id']).doUpdateSet(eb => ({
+        ...arrival,
+        role: eb.ref('excluded.role'),
+        request: eb.ref('excluded.request'),
+        join_order: eb.ref('excluded.join_order'),
+      })),
+    )
+    .execute();
+  const userIds = newcomers.map(newcomer => newcomer.userId);
+  await work.db
+    .deleteFrom('applicants')
+    .where('chat_id', '=', chat.id)
+    .where('user_id', 'in', userIds)
+    .execute();
+  await settleMarks(work, [chat.id]);
+  await touchUsers(work, userIds, ['chats']);
+}
+
+/**
+ * Adds people from an admin's Circle, and answers whom. For those who do not
+ * know the admin, or had left, the group is a request. Those who block the admin
+ * are passed over, with no word of why.
+ */
+export async function addFromCircle(
+  work: Work,
+  chat: LockedChat,
+  adminId: string,
+  userIds: string[],
+): Promise<string[]> {
+  const wanted = userIds.filter(id => !memberOf(chat, id));
+  requireRoom(chat, wanted.length);
+  const relations = await relationsOf(work.db, adminId, wanted);
+  const leavers = await work.db
+    .selectFrom('members')
+    .select('user_id')
+    .where('chat_id', '=', chat.id)
+    .where('departure', '=', 'left')
+    .execute();
+  const newcomers = wanted.flatMap((userId): Newcomer[] => {
+    const relation = relations.get(userId);
+    const problem = reachProblem(relation?.mine);
+    if (problem) throw new Refusal(problem);
+    if (relation?.theirs.blocks) return [];
+    const hadLeft = leavers.some(leaver => leaver.user_id === userId);
+    const request = hadLeft || !relation?.theirs.in_circle;
+    return [{ userId, role: 'member', request }];
+  });
+  const points = newcomers.filter(newcomer => newcomer.request).length;
+  await spend(work, { limit: 'groupRequests', key: adminId, points });
+  await admit(work, chat, adminId, newcomers);
+  return newcomers.map(newcomer => newcomer.userId);
+}

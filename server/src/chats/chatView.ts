@@ -1,0 +1,129 @@
+import {
+  type Chat,
+  DELETED_ACCOUNT,
+  type Message,
+} from '@kith/protocol';
+import { sql } from 'kysely';
+import { isVisible, memberships } from '../access/chats';
+import { hasBlocked } from '../access/consent';
+import { personView, photoUrl } from '../access/people';
+import { isAmong } from '../platform/database/rows';
+import type { Db } from '../platform/database/tables';
+import { found } from '../platform/refusal';
+import { isoTime } from '../platform/time';
+import { messageViews } from './messageView';
+
+const me = sql.ref('me.user_id');
+
+/** The SQL twin of the protocol's `countsAsUnread`. */
+const UNREAD_COUNT = sql<number>`(
+  select count(*) from messages m
+  where m.chat_id = me.chat_id and m.seq > me.read_seq
+    and m.sender_id != me.user_id and m.notice is null and m.deleted is null
+    and ${isVisible} and not ${hasBlocked(me, sql.ref('m.sender_id'))}
+)`;
+
+const LAST_VISIBLE_SEQ = sql<number | null>`(
+  select m.seq from messages m
+  where m.chat_id = me.chat_id and ${isVisible} order by m.seq desc limit 1
+)`;
+
+const MEMBER_COUNT = sql<number>`(
+  select count(*) from members where chat_id = me.chat_id and departure is null
+)`;
+
+const APPLICANT_COUNT = sql<number>`(
+  select count(*) from applicants a
+  where a.chat_id = me.chat_id and me.role = 'admin'
+    and not ${hasBlocked(me, sql.ref('a.user_id'))}
+)`;
+
+async function lastMessages(
+  db: Db,
+  chats: { chat_id: string; last_visible_seq: number | null }[],
+): Promise<Map<string, Message>> {
+  const keys = chats.map(chat => ({
+    chatId: chat.chat_id,
+    seq: chat.last_visible_seq ?? 0,
+  }));
+  const rows = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where(isAmong('messages', keys))
+    .execute();
+  const messages = await messageViews(db, rows);
+  return new Map(messages.map(message => [message.chatId, message]));
+}
+
+/** The given chats, or all listed ones, as this user sees them. */
+export async function chatViews(
+  db: Db,
+  userId: string,
+  chatIds?: string[],
+): Promise<Chat[]> {
+  if (chatIds?.length === 0) return [];
+  // One statement, so that the counts are those of the revs beside them.
+  const rows = await memberships(db, userId)
+    .innerJoin('chats', 'chats.id', 'me.chat_id')
+    .leftJoin('users as peer', 'peer.id', 'me.peer_id')
+    .selectAll('me')
+    .select([
+      'chats.type',
+      'chats.title',
+      'chats.photo_id',
+      'chats.created_at',
+      'chats.last_seq',
+      'chats.rev as chat_rev',
+      'peer.phone',
+      'peer.display_name',
+      'peer.avatar_id',
+      'peer.deletion_requested_at',
+      UNREAD_COUNT.as('unread_count'),
+      LAST_VISIBLE_SEQ.as('last_visible_seq'),
+      MEMBER_COUNT.as('member_count'),
+      APPLICANT_COUNT.as('applicant_count'),
+    ])
+    .where(eb =>
+      chatIds ? eb('me.chat_id', 'in', chatIds) : eb('me.listed', '=', 1),
+    )
+    .execute();
+  const latest = await lastMessages(db, rows);
+
+  return rows.map(row => {
+    const person = row.peer_id && personView({ ...row, id: row.peer_id });
+    const peer = person
+      ? { ...person, phone: row.request && !person.deleted ? row.phone : null }
+      : null;
+    return {
+      id: row.chat_id,
+      type: row.type,
+      title: peer?.deleted ? DELETED_ACCOUNT : (peer?.displayName ?? row.title),
+      photoUrl: peer ? peer.avatarUrl : photoUrl(row.photo_id),
+      peer,
+      memberCount: row.member_count,
+      role: row.role,
+      request: Boolean(row.request),
+      addedBy: row.added_by,
+      applicantCount: row.applicant_count,
+      unreadCount: row.unread_count,
+      lastMessage: latest.get(row.chat_id) ?? null,
+      createdAt: isoTime(row.created_at),
+      pinned: Boolean(row.pinned),
+      mutedUntil: row.muted_until === null ? null : isoTime(row.muted_until),
+      rev: row.chat_rev,
+      memberRev: row.rev,
+      lastSeq: row.last_seq,
+      visibleAfter: row.visible_after,
+      lastReadSeq: row.read_seq,
+      lastDeliveredSeq: row.delivered_seq,
+      readSeq: row.others_read_seq,
+      deliveredSeq: row.others_delivered_seq,
+    };
+  });
+}
+
+export const chatView = async (
+  db: Db,
+  userId: string,
+  chatId: string,
+): Promise<Chat> => found((await chatViews(db, userId, [chatId]))[0]);

@@ -1,0 +1,97 @@
+import { memberships } from '../access/chats';
+import { touchMemberships, touchUsers } from '../platform/announce';
+import { found, Refusal } from '../platform/refusal';
+import type { Work } from '../platform/transaction';
+import { lockAsMember, lockChats, type LockedChat, memberOf } from './lock';
+import { settleMarks } from './marks';
+import { postNotice } from './notices';
+
+/** Gives a group that has lost its last admin to its oldest member. */
+async function handOn(work: Work, chatId: string): Promise<void> {
+  const members = await work.db
+    .selectFrom('members')
+    .select(['user_id', 'role'])
+    .where('chat_id', '=', chatId)
+    .where('departure', 'is', null)
+    .orderBy('join_order')
+    .execute();
+  const [oldest] = members;
+  if (!oldest || members.some(member => member.role === 'admin')) return;
+  await work.db
+    .updateTable('members')
+    .set({ role: 'admin' })
+    .where('chat_id', '=', chatId)
+    .where('user_id', '=', oldest.user_id)
+    .execute();
+  await postNotice(work, chatId, oldest.user_id, { kind: 'succeeded' });
+}
+
+async function depart(
+  work: Work,
+  chat: LockedChat,
+  userId: string,
+  byId: string,
+): Promise<void> {
+  const chatId = chat.id;
+  // Who is removed before accepting has agreed to nothing, and counts as having left.
+  const removed = byId !== userId;
+  const agreed = !memberOf(chat, userId)?.request;
+  await work.db
+    .updateTable('members')
+    .set({ departure: removed && agreed ? 'removed' : 'left' })
+    .where('chat_id', '=', chatId)
+    .where('user_id', '=', userId)
+    .execute();
+  work.afterCommit(() =>
+    work.realtime.emit([userId], 'member.changed', { chatId }),
+  );
+  await touchUsers(work, [userId], ['chats']);
+  if (chat.type === 'direct') {
+    return touchMemberships(work, eb => eb('chat_id', '=', chatId));
+  }
+  await postNotice(
+    work,
+    chatId,
+    byId,
+    removed ? { kind: 'removed', userIds: [userId] } : { kind: 'left' },
+  );
+  await handOn(work, chatId);
+  await settleMarks(work, [chatId]);
+}
+
+/** Leaves a group, or as its admin removes someone else from it. */
+export async function removeMember(
+  work: Work,
+  chatId: string,
+  byId: string,
+  userId: string,
+): Promise<void> {
+  const { chat, member } = await lockAsMember(work, chatId, byId);
+  if (chat.type === 'direct') {
+    throw new Refusal('invalid', { message: 'A direct chat cannot be left' });
+  }
+  if (userId !== byId && member.role !== 'admin') {
+    throw new Refusal('admins_only');
+  }
+  found(memberOf(chat, userId));
+  await depart(work, chat, userId, byId);
+}
+
+/** For an account's deletion. It hands on the user's admin roles. */
+export async function leaveAllChats(work: Work, userId: string): Promise<void> {
+  const rows = await memberships(work.db, userId).select('chat_id').execute();
+  const chats = await lockChats(
+    work,
+    rows.map(row => row.chat_id),
+  );
+  for (const chat of chats.values()) await depart(work, chat, userId, userId);
+  const applications = await work.db
+    .deleteFrom('applicants')
+    .where('user_id', '=', userId)
+    .returning('chat_id')
+    .execute();
+  const chatIds = applications.map(row => row.chat_id);
+  await touchMemberships(work, eb =>
+    eb('chat_id', 'in', chatIds).and('role', '=', 'admin'),
+  );
+}

@@ -1,0 +1,137 @@
+import { chatIdFrom, type Member, type Role } from '@kith/protocol';
+import { randomUUID } from 'node:crypto';
+import { requireMembership } from '../access/chats';
+import { PERSON_COLUMNS, personView } from '../access/people';
+import { requireOwnPhoto } from '../media/attachments';
+import { spend } from '../platform/allowance';
+import type { Db } from '../platform/database/tables';
+import { found, Refusal } from '../platform/refusal';
+import { isoTime } from '../platform/time';
+import { lockKey, type Work } from '../platform/transaction';
+import { addFromCircle, admit } from './arrival';
+import { lockAsAdmin, lockChat, memberOf } from './lock';
+import { postNotice } from './notices';
+
+interface NewGroup {
+  title: string;
+  memberIds: string[];
+  photoId?: string | null;
+  clientId?: string;
+}
+
+export async function createGroup(
+  work: Work,
+  userId: string,
+  { title, memberIds, photoId, clientId = randomUUID() }: NewGroup,
+): Promise<string> {
+  const unique_key = `group ${userId} ${clientId}`;
+  await lockKey(work, unique_key);
+  const repeat = await work.db
+    .selectFrom('chats')
+    .select('id')
+    .where('unique_key', '=', unique_key)
+    .executeTakeFirst();
+  if (repeat) return repeat.id;
+
+  await requireOwnPhoto(work.db, userId, photoId);
+  await spend(work, { limit: 'newGroups', key: userId });
+  const id = chatIdFrom(randomUUID());
+  await work.db
+    .insertInto('chats')
+    .values({
+      id,
+      type: 'group',
+      unique_key,
+      title,
+      photo_id: photoId,
+      created_by: userId,
+      created_at: work.now(),
+    })
+    .execute();
+  await admit(work, await lockChat(work, id), userId, [
+    { userId, role: 'admin', request: false },
+  ]);
+  await addFromCircle(work, await lockChat(work, id), userId, memberIds);
+  await postNotice(work, id, userId, { kind: 'created', title });
+  return id;
+}
+
+export async function addMembers(
+  work: Work,
+  chatId: string,
+  adminId: string,
+  wanted: string[],
+): Promise<void> {
+  const chat = await lockAsAdmin(work, chatId, adminId);
+  const userIds = await addFromCircle(work, chat, adminId, wanted);
+  if (userIds.length > 0) {
+    await postNotice(work, chatId, adminId, { kind: 'added', userIds });
+  } else if (wanted.some(id => !memberOf(chat, id))) {
+    throw new Refusal('cannot_add');
+  }
+}
+
+export async function updateGroup(
+  work: Work,
+  chatId: string,
+  adminId: string,
+  { title, photoId }: { title?: string; photoId?: string | null },
+): Promise<void> {
+  await lockAsAdmin(work, chatId, adminId);
+  const chat = work.db.updateTable('chats').where('id', '=', chatId);
+  if (title !== undefined) {
+    const { numUpdatedRows } = await chat
+      .set({ title })
+      .where('title', '!=', title)
+      .executeTakeFirst();
+    if (numUpdatedRows > 0) {
+      await postNotice(work, chatId, adminId, { kind: 'renamed', title });
+    }
+  }
+  if (photoId !== undefined) {
+    await requireOwnPhoto(work.db, adminId, photoId);
+    await chat.set({ photo_id: photoId }).execute();
+    await postNotice(work, chatId, adminId, { kind: 'photoChanged' });
+  }
+}
+
+export async function setRole(
+  work: Work,
+  chatId: string,
+  adminId: string,
+  { userId, role }: { userId: string; role: Role },
+): Promise<void> {
+  const chat = await lockAsAdmin(work, chatId, adminId);
+  if (found(memberOf(chat, userId)).role === role) return;
+  const admins = chat.members.filter(member => member.role === 'admin');
+  if (role === 'member' && admins.length === 1) throw new Refusal('last_admin');
+  await work.db
+    .updateTable('members')
+    .set({ role })
+    .where('chat_id', '=', chatId)
+    .where('user_id', '=', userId)
+    .execute();
+  const kind = role === 'admin' ? 'promoted' : 'demoted';
+  await postNotice(work, chatId, adminId, { kind, userIds: [userId] });
+}
+
+export async function listMembers(
+  db: Db,
+  userId: string,
+  chatId: string,
+): Promise<Member[]> {
+  await requireMembership(db, userId, chatId);
+  const rows = await db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.user_id')
+    .select([...PERSON_COLUMNS, 'role', 'joined_at'])
+    .where('chat_id', '=', chatId)
+    .where('departure', 'is', null)
+    .orderBy('join_order')
+    .execute();
+  return rows.map(row => ({
+    ...personView(row),
+    role: row.role,
+    joinedAt: isoTime(row.joined_at),
+  }));
+}

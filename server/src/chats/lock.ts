@@ -1,0 +1,93 @@
+import type { Role } from '@kith/protocol';
+import { sql } from 'kysely';
+import { hasBlocked, hasInCircle, type Stance } from '../access/consent';
+import type { Flag } from '../platform/database/tables/define';
+import { found, Refusal } from '../platform/refusal';
+import type { Work } from '../platform/transaction';
+
+/** A present member, with their stance towards the other person if the chat is direct. */
+export interface LockedMember extends Stance {
+  user_id: string;
+  role: Role;
+  request: Flag;
+  listed: Flag;
+}
+
+/** A chat that no other transaction can change until this one ends. */
+export interface LockedChat {
+  id: string;
+  type: 'direct' | 'group';
+  last_seq: number;
+  rev: number;
+  members: LockedMember[];
+}
+
+const me = sql.ref('members.user_id');
+const peer = sql.ref('members.peer_id');
+const IN_CIRCLE = sql<boolean>`(${peer} is not null and ${hasInCircle(me, peer)})`;
+const BLOCKS = sql<boolean>`(${peer} is not null and ${hasBlocked(me, peer)})`;
+
+/** Locks in id order, so that two batches cannot wait for each other. */
+export async function lockChats(
+  work: Work,
+  ids: string[],
+): Promise<Map<string, LockedChat>> {
+  const rows = await work.db
+    .selectFrom('chats')
+    .select(['id', 'type', 'last_seq', 'rev'])
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  const chats = new Map<string, LockedChat>();
+  for (const { id, type, last_seq, rev } of rows) {
+    chats.set(id, { id, type, last_seq, rev, members: [] });
+  }
+  const members = await work.db
+    .selectFrom('members')
+    .select(['chat_id', 'user_id', 'role', 'request', 'listed'])
+    .select([IN_CIRCLE.as('in_circle'), BLOCKS.as('blocks')])
+    .where('chat_id', 'in', ids)
+    .where('departure', 'is', null)
+    .execute();
+  for (const member of members) chats.get(member.chat_id)?.members.push(member);
+  return chats;
+}
+
+export const lockChat = async (work: Work, id: string): Promise<LockedChat> =>
+  found((await lockChats(work, [id])).get(id));
+
+export const memberOf = (
+  chat: LockedChat,
+  userId: string,
+): LockedMember | undefined =>
+  chat.members.find(member => member.user_id === userId);
+
+/** The other person in a direct chat, unless they have deleted their account. */
+export const peerOf = (
+  chat: LockedChat,
+  userId: string,
+): LockedMember | undefined =>
+  chat.type === 'direct'
+    ? chat.members.find(member => member.user_id !== userId)
+    : undefined;
+
+export async function lockAsMember(
+  work: Work,
+  chatId: string,
+  userId: string,
+): Promise<{ chat: LockedChat; member: LockedMember }> {
+  const chat = await lockChat(work, chatId);
+  return { chat, member: found(memberOf(chat, userId)) };
+}
+
+/** Only a group has admins. */
+export async function lockAsAdmin(
+  work: Work,
+  chatId: string,
+  userId: string,
+): Promise<LockedChat> {
+  const { chat, member } = await lockAsMember(work, chatId, userId);
+  if (member.role !== 'admin') throw new Refusal('admins_only');
+  return chat;
+}

@@ -1,0 +1,144 @@
+import { sql } from 'kysely';
+import { hasBlocked } from '../access/consent';
+import { groupBy } from '../platform/collections';
+import { rowsOf } from '../platform/database/rows';
+import type { Work } from '../platform/transaction';
+
+/** How far a member says they have read and received. Zero says nothing. */
+export interface Claim {
+  chatId: string;
+  userId: string;
+  read: number;
+  delivered: number;
+}
+
+interface Marks {
+  chat_id: string;
+  user_id: string;
+  read_seq: number;
+  delivered_seq: number;
+  others_read_seq: number;
+  others_delivered_seq: number;
+}
+
+/** For each member, the lowest mark among the rest; 0 for one who is alone. */
+function lowestOfOthers(
+  members: Marks[],
+  mark: 'read_seq' | 'delivered_seq',
+): (member: Marks) => number {
+  const [lowest, second] = members.toSorted((a, b) => a[mark] - b[mark]);
+  return member => (member === lowest ? second : lowest)?.[mark] ?? 0;
+}
+
+/** Raises each member's ticks to what the others' marks allow. Answers whose rose. */
+function raiseTicks(members: Marks[]): Marks[] {
+  const readBy = lowestOfOthers(members, 'read_seq');
+  const deliveredTo = lowestOfOthers(members, 'delivered_seq');
+  return members.filter(member => {
+    const before = member.others_read_seq + member.others_delivered_seq;
+    member.others_read_seq = Math.max(member.others_read_seq, readBy(member));
+    member.others_delivered_seq = Math.max(
+      member.others_delivered_seq,
+      deliveredTo(member),
+    );
+    return member.others_read_seq + member.others_delivered_seq > before;
+  });
+}
+
+function announceTicks(work: Work, chatId: string, risen: Marks[]): void {
+  const alike = groupBy(
+    risen,
+    member => `${member.others_read_seq} ${member.others_delivered_seq}`,
+  );
+  for (const members of alike.values()) {
+    const { others_read_seq, others_delivered_seq } = members[0] as Marks;
+    work.realtime.emit(
+      members.map(member => member.user_id),
+      'read.update',
+      { chatId, readSeq: others_read_seq, deliveredSeq: others_delivered_seq },
+    );
+  }
+}
+
+async function storeMarks(work: Work, members: Marks[]): Promise<void> {
+  if (members.length === 0) return;
+  const fresh = rowsOf(members, {
+    chat_id: 'text',
+    user_id: 'text',
+    read_seq: 'integer',
+    delivered_seq: 'integer',
+    others_read_seq: 'integer',
+    others_delivered_seq: 'integer',
+  });
+  await sql`
+    update members set
+      read_seq = fresh.read_seq,
+      delivered_seq = fresh.delivered_seq,
+      others_read_seq = fresh.others_read_seq,
+      others_delivered_seq = fresh.others_delivered_seq
+    from ${fresh} as fresh
+    where members.chat_id = fresh.chat_id and members.user_id = fresh.user_id
+  `.execute(work.db);
+}
+
+/**
+ * Takes in the claims, ignoring stale and impossible ones, and works out the
+ * ticks of these chats anew. A member hears only when their own ticks rise, so
+ * a message to a hundred people costs a few hundred events.
+ */
+export async function settleMarks(
+  work: Work,
+  chatIds: string[],
+  claims: Iterable<Claim> = [],
+): Promise<void> {
+  const chats = await work.db
+    .selectFrom('chats')
+    .select(['id', 'last_seq'])
+    .where('id', 'in', chatIds)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  const blocksPeer = hasBlocked(
+    sql.ref('members.user_id'),
+    sql.ref('members.peer_id'),
+  );
+  const rows = await work.db
+    .selectFrom('members')
+    .select(['chat_id', 'user_id', 'read_seq', 'delivered_seq'])
+    .select(['others_read_seq', 'others_delivered_seq'])
+    .select(blocksPeer.as('blocks'))
+    .where('chat_id', 'in', chatIds)
+    .where('departure', 'is', null)
+    .execute();
+  const membersOf = groupBy(rows, row => row.chat_id);
+  const claimsIn = groupBy(claims, claim => claim.chatId);
+  const changed = new Set<Marks>();
+
+  for (const { id: chatId, last_seq } of chats) {
+    const members = membersOf.get(chatId) ?? [];
+    const byId = new Map(members.map(member => [member.user_id, member]));
+    const possible = (seq: number): number => (seq <= last_seq ? seq : 0);
+    for (const { userId, ...claim } of claimsIn.get(chatId) ?? []) {
+      const member = byId.get(userId);
+      // Marks stand still during a block: they would pass over what is withheld.
+      if (!member || member.blocks) continue;
+      const lastReadSeq = possible(claim.read);
+      const delivered = Math.max(lastReadSeq, possible(claim.delivered));
+      if (delivered > member.delivered_seq) {
+        member.delivered_seq = delivered;
+        changed.add(member);
+      }
+      if (lastReadSeq > member.read_seq) {
+        member.read_seq = lastReadSeq;
+        changed.add(member);
+        work.afterCommit(() =>
+          work.realtime.emit([userId], 'read.own', { chatId, lastReadSeq }),
+        );
+      }
+    }
+    const risen = raiseTicks(members);
+    for (const member of risen) changed.add(member);
+    work.afterCommit(() => announceTicks(work, chatId, risen));
+  }
+  await storeMarks(work, [...changed]);
+}

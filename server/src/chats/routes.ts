@@ -1,0 +1,119 @@
+import { type Chat, lastActiveAt, routes } from '@kith/protocol';
+import type { Api } from '../platform/http/handle';
+import { onEvent } from '../platform/sockets';
+import { transact, type Work } from '../platform/transaction';
+import { chatView, chatViews } from './chatView';
+import { removeMember } from './departure';
+import { openDirectChat } from './direct';
+import {
+  addMembers,
+  createGroup,
+  listMembers,
+  setRole,
+  updateGroup,
+} from './groups';
+import {
+  createInvite,
+  decideOnApplicant,
+  followInvite,
+  readInvite,
+  revokeInvite,
+} from './invites';
+import { acceptRequest, deleteRequest, updateSettings } from './membership';
+import { heartbeat, sync } from './sync';
+
+interface InChat {
+  userId: string;
+  params: { id: string };
+}
+
+export function registerChats({ ctx, handle }: Api): void {
+  /** Runs a job on the chat in the path, as the caller. */
+  const inChat = <T, A extends unknown[]>(
+    { userId, params }: InChat,
+    job: (work: Work, chatId: string, userId: string, ...rest: A) => Promise<T>,
+    ...rest: A
+  ): Promise<T> => transact(ctx, work => job(work, params.id, userId, ...rest));
+
+  const viewOf = ({ userId, params }: InChat): Promise<Chat> =>
+    chatView(ctx.db, userId, params.id);
+
+  handle(routes.listChats, async ({ userId }) => {
+    const chats = await chatViews(ctx.db, userId);
+    const age = (chat: Chat): number => Date.parse(lastActiveAt(chat));
+    return { chats: chats.sort((a, b) => age(b) - age(a)) };
+  });
+
+  handle(routes.sync, ({ userId, body }) => sync(ctx, userId, body));
+
+  onEvent(ctx, 'heartbeat', async (_, socket) => {
+    socket.emit('heartbeat', await heartbeat(ctx, socket.data.userId));
+  });
+
+  handle(routes.createChat, async ({ userId, body }) => {
+    const id = await transact(ctx, work =>
+      body.type === 'direct'
+        ? openDirectChat(work, userId, body.userId)
+        : createGroup(work, userId, body),
+    );
+    return chatView(ctx.db, userId, id);
+  });
+
+  handle(routes.getChat, viewOf);
+
+  handle(routes.updateGroup, async call => {
+    await inChat(call, updateGroup, call.body);
+    return viewOf(call);
+  });
+
+  handle(routes.updateChatSettings, async call => {
+    await inChat(call, updateSettings, call.body);
+    return viewOf(call);
+  });
+
+  handle(routes.acceptRequest, async call => {
+    await inChat(call, acceptRequest);
+    return viewOf(call);
+  });
+
+  handle(routes.deleteRequest, call => inChat(call, deleteRequest));
+
+  handle(routes.listMembers, async ({ userId, params }) => ({
+    members: await listMembers(ctx.db, userId, params.id),
+  }));
+
+  handle(routes.addMembers, async call => {
+    await inChat(call, addMembers, call.body.userIds);
+    return viewOf(call);
+  });
+
+  handle(routes.setRole, async call => {
+    await inChat(call, setRole, { ...call.params, ...call.body });
+    return viewOf(call);
+  });
+
+  handle(routes.removeMember, call =>
+    inChat(call, removeMember, call.params.userId),
+  );
+
+  handle(routes.getInvite, call => inChat(call, readInvite));
+  handle(routes.createInvite, call => inChat(call, createInvite));
+  handle(routes.revokeInvite, call => inChat(call, revokeInvite));
+
+  handle(routes.approveApplicant, async call => {
+    await inChat(call, decideOnApplicant, { ...call.params, approved: true });
+    return viewOf(call);
+  });
+
+  handle(routes.declineApplicant, call =>
+    inChat(call, decideOnApplicant, { ...call.params, approved: false }),
+  );
+
+  handle(routes.previewInvite, ({ userId, params: { code } }) =>
+    transact(ctx, work => followInvite(work, code, userId, { apply: false })),
+  );
+
+  handle(routes.applyToJoin, ({ userId, params: { code } }) =>
+    transact(ctx, work => followInvite(work, code, userId, { apply: true })),
+  );
+}

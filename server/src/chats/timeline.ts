@@ -1,0 +1,120 @@
+import type { Message, Notice } from '@kith/protocol';
+import { groupBy } from '../platform/collections';
+import { type MessageRow, WITHHELD } from '../platform/database/tables/chats';
+import { flag } from '../platform/database/tables/define';
+import type { Work } from '../platform/transaction';
+import { type Content, contentColumns } from './content';
+import { type LockedChat, peerOf } from './lock';
+import { messageView } from './messageView';
+
+export interface Draft extends Content {
+  senderId: string;
+  clientId?: string;
+  notice?: Notice;
+  quotedSeq?: number;
+  wishId?: string | null;
+  forwarded?: boolean;
+}
+
+interface Entry {
+  chat: LockedChat;
+  row: MessageRow;
+  message: Message;
+  socketId: string | undefined;
+}
+
+/** Numbers new messages in locked chats, then stores and announces them together. */
+export class Timeline {
+  private readonly entries: Entry[] = [];
+  private readonly now: number;
+
+  constructor(private readonly work: Work) {
+    this.now = work.now();
+  }
+
+  /** `socketId` is the socket that will get this message in an ack. */
+  add(chat: LockedChat, draft: Draft, socketId?: string): Message {
+    const { text, folded, mentions, contents } = contentColumns(draft);
+    const blocked = peerOf(chat, draft.senderId)?.blocks;
+    const row: MessageRow = {
+      chat_id: chat.id,
+      seq: ++chat.last_seq,
+      rev: ++chat.rev,
+      sender_id: draft.senderId,
+      created_at: this.now,
+      folded,
+      withheld: blocked ? WITHHELD.secretly : WITHHELD.no,
+      client_id: draft.clientId ?? null,
+      text,
+      mentions,
+      notice: draft.notice ? JSON.stringify(draft.notice) : null,
+      quoted_seq: draft.quotedSeq ?? null,
+      wish_id: draft.wishId ?? null,
+      forwarded: flag(draft.forwarded),
+      contents,
+      changed: 0,
+      edited_at: null,
+      deleted: null,
+    };
+    const message = messageView(row, draft.attachments ?? [], []);
+    this.entries.push({ chat, row, message, socketId });
+    return message;
+  }
+
+  async store(): Promise<void> {
+    const { entries, work } = this;
+    if (entries.length === 0) return;
+    await work.db
+      .insertInto('messages')
+      .values(entries.map(entry => entry.row))
+      .execute();
+    const carried = entries.flatMap(({ row, message }) =>
+      message.attachments.map(({ id }, position) => ({
+        chat_id: row.chat_id,
+        seq: row.seq,
+        position,
+        attachment_id: id,
+      })),
+    );
+    if (carried.length > 0) {
+      await work.db.insertInto('message_attachments').values(carried).execute();
+    }
+
+    const byChat = groupBy(entries, entry => entry.chat);
+    // Chats that grew by as much share a statement; most grow by one.
+    for (const [growth, chats] of groupBy(byChat, ([, own]) => own.length)) {
+      await work.db
+        .updateTable('chats')
+        .set(eb => ({
+          last_seq: eb('last_seq', '+', growth),
+          rev: eb('rev', '+', growth),
+        }))
+        .where(
+          'id',
+          'in',
+          chats.map(([chat]) => chat.id),
+        )
+        .execute();
+    }
+    work.afterCommit(() => {
+      for (const [chat, own] of byChat) this.announce(chat, own);
+    });
+  }
+
+  private announce(chat: LockedChat, entries: Entry[]): void {
+    const socketId = entries[0]?.socketId;
+    const fromOneSocket = entries.every(entry => entry.socketId === socketId);
+    this.work.realtime.emit(
+      // A member who blocks the other can have sent none of these.
+      chat.members.filter(one => !one.blocks).map(one => one.user_id),
+      'message.new',
+      {
+        chatId: chat.id,
+        messages: entries.map(entry => entry.message),
+        fromRev: chat.rev - entries.length,
+        rev: chat.rev,
+      },
+      fromOneSocket ? socketId : undefined,
+    );
+  }
+}

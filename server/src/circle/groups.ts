@@ -1,0 +1,116 @@
+import { type ContactGroup, LIMITS } from '@kith/protocol';
+import { randomUUID } from 'node:crypto';
+import { touchUsers } from '../platform/announce';
+import type { Db } from '../platform/database/tables';
+import { found, Refusal } from '../platform/refusal';
+import { lockKey, type Work } from '../platform/transaction';
+
+export const listGroups = (db: Db, ownerId: string): Promise<ContactGroup[]> =>
+  db
+    .selectFrom('contact_groups')
+    .select(['id', 'name', 'sort_order as sortOrder'])
+    .where('owner_id', '=', ownerId)
+    .orderBy('sort_order')
+    .execute();
+
+async function requireGroup(
+  work: Work,
+  ownerId: string,
+  id: string,
+): Promise<ContactGroup> {
+  const groups = await listGroups(work.db, ownerId);
+  return found(groups.find(group => group.id === id));
+}
+
+/** Pairs each of these groups with each of these people, as far as both are the owner's. */
+async function assign(
+  work: Work,
+  ownerId: string,
+  groupIds: string[],
+  userIds: string[],
+): Promise<void> {
+  await work.db
+    .insertInto('contact_group_members')
+    .columns(['group_id', 'user_id'])
+    .expression(eb =>
+      eb
+        .selectFrom('contact_groups')
+        .innerJoin('contacts', 'contacts.owner_id', 'contact_groups.owner_id')
+        .select(['id', 'user_id'])
+        .where('contacts.owner_id', '=', ownerId)
+        .where('id', 'in', groupIds)
+        .where('user_id', 'in', userIds),
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+export async function setGroupsOf(
+  work: Work,
+  ownerId: string,
+  userId: string,
+  groupIds: string[],
+): Promise<void> {
+  const owned = (await listGroups(work.db, ownerId)).map(group => group.id);
+  if (groupIds.some(id => !owned.includes(id))) throw new Refusal('not_found');
+  await work.db
+    .deleteFrom('contact_group_members')
+    .where('group_id', 'in', owned)
+    .where('user_id', '=', userId)
+    .execute();
+  await assign(work, ownerId, groupIds, [userId]);
+}
+
+export async function createGroup(
+  work: Work,
+  ownerId: string,
+  name: string,
+): Promise<ContactGroup> {
+  await lockKey(work, `contact-groups:${ownerId}`);
+  const groups = await listGroups(work.db, ownerId);
+  if (groups.length >= LIMITS.contactGroups) {
+    throw new Refusal('too_many_contact_groups');
+  }
+  const id = randomUUID();
+  const sortOrder = (groups.at(-1)?.sortOrder ?? -1) + 1;
+  await work.db
+    .insertInto('contact_groups')
+    .values({ id, owner_id: ownerId, name, sort_order: sortOrder })
+    .execute();
+  await touchUsers(work, [ownerId], ['circle']);
+  return { id, name, sortOrder };
+}
+
+export async function updateGroup(
+  work: Work,
+  ownerId: string,
+  id: string,
+  change: { name?: string; userIds?: string[] },
+): Promise<ContactGroup> {
+  const group = await requireGroup(work, ownerId, id);
+  const name = change.name ?? group.name;
+  await work.db
+    .updateTable('contact_groups')
+    .set({ name })
+    .where('id', '=', id)
+    .execute();
+  if (change.userIds) {
+    await work.db
+      .deleteFrom('contact_group_members')
+      .where('group_id', '=', id)
+      .execute();
+    await assign(work, ownerId, [id], change.userIds);
+  }
+  await touchUsers(work, [ownerId], ['circle']);
+  return { ...group, name };
+}
+
+export async function deleteGroup(
+  work: Work,
+  ownerId: string,
+  id: string,
+): Promise<void> {
+  await requireGroup(work, ownerId, id);
+  await work.db.deleteFrom('contact_groups').where('id', '=', id).execute();
+  await touchUsers(work, [ownerId], ['circle']);
+}

@@ -1,0 +1,3 @@
+import type { Api } from '../platform/http/handle';
+
+export async function registerLifecycle(_api: Api): Promise<void> {}

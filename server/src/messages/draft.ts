@@ -1,0 +1,58 @@
+import { parseMessageId, type SendMessage, textProblem } from '@kith/protocol';
+import { findVisible } from '../access/chats';
+import { maySeeWish } from '../access/wishes';
+import type { LockedChat } from '../chats/lock';
+import { oneMessageView } from '../chats/messageView';
+import type { Draft } from '../chats/timeline';
+import { requireOwnUploads } from '../media/attachments';
+import type { Db } from '../platform/database/tables';
+import { Refusal } from '../platform/refusal';
+import { validMentions } from './rules';
+
+/** A copy of what the sender can see, with nothing that names its source. */
+async function forwardOf(
+  db: Db,
+  senderId: string,
+  sourceId: string,
+): Promise<Omit<Draft, 'senderId'>> {
+  const row = await findVisible(db, senderId, parseMessageId(sourceId));
+  if (!row || row.notice || row.deleted) {
+    throw new Refusal('message_unavailable');
+  }
+  const { text, attachments, wishId } = await oneMessageView(db, row);
+  return { text, attachments, wishId, forwarded: true };
+}
+
+/** Checks all that a send refers to. Plain text costs no query. */
+export async function draftOf(
+  db: Db,
+  chat: LockedChat,
+  senderId: string,
+  send: SendMessage,
+): Promise<Draft> {
+  const { clientId, attachmentIds, quotedMessageId, wishId } = send;
+  if (send.forwardedFromId) {
+    const copy = await forwardOf(db, senderId, send.forwardedFromId);
+    return { ...copy, senderId, clientId };
+  }
+  const text = send.text ?? '';
+  const problem = textProblem(text, Boolean(attachmentIds?.length || wishId));
+  if (problem) throw new Refusal(problem);
+
+  const mentions = validMentions(chat, text, send.mentions);
+  const draft: Draft = { senderId, clientId, text, mentions, wishId };
+  if (attachmentIds?.length) {
+    draft.attachments = await requireOwnUploads(db, senderId, attachmentIds);
+  }
+  if (wishId && !(await maySeeWish(db, senderId, wishId))) {
+    throw new Refusal('wish_unavailable');
+  }
+  if (quotedMessageId) {
+    const key = parseMessageId(quotedMessageId);
+    if (key.chatId !== chat.id || !(await findVisible(db, senderId, key))) {
+      throw new Refusal('message_unavailable');
+    }
+    draft.quotedSeq = key.seq;
+  }
+  return draft;
+}

@@ -1,0 +1,44 @@
+import { type ErrorCode, LIMITS, type Mention } from '@kith/protocol';
+import { reachProblem } from '../access/consent';
+import { type LockedChat, memberOf, peerOf } from '../chats/lock';
+
+/** Why a user may not write in a chat at all. In a group, membership is enough. */
+export function writeProblem(
+  chat: LockedChat,
+  userId: string,
+): ErrorCode | null {
+  const member = memberOf(chat, userId);
+  if (!member) return 'not_a_member';
+  if (chat.type === 'group') return null;
+  return peerOf(chat, userId) ? reachProblem(member) : 'account_deleted';
+}
+
+/** Until a request is accepted only its sender can write, so the seq is their count. */
+export const requestProblem = (
+  chat: LockedChat,
+  userId: string,
+): ErrorCode | null =>
+  peerOf(chat, userId)?.request && chat.last_seq >= LIMITS.requestMessages
+    ? 'request_pending'
+    : null;
+
+/** Keeps those that name a member and stand on an @ in the text, so that none rings unseen. */
+export function validMentions(
+  chat: LockedChat,
+  text: string,
+  mentions: Mention[] | null | undefined,
+): Mention[] | undefined {
+  if (!mentions || chat.type === 'direct') return undefined;
+  let reached = 0;
+  return mentions
+    .toSorted((a, b) => a.start - b.start)
+    .filter(({ userId, start, length }) => {
+      const end = start + length;
+      const placed = start >= reached && length > 1 && end <= text.length;
+      if (!placed || text[start] !== '@' || !memberOf(chat, userId)) {
+        return false;
+      }
+      reached = end;
+      return true;
+    });
+}

@@ -1,0 +1,86 @@
+import type { Message, SendMessage } from '@kith/protocol';
+import { listChat } from '../chats/direct';
+import { lockChats, type LockedChat } from '../chats/lock';
+import { updateMembership } from '../chats/membership';
+import { messageViews } from '../chats/messageView';
+import { Timeline } from '../chats/timeline';
+import { Refusal } from '../platform/refusal';
+import type { Work } from '../platform/transaction';
+import { draftOf } from './draft';
+import { requestProblem, writeProblem } from './rules';
+
+export interface Send {
+  senderId: string;
+  socketId: string;
+  payload: SendMessage;
+}
+
+/** What was stored before under these clientIds, by sender and clientId. */
+async function findRepeats(
+  work: Work,
+  sends: Send[],
+): Promise<Map<string, Message>> {
+  const clientIds = sends.map(send => send.payload.clientId);
+  const rows = await work.db
+    .selectFrom('messages')
+    .selectAll()
+    .where('client_id', 'in', clientIds)
+    .execute();
+  const messages = await messageViews(work.db, rows);
+  return new Map(messages.map(one => [one.senderId + one.clientId, one]));
+}
+
+/** A first message brings a direct chat into view, and posting in a group accepts it. */
+async function followUp(
+  work: Work,
+  chat: LockedChat,
+  senderId: string,
+): Promise<void> {
+  for (const member of chat.members) {
+    if (!member.listed && !member.blocks) {
+      member.listed = 1;
+      await listChat(work, chat.id, [member.user_id]);
+    }
+    if (member.request && member.user_id === senderId) {
+      member.request = 0;
+      await updateMembership(work, chat.id, senderId, { request: 0 });
+    }
+  }
+}
+
+/** Stores a batch with a few bulk statements. Answers, for each send, its message or why not. */
+export async function storeSends(
+  work: Work,
+  sends: Send[],
+): Promise<(Message | Refusal)[]> {
+  const chatIds = new Set(sends.map(send => send.payload.chatId));
+  const chats = await lockChats(work, [...chatIds]);
+  const stored = await findRepeats(work, sends);
+  const timeline = new Timeline(work);
+
+  async function accept({ senderId, socketId, payload }: Send): Promise<Message> {
+    const chat = chats.get(payload.chatId);
+    if (!chat) throw new Refusal('not_a_member');
+    const problem =
+      writeProblem(chat, senderId) ?? requestProblem(chat, senderId);
+    if (problem) throw new Refusal(problem);
+    const draft = await draftOf(work.db, chat, senderId, payload);
+    await followUp(work, chat, senderId);
+    return timeline.add(chat, draft, socketId);
+  }
+
+  const outcomes: (Message | Refusal)[] = [];
+  for (const send of sends) {
+    const key = send.senderId + send.payload.clientId;
+    try {
+      const message = stored.get(key) ?? (await accept(send));
+      stored.set(key, message);
+      outcomes.push(message);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      outcomes.push(error);
+    }
+  }
+  await timeline.store();
+  return outcomes;
+}

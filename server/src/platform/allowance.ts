@@ -1,0 +1,68 @@
+import type { RateName } from '@kith/protocol';
+import type { Context } from './context';
+import { rateRefusal } from './refusal';
+import { lockKey, type Work } from './transaction';
+
+/**
+ * A limit by the minute, hour or day. What was spent is a log in the database,
+ * so it outlasts a restart, is shared by all servers, holds over any window,
+ * and comes back if the transaction fails.
+ */
+export interface Spending {
+  limit: RateName;
+  key: string;
+  points?: number;
+  /** Spending again under a tag that is still in the log is free. */
+  tag?: string;
+}
+
+/** Refuses, with the time to wait, unless there is room. False if it is already paid for. */
+export async function checkAllowance(
+  work: Work,
+  { limit, key, points = 1, tag }: Spending,
+): Promise<boolean> {
+  await lockKey(work, `${limit}:${key}`);
+  const now = work.now();
+  const rate = work.config.rates[limit];
+  const log = await work.db
+    .selectFrom('spending')
+    .select(['points', 'tag', 'expires_at'])
+    .where('name', '=', limit)
+    .where('key', '=', key)
+    .where('expires_at', '>', now)
+    .orderBy('expires_at', 'desc')
+    .execute();
+  if (tag && log.some(entry => entry.tag === tag)) return false;
+  if (points > rate.points) throw rateRefusal(limit, rate.seconds);
+  let total = points;
+  for (const entry of log) {
+    total += entry.points;
+    if (total > rate.points) {
+      throw rateRefusal(limit, Math.ceil((entry.expires_at - now) / 1000));
+    }
+  }
+  return true;
+}
+
+export async function spend(work: Work, spending: Spending): Promise<void> {
+  const { limit, key, points = 1, tag = null } = spending;
+  if (points === 0 || !(await checkAllowance(work, spending))) return;
+  const expires_at = work.now() + work.config.rates[limit].seconds * 1000;
+  await work.db
+    .insertInto('spending')
+    .values({ name: limit, key, points, tag, expires_at })
+    .execute();
+}
+
+/** Gives back what was spent under a key: all of it, or that with the tag. */
+export async function refund(
+  ctx: Context,
+  { limit, key, tag }: Spending,
+): Promise<void> {
+  await ctx.db
+    .deleteFrom('spending')
+    .where('name', '=', limit)
+    .where('key', '=', key)
+    .$if(tag !== undefined, query => query.where('tag', '=', tag ?? null))
+    .execute();
+}

@@ -1,0 +1,46 @@
+import type { Topic } from '@kith/protocol';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { groupBy } from './collections';
+import type { Tables } from './database/tables';
+import type { Work } from './transaction';
+
+/** Raises each user's rev, and tells their devices what to fetch again. */
+export async function touchUsers(
+  work: Work,
+  userIds: string[],
+  topics: Topic[],
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const users = await work.db
+    .updateTable('users')
+    .set(eb => ({ rev: eb('rev', '+', 1) }))
+    .where('id', 'in', userIds)
+    .returning(['id', 'rev'])
+    .execute();
+  work.afterCommit(() => {
+    for (const { id, rev } of users) {
+      work.realtime.emit([id], 'account.changed', { userRev: rev, topics });
+    }
+  });
+}
+
+/** Raises the rev of the matching memberships, and tells their devices to sync. */
+export async function touchMemberships(
+  work: Work,
+  which: (eb: ExpressionBuilder<Tables, 'members'>) => Expression<SqlBool>,
+): Promise<void> {
+  const members = await work.db
+    .updateTable('members')
+    .set(eb => ({ rev: eb('rev', '+', 1) }))
+    .where('departure', 'is', null)
+    .where(which)
+    .returning(['chat_id', 'user_id', 'listed'])
+    .execute();
+  const listed = members.filter(member => member.listed);
+  work.afterCommit(() => {
+    for (const [chatId, rows] of groupBy(listed, row => row.chat_id)) {
+      const userIds = rows.map(row => row.user_id);
+      work.realtime.emit(userIds, 'member.changed', { chatId });
+    }
+  });
+}

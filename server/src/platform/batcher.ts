@@ -1,0 +1,35 @@
+/**
+ * Hands what has piled up to `run`, one batch at a time and in order. `run`
+ * deals with its own failures.
+ */
+export class Batcher<T> {
+  private readonly waiting: T[] = [];
+  private running: Promise<void> | null = null;
+
+  constructor(
+    private readonly run: (batch: T[]) => Promise<void>,
+    private readonly size: number,
+  ) {}
+
+  get backlog(): number {
+    return this.waiting.length;
+  }
+
+  add(item: T): void {
+    this.waiting.push(item);
+    this.running ??= this.runAll();
+  }
+
+  async drain(): Promise<void> {
+    await this.running;
+  }
+
+  private async runAll(): Promise<void> {
+    while (this.waiting.length > 0) {
+      // Lets the rest of what the sockets hold arrive first.
+      await new Promise(setImmediate);
+      await this.run(this.waiting.splice(0, this.size));
+    }
+    this.running = null;
+  }
+}

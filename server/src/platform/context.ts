@@ -1,0 +1,63 @@
+import type { Redis } from 'ioredis';
+import { mkdirSync } from 'node:fs';
+import type { Logger } from 'pino';
+import { type Blobs, openBlobs } from './blobs';
+import type { Config } from './config';
+import { migrate } from './database/migrate';
+import { type Database, openDatabase } from './database/open';
+import { readEpoch } from './database/epoch';
+import { openLog } from './log';
+import { Realtime } from './realtime';
+import { openRedis } from './redis';
+import { loadSecrets, type Secrets } from './secrets';
+import { type CodeCourier, openCourier } from './sms';
+import { Throttle } from './throttle';
+
+/** Everything that a feature needs from outside itself. */
+export interface Context extends Omit<Database, 'close'> {
+  config: Config;
+  /** Milliseconds since 1970. Tests move it. */
+  now(): number;
+  /** Changes with a restore, which tells devices to drop their caches. */
+  epoch: string;
+  log: Logger;
+  secrets: Secrets;
+  blobs: Blobs;
+  courier: CodeCourier;
+  redis: Redis | null;
+  realtime: Realtime;
+  throttle: Throttle;
+  /** Registers a step of the shutdown. The last one registered runs first. */
+  onClose(step: () => unknown): void;
+  close(): Promise<void>;
+}
+
+export async function openContext(
+  config: Config,
+  overrides: Partial<Pick<Context, 'now' | 'courier' | 'log'>> = {},
+): Promise<Context> {
+  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
+  const log = overrides.log ?? openLog(config.logLevel);
+  const { close, ...database } = openDatabase(config, log);
+  await migrate(database.db);
+  const redis = openRedis(config, log);
+  const steps: (() => unknown)[] = [close, () => redis?.disconnect()];
+  return {
+    ...database,
+    config,
+    now: Date.now,
+    epoch: await readEpoch(database.db),
+    log,
+    secrets: loadSecrets(config),
+    blobs: openBlobs(config),
+    courier: openCourier(config),
+    redis,
+    realtime: new Realtime(),
+    throttle: new Throttle(config.rates, redis),
+    onClose: step => void steps.push(step),
+    async close() {
+      for (const step of steps.splice(0).reverse()) await step();
+    },
+    ...overrides,
+  };
+}

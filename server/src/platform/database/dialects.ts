@@ -1,0 +1,91 @@
+import {
+  type BinaryOperationNode,
+  CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+  OperatorNode,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  PrimitiveValueListNode,
+  type QueryCompiler,
+  type SelectModifierNode,
+  SqliteDialect,
+  type SqliteDialectConfig,
+  SqliteDriver,
+  SqliteQueryCompiler,
+} from 'kysely';
+
+// These let one query serve both databases. `where(column, 'in', list)` binds
+// the list as one parameter, so that it may be empty or huge and the statement
+// stays the same; `forUpdate()` is dropped for SQLite, which has one writer.
+
+function listIn(node: BinaryOperationNode): readonly unknown[] | null {
+  return OperatorNode.is(node.operator) &&
+    node.operator.operator === 'in' &&
+    PrimitiveValueListNode.is(node.rightOperand)
+    ? node.rightOperand.values
+    : null;
+}
+
+class SqliteCompiler extends SqliteQueryCompiler {
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    const list = listIn(node);
+    if (!list) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(' in (select value from json_each(');
+    this.appendValue(JSON.stringify(list));
+    this.append('))');
+  }
+
+  protected override visitSelectModifier(node: SelectModifierNode): void {
+    if (node.modifier !== 'ForUpdate') super.visitSelectModifier(node);
+  }
+}
+
+class PostgresCompiler extends PostgresQueryCompiler {
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    const list = listIn(node);
+    if (!list) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(' = any(');
+    this.appendValue(list);
+    this.append(')');
+  }
+}
+
+class ImmediateDriver extends SqliteDriver {
+  // Takes the write lock first, so that a `kith` command beside the server
+  // makes a transaction wait and not fail halfway.
+  override async beginTransaction(link: DatabaseConnection): Promise<void> {
+    await link.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // After some errors, a full disk among them, SQLite has rolled back already,
+  // and its complaint about that would hide the cause.
+  override async rollbackTransaction(link: DatabaseConnection): Promise<void> {
+    await super.rollbackTransaction(link).catch(() => {});
+  }
+}
+
+export class KithSqliteDialect extends SqliteDialect {
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly driver: Driver = new ImmediateDriver(config),
+  ) {
+    super(config);
+  }
+
+  override createDriver(): Driver {
+    return this.driver;
+  }
+
+  override createQueryCompiler(): QueryCompiler {
+    return new SqliteCompiler();
+  }
+}
+
+export class KithPostgresDialect extends PostgresDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return new PostgresCompiler();
+  }
+}

@@ -1,0 +1,64 @@
+import { Kysely } from 'kysely';
+import { join } from 'node:path';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import { KithPostgresDialect, KithSqliteDialect } from './dialects';
+import { ReaderDriver } from './readerDriver';
+import { connectSqlite } from './sqlite';
+import type { Db } from './tables';
+
+export interface Database {
+  dialect: 'sqlite' | 'postgres';
+  db: Db;
+  /** For reads that may take long, such as a search. */
+  slowReads: Db;
+  close(): Promise<void>;
+}
+
+export const sqliteFile = (dataDir: string): string =>
+  join(dataDir, 'kith.sqlite');
+
+function openPostgres(url: string, log: Logger): Database {
+  // Times and counts are 64-bit there, and all fit a number.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // Compiling a plan takes longer than any of our queries.
+    options: '-c jit=off',
+  });
+  // Unheard, a lost link would end the process. Its query fails by itself.
+  pool.on('error', err => log.warn({ err }, 'Lost a link to PostgreSQL'));
+  pool.on('connect', client => client.on('error', () => {}));
+  const db: Db = new Kysely({ dialect: new KithPostgresDialect({ pool }) });
+  return { dialect: 'postgres', db, slowReads: db, close: () => db.destroy() };
+}
+
+function openSqlite(file: string | null): Database {
+  const config = { database: connectSqlite(file ?? ':memory:') };
+  const db: Db = new Kysely({ dialect: new KithSqliteDialect(config) });
+  const slowReads: Db = file
+    ? new Kysely({
+        dialect: new KithSqliteDialect(config, new ReaderDriver(file)),
+      })
+    : db;
+  return {
+    dialect: 'sqlite',
+    db,
+    slowReads,
+    async close() {
+      if (file) await slowReads.destroy();
+      await db.destroy();
+    },
+  };
+}
+
+export function openDatabase(config: Config, log: Logger): Database {
+  if (config.databaseUrl) return openPostgres(config.databaseUrl, log);
+  return openSqlite(config.standIn ? null : sqliteFile(config.dataDir));
+}

@@ -1,0 +1,52 @@
+import cookie from '@fastify/cookie';
+import { LIMITS } from '@kith/protocol';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+} from 'fastify';
+import type { Context } from '../context';
+import { Refusal, refusalFor } from '../refusal';
+
+/** Fastify's own refusals, such as broken JSON, take the same shape as ours. */
+function translate(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return new Refusal('too_large');
+  if (error.statusCode === 404) return new Refusal('not_found');
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal('invalid', { message: error.message.slice(0, 200) });
+  }
+  return refusalFor(error);
+}
+
+export async function createHttp(ctx: Context): Promise<FastifyInstance> {
+  function refuse(err: FastifyError, _: unknown, reply: FastifyReply): void {
+    const { status, body } = translate(err);
+    if (status >= 500) ctx.log.error({ err }, 'A call failed');
+    if (body.retryAfter) reply.header('retry-after', body.retryAfter);
+    reply.status(status).type('application/json').send({ error: body });
+  }
+
+  const http = fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    bodyLimit: LIMITS.jsonBytes,
+    frameworkErrors: refuse,
+  });
+  http.setErrorHandler(refuse);
+  http.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+
+  // Many clients name the JSON type on every call, also on those with no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) =>
+      text ? parseJson(request, text, done) : done(null, undefined),
+  );
+  await http.register(cookie);
+  return http;
+}

@@ -1,0 +1,41 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { createRequire } from 'node:module';
+import { dirname, join, sep } from 'node:path';
+import { Refusal } from '../refusal';
+
+/** Serves the built browser app under /app/. */
+export async function serveWebApp(http: FastifyInstance): Promise<void> {
+  const dist = dirname(createRequire(import.meta.url).resolve('#dist/kith.js'));
+  for (const path of ['/', '/app']) {
+    http.get(path, (_, reply) => reply.redirect('/app/'));
+  }
+  await http.register(
+    async scope => {
+      await scope.register(fastifyStatic, {
+        root: join(dist, 'web'),
+        preCompressed: true,
+        cacheControl: false,
+        suppressWarning: true,
+        setHeaders(response, file) {
+          // Names in assets/ hold a hash of their contents.
+          const fixed = file.includes(`${sep}assets${sep}`);
+          response.setHeader(
+            'cache-control',
+            fixed ? 'public, max-age=31536000, immutable' : 'no-cache',
+          );
+        },
+      });
+      // Any other page is a screen, which the app finds by its address.
+      const asked = new WeakSet<object>();
+      scope.setNotFoundHandler((request, reply) => {
+        if (asked.has(request) || request.url.startsWith('/app/assets/')) {
+          throw new Refusal('not_found');
+        }
+        asked.add(request);
+        return reply.status(200).sendFile('index.html');
+      });
+    },
+    { prefix: '/app' },
+  );
+}

@@ -1,0 +1,48 @@
+import { registerAccounts } from './accounts/routes';
+import { registerChats } from './chats/routes';
+import { registerCircle } from './circle/routes';
+import { registerGoals } from './goals/routes';
+import { registerLifecycle } from './lifecycle/routes';
+import { registerMedia } from './media/routes';
+import { registerMessages } from './messages/routes';
+import type { Context } from './platform/context';
+import { createHttp } from './platform/http/create';
+import { type Api, createApi } from './platform/http/handle';
+import { serveWebApp } from './platform/http/webApp';
+import { guardSockets } from './platform/sockets';
+import { registerSearch } from './search/routes';
+import { registerWallet } from './wallet/routes';
+import { registerWishes } from './wishes/routes';
+
+const FEATURES: ((api: Api) => unknown)[] = [
+  registerAccounts,
+  registerCircle,
+  registerMedia,
+  registerChats,
+  registerMessages,
+  registerSearch,
+  registerWishes,
+  registerGoals,
+  registerWallet,
+  registerLifecycle,
+];
+
+/** Starts listening, and answers the address. Closing the context stops it. */
+export async function serve(ctx: Context): Promise<string> {
+  const http = await createHttp(ctx);
+  const { io } = ctx.realtime;
+  io.attach(http.server);
+  guardSockets(ctx);
+
+  const api = createApi(ctx, http);
+  for (const register of FEATURES) await register(api);
+  http.get('/health', async () => ({ status: 'ok' }));
+  await serveWebApp(http);
+
+  ctx.onClose(async () => {
+    io.engine.close();
+    await http.close();
+  });
+  const { host, port } = ctx.config;
+  return http.listen({ host, port, backlog: 4096 });
+}

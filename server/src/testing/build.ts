@@ -1,0 +1,3 @@
+export default async function buildServer() {
+  await import('../../../scripts/build-server.js');
+}

@@ -1,0 +1,3 @@
+import type { Api } from '../platform/http/handle';
+
+export async function registerWishes(_api: Api): Promise<void> {}
