@@ -1,10 +1,5 @@
 import { type Person, thumbnailUrl } from '@kith/protocol';
-import {
-  type RawBuilder,
-  type Selectable,
-  sql,
-  type SqlBool,
-} from 'kysely';
+import { type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
 import type { Db, Tables } from '../platform/database/tables';
 import { hasBlocked, hasInCircle } from './consent';
 

@@ -74,7 +74,8 @@ export async function sendCode(
     { limit: 'codesPerNumber', key },
     ...byAddress(ctx, 'codesPerAddress', address),
   ];
-  if (ctx.courier.delivery === 'sms') costs.push({ limit: 'smsPerDay', key: '' });
+  if (ctx.courier.delivery === 'sms')
+    costs.push({ limit: 'smsPerDay', key: '' });
   await transact(ctx, async work => {
     for (const cost of costs) await spend(work, { ...cost, tag });
   });

@@ -1,8 +1,4 @@
-import {
-  type Chat,
-  DELETED_ACCOUNT,
-  type Message,
-} from '@kith/protocol';
+import { type Chat, DELETED_ACCOUNT, type Message } from '@kith/protocol';
 import { sql } from 'kysely';
 import { isVisible, memberships } from '../access/chats';
 import { hasBlocked } from '../access/consent';

@@ -32,7 +32,10 @@ export function contentColumns({
     text,
     folded: text && foldText(text),
     mentions: mentions?.length ? JSON.stringify(mentions) : null,
-    contents: attachments.reduce((bits, { kind }) => bits | BIT_OF[kind], links),
+    contents: attachments.reduce(
+      (bits, { kind }) => bits | BIT_OF[kind],
+      links,
+    ),
   };
 }
 

@@ -71,7 +71,13 @@ export async function openDirectChat(
     await work.db
       .insertInto('members')
       .values([
-        { ...both, user_id: userId, peer_id: peerId, join_order: 0, request: 0 },
+        {
+          ...both,
+          user_id: userId,
+          peer_id: peerId,
+          join_order: 0,
+          request: 0,
+        },
         { ...both, user_id: peerId, peer_id: userId, join_order: 1, request },
       ])
       .execute();

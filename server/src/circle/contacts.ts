@@ -67,7 +67,11 @@ export async function matchContacts(
   await spend(work, { limit: 'contactHashes', key: ownerId, points, tag });
   const contacts = await work.db
     .selectFrom('users')
-    .select(['id as userId', 'phone_hash as hash', 'display_name as displayName'])
+    .select([
+      'id as userId',
+      'phone_hash as hash',
+      'display_name as displayName',
+    ])
     .where('phone_hash', 'in', hashes)
     .where('id', '!=', ownerId)
     .where('deletion_requested_at', 'is', null)

@@ -58,7 +58,11 @@ export async function storeSends(
   const stored = await findRepeats(work, sends);
   const timeline = new Timeline(work);
 
-  async function accept({ senderId, socketId, payload }: Send): Promise<Message> {
+  async function accept({
+    senderId,
+    socketId,
+    payload,
+  }: Send): Promise<Message> {
     const chat = chats.get(payload.chatId);
     if (!chat) throw new Refusal('not_a_member');
     const problem =

@@ -4,13 +4,7 @@ import { join } from 'node:path';
 import type { Config } from './config';
 
 type Purpose =
-  | 'access'
-  | 'refresh'
-  | 'download'
-  | 'code'
-  | 'phone'
-  | 'address'
-  | 'book';
+  'access' | 'refresh' | 'download' | 'code' | 'phone' | 'address' | 'book';
 
 /** Keyed hashes under the installation's one secret; no purpose's can pass for another's. */
 export interface Secrets {

@@ -1,5 +1,5 @@
-import { createRequire } from 'node:module';
 import { Piscina } from 'piscina';
+import { distPath } from './dist';
 
 /** Threads that run the built NAME.worker.ts. They start on demand and end when idle. */
 export function openWorkers<Task, Result>(
@@ -8,9 +8,7 @@ export function openWorkers<Task, Result>(
   workerData?: unknown,
 ): Piscina<Task, Result> {
   return new Piscina({
-    filename: createRequire(import.meta.url).resolve(
-      `#dist/workers/${name}.js`,
-    ),
+    filename: distPath(`workers/${name}.js`),
     minThreads: 0,
     maxThreads,
     idleTimeout: 60_000,

@@ -218,7 +218,8 @@ export class Person extends Client {
   }
 
   async messages({ id }: { id: string }, query: object = { limit: 200 }) {
-    return (await this.call('listMessages', { params: { id }, query })).messages;
+    return (await this.call('listMessages', { params: { id }, query }))
+      .messages;
   }
 
   /** The texts in a chat, without notices. */

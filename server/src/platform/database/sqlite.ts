@@ -20,5 +20,8 @@ export function connectSqlite(
     max: 600,
     memoMethod: text => sqlite.prepare(text),
   });
-  return { prepare: text => statements.memo(text), close: () => sqlite.close() };
+  return {
+    prepare: text => statements.memo(text),
+    close: () => sqlite.close(),
+  };
 }

@@ -5,6 +5,7 @@ import fastify, {
   type FastifyError,
   type FastifyInstance,
   type FastifyReply,
+  LogController,
 } from 'fastify';
 import type { Context } from '../context';
 import { Refusal, refusalFor } from '../refusal';
@@ -30,7 +31,7 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
 
   const http = fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,
     frameworkErrors: refuse,
   });

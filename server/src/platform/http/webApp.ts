@@ -1,22 +1,20 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { createRequire } from 'node:module';
-import { dirname, join, sep } from 'node:path';
+import { sep } from 'node:path';
+import { distPath } from '../dist';
 import { Refusal } from '../refusal';
 
 /** Serves the built browser app under /app/. */
 export async function serveWebApp(http: FastifyInstance): Promise<void> {
-  const dist = dirname(createRequire(import.meta.url).resolve('#dist/kith.js'));
   for (const path of ['/', '/app']) {
     http.get(path, (_, reply) => reply.redirect('/app/'));
   }
   await http.register(
     async scope => {
       await scope.register(fastifyStatic, {
-        root: join(dist, 'web'),
+        root: distPath('web'),
         preCompressed: true,
         cacheControl: false,
-        suppressWarning: true,
         setHeaders(response, file) {
           // Names in assets/ hold a hash of their contents.
           const fixed = file.includes(`${sep}assets${sep}`);
