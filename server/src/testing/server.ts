@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
 import { issueCode } from '../accounts/codes';
@@ -72,6 +73,8 @@ export class TestServer {
   /** On the same port and data. */
   async restart() {
     await this.ctx.close();
+    // Lets fetch notice that its kept-alive connections have closed.
+    await pause(50);
     await this.listen();
   }
 

@@ -1,0 +1,82 @@
+import { foldText } from '@kith/protocol';
+import fc from 'fast-check';
+import { beforeAll, expect, test } from 'vitest';
+import { useServer } from '../testing/server';
+
+const server = useServer();
+const TEXTS = [
+  'Подарок уже дома',
+  '明天去公园野餐吧',
+  'en el café',
+  'A PICNIC on Sunday',
+  '100% sure!',
+  'a_b "c" \\d\' OR 1=1',
+];
+let ana, chats;
+
+const search = query => ana.call('search', { query });
+
+beforeAll(async () => {
+  const [first, ben, cy] = await server.family('Ana', 'Ben', 'Cy');
+  ana = first;
+  chats = [await ana.direct(ben), await ana.group('Picnic', [ben])];
+  for (const text of TEXTS) await ana.say(chats[0], text);
+  await ben.say(await ben.direct(cy), 'a picnic that is not hers');
+});
+
+test.each([
+  ['подар', 0],
+  ['公园', 1],
+  ['cafe', 2],
+  ['ｐｉｃ', 3],
+  ['0%', 4],
+  ['e!', 4],
+  ['a_', 5],
+  ["\\d' or", 5],
+])('%s finds one message', async (q, at) => {
+  const { results } = await search({ q });
+  expect(results.map(message => message.text)).toEqual([TEXTS[at]]);
+});
+
+test('a query has at least two characters', async () => {
+  for (const q of ['', 'a', ' a ', '😀']) {
+    expect((await ana.try('search', { query: { q } })).status).toBe(400);
+  }
+});
+
+test('any query finds what a plain scan finds', async () => {
+  const query = fc.string({
+    unit: fc.constantFrom(...'a%_!\\en"'),
+    minLength: 2,
+    maxLength: 3,
+  });
+  await fc.assert(
+    fc.asyncProperty(query, async q => {
+      const { results } = await search({ q });
+      const expected = TEXTS.filter(text => foldText(text).includes(q));
+      expect(results.map(message => message.text).sort()).toEqual(
+        expected.sort(),
+      );
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});
+
+test('results come newest first, in pages, from all chats or one', async () => {
+  const sent = [];
+  for (let n = 0; n < 9; n++) {
+    server.advance(1000);
+    const pair = [1, 2].map(() => ana.say(chats[n % 2], `paging ${n}`));
+    sent.push(...(await Promise.all(pair)));
+  }
+  const seen = [];
+  let cursor;
+  do {
+    const page = await search({ q: 'paging', limit: 5, cursor });
+    seen.push(...page.results);
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(seen).toEqual(sent.reverse());
+  const one = await search({ q: 'paging', chatId: chats[1].id });
+  expect(one.results).toHaveLength(8);
+});
