@@ -6,9 +6,11 @@ import { registerLifecycle } from './lifecycle/routes';
 import { registerMedia } from './media/routes';
 import { registerMessages } from './messages/routes';
 import type { Context } from './platform/context';
+import { readMeta } from './platform/database/meta';
 import { createHttp } from './platform/http/create';
 import { type Api, createApi } from './platform/http/handle';
 import { serveWebApp } from './platform/http/webApp';
+import { serveMetrics } from './platform/metrics';
 import { guardSockets } from './platform/sockets';
 import { registerSearch } from './search/routes';
 import { registerWallet } from './wallet/routes';
@@ -34,15 +36,20 @@ export async function serve(ctx: Context): Promise<string> {
   io.attach(http.server);
   guardSockets(ctx);
 
+  const { host, port, metricsPort } = ctx.config;
+  if (metricsPort !== null) await serveMetrics(ctx, http, metricsPort);
+
   const api = createApi(ctx, http);
   for (const register of FEATURES) await register(api);
-  http.get('/health', async () => ({ status: 'ok' }));
+  http.get('/health', async () => {
+    await readMeta(ctx.db, 'epoch');
+    return { status: 'ok' };
+  });
   await serveWebApp(http);
 
   ctx.onClose(async () => {
     io.engine.close();
     await http.close();
   });
-  const { host, port } = ctx.config;
   return http.listen({ host, port, backlog: 4096 });
 }

@@ -1,15 +1,37 @@
+import { normalisePhone } from '@kith/protocol';
+import { readFile } from 'node:fs/promises';
+import { SetupError } from '../platform/config';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 
-/** Refuses a number that the host has shut out. Asked only once its code is proven. */
-export async function requireAdmitted(
+/** One number a line; `#` starts a comment. */
+export async function readAllowedNumbers(file: string): Promise<string[]> {
+  const lines = (await readFile(file, 'utf8')).split('\n');
+  return lines.flatMap((line, at) => {
+    const text = line.replace(/#.*/, '').trim();
+    if (!text) return [];
+    const phone = normalisePhone(text);
+    if (phone) return [phone];
+    throw new SetupError(
+      `--allowed-numbers: line ${at + 1} of ${file} is not a number with its country code`,
+    );
+  });
+}
+
+/** Why the host shuts this number out, if so. The list is read each time, so edits hold at once. */
+export async function admissionProblem(
   ctx: Context,
   phone: string,
-): Promise<void> {
+): Promise<Refusal | null> {
   const user = await ctx.db
     .selectFrom('users')
     .select('suspended_at')
     .where('phone', '=', phone)
     .executeTakeFirst();
-  if (user?.suspended_at) throw new Refusal('suspended');
+  if (user) return user.suspended_at ? new Refusal('suspended') : null;
+  const { allowedNumbers } = ctx.config;
+  const open =
+    !allowedNumbers ||
+    (await readAllowedNumbers(allowedNumbers)).includes(phone);
+  return open ? null : new Refusal('registration_closed');
 }

@@ -8,8 +8,9 @@ import {
   type Spending,
 } from '../platform/allowance';
 import type { Context } from '../platform/context';
-import { STAND_IN_CODE } from '../platform/sms';
+import { requireAllowedCountry, STAND_IN_CODE } from '../platform/sms';
 import { transact, type Work } from '../platform/transaction';
+import { admissionProblem } from './admission';
 
 export const phoneKey = (ctx: Context, phone: string): string =>
   ctx.secrets.sign('phone', phone);
@@ -68,17 +69,21 @@ export async function sendCode(
   address: string,
 ): Promise<void> {
   const key = phoneKey(ctx, phone);
+  requireAllowedCountry(ctx.config, phone);
+  // A number that is shut out gets the same answer as any, but no code.
+  const shutOut = await admissionProblem(ctx, phone);
   const tag = randomUUID();
   const costs: Spending[] = [
     { limit: 'codeResend', key },
     { limit: 'codesPerNumber', key },
     ...byAddress(ctx, 'codesPerAddress', address),
   ];
-  if (ctx.courier.delivery === 'sms')
+  if (ctx.courier.delivery === 'sms' && !shutOut)
     costs.push({ limit: 'smsPerDay', key: '' });
   await transact(ctx, async work => {
     for (const cost of costs) await spend(work, { ...cost, tag });
   });
+  if (shutOut) return;
   const code = newCode(ctx);
   try {
     await ctx.courier.send(phone, code);

@@ -6,7 +6,7 @@ import type { Api } from '../platform/http/handle';
 import { Refusal } from '../platform/refusal';
 import { accessToken } from '../platform/tokens';
 import { transact } from '../platform/transaction';
-import { requireAdmitted } from './admission';
+import { admissionProblem } from './admission';
 import { redeemCode, sendCode } from './codes';
 import { clearCookies, REFRESH_COOKIE, setCookies } from './cookies';
 import {
@@ -46,7 +46,8 @@ export function registerAccounts({ ctx, handle }: Api): void {
     const signedIn = await transact(ctx, async work => {
       // A wrong try must be committed, so it is refused only afterwards.
       if (!(await redeemCode(work, { ...body, address: request.ip }))) return;
-      await requireAdmitted(work, body.phone);
+      const problem = await admissionProblem(work, body.phone);
+      if (problem) throw problem;
       const userId = await findOrRegister(work, body.phone);
       const grant = await startSession(work, userId, body.deviceName ?? '');
       return { grant, user: await loadUser(work.db, userId) };

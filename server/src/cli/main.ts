@@ -1,27 +1,30 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { mkdtempSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { defaultConfig } from '../platform/config';
-import { openContext } from '../platform/context';
-import { serve } from '../server';
+import { version } from '../../../package.json';
+import { SetupError } from '../platform/config';
+import { code } from './code';
+import { serve } from './serve';
+import { suspend } from './suspend';
+import { users } from './users';
+
+// All that Kith writes is for its host alone.
+process.umask(0o077);
 
 program
-  .command('serve')
-  .option('--port <port>', 'port', Number, 4400)
-  .option('--data <folder>', 'data folder', './data')
-  .option('--stand-in')
-  .action(async (flags: { port: number; data: string; standIn?: boolean }) => {
-    const ctx = await openContext({
-      ...defaultConfig,
-      port: flags.port,
-      standIn: Boolean(flags.standIn),
-      dataDir: flags.standIn
-        ? mkdtempSync(join(tmpdir(), 'kith-'))
-        : flags.data,
-    });
-    console.log(`Kith is running at ${await serve(ctx)}`);
-  });
+  .name('kith')
+  .description('A private messenger for friends and family, on your own server')
+  .version(version)
+  .addHelpText(
+    'after',
+    '\nRun "kith help COMMAND" for the settings of a command.',
+  );
+for (const command of [serve, code, users, suspend]) {
+  program.addCommand(command);
+}
 
-await program.parseAsync();
+await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // An error with a code is the system's or the database's, and speaks for itself.
+  const plain = error instanceof SetupError || error.code;
+  console.error(plain ? `kith: ${error.message || error.code}` : error);
+  process.exit(1);
+});

@@ -1,22 +1,27 @@
 import { type Rate, type RateName, RATES } from '@kith/protocol';
 
+/** Each is a flag and a KITH_ variable; cli/settings.ts describes and checks them. */
 export interface Config {
   host: string;
   port: number;
-  /** Holds the SQLite file, the media and the secrets. */
   dataDir: string;
-  /** An in-memory database, a fixed code, and no limits by network address. */
   standIn: boolean;
-  /** PostgreSQL in place of SQLite. */
+  tlsCert: string | null;
+  tlsKey: string | null;
+  proxy: string[];
+  privateNetwork: boolean;
   databaseUrl: string | null;
   redisUrl: string | null;
   s3Url: string | null;
-  /** Bytes of media that one user may store. */
+  secretFile: string | null;
+  smsUrl: string | null;
+  smsCountries: string[];
+  allowedNumbers: string | null;
   quotaBytes: number;
-  /** Uploads stop when the disk has less than this free. */
   reserveBytes: number;
   rates: Record<RateName, Rate>;
   sentryDsn: string | null;
+  metricsPort: number | null;
   logLevel: string;
 }
 
@@ -25,12 +30,24 @@ export const defaultConfig: Config = {
   port: 4400,
   dataDir: './data',
   standIn: false,
+  tlsCert: null,
+  tlsKey: null,
+  proxy: [],
+  privateNetwork: false,
   databaseUrl: null,
   redisUrl: null,
   s3Url: null,
+  secretFile: null,
+  smsUrl: null,
+  smsCountries: [],
+  allowedNumbers: null,
   quotaBytes: 10 * 1024 ** 3,
   reserveBytes: 1024 ** 3,
   rates: RATES,
   sentryDsn: null,
+  metricsPort: null,
   logLevel: 'info',
 };
+
+/** Something that the host must put right. It is printed without a stack. */
+export class SetupError extends Error {}

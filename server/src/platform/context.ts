@@ -5,10 +5,10 @@ import { type Blobs, openBlobs } from './blobs';
 import type { Config } from './config';
 import { migrate } from './database/migrate';
 import { type Database, openDatabase } from './database/open';
-import { readEpoch } from './database/epoch';
+import { readMeta } from './database/meta';
 import { openLog } from './log';
 import { Realtime } from './realtime';
-import { openRedis } from './redis';
+import { joinCluster } from './redis';
 import { loadSecrets, type Secrets } from './secrets';
 import { type CodeCourier, openCourier } from './sms';
 import { Throttle } from './throttle';
@@ -39,20 +39,23 @@ export async function openContext(
   mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
   const log = overrides.log ?? openLog(config.logLevel);
   const { close, ...database } = openDatabase(config, log);
-  await migrate(database.db);
-  const redis = openRedis(config, log);
-  const steps: (() => unknown)[] = [close, () => redis?.disconnect()];
+  await migrate(database, config.dataDir);
+  const secrets = await loadSecrets(config, database.db);
+  const realtime = new Realtime();
+  const cluster = await joinCluster(config, realtime, log);
+  const redis = cluster?.redis ?? null;
+  const steps: (() => unknown)[] = [close, () => cluster?.leave()];
   return {
     ...database,
     config,
     now: Date.now,
-    epoch: await readEpoch(database.db),
+    epoch: await readMeta(database.db, 'epoch'),
     log,
-    secrets: loadSecrets(config),
+    secrets,
     blobs: openBlobs(config),
-    courier: openCourier(config),
+    courier: openCourier(config, log),
     redis,
-    realtime: new Realtime(),
+    realtime,
     throttle: new Throttle(config.rates, redis),
     onClose: step => void steps.push(step),
     async close() {

@@ -1,10 +1,19 @@
 import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Config } from './config';
+import { type Config, SetupError } from './config';
+import { readMeta, writeMeta } from './database/meta';
+import type { Db } from './database/tables';
 
 type Purpose =
-  'access' | 'refresh' | 'download' | 'code' | 'phone' | 'address' | 'book';
+  | 'access'
+  | 'refresh'
+  | 'download'
+  | 'code'
+  | 'phone'
+  | 'address'
+  | 'book'
+  | 'fingerprint';
 
 /** Keyed hashes under the installation's one secret; no purpose's can pass for another's. */
 export interface Secrets {
@@ -12,17 +21,31 @@ export interface Secrets {
   verify(purpose: Purpose, value: string, signature: string): boolean;
 }
 
-export function loadSecrets(config: Config): Secrets {
-  const file = join(config.dataDir, 'secret');
-  if (!existsSync(file)) {
-    writeFileSync(file, randomBytes(32).toString('hex'), {
-      mode: 0o600,
-      flush: true,
-    });
+const MINIMUM_LENGTH = 32;
+
+export const secretPath = (config: Config): string =>
+  config.secretFile ?? join(config.dataDir, 'secret');
+
+/** Makes the secret on first run, and afterwards refuses any but the database's own. */
+export async function loadSecrets(config: Config, db: Db): Promise<Secrets> {
+  const file = secretPath(config);
+  if (!existsSync(file) && !(await readMeta(db, 'fingerprint'))) {
+    const fresh = randomBytes(32).toString('hex');
+    writeFileSync(file, fresh, { mode: 0o600, flush: true });
   }
-  const key = readFileSync(file, 'utf8').trim();
+  const key = existsSync(file) ? readFileSync(file, 'utf8').trim() : '';
   const sign: Secrets['sign'] = (purpose, value) =>
     createHmac('sha256', key).update(`${purpose}:${value}`).digest('base64url');
+
+  const fingerprint = sign('fingerprint', '');
+  if (key.length >= MINIMUM_LENGTH) {
+    await writeMeta(db, 'fingerprint', fingerprint, { replace: false });
+  }
+  if ((await readMeta(db, 'fingerprint')) !== fingerprint) {
+    throw new SetupError(
+      `${file} is not the secret of this database (${MINIMUM_LENGTH} characters or more). Copy it from the first server, or name it with --secret-file`,
+    );
+  }
   return {
     sign,
     verify(purpose, value, signature) {

@@ -7,8 +7,10 @@ import fastify, {
   type FastifyReply,
   LogController,
 } from 'fastify';
+import { readFileSync } from 'node:fs';
 import type { Context } from '../context';
 import { Refusal, refusalFor } from '../refusal';
+import { setSecurityHeaders } from './headers';
 
 /** Fastify's own refusals, such as broken JSON, take the same shape as ours. */
 function translate(error: FastifyError): Refusal {
@@ -29,7 +31,14 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
     reply.status(status).type('application/json').send({ error: body });
   }
 
+  const { tlsCert, tlsKey, proxy } = ctx.config;
+  const tls =
+    tlsCert && tlsKey
+      ? { https: { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) } }
+      : undefined;
   const http = fastify({
+    ...(tls as object),
+    trustProxy: proxy.length > 0 && proxy,
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,
@@ -49,5 +58,6 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
       text ? parseJson(request, text, done) : done(null, undefined),
   );
   await http.register(cookie);
+  await setSecurityHeaders(http, ctx.config);
   return http;
 }

@@ -1,0 +1,35 @@
+import { normalisePhone } from '@kith/protocol';
+import { Command } from 'commander';
+import { existsSync } from 'node:fs';
+import { SetupError } from '../platform/config';
+import { type Context, openContext } from '../platform/context';
+import { sqliteFile } from '../platform/database/open';
+import { requireProtectedLinks } from './safety';
+import { configOf, DATA_SETTINGS, labelOf, withSettings } from './settings';
+
+/** A command that works on an installation's data, also while it is being served. */
+export const dataCommand = (name: string, description: string): Command =>
+  withSettings(new Command(name).description(description), DATA_SETTINGS);
+
+export async function onData(
+  command: Command,
+  job: (ctx: Context) => Promise<void>,
+): Promise<void> {
+  const config = configOf(command);
+  requireProtectedLinks(config);
+  if (!config.databaseUrl && !existsSync(sqliteFile(config.dataDir))) {
+    throw new SetupError(
+      `There is no Kith data in ${config.dataDir}. Check ${labelOf('dataDir')}, or run "kith serve" first`,
+    );
+  }
+  const ctx = await openContext(config);
+  await job(ctx).finally(() => ctx.close());
+}
+
+export function phoneArgument(text: string): string {
+  const phone = normalisePhone(text);
+  if (phone) return phone;
+  throw new SetupError(
+    `"${text}" is not a phone number with its country code, such as +12025550143`,
+  );
+}

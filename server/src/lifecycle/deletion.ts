@@ -1,0 +1,24 @@
+import { endSessions } from '../accounts/sessions';
+import { announceProfile } from '../accounts/users';
+import { leaveAllChats } from '../chats/departure';
+import type { Work } from '../platform/transaction';
+
+/** What happens at once. The number is free again; the purge erases the rest. */
+export async function deleteAccount(work: Work, userId: string): Promise<void> {
+  const { numUpdatedRows } = await work.db
+    .updateTable('users')
+    .set({
+      deletion_requested_at: work.now(),
+      phone: null,
+      phone_hash: null,
+      display_name: null,
+      avatar_id: null,
+    })
+    .where('id', '=', userId)
+    .where('deletion_requested_at', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return;
+  await announceProfile(work, userId);
+  await leaveAllChats(work, userId);
+  await endSessions(work, userId);
+}
