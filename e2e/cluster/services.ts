@@ -1,0 +1,94 @@
+// Throwaway servers on free loopback ports.
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { chownSync, existsSync, readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import pg from 'pg';
+import { freePort, scratchFolder, Service } from './processes';
+
+export type Reachable = Service & { url: string };
+
+export const KITH = fileURLToPath(
+  new URL('../../dist/kith.js', import.meta.url),
+);
+
+/** `kith serve` from the build, with these flags. */
+export async function startKith(flags: string[]): Promise<Reachable> {
+  const port = await freePort();
+  const command = [process.execPath, KITH, 'serve', `--port=${port}`, ...flags];
+  const service = await new Service(command, /Kith is running/).start();
+  return Object.assign(service, { url: `http://127.0.0.1:${port}` });
+}
+
+/** Debian keeps PostgreSQL's programs off the PATH. */
+function postgresProgram(name: string): string {
+  const versions = '/usr/lib/postgresql';
+  const installed = (existsSync(versions) ? readdirSync(versions) : [])
+    .map(version => `${versions}/${version}/bin/${name}`)
+    .findLast(path => existsSync(path));
+  return installed ?? name;
+}
+
+export type Postgres = Reachable & { freshDatabase(): Promise<string> };
+
+export async function startPostgres(
+  settings: string[] = [],
+): Promise<Postgres> {
+  const folder = scratchFolder('postgres');
+  // PostgreSQL will not run as root.
+  const id = (flag: string): number =>
+    Number(execFileSync('id', [flag, 'postgres']));
+  const user =
+    process.getuid?.() === 0 ? { uid: id('-u'), gid: id('-g') } : null;
+  if (user) chownSync(folder, user.uid, user.gid);
+  const options = { ...user, cwd: folder };
+  execFileSync(
+    postgresProgram('initdb'),
+    [
+      '-D',
+      folder,
+      '-U',
+      'postgres',
+      '-A',
+      'trust',
+      '-E',
+      'UTF8',
+      '--no-locale',
+      '-N',
+    ],
+    options,
+  );
+  const port = await freePort();
+  const all = [
+    'listen_addresses=127.0.0.1',
+    `port=${port}`,
+    'unix_socket_directories=',
+    ...settings,
+  ];
+  const service = await new Service(
+    [postgresProgram('postgres'), '-D', folder, ...all.map(one => `--${one}`)],
+    /ready to accept connections/,
+    // An immediate shutdown: the next start recovers as from a crash.
+    { ...options, quit: 'SIGQUIT' },
+  ).start();
+  const server = `postgres://postgres@127.0.0.1:${port}`;
+  return Object.assign(service, {
+    url: `${server}/postgres`,
+    async freshDatabase() {
+      const name = `kith_${randomUUID().replaceAll('-', '')}`;
+      const admin = new pg.Client(`${server}/postgres`);
+      await admin.connect();
+      await admin.query(`create database ${name}`).finally(() => admin.end());
+      return `${server}/${name}`;
+    },
+  });
+}
+
+export async function startRedis(): Promise<Reachable> {
+  const port = await freePort();
+  const service = await new Service(
+    ['redis-server', '--bind', '127.0.0.1', '--port', `${port}`, '--save', ''],
+    /Ready to accept connections/,
+  ).start();
+  return Object.assign(service, { url: `redis://127.0.0.1:${port}` });
+}
