@@ -1,1 +1,5 @@
-export {};
+export { LIST_LIMITS } from './api/lists';
+export * from './rules/barcodes';
+export * from './rules/calendar';
+export * from './rules/decimals';
+export * from './rules/progress';
