@@ -1,3 +1,48 @@
+import { routes } from '@kith/protocol';
 import type { Api } from '../platform/http/handle';
+import { transact } from '../platform/transaction';
+import { createGoal, deleteGoal, markStep, updateGoal } from './changes';
+import { addEntry, deleteEntry, updateEntry } from './entries';
+import { getGoal, listAchievements, listGoals } from './views';
 
-export async function registerGoals(_api: Api): Promise<void> {}
+export function registerGoals({ ctx, handle }: Api): void {
+  handle(routes.createGoal, ({ userId, body }) =>
+    transact(ctx, work => createGoal(work, userId, body)),
+  );
+
+  handle(routes.listGoals, async ({ userId }) => ({
+    goals: await listGoals(ctx, userId),
+  }));
+
+  handle(routes.listAchievements, async ({ userId }) => ({
+    goals: await listAchievements(ctx, userId),
+  }));
+
+  handle(routes.getGoal, ({ userId, params }) =>
+    getGoal(ctx, userId, params.id),
+  );
+
+  handle(routes.updateGoal, ({ userId, params, body }) =>
+    transact(ctx, work => updateGoal(work, userId, params.id, body)),
+  );
+
+  handle(routes.deleteGoal, ({ userId, params }) =>
+    transact(ctx, work => deleteGoal(work, userId, params.id)),
+  );
+
+  handle(routes.markGoalStep, ({ userId, params, body }) =>
+    transact(ctx, work => markStep(work, userId, params, body.done)),
+  );
+
+  handle(routes.addGoalEntry, ({ userId, params, body }) =>
+    transact(ctx, work => addEntry(work, userId, params.id, body)),
+  );
+
+  handle(routes.updateGoalEntry, ({ userId, params, body }) =>
+    transact(ctx, work => updateEntry(work, userId, params, body)),
+  );
+
+  handle(routes.deleteGoalEntry, ({ userId, params }) =>
+    transact(ctx, work => deleteEntry(work, userId, params)),
+  );
+}

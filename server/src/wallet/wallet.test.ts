@@ -1,0 +1,110 @@
+import { LIST_LIMITS } from '@kith/protocol';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { useServer } from '../testing/server';
+
+const server = useServer();
+
+const SHOP = { name: 'Grocer', issuer: 'Co-op', type: 'loyalty' };
+const BANK = { type: 'bank', last4: '0042' };
+const VISA = '4111 1111 1111 1111';
+const ean = code => ({ code, codeFormat: 'ean13' });
+
+const add = (person, more = {}) =>
+  person.call('createCard', { body: { ...SHOP, ...more } });
+const change = (person, { id }, body) =>
+  person.try('updateCard', { params: { id }, body });
+const cards = async person => (await person.call('listCards')).cards;
+const names = async person => (await cards(person)).map(card => card.name);
+
+test('favourites come first, and the rest keep the order given', async () => {
+  const ana = await server.person('Ana');
+  const a = await add(ana, { name: 'A' });
+  const b = await add(ana, { name: 'B' });
+  const c = await add(ana, { name: 'C' });
+  await add(ana, { name: 'D', favourite: true });
+  await ana.call('orderCards', { body: { ids: [c.id, a.id] } });
+  expect(await names(ana)).toEqual(['D', 'C', 'B', 'A']);
+  await change(ana, b, { favourite: true });
+  await ana.call('deleteCard', { params: { id: c.id } });
+  expect(await names(ana)).toEqual(['B', 'D', 'A']);
+});
+
+test('codes and last digits are kept to the letter', async () => {
+  const ana = await server.person('Ana');
+  expect((await add(ana, BANK)).last4).toBe('0042');
+  expect((await add(ana, ean('2 001234 567893'))).code).toBe('2001234567893');
+  const mixed = { code: 'k0712000345', codeFormat: 'code128' };
+  expect(await add(ana, mixed)).toMatchObject(mixed);
+});
+
+test.each([
+  [ean('2001234567890'), 'code', 'invalid.eanCheckDigit'],
+  [ean('200123456789'), 'code', 'invalid.eanTooShort'],
+  [{ code: 'café', codeFormat: 'code128' }, 'code', 'invalid.code128'],
+  [{ ...BANK, last4: '042' }, 'last4', 'invalid.last4'],
+  [{ type: 'bank' }, 'last4', 'invalid.last4'],
+  [{ ...BANK, code: '123' }, 'code', 'invalid.notForBank'],
+  [{ ...BANK, photoId: randomUUID() }, 'photoId', 'invalid.notForBank'],
+  [{ last4: '0042' }, 'last4', 'invalid.bankOnly'],
+  [{ ...BANK, last4: VISA }, 'last4', 'invalid.paymentCard'],
+  [{ name: `My ${VISA} 12/29` }, 'name', 'invalid.paymentCard'],
+  [{ issuer: VISA }, 'issuer', 'invalid.paymentCard'],
+  [{ code: VISA }, 'code', 'invalid.paymentCard'],
+  [{ colour: VISA }, 'colour', 'invalid.colour'],
+])('%o is refused, new or as a change', async (fields, field, issue) => {
+  const ana = await server.person('Ana');
+  const card = await add(ana);
+  for (const { status, body } of [
+    await ana.try('createCard', { body: { ...SHOP, ...fields } }),
+    await change(ana, card, fields),
+  ]) {
+    expect([status, body.error]).toMatchObject([400, { field, issue }]);
+    expect(JSON.stringify(body)).not.toContain('4111');
+  }
+  expect(await cards(ana)).toEqual([card]);
+});
+
+test('a card that becomes a bank card loses its code, and back, its digits', async () => {
+  const ana = await server.person('Ana');
+  const card = await add(ana, ean('2001234567893'));
+  expect((await change(ana, card, BANK)).body.code).toBeNull();
+  expect((await change(ana, card, { type: 'other' })).body).toMatchObject({
+    code: null,
+    last4: null,
+  });
+});
+
+test('only its owner reaches a card', async () => {
+  const [ana, ben] = await server.family('Ana', 'Ben');
+  const card = await add(ana);
+  const answers = [
+    await change(ben, card, { name: 'Mine' }),
+    await ben.try('deleteCard', { params: { id: card.id } }),
+    await ben.try('orderCards', { body: { ids: [card.id] } }),
+  ];
+  expect(answers.map(answer => answer.status)).toEqual([404, 404, 404]);
+  expect([await cards(ana), await cards(ben)]).toEqual([[card], []]);
+});
+
+test('a full wallet refuses a new card, but not the retry of its last', async () => {
+  const ana = await server.person('Ana');
+  const clientId = randomUUID();
+  const { id } = await add(ana, { clientId });
+  const { db } = server.ctx;
+  const row = await db
+    .selectFrom('cards')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const copies = Array.from({ length: LIST_LIMITS.cards - 1 }, () => ({
+    ...row,
+    id: randomUUID(),
+    client_id: null,
+  }));
+  while (copies.length) {
+    await db.insertInto('cards').values(copies.splice(0, 500)).execute();
+  }
+  await expect(add(ana)).rejects.toThrow('too_many_cards');
+  expect((await add(ana, { clientId })).id).toBe(id);
+});

@@ -1,0 +1,105 @@
+import type { LostReservation, Wish } from '@kith/protocol';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import { photoUrl } from '../access/people';
+import { isWishVisibleTo } from '../access/wishes';
+import { groupBy } from '../platform/collections';
+import type { Db, Tables } from '../platform/database/tables';
+import { Refusal } from '../platform/refusal';
+import { isoTime } from '../platform/time';
+
+/** The matching wishes that a user may see, as they see them, newest first. */
+async function wishesFor(
+  db: Db,
+  userId: string,
+  which: ExpressionOrFactory<Tables, 'wishes', SqlBool>,
+): Promise<Wish[]> {
+  const rows = await db
+    .selectFrom('wishes')
+    .where(which)
+    .where(isWishVisibleTo(userId))
+    .leftJoin('wish_reservations as held', 'held.wish_id', 'wishes.id')
+    .selectAll('wishes')
+    .select('held.user_id as reserver_id')
+    .orderBy('wishes.owner_id')
+    .orderBy('wishes.sort_order', 'desc')
+    .execute();
+  const ownSelected = rows
+    .filter(row => row.owner_id === userId && row.visibility === 'selected')
+    .map(row => row.id);
+  const viewers = groupBy(
+    await db
+      .selectFrom('wish_viewers')
+      .selectAll()
+      .where('wish_id', 'in', ownSelected)
+      .execute(),
+    viewer => viewer.wish_id,
+  );
+  return rows.map(row => ({
+    id: row.id,
+    ownerId: row.owner_id,
+    title: row.title,
+    note: row.note,
+    link: row.link,
+    priceEstimate: row.price_estimate,
+    currency: row.currency,
+    photoId: row.photo_id,
+    photoUrl: photoUrl(row.photo_id),
+    visibility: row.visibility,
+    visibleTo: viewers.get(row.id)?.map(viewer => viewer.user_id) ?? [],
+    state: row.fulfilled_at
+      ? 'fulfilled'
+      : row.reserver_id
+        ? 'reserved'
+        : 'open',
+    reservedByMe: row.reserver_id === userId,
+    fulfilledAt: row.fulfilled_at ? isoTime(row.fulfilled_at) : null,
+    createdAt: isoTime(row.created_at),
+  }));
+}
+
+export async function requireWish(
+  db: Db,
+  userId: string,
+  id: string,
+): Promise<Wish> {
+  const [wish] = await wishesFor(db, userId, eb => eb('wishes.id', '=', id));
+  if (!wish) throw new Refusal('wish_unavailable');
+  return wish;
+}
+
+export const listOwnWishes = (db: Db, userId: string): Promise<Wish[]> =>
+  wishesFor(db, userId, eb => eb('wishes.owner_id', '=', userId));
+
+/** Only of owners in the user's own Circle, so that a stranger cannot advertise here. */
+export const listFriendsWishes = (db: Db, userId: string): Promise<Wish[]> =>
+  wishesFor(db, userId, eb =>
+    eb(
+      'wishes.owner_id',
+      'in',
+      db
+        .selectFrom('contacts')
+        .select('user_id')
+        .where('owner_id', '=', userId),
+    ),
+  );
+
+export const listLostReservations = (
+  db: Db,
+  userId: string,
+): Promise<LostReservation[]> =>
+  db
+    .selectFrom('wish_reservations as held')
+    .select(['wish_id as wishId', 'owner_id as ownerId', 'title'])
+    .where('user_id', '=', userId)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('wishes')
+            .select('id')
+            .whereRef('wishes.id', '=', 'held.wish_id')
+            .where(isWishVisibleTo(userId)),
+        ),
+      ),
+    )
+    .orderBy('title')
+    .execute();
