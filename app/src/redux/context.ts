@@ -1,0 +1,23 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Http } from '../services/http';
+import type { Platform } from '../services/platform';
+import type { RootState } from './state';
+
+export interface StoreAccess {
+  getState(): RootState;
+  dispatch: ThunkDispatch<RootState, unknown, UnknownAction>;
+  subscribe(listener: () => void): () => void;
+}
+
+/** What each part of the engine works with during one sign-in. */
+export interface SyncContext extends StoreAccess {
+  platform: Platform;
+  http: Http;
+  userId: string;
+  /** Aborts when the sign-in ends. After that, `dispatch` does nothing. */
+  signal: AbortSignal;
+  /** Resolves after the time, or as soon as the signal aborts. */
+  wait(ms: number, signal?: AbortSignal): Promise<void>;
+  /** Runs when the sign-in ends. */
+  onEnd(cleanUp: () => void): void;
+}

@@ -1,0 +1,249 @@
+import { Chat, routes, User, type Route, type Topic } from '@kith/protocol';
+import { FailureError } from '../services/failure';
+import { createHttp, type Http } from '../services/http';
+import type { Platform } from '../services/platform';
+import { request } from '../services/request';
+import { inBackground, JobQueue, pause } from '../services/scheduling';
+import { parseServerAddress } from '../services/serverAddress';
+import type { Records } from '../services/storage/records';
+import { Tokens } from '../services/tokens';
+import { api, type Caller } from './api';
+import type { StoreAccess, SyncContext } from './context';
+import { accountCleared } from './events';
+import { uploadProgressed } from './features/outbox/outboxSlice';
+import { farewell } from './features/session/farewell';
+import {
+  addressSet,
+  signedIn,
+  userChanged,
+} from './features/session/sessionSlice';
+import { startLiveSession, type LiveSession } from './liveSession';
+import { Persistence } from './persistence';
+
+type Ending = { keepUnsent: boolean };
+
+interface TabMessage {
+  records?: Records;
+  progress?: Parameters<typeof uploadProgressed>[0];
+  signedIn?: true;
+  ended?: Ending;
+}
+
+const ADDRESS_KEY = 'serverAddress';
+/** Signing out does not wait long for a server that is out of reach. */
+const SIGN_OUT_MS = 4000;
+
+/** Starts and ends sign-ins. Thunks get it as their extra argument. */
+export class Engine implements Caller {
+  readonly http: Http;
+  persistence!: Persistence;
+  live: LiveSession | null = null;
+  private store!: StoreAccess;
+  private tokens: Tokens | null = null;
+  private readonly steps = new JobQueue();
+  private readonly watchers: (() => void)[] = [];
+
+  constructor(readonly platform: Platform) {
+    this.http = createHttp({
+      address: () => this.session.address,
+      tokens: () => this.tokens,
+    });
+  }
+
+  attach(store: StoreAccess): void {
+    this.store = store;
+    this.persistence = new Persistence(store, this.platform);
+  }
+
+  /** Opens from the device alone. */
+  start(): Promise<void> {
+    const { tabs, foreground, preferences, defaultAddress } = this.platform;
+    return this.inTurn('start', async () => {
+      if (this.session.status !== 'starting') return;
+      const address = preferences.get(ADDRESS_KEY) ?? defaultAddress;
+      this.store.dispatch(addressSet(address));
+      this.watchers.push(
+        tabs.listen(message => this.hear(message as TabMessage)),
+        foreground.watch(() => inBackground(this.persistence.flush())),
+      );
+      await this.restore();
+    });
+  }
+
+  /** Lets go of sockets, timers and locks, and leaves the device as it is. */
+  stop(): void {
+    this.watchers.splice(0).forEach(unwatch => unwatch());
+    this.halt();
+  }
+
+  async setAddress(text: string): Promise<void> {
+    const address = parseServerAddress(text, this.platform.allowsPlainHttp);
+    if (address === this.session.address) return;
+    const answer = await request(routes.getSettings, {}, { address }).catch(
+      () => null,
+    );
+    if (!answer?.codeDelivery) throw new FailureError('invalid_address');
+    if (this.tokens) await this.signOut();
+    this.platform.preferences.set(ADDRESS_KEY, address);
+    this.store.dispatch(addressSet(address));
+    this.store.dispatch(api.util.resetApiState());
+  }
+
+  signIn(proof: { phone: string; code: string }): Promise<void> {
+    const { platform } = this;
+    return this.inTurn(`sign in ${proof.code}`, async () => {
+      if (this.tokens) return;
+      const { address, saved } = this.session;
+      const deviceName = platform.deviceName();
+      const body = { ...proof, deviceName, cookie: !platform.keychain };
+      const answer = await request(routes.verifyCode, { body }, { address });
+      const { user } = answer;
+      farewell.forget(platform);
+      const { owner } = saved;
+      if (owner && (owner.userId !== user.id || owner.address !== address)) {
+        await this.wipe({ keepUnsent: false });
+      }
+      this.run(await Tokens.issue(platform, address, answer), user);
+      await this.persistence.flush().catch(() => {});
+      platform.tabs.post({ signedIn: true });
+    });
+  }
+
+  async signOut(): Promise<void> {
+    const { tokens, platform } = this;
+    if (tokens) {
+      // The server cuts the socket, which must not look like an expiry.
+      tokens.onExpired = () => {};
+      farewell.owe(platform);
+      await Promise.race([
+        this.http.call(routes.signOut).then(() => farewell.forget(platform)),
+        pause(SIGN_OUT_MS, tokens.signal),
+      ]).catch(() => {});
+    }
+    await this.end({ keepUnsent: false });
+  }
+
+  async deleteAccount(): Promise<void> {
+    const { tokens, http } = this;
+    // Not tied to the sign-in, whose end can be heard before this answer.
+    await http.authorized(token =>
+      request(routes.deleteMe, {}, { address: tokens!.address, token }),
+    );
+    await this.end({ keepUnsent: false });
+  }
+
+  async call(route: Route, input: unknown, changes: Topic[]): Promise<unknown> {
+    const answer: unknown = await this.http.call(
+      route,
+      ...([input] as never as []),
+    );
+    if (route.response === Chat) this.live?.summaries.accept([answer as Chat]);
+    else if (route.response === User) {
+      this.store.dispatch(userChanged(answer as User));
+    } else if (changes.includes('chats') || changes.includes('blocks')) {
+      await this.live?.account.sync().catch(() => {});
+    }
+    return answer;
+  }
+
+  private get session() {
+    return this.store.getState().session;
+  }
+
+  private inTurn(name: string, step: () => Promise<void>) {
+    return this.steps.run('session', name, step);
+  }
+
+  private async restore() {
+    const { address } = this.session;
+    let tokens: Tokens | null = null;
+    try {
+      await this.persistence.load();
+      const { user, owner } = this.session.saved;
+      if (user && owner?.address === address) {
+        tokens = await Tokens.restore(this.platform, address);
+      }
+    } catch {
+      // What cannot be read now may be readable later, so nothing is wiped.
+      return this.reset({ keepUnsent: true });
+    }
+    const { user } = this.session.saved;
+    if (tokens && user) return this.run(tokens, user);
+    await this.wipe({ keepUnsent: true });
+    inBackground(farewell.pay(this.platform, address));
+  }
+
+  private run(tokens: Tokens, user: User) {
+    const { store, platform } = this;
+    const { signal } = tokens;
+    const guarded = (action: never) => signal.aborted || store.dispatch(action);
+    const context: SyncContext = {
+      getState: store.getState,
+      subscribe: store.subscribe,
+      dispatch: guarded as StoreAccess['dispatch'],
+      platform,
+      http: createHttp({ address: () => tokens.address, tokens: () => tokens }),
+      userId: user.id,
+      signal,
+      wait: (ms, until = signal) =>
+        pause(ms * (platform.timeScale ?? 1), until),
+      onEnd: cleanUp => signal.addEventListener('abort', () => cleanUp()),
+    };
+    tokens.onExpired = () => inBackground(this.end({ keepUnsent: true }));
+    this.tokens = tokens;
+    this.live = startLiveSession(context, tokens);
+    store.dispatch(signedIn(user));
+  }
+
+  private halt() {
+    this.tokens?.end();
+    this.tokens = null;
+    this.live = null;
+  }
+
+  private end(ending: Ending) {
+    this.platform.tabs.post({ ended: ending });
+    return this.endHere(ending);
+  }
+
+  private endHere(ending: Ending) {
+    this.halt();
+    return this.inTurn(`end ${ending.keepUnsent}`, () => this.wipe(ending));
+  }
+
+  private reset(ending: Ending) {
+    this.halt();
+    this.persistence.unrecorded(() =>
+      this.store.dispatch(accountCleared(ending)),
+    );
+    this.store.dispatch(api.util.resetApiState());
+  }
+
+  private async wipe(ending: Ending) {
+    const { platform, persistence, store } = this;
+    const hadUser = this.session.saved.user !== undefined;
+    store.dispatch(accountCleared(ending));
+    store.dispatch(api.util.resetApiState());
+    const files = this.session.saved.owner === undefined;
+    await Promise.allSettled([
+      Tokens.erase(platform),
+      persistence
+        .flush()
+        .finally(() => !ending.keepUnsent && persistence.clear()),
+      (hadUser || !ending.keepUnsent) && platform.wipe({ files }),
+    ]);
+  }
+
+  private hear({ records, progress, signedIn: joined, ended }: TabMessage) {
+    if (records && this.session.saved.owner) this.persistence.absorb(records);
+    if (progress) this.store.dispatch(uploadProgressed(progress));
+    if (ended) inBackground(this.endHere(ended));
+    if (joined) {
+      const rejoin = () => {
+        this.reset({ keepUnsent: false });
+        return this.restore();
+      };
+      inBackground(this.inTurn('rejoin', rejoin));
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import type { Chat, Message, ServerEvent } from '@kith/protocol';
+import { createAction } from '@reduxjs/toolkit';
+import { parseRecordKey, type Records } from '../services/storage/records';
+
+/** Unread messages from others that this device has just learnt of. */
+export const messagesArrived = createAction<{
+  chatId: string;
+  messages: Message[];
+}>('events/messagesArrived');
+
+/** The user signed in on another device. */
+export const sessionStarted = createAction<ServerEvent<'session.started'>>(
+  'events/sessionStarted',
+);
+
+/** Summaries that the server confirmed, and chats that the user no longer has. */
+export const chatsChanged = createAction<{
+  chats: Chat[];
+  removedIds?: string[];
+}>('events/chatsChanged');
+
+/** The server was restored from a backup, so no cached chat can be trusted. */
+export const epochChanged = createAction('events/epochChanged');
+
+/** Empties the store. An expired sign-in keeps what its user has yet to send. */
+export const accountCleared = createAction<{ keepUnsent: boolean }>(
+  'events/accountCleared',
+);
+
+/** Records read from the device, or written by another tab. */
+export const recordsRead = createAction<Records>('events/recordsRead');
+
+/** Copies one table's part of `recordsRead` into its slice. */
+export function readTable<T>(
+  records: Records,
+  name: string,
+  rows: Record<string, T>,
+): void {
+  for (const [key, value] of Object.entries(records)) {
+    const { table, id } = parseRecordKey(key);
+    if (table !== name) continue;
+    if (value === null) delete rows[id];
+    // Frozen, so that Immer does not walk every cached message at start.
+    else rows[id] = Object.freeze(value) as T;
+  }
+}

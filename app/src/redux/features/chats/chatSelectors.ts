@@ -1,0 +1,93 @@
+import { lastActiveAt, type Chat, type Message } from '@kith/protocol';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createListSelector } from '../../stableList';
+import type { RootState } from '../../state';
+import { shownMessages } from '../messages/messageSelectors';
+import {
+  selectPendingChanges,
+  withPendingChanges,
+} from '../outbox/outboxSelectors';
+import { selectUserId } from '../session/sessionSelectors';
+
+const selectById = (state: RootState) => state.chats.byId;
+
+// ISO timestamps sort as text.
+function latestFirst(a: Chat, b: Chat): number {
+  const [first, second] = [lastActiveAt(a), lastActiveAt(b)];
+  if (first === second) return a.id < b.id ? -1 : 1;
+  return first > second ? -1 : 1;
+}
+
+/** Chats and requests, latest message first. */
+export const selectChatsByActivity = createSelector([selectById], byId =>
+  Object.values(byId).sort(latestFirst),
+);
+
+/** Pinned chats first. Requests are left out. */
+export const selectChatIds = createListSelector(
+  [selectChatsByActivity],
+  chats =>
+    chats
+      .filter(chat => !chat.request)
+      .sort((a, b) => Number(b.pinned) - Number(a.pinned))
+      .map(chat => chat.id),
+);
+
+export const selectRequestIds = createListSelector(
+  [selectChatsByActivity],
+  chats => chats.filter(chat => chat.request).map(chat => chat.id),
+);
+
+/** Exact once all is read; until the server confirms a partial read, an upper bound. */
+const unreadAfter = (chat: Chat, readSeq = 0) =>
+  Math.max(0, Math.min(chat.unreadCount, chat.lastSeq - readSeq));
+
+const amended = weakMapMemoize(
+  (chat: Chat, lastMessage: Message | null, readSeq = chat.lastReadSeq) => ({
+    ...chat,
+    lastMessage,
+    lastReadSeq: readSeq,
+    unreadCount: unreadAfter(chat, readSeq),
+  }),
+);
+
+function shownLastMessage(state: RootState, { id, lastMessage }: Chat) {
+  const changes = selectPendingChanges(state);
+  if (!lastMessage || changes.length === 0) return lastMessage;
+  const userId = selectUserId(state);
+  const cached = state.messages.byChat[id]?.latest.messages;
+  return (
+    withPendingChanges(lastMessage, changes, userId) ??
+    (cached && shownMessages(cached, changes, userId).at(-1)) ??
+    null
+  );
+}
+
+/** The chat as its member has left it, before the server confirms reads and changes. */
+export function selectChat(state: RootState, id: string): Chat | undefined {
+  const chat = state.chats.byId[id];
+  if (!chat) return undefined;
+  const readSeq = state.chats.reading[id];
+  const lastMessage = shownLastMessage(state, chat);
+  return readSeq === undefined && lastMessage === chat.lastMessage
+    ? chat
+    : amended(chat, lastMessage, readSeq);
+}
+
+export const selectDirectChatId = (
+  state: RootState,
+  userId: string,
+): string | undefined =>
+  selectChatsByActivity(state).find(chat => chat.peer?.id === userId)?.id;
+
+/** False until this device's first sync. */
+export const selectChatsLoaded = (state: RootState): boolean =>
+  state.chats.account.synced !== undefined;
+
+export const selectUnreadTotal = createSelector(
+  [selectChatsByActivity, (state: RootState) => state.chats.reading],
+  (chats, reading) =>
+    chats
+      .filter(chat => !chat.request)
+      .reduce((sum, chat) => sum + unreadAfter(chat, reading[chat.id]), 0),
+);

@@ -1,0 +1,70 @@
+import { messageIdOf, type Chat } from '@kith/protocol';
+import type { SyncContext } from '../../context';
+import type { Link } from '../connection/link';
+
+/** Marks that rise within this time go out as one. */
+const GATHER_MS = 150;
+
+/** Tells the server what this device has received and what its user has read. */
+export class Marks {
+  private readonly sent = new Map<string, number>();
+  private gathering = false;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly link: Link,
+  ) {
+    let seen = context.getState().chats;
+    context.onEnd(
+      context.subscribe(() => {
+        const { chats } = context.getState();
+        if (chats !== seen) void this.sendSoon();
+        seen = chats;
+      }),
+    );
+  }
+
+  /** Chats whose delivered mark the server has not shown yet. */
+  unconfirmed(): Chat[] {
+    const { userId, getState } = this.context;
+    return Object.values(getState().chats.byId).filter(
+      chat =>
+        !chat.request &&
+        chat.lastSeq > Math.max(chat.lastDeliveredSeq, chat.lastReadSeq) &&
+        (chat.unreadCount > 0 ||
+          (chat.lastMessage && chat.lastMessage.senderId !== userId)),
+    );
+  }
+
+  /** Any mark may have been lost until the server shows it. */
+  resend(): void {
+    this.sent.clear();
+    void this.sendSoon();
+  }
+
+  private async sendSoon() {
+    if (this.gathering) return;
+    this.gathering = true;
+    await this.context.wait(GATHER_MS);
+    this.gathering = false;
+    if (!this.link.isOpen) return;
+    const { reading } = this.context.getState().chats;
+    for (const [chatId, seq] of Object.entries(reading)) {
+      if (!this.rises(`read ${chatId}`, seq)) continue;
+      const lastReadMessageId = messageIdOf(chatId, seq);
+      this.link.emit('read', { chatId, lastReadMessageId });
+    }
+    for (const { id: chatId, lastSeq: seq } of this.unconfirmed()) {
+      // Reading a message says that it was delivered.
+      if (seq > (reading[chatId] ?? 0) && this.rises(chatId, seq)) {
+        this.link.emit('delivered', { chatId, seq });
+      }
+    }
+  }
+
+  private rises(mark: string, seq: number) {
+    if (seq <= (this.sent.get(mark) ?? 0)) return false;
+    this.sent.set(mark, seq);
+    return true;
+  }
+}

@@ -1,0 +1,157 @@
+import {
+  countsAsUnread,
+  routes,
+  type Chat,
+  type Message,
+  type ServerEvent,
+} from '@kith/protocol';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { toFailure } from '../../../services/failure';
+import { inBackground, JobQueue } from '../../../services/scheduling';
+import { api } from '../../api';
+import type { SyncContext } from '../../context';
+import { chatsChanged, messagesArrived } from '../../events';
+import type { HistorySync } from '../messages/historySync';
+import type { RecentBatches } from '../messages/recentBatches';
+import { selectBlockedIds } from '../session/sessionSelectors';
+import {
+  applyBatch,
+  reconcile,
+  withTicks,
+  type LiveBatch,
+} from './summaryRules';
+
+/** Keeps each chat's summary current: from events where they suffice, else from the server. */
+export class SummarySync {
+  private readonly jobs = new JobQueue();
+  /** The seq up to which each chat's arrivals have been announced. */
+  private readonly announced = new Map<string, number>();
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly recent: RecentBatches,
+    private readonly histories: HistorySync,
+  ) {}
+
+  receiveBatch(batch: LiveBatch): void {
+    const { chatId } = batch;
+    this.recent.add(batch);
+    this.histories.replay(chatId);
+    const held = this.chat(chatId);
+    const chat = held && this.replayed(held);
+    if (held && chat && chat !== held) {
+      this.context.dispatch(chatsChanged({ chats: [chat] }));
+      this.announce(held, chat, batch.messages);
+    }
+    if (!chat || chat.rev < batch.rev) inBackground(this.refresh(chatId));
+    else inBackground(this.histories.catchUp(chatId));
+  }
+
+  receiveTicks(ticks: ServerEvent<'read.update'>): void {
+    const chat = this.chat(ticks.chatId);
+    if (chat) {
+      this.context.dispatch(chatsChanged({ chats: [withTicks(chat, ticks)] }));
+    }
+  }
+
+  receiveOwnMark({ chatId, lastReadSeq }: ServerEvent<'read.own'>): void {
+    const chat = this.chat(chatId);
+    if (!chat || lastReadSeq <= chat.lastReadSeq) return;
+    const unreadCount = this.unreadAfter(chat, lastReadSeq);
+    if (unreadCount === null) return inBackground(this.refresh(chatId));
+    const chats = [{ ...chat, lastReadSeq, unreadCount }];
+    this.context.dispatch(chatsChanged({ chats }));
+  }
+
+  /** Takes in summaries from any answer of the server's. */
+  accept(fetched: Chat[], removedIds: string[] = []): void {
+    const { dispatch, getState } = this.context;
+    const { byId: before, account } = getState().chats;
+    const chats = fetched
+      .map(chat => this.replayed(reconcile(before[chat.id], chat)))
+      .map(chat => copyWithStructuralSharing(before[chat.id], chat))
+      .filter(chat => chat !== before[chat.id]);
+    if (chats.length + removedIds.length === 0) return;
+    dispatch(chatsChanged({ chats, removedIds }));
+    if (chats.some(chat => chat.memberRev !== before[chat.id]?.memberRev)) {
+      dispatch(api.util.invalidateTags(['chats']));
+    }
+    // A device's first sync brings no news, only history.
+    if (!account.synced) return;
+    for (const chat of chats) {
+      const announce = () => this.announce(before[chat.id], chat);
+      this.histories.catchUp(chat.id).then(announce, announce);
+    }
+  }
+
+  /** Resolves once the summary and the cached messages hold all that happened before the call. */
+  async refresh(id: string): Promise<void> {
+    await this.jobs.run(id, 'refresh', async () => {
+      try {
+        const params = { id };
+        this.accept([await this.context.http.call(routes.getChat, { params })]);
+      } catch (error) {
+        const { code } = toFailure(error);
+        if (code !== 'not_a_member' && code !== 'not_found') throw error;
+        if (this.chat(id)) this.accept([], [id]);
+      }
+    });
+    if (this.chat(id)) await this.histories.catchUp(id);
+  }
+
+  forget(): void {
+    this.announced.clear();
+    this.recent.clear();
+  }
+
+  private chat(id: string) {
+    return this.context.getState().chats.byId[id];
+  }
+
+  private readonly isUnread = (message: Message) =>
+    countsAsUnread(
+      message,
+      this.context.userId,
+      selectBlockedIds(this.context.getState()),
+    );
+
+  private replayed(chat: Chat): Chat {
+    const batch = this.recent.following(chat.id, chat.rev);
+    const next = batch && applyBatch(chat, batch, this.isUnread);
+    return next ? this.replayed(next) : chat;
+  }
+
+  /** Null where the cache cannot tell. */
+  private unreadAfter(chat: Chat, seq: number) {
+    if (seq >= chat.lastSeq || chat.unreadCount === 0) return 0;
+    const held = this.context.getState().messages.byChat[chat.id];
+    const exact = held?.rev === chat.rev && held.memberRev === chat.memberRev;
+    if (!exact || held.latest.from > seq + 1) return null;
+    return held.latest.messages.filter(
+      message =>
+        message.seq > seq &&
+        message.seq <= chat.lastSeq &&
+        this.isUnread(message),
+    ).length;
+  }
+
+  private announce(before: Chat | undefined, after: Chat, live?: Message[]) {
+    const { dispatch, getState } = this.context;
+    const chatId = after.id;
+    const chat = this.chat(chatId);
+    if (!chat || after.lastSeq === before?.lastSeq) return;
+    const since = Math.max(
+      before?.lastSeq ?? 0,
+      chat.lastReadSeq,
+      this.announced.get(chatId) ?? 0,
+    );
+    const known =
+      getState().messages.byChat[chatId]?.latest.messages ??
+      live ??
+      (after.lastMessage ? [after.lastMessage] : []);
+    const messages = known.filter(one => one.seq > since && this.isUnread(one));
+    if (messages.length === 0) return;
+    this.announced.set(chatId, messages.at(-1)!.seq);
+    dispatch(messagesArrived({ chatId, messages }));
+  }
+}

@@ -1,0 +1,141 @@
+import {
+  chatStamp,
+  routes,
+  TOPICS,
+  type Heartbeat,
+  type ServerEvent,
+  type Topic,
+} from '@kith/protocol';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { inBackground, JobQueue } from '../../../services/scheduling';
+import { api } from '../../api';
+import type { SyncContext } from '../../context';
+import { epochChanged } from '../../events';
+import { accountSynced } from '../chats/chatsSlice';
+import type { Marks } from '../chats/marks';
+import type { SummarySync } from '../chats/summarySync';
+import type { HistorySync } from '../messages/historySync';
+import type { PeopleSync } from '../people/peopleSync';
+import { userChanged } from '../session/sessionSlice';
+import { connectionChanged } from './connectionSlice';
+import type { Link } from './link';
+
+interface Parts {
+  link: Link;
+  summaries: SummarySync;
+  histories: HistorySync;
+  marks: Marks;
+  people: PeopleSync;
+}
+
+/** No chat has this stamp, so the server sends the chat. */
+const UNKNOWN_STAMP = -1;
+
+/** The one catch-up routine, for a first connect, a reconnect and a heartbeat that shows a gap. */
+export class AccountSync {
+  private readonly jobs = new JobQueue();
+  private owed = true;
+  private userIsStale = true;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly parts: Parts,
+  ) {}
+
+  /** Resolves once the chat list holds all that happened before the call. */
+  sync(): Promise<void> {
+    this.owed = true;
+    return this.jobs.run('account', 'sync', () => this.pull());
+  }
+
+  connected(): void {
+    const { dispatch } = this.context;
+    dispatch(connectionChanged('syncing'));
+    dispatch(api.internalActions.onOnline());
+    inBackground(this.sync());
+  }
+
+  compare(server: Heartbeat): void {
+    const { byId, reading, account } = this.context.getState().chats;
+    const stamp = Object.values(byId).reduce(
+      (sum, chat) => sum + chatStamp(chat),
+      0,
+    );
+    const agrees =
+      server.epoch === account.synced?.epoch &&
+      server.userRev === account.synced.userRev &&
+      server.stamp === stamp;
+    const marksInDoubt =
+      this.parts.marks.unconfirmed().length + Object.keys(reading).length > 0;
+    if (this.owed || !agrees || marksInDoubt) inBackground(this.sync());
+    else this.resume();
+  }
+
+  changed({ userRev, topics }: ServerEvent<'account.changed'>): void {
+    const { synced } = this.context.getState().chats.account;
+    const next = synced?.userRev === userRev - 1;
+    if (next) this.context.dispatch(accountSynced({ ...synced, userRev }));
+    this.refetch(topics);
+    if (!next || topics.includes('chats') || topics.includes('blocks')) {
+      inBackground(this.sync());
+    }
+  }
+
+  private async pull() {
+    const { http, dispatch, getState } = this.context;
+    const { link, summaries, marks } = this.parts;
+    const { byId, account } = getState().chats;
+    const stamps: Record<string, number> = {};
+    for (const chat of Object.values(byId)) stamps[chat.id] = chatStamp(chat);
+    // A stamp leaves out the user's own delivered mark.
+    for (const { id } of marks.unconfirmed()) stamps[id] = UNKNOWN_STAMP;
+    const body = { epoch: account.synced?.epoch ?? null, stamps };
+    const answer = await http.call(routes.sync, { body });
+    this.owed = false;
+
+    const { epoch, blockedIds } = answer;
+    if (account.synced && epoch !== account.synced.epoch) {
+      summaries.forget();
+      dispatch(epochChanged());
+    }
+    const held = getState().chats.account.synced;
+    const userRev = Math.max(answer.userRev, held?.userRev ?? 0);
+    summaries.accept(answer.chats, answer.removedChatIds);
+    const synced = { epoch, userRev, blockedIds };
+    dispatch(accountSynced(copyWithStructuralSharing(held, synced)));
+    if (account.synced && userRev !== held?.userRev) this.refetch(TOPICS);
+    if (link.isOpen) dispatch(connectionChanged('online'));
+    this.resume();
+  }
+
+  private refetch(topics: readonly Topic[]) {
+    this.context.dispatch(api.util.invalidateTags([...topics]));
+    if (topics.includes('people')) this.parts.people.refresh();
+    if (topics.includes('me')) {
+      this.userIsStale = true;
+      this.refreshUser();
+    }
+  }
+
+  /** Takes up again whatever failed since the last heartbeat. */
+  private resume() {
+    this.parts.histories.catchUpAll();
+    this.parts.marks.resend();
+    this.parts.people.resume();
+    this.refreshUser();
+  }
+
+  private refreshUser() {
+    const { http, dispatch } = this.context;
+    const refresh = async () => {
+      if (!this.userIsStale) return;
+      this.userIsStale = false;
+      try {
+        dispatch(userChanged(await http.call(routes.getMe)));
+      } catch {
+        this.userIsStale = true;
+      }
+    };
+    void this.jobs.run('user', 'refresh', refresh);
+  }
+}

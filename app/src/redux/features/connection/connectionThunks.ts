@@ -1,0 +1,9 @@
+import type { AppThunk } from '../../thunk';
+
+/** For Retry and pull to refresh: reconnects and catches up without waiting. */
+export const syncNow =
+  (): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, { live }) => {
+    live?.link.wake();
+    await live?.account.sync();
+  };

@@ -1,0 +1,188 @@
+import {
+  LIMITS,
+  routes,
+  type Message,
+  type MessageAck,
+  type SendMessage,
+} from '@kith/protocol';
+import {
+  FailureError,
+  isPassing,
+  toFailure,
+  type Failure,
+} from '../../../services/failure';
+import { backoffMs } from '../../../services/scheduling';
+import type { SyncContext } from '../../context';
+import type { SummarySync } from '../chats/summarySync';
+import type { Link } from '../connection/link';
+import { historyChanged } from '../messages/messagesSlice';
+import type { OutboxItem, PendingChange, PendingSend } from './outboxItem';
+import { selectOutbox } from './outboxSelectors';
+import { itemFailed } from './outboxSlice';
+import { removeItems } from './removeItems';
+import { uploadAttachments } from './uploads';
+
+function payloadOf(item: PendingSend, attachmentIds: string[]): SendMessage {
+  const { id: clientId, chatId, forwardedFromId } = item;
+  if (forwardedFromId) return { clientId, chatId, forwardedFromId };
+  const { text, mentions, quotedMessageId, wishId } = item;
+  return {
+    clientId,
+    chatId,
+    text,
+    mentions,
+    attachmentIds,
+    quotedMessageId,
+    wishId,
+  };
+}
+
+/**
+ * Sends the outbox: one item at a time within a chat, every chat by itself.
+ * Of several tabs, only the one that holds the lock sends.
+ */
+export class OutboxSender {
+  private leading = false;
+  private readonly busyChats = new Set<string>();
+  private readonly awaited = new Map<string, (ack?: MessageAck) => void>();
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly link: Link,
+    private readonly summaries: SummarySync,
+  ) {
+    const { getState, subscribe, onEnd, platform, signal } = context;
+    let seen = getState().outbox.items;
+    onEnd(
+      subscribe(() => {
+        const changed = seen !== getState().outbox.items;
+        seen = getState().outbox.items;
+        if (changed) this.pump();
+      }),
+    );
+    void platform.tabs.lock('outbox', async () => {
+      if (signal.aborted) return;
+      this.leading = true;
+      this.pump();
+      await new Promise<void>(release => onEnd(release));
+    });
+  }
+
+  pump(): void {
+    const state = this.context.getState();
+    // An item can leave without an ack: discarded, or seen in a catch-up.
+    for (const [id, settle] of this.awaited) {
+      if (!state.outbox.items[id]) settle();
+    }
+    if (!this.leading || !this.link.isOpen) return;
+    for (const { chatId, error } of selectOutbox(state)) {
+      if (!error && !this.busyChats.has(chatId)) void this.drain(chatId);
+    }
+  }
+
+  receiveAck(ack: MessageAck): void {
+    if (ack.status === 'failed' && ack.clientId) {
+      this.fail(ack.clientId, ack.error);
+    }
+    if (ack.clientId) this.awaited.get(ack.clientId)?.(ack);
+  }
+
+  private fail(id: string, error: Failure) {
+    this.context.dispatch(itemFailed({ id, error }));
+  }
+
+  private next(chatId: string) {
+    return selectOutbox(this.context.getState()).find(
+      item => item.chatId === chatId && !item.error,
+    );
+  }
+
+  private async drain(chatId: string) {
+    this.busyChats.add(chatId);
+    // Lets the write to the device start first.
+    await Promise.resolve();
+    let failures = 0;
+    for (let item; this.link.isOpen && (item = this.next(chatId));) {
+      const { signal } = this.link;
+      const failure = await this.attempt(item);
+      if (!failure) failures = 0;
+      else {
+        const asked = (failure.retryAfter ?? 0) * 1000;
+        const own = failure.code === 'rate_limited' && asked > 0;
+        const ms = own ? asked : Math.max(asked, backoffMs(failures++));
+        await this.context.wait(ms, signal);
+      }
+    }
+    this.busyChats.delete(chatId);
+  }
+
+  /** Answers a failure if the item is to be tried again. */
+  private async attempt(item: OutboxItem): Promise<Failure | null> {
+    try {
+      if (item.kind === 'send') return await this.send(item);
+      await this.change(item);
+      removeItems(this.context, this.context.platform, [item.id]);
+    } catch (error) {
+      const failure = toFailure(error);
+      // A failed upload waits for Retry, unless the network itself has gone.
+      const passing =
+        item.kind === 'send'
+          ? !this.context.platform.online.now()
+          : isPassing(failure);
+      if (passing) return failure;
+      this.fail(item.id, failure);
+    }
+    return null;
+  }
+
+  private async send(item: PendingSend): Promise<Failure | null> {
+    const { getState, wait } = this.context;
+    const isQueued = () => item.id in getState().outbox.items;
+    const attachmentIds = await uploadAttachments(this.context, item);
+    if (!isQueued()) return null;
+
+    const { signal } = this.link;
+    const waiting = new AbortController();
+    const stopWaiting = () => waiting.abort();
+    let answer: MessageAck | undefined;
+    this.awaited.set(item.id, ack => {
+      answer ??= ack;
+      stopWaiting();
+    });
+    signal.addEventListener('abort', stopWaiting);
+    this.link.emit('message.send', payloadOf(item, attachmentIds));
+    if (this.link.isOpen) await wait(LIMITS.requestTimeoutMs, waiting.signal);
+    signal.removeEventListener('abort', stopWaiting);
+    this.awaited.delete(item.id);
+
+    if (answer?.status === 'retry') {
+      return { ...answer.error, retryAfter: answer.retryAfter };
+    }
+    return answer || !isQueued() ? null : new FailureError('timeout').failure;
+  }
+
+  private async change(item: PendingChange) {
+    const { http, dispatch } = this.context;
+    const { chatId } = item;
+    const params = { id: item.messageId };
+    const show = (message: Message) =>
+      dispatch(historyChanged({ chatId, messages: [message], insert: false }));
+
+    if (item.kind === 'react') {
+      const body = { emoji: item.emoji };
+      show(await http.call(routes.react, { params, body }));
+    } else if (item.kind === 'edit') {
+      const body = { text: item.text, mentions: item.mentions };
+      show(await http.call(routes.editMessage, { params, body }));
+    } else {
+      const query = { for: item.scope };
+      await http.call(routes.deleteMessage, { params, query }).catch(error => {
+        // An earlier try, whose answer was lost, has already hidden it.
+        const gone = toFailure(error).code === 'message_unavailable';
+        if (!gone || item.scope === 'everyone') throw error;
+      });
+      // The item hides the message until the cache has lost it too.
+      await this.summaries.refresh(chatId);
+    }
+  }
+}

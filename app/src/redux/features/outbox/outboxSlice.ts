@@ -1,0 +1,73 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Failure } from '../../../services/failure';
+import type { LocalAttachment } from '../../../services/uploadTypes';
+import { readTable, recordsRead } from '../../events';
+import type { OutboxItem } from './outboxItem';
+
+interface OutboxState {
+  items: Record<string, OutboxItem>;
+  /** Of uploads under way, from 0 to 1. */
+  progress: Record<string, number>;
+}
+
+type ForItem<T> = PayloadAction<{ id: string } & T>;
+
+const initialState: OutboxState = { items: {}, progress: {} };
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    itemsQueued(state, { payload }: PayloadAction<OutboxItem[]>) {
+      for (const item of payload) state.items[item.id] = item;
+    },
+    itemsRemoved(state, { payload }: PayloadAction<string[]>) {
+      for (const id of payload) delete state.items[id];
+    },
+    itemFailed(state, { payload }: ForItem<{ error: Failure }>) {
+      const item = state.items[payload.id];
+      if (item) item.error = payload.error;
+    },
+    itemRetried(state, { payload: id }: PayloadAction<string>) {
+      const item = state.items[id];
+      if (!item) return;
+      // The server clears away uploads that no message has used.
+      if (
+        item.kind === 'send' &&
+        item.error?.code === 'attachment_unavailable'
+      ) {
+        for (const file of item.attachments) {
+          delete file.uploadedId;
+          delete file.resumeUrl;
+        }
+      }
+      item.error = null;
+    },
+    fileUpdated(
+      state,
+      { payload }: ForItem<{ key: string; change: Partial<LocalAttachment> }>,
+    ) {
+      const item = state.items[payload.id];
+      if (item?.kind !== 'send') return;
+      const file = item.attachments.find(({ key }) => key === payload.key);
+      if (file) Object.assign(file, payload.change);
+    },
+    uploadProgressed(state, { payload }: ForItem<{ fraction: number | null }>) {
+      if (payload.fraction === null) delete state.progress[payload.id];
+      else state.progress[payload.id] = payload.fraction;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(recordsRead, (state, { payload }) =>
+      readTable(payload, 'outbox', state.items),
+    ),
+});
+
+export const {
+  fileUpdated,
+  itemFailed,
+  itemRetried,
+  itemsQueued,
+  itemsRemoved,
+  uploadProgressed,
+} = outboxSlice.actions;

@@ -1,0 +1,144 @@
+import {
+  LIMITS,
+  parseMessageId,
+  textProblem,
+  type Mention,
+  type Message,
+} from '@kith/protocol';
+import { FailureError } from '../../../services/failure';
+import type { LocalAttachment } from '../../../services/uploadTypes';
+import type { RootState } from '../../state';
+import type { AppThunk } from '../../thunk';
+import { selectQuoted } from '../messages/messageSelectors';
+import type { Change, OutboxItem, PendingSend } from './outboxItem';
+import { selectOutbox } from './outboxSelectors';
+import { itemRetried, itemsQueued, itemsRemoved } from './outboxSlice';
+import { removeItems } from './removeItems';
+
+/** Resolves once the item is on the device. */
+type Queueing = AppThunk<Promise<void>>;
+
+type Unqueued<T> = Omit<T, 'id' | 'order' | 'createdAt' | 'error'>;
+type Intent = Unqueued<PendingSend> | (Change & { chatId: string });
+
+export interface Outgoing {
+  chatId: string;
+  text?: string | null;
+  mentions?: Mention[];
+  quotedMessageId?: string | null;
+  wishId?: string | null;
+  attachments?: LocalAttachment[];
+}
+
+/** Writes under way, by store and content. Taps before the composer clears are one send. */
+const storing = new WeakMap<object, Map<string, Promise<void>>>();
+
+const enqueue =
+  (intents: Intent[]): Queueing =>
+  async (dispatch, getState, { platform, persistence }) => {
+    const last = selectOutbox(getState()).at(-1)?.order ?? 0;
+    // The clock only keeps two tabs from taking the same number.
+    const first = Math.max(last + 1, Date.now());
+    const items = intents.map((intent, index): OutboxItem => ({
+      ...intent,
+      id: platform.uuid(),
+      order: first + index,
+      createdAt: new Date().toISOString(),
+      error: null,
+    }));
+    dispatch(itemsQueued(items));
+    try {
+      await persistence.flush();
+    } catch {
+      const ids = items.map(({ id }) => id);
+      // If it has gone out meanwhile, nothing was lost.
+      if (!ids.some(id => id in getState().outbox.items)) return;
+      dispatch(itemsRemoved(ids));
+      throw new FailureError('device_storage');
+    }
+  };
+
+function checkText(text: string, hasOtherContent: boolean) {
+  const problem = textProblem(text, hasOtherContent);
+  if (problem) throw new FailureError(problem);
+}
+
+const sendOf = (state: RootState, one: Outgoing): Unqueued<PendingSend> => ({
+  kind: 'send',
+  chatId: one.chatId,
+  chatTitle: state.chats.byId[one.chatId]?.title ?? null,
+  text: one.text || null,
+  mentions: one.mentions ?? [],
+  quotedMessageId: one.quotedMessageId ?? null,
+  wishId: one.wishId ?? null,
+  attachments: one.attachments ?? [],
+  forwardedFromId: null,
+  forwardedAttachments: [],
+});
+
+export const sendMessage =
+  (outgoing: Outgoing): Queueing =>
+  async (dispatch, getState, engine) => {
+    const { text, wishId, attachments } = outgoing;
+    checkText(text ?? '', Boolean(wishId || attachments?.length));
+    const writes = storing.get(engine) ?? new Map<string, Promise<void>>();
+    storing.set(engine, writes);
+    const content = JSON.stringify(outgoing);
+    if (!writes.has(content)) {
+      const write = dispatch(enqueue([sendOf(getState(), outgoing)]));
+      writes.set(
+        content,
+        write.finally(() => writes.delete(content)),
+      );
+    }
+    return writes.get(content);
+  };
+
+export const forwardMessage =
+  (message: Message, chatIds: string[]): Queueing =>
+  async (dispatch, getState) => {
+    if (chatIds.length > LIMITS.forwardTargets) {
+      throw new FailureError('invalid');
+    }
+    const { text, wishId } = message;
+    const copies = chatIds.map(chatId => ({
+      ...sendOf(getState(), { chatId, text, wishId }),
+      forwardedFromId: message.id,
+      forwardedAttachments: message.attachments,
+    }));
+    return dispatch(enqueue(copies));
+  };
+
+const enqueueChange = (change: Change): Queueing =>
+  enqueue([{ ...change, chatId: parseMessageId(change.messageId).chatId }]);
+
+export const reactToMessage = (
+  messageId: string,
+  emoji: string | null,
+): Queueing => enqueueChange({ kind: 'react', messageId, emoji });
+
+export const editMessage =
+  (messageId: string, text: string, mentions?: Mention[]): Queueing =>
+  async (dispatch, getState) => {
+    const message = selectQuoted(getState(), messageId);
+    checkText(text, Boolean(message?.wishId || message?.attachments.length));
+    return dispatch(enqueueChange({ kind: 'edit', messageId, text, mentions }));
+  };
+
+export const deleteMessage = (
+  messageId: string,
+  scope: 'me' | 'everyone',
+): Queueing => enqueueChange({ kind: 'delete', messageId, scope });
+
+export const retryItem =
+  (id: string): AppThunk =>
+  (dispatch, _getState, { live }) => {
+    dispatch(itemRetried(id));
+    live?.link.wake();
+  };
+
+/** Gives up a failed item, cancels an upload, or dismisses a refusal. */
+export const discardItem =
+  (id: string): AppThunk =>
+  (dispatch, getState, { platform }) =>
+    removeItems({ dispatch, getState }, platform, [id]);

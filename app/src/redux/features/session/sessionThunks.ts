@@ -1,0 +1,35 @@
+import { addAppListener } from '../../listeners';
+import { accountCleared } from '../../events';
+import type { AppThunk } from '../../thunk';
+
+type Step = AppThunk<Promise<void>>;
+
+/** Opens the app from what the device holds, then connects. */
+export const startSession = (): Step => (_dispatch, _getState, engine) =>
+  engine.start();
+
+/** Takes an address as it was typed, if a Kith server answers there. */
+export const setServerAddress =
+  (text: string): Step =>
+  (_dispatch, _getState, engine) =>
+    engine.setAddress(text);
+
+export const signIn =
+  (proof: { phone: string; code: string }): Step =>
+  (_dispatch, _getState, engine) =>
+    engine.signIn(proof);
+
+/** Wipes the device, unsent messages included. It works offline too. */
+export const signOut = (): Step => (_dispatch, _getState, engine) =>
+  engine.signOut();
+
+export const deleteAccount = (): Step => (_dispatch, _getState, engine) =>
+  engine.deleteAccount();
+
+/** Runs each time an account leaves this device. Answers a function that stops it. */
+export const onWipe =
+  (wipe: () => void | Promise<void>): AppThunk<() => void> =>
+  dispatch =>
+    dispatch(
+      addAppListener({ actionCreator: accountCleared, effect: () => wipe() }),
+    ) as unknown as () => void;

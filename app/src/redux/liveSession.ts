@@ -1,0 +1,104 @@
+import type { Message, MessageAck } from '@kith/protocol';
+import { inBackground } from '../services/scheduling';
+import type { Tokens } from '../services/tokens';
+import type { SyncContext } from './context';
+import { sessionStarted } from './events';
+import { Marks } from './features/chats/marks';
+import { SummarySync } from './features/chats/summarySync';
+import { AccountSync } from './features/connection/accountSync';
+import { Link } from './features/connection/link';
+import { HistorySync } from './features/messages/historySync';
+import { historyChanged } from './features/messages/messagesSlice';
+import { RecentBatches } from './features/messages/recentBatches';
+import { OutboxSender } from './features/outbox/outboxSender';
+import { removeItems } from './features/outbox/removeItems';
+import { PeopleSync } from './features/people/peopleSync';
+import { TypingSync } from './features/typing/typingSync';
+
+/** All that runs while a user is signed in. */
+export interface LiveSession {
+  link: Link;
+  account: AccountSync;
+  summaries: SummarySync;
+  histories: HistorySync;
+  people: PeopleSync;
+  typing: TypingSync;
+}
+
+const hasChanged = ({ editedAt, deleted, reactions }: Message) =>
+  Boolean(editedAt || deleted || reactions.length);
+
+/** Builds the parts and routes each of the server's events to them. */
+export function startLiveSession(
+  context: SyncContext,
+  tokens: Tokens,
+): LiveSession {
+  const { dispatch, getState, platform, userId } = context;
+
+  /** However one's own message arrives, it has left the outbox. */
+  function settle(messages: Message[]) {
+    const own = messages.filter(({ senderId }) => senderId === userId);
+    removeItems(
+      context,
+      platform,
+      own.flatMap(({ clientId }) => clientId ?? []),
+    );
+  }
+
+  const link = new Link(context, tokens);
+  const recent = new RecentBatches();
+  const histories = new HistorySync(context, recent, settle);
+  const summaries = new SummarySync(context, recent, histories);
+  const outbox = new OutboxSender(context, link, summaries);
+  const marks = new Marks(context, link);
+  const people = new PeopleSync(context);
+  const typing = new TypingSync(context, link);
+  const parts = { link, summaries, histories, marks, people };
+  const account = new AccountSync(context, parts);
+
+  function receiveSent({ message }: MessageAck & { status: 'sent' }) {
+    const { chatId, rev } = message;
+    const messages = [message];
+    // A repeated ack can hold a message that has changed since it was stored.
+    if (hasChanged(message)) inBackground(summaries.refresh(chatId));
+    else {
+      const batch = { chatId, messages, fromRev: rev - 1, rev };
+      summaries.receiveBatch({ ...batch, kind: 'new' });
+      // Its bubble stays, also while the messages before it are still missing.
+      if (rev > (getState().messages.byChat[chatId]?.rev ?? rev)) {
+        dispatch(historyChanged({ chatId, messages, insert: true }));
+      }
+    }
+    settle(messages);
+  }
+
+  link.on('opened', () => {
+    account.connected();
+    outbox.pump();
+  });
+  link.on('message.ack', ack =>
+    ack.status === 'sent' ? receiveSent(ack) : outbox.receiveAck(ack),
+  );
+  link.on('message.new', batch => {
+    summaries.receiveBatch({ ...batch, kind: 'new' });
+    settle(batch.messages);
+    for (const { chatId, senderId } of batch.messages) {
+      typing.stop({ chatId, userId: senderId });
+    }
+  });
+  link.on('message.changed', batch =>
+    summaries.receiveBatch({ ...batch, kind: 'changed' }),
+  );
+  link.on('read.update', ticks => summaries.receiveTicks(ticks));
+  link.on('read.own', mark => summaries.receiveOwnMark(mark));
+  link.on('member.changed', ({ chatId }) =>
+    inBackground(summaries.refresh(chatId)),
+  );
+  link.on('account.changed', change => account.changed(change));
+  link.on('heartbeat', state => account.compare(state));
+  link.on('session.started', session => dispatch(sessionStarted(session)));
+  link.on('typing', typist => void typing.receive(typist));
+  link.start();
+
+  return { link, account, summaries, histories, people, typing };
+}

@@ -1,0 +1,53 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { api } from './api';
+import { accountCleared } from './events';
+import { chatsSlice } from './features/chats/chatsSlice';
+import { connectionSlice } from './features/connection/connectionSlice';
+import { draftsSlice } from './features/drafts/draftsSlice';
+import { keptSlice } from './features/kept/keptSlice';
+import { messagesSlice } from './features/messages/messagesSlice';
+import { outboxSlice } from './features/outbox/outboxSlice';
+import { peopleSlice } from './features/people/peopleSlice';
+import { sessionSlice } from './features/session/sessionSlice';
+import { typingSlice } from './features/typing/typingSlice';
+
+/** A feature adds its own slice with `slice.injectInto(rootReducer)`. */
+export const rootReducer = combineSlices(
+  api,
+  chatsSlice,
+  connectionSlice,
+  draftsSlice,
+  keptSlice,
+  messagesSlice,
+  outboxSlice,
+  peopleSlice,
+  sessionSlice,
+  typingSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** All that outlasts an account on this device. Every other slice starts afresh. */
+function survivors(state: RootState, keepUnsent: boolean): Partial<RootState> {
+  const { address, saved } = state.session;
+  const owner = keepUnsent ? saved.owner : undefined;
+  return {
+    api: state.api,
+    session: { status: 'signedOut', address, saved: owner ? { owner } : {} },
+    ...(owner && {
+      outbox: { items: state.outbox.items, progress: {} },
+      drafts: state.drafts,
+    }),
+  };
+}
+
+export const reducer = (
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState =>
+  rootReducer(
+    state && accountCleared.match(action)
+      ? survivors(state, action.payload.keepUnsent)
+      : state,
+    action,
+  );

@@ -1,0 +1,46 @@
+import { Platform as System } from 'react-native';
+import { deviceName } from './device/deviceName';
+import { keychain } from './device/keychain';
+import { notifier } from './device/notifier';
+import { outboxFiles } from './device/outboxFiles';
+import { clearPictureCache } from './device/Picture';
+import { preferences } from './device/preferences';
+import { foreground, online } from './device/presence';
+import { uuid } from './device/random';
+import { recordStore } from './device/recordStore';
+import { serverAccess } from './device/serverAccess';
+import { tabs } from './device/tabs';
+import { FailureError } from './failure';
+import type { Platform } from './platform';
+import { openSocket } from './socket';
+
+/** The developer's own machine, as a simulator or an emulator sees it. */
+const DEVELOPMENT_SERVER = System.select({
+  ios: 'http://localhost:4400',
+  android: 'http://10.0.2.2:4400',
+  default: '',
+});
+
+export const devicePlatform: Platform = {
+  records: recordStore,
+  keychain,
+  preferences,
+  defaultAddress: __DEV__ ? DEVELOPMENT_SERVER : '',
+  allowsPlainHttp: __DEV__,
+  online,
+  foreground,
+  tabs,
+  openSocket,
+  upload: () => Promise.reject(new FailureError('unavailable')),
+  removeFile: outboxFiles.remove,
+  async wipe({ files }) {
+    await Promise.allSettled([
+      clearPictureCache(),
+      notifier.cancelAll(),
+      files && outboxFiles.wipe(),
+    ]);
+  },
+  shareAccess: serverAccess.set,
+  deviceName,
+  uuid,
+};

@@ -1,0 +1,40 @@
+import { parseRecordKey, type Records, type RecordStore } from './records';
+
+/** Answers the changes that take the records one version on. It may run twice. */
+type Migration = (records: Records) => Records;
+
+/** Add one whenever a stored shape changes. The first takes version 1 to 2. */
+const MIGRATIONS: readonly Migration[] = [];
+
+export const VERSION_KEY = 'meta/version';
+export const STORAGE_VERSION = MIGRATIONS.length + 1;
+
+/** What no server can give back. */
+const IRREPLACEABLE = ['session', 'outbox', 'drafts'];
+
+const withoutCaches: Migration = records =>
+  Object.fromEntries(
+    Object.keys(records)
+      .filter(key => !IRREPLACEABLE.includes(parseRecordKey(key).table))
+      .map(key => [key, null]),
+  );
+
+/**
+ * Reads the records in this app's version. What a newer app has cached is
+ * dropped, to be fetched again.
+ */
+export async function openRecords(
+  store: RecordStore,
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<Records> {
+  const current = migrations.length + 1;
+  const records = await store.readAll();
+  const found = Number(records[VERSION_KEY] ?? current);
+  if (found === current) return records;
+  const newer = found > current;
+  const migrate = newer ? withoutCaches : migrations[found - 1]!;
+  const { [VERSION_KEY]: _, ...changes } = migrate(records);
+  // Phones write record by record, so the version goes last.
+  await store.write({ ...changes, [VERSION_KEY]: newer ? current : found + 1 });
+  return openRecords(store, migrations);
+}
