@@ -133,10 +133,7 @@ export class Engine implements Caller {
   }
 
   async call(route: Route, input: unknown, changes: Topic[]): Promise<unknown> {
-    const answer: unknown = await this.http.call(
-      route,
-      ...([input] as never as []),
-    );
+    const answer: unknown = await this.http.call(route, input as never);
     if (route.response === Chat) this.live?.summaries.accept([answer as Chat]);
     else if (route.response === User) {
       this.store.dispatch(userChanged(answer as User));
