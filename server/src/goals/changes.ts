@@ -69,8 +69,9 @@ export async function createGoal(
   fields: GoalFields & { clientId?: string },
 ): Promise<Goal> {
   const place = await placeInList(work, 'goals', ownerId, fields.clientId);
-  if (typeof place === 'string')
+  if (typeof place === 'string') {
     return updateGoal(work, ownerId, place, fields);
+  }
   const { title, target, unit, deadline, timeZone = 'UTC' } = fields;
   return saveGoal(work, {
     ...place,

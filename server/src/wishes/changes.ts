@@ -83,8 +83,9 @@ export async function createWish(
   fields: WishFields & { clientId?: string },
 ): Promise<Wish> {
   const place = await placeInList(work, 'wishes', ownerId, fields.clientId);
-  if (typeof place === 'string')
+  if (typeof place === 'string') {
     return updateWish(work, ownerId, place, fields);
+  }
   await requireOwnPhoto(work.db, ownerId, fields.photoId);
   const { visibility, visibleTo } = fields;
   await work.db
