@@ -1,13 +1,42 @@
 import * as v from 'valibot';
-import { Count, Id } from '../fields';
+import { ById, Count, Id } from '../fields';
+import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
 
-export const mediaErrors = {} as const;
+export const mediaErrors = {
+  upload_too_large: [
+    413,
+    'Photos and videos can be up to 100 MB, and files up to 50 MB',
+  ],
+  quota_exceeded: [413, 'Your storage on this server is full'],
+  unreadable_media: [
+    422,
+    'This is damaged, or in a format that cannot be shown. Send it as a file',
+  ],
+  too_many_pixels: [422, 'This has too many pixels to show. Send it as a file'],
+  upload_conflict: [409, 'The upload stands at another offset'],
+} as const;
+
+export const AttachmentKind = v.picklist(['photo', 'video', 'file', 'voice']);
+export type AttachmentKind = v.InferOutput<typeof AttachmentKind>;
+
+export const UPLOAD_BYTES: Record<AttachmentKind, number> = {
+  photo: LIMITS.photoBytes,
+  video: LIMITS.videoBytes,
+  file: LIMITS.fileBytes,
+  voice: LIMITS.fileBytes,
+};
+
+/** An upload may take any time, but not this long without a byte. */
+export const UPLOAD_STALL_MS = 30_000;
+
+/** How long the server may take over an upload once it has all of it. */
+export const UPLOAD_PROCESSING_MS = 180_000;
 
 export const Attachment = v.object({
   id: Id,
   url: v.string(),
-  kind: v.picklist(['photo', 'video', 'file', 'voice']),
+  kind: AttachmentKind,
   fileName: v.string(),
   sizeBytes: Count,
   mime: v.string(),
@@ -24,4 +53,64 @@ export const mediaUrl = (id: string): string => `/media/${id}`;
 
 export const thumbnailUrl = (id: string): string => `/media/${id}/thumbnail`;
 
-export const mediaRoutes = {} as const satisfies RouteTable;
+export const mediaRoutes = {
+  upload: {
+    method: 'POST',
+    path: '/uploads',
+    summary:
+      'Upload one item as multipart: `kind`, optionally `fileName`, then `file`',
+    response: Attachment,
+  },
+  startResumable: {
+    method: 'POST',
+    path: '/uploads/resumable',
+    summary: 'tus 1.0: begin an upload, with `kind` and `fileName` as metadata',
+  },
+  getResumable: {
+    method: 'GET',
+    path: '/uploads/resumable/:id',
+    summary: 'How far an upload has come. tus asks the same with HEAD',
+    params: ById,
+    response: v.object({ offset: Count, sizeBytes: Count }),
+  },
+  continueResumable: {
+    method: 'PATCH',
+    path: '/uploads/resumable/:id',
+    summary: 'tus 1.0: send the next bytes',
+    params: ById,
+  },
+  cancelResumable: {
+    method: 'DELETE',
+    path: '/uploads/resumable/:id',
+    summary: 'tus 1.0: give up an upload',
+    params: ById,
+  },
+  finishResumable: {
+    method: 'POST',
+    path: '/uploads/resumable/:id/finish',
+    summary: 'Process a complete upload. A repeat gives the same attachment',
+    params: ById,
+    response: Attachment,
+  },
+  setPoster: {
+    method: 'PUT',
+    path: '/media/:id/poster',
+    summary: "Give one's own unsent video a poster, as multipart `file`",
+    params: ById,
+    response: Attachment,
+  },
+  download: {
+    method: 'GET',
+    path: '/media/:id',
+    summary: 'The full item, or a byte range of it',
+    auth: 'download',
+    params: ById,
+  },
+  downloadThumbnail: {
+    method: 'GET',
+    path: '/media/:id/thumbnail',
+    summary: "A photo's thumbnail or a video's poster, as WebP",
+    auth: 'download',
+    params: ById,
+  },
+} as const satisfies RouteTable;

@@ -17,17 +17,23 @@ export const attachmentView = (row: AttachmentRow): Attachment => ({
   placeholder: row.placeholder ?? undefined,
 });
 
-/** The user's own uploads, in the order asked for. */
+export const thumbnailKey = (id: string): string => `${id}.thumbnail`;
+
+/**
+ * The user's own uploads, in the order asked for, which are about to be
+ * attached. From now on they last only while something carries them.
+ */
 export async function requireOwnUploads(
   db: Db,
   userId: string,
   ids: string[],
 ): Promise<Attachment[]> {
   const rows = await db
-    .selectFrom('attachments')
-    .selectAll()
+    .updateTable('attachments')
+    .set({ claimed_at: Date.now() })
     .where('id', 'in', ids)
     .where('owner_id', '=', userId)
+    .returningAll()
     .execute();
   return ids.map(id => {
     const row = rows.find(candidate => candidate.id === id);

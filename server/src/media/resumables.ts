@@ -1,0 +1,118 @@
+import { UPLOAD_BYTES } from '@kith/protocol';
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { withScratch, writeTo } from '../platform/blobs/scratch';
+import type { Context } from '../platform/context';
+import type { ResumableRow } from '../platform/database/tables/media';
+import { found, Refusal } from '../platform/refusal';
+import { DAY_MS } from '../platform/time';
+import { transact, type Work } from '../platform/transaction';
+import type { Offer } from './offer';
+import { loosenBlobs } from './looseBlobs';
+import { metered, requireDiskRoom, takeFromQuota } from './room';
+
+// Each request's bytes become one blob, and the database says which belong
+// together, so that any server can take up an upload where another left it.
+
+export async function createResumable(
+  ctx: Context,
+  id: string,
+  { ownerId, kind, fileName }: Offer,
+  sizeBytes: number,
+): Promise<void> {
+  if (sizeBytes > UPLOAD_BYTES[kind]) throw new Refusal('upload_too_large');
+  await requireDiskRoom(ctx, sizeBytes);
+  await transact(ctx, async work => {
+    await takeFromQuota(work, ownerId, sizeBytes);
+    await work.db
+      .insertInto('resumables')
+      .values({
+        id,
+        owner_id: ownerId,
+        kind,
+        file_name: fileName,
+        size_bytes: sizeBytes,
+        received_bytes: 0,
+        attachment_id: null,
+        expires_at: work.now() + DAY_MS,
+      })
+      .execute();
+  });
+}
+
+export async function requireResumable(
+  ctx: Context,
+  id: string,
+  ownerId?: string,
+): Promise<ResumableRow> {
+  let query = ctx.db
+    .selectFrom('resumables')
+    .selectAll()
+    .where('id', '=', id)
+    .where('expires_at', '>', ctx.now());
+  if (ownerId) query = query.where('owner_id', '=', ownerId);
+  return found(await query.executeTakeFirst());
+}
+
+/** Answers the new offset. Of two requests for one offset, the first to end counts. */
+export function appendPart(
+  ctx: Context,
+  upload: ResumableRow,
+  start: number,
+  bytes: AsyncIterable<Uint8Array>,
+): Promise<number> {
+  return withScratch(ctx.blobs, async folder => {
+    const file = join(folder, 'part');
+    const rest = upload.size_bytes - start;
+    const size = await writeTo(file, metered(ctx, bytes, rest));
+    if (size === 0) return start;
+    const key = `${randomUUID()}.part`;
+    await loosenBlobs(ctx.db, [key], upload.expires_at);
+    await ctx.blobs.put(key, file);
+    const counted = await transact(ctx, async ({ db }) => {
+      const { numUpdatedRows } = await db
+        .updateTable('resumables')
+        .set({ received_bytes: start + size })
+        .where('id', '=', upload.id)
+        .where('received_bytes', '=', start)
+        .executeTakeFirst();
+      if (numUpdatedRows === 0n) return false;
+      const part = { resumable_id: upload.id, start, blob_key: key };
+      await db.insertInto('resumable_parts').values(part).execute();
+      return true;
+    });
+    if (counted) return start + size;
+    await ctx.blobs.remove(key);
+    throw new Refusal('upload_conflict');
+  });
+}
+
+export async function* bytesOfParts(
+  ctx: Context,
+  id: string,
+): AsyncGenerator<Uint8Array> {
+  const parts = await ctx.db
+    .selectFrom('resumable_parts')
+    .select('blob_key')
+    .where('resumable_id', '=', id)
+    .orderBy('start')
+    .execute();
+  for (const part of parts) yield* found(await ctx.blobs.read(part.blob_key));
+}
+
+/** Leaves their bytes for `removeLooseBlobs`. */
+export async function dropParts(work: Work, id: string): Promise<void> {
+  const parts = await work.db
+    .deleteFrom('resumable_parts')
+    .where('resumable_id', '=', id)
+    .returning('blob_key')
+    .execute();
+  const keys = parts.map(part => part.blob_key);
+  await loosenBlobs(work.db, keys, 0);
+}
+
+export const dropResumable = (ctx: Context, id: string): Promise<void> =>
+  transact(ctx, async work => {
+    await dropParts(work, id);
+    await work.db.deleteFrom('resumables').where('id', '=', id).execute();
+  });

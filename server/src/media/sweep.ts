@@ -1,0 +1,71 @@
+import { sql, type SqlBool } from 'kysely';
+import { clearScratch } from '../platform/blobs/scratch';
+import type { Context } from '../platform/context';
+import { DAY_MS } from '../platform/time';
+import { transact } from '../platform/transaction';
+import { thumbnailKey } from './attachments';
+import { loosenBlobs, removeLooseBlobs } from './looseBlobs';
+import { dropResumable } from './resumables';
+
+/** A save that was refused can be tried again with the same upload for this long. */
+const RETRY_MS = 10 * 60_000;
+const BATCH = 200;
+
+const ownerIsDeleted = sql<SqlBool>`owner_id in (
+  select id from users where deletion_requested_at is not null
+)`;
+
+const isCarried = sql<SqlBool>`(
+  exists (select 1 from message_attachments where attachment_id = attachments.id)
+  or exists (select 1 from users where avatar_id = attachments.id)
+  or exists (select 1 from chats where photo_id = attachments.id)
+  or exists (select 1 from wishes where photo_id = attachments.id)
+  or exists (select 1 from cards where photo_id = attachments.id)
+)`;
+
+async function dropAttachments(ctx: Context): Promise<void> {
+  const now = ctx.now();
+  const isDue = sql<SqlBool>`(
+    claimed_at < ${now - RETRY_MS}
+    or (claimed_at is null and created_at < ${now - DAY_MS})
+    or ${ownerIsDeleted}
+  ) and not ${isCarried}`;
+  const due = await ctx.slowReads
+    .selectFrom('attachments')
+    .select('id')
+    .where(isDue)
+    .execute();
+  while (due.length > 0) {
+    const ids = due.splice(0, BATCH).map(row => row.id);
+    await transact(ctx, async ({ db }) => {
+      const gone = await db
+        .deleteFrom('attachments')
+        .where('id', 'in', ids)
+        .where(isDue)
+        .returning('id')
+        .execute();
+      const keys = gone.flatMap(({ id }) => [id, thumbnailKey(id)]);
+      await loosenBlobs(db, keys, 0);
+    });
+  }
+}
+
+async function dropResumables(ctx: Context): Promise<void> {
+  const due = await ctx.db
+    .selectFrom('resumables')
+    .select('id')
+    .where(eb => eb.or([eb('expires_at', '<=', ctx.now()), ownerIsDeleted]))
+    .execute();
+  for (const { id } of due) await dropResumable(ctx, id);
+}
+
+/**
+ * Deletes the attachments that nothing carries, and uploads that were given
+ * up, with their bytes. Several servers may run it at once.
+ */
+export async function sweepMedia(ctx: Context): Promise<void> {
+  await dropAttachments(ctx);
+  await dropResumables(ctx);
+  await removeLooseBlobs(ctx);
+  await clearScratch(ctx.blobs, ctx.now() - DAY_MS);
+}

@@ -1,0 +1,24 @@
+import type { Readable } from 'node:stream';
+
+/** Both ends are included, as in HTTP. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Where the bytes of attachments are kept. A blob never changes once stored. */
+export interface Blobs {
+  /** A local folder for files on their way in. */
+  scratchDir: string;
+  /** Stores a file of `scratchDir`, which it may move. Once it answers, a crash loses nothing. */
+  put(key: string, file: string): Promise<void>;
+  /** Answers null when there is no such blob. */
+  read(key: string, range?: ByteRange): Promise<Readable | null>;
+  /** A blob that is already gone is fine. */
+  remove(key: string): Promise<void>;
+  keys(): AsyncIterable<string>;
+  close(): Promise<void>;
+}
+
+/** Few large reads and writes cost far less than many of Node's small default. */
+export const IO_BYTES = 512 * 1024;
