@@ -39,7 +39,7 @@ function openPostgres(url: string, log: Logger): Database {
   return { dialect: 'postgres', db, slowReads: db, close: () => db.destroy() };
 }
 
-function openSqlite(file: string | null): Database {
+export function openSqlite(file: string | null): Database {
   const config = { database: connectSqlite(file ?? ':memory:') };
   const db: Db = new Kysely({ dialect: new KithSqliteDialect(config) });
   const slowReads: Db = file

@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+import { SetupError } from '../config';
+import { createTables } from './tables';
+import type { AnyDb } from './tables/define';
+
+export type Migration = (db: AnyDb) => Promise<void>;
+
+/** The data's format is the number of these that have run. Only ever append. */
+export const MIGRATIONS: Migration[] = [createTables];
+
+/** 0 for an empty database. Refuses data that a newer Kith has written. */
+export async function formatOf(
+  db: AnyDb,
+  migrations = MIGRATIONS,
+): Promise<number> {
+  const tables = await db.introspection.getTables();
+  if (!tables.some(table => table.name === 'format')) return 0;
+  const row = await db.selectFrom('format').selectAll().executeTakeFirst();
+  const { version } = row as { version: number };
+  if (version > migrations.length) {
+    throw new SetupError(
+      `This data has format ${version}, from a newer Kith; this one reads up to ${migrations.length}. Upgrade Kith, or restore a backup`,
+    );
+  }
+  return version;
+}
+
+/** Runs those of the migrations that the data has not had. Call it in a transaction. */
+export async function applyMigrations(
+  work: AnyDb,
+  migrations: Migration[],
+): Promise<void> {
+  const format = await formatOf(work, migrations);
+  for (const step of migrations.slice(format)) await step(work);
+  await sql`create table if not exists format (version integer not null)`.execute(
+    work,
+  );
+  await work.deleteFrom('format').execute();
+  await work
+    .insertInto('format')
+    .values({ version: migrations.length })
+    .execute();
+}
