@@ -1,12 +1,30 @@
 import { routes } from '@kith/protocol';
 import { clearCookies } from '../accounts/cookies';
+import { spend } from '../platform/allowance';
 import type { Api } from '../platform/http/handle';
+import { every, HOUR_MS, isoTime } from '../platform/time';
 import { transact } from '../platform/transaction';
 import { deleteAccount } from './deletion';
+import { zipOf } from './export/archive';
+import { exportEntries } from './export/entries';
+import { purge } from './purge';
 
 export function registerLifecycle({ ctx, handle }: Api): void {
   handle(routes.deleteMe, async ({ userId, reply }) => {
     await transact(ctx, work => deleteAccount(work, userId));
     clearCookies(reply);
   });
+
+  handle(routes.exportMe, async ({ userId, reply }) => {
+    await transact(ctx, work => spend(work, { limit: 'exports', key: userId }));
+    const name = `kith-${isoTime(ctx.now()).slice(0, 10)}.zip`;
+    reply.type('application/zip');
+    reply.header('content-disposition', `attachment; filename="${name}"`);
+    return zipOf(exportEntries(ctx, userId));
+  });
+
+  // At start too, for a server that never stays up for an hour.
+  const first = purge(ctx);
+  ctx.onClose(() => first);
+  every(ctx, HOUR_MS, () => purge(ctx));
 }

@@ -1,0 +1,130 @@
+import { erasedColumns } from '../chats/content';
+import { lockChats } from '../chats/lock';
+import { eraseGoals } from '../goals/changes';
+import type { Context } from '../platform/context';
+import { writeMeta } from '../platform/database/meta';
+import { invalidateChats } from '../platform/invalidate';
+import { lockKey, transact, type Work } from '../platform/transaction';
+import { eraseCards } from '../wallet/cards';
+import { eraseWishes } from '../wishes/erase';
+
+/** Their messages stay as empty places, so that a chat's numbers have no gaps. */
+async function eraseFromChat(
+  work: Work,
+  chatId: string,
+  userId: string,
+): Promise<void> {
+  const { db } = work;
+  await lockChats(work, [chatId]);
+  const theirs = db
+    .selectFrom('messages')
+    .select('seq')
+    .where('chat_id', '=', chatId)
+    .where('sender_id', '=', userId);
+  await db
+    .deleteFrom('message_attachments')
+    .where('chat_id', '=', chatId)
+    .where('seq', 'in', theirs)
+    .execute();
+  const reactions = await db
+    .deleteFrom('reactions')
+    .where('chat_id', '=', chatId)
+    .where(eb => eb('user_id', '=', userId).or('seq', 'in', theirs))
+    .executeTakeFirst();
+  const messages = await db
+    .updateTable('messages')
+    .set({ ...erasedColumns('account'), notice: null })
+    .where('chat_id', '=', chatId)
+    .where('sender_id', '=', userId)
+    // A notice holds only ids, unless it quotes a title that they wrote.
+    .where(eb => eb('notice', 'is', null).or('notice', 'like', '%"title"%'))
+    .executeTakeFirst();
+  if (reactions.numDeletedRows + messages.numUpdatedRows > 0) {
+    await invalidateChats(work, [chatId]);
+  }
+}
+
+async function eraseRest(work: Work, userId: string): Promise<void> {
+  const { db } = work;
+  await lockKey(work, `purge:${userId}`);
+  await eraseWishes(work, userId);
+  await eraseGoals(work, userId);
+  await eraseCards(work, userId);
+  // Others' blocks of this person stay: they must outlast registering again.
+  for (const table of ['contacts', 'contact_groups', 'blocks'] as const) {
+    await db.deleteFrom(table).where('owner_id', '=', userId).execute();
+  }
+  for (const table of [
+    'contacts',
+    'contact_group_members',
+    'hidden_messages',
+    'sessions',
+  ] as const) {
+    await db.deleteFrom(table).where('user_id', '=', userId).execute();
+  }
+  await db.deleteFrom('spending').where('key', '=', userId).execute();
+  await db
+    .updateTable('members')
+    .set({ pinned: 0, muted_until: null })
+    .where('user_id', '=', userId)
+    .execute();
+  await db
+    .updateTable('users')
+    .set({ phone_key: null, suspended_at: null, purged_at: work.now() })
+    .where('id', '=', userId)
+    .execute();
+  await writeMeta(db, 'scrub', userId);
+}
+
+/**
+ * Erases what a deleted account left, a chat at a time, so that no one waits
+ * long. Every step can be repeated, after a crash or by another server.
+ */
+export async function eraseAccount(
+  ctx: Context,
+  userId: string,
+): Promise<void> {
+  const chats = await ctx.db
+    .selectFrom('members')
+    .select('chat_id')
+    .where('user_id', '=', userId)
+    .execute();
+  for (const { chat_id } of chats) {
+    await transact(ctx, work => eraseFromChat(work, chat_id, userId));
+  }
+  await transact(ctx, work => eraseRest(work, userId));
+}
+
+/** A chat that everyone has left can never be read again. */
+export async function eraseAbandonedChats(ctx: Context): Promise<void> {
+  const abandoned = await ctx.db
+    .selectFrom('chats')
+    .select('id')
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('members')
+            .select('user_id')
+            .whereRef('chat_id', '=', 'chats.id')
+            .where('departure', 'is', null),
+        ),
+      ),
+    )
+    .execute();
+  for (const { id } of abandoned) {
+    await transact(ctx, async work => {
+      await lockChats(work, [id]);
+      for (const table of [
+        'message_attachments',
+        'reactions',
+        'hidden_messages',
+        'messages',
+        'applicants',
+        'members',
+      ] as const) {
+        await work.db.deleteFrom(table).where('chat_id', '=', id).execute();
+      }
+      await work.db.deleteFrom('chats').where('id', '=', id).execute();
+    });
+  }
+}

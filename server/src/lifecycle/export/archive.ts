@@ -1,0 +1,41 @@
+import { addAbortSignal, PassThrough, type Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
+
+export interface Entry {
+  path: string;
+  bytes: Readable;
+  /** Off for media, which is compressed already. */
+  compress: boolean;
+}
+
+/** Zips as fast as the reader reads, with one entry open at a time. */
+export function zipOf(entries: AsyncIterable<Entry>): Readable {
+  const zip = new ZipFile();
+  const output = zip.outputStream.pipe(new PassThrough());
+  const reader = new AbortController();
+  output.once('close', () => reader.abort());
+  const fail = (error: Error): void => void output.destroy(error);
+  zip.on('error', fail);
+
+  async function fill(): Promise<void> {
+    for await (const { path, bytes, compress } of entries) {
+      zip.addReadStream(bytes, path, { compress });
+      await finished(addAbortSignal(reader.signal, bytes));
+    }
+    zip.end();
+  }
+  fill().catch(fail);
+  return output;
+}
+
+const NAME_CHARACTERS = 40;
+
+/**
+ * A user's text as the end of a file name that is safe on every system. What
+ * goes before it keeps it apart from others, and from names such as `CON`.
+ */
+export function safeName(text: string): string {
+  const plain = text.replace(/[^\p{L}\p{M}\p{N}._-]+/gu, '_');
+  return [...plain].slice(-NAME_CHARACTERS).join('').replace(/\.+$/, '');
+}

@@ -1,0 +1,164 @@
+import {
+  type Attachment,
+  type Chat,
+  DELETED_ACCOUNT,
+  LIMITS,
+  type Message,
+} from '@kith/protocol';
+import { Readable } from 'node:stream';
+import { setImmediate as otherWork } from 'node:timers/promises';
+import { visibleMessages } from '../../access/chats';
+import { PERSON_COLUMNS, personView } from '../../access/people';
+import { loadUser } from '../../accounts/users';
+import { chatViews } from '../../chats/chatView';
+import { messageViews } from '../../chats/messageView';
+import { listBlocked } from '../../circle/blocks';
+import { listContacts } from '../../circle/contacts';
+import { listGroups } from '../../circle/groups';
+import { listGoalHistories } from '../../goals/views';
+import { attachmentView } from '../../media/attachments';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/database/tables';
+import { listCards } from '../../wallet/cards';
+import { listOwnWishes } from '../../wishes/views';
+import { type Entry, safeName } from './archive';
+import { mediaPath, messageHtml } from './chatPage';
+import { pageStart } from './html';
+import { indexPage } from './indexPage';
+
+const textEntry = (
+  path: string,
+  text: string | AsyncIterable<string>,
+): Entry => ({
+  path,
+  bytes: Readable.from(text, { objectMode: false }),
+  compress: true,
+});
+
+const jsonEntry = (path: string, value: object): Entry =>
+  textEntry(path, JSON.stringify(value, null, 2));
+
+/** The chat as this user sees it, up to where it stood when the export began. */
+async function* messagesOf(
+  db: Db,
+  userId: string,
+  chat: Chat,
+): AsyncGenerator<Message[]> {
+  for (let after = 0; ; await otherWork()) {
+    const rows = await visibleMessages(db, userId)
+      .selectAll('m')
+      .where('me.chat_id', '=', chat.id)
+      .where('m.seq', '>', after)
+      .where('m.seq', '<=', chat.lastSeq)
+      .orderBy('m.seq')
+      .limit(LIMITS.page)
+      .execute();
+    const last = rows.at(-1);
+    if (!last) return;
+    yield messageViews(db, rows);
+    after = last.seq;
+  }
+}
+
+/** Writes a chat as JSON and as a page, and notes the files that it carries. */
+async function* chatEntries(
+  db: Db,
+  userId: string,
+  { chat, title, stem }: { chat: Chat; title: string; stem: string },
+  files: Map<string, Attachment>,
+): AsyncGenerator<Entry> {
+  const members = await db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.user_id')
+    .select(PERSON_COLUMNS)
+    .where('chat_id', '=', chat.id)
+    .execute();
+  const people = members.map(personView);
+  const names = new Map(people.map(one => [one.id, one.displayName ?? '']));
+  for (const one of people) if (one.deleted) names.set(one.id, DELETED_ACCOUNT);
+
+  async function* json(): AsyncGenerator<string> {
+    const head = { id: chat.id, type: chat.type, title, people };
+    yield `${JSON.stringify(head).slice(0, -1)},"messages":[`;
+    let comma = '\n';
+    for await (const page of messagesOf(db, userId, chat)) {
+      const lines = page.map(message => {
+        const attachments = message.attachments.map(one => {
+          files.set(one.id, one);
+          return { ...one, path: mediaPath(one) };
+        });
+        return JSON.stringify({ ...message, attachments });
+      });
+      yield comma + lines.join(',\n');
+      comma = ',\n';
+    }
+    yield '\n]}\n';
+  }
+  async function* html(): AsyncGenerator<string> {
+    yield pageStart(title).markup;
+    const nameOf = (id: string): string => names.get(id) ?? '';
+    for await (const page of messagesOf(db, userId, chat)) {
+      yield page.map(one => messageHtml(one, userId, nameOf).markup).join('');
+    }
+  }
+  yield textEntry(`${stem}.json`, json());
+  yield textEntry(`${stem}.html`, html());
+}
+
+/** The user's avatar, and the photos of these wishes and cards. */
+async function ownPhotos(
+  db: Db,
+  userId: string,
+  items: { photoId: string | null }[],
+): Promise<Attachment[]> {
+  const ids = items.flatMap(item => item.photoId ?? []);
+  const avatar = db
+    .selectFrom('users')
+    .select('avatar_id')
+    .where('users.id', '=', userId);
+  const rows = await db
+    .selectFrom('attachments')
+    .selectAll()
+    .where(eb => eb('id', 'in', ids).or('id', '=', avatar))
+    .execute();
+  return rows.map(attachmentView);
+}
+
+/** All that is a user's, through the same views as their app gets. */
+export async function* exportEntries(
+  ctx: Context,
+  userId: string,
+): AsyncGenerator<Entry> {
+  const { db } = ctx;
+  const user = await loadUser(db, userId);
+  const contacts = await listContacts(db, userId);
+  const groups = await listGroups(db, userId);
+  const blocked = await listBlocked(db, userId);
+  const wishes = await listOwnWishes(db, userId);
+  const goals = await listGoalHistories(ctx, userId);
+  const cards = await listCards(db, userId);
+  const photos = await ownPhotos(db, userId, [...wishes, ...cards]);
+  const chats = (await chatViews(db, userId)).map((chat, index) => {
+    const title = chat.title ?? 'Chat';
+    const stem = `chats/${index + 1}-${safeName(title)}`;
+    return { chat, title, stem, path: `${stem}.html` };
+  });
+
+  const paths = new Map(photos.map(one => [one.id, mediaPath(one)]));
+  const lists = { chats, contacts, blocked, wishes, goals, cards };
+  const index = indexPage({ user, photos: paths, ...lists });
+  yield textEntry('index.html', index.markup);
+  yield jsonEntry('account.json', user);
+  yield jsonEntry('contacts.json', { contacts, groups, blocked });
+  yield jsonEntry('wishes.json', { wishes });
+  yield jsonEntry('goals.json', { goals });
+  yield jsonEntry('cards.json', { cards });
+
+  const files = new Map(photos.map(one => [one.id, one]));
+  for (const chat of chats) yield* chatEntries(db, userId, chat, files);
+  for (const file of files.values()) {
+    const bytes = await ctx.blobs.read(file.id);
+    // Its message may have been deleted since.
+    if (bytes) yield { path: mediaPath(file), bytes, compress: false };
+  }
+}

@@ -1,0 +1,56 @@
+import { SESSION_IDLE_MS } from '../accounts/sessions';
+import { sweepMedia } from '../media/sweep';
+import type { Context } from '../platform/context';
+import { clearSnapshots, SNAPSHOT_DAYS } from '../platform/database/snapshot';
+import { DAY_MS, HOUR_MS } from '../platform/time';
+import { eraseAbandonedChats, eraseAccount } from './erase';
+import { scrubFiles } from './scrub';
+
+async function eraseDeletedAccounts(ctx: Context): Promise<void> {
+  const users = await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where('deletion_requested_at', 'is not', null)
+    .where('purged_at', 'is', null)
+    .execute();
+  for (const { id } of users) await eraseAccount(ctx, id);
+}
+
+async function eraseExpired({ db, now }: Context): Promise<void> {
+  for (const table of ['codes', 'spending'] as const) {
+    await db.deleteFrom(table).where('expires_at', '<', now()).execute();
+  }
+  await db
+    .deleteFrom('sessions')
+    // Other servers learn from a lately ended one to cut its sockets.
+    .where(eb =>
+      eb.or([
+        eb('ended_at', '<', now() - HOUR_MS),
+        eb('last_used_at', '<', now() - SESSION_IDLE_MS - DAY_MS),
+      ]),
+    )
+    .execute();
+}
+
+const eraseOldSnapshots = ({ config, now }: Context): Promise<void> =>
+  clearSnapshots(config.dataDir, now() - SNAPSHOT_DAYS * DAY_MS);
+
+const STEPS = [
+  eraseOldSnapshots,
+  eraseDeletedAccounts,
+  eraseAbandonedChats,
+  eraseExpired,
+  sweepMedia,
+  scrubFiles,
+];
+
+/** Erases all that is due. A step that fails is logged, and tried again next time. */
+export async function purge(ctx: Context): Promise<void> {
+  for (const step of STEPS) {
+    try {
+      await step(ctx);
+    } catch (err) {
+      ctx.log.error({ err, step: step.name }, 'A step of the purge failed');
+    }
+  }
+}
