@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { radius, space } from '../../theme';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+
+/** A count, or nothing at zero. Whatever holds it says what it counts. */
+export function Badge({ count, muted }: { count: number; muted?: boolean }): ReactElement | null {
+  const styles = useStyles();
+  if (count === 0) return null;
+  return (
+    <View style={[styles.badge, muted && styles.muted]}>
+      <Text variant="badge" color={muted ? 'ink' : 'onFill'}>
+        {count > 9 ? '9+' : count}
+      </Text>
+    </View>
+  );
+}
+
+interface TagProps {
+  title: string;
+  color?: 'pink' | 'green' | 'quiet';
+  icon?: Glyph;
+}
+
+/** A state or a role, such as "Reserved" or "Admin". */
+export function Tag({ title, color = 'pink', icon }: TagProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tag, color !== 'pink' && styles.plainTag]}>
+      {icon && <Icon of={icon} size={12} color={color} />}
+      <Text variant="tag" color={color}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.fill,
+  },
+  muted: { backgroundColor: colors.chip },
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.round,
+    backgroundColor: colors.blush,
+  },
+  plainTag: { backgroundColor: colors.bubble },
+}));

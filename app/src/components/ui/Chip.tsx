@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { radius, space } from '../../theme';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+import { Touch, type TouchProps } from './Touch';
+
+interface Props extends Pick<TouchProps, 'label' | 'onPress' | 'onLongPress'> {
+  title: string;
+  /** Given, it makes the chip one choice among several. */
+  active?: boolean;
+  icon?: Glyph;
+}
+
+export function Chip({ title, active, icon, ...touch }: Props): ReactElement {
+  const styles = useStyles();
+  const color = active ? 'onFill' : 'ink';
+  return (
+    <Touch {...touch} role={active === undefined ? 'button' : 'radio'} aria-checked={active}>
+      <View style={[styles.chip, active && styles.active]}>
+        <Text variant="section" color={color} numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {icon && <Icon of={icon} size={14} color={color} />}
+      </View>
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    maxWidth: 220,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.chip,
+  },
+  active: { backgroundColor: colors.fill },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { type ColorName, radius } from '../../theme';
+import { type Glyph, Icon } from './Icon';
+import { Touch, type TouchProps } from './Touch';
+
+interface DiscProps {
+  icon: Glyph;
+  color?: ColorName;
+  /** The colour of a disc behind the icon. */
+  disc?: ColorName;
+  discSize?: number;
+  size?: number;
+  filled?: boolean;
+}
+
+export function IconDisc({
+  icon,
+  disc,
+  discSize = 40,
+  size = disc ? 20 : 22,
+  ...look
+}: DiscProps): ReactElement {
+  const backgroundColor = useTheme().colors[disc ?? 'page'];
+  const shape = { width: discSize, height: discSize };
+  return (
+    <View style={[styles.disc, shape, disc && { backgroundColor }]}>
+      <Icon of={icon} size={size} {...look} />
+    </View>
+  );
+}
+
+interface Props extends DiscProps, Pick<TouchProps, 'disabled' | 'onPress'> {
+  label: string;
+}
+
+export function IconButton({ label, disabled, onPress, ...disc }: Props): ReactElement {
+  return (
+    <Touch label={label} disabled={disabled} onPress={onPress} style={styles.button}>
+      <IconDisc {...disc} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center' },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});

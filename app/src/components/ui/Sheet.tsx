@@ -1,0 +1,85 @@
+import X from 'lucide-react-native/icons/x';
+import { type ComponentRef, type ReactElement, type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import RBSheet from 'react-native-raw-bottom-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../context/ThemeContext';
+import { radius, space } from '../../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** Buttons at the title's right. */
+  actions?: ReactNode;
+  /** As tall as a sheet gets, for a list that scrolls by itself. */
+  tall?: boolean;
+  /** Gutters and gaps, for a form. */
+  padded?: boolean;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. iOS shows one at a time, so close it before the next. */
+export function Sheet({ title, onClose, actions, tall, padded, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const open = useCallback((sheet: ComponentRef<typeof RBSheet> | null) => sheet?.open(), []);
+  const modal = {
+    'aria-label': title,
+    onRequestClose: onClose,
+    statusBarTranslucent: true,
+    navigationBarTranslucent: true,
+  };
+  return (
+    <RBSheet
+      ref={open}
+      draggable
+      openDuration={0}
+      closeDuration={0}
+      onClose={onClose}
+      customModalProps={modal}
+      customStyles={{
+        wrapper: styles.scrim,
+        draggableIcon: styles.grip,
+        container: [styles.sheet, { height: tall ? '82%' : 'auto', paddingBottom: bottom + space.sm }],
+      }}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="header" numberOfLines={2} style={styles.grow}>
+          {title}
+        </Text>
+        {actions}
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </View>
+      {tall ? (
+        <View style={styles.grow}>{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.padded}>
+          {children}
+        </ScrollView>
+      )}
+    </RBSheet>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  scrim: { backgroundColor: colors.scrim },
+  sheet: {
+    maxHeight: '82%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+  grip: { width: 36, height: 4, marginBottom: 0, backgroundColor: colors.prompt },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xl, paddingRight: space.sm },
+  grow: { flex: 1 },
+  padded: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.sm },
+}));

@@ -1,0 +1,4 @@
+import { useWindowDimensions } from 'react-native';
+import { WIDE } from '../theme';
+
+export const useWide = (): boolean => useWindowDimensions().width >= WIDE;

@@ -1,0 +1,24 @@
+import { common } from './common';
+import { errors } from './errors';
+import { auth } from './auth';
+import { settings } from './settings';
+import { notifications } from './notifications';
+import { chats } from './chats';
+import { groups } from './groups';
+import { search } from './search';
+import { conversation } from './conversation';
+import { media } from './media';
+import { circle } from './circle';
+import { wishes } from './wishes';
+import { goals } from './goals';
+import { wallet } from './wallet';
+
+export const areas = { common, errors, auth, settings, notifications, chats, groups, search, conversation, media, circle, wishes, goals, wallet };
+
+export const LANGUAGES = ['en', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export type Words = { [A in keyof typeof areas]: (typeof areas)[A]['en'] };
+
+export const wordsIn = (language: Language): object =>
+  Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[language]]));

@@ -1,0 +1,49 @@
+import { words } from './words';
+
+/** The app's own failures. The server's refusals are worded in English by the protocol. */
+export const errors = words(
+  {
+    offline: 'Check your connection and try again.',
+    timeout: 'The server took too long to answer.',
+    device_storage: 'This device has no room to store it.',
+    invalid_address: 'No Kith server answers at this address.',
+    insecure_address: 'The address must start with https://',
+    permission: 'Kith is not allowed to do this. You can allow it in the settings.',
+    unknown: 'Something went wrong. Try again.',
+    invalidValue: 'This is not valid',
+    limits: {
+      newDirectChats: 'You have started many new chats.',
+      newGroups: 'You have created many groups.',
+      groupRequests: 'You have added many people who do not know you.',
+      contactHashes: 'You have looked up many numbers today.',
+      smsPerDay: 'This server has sent all its codes for today.',
+      other: 'Too many attempts.',
+    },
+    waitSeconds_one: 'Try again in {{count}} second.',
+    waitSeconds_other: 'Try again in {{count}} seconds.',
+    waitMinutes: 'Try again in {{count}} minutes.',
+    waitHours: 'Try again in {{count}} hours.',
+  },
+  {
+    offline: 'Revisa tu conexión e inténtalo de nuevo.',
+    timeout: 'El servidor tardó demasiado en responder.',
+    device_storage: 'No queda espacio en este dispositivo.',
+    invalid_address: 'Ningún servidor de Kith responde en esta dirección.',
+    insecure_address: 'La dirección debe empezar por https://',
+    permission: 'Kith no tiene permiso para esto. Puedes darlo en los ajustes.',
+    unknown: 'Algo salió mal. Inténtalo de nuevo.',
+    invalidValue: 'Esto no es válido',
+    limits: {
+      newDirectChats: 'Has iniciado muchos chats nuevos.',
+      newGroups: 'Has creado muchos grupos.',
+      groupRequests: 'Has añadido a muchas personas que no te conocen.',
+      contactHashes: 'Has buscado muchos números hoy.',
+      smsPerDay: 'Este servidor ya envió todos sus códigos de hoy.',
+      other: 'Demasiados intentos.',
+    },
+    waitSeconds_one: 'Inténtalo dentro de {{count}} segundo.',
+    waitSeconds_other: 'Inténtalo dentro de {{count}} segundos.',
+    waitMinutes: 'Inténtalo dentro de {{count}} minutos.',
+    waitHours: 'Inténtalo dentro de {{count}} horas.',
+  },
+);

@@ -1,0 +1,3 @@
+import type * as Phone from './AppRoot';
+
+export const AppRoot: typeof Phone.AppRoot = ({ children }) => <>{children}</>;

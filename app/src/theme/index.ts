@@ -1,0 +1,109 @@
+import type { TextStyle } from 'react-native';
+
+const shared = {
+  /** Buttons, own bubbles, badges and the thread's header, always under `onFill`. */
+  fill: '#CC3E70',
+  onFill: '#FFFFFF',
+  /** Only for graphics with no text. */
+  accent: '#FF4E8C',
+  notice: '#FEF3C7',
+  onNotice: '#92400E',
+  toast: 'rgba(22, 22, 28, 0.92)',
+  onToast: '#F2F2F2',
+  scrim: 'rgba(0, 0, 0, 0.45)',
+  /** Over a photo, or a quote in an own bubble. */
+  veil: 'rgba(0, 0, 0, 0.55)',
+  washOnFill: 'rgba(0, 0, 0, 0.18)',
+  black: '#000000',
+  white: '#FFFFFF',
+};
+
+const light = {
+  ...shared,
+  page: '#FFFFFF',
+  canvas: '#F8F8F8',
+  raised: '#F8FAFC',
+  bubble: '#EAEEF3',
+  line: '#E5E5EA',
+  chip: '#E2E5EA',
+  blush: '#FDE8F3',
+  wash: 'rgba(0, 0, 0, 0.07)',
+  ink: '#10182B',
+  quiet: '#4A5568',
+  prompt: '#5A6D87',
+  idleTab: '#3D3B3B',
+  pink: '#D7004B',
+  green: '#137036',
+  red: '#D71212',
+};
+
+export type Colors = typeof light;
+export type ColorName = keyof Colors;
+
+const dark: Colors = {
+  ...shared,
+  page: '#0A0A0A',
+  canvas: '#000000',
+  raised: '#111111',
+  bubble: '#1E1E1E',
+  line: '#1E1E1E',
+  chip: '#1A1A1A',
+  blush: '#2E1820',
+  wash: 'rgba(0, 0, 0, 0.35)',
+  ink: '#FFFFFF',
+  quiet: '#8E8E93',
+  prompt: '#858588',
+  idleTab: '#888888',
+  pink: '#FF4E8C',
+  green: '#22C55E',
+  red: '#EF4848',
+};
+
+export interface Theme {
+  dark: boolean;
+  colors: Colors;
+}
+
+export const themes = {
+  light: { dark: false, colors: light },
+  dark: { dark: true, colors: dark },
+} satisfies Record<string, Theme>;
+
+export const typeScale = {
+  hero: { fontSize: 26, fontWeight: '800' },
+  tabTitle: { fontSize: 22, fontWeight: '700' },
+  name: { fontSize: 20, fontWeight: '700' },
+  header: { fontSize: 17, fontWeight: '700' },
+  button: { fontSize: 16, fontWeight: '700' },
+  action: { fontSize: 16, fontWeight: '500' },
+  rowTitle: { fontSize: 15, fontWeight: '600' },
+  label: { fontSize: 15, fontWeight: '500' },
+  message: { fontSize: 14.5, lineHeight: 20 },
+  body: { fontSize: 14, lineHeight: 20 },
+  pill: { fontSize: 13, fontWeight: '700' },
+  section: { fontSize: 13, fontWeight: '600' },
+  preview: { fontSize: 13 },
+  tag: { fontSize: 12, fontWeight: '600' },
+  caption: { fontSize: 12 },
+  time: { fontSize: 11 },
+  badge: { fontSize: 10, fontWeight: '700' },
+} satisfies Record<string, TextStyle>;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
+
+export const radius = {
+  quote: 8,
+  toast: 12,
+  field: 14,
+  card: 16,
+  bubble: 18,
+  sheet: 20,
+  composer: 24,
+  round: 999,
+} as const;
+
+/** The least width and height of anything that can be tapped. */
+export const TOUCH = 44;
+
+/** From this width on, the chat list stands beside the other screens. */
+export const WIDE = 900;

@@ -1,0 +1,1 @@
+export type AuthRoutes = { SignIn: undefined; EnterCode: { phone: string; resendAt: number }; ProfileSetup: undefined };

@@ -1,0 +1,1 @@
+export type ChatsRoutes = { Requests: undefined; NewChat: undefined; NewGroup: undefined; GroupInfo: { chatId: string }; Profile: { userId: string }; Search: { chatId?: string } | undefined; JoinGroup: { code: string } };

@@ -1,0 +1,1 @@
+export type ConversationRoutes = { Conversation: { chatId: string; seq?: number } };

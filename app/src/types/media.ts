@@ -1,0 +1,1 @@
+export type MediaRoutes = { SharedMedia: { chatId: string } };

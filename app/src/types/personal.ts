@@ -1,0 +1,1 @@
+export type PersonalRoutes = { Wish: { wishId: string } };

@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { AuthRoutes } from './auth';
+import type { ChatsRoutes } from './chats';
+import type { CircleRoutes } from './circle';
+import type { ConversationRoutes } from './conversation';
+import type { MediaRoutes } from './media';
+import type { PersonalRoutes } from './personal';
+import type { SettingsRoutes } from './settings';
+
+export type TabName = 'Chats' | 'Wishes' | 'Goals' | 'Circle' | 'Wallet';
+
+export type TabRoutes = Record<TabName, undefined>;
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+} & AuthRoutes & SettingsRoutes & ChatsRoutes & ConversationRoutes & MediaRoutes & CircleRoutes & PersonalRoutes;
+
+export interface ScreenProps<Name extends keyof StackRoutes> {
+  route: RouteProp<StackRoutes, Name>;
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

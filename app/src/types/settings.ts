@@ -1,0 +1,1 @@
+export type SettingsRoutes = { Settings: undefined; EditProfile: undefined; Blocked: undefined; Devices: undefined };

@@ -1,0 +1,48 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#CC3E70" />
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <title>Kith</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      #splash {
+        position: fixed;
+        inset: 0;
+        background: url('/icon.svg') center / 88px no-repeat #fff;
+      }
+      @media (prefers-color-scheme: dark) {
+        #splash {
+          background-color: #0a0a0a;
+        }
+      }
+      :focus-visible {
+        outline: 2px solid #ff4e8c;
+        outline-offset: -2px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="splash"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

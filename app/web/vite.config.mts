@@ -1,0 +1,57 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { reactNativeSources } from './reactNativeSources.mts';
+
+const here = (path: string): string =>
+  fileURLToPath(new URL(path, import.meta.url));
+
+const plain = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+const extensions = [...plain.map(one => `.web${one}`), ...plain];
+
+export default defineConfig(({ mode }) => ({
+  root: here('.'),
+  base: '/app/',
+  cacheDir: here('../../.cache/vite'),
+  logLevel: 'warn',
+  define: {
+    __DEV__: String(mode !== 'production'),
+    global: 'globalThis',
+    'process.env.JEST_WORKER_ID': 'undefined',
+  },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions,
+  },
+  optimizeDeps: {
+    rolldownOptions: { resolve: { extensions }, plugins: [reactNativeSources] },
+  },
+  plugins: [
+    reactNativeSources,
+    VitePWA({
+      injectRegister: 'script-defer',
+      manifest: {
+        name: 'Kith',
+        short_name: 'Kith',
+        description: 'A private messenger for friends and family',
+        theme_color: '#CC3E70',
+        background_color: '#FFFFFF',
+        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+      },
+      workbox: {
+        globPatterns: ['**/*.{js,css,html,svg}'],
+        navigateFallbackAllowlist: [/^\/app\//],
+        importScripts: ['notifications.js'],
+        clientsClaim: true,
+      },
+    }),
+  ],
+  build: {
+    outDir: here('../../dist/web'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2000,
+    reportCompressedSize: false,
+  },
+  // `npm run web` takes everything outside /app/ from a `kith serve` beside it.
+  server: { proxy: { '^/(?!app/)': { target: 'http://127.0.0.1:4400', ws: true } } },
+}));
