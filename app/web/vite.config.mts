@@ -51,7 +51,11 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
+    // 'use client' means nothing here.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
   },
   // `npm run web` takes everything outside /app/ from a `kith serve` beside it.
-  server: { proxy: { '^/(?!app/)': { target: 'http://127.0.0.1:4400', ws: true } } },
+  server: {
+    proxy: { '^/(?!app/)': { target: 'http://127.0.0.1:4400', ws: true } },
+  },
 }));

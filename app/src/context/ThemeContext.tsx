@@ -53,7 +53,8 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(
   const built = new Map<Colors, T>();
   return function useStyles() {
     const { colors } = useTheme();
-    const styles = built.get(colors) ?? StyleSheet.create(build(colors) as never);
+    const styles =
+      built.get(colors) ?? StyleSheet.create(build(colors) as never);
     built.set(colors, styles);
     return styles;
   };

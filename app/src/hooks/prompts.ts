@@ -27,7 +27,10 @@ export function toast(text: string, { failed = false } = {}): void {
   toasts.set(all => [...all.filter(one => one.text !== text), shown].slice(-3));
   // Longer texts take longer to read.
   const duration = Math.max(2800, text.length * 70);
-  setTimeout(() => toasts.set(all => all.filter(one => one !== shown)), duration);
+  setTimeout(
+    () => toasts.set(all => all.filter(one => one !== shown)),
+    duration,
+  );
 }
 
 export const toastError = (error: unknown): void =>
@@ -41,7 +44,9 @@ interface Question {
   destructive?: boolean;
 }
 
-const question = shared<(Question & { answer(yes: boolean): void }) | null>(null);
+const question = shared<(Question & { answer(yes: boolean): void }) | null>(
+  null,
+);
 export const useQuestion = question.use;
 
 export const confirm = (asked: Question): Promise<boolean> =>

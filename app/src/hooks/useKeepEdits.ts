@@ -11,7 +11,11 @@ export function useKeepEdits(edited: boolean): () => void {
   usePreventRemove(edited, async ({ data }) => {
     const leave =
       saved.current ||
-      (await confirm({ title: t('common.discardTitle'), action: t('common.discard'), destructive: true }));
+      (await confirm({
+        title: t('common.discardTitle'),
+        action: t('common.discard'),
+        destructive: true,
+      }));
     if (leave) navigation.dispatch(data.action);
   });
   return () => void (saved.current = true);

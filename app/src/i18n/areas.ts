@@ -13,7 +13,22 @@ import { wishes } from './wishes';
 import { goals } from './goals';
 import { wallet } from './wallet';
 
-export const areas = { common, errors, auth, settings, notifications, chats, groups, search, conversation, media, circle, wishes, goals, wallet };
+export const areas = {
+  common,
+  errors,
+  auth,
+  settings,
+  notifications,
+  chats,
+  groups,
+  search,
+  conversation,
+  media,
+  circle,
+  wishes,
+  goals,
+  wallet,
+};
 
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -21,4 +36,6 @@ export type Language = (typeof LANGUAGES)[number];
 export type Words = { [A in keyof typeof areas]: (typeof areas)[A]['en'] };
 
 export const wordsIn = (language: Language): object =>
-  Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[language]]));
+  Object.fromEntries(
+    Object.entries(areas).map(([name, area]) => [name, area[language]]),
+  );

@@ -6,14 +6,18 @@ import { refusalsInSpanish } from './refusals';
 
 const english: Record<string, string> = {
   ...issueTexts,
-  ...Object.fromEntries(Object.entries(ERRORS).map(([code, [, text]]) => [code, text])),
+  ...Object.fromEntries(
+    Object.entries(ERRORS).map(([code, [, text]]) => [code, text]),
+  ),
 };
 
 /** An area may word its own refusals, under `refusals`. */
 export const spanish: Record<string, string> = Object.assign(
   {},
   refusalsInSpanish,
-  ...Object.values(areas).map(({ es }) => ('refusals' in es ? es.refusals : {})),
+  ...Object.values(areas).map(({ es }) =>
+    'refusals' in es ? es.refusals : {},
+  ),
 );
 
 const refusalText = (key: string): string | undefined =>
@@ -25,7 +29,8 @@ export const issueText = (issue: string): string =>
 
 function waitText(seconds: number): string {
   if (seconds < 120) return i18n.t('errors.waitSeconds', { count: seconds });
-  if (seconds < 7200) return i18n.t('errors.waitMinutes', { count: Math.ceil(seconds / 60) });
+  if (seconds < 7200)
+    return i18n.t('errors.waitMinutes', { count: Math.ceil(seconds / 60) });
   return i18n.t('errors.waitHours', { count: Math.ceil(seconds / 3600) });
 }
 
@@ -38,7 +43,11 @@ export function errorCode(error: unknown): string | undefined {
 /** What to tell a person of anything that failed. */
 export function errorText(error: unknown): string {
   const code = errorCode(error) ?? '';
-  const { issue, limit = '', retryAfter = 1 } = (error ?? {}) as Partial<ApiError>;
+  const {
+    issue,
+    limit = '',
+    retryAfter = 1,
+  } = (error ?? {}) as Partial<ApiError>;
   if (issue) return issueText(issue);
   if (code === 'rate_limited') {
     const name = (limit in errors.en.limits ? limit : 'other') as 'other';

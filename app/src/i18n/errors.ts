@@ -8,7 +8,8 @@ export const errors = words(
     device_storage: 'This device has no room to store it.',
     invalid_address: 'No Kith server answers at this address.',
     insecure_address: 'The address must start with https://',
-    permission: 'Kith is not allowed to do this. You can allow it in the settings.',
+    permission:
+      'Kith is not allowed to do this. You can allow it in the settings.',
     unknown: 'Something went wrong. Try again.',
     invalidValue: 'This is not valid',
     limits: {

@@ -21,9 +21,15 @@ test('every refusal of the protocol has Spanish', () => {
 });
 
 test('a limit says what it is and how long to wait', async () => {
-  const refusal = { code: 'rate_limited', limit: 'newDirectChats', retryAfter: 3000 };
+  const refusal = {
+    code: 'rate_limited',
+    limit: 'newDirectChats',
+    retryAfter: 3000,
+  };
   await i18n.changeLanguage('en');
-  expect(errorText(refusal)).toBe('You have started many new chats. Try again in 50 minutes.');
+  expect(errorText(refusal)).toBe(
+    'You have started many new chats. Try again in 50 minutes.',
+  );
   await i18n.changeLanguage('es');
   expect(errorText({ code: 'group_full' })).toBe('El grupo está lleno (100)');
 });

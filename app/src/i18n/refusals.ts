@@ -1,7 +1,9 @@
 import type { ErrorCode, issueTexts } from '@kith/protocol';
 
 /** Spanish for the protocol's refusals and field issues, whose English is its own. */
-export const refusalsInSpanish: Partial<Record<ErrorCode | keyof typeof issueTexts, string>> = {
+export const refusalsInSpanish: Partial<
+  Record<ErrorCode | keyof typeof issueTexts, string>
+> = {
   invalid: 'La solicitud no es válida',
   unauthorized: 'Vuelve a iniciar sesión',
   not_found: 'No encontrado',
@@ -11,7 +13,8 @@ export const refusalsInSpanish: Partial<Record<ErrorCode | keyof typeof issueTex
   unavailable: 'El servidor está ocupado. Inténtalo en un momento',
   storage_full: 'El servidor se quedó sin espacio',
   incorrect_code: 'Código incorrecto',
-  registration_closed: 'Este servidor es por invitación. Pregunta a quien lo aloja',
+  registration_closed:
+    'Este servidor es por invitación. Pregunta a quien lo aloja',
   suspended: 'Esta cuenta está suspendida',
   country_not_allowed: 'Este servidor no envía códigos a ese país',
   sms_unavailable: 'No se pudo enviar el código. Inténtalo en un momento',

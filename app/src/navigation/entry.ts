@@ -16,5 +16,4 @@ export type Entries = Partial<Record<keyof StackRoutes | TabName, Entry>>;
 export const later = <Name extends string>(
   name: Name,
   load: () => Promise<Record<NoInfer<Name>, Entry['component']>>,
-): Entry['component'] =>
-  lazy(async () => ({ default: (await load())[name] }));
+): Entry['component'] => lazy(async () => ({ default: (await load())[name] }));

@@ -1,1 +1,5 @@
-export type AuthRoutes = { SignIn: undefined; EnterCode: { phone: string; resendAt: number }; ProfileSetup: undefined };
+export type AuthRoutes = {
+  SignIn: undefined;
+  EnterCode: { phone: string; resendAt: number };
+  ProfileSetup: undefined;
+};

@@ -1,1 +1,9 @@
-export type ChatsRoutes = { Requests: undefined; NewChat: undefined; NewGroup: undefined; GroupInfo: { chatId: string }; Profile: { userId: string }; Search: { chatId?: string } | undefined; JoinGroup: { code: string } };
+export type ChatsRoutes = {
+  Requests: undefined;
+  NewChat: undefined;
+  NewGroup: undefined;
+  GroupInfo: { chatId: string };
+  Profile: { userId: string };
+  Search: { chatId?: string } | undefined;
+  JoinGroup: { code: string };
+};

@@ -1,1 +1,3 @@
-export type ConversationRoutes = { Conversation: { chatId: string; seq?: number } };
+export type ConversationRoutes = {
+  Conversation: { chatId: string; seq?: number };
+};

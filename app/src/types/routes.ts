@@ -1,4 +1,7 @@
-import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
 import type { AuthRoutes } from './auth';
 import type { ChatsRoutes } from './chats';
 import type { CircleRoutes } from './circle';
@@ -13,7 +16,13 @@ export type TabRoutes = Record<TabName, undefined>;
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-} & AuthRoutes & SettingsRoutes & ChatsRoutes & ConversationRoutes & MediaRoutes & CircleRoutes & PersonalRoutes;
+} & AuthRoutes &
+  SettingsRoutes &
+  ChatsRoutes &
+  ConversationRoutes &
+  MediaRoutes &
+  CircleRoutes &
+  PersonalRoutes;
 
 export interface ScreenProps<Name extends keyof StackRoutes> {
   route: RouteProp<StackRoutes, Name>;

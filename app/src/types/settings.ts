@@ -1,1 +1,6 @@
-export type SettingsRoutes = { Settings: undefined; EditProfile: undefined; Blocked: undefined; Devices: undefined };
+export type SettingsRoutes = {
+  Settings: undefined;
+  EditProfile: undefined;
+  Blocked: undefined;
+  Devices: undefined;
+};

@@ -20,9 +20,21 @@ export function Avatar({ name, url, size, ringed }: Props): ReactElement {
   const styles = useStyles();
   const initial = /[\p{L}\p{Extended_Pictographic}]/u.exec(name ?? '')?.[0];
   return (
-    <View aria-hidden style={[styles.disc, ringed && styles.ring, { width: size, height: size }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        ringed && styles.ring,
+        { width: size, height: size },
+      ]}
+    >
       {initial ? (
-        <Text color="onFill" variant="header" allowFontScaling={false} style={{ fontSize: Math.max(10, size * 0.38) }}>
+        <Text
+          color="onFill"
+          variant="header"
+          allowFontScaling={false}
+          style={{ fontSize: Math.max(10, size * 0.38) }}
+        >
           {initial.toUpperCase()}
         </Text>
       ) : (

@@ -6,7 +6,13 @@ import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 
 /** A count, or nothing at zero. Whatever holds it says what it counts. */
-export function Badge({ count, muted }: { count: number; muted?: boolean }): ReactElement | null {
+export function Badge({
+  count,
+  muted,
+}: {
+  count: number;
+  muted?: boolean;
+}): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
   return (

@@ -16,7 +16,12 @@ interface Props extends Pick<TouchProps, 'label' | 'disabled' | 'style'> {
   busy?: boolean;
 }
 
-const TEXT = { fill: 'onFill', outline: 'pink', danger: 'red', link: 'pink' } as const;
+const TEXT = {
+  fill: 'onFill',
+  outline: 'pink',
+  danger: 'red',
+  link: 'pink',
+} as const;
 
 export function Button({
   title,
@@ -38,7 +43,12 @@ export function Button({
         ) : (
           icon && <Icon of={icon} size={small ? 16 : 20} color={color} />
         )}
-        <Text variant={small ? 'pill' : 'button'} color={color} center style={styles.title}>
+        <Text
+          variant={small ? 'pill' : 'button'}
+          color={color}
+          center
+          style={styles.title}
+        >
           {title}
         </Text>
       </View>

@@ -17,9 +17,18 @@ export function Chip({ title, active, icon, ...touch }: Props): ReactElement {
   const styles = useStyles();
   const color = active ? 'onFill' : 'ink';
   return (
-    <Touch {...touch} role={active === undefined ? 'button' : 'radio'} aria-checked={active}>
+    <Touch
+      {...touch}
+      role={active === undefined ? 'button' : 'radio'}
+      aria-checked={active}
+    >
       <View style={[styles.chip, active && styles.active]}>
-        <Text variant="section" color={color} numberOfLines={1} style={styles.title}>
+        <Text
+          variant="section"
+          color={color}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
         {icon && <Icon of={icon} size={14} color={color} />}

@@ -56,7 +56,17 @@ const useStyles = makeStyles(colors => ({
   filled: { backgroundColor: colors.fill, borderColor: colors.fill },
   chosenRing: { borderColor: colors.fill },
   dot: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.fill },
-  track: { width: 46, padding: 3, borderRadius: radius.round, backgroundColor: colors.prompt },
+  track: {
+    width: 46,
+    padding: 3,
+    borderRadius: radius.round,
+    backgroundColor: colors.prompt,
+  },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.fill },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.onFill },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    backgroundColor: colors.onFill,
+  },
 }));

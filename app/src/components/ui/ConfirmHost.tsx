@@ -14,8 +14,16 @@ export function ConfirmHost(): ReactElement | null {
   return (
     <Sheet padded title={title} onClose={() => answer(false)}>
       {text ? <Text color="quiet">{text}</Text> : null}
-      <Button title={action} kind={destructive ? 'danger' : 'fill'} onPress={() => answer(true)} />
-      <Button title={t('common.cancel')} kind="link" onPress={() => answer(false)} />
+      <Button
+        title={action}
+        kind={destructive ? 'danger' : 'fill'}
+        onPress={() => answer(true)}
+      />
+      <Button
+        title={t('common.cancel')}
+        kind="link"
+        onPress={() => answer(false)}
+      />
     </Sheet>
   );
 }

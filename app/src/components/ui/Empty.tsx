@@ -14,9 +14,18 @@ interface Props {
 }
 
 /** Fills a screen that has nothing to show, and says what to do next. */
-export function Empty({ icon, title, text, action, children }: Props): ReactElement {
+export function Empty({
+  icon,
+  title,
+  text,
+  action,
+  children,
+}: Props): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.empty} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={styles.empty}
+      keyboardShouldPersistTaps="handled"
+    >
       <Icon of={icon} size={48} color="accent" />
       <Text variant="header" center>
         {title}
@@ -33,6 +42,12 @@ export function Empty({ icon, title, text, action, children }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: 32 },
+  empty: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: 32,
+  },
   text: { maxWidth: 320 },
 });

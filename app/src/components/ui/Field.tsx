@@ -1,5 +1,10 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import {
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { radius, space } from '../../theme';
 import { Text } from './Text';
@@ -12,7 +17,11 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function ErrorLine({ children }: { children?: string | null }): ReactElement | null {
+export function ErrorLine({
+  children,
+}: {
+  children?: string | null;
+}): ReactElement | null {
   if (!children) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="red">
@@ -21,7 +30,13 @@ export function ErrorLine({ children }: { children?: string | null }): ReactElem
   );
 }
 
-export function Field({ label, error, hint, style, ...input }: FieldProps): ReactElement {
+export function Field({
+  label,
+  error,
+  hint,
+  style,
+  ...input
+}: FieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);

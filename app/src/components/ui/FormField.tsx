@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldValues,
+  type Path,
+  useController,
+} from 'react-hook-form';
 import { issueText } from '../../i18n/errorText';
 import { Field, type FieldProps } from './Field';
 

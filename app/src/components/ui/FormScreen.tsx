@@ -5,7 +5,10 @@ import { space } from '../../theme';
 import { Screen } from './Screen';
 
 /** A screen of fields that scrolls clear of the keyboard. */
-export function FormScreen({ children, ...screen }: ComponentProps<typeof Screen>): ReactElement {
+export function FormScreen({
+  children,
+  ...screen
+}: ComponentProps<typeof Screen>): ReactElement {
   return (
     <Screen {...screen}>
       <KeyboardAwareScrollView

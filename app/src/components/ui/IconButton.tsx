@@ -35,9 +35,19 @@ interface Props extends DiscProps, Pick<TouchProps, 'disabled' | 'onPress'> {
   label: string;
 }
 
-export function IconButton({ label, disabled, onPress, ...disc }: Props): ReactElement {
+export function IconButton({
+  label,
+  disabled,
+  onPress,
+  ...disc
+}: Props): ReactElement {
   return (
-    <Touch label={label} disabled={disabled} onPress={onPress} style={styles.button}>
+    <Touch
+      label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.button}
+    >
       <IconDisc {...disc} />
     </Touch>
   );

@@ -7,7 +7,13 @@ import { Empty } from './Empty';
 import { NoticeStrip } from './NoticeStrip';
 import { Skeleton } from './Skeleton';
 
-export function Failed({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
+export function Failed({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const offline = errorCode(error) === 'offline';
   return (
@@ -22,7 +28,12 @@ export function Failed({ error, onRetry }: { error: unknown; onRetry(): void }):
 
 interface Props<T> {
   /** The result of an RTK Query hook. */
-  query: { currentData?: T; error?: unknown; isFetching: boolean; refetch(): unknown };
+  query: {
+    currentData?: T;
+    error?: unknown;
+    isFetching: boolean;
+    refetch(): unknown;
+  };
   children(data: T): ReactNode;
 }
 
@@ -37,7 +48,10 @@ export function Loaded<T>({ query, children }: Props<T>): ReactElement {
   return (
     <>
       {failed && (
-        <NoticeStrip text={t('common.outOfDate')} action={{ title: t('common.retry'), onPress: refetch }} />
+        <NoticeStrip
+          text={t('common.outOfDate')}
+          action={{ title: t('common.retry'), onPress: refetch }}
+        />
       )}
       {children(data)}
     </>

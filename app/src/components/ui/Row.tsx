@@ -37,11 +37,21 @@ export function Row({
     <>
       {leading ?? (icon && <Icon of={icon} color={color ?? 'pink'} />)}
       <View style={styles.texts}>
-        <Text variant={leading ? 'rowTitle' : 'label'} color={color} numberOfLines={leading ? 2 : undefined} style={styles.start}>
+        <Text
+          variant={leading ? 'rowTitle' : 'label'}
+          color={color}
+          numberOfLines={leading ? 2 : undefined}
+          style={styles.start}
+        >
           {title}
         </Text>
         {note ? (
-          <Text variant={leading ? 'preview' : 'caption'} color="quiet" numberOfLines={leading ? 2 : undefined} style={styles.start}>
+          <Text
+            variant={leading ? 'preview' : 'caption'}
+            color="quiet"
+            numberOfLines={leading ? 2 : undefined}
+            style={styles.start}
+          >
             {note}
           </Text>
         ) : null}
@@ -65,7 +75,11 @@ export function Row({
 }
 
 const useStyles = makeStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.page },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.page,
+  },
   highlighted: { backgroundColor: colors.blush },
   main: {
     flex: 1,
@@ -78,5 +92,10 @@ const useStyles = makeStyles(colors => ({
   withAvatar: { gap: space.md, paddingVertical: space.sm },
   texts: { flex: 1, gap: 2 },
   start: { textAlign: 'left' },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.lg },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingRight: space.lg,
+  },
 }));

@@ -23,7 +23,14 @@ interface Props {
 }
 
 /** A page with its header, clear of the status bar and the home bar. */
-export function Screen({ title, actions, tab, canvas, onBack, children }: Props): ReactElement {
+export function Screen({
+  title,
+  actions,
+  tab,
+  canvas,
+  onBack,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -39,10 +46,20 @@ export function Screen({ title, actions, tab, canvas, onBack, children }: Props)
       {title !== undefined && (
         <View style={[styles.header, tab ? styles.tabHeader : styles.ruled]}>
           {!tab && (
-            <IconButton icon={ArrowLeft} size={24} label={t('common.back')} onPress={onBack ?? goBack} />
+            <IconButton
+              icon={ArrowLeft}
+              size={24}
+              label={t('common.back')}
+              onPress={onBack ?? goBack}
+            />
           )}
           {typeof title === 'string' ? (
-            <Text role="heading" variant={tab ? 'tabTitle' : 'header'} numberOfLines={2} style={styles.grow}>
+            <Text
+              role="heading"
+              variant={tab ? 'tabTitle' : 'header'}
+              numberOfLines={2}
+              style={styles.grow}
+            >
               {title}
             </Text>
           ) : (
@@ -66,7 +83,12 @@ const useStyles = makeStyles(colors => ({
     paddingRight: space.md,
     paddingVertical: space.xs,
   },
-  tabHeader: { paddingLeft: space.xl, paddingRight: 18, paddingVertical: 10, minHeight: 64 },
+  tabHeader: {
+    paddingLeft: space.xl,
+    paddingRight: 18,
+    paddingVertical: 10,
+    minHeight: 64,
+  },
   ruled: { borderBottomWidth: 1, borderColor: colors.line },
   grow: { flex: 1 },
   canvas: { backgroundColor: colors.canvas },

@@ -37,7 +37,13 @@ export function SearchBox({ label, ...input }: Props): ReactElement {
         style={styles.input}
       />
       {input.value !== '' && (
-        <IconButton icon={X} size={16} color="quiet" label={t('common.clear')} onPress={() => input.onChangeText('')} />
+        <IconButton
+          icon={X}
+          size={16}
+          color="quiet"
+          label={t('common.clear')}
+          onPress={() => input.onChangeText('')}
+        />
       )}
     </View>
   );
@@ -55,5 +61,11 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.canvas,
   },
   focused: { borderColor: colors.accent },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH, fontSize: 16, color: colors.ink },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    fontSize: 16,
+    color: colors.ink,
+  },
 }));

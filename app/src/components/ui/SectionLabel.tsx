@@ -5,7 +5,13 @@ import { Text } from './Text';
 
 export function SectionLabel({ children }: { children: string }): ReactElement {
   return (
-    <Text role="heading" aria-level={2} variant="section" color="quiet" style={styles.label}>
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="section"
+      color="quiet"
+      style={styles.label}
+    >
       {children}
     </Text>
   );

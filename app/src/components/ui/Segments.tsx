@@ -11,7 +11,12 @@ interface Props<T> {
   onChange(option: T): void;
 }
 
-export function Segments<T extends string>({ options, titleOf, value, onChange }: Props<T>): ReactElement {
+export function Segments<T extends string>({
+  options,
+  titleOf,
+  value,
+  onChange,
+}: Props<T>): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.bar}>
@@ -23,7 +28,11 @@ export function Segments<T extends string>({ options, titleOf, value, onChange }
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.active]}
         >
-          <Text variant="section" color={option === value ? 'ink' : 'quiet'} center>
+          <Text
+            variant="section"
+            color={option === value ? 'ink' : 'quiet'}
+            center
+          >
             {titleOf(option)}
           </Text>
         </Touch>

@@ -1,5 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { type ComponentRef, type ReactElement, type ReactNode, useCallback } from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
@@ -22,11 +27,21 @@ interface Props {
 }
 
 /** Open for as long as it is mounted. iOS shows one at a time, so close it before the next. */
-export function Sheet({ title, onClose, actions, tall, padded, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  actions,
+  tall,
+  padded,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const open = useCallback((sheet: ComponentRef<typeof RBSheet> | null) => sheet?.open(), []);
+  const open = useCallback(
+    (sheet: ComponentRef<typeof RBSheet> | null) => sheet?.open(),
+    [],
+  );
   const modal = {
     'aria-label': title,
     onRequestClose: onClose,
@@ -44,11 +59,19 @@ export function Sheet({ title, onClose, actions, tall, padded, children }: Props
       customStyles={{
         wrapper: styles.scrim,
         draggableIcon: styles.grip,
-        container: [styles.sheet, { height: tall ? '82%' : 'auto', paddingBottom: bottom + space.sm }],
+        container: [
+          styles.sheet,
+          { height: tall ? '82%' : 'auto', paddingBottom: bottom + space.sm },
+        ],
       }}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="header" numberOfLines={2} style={styles.grow}>
+        <Text
+          role="heading"
+          variant="header"
+          numberOfLines={2}
+          style={styles.grow}
+        >
           {title}
         </Text>
         {actions}
@@ -57,7 +80,10 @@ export function Sheet({ title, onClose, actions, tall, padded, children }: Props
       {tall ? (
         <View style={styles.grow}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.padded}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={padded && styles.padded}
+        >
           {children}
         </ScrollView>
       )}
@@ -78,8 +104,22 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
-  grip: { width: 36, height: 4, marginBottom: 0, backgroundColor: colors.prompt },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xl, paddingRight: space.sm },
+  grip: {
+    width: 36,
+    height: 4,
+    marginBottom: 0,
+    backgroundColor: colors.prompt,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xl,
+    paddingRight: space.sm,
+  },
   grow: { flex: 1 },
-  padded: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.sm },
+  padded: {
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+  },
 }));

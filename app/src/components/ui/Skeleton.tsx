@@ -20,7 +20,11 @@ export function Skeleton(): ReactElement {
     return () => pulse.stop();
   }, [opacity]);
   return (
-    <Animated.View role="progressbar" aria-label={t('common.loading')} style={[styles.list, { opacity }]}>
+    <Animated.View
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.list, { opacity }]}
+    >
       {ROWS.map(row => (
         <View key={row} style={styles.row}>
           <View style={styles.disc} />
@@ -36,8 +40,19 @@ export function Skeleton(): ReactElement {
 
 const useStyles = makeStyles(colors => ({
   list: { flex: 1, overflow: 'hidden' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.xl, paddingVertical: space.sm },
-  disc: { width: 52, height: 52, borderRadius: 26, backgroundColor: colors.chip },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+  },
+  disc: {
+    width: 52,
+    height: 52,
+    borderRadius: 26,
+    backgroundColor: colors.chip,
+  },
   lines: { flex: 1, gap: space.sm },
   line: { height: 12, borderRadius: 6, backgroundColor: colors.chip },
   short: { width: '45%' },

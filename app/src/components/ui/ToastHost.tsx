@@ -15,8 +15,16 @@ export function ToastHost(): ReactElement {
   return (
     <View aria-live="polite" style={[styles.stack, { bottom }]}>
       {useToasts().map(({ text, failed }) => (
-        <View key={text} role={failed ? 'alert' : 'status'} style={styles.toast}>
-          <Icon of={failed ? CircleAlert : CircleCheck} size={18} color={failed ? 'accent' : 'onToast'} />
+        <View
+          key={text}
+          role={failed ? 'alert' : 'status'}
+          style={styles.toast}
+        >
+          <Icon
+            of={failed ? CircleAlert : CircleCheck}
+            size={18}
+            color={failed ? 'accent' : 'onToast'}
+          />
           <Text color="onToast" style={styles.text}>
             {text}
           </Text>

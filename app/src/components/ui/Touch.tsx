@@ -8,8 +8,10 @@ import {
 } from 'react-native';
 import { TOUCH } from '../../theme';
 
-export interface TouchProps
-  extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
+export interface TouchProps extends Omit<
+  PressableProps,
+  'style' | 'onPress' | 'onLongPress'
+> {
   /** Needed unless it holds text that says what it does. */
   label?: string;
   onPress?: () => void;

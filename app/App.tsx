@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ErrorBoundary } from './src/components/shell/ErrorBoundary';
+import { ConfirmHost } from './src/components/ui/ConfirmHost';
+import { ToastHost } from './src/components/ui/ToastHost';
+import { LanguageProvider } from './src/context/LanguageContext';
+import { ThemeProvider } from './src/context/ThemeContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { store } from './src/redux/appStore';
+import { startSession } from './src/redux/features/session/sessionThunks';
+import { AppRoot } from './src/services/device/AppRoot';
+
+void store.dispatch(startSession());
+
+export function App(): ReactElement {
+  return (
+    <AppRoot>
+      <SafeAreaProvider>
+        <Provider store={store}>
+          <ThemeProvider>
+            <LanguageProvider>
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+              <ConfirmHost />
+              <ToastHost />
+            </LanguageProvider>
+          </ThemeProvider>
+        </Provider>
+      </SafeAreaProvider>
+    </AppRoot>
+  );
+}

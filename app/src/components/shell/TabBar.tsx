@@ -1,0 +1,88 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Gift from 'lucide-react-native/icons/gift';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Target from 'lucide-react-native/icons/target';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { useAppSelector } from '../../hooks/redux';
+import { selectUnreadTotal } from '../../redux/features/chats/chatSelectors';
+import type { TabName } from '../../types/routes';
+import { Badge } from '../ui/Badge';
+import { type Glyph, Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+const ICONS: Record<TabName, Glyph> = {
+  Chats: MessageCircle,
+  Wishes: Gift,
+  Goals: Target,
+  Circle: Users,
+  Wallet,
+};
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const unread = useAppSelector(selectUnreadTotal);
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as TabName;
+        const active = index === state.index;
+        const color = active ? 'pink' : 'idleTab';
+        const count = name === 'Chats' ? unread : 0;
+        const title = t(`common.tabs.${name}`);
+        return (
+          <Touch
+            key={name}
+            role="tab"
+            aria-selected={active}
+            label={count ? t('common.unreadTab', { count }) : title}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View>
+              <Icon of={ICONS[name]} size={24} color={color} />
+              <View style={styles.badge}>
+                <Badge count={count} />
+              </View>
+            </View>
+            <Text
+              variant="tag"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.canvas,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: 10,
+    paddingBottom: 8,
+  },
+  badge: { position: 'absolute', top: -7, left: 14 },
+}));

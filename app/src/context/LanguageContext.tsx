@@ -1,0 +1,51 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useMemo,
+  useState,
+} from 'react';
+import { deviceLanguage, i18n } from '../i18n';
+import { LANGUAGES } from '../i18n/areas';
+import { preferences } from '../services/device/preferences';
+
+export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
+type Choice = (typeof LANGUAGE_CHOICES)[number];
+
+const apply = (choice: Choice): void =>
+  void i18n.changeLanguage(choice === 'system' ? deviceLanguage : choice);
+
+const atStart =
+  LANGUAGE_CHOICES.find(one => one === preferences.get('language')) ?? 'system';
+apply(atStart);
+
+interface ChosenLanguage {
+  choice: Choice;
+  choose(choice: Choice): void;
+}
+
+const LanguageContext = createContext<ChosenLanguage>({
+  choice: atStart,
+  choose() {},
+});
+
+export function LanguageProvider({
+  children,
+}: PropsWithChildren): ReactElement {
+  const [choice, setChoice] = useState(atStart);
+  const value = useMemo<ChosenLanguage>(
+    () => ({
+      choice,
+      choose(next) {
+        preferences.set('language', next);
+        apply(next);
+        setChoice(next);
+      },
+    }),
+    [choice],
+  );
+  return <LanguageContext value={value}>{children}</LanguageContext>;
+}
+
+export const useLanguage = (): ChosenLanguage => useContext(LanguageContext);

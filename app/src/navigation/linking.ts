@@ -1,0 +1,30 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import type { StackRoutes } from '../types/routes';
+import type { Entry } from './entry';
+import { stacked, tabs } from './screens';
+
+const pathsOf = (entries: [string, Entry][]): object =>
+  Object.fromEntries(
+    entries.map(([name, { path, parse }]) => [name, { path, parse }]),
+  );
+
+/** Screens by address. Right after a sign-in the app opens on Chats, unless an invitation led here. */
+export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
+  let arriving = justSignedIn;
+  return {
+    prefixes: ['kith://'],
+    config: {
+      path: 'app',
+      initialRouteName: 'Tabs',
+      screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stacked) },
+    } as LinkingOptions<StackRoutes>['config'],
+    getStateFromPath(path, config) {
+      const stale = arriving && !path.includes('/join/');
+      arriving = false;
+      return stale ? undefined : getStateFromPath(path, config);
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { routes } from '@kith/protocol';
+import { api, mutation, query } from '../../api';
+
+export const {
+  useGetSettingsQuery,
+  useRequestCodeMutation,
+  useUpdateMeMutation,
+  useListSessionsQuery,
+  useEndSessionMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    getSettings: query(build, routes.getSettings),
+    requestCode: mutation(build, routes.requestCode),
+    updateMe: mutation(build, routes.updateMe),
+    listSessions: query(build, routes.listSessions, ['sessions']),
+    endSession: mutation(build, routes.endSession, ['sessions']),
+  }),
+});

@@ -1,0 +1,82 @@
+import { LIMITS } from '@kith/protocol';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { CodeBoxes } from '../../components/auth/CodeBoxes';
+import { Welcome } from '../../components/auth/Welcome';
+import { Button } from '../../components/ui/Button';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { Text } from '../../components/ui/Text';
+import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
+import { useSecondsUntil } from '../../hooks/auth/useSecondsUntil';
+import { useAppDispatch } from '../../hooks/redux';
+import { useAttempt } from '../../hooks/useAttempt';
+import { errorCode, errorText } from '../../i18n/errorText';
+import { formatDuration } from '../../i18n/format';
+import { useGetSettingsQuery } from '../../redux/features/account/accountApi';
+import { signIn } from '../../redux/features/session/sessionThunks';
+import type { ScreenProps } from '../../types/routes';
+
+export function EnterCodeScreen({
+  route,
+}: ScreenProps<'EnterCode'>): ReactElement {
+  const { t } = useTranslation();
+  const { phone } = route.params;
+  const dispatch = useAppDispatch();
+  const requestCode = useCodeRequest();
+  const settings = useGetSettingsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const [code, setCode] = useState('');
+  const [resendAt, setResendAt] = useState(route.params.resendAt);
+  const seconds = useSecondsUntil(resendAt);
+  const { run, busy, error } = useAttempt();
+
+  const verify = (digits: string): unknown =>
+    run(() =>
+      dispatch(signIn({ phone, code: digits })).catch((failure: unknown) => {
+        if (errorCode(failure) === 'incorrect_code') setCode('');
+        throw failure;
+      }),
+    );
+
+  function type(digits: string): void {
+    setCode(digits);
+    if (digits.length === LIMITS.codeDigits && digits !== code) verify(digits);
+  }
+
+  const resend = (): unknown =>
+    run(async () => setResendAt(await requestCode(phone)));
+
+  const delivery = settings.data?.codeDelivery ?? 'unknown';
+  return (
+    <FormScreen title={t('auth.signIn')}>
+      <Welcome
+        title={t('auth.codeTitle')}
+        text={t(`auth.delivery.${delivery}`, { phone })}
+      />
+      <CodeBoxes
+        label={t('auth.code')}
+        value={code}
+        wrong={errorCode(error) === 'incorrect_code'}
+        onChange={type}
+      />
+      {busy && <ActivityIndicator aria-label={t('common.loading')} />}
+      {error ? (
+        <Text role="alert" color="red" center>
+          {errorText(error)}
+        </Text>
+      ) : null}
+      {error && code.length === LIMITS.codeDigits ? (
+        <Button title={t('common.retry')} onPress={() => verify(code)} />
+      ) : null}
+      {seconds > 0 ? (
+        <Text color="quiet" center>
+          {t('auth.resendIn', { time: formatDuration(seconds * 1000) })}
+        </Text>
+      ) : (
+        <Button kind="link" title={t('auth.resend')} onPress={resend} />
+      )}
+    </FormScreen>
+  );
+}

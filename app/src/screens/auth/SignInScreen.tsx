@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Welcome } from '../../components/auth/Welcome';
+import { Button } from '../../components/ui/Button';
+import { ErrorLine, Field } from '../../components/ui/Field';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { NoticeStrip } from '../../components/ui/NoticeStrip';
+import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
+import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import { useAttempt } from '../../hooks/useAttempt';
+import { currentLocale } from '../../i18n';
+import { errorCode, errorText } from '../../i18n/errorText';
+import {
+  selectServerAddress,
+  selectSessionExpired,
+} from '../../redux/features/session/sessionSelectors';
+import { setServerAddress } from '../../redux/features/session/sessionThunks';
+import { space } from '../../theme';
+import { callingCodeOf, typedPhone } from '../../utils/typedPhone';
+
+// A browser's server is the one that it came from.
+const ASKS_FOR_SERVER = Platform.OS !== 'web';
+const NOT_A_PHONE = { code: 'invalid', issue: 'invalid.phone' };
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const requestCode = useCodeRequest();
+  const expired = useAppSelector(selectSessionExpired);
+  const [address, setAddress] = useState(useAppSelector(selectServerAddress));
+  const [callingCode, setCallingCode] = useState(() =>
+    callingCodeOf(currentLocale()),
+  );
+  const [number, setNumber] = useState('');
+  const { run, busy, error } = useAttempt();
+
+  const submit = (): unknown =>
+    run(async () => {
+      const phone = typedPhone(callingCode, number);
+      if (!phone) throw NOT_A_PHONE;
+      if (ASKS_FOR_SERVER) await dispatch(setServerAddress(address));
+      navigation.navigate('EnterCode', {
+        phone,
+        resendAt: await requestCode(phone),
+      });
+    });
+
+  const code = errorCode(error);
+  const field =
+    code === 'invalid'
+      ? 'phone'
+      : code?.endsWith('_address')
+        ? 'server'
+        : 'none';
+  const errors = error ? { [field]: errorText(error) } : {};
+  return (
+    <FormScreen>
+      <Welcome logo title={t('auth.welcome')} text={t('auth.welcomeText')} />
+      {expired && <NoticeStrip text={t('auth.expired')} />}
+      {ASKS_FOR_SERVER && (
+        <Field
+          label={t('auth.server')}
+          hint={t('auth.serverHint')}
+          error={errors.server}
+          value={address}
+          onChangeText={setAddress}
+          placeholder="kith.example.org"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+      <View style={styles.phone}>
+        <Field
+          label={t('auth.countryCode')}
+          value={callingCode}
+          onChangeText={setCallingCode}
+          inputMode="tel"
+          maxLength={5}
+          style={styles.code}
+        />
+        <Field
+          label={t('auth.phone')}
+          error={errors.phone}
+          value={number}
+          onChangeText={setNumber}
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmitEditing={submit}
+          style={styles.number}
+        />
+      </View>
+      <ErrorLine>{errors.none}</ErrorLine>
+      <Button
+        title={t(
+          code === 'timeout' || code === 'offline'
+            ? 'common.retry'
+            : 'auth.sendCode',
+        )}
+        busy={busy}
+        onPress={submit}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  phone: { flexDirection: 'row', gap: space.md },
+  code: { width: 96 },
+  number: { flex: 1 },
+});
