@@ -13,6 +13,7 @@ const accessKey = (ctx: Context): Uint8Array =>
 export const accessToken = (ctx: Context, sessionId: string): Promise<string> =>
   new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
+    .setIssuedAt(Math.floor(ctx.now() / 1000))
     .setExpirationTime(Math.floor(ctx.now() / 1000) + ACCESS_SECONDS)
     .sign(accessKey(ctx));
 
