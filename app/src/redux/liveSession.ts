@@ -4,6 +4,7 @@ import type { Tokens } from '../services/tokens';
 import type { SyncContext } from './context';
 import { sessionStarted } from './events';
 import { Marks } from './features/chats/marks';
+import type { LiveBatch } from './features/chats/summaryRules';
 import { SummarySync } from './features/chats/summarySync';
 import { AccountSync } from './features/connection/accountSync';
 import { Link } from './features/connection/link';
@@ -56,6 +57,11 @@ export function startLiveSession(
   const parts = { link, summaries, histories, marks, people };
   const account = new AccountSync(context, parts);
 
+  function receiveBatch(batch: LiveBatch) {
+    summaries.receiveBatch(batch);
+    if (!getState().chats.byId[batch.chatId]) inBackground(account.sync());
+  }
+
   function receiveSent({ message }: MessageAck & { status: 'sent' }) {
     const { chatId, rev } = message;
     const messages = [message];
@@ -63,7 +69,7 @@ export function startLiveSession(
     if (hasChanged(message)) inBackground(summaries.refresh(chatId));
     else {
       const batch = { chatId, messages, fromRev: rev - 1, rev };
-      summaries.receiveBatch({ ...batch, kind: 'new' });
+      receiveBatch({ ...batch, kind: 'new' });
       // Its bubble stays, also while the messages before it are still missing.
       if (rev > (getState().messages.byChat[chatId]?.rev ?? rev)) {
         dispatch(historyChanged({ chatId, messages, insert: true }));
@@ -80,20 +86,18 @@ export function startLiveSession(
     ack.status === 'sent' ? receiveSent(ack) : outbox.receiveAck(ack),
   );
   link.on('message.new', batch => {
-    summaries.receiveBatch({ ...batch, kind: 'new' });
+    receiveBatch({ ...batch, kind: 'new' });
     settle(batch.messages);
     for (const { chatId, senderId } of batch.messages) {
       typing.stop({ chatId, userId: senderId });
     }
   });
   link.on('message.changed', batch =>
-    summaries.receiveBatch({ ...batch, kind: 'changed' }),
+    receiveBatch({ ...batch, kind: 'changed' }),
   );
   link.on('read.update', ticks => summaries.receiveTicks(ticks));
   link.on('read.own', mark => summaries.receiveOwnMark(mark));
-  link.on('member.changed', ({ chatId }) =>
-    inBackground(summaries.refresh(chatId)),
-  );
+  link.on('member.changed', () => inBackground(account.sync()));
   link.on('account.changed', change => account.changed(change));
   link.on('heartbeat', state => account.compare(state));
   link.on('session.started', session => dispatch(sessionStarted(session)));

@@ -1,6 +1,7 @@
 import { messageIdOf, type Chat } from '@kith/protocol';
 import type { SyncContext } from '../../context';
 import type { Link } from '../connection/link';
+import { selectBlockedIds } from '../session/sessionSelectors';
 
 /** Marks that rise within this time go out as one. */
 const GATHER_MS = 150;
@@ -30,10 +31,16 @@ export class Marks {
     return Object.values(getState().chats.byId).filter(
       chat =>
         !chat.request &&
+        this.mayRise(chat) &&
         chat.lastSeq > Math.max(chat.lastDeliveredSeq, chat.lastReadSeq) &&
         (chat.unreadCount > 0 ||
           (chat.lastMessage && chat.lastMessage.senderId !== userId)),
     );
+  }
+
+  /** Whether the server has yet to show some mark. */
+  inDoubt(): boolean {
+    return this.unconfirmed().length + this.unconfirmedReads().length > 0;
   }
 
   /** Any mark may have been lost until the server shows it. */
@@ -49,7 +56,7 @@ export class Marks {
     this.gathering = false;
     if (!this.link.isOpen) return;
     const { reading } = this.context.getState().chats;
-    for (const [chatId, seq] of Object.entries(reading)) {
+    for (const [chatId, seq] of this.unconfirmedReads()) {
       if (!this.rises(`read ${chatId}`, seq)) continue;
       const lastReadMessageId = messageIdOf(chatId, seq);
       this.link.emit('read', { chatId, lastReadMessageId });
@@ -60,6 +67,17 @@ export class Marks {
         this.link.emit('delivered', { chatId, seq });
       }
     }
+  }
+
+  private unconfirmedReads() {
+    const { reading, byId } = this.context.getState().chats;
+    return Object.entries(reading).filter(([id]) => this.mayRise(byId[id]));
+  }
+
+  /** The server holds marks still while the user blocks the other person. */
+  private mayRise(chat: Chat | undefined) {
+    const blockedIds = selectBlockedIds(this.context.getState());
+    return chat && !(chat.peer && blockedIds.includes(chat.peer.id));
   }
 
   private rises(mark: string, seq: number) {

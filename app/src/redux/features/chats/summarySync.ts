@@ -38,12 +38,13 @@ export class SummarySync {
     this.recent.add(batch);
     this.histories.replay(chatId);
     const held = this.chat(chatId);
-    const chat = held && this.replayed(held);
-    if (held && chat && chat !== held) {
+    if (!held) return;
+    const chat = this.replayed(held);
+    if (chat !== held) {
       this.context.dispatch(chatsChanged({ chats: [chat] }));
       this.announce(held, chat, batch.messages);
     }
-    if (!chat || chat.rev < batch.rev) inBackground(this.refresh(chatId));
+    if (chat.rev < batch.rev) inBackground(this.refresh(chatId));
     else inBackground(this.histories.catchUp(chatId));
   }
 
@@ -87,9 +88,12 @@ export class SummarySync {
   /** Resolves once the summary and the cached messages hold all that happened before the call. */
   async refresh(id: string): Promise<void> {
     await this.jobs.run(id, 'refresh', async () => {
+      // Only a sync may add a chat: this call also finds those that are not listed.
+      if (!this.chat(id)) return;
       try {
         const params = { id };
-        this.accept([await this.context.http.call(routes.getChat, { params })]);
+        const chat = await this.context.http.call(routes.getChat, { params });
+        if (this.chat(id)) this.accept([chat]);
       } catch (error) {
         const { code } = toFailure(error);
         if (code !== 'not_a_member' && code !== 'not_found') throw error;

@@ -56,7 +56,7 @@ export class AccountSync {
   }
 
   compare(server: Heartbeat): void {
-    const { byId, reading, account } = this.context.getState().chats;
+    const { byId, account } = this.context.getState().chats;
     const stamp = Object.values(byId).reduce(
       (sum, chat) => sum + chatStamp(chat),
       0,
@@ -65,9 +65,8 @@ export class AccountSync {
       server.epoch === account.synced?.epoch &&
       server.userRev === account.synced.userRev &&
       server.stamp === stamp;
-    const marksInDoubt =
-      this.parts.marks.unconfirmed().length + Object.keys(reading).length > 0;
-    if (this.owed || !agrees || marksInDoubt) inBackground(this.sync());
+    if (this.owed || !agrees || this.parts.marks.inDoubt())
+      inBackground(this.sync());
     else this.resume();
   }
 

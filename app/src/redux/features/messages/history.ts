@@ -30,7 +30,7 @@ export interface History extends Revs {
 
 export interface Changes extends Partial<Revs> {
   messages: Message[];
-  /** False where the viewer may have hidden a message that the list holds. */
+  /** False to update only the messages that are held already. */
   insert: boolean;
   hiddenIds?: string[];
 }

@@ -48,9 +48,8 @@ export class HistorySync {
       if (!batch) return;
       const { rev } = held;
       const messages = batch.messages.filter(message => message.rev > rev);
-      const insert = batch.kind === 'new';
       this.context.dispatch(
-        historyChanged({ chatId, messages, insert, rev: batch.rev }),
+        historyChanged({ chatId, messages, insert: true, rev: batch.rev }),
       );
       if (this.history(chatId) === held) return;
     }
@@ -181,7 +180,15 @@ export class HistorySync {
         }),
       );
       if (changes.reset) return this.loadLatest(chatId);
-      dispatch(historyChanged({ ...changes, chatId, insert: true }));
+      dispatch(
+        historyChanged({
+          ...changes,
+          chatId,
+          insert: true,
+          // Until the last page, a live batch could bring a hidden message back.
+          memberRev: changes.more ? memberRev : changes.memberRev,
+        }),
+      );
       this.onMessages(changes.messages);
       this.replay(chatId);
       const moved = changes.rev > rev || changes.memberRev > memberRev;

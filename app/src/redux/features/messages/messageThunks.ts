@@ -20,7 +20,7 @@ const ensureChat =
     const isKnown = () => chatId in getState().chats.byId;
     if (isKnown()) return;
     try {
-      await live?.summaries.refresh(chatId);
+      await live?.account.sync();
     } finally {
       if (!isKnown()) dispatch(loadSettled({ chatId, failed: true }));
     }

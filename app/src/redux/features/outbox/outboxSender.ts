@@ -176,11 +176,7 @@ export class OutboxSender {
       show(await http.call(routes.editMessage, { params, body }));
     } else {
       const query = { for: item.scope };
-      await http.call(routes.deleteMessage, { params, query }).catch(error => {
-        // An earlier try, whose answer was lost, has already hidden it.
-        const gone = toFailure(error).code === 'message_unavailable';
-        if (!gone || item.scope === 'everyone') throw error;
-      });
+      await http.call(routes.deleteMessage, { params, query });
       // The item hides the message until the cache has lost it too.
       await this.summaries.refresh(chatId);
     }
