@@ -2,7 +2,10 @@
 import { program } from 'commander';
 import { version } from '../../../package.json';
 import { SetupError } from '../platform/config';
+import { backup } from './backup';
 import { code } from './code';
+import { move } from './move';
+import { restore } from './restore';
 import { serve } from './serve';
 import { suspend } from './suspend';
 import { users } from './users';
@@ -18,13 +21,22 @@ program
     'after',
     '\nRun "kith help COMMAND" for the settings of a command.',
   );
-for (const command of [serve, code, users, suspend]) {
+for (const command of [serve, code, users, suspend, backup, restore, move]) {
   program.addCommand(command);
 }
+
+const DAMAGED = 'Restore a sound backup into a new --data folder';
+const ADVICE: Record<string, string> = {
+  EADDRINUSE: 'Another program has that port; choose one with --port',
+  SQLITE_CORRUPT: DAMAGED,
+  SQLITE_NOTADB: DAMAGED,
+};
 
 await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // An error with a code is the system's or the database's, and speaks for itself.
   const plain = error instanceof SetupError || error.code;
   console.error(plain ? `kith: ${error.message || error.code}` : error);
+  const advice = ADVICE[error.code ?? ''];
+  if (advice) console.error(advice);
   process.exit(1);
 });

@@ -1,8 +1,8 @@
 import { normalisePhone } from '@kith/protocol';
 import { Command } from 'commander';
 import { existsSync } from 'node:fs';
-import { SetupError } from '../platform/config';
-import { type Context, openContext } from '../platform/context';
+import { type Config, SetupError } from '../platform/config';
+import { type Context, withContext } from '../platform/context';
 import { sqliteFile } from '../platform/database/open';
 import { requireProtectedLinks } from './safety';
 import { configOf, DATA_SETTINGS, labelOf, withSettings } from './settings';
@@ -11,19 +11,21 @@ import { configOf, DATA_SETTINGS, labelOf, withSettings } from './settings';
 export const dataCommand = (name: string, description: string): Command =>
   withSettings(new Command(name).description(description), DATA_SETTINGS);
 
-export async function onData(
+export function requireDataFolder({ dataDir }: Config): void {
+  if (existsSync(sqliteFile(dataDir))) return;
+  throw new SetupError(
+    `There is no Kith data in ${dataDir}. Check ${labelOf('dataDir')}, or run "kith serve" first`,
+  );
+}
+
+export function onData(
   command: Command,
   job: (ctx: Context) => Promise<void>,
 ): Promise<void> {
   const config = configOf(command);
   requireProtectedLinks(config);
-  if (!config.databaseUrl && !existsSync(sqliteFile(config.dataDir))) {
-    throw new SetupError(
-      `There is no Kith data in ${config.dataDir}. Check ${labelOf('dataDir')}, or run "kith serve" first`,
-    );
-  }
-  const ctx = await openContext(config);
-  await job(ctx).finally(() => ctx.close());
+  if (!config.databaseUrl) requireDataFolder(config);
+  return withContext(config, job);
 }
 
 export function phoneArgument(text: string): string {

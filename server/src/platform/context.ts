@@ -44,7 +44,8 @@ export async function openContext(
   const realtime = new Realtime();
   const cluster = await joinCluster(config, realtime, log);
   const redis = cluster?.redis ?? null;
-  const steps: (() => unknown)[] = [close, () => cluster?.leave()];
+  const blobs = openBlobs(config);
+  const steps: (() => unknown)[] = [close, blobs.close, () => cluster?.leave()];
   return {
     ...database,
     config,
@@ -52,7 +53,7 @@ export async function openContext(
     epoch: await readMeta(database.db, 'epoch'),
     log,
     secrets,
-    blobs: openBlobs(config),
+    blobs,
     courier: openCourier(config, log),
     redis,
     realtime,
@@ -63,4 +64,13 @@ export async function openContext(
     },
     ...overrides,
   };
+}
+
+/** Opens the data for one job. */
+export async function withContext<T>(
+  config: Config,
+  job: (ctx: Context) => Promise<T>,
+): Promise<T> {
+  const ctx = await openContext(config);
+  return job(ctx).finally(() => ctx.close());
 }

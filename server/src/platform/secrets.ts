@@ -23,15 +23,21 @@ export interface Secrets {
 
 const MINIMUM_LENGTH = 32;
 
-export const secretPath = (config: Config): string =>
-  config.secretFile ?? join(config.dataDir, 'secret');
+export const secretPath = (
+  config: Pick<Config, 'dataDir' | 'secretFile'>,
+): string => config.secretFile ?? join(config.dataDir, 'secret');
+
+/** A file that has it already is left alone, as it may be mounted read-only. */
+export function writeSecret(file: string, secret: string): void {
+  if (existsSync(file) && readFileSync(file, 'utf8') === secret) return;
+  writeFileSync(file, secret, { mode: 0o600, flush: true });
+}
 
 /** Makes the secret on first run, and afterwards refuses any but the database's own. */
 export async function loadSecrets(config: Config, db: Db): Promise<Secrets> {
   const file = secretPath(config);
   if (!existsSync(file) && !(await readMeta(db, 'fingerprint'))) {
-    const fresh = randomBytes(32).toString('hex');
-    writeFileSync(file, fresh, { mode: 0o600, flush: true });
+    writeSecret(file, randomBytes(32).toString('hex'));
   }
   const key = existsSync(file) ? readFileSync(file, 'utf8').trim() : '';
   const sign: Secrets['sign'] = (purpose, value) =>

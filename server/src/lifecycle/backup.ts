@@ -1,0 +1,59 @@
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { openBlobs } from '../platform/blobs';
+import { SetupError } from '../platform/config';
+import type { Context } from '../platform/context';
+import { openSqlite, sqliteFile } from '../platform/database/open';
+import { snapshot } from '../platform/database/snapshot';
+import { secretPath, writeSecret } from '../platform/secrets';
+import { copyMedia, type Tally } from './transfer';
+
+const ROUNDS = 3;
+
+/** A file that is deleted between the snapshot and its copying calls for a newer snapshot. */
+async function copyConsistently(
+  ctx: Context,
+  folder: string,
+  file: string,
+): Promise<Tally> {
+  const blobs = openBlobs({ dataDir: folder, s3Url: null });
+  for (let round = 1; ; round++) {
+    rmSync(file, { force: true });
+    await snapshot(ctx, file);
+    const copy = openSqlite(file);
+    const tally = await copyMedia({ ...copy, blobs: ctx.blobs }, blobs).finally(
+      () => copy.close(),
+    );
+    if (tally.missing === 0 || round === ROUNDS) return tally;
+  }
+}
+
+/** A backup is laid out as a data folder, whichever database and store it came from. */
+export async function backUp(ctx: Context, folder: string): Promise<Tally> {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  if (readdirSync(folder).length > 0) {
+    throw new SetupError(`${folder} is not empty. Name a new folder`);
+  }
+  try {
+    // It gets its real name last, so that half a backup cannot pass for a whole one.
+    const unfinished = join(folder, 'unfinished.sqlite');
+    const tally = await copyConsistently(ctx, folder, unfinished);
+    writeSecret(
+      secretPath({ dataDir: folder, secretFile: null }),
+      readFileSync(secretPath(ctx.config), 'utf8'),
+    );
+    renameSync(unfinished, sqliteFile(folder));
+    return tally;
+  } catch (error) {
+    for (const name of readdirSync(folder)) {
+      rmSync(join(folder, name), { recursive: true });
+    }
+    throw error;
+  }
+}
