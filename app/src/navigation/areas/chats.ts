@@ -1,3 +1,6 @@
+import { ChatsScreen } from '../../screens/chats/ChatsScreen';
 import type { Entries } from '../entry';
 
-export const chatsScreens: Entries = {};
+export const chatsScreens: Entries = {
+  Chats: { component: ChatsScreen, path: '' },
+};

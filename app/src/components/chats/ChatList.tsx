@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useOpenChat } from '../../hooks/chats/useOpenChat';
+import { useAppDispatch } from '../../hooks/redux';
+import { toastError } from '../../hooks/prompts';
+import { syncNow } from '../../redux/features/connection/connectionThunks';
+import { ChatRow } from './ChatRow';
+import { type ChatMenu, ChatSheet } from './ChatSheet';
+
+// A chat that moves to the top must come into view, not push the list down.
+const FREE_SCROLL = { disabled: true };
+const FILL = { flexGrow: 1 };
+
+interface Props {
+  ids: string[];
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+export function ChatList({ ids, header, empty }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const openChat = useOpenChat();
+  const [refreshing, setRefreshing] = useState(false);
+  const [menu, setMenu] = useState<ChatMenu | null>(null);
+  const openMenu = useCallback((chatId: string) => setMenu({ chatId }), []);
+  const renderItem = useCallback(
+    ({ item }: { item: string }) => (
+      <ChatRow chatId={item} onOpen={openChat} onMenu={openMenu} />
+    ),
+    [openChat, openMenu],
+  );
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await dispatch(syncNow()).catch(toastError);
+    setRefreshing(false);
+  }
+
+  return (
+    <>
+      <FlashList
+        data={ids}
+        keyExtractor={id => id}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        contentContainerStyle={ids.length === 0 ? FILL : undefined}
+        maintainVisibleContentPosition={FREE_SCROLL}
+        refreshing={refreshing}
+        onRefresh={refresh}
+      />
+      {menu && <ChatSheet {...menu} onChange={setMenu} />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { space } from '../../theme';
+import { Text } from '../ui/Text';
+import { Touch, type TouchProps } from '../ui/Touch';
+
+interface Props extends TouchProps {
+  avatar: ReactNode;
+  title: string;
+  /** At the title's right: markers and a time. */
+  corner?: ReactNode;
+  selected?: boolean;
+}
+
+/** The two-line row of the chat list, requests and search results. Its children are the second line. */
+export function ListLine({
+  avatar,
+  title,
+  corner,
+  selected,
+  children,
+  ...touch
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touch {...touch} style={[styles.row, selected && styles.selected]}>
+      {avatar}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          {corner}
+        </View>
+        <View style={styles.line}>{children}</View>
+      </View>
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+  },
+  selected: { backgroundColor: colors.blush },
+  lines: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 20,
+  },
+  title: { flex: 1, textAlign: 'left' },
+}));

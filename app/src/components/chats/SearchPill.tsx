@@ -1,0 +1,37 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { makeStyles } from '../../context/ThemeContext';
+import { radius, space } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+export function SearchPill({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touch onPress={onPress} style={styles.pill}>
+      <Icon of={Search} size={16} color="quiet" />
+      <Text variant="label" color="quiet" style={styles.text}>
+        {t('chats.searchMessages')}
+      </Text>
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: space.xl,
+    marginBottom: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.canvas,
+  },
+  text: { flex: 1, textAlign: 'left', fontWeight: '400' },
+}));

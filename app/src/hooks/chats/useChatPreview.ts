@@ -1,0 +1,72 @@
+import { type Chat, type Tick, tickOf } from '@kith/protocol';
+import { useTranslation } from 'react-i18next';
+import { selectDraft } from '../../redux/features/drafts/draftsSlice';
+import type { PendingSend } from '../../redux/features/outbox/outboxItem';
+import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
+import {
+  selectBlockedIds,
+  selectUserId,
+} from '../../redux/features/session/sessionSelectors';
+import { selectTypists } from '../../redux/features/typing/typingSlice';
+import { listNames, type Wordable } from '../../utils/wordMessage';
+import { useAppSelector } from '../redux';
+import { useMessageWording } from './useMessageWording';
+import { useNames } from './useNames';
+
+export type SendStatus = Tick | 'queued' | 'failed';
+
+export interface Preview {
+  kind: 'typing' | 'draft' | 'message';
+  text: string;
+  /** For the user's own message. */
+  status?: SendStatus;
+}
+
+export const wordableOf = (send: PendingSend): Wordable => ({
+  ...send,
+  attachments: [...send.attachments, ...send.forwardedAttachments],
+});
+
+/** A chat's second line: who is typing, else what is unsent, else the latest message. */
+export function useChatPreview(chat: Chat): Preview {
+  const { t } = useTranslation();
+  const { id, lastMessage: last } = chat;
+  const myId = useAppSelector(selectUserId);
+  const typists = useAppSelector(state => selectTypists(state, id));
+  const draft = useAppSelector(state => selectDraft(state, id)?.text.trim());
+  const unsent = useAppSelector(state => {
+    const sends = selectPendingSends(state, id);
+    return sends.find(({ error }) => error) ?? sends.at(-1);
+  });
+  const blocked = useAppSelector(state =>
+    selectBlockedIds(state).includes(last?.senderId ?? ''),
+  );
+  const group = chat.type === 'group';
+  const nameOf = useNames(group && last ? [last.senderId, ...typists] : []);
+  const text = useMessageWording(unsent ? wordableOf(unsent) : last);
+
+  if (typists.length > 0) {
+    const names = listNames(t, typists.map(nameOf));
+    return {
+      kind: 'typing',
+      text: group
+        ? t('chats.row.typingNamed', { names })
+        : t('chats.row.typing'),
+    };
+  }
+  if (draft && !unsent?.error && chat.unreadCount === 0)
+    return { kind: 'draft', text: draft };
+
+  const kind = 'message';
+  if (unsent) return { kind, text, status: unsent.error ? 'failed' : 'queued' };
+  if (!last) return { kind, text: t('chats.row.noMessages') };
+  if (last.notice || last.deleted) return { kind, text };
+  if (last.senderId === myId) return { kind, text, status: tickOf(last, chat) };
+  if (!group) return { kind, text };
+  return {
+    kind,
+    text: blocked
+      ? t('chats.row.blocked')
+      : t('chats.row.from', { name: nameOf(last.senderId), text }),
+  };
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { selectUserId } from '../../redux/features/session/sessionSelectors';
+import { type Wordable, wordMessage } from '../../utils/wordMessage';
+import { useAppSelector } from '../redux';
+import { useNames } from './useNames';
+
+/** A message in one line, for a preview, a quote or a notice. Empty without one. */
+export function useMessageWording(
+  message: Wordable | null | undefined,
+): string {
+  const { t } = useTranslation();
+  const myId = useAppSelector(selectUserId);
+  const { notice, senderId = '' } = message ?? {};
+  const nameOf = useNames(notice ? [senderId, ...(notice.userIds ?? [])] : []);
+  return message ? wordMessage(message, { t, myId, nameOf }) : '';
+}

@@ -1,0 +1,87 @@
+import type { Attachment, Message, Notice } from '@kith/protocol';
+import type { TFunction } from 'i18next';
+
+/** A stored message, or one that waits in the outbox. */
+export type Wordable = Pick<Message, 'text' | 'wishId'> &
+  Partial<Pick<Message, 'senderId' | 'notice' | 'deleted'>> & {
+    attachments: Pick<Attachment, 'kind' | 'fileName'>[];
+  };
+
+interface Voice {
+  t: TFunction;
+  myId: string | null;
+  nameOf(userId: string): string;
+  /** The wish's title, or what stands in for it, as this viewer may see it. */
+  wishText?: string | null;
+}
+
+const NAMED = 3;
+
+const MARKS = { photo: '📷', video: '🎥', file: '📎', voice: '🎤', wish: '🎁' };
+
+/** "Ana, Ben and Cy", or "Ana, Ben, Cy and 4 more". `total` may count people left unnamed. */
+export function listNames(
+  t: TFunction,
+  names: string[],
+  total = names.length,
+): string {
+  const shown = names.slice(0, NAMED);
+  const count = total - shown.length;
+  if (count > 0)
+    return t('chats.names.more', { names: shown.join(', '), count });
+  const last = shown.pop() ?? '';
+  return shown.length > 0
+    ? t('chats.names.and', { names: shown.join(', '), last })
+    : last;
+}
+
+function wordNotice(
+  { kind, userIds = [], title }: Notice,
+  senderId: string,
+  { t, myId, nameOf }: Voice,
+): string {
+  const others = userIds.filter(id => id !== myId).map(nameOf);
+  const aboutMe = others.length < userIds.length;
+  const names = listNames(
+    t,
+    aboutMe ? [t('chats.names.you'), ...others] : others,
+  );
+  const values = { actor: nameOf(senderId), names, title };
+  if (kind === 'demoted' && userIds.includes(senderId)) {
+    return t(
+      aboutMe ? 'chats.ownNotice.steppedDown' : 'chats.steppedDown',
+      values,
+    );
+  }
+  if (senderId === myId) return t(`chats.ownNotice.${kind}`, values);
+  const onlyMe = aboutMe && others.length === 0;
+  return onlyMe &&
+    (kind === 'added' || kind === 'promoted' || kind === 'demoted')
+    ? t(`chats.noticeToMe.${kind}`, values)
+    : t(`chats.notice.${kind}`, values);
+}
+
+/** A message in one line, for a preview, a quote, a notice or a notification. */
+export function wordMessage(message: Wordable, voice: Voice): string {
+  const { t } = voice;
+  const { notice, senderId, deleted, attachments, wishId } = message;
+  if (notice && senderId) return wordNotice(notice, senderId, voice);
+  if (deleted)
+    return t(
+      deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted',
+    );
+
+  const text = message.text?.replace(/\s+/g, ' ').trim() ?? '';
+  if (wishId)
+    return `${MARKS.wish} ${text || (voice.wishText ?? t('chats.content.wish'))}`;
+  const [first] = attachments;
+  if (!first) return text;
+  const count = attachments.length;
+  const mixed = attachments.some(({ kind }) => kind !== first.kind);
+  const kind = mixed ? 'file' : first.kind;
+  const what =
+    kind === 'file' && count === 1
+      ? first.fileName
+      : t(`chats.content.${kind}`, { count });
+  return `${MARKS[kind]} ${text || what}`;
+}
