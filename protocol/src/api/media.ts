@@ -15,6 +15,7 @@ export const mediaErrors = {
   ],
   too_many_pixels: [422, 'This has too many pixels to show. Send it as a file'],
   upload_conflict: [409, 'The upload stands at another offset'],
+  range_unavailable: [416, 'The file has no such bytes'],
 } as const;
 
 export const AttachmentKind = v.picklist(['photo', 'video', 'file', 'voice']);
@@ -98,6 +99,12 @@ export const mediaRoutes = {
     summary: "Give one's own unsent video a poster, as multipart `file`",
     params: ById,
     response: Attachment,
+  },
+  discardUpload: {
+    method: 'DELETE',
+    path: '/media/:id',
+    summary: "Delete one's own upload, unless something carries it",
+    params: ById,
   },
   download: {
     method: 'GET',

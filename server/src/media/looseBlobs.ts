@@ -1,5 +1,6 @@
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/tables';
+import type { Work } from '../platform/transaction';
 
 const BATCH = 500;
 
@@ -24,6 +25,18 @@ export async function loosenBlobs(
 /** Call it in the transaction that stores their owner. */
 export async function keepBlobs(db: Db, keys: string[]): Promise<void> {
   await db.deleteFrom('loose_blobs').where('blob_key', 'in', keys).execute();
+}
+
+/** Removes blobs once their owner's deletion is stored. What that misses is left to the sweep. */
+export async function discardBlobs(work: Work, keys: string[]): Promise<void> {
+  await loosenBlobs(work.db, keys, 0);
+  work.afterCommit(() => {
+    void (async () => {
+      for (const key of keys) await work.blobs.remove(key);
+    })().catch((err: unknown) =>
+      work.log.warn({ err }, 'A blob stays for now'),
+    );
+  });
 }
 
 export async function removeLooseBlobs(ctx: Context): Promise<void> {

@@ -8,7 +8,7 @@ import { found, Refusal } from '../platform/refusal';
 import { DAY_MS } from '../platform/time';
 import { transact, type Work } from '../platform/transaction';
 import type { Offer } from './offer';
-import { loosenBlobs } from './looseBlobs';
+import { discardBlobs, loosenBlobs } from './looseBlobs';
 import { metered, requireDiskRoom, takeFromQuota } from './room';
 
 // Each request's bytes become one blob, and the database says which belong
@@ -87,9 +87,10 @@ export function appendPart(
   });
 }
 
+/** Fails if parts are missing, as when the upload is cancelled meanwhile. */
 export async function* bytesOfParts(
   ctx: Context,
-  id: string,
+  { id, size_bytes }: ResumableRow,
 ): AsyncGenerator<Uint8Array> {
   const parts = await ctx.db
     .selectFrom('resumable_parts')
@@ -97,10 +98,17 @@ export async function* bytesOfParts(
     .where('resumable_id', '=', id)
     .orderBy('start')
     .execute();
-  for (const part of parts) yield* found(await ctx.blobs.read(part.blob_key));
+  let total = 0;
+  for (const part of parts) {
+    const bytes = found(await ctx.blobs.read(part.blob_key));
+    for await (const chunk of bytes as AsyncIterable<Uint8Array>) {
+      total += chunk.length;
+      yield chunk;
+    }
+  }
+  if (total !== size_bytes) throw new Refusal('not_found');
 }
 
-/** Leaves their bytes for `removeLooseBlobs`. */
 export async function dropParts(work: Work, id: string): Promise<void> {
   const parts = await work.db
     .deleteFrom('resumable_parts')
@@ -108,7 +116,7 @@ export async function dropParts(work: Work, id: string): Promise<void> {
     .returning('blob_key')
     .execute();
   const keys = parts.map(part => part.blob_key);
-  await loosenBlobs(work.db, keys, 0);
+  await discardBlobs(work, keys);
 }
 
 export const dropResumable = (ctx: Context, id: string): Promise<void> =>

@@ -2,9 +2,9 @@ import { sql, type SqlBool } from 'kysely';
 import { clearScratch } from '../platform/blobs/scratch';
 import type { Context } from '../platform/context';
 import { DAY_MS } from '../platform/time';
-import { transact } from '../platform/transaction';
+import { transact, type Work } from '../platform/transaction';
 import { thumbnailKey } from './attachments';
-import { loosenBlobs, removeLooseBlobs } from './looseBlobs';
+import { discardBlobs, removeLooseBlobs } from './looseBlobs';
 import { dropResumable } from './resumables';
 
 /** A save that was refused can be tried again with the same upload for this long. */
@@ -23,30 +23,37 @@ const isCarried = sql<SqlBool>`(
   or exists (select 1 from cards where photo_id = attachments.id)
 )`;
 
+/** Deletes those of these attachments that nothing carries. Their bytes go right after the commit. */
+export async function releaseAttachments(
+  work: Work,
+  ids: string[],
+  onlyIf = sql<SqlBool>`true`,
+): Promise<void> {
+  const gone = await work.db
+    .deleteFrom('attachments')
+    .where('id', 'in', ids)
+    .where(sql<SqlBool>`(${onlyIf}) and not ${isCarried}`)
+    .returning('id')
+    .execute();
+  const keys = gone.flatMap(({ id }) => [id, thumbnailKey(id)]);
+  await discardBlobs(work, keys);
+}
+
 async function dropAttachments(ctx: Context): Promise<void> {
   const now = ctx.now();
   const isDue = sql<SqlBool>`(
     claimed_at < ${now - RETRY_MS}
     or (claimed_at is null and created_at < ${now - DAY_MS})
     or ${ownerIsDeleted}
-  ) and not ${isCarried}`;
+  )`;
   const due = await ctx.slowReads
     .selectFrom('attachments')
     .select('id')
-    .where(isDue)
+    .where(sql<SqlBool>`${isDue} and not ${isCarried}`)
     .execute();
   while (due.length > 0) {
     const ids = due.splice(0, BATCH).map(row => row.id);
-    await transact(ctx, async ({ db }) => {
-      const gone = await db
-        .deleteFrom('attachments')
-        .where('id', 'in', ids)
-        .where(isDue)
-        .returning('id')
-        .execute();
-      const keys = gone.flatMap(({ id }) => [id, thumbnailKey(id)]);
-      await loosenBlobs(db, keys, 0);
-    });
+    await transact(ctx, work => releaseAttachments(work, ids, isDue));
   }
 }
 

@@ -1,0 +1,118 @@
+import {
+  Conversion,
+  FilePathSource,
+  FilePathTarget,
+  Input,
+  type InputTrack,
+  MATROSKA,
+  MP3,
+  Mp3OutputFormat,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  type OutputFormat,
+  QTFF,
+  WEBM,
+  WebMOutputFormat,
+} from 'mediabunny';
+import { requireWholeBoxes } from './boxes';
+import { type Decoded, type DecodeTask, TooManyPixels } from './task';
+
+const MAX_VIDEO_SIDE = 16_384;
+const MAX_DURATION_MS = 2 ** 31 - 1;
+/** The index of a video is held in memory. This is over four hours at 60 frames a second. */
+const MAX_PACKETS = 1_000_000;
+const BUFFER_BYTES = 1024 * 1024;
+
+/** The index goes first, so that playing can start before the rest has loaded. */
+const mp4 = (): OutputFormat => new Mp4OutputFormat({ fastStart: 'reserve' });
+
+const openInput = (file: string): Input =>
+  new Input({
+    source: new FilePathSource(file, { maxCacheSize: 2 * BUFFER_BYTES }),
+    formats: [MP4, QTFF, WEBM, MATROSKA, MP3],
+  });
+
+async function packetsOf(track: InputTrack | null): Promise<number> {
+  const stats = await track?.computePacketStats(MAX_PACKETS);
+  const count = stats?.packetCount ?? 0;
+  if (track && (count === 0 || count >= MAX_PACKETS)) {
+    throw new Error(`A track of ${count} packets`);
+  }
+  return count;
+}
+
+/**
+ * Copies the main picture and sound into a new container, untouched. Tags stay
+ * behind, and so do other tracks, where some cameras log their position.
+ */
+async function repack(
+  input: Input,
+  format: OutputFormat,
+  target: string,
+): Promise<number> {
+  const video = await input.getPrimaryVideoTrack();
+  const audio = await input.getPrimaryAudioTrack();
+  const output = new Output({
+    format,
+    target: new FilePathTarget(target, { chunkSize: BUFFER_BYTES }),
+  });
+  const conversion = await Conversion.init({
+    input,
+    output,
+    tracks: 'primary',
+    tags: {},
+    copy: { mode: 'forced', shiftTolerance: Infinity },
+    video: { maximumPacketCount: await packetsOf(video) },
+    audio: { maximumPacketCount: await packetsOf(audio) },
+    showWarnings: false,
+  });
+  const kept = conversion.utilizedTracks;
+  if ([video, audio].some(track => track && !kept.includes(track))) {
+    throw new Error('A track cannot be copied');
+  }
+  await conversion.execute();
+
+  const copy = openInput(target);
+  const seconds = await copy.computeDuration().finally(() => copy.dispose());
+  const durationMs = Math.max(0, Math.round(seconds * 1000));
+  if (durationMs > MAX_DURATION_MS) throw new Error('An absurd length');
+  return durationMs;
+}
+
+async function cleanVideo(input: Input, target: string): Promise<Decoded> {
+  const track = await input.getPrimaryVideoTrack();
+  if (!track) throw new Error('No picture in the file');
+  const width = Math.round(await track.getDisplayWidth());
+  const height = Math.round(await track.getDisplayHeight());
+  if (Math.max(width, height) > MAX_VIDEO_SIDE) throw new TooManyPixels();
+  const codec = await track.getCodec();
+  const fromMatroska = [WEBM, MATROSKA].includes(
+    (await input.getFormat()) as never,
+  );
+  const webm = fromMatroska && codec !== 'avc' && codec !== 'hevc';
+  const format = webm ? new WebMOutputFormat() : mp4();
+  const extension = webm ? 'webm' : 'mp4';
+  const durationMs = await repack(input, format, target);
+  return { mime: `video/${extension}`, extension, width, height, durationMs };
+}
+
+/** AAC from phones and MP3 from browsers: what every device plays. */
+async function cleanVoice(input: Input, target: string): Promise<Decoded> {
+  const codec = await (await input.getPrimaryAudioTrack())?.getCodec();
+  if (await input.getPrimaryVideoTrack()) throw new Error('Not only sound');
+  if (codec === 'aac') {
+    const durationMs = await repack(input, mp4(), target);
+    return { mime: 'audio/mp4', extension: 'm4a', durationMs };
+  }
+  if (codec !== 'mp3') throw new Error('Neither AAC nor MP3');
+  const durationMs = await repack(input, new Mp3OutputFormat(), target);
+  return { mime: 'audio/mpeg', extension: 'mp3', durationMs };
+}
+
+export async function cleanRecording(task: DecodeTask): Promise<Decoded> {
+  await requireWholeBoxes(task.source);
+  const input = openInput(task.source);
+  const clean = task.kind === 'voice' ? cleanVoice : cleanVideo;
+  return clean(input, task.target).finally(() => input.dispose());
+}

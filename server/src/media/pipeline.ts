@@ -1,0 +1,128 @@
+import type { Attachment } from '@kith/protocol';
+import { randomUUID } from 'node:crypto';
+import { stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { withScratch, writeTo } from '../platform/blobs/scratch';
+import type { Context } from '../platform/context';
+import type { AttachmentRow } from '../platform/database/tables/media';
+import { found, Refusal } from '../platform/refusal';
+import { HOUR_MS } from '../platform/time';
+import { transact, type Work } from '../platform/transaction';
+import { attachmentView, thumbnailKey } from './attachments';
+import type { Decoder } from './decoding/decoder';
+import type { DecodeTask } from './decoding/task';
+import { keepBlobs, loosenBlobs } from './looseBlobs';
+import { type Offer, withExtension } from './offer';
+import { requireDiskRoom, takeFromQuota } from './room';
+import { kindOfMedia, mimeOfFile, sniff } from './sniff';
+
+type Bytes = AsyncIterable<Uint8Array>;
+type Paths = Pick<DecodeTask, 'source' | 'target' | 'thumbnail'>;
+type Facts = Omit<
+  AttachmentRow,
+  'id' | 'owner_id' | 'size_bytes' | 'created_at' | 'claimed_at'
+>;
+
+/** The one way in which bytes become an attachment, whichever route brought them. */
+export class Pipeline {
+  constructor(
+    private readonly ctx: Context,
+    private readonly decode: Decoder,
+  ) {}
+
+  /** `alongside` runs first in the transaction that stores the attachment. */
+  store(
+    offer: Offer,
+    bytes: Bytes,
+    alongside?: (work: Work, attachmentId: string) => Promise<void>,
+  ): Promise<Attachment> {
+    const { ctx } = this;
+    return this.receive(bytes, async paths => {
+      const facts = await this.examine(offer, paths);
+      const file = facts.kind === 'file' ? paths.source : paths.target;
+      const row: AttachmentRow = {
+        ...facts,
+        id: randomUUID(),
+        owner_id: offer.ownerId,
+        size_bytes: (await stat(file)).size,
+        created_at: ctx.now(),
+        claimed_at: null,
+      };
+      const keys = [row.id, thumbnailKey(row.id)];
+      await loosenBlobs(ctx.db, keys, ctx.now() + HOUR_MS);
+      await ctx.blobs.put(row.id, file);
+      if (row.placeholder) {
+        await ctx.blobs.put(thumbnailKey(row.id), paths.thumbnail);
+      }
+      await transact(ctx, async work => {
+        await alongside?.(work, row.id);
+        await takeFromQuota(work, row.owner_id, row.size_bytes);
+        await work.db.insertInto('attachments').values(row).execute();
+        await keepBlobs(work.db, keys);
+      });
+      return attachmentView(row);
+    });
+  }
+
+  /** The server decodes no video, so a poster is a picture from the sender. */
+  storePoster(videoId: string, bytes: Bytes): Promise<Attachment> {
+    const { blobs, db } = this.ctx;
+    return this.receive(bytes, async paths => {
+      const mime = await sniff(paths.source);
+      const kind = kindOfMedia('photo', mime);
+      if (kind !== 'photo') throw new Refusal('unreadable_media');
+      const { placeholder } = await this.decode({ ...paths, kind, mime });
+      await blobs.put(thumbnailKey(videoId), paths.thumbnail);
+      const row = await db
+        .updateTable('attachments')
+        .set({ placeholder })
+        .where('id', '=', videoId)
+        .returningAll()
+        .executeTakeFirst();
+      if (!row) await blobs.remove(thumbnailKey(videoId));
+      return attachmentView(found(row));
+    });
+  }
+
+  private receive<T>(
+    bytes: Bytes,
+    job: (paths: Paths) => Promise<T>,
+  ): Promise<T> {
+    return withScratch(this.ctx.blobs, async folder => {
+      const source = join(folder, 'source');
+      await writeTo(source, bytes);
+      return job({
+        source,
+        target: join(folder, 'target'),
+        thumbnail: join(folder, 'thumbnail'),
+      });
+    });
+  }
+
+  private async examine(offer: Offer, paths: Paths): Promise<Facts> {
+    const mime = await sniff(paths.source);
+    if (offer.kind === 'file') {
+      return {
+        kind: 'file',
+        file_name: offer.fileName,
+        mime: mimeOfFile(mime, offer.fileName),
+        width: null,
+        height: null,
+        duration_ms: null,
+        placeholder: null,
+      };
+    }
+    const kind = kindOfMedia(offer.kind, mime);
+    await requireDiskRoom(this.ctx, (await stat(paths.source)).size);
+    const decoded = await this.decode({ ...paths, kind, mime });
+    return {
+      kind,
+      file_name: withExtension(offer.fileName, decoded.extension),
+      mime: decoded.mime,
+      width: decoded.width ?? null,
+      height: decoded.height ?? null,
+      duration_ms: decoded.durationMs ?? null,
+      placeholder: decoded.placeholder ?? null,
+    };
+  }
+}
