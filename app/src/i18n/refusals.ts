@@ -43,4 +43,41 @@ export const refusalsInSpanish: Partial<
   'invalid.code': 'Un código tiene 6 dígitos',
   'invalid.emoji': 'Una reacción es un solo emoji',
   'invalid.searchTooShort': 'Escribe al menos 2 caracteres',
+
+  already_reserved: 'Ya está reservado',
+  already_fulfilled: 'Ya está cumplido',
+  own_wish: 'No puedes reservar tu propio deseo',
+  not_your_reservation: 'No has reservado este deseo',
+  viewer_not_in_circle: 'Un deseo solo se comparte dentro de tu Círculo',
+  too_many_wishes: 'Puedes tener hasta 5000 deseos',
+  goal_abandoned: 'Retoma esta meta para cambiar su avance',
+  goal_completed: 'Una meta completada no se puede abandonar',
+  too_many_goals: 'Puedes tener hasta 5000 metas',
+  too_many_entries: 'Tus metas pueden tener hasta 50 000 avances en total',
+  too_many_cards: 'Puedes tener hasta 5000 tarjetas',
+  'invalid.decimal': 'Escribe un número, como 49,90',
+  'invalid.decimalAmbiguous':
+    'Podrían ser miles o decimales. Escribe 1500 o 1,5',
+  'invalid.decimalSize': 'Usa hasta 12 dígitos y hasta 6 decimales',
+  'invalid.positive': 'Debe ser mayor que 0',
+  'invalid.link': 'Un enlace empieza por http:// o https://',
+  'invalid.currency': 'Una moneda tiene 3 letras, como EUR',
+  'invalid.date': 'Escribe una fecha completa',
+  'invalid.timeZone': 'No es una zona horaria',
+  'invalid.deadline':
+    'La fecha límite no puede ser anterior al día en que se fijó la meta',
+  'invalid.tooManySteps': 'Una meta puede tener hasta 50 pasos',
+  'invalid.eanDigits': 'Un código EAN-13 solo tiene dígitos',
+  'invalid.eanTooShort': 'Demasiado corto: un código EAN-13 tiene 13 dígitos',
+  'invalid.eanTooLong': 'Demasiado largo: un código EAN-13 tiene 13 dígitos',
+  'invalid.eanCheckDigit':
+    'El dígito de control no coincide. Compara el código con la tarjeta',
+  'invalid.code128':
+    'Code 128 admite hasta 48 caracteres, sin acentos. Prueba con QR',
+  'invalid.paymentCard':
+    'Parece el número completo de una tarjeta de pago, que Kith nunca guarda',
+  'invalid.last4': 'Escribe exactamente los últimos 4 dígitos',
+  'invalid.bankOnly': 'Solo las tarjetas bancarias lo tienen',
+  'invalid.notForBank': 'Una tarjeta bancaria no lleva código ni foto',
+  'invalid.colour': 'Un color se escribe como #CC3E70',
 };

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Gift from 'lucide-react-native/icons/gift';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHint } from '../../hooks/wishes/useHint';
+import { wishesApi } from '../../redux/features/wishes/wishesApi';
+import { Empty } from '../ui/Empty';
+import { IconButton } from '../ui/IconButton';
+import { Loaded } from '../ui/Loaded';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { WishPhoto } from './WishPhoto';
+
+interface PickerProps {
+  onPick(wishId: string): void;
+  onClose(): void;
+}
+
+function WishPicker({ onPick, onClose }: PickerProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = wishesApi.useListMyWishesQuery();
+  const wanted = query.data?.wishes.filter(wish => wish.state !== 'fulfilled');
+  const add = (): void => {
+    onClose();
+    navigation.navigate('WishForm', {});
+  };
+  return (
+    <Sheet tall title={t('wishes.hintAWish')} onClose={onClose}>
+      <Loaded query={query}>
+        {() =>
+          wanted?.length ? (
+            <FlashList
+              data={wanted}
+              keyExtractor={wish => wish.id}
+              renderItem={({ item: wish }) => (
+                <Row
+                  title={wish.title}
+                  note={wish.visibility === 'selected' && t('wishes.limited')}
+                  leading={<WishPhoto url={wish.photoUrl} />}
+                  onPress={() => onPick(wish.id)}
+                />
+              )}
+            />
+          ) : (
+            <Empty
+              icon={Gift}
+              title={t('wishes.none')}
+              text={t('wishes.noneText')}
+              action={{ title: t('wishes.add'), onPress: add }}
+            />
+          )
+        }
+      </Loaded>
+    </Sheet>
+  );
+}
+
+interface Props {
+  chatId: string;
+  quotedMessageId: string | null;
+  onSent(): void;
+}
+
+/** In the composer: sends one of the user's own wishes as a card. */
+export function WishButton(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const hint = useHint();
+  const [picking, setPicking] = useState(false);
+  const send = async (wishId: string): Promise<void> => {
+    setPicking(false);
+    if (await hint(wishId, [props.chatId], props.quotedMessageId)) {
+      props.onSent();
+    }
+  };
+  return (
+    <>
+      <IconButton
+        icon={Gift}
+        color="pink"
+        label={t('wishes.wish')}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <WishPicker onPick={send} onClose={() => setPicking(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Wish } from '@kith/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppSelector } from '../../hooks/redux';
+import { selectUserId } from '../../redux/features/session/sessionSelectors';
+import { formatPrice } from '../../utils/decimals';
+import { layout } from '../personal/layout';
+import { Tag } from '../ui/Badge';
+import { Text } from '../ui/Text';
+
+function StateTag({ wish }: { wish: Wish }): ReactElement | null {
+  const { t } = useTranslation();
+  const mine = useAppSelector(selectUserId) === wish.ownerId;
+  if (wish.state === 'open') return null;
+  if (wish.state === 'fulfilled') {
+    return <Tag color="green" title={t('wishes.fulfilled')} />;
+  }
+  if (mine) return <Tag title={t('wishes.reserved')} />;
+  return wish.reservedByMe ? (
+    <Tag title={t('wishes.reservedByYou')} />
+  ) : (
+    <Tag color="quiet" title={t('wishes.alreadyReserved')} />
+  );
+}
+
+/** A wish's price and state, on one line. */
+export function WishFacts({ wish }: { wish: Wish }): ReactElement {
+  return (
+    <View style={layout.flow}>
+      {wish.priceEstimate !== null && (
+        <Text variant="preview" color="quiet">
+          {formatPrice(wish.priceEstimate, wish.currency)}
+        </Text>
+      )}
+      <StateTag wish={wish} />
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { useWish } from './useWish';
+
+/** A wish in one line, for a preview or a quote. Null when there is no id. */
+export function useWishText(id: string | null | undefined): string | null {
+  const { t } = useTranslation();
+  const { wish } = useWish(id);
+  if (!id) return null;
+  if (wish === null) return t('wishes.unavailable');
+  return wish?.title ?? t('wishes.wish');
+}
