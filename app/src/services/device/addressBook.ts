@@ -35,4 +35,10 @@ export const addressBook = {
       numbers: contact.phoneNumbers.map(({ number }) => number),
     }));
   },
+
+  /**
+   * In a browser, asks for exported vCard or CSV files and reads them. Answers
+   * null when cancelled, and rejects with a ContactFileError.
+   */
+  importFiles: async (): Promise<BookEntry[] | null> => null,
 };

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useContacts } from '../../hooks/circle/useContacts';
+import {
+  searchContacts,
+  type NamedContact,
+} from '../../redux/features/circle/circleSelectors';
+import { space } from '../../theme';
+import { Avatar } from '../ui/Avatar';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Loaded } from '../ui/Loaded';
+import { Row } from '../ui/Row';
+import { SearchBox } from '../ui/SearchBox';
+import { Empty } from '../ui/Empty';
+
+interface Props {
+  /** With `chosen`, it reports a tick or an untick. */
+  onPick(contact: NamedContact): void;
+  /** User ids. Given, it makes the rows check circles. */
+  chosen?: readonly string[];
+  /** User ids to leave out, such as a group's members. */
+  except?: readonly string[];
+  /** Rows above the people, such as "New group". */
+  header?: ReactElement;
+}
+
+/** A searchable list of the Circle, less the blocked. Archived people show only when searched for or chosen. */
+export function ContactPicker({
+  onPick,
+  chosen,
+  except,
+  header,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const query = useContacts();
+  const [text, setText] = useState('');
+  const searching = text.trim() !== '';
+  const ticked = useMemo(() => new Set(chosen), [chosen]);
+  const shown = useMemo(() => {
+    const left = new Set(except);
+    return searchContacts(query.currentData ?? [], text).filter(
+      ({ userId, blocked, archived }) =>
+        !left.has(userId) &&
+        (ticked.has(userId) || (!blocked && (searching || !archived))),
+    );
+  }, [query.currentData, text, searching, except, ticked]);
+
+  function renderItem({ item }: { item: NamedContact }) {
+    const row = {
+      title: item.name,
+      leading: <Avatar name={item.name} url={item.avatarUrl} size={48} />,
+      onPress: () => onPick(item),
+    };
+    if (!chosen) return <Row {...row} />;
+    return (
+      <ChoiceRow {...row} role="checkbox" checked={ticked.has(item.userId)} />
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.search}>
+        <SearchBox
+          label={t('circle.search')}
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <Loaded query={query}>
+        {() => (
+          <FlashList
+            data={shown}
+            renderItem={renderItem}
+            keyExtractor={contact => contact.userId}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={searching ? null : header}
+            ListEmptyComponent={
+              <Empty
+                icon={Users}
+                title={t(searching ? 'circle.noMatch' : 'circle.noOneToPick')}
+                text={t('circle.noOneToPickText')}
+              />
+            }
+          />
+        )}
+      </Loaded>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search: { paddingHorizontal: space.xl, paddingVertical: space.sm },
+});

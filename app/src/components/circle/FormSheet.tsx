@@ -1,0 +1,53 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../../hooks/prompts';
+import { errorText } from '../../i18n/errorText';
+import { Button } from '../ui/Button';
+import { ErrorLine } from '../ui/Field';
+import { Sheet } from '../ui/Sheet';
+
+interface Props {
+  title: string;
+  action: string;
+  attempt: { busy: boolean; error: unknown };
+  /** If so, closing asks first. */
+  edited: boolean;
+  onSubmit(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function FormSheet({
+  title,
+  action,
+  attempt: { busy, error },
+  edited,
+  onSubmit,
+  onClose,
+  children,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  // iOS shows one sheet at a time, so this one steps aside for the question.
+  const [asking, setAsking] = useState(false);
+
+  async function close() {
+    if (!edited) return onClose();
+    setAsking(true);
+    const discard = await confirm({
+      title: t('common.discardTitle'),
+      action: t('common.discard'),
+      destructive: true,
+    });
+    if (discard) onClose();
+    else setAsking(false);
+  }
+
+  if (asking) return null;
+  return (
+    <Sheet title={title} onClose={close} padded>
+      {children}
+      <ErrorLine>{error ? errorText(error) : null}</ErrorLine>
+      <Button title={action} busy={busy} onPress={onSubmit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { useGetCircleQuery } from '../../redux/features/circle/circleApi';
+import {
+  selectNamedContacts,
+  type NamedContact,
+} from '../../redux/features/circle/circleSelectors';
+import { useAppSelector } from '../redux';
+
+interface ContactsQuery {
+  currentData?: NamedContact[];
+  error?: unknown;
+  isFetching: boolean;
+  refetch(): unknown;
+}
+
+/** The whole Circle in alphabetical order, archived and blocked people included. It suits <Loaded>. */
+export function useContacts(): ContactsQuery {
+  const { currentData, error, isFetching, refetch } = useGetCircleQuery();
+  const contacts = useAppSelector(selectNamedContacts);
+  return { currentData: currentData && contacts, error, isFetching, refetch };
+}

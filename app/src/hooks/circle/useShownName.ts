@@ -1,0 +1,34 @@
+import type { Person } from '@kith/protocol';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  selectContactsById,
+  shownName,
+} from '../../redux/features/circle/circleSelectors';
+import { selectPeople } from '../../redux/features/people/peopleSlice';
+import { useAppSelector } from '../redux';
+import { usePerson } from '../usePerson';
+
+/** What to call someone. Pass `known` where a payload holds them, to spare a look-up. */
+export function useShownName(
+  userId: string | null | undefined,
+  known?: Person | null,
+): string {
+  const { t } = useTranslation();
+  const person = usePerson(known ? null : userId);
+  return useAppSelector(state =>
+    shownName(selectContactsById(state).get(userId ?? ''), known ?? person, t),
+  );
+}
+
+/** The same for many people. It looks no one up: dispatch needPeople for that. */
+export function useNameOf(): (userId: string, known?: Person | null) => string {
+  const { t } = useTranslation();
+  const contacts = useAppSelector(selectContactsById);
+  const people = useAppSelector(selectPeople);
+  return useCallback(
+    (userId, known) =>
+      shownName(contacts.get(userId), known ?? people[userId], t),
+    [contacts, people, t],
+  );
+}

@@ -1,0 +1,106 @@
+import { regionOf, routes } from '@kith/protocol';
+import { shallowEqual } from 'react-redux';
+import {
+  addressBook,
+  type BookEntry,
+} from '../../../services/device/addressBook';
+import { api } from '../../api';
+import type { RootState } from '../../state';
+import type { AppThunk } from '../../thunk';
+import { keptValue } from '../kept/keptSlice';
+import { selectUser, selectUserId } from '../session/sessionSelectors';
+import { circleApi } from './circleApi';
+import { bookNames, selectContactsById } from './circleSelectors';
+import {
+  hashBook,
+  hashPhone,
+  isGarbled,
+  stableBatches,
+  type HashedBook,
+} from './hashBook';
+
+/** The app's own address book: numbers that were typed in or imported. */
+const ownBook = keptValue<HashedBook>('ownBook', {});
+
+const selectRegion = (state: RootState) =>
+  regionOf(selectUser(state)?.phone ?? '');
+
+/** Adds to the Circle, and never removes: the book may be only a part. Answers user ids by hash. */
+const matchBook =
+  (book: HashedBook): AppThunk<Promise<Map<string, string>>> =>
+  async (dispatch, getState, { http }) => {
+    const owner = selectUserId(getState());
+    const found = new Map<string, string>();
+    for (const hashes of stableBatches(Object.keys(book))) {
+      const answer = await http.call(routes.matchContacts, {
+        body: { hashes },
+      });
+      if (selectUserId(getState()) !== owner) break;
+      const before = bookNames.select(getState());
+      const names = { ...before };
+      for (const { hash, userId } of answer.contacts) {
+        found.set(hash, userId);
+        if (book[hash]) names[userId] = book[hash];
+      }
+      if (!shallowEqual(before, names)) dispatch(bookNames.set(names));
+    }
+    const shown = selectContactsById(getState());
+    if ([...found.values()].some(userId => !shown.has(userId))) {
+      dispatch(api.util.invalidateTags(['circle']));
+    }
+    return found;
+  };
+
+const keepInOwnBook =
+  (book: HashedBook): AppThunk =>
+  (dispatch, getState) =>
+    void dispatch(ownBook.set({ ...ownBook.select(getState()), ...book }));
+
+/** Matches both books again, so that people who have joined since appear. */
+export const syncBooks =
+  (known?: Map<string, string | null>): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const user = selectUser(getState());
+    const entries = await addressBook.read();
+    const { book } = await hashBook(entries, selectRegion(getState()), known);
+    if (!user || selectUserId(getState()) !== user.id) return;
+    await dispatch(matchBook({ ...ownBook.select(getState()), ...book }));
+  };
+
+/** Answers the user's id, or null if the number has no account yet. */
+export const addNumber =
+  (phone: string, name: string): AppThunk<Promise<string | null>> =>
+  async dispatch => {
+    const hash = hashPhone(phone);
+    const userId = (await dispatch(matchBook({ [hash]: '' }))).get(hash);
+    if (!userId) dispatch(keepInOwnBook({ [hash]: name }));
+    else if (name) {
+      const change = { params: { userId }, body: { localName: name } };
+      const { initiate } = circleApi.endpoints.updateContact;
+      await dispatch(initiate(change, { track: false })).unwrap();
+    }
+    return userId ?? null;
+  };
+
+export interface ImportReport {
+  read: number;
+  /** People, so that several entries for one of them count once. */
+  matched: number;
+  /** Entries with no valid number. */
+  skipped: number;
+  garbledNames: number;
+}
+
+export const importEntries =
+  (source: BookEntry[]): AppThunk<Promise<ImportReport>> =>
+  async (dispatch, getState) => {
+    const { book, entries } = await hashBook(source, selectRegion(getState()));
+    const found = await dispatch(matchBook(book));
+    dispatch(keepInOwnBook(book));
+    return {
+      read: entries.length,
+      matched: found.size,
+      skipped: entries.filter(hashes => hashes.length === 0).length,
+      garbledNames: source.filter(({ name }) => isGarbled(name)).length,
+    };
+  };
