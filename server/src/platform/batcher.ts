@@ -25,9 +25,9 @@ export class Batcher<T> {
   }
 
   private async runAll(): Promise<void> {
+    // Lets the rest of what the sockets hold arrive first.
+    await new Promise(setImmediate);
     while (this.waiting.length > 0) {
-      // Lets the rest of what the sockets hold arrive first.
-      await new Promise(setImmediate);
       await this.run(this.waiting.splice(0, this.size));
     }
     this.running = null;

@@ -1,0 +1,41 @@
+import type { Message, MessageAck } from '@kith/protocol';
+import type { Context } from '../platform/context';
+import { Refusal, refusalFor } from '../platform/refusal';
+import { transact } from '../platform/transaction';
+import { type Send, storeSends } from './store';
+
+const FAULT_RETRY_SECONDS = 2;
+
+export function ackOf(send: Send, outcome: Message | Refusal): MessageAck {
+  const { clientId } = send.payload;
+  if (!(outcome instanceof Refusal)) {
+    return { clientId, status: 'sent', message: outcome };
+  }
+  const error = outcome.body;
+  if (outcome.status !== 429 && outcome.status < 500) {
+    return { clientId, status: 'failed', error };
+  }
+  const retryAfter = error.retryAfter ?? FAULT_RETRY_SECONDS;
+  return { clientId, status: 'retry', retryAfter, error };
+}
+
+/** Commits a batch, and answers an ack for each send, whatever went wrong. */
+export async function settleSends(
+  ctx: Context,
+  sends: Send[],
+): Promise<MessageAck[]> {
+  try {
+    const outcomes = await transact(ctx, work => storeSends(work, sends));
+    return outcomes.map((outcome, at) => ackOf(sends[at] as Send, outcome));
+  } catch (err) {
+    const refusal = refusalFor(err);
+    if (sends.length > 1 && refusal.body.code === 'internal') {
+      // One bad message must fail no other.
+      const acks = [];
+      for (const send of sends) acks.push(...(await settleSends(ctx, [send])));
+      return acks;
+    }
+    ctx.log.error({ err }, 'Messages could not be stored');
+    return sends.map(send => ackOf(send, refusal));
+  }
+}
