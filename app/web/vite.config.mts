@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { precompress } from './precompress.mts';
 import { reactNativeSources } from './reactNativeSources.mts';
 
 const here = (path: string): string =>
@@ -28,6 +29,7 @@ export default defineConfig(({ mode }) => ({
   },
   plugins: [
     reactNativeSources,
+    precompress,
     VitePWA({
       injectRegister: 'script-defer',
       manifest: {
