@@ -9,8 +9,10 @@ import { ThemeProvider } from './src/context/ThemeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { store } from './src/redux/appStore';
 import { startSession } from './src/redux/features/session/sessionThunks';
+import { startNotifications } from './src/redux/notifications';
 import { AppRoot } from './src/services/device/AppRoot';
 
+startNotifications();
 void store.dispatch(startSession());
 
 export function App(): ReactElement {

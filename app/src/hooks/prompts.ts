@@ -36,7 +36,7 @@ export function toast(text: string, { failed = false } = {}): void {
 export const toastError = (error: unknown): void =>
   toast(errorText(error), { failed: true });
 
-interface Question {
+export interface Question {
   title: string;
   text?: string;
   /** The button that says yes. */

@@ -1,3 +1,112 @@
 import { words } from './words';
 
-export const settings = words({}, {});
+export const settings = words(
+  {
+    title: 'Settings',
+    editProfile: 'Edit profile',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    languages: { system: 'Same as this device', en: 'English', es: 'Español' },
+    privacy: 'Privacy',
+    blocked: {
+      title: 'Blocked people',
+      count_one: '{{count}} person',
+      count_other: '{{count}} people',
+      none: 'No one is blocked',
+      noneText:
+        'You can block someone from their profile, a request or a list of members.',
+      unblock: 'Unblock',
+      unblockName: 'Unblock {{name}}',
+      done: '{{name}} can write to you again',
+    },
+    devices: {
+      title: 'Signed-in devices',
+      current: 'This device',
+      others: 'Other devices',
+      none: 'You are not signed in anywhere else.',
+      unnamed: 'Unknown device',
+      signedIn: 'Signed in {{date}}',
+      lastActive: 'Last active: {{when}}',
+      signOutName: 'Sign out {{name}}',
+      confirm: 'Sign out {{name}}?',
+      confirmText:
+        'It loses access at once, and needs a new code to sign in again.',
+      newSignIn: 'New sign-in on {{name}}. Not you? Sign it out.',
+      review: 'Review',
+    },
+    export: 'Export my data',
+    exportNote:
+      'Your chats, media, wishes, goals, contacts and cards, as a zip',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutText:
+      'Your chats leave this device, and return when you sign in again.',
+    unsent_one:
+      '{{count}} message has not been sent yet. Signing out discards it.',
+    unsent_other:
+      '{{count}} messages have not been sent yet. Signing out discards them.',
+    delete: 'Delete account',
+    deleteTitle: 'Delete your account?',
+    deleteText:
+      'Every device is signed out. Your number, name, messages, media, wishes, goals and cards are erased within a day, and others see “Deleted account”. This cannot be undone, so export your data first if you want to keep it.',
+    deleteAction: 'Delete my account',
+    deleted: 'Your account was deleted',
+  },
+  {
+    title: 'Ajustes',
+    editProfile: 'Editar perfil',
+    theme: 'Tema',
+    themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+    language: 'Idioma',
+    languages: {
+      system: 'El de este dispositivo',
+      en: 'English',
+      es: 'Español',
+    },
+    privacy: 'Privacidad',
+    blocked: {
+      title: 'Personas bloqueadas',
+      count_one: '{{count}} persona',
+      count_other: '{{count}} personas',
+      none: 'No has bloqueado a nadie',
+      noneText:
+        'Puedes bloquear a alguien desde su perfil, una solicitud o una lista de miembros.',
+      unblock: 'Desbloquear',
+      unblockName: 'Desbloquear a {{name}}',
+      done: '{{name}} puede volver a escribirte',
+    },
+    devices: {
+      title: 'Dispositivos con sesión',
+      current: 'Este dispositivo',
+      others: 'Otros dispositivos',
+      none: 'No tienes sesión en ningún otro sitio.',
+      unnamed: 'Dispositivo desconocido',
+      signedIn: 'Sesión iniciada el {{date}}',
+      lastActive: 'Última actividad: {{when}}',
+      signOutName: 'Cerrar la sesión de {{name}}',
+      confirm: '¿Cerrar la sesión de {{name}}?',
+      confirmText:
+        'Pierde el acceso al instante y necesitará un código nuevo para volver a entrar.',
+      newSignIn: 'Nuevo inicio de sesión en {{name}}. ¿No fuiste tú? Ciérrala.',
+      review: 'Revisar',
+    },
+    export: 'Exportar mis datos',
+    exportNote:
+      'Tus chats, archivos, deseos, metas, contactos y tarjetas, en un zip',
+    signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar sesión?',
+    signOutText:
+      'Tus chats se borran de este dispositivo y vuelven cuando entres de nuevo.',
+    unsent_one:
+      'Queda {{count}} mensaje sin enviar. Al cerrar sesión se descarta.',
+    unsent_other:
+      'Quedan {{count}} mensajes sin enviar. Al cerrar sesión se descartan.',
+    delete: 'Eliminar cuenta',
+    deleteTitle: '¿Eliminar tu cuenta?',
+    deleteText:
+      'Se cierra la sesión en todos tus dispositivos. Tu número, nombre, mensajes, archivos, deseos, metas y tarjetas se borran en un día, y los demás verán «Cuenta eliminada». No se puede deshacer: exporta antes tus datos si quieres conservarlos.',
+    deleteAction: 'Eliminar mi cuenta',
+    deleted: 'Tu cuenta se eliminó',
+  },
+);

@@ -1,4 +1,7 @@
-import type { NavigationState } from '@react-navigation/native';
+import {
+  NavigationContext,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,6 +12,7 @@ import type { StackRoutes } from '../types/routes';
 import { screenLayout } from './screenLayout';
 import { screens, stacked } from './screens';
 import { TabNavigator } from './TabNavigator';
+import { WhileSignedIn } from './WhileSignedIn';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -31,6 +35,7 @@ function Panes({
           </View>
         )}
         <View style={styles.main}>{children}</View>
+        <WhileSignedIn />
       </View>
     </ChatBeside>
   );
@@ -41,7 +46,12 @@ export function MemberNavigator(): ReactElement {
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={screenLayout}
-      layout={({ state, children }) => <Panes state={state}>{children}</Panes>}
+      layout={({ state, navigation, children }) => (
+        // What stands outside the screens steers this stack, whichever tab is in front.
+        <NavigationContext value={navigation as never}>
+          <Panes state={state}>{children}</Panes>
+        </NavigationContext>
+      )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {stacked.map(([name, { component }]) => (

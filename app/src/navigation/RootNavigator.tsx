@@ -12,7 +12,6 @@ import { SystemBars } from '../services/device/SystemBars';
 import { GuestNavigator } from './GuestNavigator';
 import { linkingFor } from './linking';
 import { MemberNavigator } from './MemberNavigator';
-import { WhileSignedIn } from './WhileSignedIn';
 
 const TITLE = { formatter: () => 'Kith' };
 
@@ -56,7 +55,6 @@ export function RootNavigator(): ReactElement | null {
       ) : (
         <GuestNavigator signedIn={status === 'signedIn'} />
       )}
-      {member && <WhileSignedIn />}
     </NavigationContainer>
   );
 }

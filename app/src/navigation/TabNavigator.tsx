@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NewSignInStrip } from '../components/settings/NewSignInStrip';
 import { TabBar } from '../components/shell/TabBar';
 import { Empty } from '../components/ui/Empty';
 import { useWide } from '../hooks/useWide';
@@ -20,7 +21,12 @@ export function TabNavigator(): ReactElement {
   const wide = useWide();
   return (
     <Tabs.Navigator
-      tabBar={props => <TabBar {...props} />}
+      tabBar={props => (
+        <>
+          <NewSignInStrip />
+          <TabBar {...props} />
+        </>
+      )}
       screenOptions={{ headerShown: false }}
       screenLayout={screenLayout}
     >

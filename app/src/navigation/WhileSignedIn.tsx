@@ -1,4 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenChat } from '../hooks/chats/useOpenChat';
+import { toast } from '../hooks/prompts';
+import { useAppDispatch } from '../hooks/redux';
+import { sessionStarted } from '../redux/events';
+import { addAppListener } from '../redux/listeners';
+import { pushGateway } from '../redux/notifications';
+
 /** What runs, unseen, for as long as someone is signed in. */
 export function WhileSignedIn(): null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const openChat = useOpenChat();
+
+  useEffect(
+    () => pushGateway.onMessage(({ chatId }) => openChat(chatId)),
+    [openChat],
+  );
+
+  useEffect(
+    () =>
+      dispatch(
+        addAppListener({
+          actionCreator: sessionStarted,
+          effect({ payload }) {
+            // The tabs have a strip that says so.
+            if (!navigation.getState()?.index) return;
+            const name = payload.deviceName || t('settings.devices.unnamed');
+            toast(t('settings.devices.newSignIn', { name }), { failed: true });
+          },
+        }),
+      ) as unknown as () => void,
+    [dispatch, navigation, t],
+  );
   return null;
 }

@@ -1,3 +1,25 @@
-import type { Entries } from '../entry';
+import { type Entries, later } from '../entry';
 
-export const settingsScreens: Entries = {};
+export const settingsScreens: Entries = {
+  Settings: {
+    component: later(
+      'SettingsScreen',
+      () => import('../../screens/settings/SettingsScreen'),
+    ),
+    path: 'settings',
+  },
+  EditProfile: {
+    component: later(
+      'EditProfileScreen',
+      () => import('../../screens/settings/EditProfileScreen'),
+    ),
+    path: 'settings/profile',
+  },
+  Devices: {
+    component: later(
+      'DevicesScreen',
+      () => import('../../screens/settings/DevicesScreen'),
+    ),
+    path: 'settings/devices',
+  },
+};

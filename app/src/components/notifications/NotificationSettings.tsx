@@ -1,0 +1,71 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Eye from 'lucide-react-native/icons/eye';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNotificationChoices } from '../../hooks/notifications/useNotificationChoices';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import {
+  canOpenSettings,
+  openSystemSettings,
+} from '../../services/device/links';
+import { notifier } from '../../services/device/notifier';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { NoticeStrip } from '../ui/NoticeStrip';
+import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+
+const SWITCHES = [
+  ['direct', MessageCircle],
+  ['groups', Users],
+  ['previews', Eye],
+  ['stayConnected', RadioTower],
+] as const;
+
+export function NotificationSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { permission, ask } = useNotificationPermission();
+  const { choices, toggle } = useNotificationChoices();
+  const offered = SWITCHES.filter(
+    ([name]) => name !== 'stayConnected' || notifier.canStayConnected,
+  );
+  const openSettings = {
+    title: t('settings.title'),
+    onPress: openSystemSettings,
+  };
+  return (
+    <Section title={t('notifications.title')}>
+      {permission === 'denied' && (
+        <NoticeStrip
+          text={t('notifications.denied')}
+          action={canOpenSettings ? openSettings : undefined}
+        />
+      )}
+      {permission === 'unasked' && (
+        <Row
+          icon={BellRing}
+          color="pink"
+          title={t('notifications.allow')}
+          onPress={ask}
+        />
+      )}
+      {offered.map(([name, icon]) => (
+        <ChoiceRow
+          key={name}
+          role="switch"
+          icon={icon}
+          title={t(`notifications.${name}`)}
+          note={
+            name === 'direct' || name === 'groups'
+              ? undefined
+              : t(`notifications.notes.${name}`)
+          }
+          checked={choices[name]}
+          onPress={() => toggle(name)}
+        />
+      ))}
+    </Section>
+  );
+}

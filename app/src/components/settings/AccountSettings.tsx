@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Download from 'lucide-react-native/icons/download';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountActions } from '../../hooks/settings/useAccountActions';
+import { Section } from '../ui/Section';
+import { LinkRow } from './LinkRow';
+
+export function AccountSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { exporting, signingOut, deleting } = useAccountActions();
+  return (
+    <>
+      <Section title={t('settings.privacy')}>
+        <LinkRow
+          icon={Ban}
+          title={t('settings.blocked.title')}
+          onPress={() => navigate('Blocked')}
+        />
+        <LinkRow
+          icon={MonitorSmartphone}
+          title={t('settings.devices.title')}
+          onPress={() => navigate('Devices')}
+        />
+        <LinkRow
+          icon={Download}
+          title={t('settings.export')}
+          note={t('settings.exportNote')}
+          {...exporting}
+        />
+      </Section>
+      <Section>
+        <LinkRow
+          icon={LogOut}
+          color="red"
+          title={t('settings.signOut')}
+          {...signingOut}
+        />
+        <LinkRow
+          icon={Trash}
+          color="red"
+          title={t('settings.delete')}
+          {...deleting}
+        />
+      </Section>
+    </>
+  );
+}

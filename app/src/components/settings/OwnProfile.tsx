@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { useAppSelector } from '../../hooks/redux';
+import { selectUser } from '../../redux/features/session/sessionSelectors';
+import { space } from '../../theme';
+import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+export function OwnProfile(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const user = useAppSelector(selectUser);
+  if (!user) return null;
+  return (
+    <Touch style={styles.row} onPress={() => navigate('EditProfile')}>
+      <Avatar name={user.displayName} url={user.avatarUrl} size={64} />
+      <View style={styles.texts}>
+        <Text variant="header" style={styles.start}>
+          {user.displayName}
+        </Text>
+        <Text color="quiet">
+          {parsePhoneNumberFromString(user.phone)?.formatInternational()}
+        </Text>
+        <Text variant="tag" color="pink">
+          {t('settings.editProfile')}
+        </Text>
+      </View>
+      <Icon of={ChevronRight} size={18} color="quiet" />
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+    backgroundColor: colors.page,
+  },
+  texts: { flex: 1, gap: 2 },
+  start: { textAlign: 'left' },
+}));

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { exportData } from '../../redux/features/account/exportData';
+import { selectUnsentCount } from '../../redux/features/outbox/outboxSelectors';
+import {
+  deleteAccount,
+  signOut,
+} from '../../redux/features/session/sessionThunks';
+import { confirm, type Question, toast, toastError } from '../prompts';
+import { useAppDispatch, useAppSelector } from '../redux';
+import { useAttempt } from '../useAttempt';
+
+interface Action {
+  busy: boolean;
+  onPress(): void;
+}
+
+function useAction(
+  job: () => Promise<unknown>,
+  question?: Omit<Question, 'destructive'>,
+): Action {
+  const { run, busy } = useAttempt();
+  return {
+    busy,
+    async onPress() {
+      if (question && !(await confirm({ ...question, destructive: true })))
+        return;
+      await run(() => job().catch(toastError));
+    },
+  };
+}
+
+export function useAccountActions(): Record<
+  'exporting' | 'signingOut' | 'deleting',
+  Action
+> {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const count = useAppSelector(selectUnsentCount);
+  return {
+    exporting: useAction(() => dispatch(exportData())),
+    signingOut: useAction(() => dispatch(signOut()), {
+      title: t('settings.signOutTitle'),
+      text:
+        count > 0 ? t('settings.unsent', { count }) : t('settings.signOutText'),
+      action: t('settings.signOut'),
+    }),
+    deleting: useAction(
+      () => dispatch(deleteAccount()).then(() => toast(t('settings.deleted'))),
+      {
+        title: t('settings.deleteTitle'),
+        text: t('settings.deleteText'),
+        action: t('settings.deleteAction'),
+      },
+    ),
+  };
+}

@@ -1,0 +1,24 @@
+import { type Chat, isMuted, type Message } from '@kith/protocol';
+import type { NotificationChoices } from './notificationChoices';
+
+interface Listener {
+  userId: string | null;
+  blockedIds: readonly string[];
+  choices: Pick<NotificationChoices, 'direct' | 'groups'>;
+  now: number;
+}
+
+/** Whether a message from someone else is worth a notification, now. */
+export function deservesAlert(
+  message: Message,
+  chat: Chat,
+  { userId, blockedIds, choices, now }: Listener,
+): boolean {
+  if (chat.request || blockedIds.includes(message.senderId)) return false;
+  if (message.deleted || message.seq <= chat.lastReadSeq) return false;
+  if (!choices[chat.type === 'group' ? 'groups' : 'direct']) return false;
+  return (
+    !isMuted(chat, now) ||
+    Boolean(message.mentions?.some(mention => mention.userId === userId))
+  );
+}

@@ -1,0 +1,23 @@
+import { i18n } from '../../../i18n';
+import { wordMessage } from '../../../utils/wordMessage';
+import type { RootState } from '../../state';
+import { selectPerson } from '../people/peopleSlice';
+import { selectUserId } from '../session/sessionSelectors';
+import type { Alert } from './watchAlerts';
+
+export function wordAlert(
+  state: RootState,
+  { chat, count, preview }: Alert,
+): { title: string; body: string } {
+  const { t } = i18n;
+  const nameOf = (id: string): string =>
+    selectPerson(state, id)?.displayName ?? t('common.someone');
+  const title = chat.title ?? t('common.someone');
+  if (!preview)
+    return { title, body: t('notifications.newMessages', { count }) };
+  const text = wordMessage(preview, { t, myId: selectUserId(state), nameOf });
+  return {
+    title: count > 1 ? t('notifications.counted', { title, count }) : title,
+    body: chat.type === 'group' ? `${nameOf(preview.senderId)}: ${text}` : text,
+  };
+}

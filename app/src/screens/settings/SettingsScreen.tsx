@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NotificationSettings } from '../../components/notifications/NotificationSettings';
+import { AccountSettings } from '../../components/settings/AccountSettings';
+import { LookSettings } from '../../components/settings/LookSettings';
+import { OwnProfile } from '../../components/settings/OwnProfile';
+import { Column } from '../../components/ui/Column';
+import { Screen } from '../../components/ui/Screen';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen canvas title={t('settings.title')}>
+      <Column>
+        <OwnProfile />
+        <LookSettings />
+        <NotificationSettings />
+        <AccountSettings />
+      </Column>
+    </Screen>
+  );
+}
