@@ -7,6 +7,7 @@ import {
 import { sql } from 'kysely';
 import { photoUrl } from '../access/people';
 import { requireOwnPhoto } from '../media/attachments';
+import { releaseAttachments } from '../media/sweep';
 import { touchUsers } from '../platform/announce';
 import { rowsOf } from '../platform/database/rows';
 import type { Db, Tables } from '../platform/database/tables';
@@ -83,6 +84,11 @@ async function saveCard(
   return cardView(row);
 }
 
+/** Deletes the photo that a card had, if it has it no more, without waiting for the sweep. */
+async function releasePhoto(work: Work, before: CardRow): Promise<void> {
+  if (before.photo_id) await releaseAttachments(work, [before.photo_id]);
+}
+
 /** The card that a change leaves must pass the same rules as a new one. */
 export async function updateCard(
   work: Work,
@@ -92,7 +98,10 @@ export async function updateCard(
 ): Promise<Card> {
   const row = await lockCard(work, ownerId, id);
   const kept = { ...cardView(row), ...erasedBy(change.type ?? row.type) };
-  return saveCard(work, row, parseInput(CardDraft, { ...kept, ...change }));
+  const draft = parseInput(CardDraft, { ...kept, ...change });
+  const card = await saveCard(work, row, draft);
+  await releasePhoto(work, row);
+  return card;
 }
 
 export async function createCard(
@@ -131,8 +140,9 @@ export async function deleteCard(
   ownerId: string,
   id: string,
 ): Promise<void> {
-  await lockCard(work, ownerId, id);
+  const row = await lockCard(work, ownerId, id);
   await work.db.deleteFrom('cards').where('id', '=', id).execute();
+  await releasePhoto(work, row);
   await touchUsers(work, [ownerId], ['cards']);
 }
 

@@ -1,6 +1,8 @@
 import { LIST_LIMITS } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { photo } from '../media/testing/fixtures';
+import { download, upload } from '../media/testing/uploads';
 import { useServer } from '../testing/server';
 
 const server = useServer();
@@ -73,6 +75,22 @@ test('a card that becomes a bank card loses its code, and back, its digits', asy
     code: null,
     last4: null,
   });
+});
+
+test("a card's photo is its owner's alone, and is erased when it becomes a bank card", async () => {
+  const [ana, ben] = await server.family('Ana', 'Ben');
+  const { id, url } = await upload(ana, 'photo', await photo());
+  const card = await add(ana, { photoId: id });
+  await change(ana, card, { favourite: true });
+  const statuses = async person => [
+    (await download(person, url)).status,
+    (await download(person, card.photoUrl)).status,
+  ];
+  expect(await statuses(ana)).toEqual([200, 200]);
+  expect(await statuses(ben)).toEqual([404, 404]);
+  await expect(add(ben, { photoId: id })).rejects.toThrow('404');
+  expect((await change(ana, card, BANK)).body.photoUrl).toBeNull();
+  expect(await statuses(ana)).toEqual([404, 404]);
 });
 
 test('only its owner reaches a card', async () => {
