@@ -70,14 +70,12 @@ export const chats = words(
       deleteTitle: 'Delete this request?',
       deleteDirect: 'Its messages are removed for you. The sender is not told.',
       deleteGroup: 'You leave the group and lose its messages.',
-      blockName: 'Block {{name}}',
     },
-    picker: { addNumber: 'Add a number' },
     person: {
       message: 'Message',
+      media: 'Media',
       blocked: 'You blocked this person.',
       notInCircle: 'Not in your Circle. Add their number to write to them.',
-      inCircle: 'In your Circle',
       unknown: 'This person is not available',
     },
     content: {
@@ -203,14 +201,12 @@ export const chats = words(
       deleteDirect:
         'Sus mensajes se eliminan para ti. No se avisa a quien los envió.',
       deleteGroup: 'Sales del grupo y pierdes sus mensajes.',
-      blockName: 'Bloquear a {{name}}',
     },
-    picker: { addNumber: 'Añadir un número' },
     person: {
       message: 'Mensaje',
+      media: 'Archivos',
       blocked: 'Bloqueaste a esta persona.',
       notInCircle: 'No está en tu Círculo. Añade su número para escribirle.',
-      inCircle: 'En tu Círculo',
       unknown: 'Esta persona no está disponible',
     },
     content: {

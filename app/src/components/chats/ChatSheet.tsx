@@ -7,6 +7,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useChatSettings } from '../../hooks/chats/useChatSettings';
@@ -34,6 +35,7 @@ export function ChatSheet({
   const update = useChatSettings(chatId);
   const spans = useMuteActions(chatId);
   const leave = useLeaveGroup();
+  const block = useBlockAction(chat?.peer?.id ?? '', title);
   if (!chat) return null;
   const { pinned, peer } = chat;
   const actions = [
@@ -64,6 +66,7 @@ export function ChatSheet({
           icon: Info,
           onPress: () => navigation.navigate('GroupInfo', { chatId }),
         },
+    peer && !peer.deleted && block,
     !peer && {
       title: t('groups.leave.action'),
       icon: LogOut,

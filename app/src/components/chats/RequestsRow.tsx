@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/redux';
 import { selectRequestIds } from '../../redux/features/chats/chatSelectors';
 import { Icon } from '../ui/Icon';
-import { IconDisc } from '../ui/IconButton';
-import { Row } from '../ui/Row';
+import { DiscRow } from './DiscRow';
 
 export function RequestsRow(): ReactElement | null {
   const { t } = useTranslation();
@@ -15,16 +14,9 @@ export function RequestsRow(): ReactElement | null {
   const count = useAppSelector(state => selectRequestIds(state).length);
   if (count === 0) return null;
   return (
-    <Row
-      leading={
-        <IconDisc
-          icon={Inbox}
-          disc="blush"
-          color="pink"
-          discSize={52}
-          size={24}
-        />
-      }
+    <DiscRow
+      icon={Inbox}
+      size={52}
       title={t('chats.requests.title')}
       note={t('chats.requests.count', { count })}
       trailing={<Icon of={ChevronRight} size={18} color="quiet" />}

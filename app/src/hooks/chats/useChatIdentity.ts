@@ -1,18 +1,16 @@
 import type { Chat } from '@kith/protocol';
-import { useTranslation } from 'react-i18next';
+import { useShownName } from '../circle/useShownName';
 
 /** The title and picture that a chat goes by. A request's picture is never fetched. */
 export function useChatIdentity(chat: Chat | undefined): {
   title: string;
   avatarUrl: string | null;
 } {
-  const { t } = useTranslation();
+  const peerName = useShownName(chat?.peer?.id, chat?.peer);
   if (!chat) return { title: '', avatarUrl: null };
-  const { peer, request } = chat;
-  if (peer?.deleted)
-    return { title: t('common.deletedAccount'), avatarUrl: null };
+  const { peer, request, title, photoUrl } = chat;
   return {
-    title: chat.title ?? peer?.phone ?? t('common.someone'),
-    avatarUrl: request ? null : (peer?.avatarUrl ?? chat.photoUrl),
+    title: peer ? peerName : (title ?? ''),
+    avatarUrl: request ? null : (peer?.avatarUrl ?? photoUrl),
   };
 }

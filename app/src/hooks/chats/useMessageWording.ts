@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { type Wordable, wordMessage } from '../../utils/wordMessage';
 import { useAppSelector } from '../redux';
+import { useWishText } from '../wishes/useWishText';
 import { useNames } from './useNames';
 
 /** A message in one line, for a preview, a quote or a notice. Empty without one. */
@@ -12,5 +13,6 @@ export function useMessageWording(
   const myId = useAppSelector(selectUserId);
   const { notice, senderId = '' } = message ?? {};
   const nameOf = useNames(notice ? [senderId, ...(notice.userIds ?? [])] : []);
-  return message ? wordMessage(message, { t, myId, nameOf }) : '';
+  const wishText = useWishText(message?.wishId ?? null);
+  return message ? wordMessage(message, { t, myId, nameOf, wishText }) : '';
 }

@@ -1,0 +1,62 @@
+import type { Chat } from '@kith/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRequest } from '../../hooks/chats/useRequest';
+import { space } from '../../theme';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+/** Who is asking, what accepting means, and the three answers. */
+export function RequestActions({ chat }: { chat: Chat }): ReactElement {
+  const { t } = useTranslation();
+  const { name, accepting, accept, remove, block } = useRequest(chat);
+  const { peer } = chat;
+  const groupText = name
+    ? t('chats.requests.addedBy', { name })
+    : t('chats.requests.added');
+  return (
+    <View style={styles.panel}>
+      {peer?.phone ? (
+        <Text variant="rowTitle" selectable style={styles.number}>
+          {peer.phone}
+        </Text>
+      ) : null}
+      <Text variant="preview" color="quiet">
+        {peer ? t('chats.requests.direct', { name }) : groupText}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          small
+          title={t('chats.requests.accept')}
+          busy={accepting}
+          onPress={accept}
+          style={styles.button}
+        />
+        <Button
+          small
+          kind="outline"
+          title={t('common.delete')}
+          onPress={remove}
+          style={styles.button}
+        />
+        {block && (
+          <Button
+            small
+            kind="danger"
+            title={t('chats.block')}
+            onPress={block}
+            style={styles.button}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.xs, paddingHorizontal: space.xl },
+  number: { writingDirection: 'ltr' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  button: { flexGrow: 1 },
+});

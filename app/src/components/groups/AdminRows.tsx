@@ -1,0 +1,33 @@
+import type { Chat } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
+import Link from 'lucide-react-native/icons/link';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DiscRow } from '../chats/DiscRow';
+import { Badge } from '../ui/Badge';
+
+export function AdminRows({
+  chat: { id: chatId, applicantCount: count },
+}: {
+  chat: Chat;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <DiscRow
+        icon={UserPlus}
+        title={t('groups.addMembers')}
+        onPress={() => navigation.navigate('AddMembers', { chatId })}
+      />
+      <DiscRow
+        icon={Link}
+        title={t('groups.invite.title')}
+        note={count > 0 && t('chats.row.applicants', { count })}
+        trailing={<Badge count={count} />}
+        onPress={() => navigation.navigate('GroupInvite', { chatId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { type Chat, LIMITS } from '@kith/protocol';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { succeeds } from '../../hooks/chats/succeeds';
+import { groupsApi } from '../../redux/features/groups/groupsApi';
+import { space } from '../../theme';
+import { ChatAvatar } from '../chats/ChatAvatar';
+import { PhotoField } from '../media/PhotoField';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { GroupRename } from './GroupRename';
+
+/** Photo, name and size. An admin changes the first two in place. */
+export function GroupHeading({ chat }: { chat: Chat }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [renaming, setRenaming] = useState(false);
+  const [update] = groupsApi.useUpdateGroupMutation();
+  const admin = chat.role === 'admin';
+  const name = (
+    <Text variant="name" center style={styles.name}>
+      {chat.title}
+    </Text>
+  );
+  const editableName = renaming ? (
+    <GroupRename chat={chat} onDone={() => setRenaming(false)} />
+  ) : (
+    <Touch
+      label={t('groups.actionFor', {
+        action: t('groups.rename'),
+        name: chat.title,
+      })}
+      onPress={() => setRenaming(true)}
+      style={styles.editable}
+    >
+      {name}
+      <Icon of={Pencil} size={16} color="pink" />
+    </Touch>
+  );
+  return (
+    <View style={styles.heading}>
+      {admin ? (
+        <PhotoField
+          label={t('groups.photo')}
+          shape="round"
+          url={chat.photoUrl}
+          onChange={photo =>
+            succeeds(
+              update({
+                params: { id: chat.id },
+                body: { photoId: photo?.id ?? null },
+              }),
+            )
+          }
+        />
+      ) : (
+        <ChatAvatar chat={chat} size={96} />
+      )}
+      {admin ? editableName : name}
+      <Text variant="preview" color="quiet">
+        {t('groups.size', {
+          size: chat.memberCount,
+          limit: LIMITS.groupMembers,
+        })}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  heading: {
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.xxl,
+    marginBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  editable: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+  },
+  name: { flexShrink: 1, maxWidth: '100%' },
+}));

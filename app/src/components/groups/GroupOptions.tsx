@@ -1,0 +1,31 @@
+import type { Chat } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
+import Images from 'lucide-react-native/icons/images';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../ui/Row';
+import { MuteRow } from '../chats/MuteRow';
+
+/** A request has none, as they would load its media. */
+export function GroupOptions({ chat }: { chat: Chat }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (chat.request) return null;
+  const params = { chatId: chat.id };
+  return (
+    <>
+      <Row
+        icon={Images}
+        title={t('chats.sharedMedia')}
+        onPress={() => navigation.navigate('SharedMedia', params)}
+      />
+      <Row
+        icon={Search}
+        title={t('chats.searchMessages')}
+        onPress={() => navigation.navigate('Search', params)}
+      />
+      <MuteRow chat={chat} />
+    </>
+  );
+}

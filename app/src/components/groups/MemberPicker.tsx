@@ -1,0 +1,81 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { useNameOf } from '../../hooks/circle/useShownName';
+import { space } from '../../theme';
+import { ContactPicker } from '../circle/ContactPicker';
+import { Chip } from '../ui/Chip';
+
+interface Props {
+  chosen: string[];
+  onChange(chosen: string[]): void;
+  except?: string[];
+  /** The footer, with the button that goes on. */
+  children: ReactNode;
+}
+
+/** Several people from the Circle, with a removable chip for each. */
+export function MemberPicker({
+  chosen,
+  onChange,
+  except,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const nameOf = useNameOf();
+  const chips = useRef<ScrollView>(null);
+  const toggle = (id: string): void =>
+    onChange(
+      chosen.includes(id) ? chosen.filter(one => one !== id) : [...chosen, id],
+    );
+  return (
+    <>
+      {chosen.length > 0 && (
+        <ScrollView
+          ref={chips}
+          style={styles.tray}
+          contentContainerStyle={styles.chips}
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={() => chips.current?.scrollToEnd()}
+        >
+          {chosen.map(id => (
+            <Chip
+              key={id}
+              icon={X}
+              title={nameOf(id)}
+              label={t('groups.unchoose', { name: nameOf(id) })}
+              onPress={() => toggle(id)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <ContactPicker
+        chosen={chosen}
+        except={except}
+        onPick={({ userId }) => toggle(userId)}
+      />
+      <View style={styles.footer}>{children}</View>
+    </>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  tray: { flexGrow: 0, maxHeight: 112 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingTop: space.xs,
+  },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

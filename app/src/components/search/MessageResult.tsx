@@ -1,0 +1,58 @@
+import type { Message } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useChat } from '../../hooks/chats/useChat';
+import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
+import { useShownName } from '../../hooks/circle/useShownName';
+import { useAppSelector } from '../../hooks/redux';
+import { formatWhen } from '../../i18n/format';
+import { selectUserId } from '../../redux/features/session/sessionSelectors';
+import { excerptOf } from '../../utils/search/excerpt';
+import { ListLine } from '../chats/ListLine';
+import { Avatar } from '../ui/Avatar';
+import { Text } from '../ui/Text';
+
+export function MessageResult({
+  message,
+  query,
+}: {
+  message: Message;
+  query: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { chatId, seq, senderId } = message;
+  const chat = useChat(chatId);
+  const { title, avatarUrl } = useChatIdentity(chat);
+  const mine = useAppSelector(selectUserId) === senderId;
+  const name = useShownName(senderId);
+  const sender = mine ? t('common.you') : chat?.type === 'group' && name;
+  const { before, match, after } = excerptOf(message.text ?? '', query);
+  return (
+    <ListLine
+      avatar={<Avatar name={title} url={avatarUrl} size={48} />}
+      title={title}
+      corner={
+        <Text variant="time" color="quiet">
+          {formatWhen(message.createdAt)}
+        </Text>
+      }
+      onPress={() => navigation.navigate('Conversation', { chatId, seq })}
+    >
+      <Text
+        variant="preview"
+        color="quiet"
+        numberOfLines={2}
+        style={styles.excerpt}
+      >
+        {sender ? t('chats.row.from', { name: sender, text: before }) : before}
+        <Text variant="pill">{match}</Text>
+        {after}
+      </Text>
+    </ListLine>
+  );
+}
+
+const styles = StyleSheet.create({ excerpt: { flex: 1, textAlign: 'left' } });

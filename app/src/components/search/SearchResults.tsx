@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useOpenChat } from '../../hooks/chats/useOpenChat';
+import type { MessageSearch } from '../../hooks/search/useMessageSearch';
+import { errorText } from '../../i18n/errorText';
+import { space } from '../../theme';
+import { ChatRow } from '../chats/ChatRow';
+import { Empty } from '../ui/Empty';
+import { Failed } from '../ui/Loaded';
+import { NoticeStrip } from '../ui/NoticeStrip';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { MessageResult } from './MessageResult';
+
+/** What follows the results so far: more on their way, a failure, or word that there are none. */
+function Footer({ search }: { search: MessageSearch }): ReactElement | null {
+  const { t } = useTranslation();
+  if (search.loading)
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        style={styles.footer}
+      />
+    );
+  if (search.error) {
+    return (
+      <NoticeStrip
+        text={errorText(search.error)}
+        action={{ title: t('common.retry'), onPress: search.retry }}
+      />
+    );
+  }
+  if (search.messages.length > 0) return null;
+  return (
+    <Text color="quiet" center style={styles.footer}>
+      {t('search.noMessages')}
+    </Text>
+  );
+}
+
+export function SearchResults({
+  search,
+  chatIds,
+}: {
+  search: MessageSearch;
+  chatIds: string[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const openChat = useOpenChat();
+  const { query, messages, loading, error } = search;
+  if (messages.length === 0 && chatIds.length === 0) {
+    if (loading) return <Skeleton />;
+    if (error) return <Failed error={error} onRetry={search.retry} />;
+    return (
+      <Empty
+        icon={SearchX}
+        title={t('search.noneTitle')}
+        text={t('search.noneText', { query })}
+      />
+    );
+  }
+  const chats = chatIds.length > 0 && (
+    <>
+      <SectionLabel>{t('search.chats')}</SectionLabel>
+      {chatIds.map(id => (
+        <ChatRow key={id} chatId={id} onOpen={openChat} />
+      ))}
+      <SectionLabel>{t('search.messages')}</SectionLabel>
+    </>
+  );
+  return (
+    <FlashList
+      key={query}
+      data={messages}
+      keyExtractor={message => message.id}
+      renderItem={({ item }) => <MessageResult message={item} query={query} />}
+      ListHeaderComponent={chats || null}
+      ListFooterComponent={<Footer search={search} />}
+      onEndReached={search.loadMore}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: space.lg } });

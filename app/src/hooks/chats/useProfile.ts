@@ -1,0 +1,39 @@
+import type { Chat, Person } from '@kith/protocol';
+import { selectDirectChatId } from '../../redux/features/chats/chatSelectors';
+import { selectContactsById } from '../../redux/features/circle/circleSelectors';
+import { selectBlockedIds } from '../../redux/features/session/sessionSelectors';
+import { useShownName } from '../circle/useShownName';
+import { useAppSelector } from '../redux';
+import { usePerson } from '../usePerson';
+import { useChat } from './useChat';
+
+interface Profile {
+  /** Undefined until known; null for someone whom the user may not see. */
+  person: Person | null | undefined;
+  name: string;
+  /** Known only of people in the Circle. */
+  phone: string | undefined;
+  chat: Chat | undefined;
+  blocked: boolean;
+}
+
+export function useProfile(userId: string): Profile {
+  const chat = useChat(
+    useAppSelector(state => selectDirectChatId(state, userId)),
+  );
+  const contact = useAppSelector(state =>
+    selectContactsById(state).get(userId),
+  );
+  const lookedUp = usePerson(userId);
+  const person =
+    chat?.peer ??
+    lookedUp ??
+    (contact ? { ...contact, id: userId, deleted: false } : lookedUp);
+  return {
+    person,
+    name: useShownName(userId, person),
+    phone: contact?.phone,
+    chat,
+    blocked: useAppSelector(state => selectBlockedIds(state).includes(userId)),
+  };
+}

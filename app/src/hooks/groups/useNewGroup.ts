@@ -1,0 +1,50 @@
+import type { Attachment } from '@kith/protocol';
+import { useState } from 'react';
+import { groupsApi } from '../../redux/features/groups/groupsApi';
+import { uuid } from '../../services/device/random';
+import { useOpenChat } from '../chats/useOpenChat';
+import { useKeepEdits } from '../useKeepEdits';
+import { type TitleForm, useTitleForm } from './useTitleForm';
+
+export interface NewGroup {
+  form: TitleForm;
+  memberIds: string[];
+  setMemberIds(ids: string[]): void;
+  photo: Attachment | null;
+  setPhoto(photo: Attachment | null): void;
+  create(): void;
+  busy: boolean;
+  error: unknown;
+}
+
+/** What both steps fill in, so that going back loses nothing. */
+export function useNewGroup(): NewGroup {
+  const openChat = useOpenChat();
+  const form = useTitleForm();
+  // A retry after a lost answer then makes no second group.
+  const [clientId] = useState(() => uuid());
+  const [memberIds, setMemberIds] = useState<string[]>([]);
+  const [photo, setPhoto] = useState<Attachment | null>(null);
+  const [createChat, { isLoading, error }] = groupsApi.useCreateChatMutation();
+  const saved = useKeepEdits(
+    form.formState.isDirty || memberIds.length > 0 || photo !== null,
+  );
+  const submit = form.handleSubmit(async ({ title }) => {
+    const { data } = await createChat({
+      body: { type: 'group', title, memberIds, photoId: photo?.id, clientId },
+    });
+    if (!data) return;
+    saved();
+    openChat(data.id);
+  });
+  return {
+    form,
+    memberIds,
+    setMemberIds,
+    photo,
+    setPhoto,
+    create: () => submit(),
+    busy: isLoading,
+    error,
+  };
+}

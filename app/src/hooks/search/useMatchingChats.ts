@@ -1,0 +1,26 @@
+import { foldText } from '@kith/protocol';
+import { shallowEqual } from 'react-redux';
+import { selectChatsByActivity } from '../../redux/features/chats/chatSelectors';
+import { useNameOf } from '../circle/useShownName';
+import { useAppSelector } from '../redux';
+
+const SHOWN = 6;
+
+/** The latest chats whose shown titles hold the query. */
+export function useMatchingChats(query: string): string[] {
+  const nameOf = useNameOf();
+  const needle = foldText(query);
+  return useAppSelector(state => {
+    if (!needle) return [];
+    return selectChatsByActivity(state)
+      .filter(
+        ({ peer, title, request }) =>
+          !request &&
+          foldText(peer ? nameOf(peer.id, peer) : (title ?? '')).includes(
+            needle,
+          ),
+      )
+      .slice(0, SHOWN)
+      .map(chat => chat.id);
+  }, shallowEqual);
+}

@@ -1,0 +1,46 @@
+import { characterCount, LIMITS, type Message } from '@kith/protocol';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useState } from 'react';
+import { searchApi } from '../../redux/features/search/searchApi';
+import { useAppSelector } from '../redux';
+
+const DEBOUNCE_MS = 300;
+
+export interface MessageSearch {
+  /** What the results are for. Empty while too little is typed. */
+  query: string;
+  messages: Message[];
+  loading: boolean;
+  error: unknown;
+  loadMore(): void;
+  retry(): void;
+}
+
+export function useMessageSearch(
+  typed: string,
+  chatId: string | undefined,
+): MessageSearch {
+  const wanted =
+    characterCount(typed.trim()) >= LIMITS.searchMinimum ? typed.trim() : '';
+  const [settled, setSettled] = useState(wanted);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(wanted), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
+
+  const search = searchApi.useSearchInfiniteQuery(
+    settled ? { q: settled, chatId } : skipToken,
+  );
+  const chats = useAppSelector(state => state.chats.byId);
+  const found = search.currentData?.pages.flatMap(page => page.results) ?? [];
+  const loading = search.isFetching || settled !== wanted;
+  const next = (): void => void search.fetchNextPage();
+  return {
+    query: wanted && (settled || wanted),
+    messages: found.filter(message => message.chatId in chats),
+    loading,
+    error: loading ? undefined : search.error,
+    loadMore: () => search.hasNextPage && !loading && !search.isError && next(),
+    retry: () => (search.hasNextPage ? next() : search.refetch()),
+  };
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Link from 'lucide-react-native/icons/link';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DiscRow } from '../../components/chats/DiscRow';
+import { AddNumberSheet } from '../../components/circle/AddNumberSheet';
+import { ContactPicker } from '../../components/circle/ContactPicker';
+import { PasteLinkSheet } from '../../components/groups/PasteLinkSheet';
+import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { useOpenDirectChat } from '../../hooks/chats/useOpenChat';
+
+export function NewChatScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDirectChat = useOpenDirectChat();
+  const [sheet, setSheet] = useState<'number' | 'link' | null>(null);
+  const close = (): void => setSheet(null);
+  return (
+    <Screen title={t('chats.newChat')}>
+      <ContactPicker
+        onPick={({ userId }) => openDirectChat(userId)}
+        header={
+          <>
+            <DiscRow
+              size={48}
+              icon={Users}
+              title={t('groups.newGroup')}
+              onPress={() => navigation.navigate('NewGroup')}
+            />
+            <DiscRow
+              size={48}
+              icon={UserPlus}
+              title={t('circle.addNumber')}
+              onPress={() => setSheet('number')}
+            />
+            <DiscRow
+              size={48}
+              icon={Link}
+              title={t('groups.join.byLink')}
+              onPress={() => setSheet('link')}
+            />
+            <SectionLabel>{t('common.tabs.Circle')}</SectionLabel>
+          </>
+        }
+      />
+      {sheet === 'number' && (
+        <AddNumberSheet onClose={close} onAdded={openDirectChat} />
+      )}
+      {sheet === 'link' && <PasteLinkSheet onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import Images from 'lucide-react-native/icons/images';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserX from 'lucide-react-native/icons/user-x';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { MuteRow } from '../../components/chats/MuteRow';
+import { ProfileHeading } from '../../components/chats/ProfileHeading';
+import { AddNumberSheet } from '../../components/circle/AddNumberSheet';
+import { Empty } from '../../components/ui/Empty';
+import { Row } from '../../components/ui/Row';
+import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { useBlockAction } from '../../hooks/chats/useBlockAction';
+import { useOpenDirectChat } from '../../hooks/chats/useOpenChat';
+import { useProfile } from '../../hooks/chats/useProfile';
+import type { ScreenProps } from '../../types/routes';
+
+function Profile({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { person, name, phone, chat, blocked } = useProfile(userId);
+  const openDirectChat = useOpenDirectChat();
+  const { destructive, ...block } = useBlockAction(userId, name);
+  const [adding, setAdding] = useState(false);
+  if (person === undefined) return <Skeleton />;
+  if (person === null)
+    return <Empty icon={UserX} title={t('chats.person.unknown')} />;
+
+  const accepted = chat?.request === false ? chat : undefined;
+  const stranger = !phone && !person.deleted;
+  const notes = [
+    phone,
+    blocked
+      ? t('chats.person.blocked')
+      : stranger && t('chats.person.notInCircle'),
+  ];
+  const actions = [
+    (chat || phone) && {
+      title: t('chats.person.message'),
+      icon: MessageCircle,
+      onPress: () => openDirectChat(userId),
+    },
+    stranger &&
+      !chat && {
+        title: t('circle.addNumber'),
+        icon: UserPlus,
+        onPress: () => setAdding(true),
+      },
+    accepted && {
+      title: t('common.search'),
+      icon: Search,
+      onPress: () => navigation.navigate('Search', { chatId: accepted.id }),
+    },
+    accepted && {
+      title: t('chats.person.media'),
+      icon: Images,
+      onPress: () =>
+        navigation.navigate('SharedMedia', { chatId: accepted.id }),
+    },
+  ];
+  return (
+    <ScrollView>
+      <ProfileHeading
+        name={name}
+        avatarUrl={chat?.request ? null : person.avatarUrl}
+        notes={notes.flatMap(note => note || [])}
+        actions={actions.flatMap(action => action || [])}
+      />
+      {accepted && <MuteRow chat={accepted} />}
+      {!person.deleted && (
+        <Row {...block} color={destructive ? 'red' : undefined} />
+      )}
+      {adding && <AddNumberSheet onClose={() => setAdding(false)} />}
+    </ScrollView>
+  );
+}
+
+export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('chats.profile')}>
+      <Profile userId={route.params.userId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Chat } from '@kith/protocol';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupOptions } from '../../components/groups/GroupOptions';
+import { AdminRows } from '../../components/groups/AdminRows';
+import { GroupHeading } from '../../components/groups/GroupHeading';
+import { GroupScreen } from '../../components/groups/GroupScreen';
+import { MemberRow } from '../../components/groups/MemberRow';
+import { Loaded } from '../../components/ui/Loaded';
+import { Row } from '../../components/ui/Row';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { useLeaveGroup } from '../../hooks/groups/useLeaveGroup';
+import { useAppSelector } from '../../hooks/redux';
+import { groupsApi } from '../../redux/features/groups/groupsApi';
+import { selectUserId } from '../../redux/features/session/sessionSelectors';
+import type { ScreenProps } from '../../types/routes';
+import { inListOrder } from '../../utils/chats/memberOrder';
+
+function GroupInfo({ chat }: { chat: Chat }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const myId = useAppSelector(selectUserId);
+  const members = groupsApi.useListMembersQuery({ params: { id: chat.id } });
+  const leaveGroup = useLeaveGroup();
+
+  async function leave(): Promise<void> {
+    if (await leaveGroup(chat)) navigation.dispatch(StackActions.popToTop());
+  }
+
+  return (
+    <FlashList
+      data={inListOrder(members.currentData?.members ?? [], myId)}
+      keyExtractor={member => member.id}
+      renderItem={({ item }) => <MemberRow chat={chat} member={item} />}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <GroupHeading chat={chat} />
+          <GroupOptions chat={chat} />
+          <SectionLabel>{t('groups.members')}</SectionLabel>
+          {chat.role === 'admin' && <AdminRows chat={chat} />}
+          <Loaded query={members}>{() => null}</Loaded>
+        </>
+      }
+      ListFooterComponent={
+        <Row
+          icon={LogOut}
+          color="red"
+          title={t('groups.leave.action')}
+          onPress={leave}
+        />
+      }
+    />
+  );
+}
+
+export function GroupInfoScreen({
+  route,
+}: ScreenProps<'GroupInfo'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <GroupScreen chatId={route.params.chatId} title={t('groups.info')}>
+      {chat => <GroupInfo key={chat.id} chat={chat} />}
+    </GroupScreen>
+  );
+}

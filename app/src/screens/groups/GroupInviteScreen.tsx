@@ -1,0 +1,63 @@
+import Link from 'lucide-react-native/icons/link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { ApplicantRow } from '../../components/groups/ApplicantRow';
+import { GroupScreen } from '../../components/groups/GroupScreen';
+import { InviteLink } from '../../components/groups/InviteLink';
+import { Button } from '../../components/ui/Button';
+import { Empty } from '../../components/ui/Empty';
+import { Loaded } from '../../components/ui/Loaded';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { succeeds } from '../../hooks/chats/succeeds';
+import { groupsApi } from '../../redux/features/groups/groupsApi';
+import type { ScreenProps } from '../../types/routes';
+
+export function GroupInviteScreen({
+  route,
+}: ScreenProps<'GroupInvite'>): ReactElement {
+  const { t } = useTranslation();
+  const { chatId } = route.params;
+  const call = { params: { id: chatId } };
+  const invite = groupsApi.useGetInviteQuery(call, {
+    refetchOnMountOrArgChange: true,
+  });
+  const [create, { isLoading }] = groupsApi.useCreateInviteMutation();
+  return (
+    <GroupScreen chatId={chatId} title={t('groups.invite.title')}>
+      {chat => (
+        <Loaded query={invite}>
+          {({ code, applicants }) =>
+            code ? (
+              <ScrollView>
+                {applicants.length > 0 && (
+                  <SectionLabel>{t('groups.invite.waiting')}</SectionLabel>
+                )}
+                {applicants.map(person => (
+                  <ApplicantRow
+                    key={person.id}
+                    chatId={chatId}
+                    person={person}
+                  />
+                ))}
+                <InviteLink chat={chat} code={code} />
+              </ScrollView>
+            ) : (
+              <Empty
+                icon={Link}
+                title={t('groups.invite.noneTitle')}
+                text={t('groups.invite.explain')}
+              >
+                <Button
+                  title={t('groups.invite.create')}
+                  busy={isLoading}
+                  onPress={() => succeeds(create(call))}
+                />
+              </Empty>
+            )
+          }
+        </Loaded>
+      )}
+    </GroupScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Empty } from '../../components/ui/Empty';
+import { ErrorLine } from '../../components/ui/Field';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useOpenChat } from '../../hooks/chats/useOpenChat';
+import { errorCode, errorText } from '../../i18n/errorText';
+import { groupsApi } from '../../redux/features/groups/groupsApi';
+import { space } from '../../theme';
+import type { ScreenProps } from '../../types/routes';
+
+export function JoinGroupScreen({
+  route,
+}: ScreenProps<'JoinGroup'>): ReactElement {
+  const { t } = useTranslation();
+  const openChat = useOpenChat();
+  const call = { params: { code: route.params.code } };
+  const preview = groupsApi.usePreviewInviteQuery(call, {
+    refetchOnMountOrArgChange: true,
+  });
+  const [apply, { isLoading, error }] = groupsApi.useApplyToJoinMutation();
+  const dead = ['not_found', 'invalid'].includes(
+    errorCode(preview.error) ?? '',
+  );
+  return (
+    <Screen title={t('groups.join.title')}>
+      {dead ? (
+        <Empty
+          icon={Link2Off}
+          title={t('groups.join.goneTitle')}
+          text={t('groups.join.goneText')}
+        />
+      ) : (
+        <Loaded query={preview}>
+          {({ title, memberCount, state, chatId }) => (
+            <ScrollView contentContainerStyle={styles.page}>
+              <Card style={styles.card}>
+                <Avatar name={title} size={96} />
+                <Text variant="tabTitle" center style={styles.text}>
+                  {title}
+                </Text>
+                <Text color="quiet">
+                  {t('groups.memberCount', { count: memberCount })}
+                </Text>
+                <Text
+                  aria-live="polite"
+                  color={state === 'open' ? 'quiet' : 'green'}
+                  center
+                >
+                  {t(`groups.join.${state}`)}
+                </Text>
+              </Card>
+              {state === 'open' && (
+                <Button
+                  title={t('groups.join.ask')}
+                  busy={isLoading || preview.isFetching}
+                  onPress={() => apply(call)}
+                />
+              )}
+              {chatId && (
+                <Button
+                  title={t('groups.join.openChat')}
+                  onPress={() => openChat(chatId)}
+                />
+              )}
+              <ErrorLine>{error ? errorText(error) : null}</ErrorLine>
+            </ScrollView>
+          )}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    gap: space.lg,
+    padding: space.xxl,
+    width: '100%',
+    maxWidth: 520,
+    alignSelf: 'center',
+  },
+  card: {
+    alignItems: 'center',
+    paddingVertical: 32,
+    paddingHorizontal: space.xxl,
+  },
+  text: { maxWidth: '100%' },
+});

@@ -1,0 +1,41 @@
+import { LIMITS } from '@kith/protocol';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupSetup } from '../../components/groups/GroupSetup';
+import { MemberPicker } from '../../components/groups/MemberPicker';
+import { Button } from '../../components/ui/Button';
+import { ErrorLine } from '../../components/ui/Field';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { Screen } from '../../components/ui/Screen';
+import { useNewGroup } from '../../hooks/groups/useNewGroup';
+import { errorText } from '../../i18n/errorText';
+
+export function NewGroupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const group = useNewGroup();
+  const [naming, setNaming] = useState(false);
+  const count = group.memberIds.length;
+  const tooMany = count + 1 > LIMITS.groupMembers;
+  if (naming) {
+    return (
+      <FormScreen title={t('groups.newGroup')} onBack={() => setNaming(false)}>
+        <GroupSetup group={group} />
+      </FormScreen>
+    );
+  }
+  return (
+    <Screen title={t('groups.newGroup')}>
+      <MemberPicker chosen={group.memberIds} onChange={group.setMemberIds}>
+        <ErrorLine>
+          {tooMany ? errorText({ code: 'group_full' }) : null}
+        </ErrorLine>
+        <Button
+          kind={count > 0 ? 'fill' : 'outline'}
+          title={count > 0 ? t('groups.next', { count }) : t('groups.skip')}
+          disabled={tooMany}
+          onPress={() => setNaming(true)}
+        />
+      </MemberPicker>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchResults } from '../../components/search/SearchResults';
+import { Empty } from '../../components/ui/Empty';
+import { Screen } from '../../components/ui/Screen';
+import { SearchBox } from '../../components/ui/SearchBox';
+import { useChat } from '../../hooks/chats/useChat';
+import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
+import { useMatchingChats } from '../../hooks/search/useMatchingChats';
+import { useMessageSearch } from '../../hooks/search/useMessageSearch';
+import type { ScreenProps } from '../../types/routes';
+
+export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
+  const { t } = useTranslation();
+  const chatId = route.params?.chatId;
+  const { title } = useChatIdentity(useChat(chatId));
+  const [typed, setTyped] = useState('');
+  const search = useMessageSearch(typed, chatId);
+  const chatIds = useMatchingChats(chatId ? '' : search.query);
+  const label = chatId
+    ? t('search.inChat', { title })
+    : t('chats.searchMessages');
+  return (
+    <Screen
+      title={
+        <SearchBox
+          autoFocus
+          label={label}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      }
+    >
+      {search.query ? (
+        <SearchResults search={search} chatIds={chatIds} />
+      ) : (
+        <Empty
+          icon={Search}
+          title={t('search.promptTitle')}
+          text={t('search.promptText')}
+        />
+      )}
+    </Screen>
+  );
+}
