@@ -49,7 +49,9 @@ export async function serve(ctx: Context): Promise<string> {
 
   ctx.onClose(async () => {
     io.engine.close();
-    await http.close();
+    // A kept-alive link whose call ends only now would otherwise stay open.
+    const closer = setInterval(() => http.server.closeIdleConnections(), 100);
+    await http.close().finally(() => clearInterval(closer));
   });
   return http.listen({ host, port, backlog: 4096 });
 }

@@ -1,0 +1,148 @@
+import { sql } from 'kysely';
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { photo } from '../../media/testing/fixtures';
+import { download, Resumable, upload } from '../../media/testing/uploads';
+import { tableNames } from '../../platform/database/copy';
+import type { Person } from '../../testing/client';
+
+/**
+ * Has `me` use every feature, so that every table holds something of theirs.
+ * All that they write holds `mark`. The three have each other in their Circles.
+ */
+export async function useEverything(
+  mark: string,
+  [me, friend, other]: Person[],
+  stranger: Person,
+) {
+  const on = (who: Person, name, id: string, body?: object) =>
+    who.call(name, { params: { id }, body });
+  const picture = async () =>
+    (await upload(me, 'photo', await photo(), `${mark}.jpg`)).id;
+  await me.call('updateMe', {
+    body: { displayName: `${mark} name`, avatarId: await picture() },
+  });
+
+  const direct = await me.direct(friend);
+  const group = await me.group('Family', [friend, other]);
+  const file = await upload(me, 'file', Buffer.from(mark), `${mark}.txt`);
+  const said = await me.say(direct, `${mark} says https://example.com/${mark}`);
+  const attachmentIds = [file.id, await picture()];
+  await me.say(group, { text: `${mark} shares`, attachmentIds });
+  const reply = await friend.say(direct, {
+    text: 'Noted',
+    quotedMessageId: said.id,
+  });
+  await on(me, 'editMessage', said.id, { text: `${mark} edited` });
+  await on(me, 'react', reply.id, { emoji: '🎉' });
+  await on(friend, 'react', said.id, { emoji: '👍' });
+  await on(me, 'deleteMessage', (await other.say(group, 'Hidden')).id);
+  await on(me, 'updateChatSettings', direct.id, { pinned: true, mute: 'week' });
+  await me.say(await me.group(`${mark} alone`, []), `${mark} note`);
+  const club = await other.group('Club', []);
+  const { code } = await on(other, 'createInvite', club.id);
+  await me.call('applyToJoin', { params: { code } });
+
+  for (const [owner, contact] of [
+    [me, friend],
+    [friend, me],
+  ]) {
+    const name = owner === me ? `${mark} set` : `Set ${club.id.slice(0, 8)}`;
+    const { id } = await owner.call('createContactGroup', { body: { name } });
+    await owner.call('updateContact', {
+      params: { userId: contact.id },
+      body: { localName: `${mark} nickname`, groupIds: [id] },
+    });
+  }
+  await me.call('block', { params: { userId: stranger.id } });
+  await stranger.call('block', { params: { userId: me.id } });
+
+  const wishFor = (owner: Person, viewer: Person, fields: object) =>
+    owner.call('createWish', {
+      body: { visibility: 'selected', visibleTo: [viewer.id], ...fields },
+    });
+  const wish = await wishFor(me, other, {
+    title: `${mark} wish`,
+    photoId: await picture(),
+  });
+  await on(other, 'reserveWish', wish.id);
+  const reserved = await wishFor(friend, me, { title: 'Kite' });
+  await on(me, 'reserveWish', reserved.id);
+  const goal = await me.call('createGoal', {
+    body: {
+      title: `${mark} goal`,
+      target: '10',
+      unit: 'km',
+      deadline: '2099-01-01',
+      steps: [{ title: `${mark} step` }],
+    },
+  });
+  await on(me, 'addGoalEntry', goal.id, { amount: '0.5', note: mark });
+  await me.call('createCard', {
+    body: {
+      name: `${mark} card`,
+      issuer: mark,
+      type: 'loyalty',
+      code: '0042',
+      codeFormat: 'code128',
+      photoId: await picture(),
+    },
+  });
+
+  const unfinished = await Resumable.start(me, 'file', 1000, `${mark}.bin`);
+  await unfinished.send(me, 0, Buffer.from(mark));
+  return { direct, group, file, reserved };
+}
+
+/** All that a person sees through the API, with a digest of each file. */
+export async function everythingSeenBy(person: Person) {
+  const chats = [];
+  const listed = await person.chats();
+  for (const chat of listed.sort((a, b) => a.id.localeCompare(b.id))) {
+    const messages = [];
+    for (const message of await person.messages(chat)) {
+      const { id, senderId, text, reactions, notice = null } = message;
+      const files = [];
+      for (const { url, fileName } of message.attachments) {
+        const { status, bytes } = await download(person, url);
+        const digest = createHash('sha256').update(bytes).digest('hex');
+        files.push({ fileName, status, digest });
+      }
+      messages.push({ id, senderId, text, reactions, notice, files });
+    }
+    chats.push({ title: chat.title, pinned: chat.pinned, messages });
+  }
+  const { goals } = await person.call('listGoals');
+  const { contacts, groups } = await person.call('getCircle');
+  return {
+    me: await person.call('getMe'),
+    chats,
+    contacts: contacts.sort((a, b) => a.phone.localeCompare(b.phone)),
+    groups,
+    blocked: (await person.call('listBlocks')).people,
+    wishes: (await person.call('listMyWishes')).wishes,
+    goals: goals.map(({ daysLeft: _, ...goal }) => goal),
+    cards: (await person.call('listCards')).cards,
+  };
+}
+
+/** Every row of every table. */
+export async function dump(database) {
+  const tables: Record<string, any[]> = {};
+  for (const name of await tableNames(database)) {
+    const query = sql`select * from ${sql.table(name)}`;
+    tables[name] = (await query.execute(database.db)).rows;
+  }
+  return tables;
+}
+
+/** The files under a folder whose bytes hold any of these texts. */
+export const filesHolding = (folder: string, ...texts: string[]) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter(entry => entry.isFile())
+    .map(entry => join(entry.parentPath, entry.name))
+    .filter(file => {
+      const bytes = readFileSync(file);
+      return texts.some(text => bytes.includes(text));
+    });
