@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { selectChat } from '../../../app/src/redux/features/chats/chatSelectors';
 import { selectThread } from '../../../app/src/redux/features/messages/messageSelectors';
 import { selectOutbox } from '../../../app/src/redux/features/outbox/outboxSelectors';
@@ -11,6 +12,9 @@ import { type AppStore, createStore } from '../../../app/src/redux/store';
 import type { Platform } from '../../../app/src/services/platform';
 import { type OpenSocket, openSocket } from '../../../app/src/services/socket';
 import { Disk, Switch } from './hardware';
+
+// Every request under way listens for the end of its sign-in.
+setMaxListeners(100);
 
 type Filter = (event: string, payload: any) => boolean;
 
