@@ -1,5 +1,6 @@
 import type { MessageKey } from '@kith/protocol';
 import {
+  type RawBuilder,
   type Selectable,
   type SelectQueryBuilder,
   sql,
@@ -27,9 +28,13 @@ export const memberships = (
 /**
  * Whether the member `me` may see the message `m`: it came after they joined,
  * was not withheld from them, and they have not deleted it for themselves.
+ * A query's own lower bound on seq goes in `after`: SQLite seeks by only one,
+ * and would walk the whole chat if it chose the other.
  */
-export const isVisible = sql<SqlBool>`(
-  m.seq > me.visible_after
+export const isVisibleAfter = (
+  after: RawBuilder<unknown> | number,
+): RawBuilder<SqlBool> => sql`(
+  m.seq > case when me.visible_after > ${after} then me.visible_after else ${after} end
   and (m.withheld = 0 or m.sender_id = me.user_id)
   and not exists (
     select 1 from hidden_messages hidden
@@ -37,14 +42,17 @@ export const isVisible = sql<SqlBool>`(
   )
 )`;
 
+export const isVisible = isVisibleAfter(sql.lit(0));
+
 /** Every message that a user may see, as `m`. */
 export const visibleMessages = (
   db: Db,
   userId: string,
+  after = 0,
 ): SelectQueryBuilder<WithMe & { m: MessageRow }, 'me' | 'm', object> =>
   memberships(db, userId)
     .innerJoin('messages as m', 'm.chat_id', 'me.chat_id')
-    .where(isVisible);
+    .where(isVisibleAfter(after));
 
 export const visibleAmong = (
   db: Db,

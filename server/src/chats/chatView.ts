@@ -1,6 +1,6 @@
 import { type Chat, DELETED_ACCOUNT, type Message } from '@kith/protocol';
 import { sql } from 'kysely';
-import { isVisible, memberships } from '../access/chats';
+import { isVisible, isVisibleAfter, memberships } from '../access/chats';
 import { hasBlocked } from '../access/consent';
 import { personView, photoUrl } from '../access/people';
 import { isAmong } from '../platform/database/rows';
@@ -14,9 +14,9 @@ const me = sql.ref('me.user_id');
 /** The SQL twin of the protocol's `countsAsUnread`. */
 const UNREAD_COUNT = sql<number>`(
   select count(*) from messages m
-  where m.chat_id = me.chat_id and m.seq > me.read_seq
+  where m.chat_id = me.chat_id and ${isVisibleAfter(sql.ref('me.read_seq'))}
     and m.sender_id != me.user_id and m.notice is null and m.deleted is null
-    and ${isVisible} and not ${hasBlocked(me, sql.ref('m.sender_id'))}
+    and not ${hasBlocked(me, sql.ref('m.sender_id'))}
 )`;
 
 const LAST_VISIBLE_SEQ = sql<number | null>`(

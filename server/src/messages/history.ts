@@ -22,8 +22,9 @@ const inChat = (
   db: Db,
   userId: string,
   chatId: string,
+  after?: number,
 ): ReturnType<typeof visibleMessages> =>
-  visibleMessages(db, userId)
+  visibleMessages(db, userId, after)
     .where('me.chat_id', '=', chatId)
     .where('m.chat_id', '=', chatId);
 
@@ -39,7 +40,6 @@ export async function listMessages(
     });
   }
   const member = await requireMembership(db, userId, chatId);
-  const messages = inChat(db, userId, chatId).selectAll('m');
   // The page is what lies on either side of a cut, just above this seq.
   const cut = Math.min(
     after ?? (around ?? before ?? Infinity) - 1,
@@ -49,13 +49,14 @@ export async function listMessages(
   const downward = after === undefined;
 
   // One more than fits tells whether there is more.
-  const older = await messages
+  const older = await inChat(db, userId, chatId)
+    .selectAll('m')
     .where('m.seq', '<=', cut)
     .orderBy('m.seq', 'desc')
     .limit((downward ? limit : 0) + 1)
     .execute();
-  const newer = await messages
-    .where('m.seq', '>', cut)
+  const newer = await inChat(db, userId, chatId, cut)
+    .selectAll('m')
     .where('m.seq', '<=', member.last_seq)
     .orderBy('m.seq')
     .limit((upward ? limit : 0) + 1)
@@ -90,18 +91,19 @@ export async function listChanges(
     return { ...nothing, reset: true, rev, memberRev };
   }
 
-  const inSpan = inChat(db, userId, chatId)
-    .selectAll('m')
-    .where('m.rev', '>', since.rev)
-    .where('m.rev', '<=', rev)
-    .limit(LIMITS.page + 1);
+  const inSpan = (after?: number): ReturnType<typeof inChat> =>
+    inChat(db, userId, chatId, after)
+      .where('m.rev', '>', since.rev)
+      .where('m.rev', '<=', rev)
+      .limit(LIMITS.page + 1);
   // Each new message takes a rev, so those since are among the last `behind`.
-  const untouched = await inSpan
+  const untouched = await inSpan(last_seq - behind)
+    .selectAll('m')
     .where('m.changed', '=', 0)
-    .where('m.seq', '>', last_seq - behind)
     .orderBy('m.seq')
     .execute();
-  const changed = await inSpan
+  const changed = await inSpan()
+    .selectAll('m')
     .where(sql<SqlBool>`m.changed = 1`)
     .orderBy('m.rev')
     .execute();
@@ -133,10 +135,16 @@ export async function listShared(
   { kind, before, limit }: Query<'listShared'>,
 ): Promise<RouteResponse<typeof routes.listShared>> {
   const { last_seq } = await requireMembership(db, userId, chatId);
+  // Asked on its own, this reads the small index of such messages and not the chat.
+  const sharing = db
+    .selectFrom('messages')
+    .select('seq')
+    .where('chat_id', '=', chatId)
+    .where('seq', '<', before ?? last_seq + 1)
+    .where(sql<SqlBool>`contents > 0 and contents & ${CONTENTS[kind]} > 0`);
   const rows = await inChat(db, userId, chatId)
     .selectAll('m')
-    .where(sql<SqlBool>`m.contents > 0 and m.contents & ${CONTENTS[kind]} > 0`)
-    .where('m.seq', '<', before ?? last_seq + 1)
+    .where('m.seq', 'in', sharing)
     .orderBy('m.seq', 'desc')
     .limit(limit + 1)
     .execute();

@@ -24,6 +24,15 @@ const newestFirst = (a: Hit, b: Hit): number =>
 
 const cursorOf = ({ at, chatId, seq }: Hit): string => `${at}_${chatId}_${seq}`;
 
+const unpack = (
+  chat: { chat_id: string; hits: string | null },
+  most?: number,
+): Hit[] =>
+  (chat.hits?.split(',', most) ?? []).map(packed => {
+    const [at = 0, seq = 0] = packed.split(' ').map(Number);
+    return { chatId: chat.chat_id, at, seq };
+  });
+
 /** What follows a cursor in the order of `newestFirst`. */
 function pastCursor(cursor: string | undefined): RawBuilder<SqlBool> {
   if (!cursor) return sql`true`;
@@ -48,7 +57,7 @@ export async function search(
 
   // Packed into one text a chat, as SQLite has no lateral join.
   const packedHits = sql<string | null>`(
-    select string_agg(hit.created_at || ' ' || hit.seq, ',') from (
+    select string_agg(hit.created_at || ' ' || hit.seq, ',' order by hit.seq desc) from (
       select m.created_at, m.seq from messages m
       where m.chat_id = me.chat_id and m.folded like ${pattern} escape '!'
         and ${pastCursor(cursor)} and ${isVisible}
@@ -59,13 +68,12 @@ export async function search(
     .select(['me.chat_id', packedHits.as('hits')])
     .where(eb => eb.and({ 'me.listed': 1, 'me.chat_id': chatId }))
     .execute();
+  // A page can only hold hits of the chats whose own newest hits are newest.
   const hits = chats
-    .flatMap(chat =>
-      (chat.hits?.split(',') ?? []).map((packed): Hit => {
-        const [at = 0, seq = 0] = packed.split(' ').map(Number);
-        return { chatId: chat.chat_id, at, seq };
-      }),
-    )
+    .flatMap(chat => unpack(chat, 1).map(newest => ({ chat, newest })))
+    .sort((a, b) => newestFirst(a.newest, b.newest))
+    .slice(0, limit + 1)
+    .flatMap(({ chat }) => unpack(chat))
     .sort(newestFirst);
 
   const page = hits.slice(0, limit);
