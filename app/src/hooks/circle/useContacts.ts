@@ -1,3 +1,4 @@
+import type { ContactGroup } from '@kith/protocol';
 import { useGetCircleQuery } from '../../redux/features/circle/circleApi';
 import {
   selectNamedContacts,
@@ -7,6 +8,7 @@ import { useAppSelector } from '../redux';
 
 interface ContactsQuery {
   currentData?: NamedContact[];
+  groups: ContactGroup[];
   error?: unknown;
   isFetching: boolean;
   refetch(): unknown;
@@ -16,5 +18,12 @@ interface ContactsQuery {
 export function useContacts(): ContactsQuery {
   const { currentData, error, isFetching, refetch } = useGetCircleQuery();
   const contacts = useAppSelector(selectNamedContacts);
-  return { currentData: currentData && contacts, error, isFetching, refetch };
+  const groups = currentData?.groups ?? [];
+  return {
+    currentData: currentData && contacts,
+    groups,
+    error,
+    isFetching,
+    refetch,
+  };
 }

@@ -1,3 +1,18 @@
-import type { Entries } from '../entry';
+import { type Entries, later } from '../entry';
 
-export const circleScreens: Entries = {};
+export const circleScreens: Entries = {
+  Circle: {
+    component: later(
+      'CircleScreen',
+      () => import('../../screens/circle/CircleScreen'),
+    ),
+    path: 'circle',
+  },
+  Archived: {
+    component: later(
+      'ArchivedScreen',
+      () => import('../../screens/circle/ArchivedScreen'),
+    ),
+    path: 'circle/archived',
+  },
+};

@@ -36,6 +36,8 @@ export const addressBook = {
     }));
   },
 
+  canImport: false as boolean,
+
   /**
    * In a browser, asks for exported vCard or CSV files and reads them. Answers
    * null when cancelled, and rejects with a ContactFileError.

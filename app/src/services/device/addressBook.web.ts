@@ -7,6 +7,8 @@ export const addressBook: typeof Phone.addressBook = {
   ask: async () => 'unavailable',
   read: async () => [],
 
+  canImport: true,
+
   async importFiles() {
     const extensions = ['.vcf', '.vcard', '.csv', '.tsv', '.txt'];
     const files = await pickDocuments({ limit: Infinity, extensions });

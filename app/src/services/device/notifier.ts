@@ -14,6 +14,8 @@ interface Notice {
   body: string;
   /** What Android's settings call this kind of notice. */
   channelName: string;
+  /** Rewrites a notice without sounding again. */
+  silent?: boolean;
 }
 
 const SERVICE_ID = 'stay-connected';
@@ -60,7 +62,13 @@ export const notifier = {
   ask: (): Promise<Permission> => askPermission('notifications'),
 
   /** Does nothing without permission. */
-  async show({ id, title, body, channelName }: Notice): Promise<void> {
+  async show({
+    id,
+    title,
+    body,
+    channelName,
+    silent = false,
+  }: Notice): Promise<void> {
     if ((await notifier.permission()) !== 'granted') return;
     const channelId = await notifee.createChannel({
       id: 'messages',
@@ -76,8 +84,11 @@ export const notifier = {
         ...ANDROID_LOOK,
         channelId,
         visibility: AndroidVisibility.PRIVATE,
+        onlyAlertOnce: silent,
       },
-      ios: { sound: 'default', threadId: id },
+      ios: silent
+        ? { threadId: id, interruptionLevel: 'passive' }
+        : { threadId: id, sound: 'default' },
     });
   },
 

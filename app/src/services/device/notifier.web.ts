@@ -30,9 +30,9 @@ export const notifier: typeof Phone.notifier = {
     return currentPermission();
   },
 
-  async show({ id, title, body }) {
+  async show({ id, title, body, silent = false }) {
     if (currentPermission() !== 'granted') return;
-    const options = { body, tag: id, renotify: true };
+    const options = { body, tag: id, renotify: !silent, silent };
     try {
       const notice = new Notification(title, options);
       notice.onclick = () => {

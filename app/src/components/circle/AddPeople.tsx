@@ -1,0 +1,50 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import Phone from 'lucide-react-native/icons/phone';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContactImport } from '../../hooks/circle/useContactImport';
+import { toast, toastError } from '../../hooks/prompts';
+import { useAppDispatch } from '../../hooks/redux';
+import { syncBooks } from '../../redux/features/circle/bookThunks';
+import { addressBook } from '../../services/device/addressBook';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { AddNumberSheet } from './AddNumberSheet';
+import { ImportSheet } from './ImportSheet';
+
+/** The ways into the Circle, and the sheets that they lead to. */
+export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [typing, setTyping] = useState(false);
+  const importing = useContactImport();
+
+  function refresh() {
+    onClose();
+    dispatch(syncBooks()).then(() => toast(t('circle.refreshed')), toastError);
+  }
+
+  if (typing) return <AddNumberSheet onClose={onClose} />;
+  if (importing.state) {
+    return <ImportSheet state={importing.state} onClose={onClose} />;
+  }
+  return (
+    <Sheet title={t('circle.addPeople')} onClose={onClose}>
+      <Row
+        icon={Phone}
+        title={t('circle.addNumber')}
+        onPress={() => setTyping(true)}
+      />
+      {addressBook.canImport && (
+        <Row
+          icon={FileUp}
+          title={t('circle.import')}
+          note={t('circle.importHint')}
+          onPress={importing.start}
+        />
+      )}
+      <Row icon={RefreshCw} title={t('circle.refresh')} onPress={refresh} />
+    </Sheet>
+  );
+}

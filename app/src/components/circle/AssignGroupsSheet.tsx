@@ -1,0 +1,61 @@
+import type { Contact, ContactGroup } from '@kith/protocol';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTicks } from '../../hooks/circle/useTicks';
+import { useUpdateContactMutation } from '../../redux/features/circle/circleApi';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { GroupNameSheet } from './GroupNameSheet';
+import { SaveFooter } from './SaveFooter';
+
+interface Props {
+  contact: Contact;
+  groups: ContactGroup[];
+  onClose(): void;
+}
+
+export function AssignGroupsSheet({
+  contact,
+  groups,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const [update] = useUpdateContactMutation();
+  const [groupIds, toggle] = useTicks(contact.groupIds);
+  const [creating, setCreating] = useState(false);
+  const params = { userId: contact.userId };
+
+  if (creating) {
+    return (
+      <GroupNameSheet
+        onSaved={({ id }) => toggle(id)}
+        onClose={() => setCreating(false)}
+      />
+    );
+  }
+  return (
+    <Sheet title={t('circle.assign')} onClose={onClose}>
+      {groups.map(({ id, name }) => (
+        <ChoiceRow
+          key={id}
+          role="checkbox"
+          title={name}
+          checked={groupIds.includes(id)}
+          onPress={() => toggle(id)}
+        />
+      ))}
+      <Row
+        icon={Plus}
+        title={t('circle.newGroup')}
+        onPress={() => setCreating(true)}
+      />
+      <SaveFooter
+        save={() =>
+          update({ params, body: { groupIds } }).unwrap().then(onClose)
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ContactGroup } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useArchiving } from '../../hooks/circle/useArchiving';
+import type { NamedContact } from '../../redux/features/circle/circleSelectors';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { ContactMenu } from './ContactMenu';
+import { SwipeAction } from './SwipeAction';
+
+interface Props {
+  contacts: NamedContact[];
+  groups: ContactGroup[];
+  header?: ReactElement | null;
+  empty: ReactElement;
+}
+
+export function ContactList({
+  contacts,
+  groups,
+  header,
+  empty,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toggleArchived = useArchiving();
+  const [menuFor, setMenuFor] = useState<NamedContact | null>(null);
+
+  function noteOf({ blocked, groupIds, phone }: NamedContact) {
+    if (blocked) return t('circle.blocked');
+    const own = groups.filter(group => groupIds.includes(group.id));
+    return own.map(group => group.name).join(', ') || phone;
+  }
+
+  function renderItem({ item }: { item: NamedContact }) {
+    const { name, userId, archived } = item;
+    const button = archived ? (
+      <Button
+        kind="outline"
+        small
+        title={t('circle.unarchive')}
+        label={t('circle.unarchiveName', { name })}
+        onPress={() => toggleArchived(item)}
+      />
+    ) : (
+      <IconButton
+        icon={Ellipsis}
+        color="quiet"
+        label={t('circle.options', { name })}
+        onPress={() => setMenuFor(item)}
+      />
+    );
+    return (
+      <SwipeAction
+        title={t(archived ? 'circle.unarchive' : 'circle.archive')}
+        icon={archived ? ArchiveRestore : Archive}
+        onSwiped={() => toggleArchived(item)}
+      >
+        <Row
+          testID="contact"
+          title={name}
+          note={noteOf(item)}
+          leading={<Avatar name={name} url={item.avatarUrl} size={52} />}
+          actions={button}
+          onPress={() => navigation.navigate('Profile', { userId })}
+          onLongPress={() => setMenuFor(item)}
+        />
+      </SwipeAction>
+    );
+  }
+
+  return (
+    <>
+      {contacts.length === 0 ? (
+        empty
+      ) : (
+        <FlashList
+          data={contacts}
+          renderItem={renderItem}
+          keyExtractor={contact => contact.userId}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={header}
+        />
+      )}
+      {menuFor && (
+        <ContactMenu
+          contact={menuFor}
+          groups={groups}
+          onClose={() => setMenuFor(null)}
+        />
+      )}
+    </>
+  );
+}

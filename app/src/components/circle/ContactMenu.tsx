@@ -1,0 +1,87 @@
+import type { ContactGroup } from '@kith/protocol';
+import Archive from 'lucide-react-native/icons/archive';
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Tags from 'lucide-react-native/icons/tags';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useArchiving } from '../../hooks/circle/useArchiving';
+import { useBlocking } from '../../hooks/circle/useBlocking';
+import { useUpdateContactMutation } from '../../redux/features/circle/circleApi';
+import type { NamedContact } from '../../redux/features/circle/circleSelectors';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { AssignGroupsSheet } from './AssignGroupsSheet';
+import { NameSheet } from './NameSheet';
+import { OptionalName } from './optionalName';
+
+interface Props {
+  contact: NamedContact;
+  groups: ContactGroup[];
+  onClose(): void;
+}
+
+/** What can be done with one contact, and the sheets that it leads to. */
+export function ContactMenu({ contact, groups, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'menu' | 'rename' | 'groups'>('menu');
+  const [update] = useUpdateContactMutation();
+  const toggleArchived = useArchiving();
+  const { block, unblock } = useBlocking();
+  const { userId, name, archived, blocked } = contact;
+  const closeAnd = (action: () => unknown) => () => {
+    onClose();
+    action();
+  };
+
+  if (step === 'groups') {
+    return (
+      <AssignGroupsSheet contact={contact} groups={groups} onClose={onClose} />
+    );
+  }
+  if (step === 'rename') {
+    return (
+      <NameSheet
+        title={t('circle.rename')}
+        label={t('circle.name')}
+        hint={t('circle.nameHint')}
+        initial={contact.localName ?? ''}
+        schema={OptionalName}
+        save={text =>
+          update({
+            params: { userId },
+            body: { localName: text || null },
+          }).unwrap()
+        }
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <Row
+        icon={Tags}
+        title={t('circle.assign')}
+        onPress={() => setStep('groups')}
+      />
+      <Row
+        icon={Pencil}
+        title={t('circle.rename')}
+        onPress={() => setStep('rename')}
+      />
+      <Row
+        icon={Archive}
+        title={t(archived ? 'circle.unarchive' : 'circle.archive')}
+        onPress={closeAnd(() => toggleArchived(contact))}
+      />
+      <Row
+        icon={Ban}
+        color="red"
+        title={t(blocked ? 'circle.unblock' : 'circle.block')}
+        onPress={closeAnd(() =>
+          blocked ? unblock(userId) : block(userId, name),
+        )}
+      />
+    </Sheet>
+  );
+}

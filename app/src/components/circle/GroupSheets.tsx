@@ -1,0 +1,94 @@
+import type { Contact, ContactGroup } from '@kith/protocol';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTicks } from '../../hooks/circle/useTicks';
+import { confirm, toastError } from '../../hooks/prompts';
+import {
+  useDeleteContactGroupMutation,
+  useUpdateContactGroupMutation,
+} from '../../redux/features/circle/circleApi';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { ContactPicker } from './ContactPicker';
+import { GroupNameSheet } from './GroupNameSheet';
+import { SaveFooter } from './SaveFooter';
+
+interface Props {
+  group: ContactGroup;
+  /** The whole Circle. */
+  contacts: Contact[];
+  onClose(): void;
+}
+
+export function GroupPeopleSheet({
+  group,
+  contacts,
+  onClose,
+}: Props): ReactElement {
+  const [update] = useUpdateContactGroupMutation();
+  const members = contacts.filter(({ groupIds }) =>
+    groupIds.includes(group.id),
+  );
+  const [userIds, toggle] = useTicks(members.map(({ userId }) => userId));
+  const params = { id: group.id };
+  return (
+    <Sheet title={group.name} onClose={onClose} tall>
+      <ContactPicker chosen={userIds} onPick={({ userId }) => toggle(userId)} />
+      <SaveFooter
+        save={() =>
+          update({ params, body: { userIds } }).unwrap().then(onClose)
+        }
+      />
+    </Sheet>
+  );
+}
+
+export function GroupMenu(props: Props): ReactElement {
+  const { group, onClose } = props;
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'menu' | 'rename' | 'people'>('menu');
+  const [deleteGroup] = useDeleteContactGroupMutation();
+
+  async function remove() {
+    onClose();
+    const sure = await confirm({
+      title: t('circle.deleteGroupTitle', { name: group.name }),
+      text: t('circle.deleteGroupText'),
+      action: t('common.delete'),
+      destructive: true,
+    });
+    if (sure) {
+      await deleteGroup({ params: { id: group.id } })
+        .unwrap()
+        .catch(toastError);
+    }
+  }
+
+  if (step === 'people') return <GroupPeopleSheet {...props} />;
+  if (step === 'rename') {
+    return <GroupNameSheet group={group} onClose={onClose} />;
+  }
+  return (
+    <Sheet title={group.name} onClose={onClose}>
+      <Row
+        icon={Users}
+        title={t('circle.choosePeople')}
+        onPress={() => setStep('people')}
+      />
+      <Row
+        icon={Pencil}
+        title={t('circle.renameGroup')}
+        onPress={() => setStep('rename')}
+      />
+      <Row
+        icon={Trash}
+        color="red"
+        title={t('circle.deleteGroup')}
+        onPress={remove}
+      />
+    </Sheet>
+  );
+}

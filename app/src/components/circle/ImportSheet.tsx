@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import type { ImportState } from '../../hooks/circle/useContactImport';
+import { formatNumber } from '../../i18n/format';
+import { Button } from '../ui/Button';
+import { ErrorLine } from '../ui/Field';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+const TITLES = {
+  matching: 'circle.importing',
+  done: 'circle.imported',
+  failed: 'circle.notImported',
+} as const;
+const COUNTS = ['read', 'matched', 'skipped'] as const;
+
+export function ImportSheet({
+  state,
+  onClose,
+}: {
+  state: ImportState;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Sheet title={t(TITLES[state.step])} onClose={onClose} padded>
+      {state.step === 'failed' && <ErrorLine>{state.reason}</ErrorLine>}
+      {state.step === 'done' && (
+        <>
+          {COUNTS.map(count => (
+            <Text key={count} variant="label">
+              {t(`circle.${count}`, {
+                total: formatNumber(state.report[count]),
+              })}
+            </Text>
+          ))}
+          <Text color="quiet">{t('circle.importedText')}</Text>
+          {state.report.garbledNames > 0 && (
+            <Text color="quiet">{t('circle.garbled')}</Text>
+          )}
+        </>
+      )}
+      {state.step === 'matching' ? (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.pink}
+        />
+      ) : (
+        <Button title={t('common.done')} onPress={onClose} />
+      )}
+    </Sheet>
+  );
+}

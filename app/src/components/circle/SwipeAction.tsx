@@ -1,0 +1,62 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { makeStyles } from '../../context/ThemeContext';
+import { space } from '../../theme';
+import { Icon, type Glyph } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface Props {
+  title: string;
+  icon: Glyph;
+  onSwiped(): void;
+  children: ReactNode;
+}
+
+const WIDTH = 80;
+
+/** Swiping left runs the action. The row must offer it as a button too. */
+export function SwipeAction({
+  title,
+  icon,
+  onSwiped,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const row = useRef<SwipeableMethods>(null);
+  return (
+    <Swipeable
+      ref={row}
+      rightThreshold={WIDTH * 0.75}
+      overshootRight={false}
+      onSwipeableWillOpen={() => {
+        onSwiped();
+        // The list reuses this row for someone else.
+        row.current?.close();
+      }}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.action}>
+          <Icon of={icon} color="onFill" />
+          <Text variant="tag" color="onFill" numberOfLines={1}>
+            {title}
+          </Text>
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  action: {
+    minWidth: WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    backgroundColor: colors.fill,
+  },
+}));

@@ -1,0 +1,51 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddPeople } from '../../components/circle/AddPeople';
+import { BookAccessCard } from '../../components/circle/BookAccessCard';
+import { CircleView } from '../../components/circle/CircleView';
+import { Empty } from '../../components/ui/Empty';
+import { IconButton } from '../../components/ui/IconButton';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { useContacts } from '../../hooks/circle/useContacts';
+
+export function CircleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useContacts();
+  const [adding, setAdding] = useState(false);
+  const add = { title: t('circle.addPeople'), onPress: () => setAdding(true) };
+  return (
+    <Screen
+      tab
+      title={t('common.tabs.Circle')}
+      actions={
+        <IconButton
+          icon={UserPlus}
+          disc="canvas"
+          label={add.title}
+          onPress={add.onPress}
+        />
+      }
+    >
+      <Loaded query={query}>
+        {contacts =>
+          contacts.length > 0 ? (
+            <CircleView contacts={contacts} groups={query.groups} />
+          ) : (
+            <Empty
+              icon={Users}
+              title={t('circle.emptyTitle')}
+              text={t('circle.emptyText')}
+              action={add}
+            >
+              <BookAccessCard />
+            </Empty>
+          )
+        }
+      </Loaded>
+      {adding && <AddPeople onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}
