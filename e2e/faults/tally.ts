@@ -15,8 +15,9 @@ export async function tally(members: Member[]) {
     eventually(check, { timeout: deadline - Date.now(), interval: 250 });
 
   await patiently(() => {
-    if (members.some(({ device }) => device.outbox.length > 0))
+    if (members.some(({ device }) => device.outbox.length > 0)) {
       throw new Error();
+    }
   }).catch(() => {});
 
   for (const { person, device, chats, written } of members) {

@@ -57,8 +57,9 @@ test('people are fetched together, and follow a rename', async () => {
   const [ana, ben, cy] = await server.family('Ana', 'Ben', 'Cy');
   const stranger = await server.person('Max');
   const phone = await phoneOf(ana);
-  for (const { id } of [ben, cy, stranger, ben])
+  for (const { id } of [ben, cy, stranger, ben]) {
     phone.dispatch(needPeople([id]));
+  }
   await eventually(() => expect(phone.state.people[stranger.id]).toBeNull());
   expect(
     phone.wire.requests.filter(line => line.includes('/people')),

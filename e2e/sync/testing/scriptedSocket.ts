@@ -29,10 +29,12 @@ export class ScriptedSocket {
     later(handlers.opened);
     return {
       emit: (event, payload) => {
-        if (event === 'message.send')
+        if (event === 'message.send') {
           later(() => this.answer(payload, handlers));
-        if (event === 'heartbeat')
+        }
+        if (event === 'heartbeat') {
           later(() => handlers.received('heartbeat', {}));
+        }
       },
       close: () => void (closed = true),
     };
@@ -44,9 +46,9 @@ export class ScriptedSocket {
     const ack = (fields: object) =>
       received('message.ack', { clientId: send.clientId, ...fields });
     if (reply === 'hang up') closed();
-    else if (reply === 'sent')
+    else if (reply === 'sent') {
       ack({ status: 'sent', message: this.store(send) });
-    else if (reply === 'retry') {
+    } else if (reply === 'retry') {
       const error = { code: 'rate_limited', message: 'Too many attempts' };
       ack({ status: 'retry', retryAfter: 1, error });
     } else if (reply !== 'silence') {

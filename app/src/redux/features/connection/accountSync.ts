@@ -65,9 +65,9 @@ export class AccountSync {
       server.epoch === account.synced?.epoch &&
       server.userRev === account.synced.userRev &&
       server.stamp === stamp;
-    if (this.owed || !agrees || this.parts.marks.inDoubt())
+    if (this.owed || !agrees || this.parts.marks.inDoubt()) {
       inBackground(this.sync());
-    else this.resume();
+    } else this.resume();
   }
 
   changed({ userRev, topics }: ServerEvent<'account.changed'>): void {

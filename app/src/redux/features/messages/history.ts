@@ -51,8 +51,9 @@ export function applyChanges(history: History, changes: Changes): History {
       quoted = { ...quoted, [message.id]: message };
     }
   }
-  for (const id of hiddenIds)
+  for (const id of hiddenIds) {
     if (quoted[id]) quoted = { ...quoted, [id]: null };
+  }
   return {
     ...history,
     rev: Math.max(history.rev, changes.rev ?? 0),

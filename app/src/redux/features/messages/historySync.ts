@@ -205,8 +205,9 @@ export class HistorySync {
 
   private async lookUp(chatId: string) {
     const { http, dispatch, getState } = this.context;
-    if (this.chat(chatId) && !this.history(chatId))
+    if (this.chat(chatId) && !this.history(chatId)) {
       await this.loadLatest(chatId);
+    }
     const held = this.history(chatId);
     const wanted = [...this.wantedQuotes]
       .filter(id => parseMessageId(id).chatId === chatId)

@@ -127,8 +127,9 @@ export const messagesSlice = createSlice({
         const { byChat } = original(state)!;
         for (const { id, visibleAfter } of payload.chats) {
           const held = byChat[id];
-          if (held && held.visibleAfter !== visibleAfter)
+          if (held && held.visibleAfter !== visibleAfter) {
             delete state.byChat[id];
+          }
         }
         for (const id of payload.removedIds ?? []) delete state.byChat[id];
       })
