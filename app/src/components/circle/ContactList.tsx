@@ -63,15 +63,19 @@ export function ContactList({
         icon={archived ? ArchiveRestore : Archive}
         onSwiped={() => toggleArchived(item)}
       >
-        <Row
-          testID="contact"
-          title={name}
-          note={noteOf(item)}
-          leading={<Avatar name={name} url={item.avatarUrl} size={52} />}
-          actions={button}
-          onPress={() => navigation.navigate('Profile', { userId })}
-          onLongPress={() => setMenuFor(item)}
-        />
+        {unlessSwiping => (
+          <Row
+            testID="contact"
+            title={name}
+            note={noteOf(item)}
+            leading={<Avatar name={name} url={item.avatarUrl} size={52} />}
+            actions={button}
+            onPress={unlessSwiping(() =>
+              navigation.navigate('Profile', { userId }),
+            )}
+            onLongPress={unlessSwiping(() => setMenuFor(item))}
+          />
+        )}
       </SwipeAction>
     );
   }

@@ -12,7 +12,8 @@ interface Props {
   title: string;
   icon: Glyph;
   onSwiped(): void;
-  children: ReactNode;
+  /** Wrap the row's presses in `unlessSwiping`: a browser ends a drag with a click. */
+  children(unlessSwiping: (press: () => void) => () => void): ReactNode;
 }
 
 const WIDTH = 80;
@@ -26,11 +27,14 @@ export function SwipeAction({
 }: Props): ReactElement {
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
+  const swiping = useRef(false);
   return (
     <Swipeable
       ref={row}
       rightThreshold={WIDTH * 0.75}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => void (swiping.current = true)}
+      onSwipeableClose={() => void (swiping.current = false)}
       onSwipeableWillOpen={() => {
         onSwiped();
         // The list reuses this row for someone else.
@@ -45,7 +49,9 @@ export function SwipeAction({
         </View>
       )}
     >
-      {children}
+      {children(press => () => {
+        if (!swiping.current) press();
+      })}
     </Swipeable>
   );
 }
