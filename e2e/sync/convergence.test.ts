@@ -102,7 +102,11 @@ const STEPS = {
     phone.setAirplaneMode(false);
   },
   restartPhone: ({ phone }) => phone.restart(),
-  restartServer: () => server.restart(),
+  restartServer({ phones }) {
+    // As a crash would.
+    phones.forEach(phone => phone.wire.cut());
+    return server.restart();
+  },
 };
 
 const OFTEN = {
