@@ -23,6 +23,7 @@ const phone = (platform, testMatch) => ({
   roots: ['<rootDir>/src', '<rootDir>/testing'],
   testMatch,
   setupFiles: ['<rootDir>/testing/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/cleanUp.js'],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': `${packages}/lucide-react-native/dist/cjs/icons/$1.js`,
   },

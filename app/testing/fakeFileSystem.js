@@ -4,7 +4,8 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 
-const root = path.join(os.tmpdir(), `kith-phone-${process.pid}`);
+const root = fs.mkdtempSync(path.join(os.tmpdir(), 'kith-phone-'));
+globalThis.foldersToRemove.push(root);
 
 module.exports = {
   DocumentDirectoryPath: `${root}/Documents`,

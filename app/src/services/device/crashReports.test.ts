@@ -1,0 +1,24 @@
+import { crashReports } from './crashReports';
+
+const mockLoaded = jest.fn();
+const mockSentry = { init: jest.fn(), setUser: jest.fn(), close: jest.fn() };
+jest.mock('@sentry/react-native', () => (mockLoaded(), mockSentry));
+
+test('Sentry loads only with a DSN, and learns only the user id', async () => {
+  crashReports.setUser('user-1');
+  await crashReports.start(null);
+  crashReports.capture(new Error('Unheard'));
+  expect(mockLoaded).not.toHaveBeenCalled();
+
+  await crashReports.start('https://key@sentry.example/1');
+  expect(mockSentry.init.mock.lastCall[0]).toMatchObject({
+    maxBreadcrumbs: 0,
+    sendDefaultPii: false,
+    enableAutoSessionTracking: false,
+    enableNetworkBreadcrumbs: false,
+  });
+  expect(mockSentry.setUser.mock.calls).toEqual([[{ id: 'user-1' }]]);
+
+  await crashReports.start(null);
+  expect(mockSentry.close).toHaveBeenCalled();
+});
