@@ -4,13 +4,14 @@ import Pin from 'lucide-react-native/icons/pin';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useChatPreview } from '../../hooks/chats/useChatPreview';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useChatBeside } from '../../hooks/useChatBeside';
 import { formatNumber, formatWhen } from '../../i18n/format';
+import { space } from '../../theme';
 import { Avatar } from '../ui/Avatar';
 import { Badge, Tag } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -36,12 +37,13 @@ function Summary({
   const { id, unreadCount, applicantCount, pinned } = chat;
   const unread = unreadCount > 0;
   const when = formatWhen(lastActiveAt(chat));
+  // It starts with the words in view, in their order, so that voice control finds the row.
   const label = [
     title,
-    unread && t('chats.row.unread', { count: unreadCount }),
-    kind === 'draft' ? `${t('chats.row.draft')} ${text}` : text,
-    status && t(`chats.status.${status}`),
     when,
+    kind === 'draft' ? `${t('chats.row.draft')} ${text}` : text,
+    unread && t('chats.row.unread', { count: unreadCount }),
+    status && t(`chats.status.${status}`),
     pinned && t('chats.row.pinned'),
     muted && t('chats.row.muted'),
     applicantCount > 0 && t('chats.row.applicants', { count: applicantCount }),
@@ -80,10 +82,13 @@ function Summary({
       >
         {text}
       </Text>
-      {applicantCount > 0 && (
-        <Tag icon={UserPlus} title={formatNumber(applicantCount)} />
-      )}
-      <Badge count={unreadCount} muted={muted || chat.request} />
+      <View aria-hidden style={styles.counts}>
+        {' '}
+        {applicantCount > 0 && (
+          <Tag icon={UserPlus} title={formatNumber(applicantCount)} />
+        )}
+        <Badge count={unreadCount} muted={muted || chat.request} />
+      </View>
     </ListLine>
   );
 }
@@ -99,5 +104,6 @@ export const ChatRow = memo(function ChatRow({
 
 const styles = StyleSheet.create({
   preview: { flex: 1, textAlign: 'left' },
+  counts: { flexDirection: 'row', gap: space.xs },
   unread: { fontWeight: '500' },
 });

@@ -1,7 +1,7 @@
 import type { Chat, Person } from '@kith/protocol';
 import { selectDirectChatId } from '../../redux/features/chats/chatSelectors';
-import { selectContactsById } from '../../redux/features/circle/circleSelectors';
 import { selectBlockedIds } from '../../redux/features/session/sessionSelectors';
+import { useContacts } from '../circle/useContacts';
 import { useShownName } from '../circle/useShownName';
 import { useAppSelector } from '../redux';
 import { usePerson } from '../usePerson';
@@ -21,9 +21,7 @@ export function useProfile(userId: string): Profile {
   const chat = useChat(
     useAppSelector(state => selectDirectChatId(state, userId)),
   );
-  const contact = useAppSelector(state =>
-    selectContactsById(state).get(userId),
-  );
+  const contact = useContacts().currentData?.find(one => one.userId === userId);
   const lookedUp = usePerson(userId);
   const person =
     chat?.peer ??

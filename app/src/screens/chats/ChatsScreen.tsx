@@ -9,6 +9,7 @@ import { ConnectionStrip } from '../../components/chats/ConnectionStrip';
 import { RequestsRow } from '../../components/chats/RequestsRow';
 import { SearchPill } from '../../components/chats/SearchPill';
 import { StrandedSends } from '../../components/chats/StrandedSends';
+import { NotificationOffer } from '../../components/notifications/NotificationOffer';
 import { Empty } from '../../components/ui/Empty';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
@@ -65,6 +66,7 @@ export function ChatsScreen(): ReactElement {
     >
       <SearchPill onPress={() => navigation.navigate('Search', {})} />
       <ConnectionStrip />
+      {ids.length > 0 && <NotificationOffer />}
       <ChatList ids={ids} header={ABOVE_CHATS} empty={empty} />
     </Screen>
   );

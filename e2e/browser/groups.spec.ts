@@ -1,0 +1,156 @@
+import {
+  expect,
+  expectAccessible,
+  freshPhone,
+  signIn,
+  test,
+} from '../support/fixtures';
+import { button, chatRow, choose, shown } from './chatsControls';
+
+test('a group is made in two steps, and going back loses nothing', async ({
+  kith,
+}) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben', 'Cy', 'Di');
+  const [page, bens] = [await kith.open(ana, 'new-chat'), await kith.open(ben)];
+  await button(page, 'New group').click();
+  for (const name of ['Ben', 'Cy', 'Di'])
+    await page.getByRole('checkbox', { name }).click();
+  await button(page, 'Remove Di').click();
+  await expectAccessible(page);
+  await button(page, 'Next (2)').click();
+  await button(page, 'Create group').click();
+  await expect(shown(page, 'This cannot be empty')).toBeVisible();
+  await page.getByLabel('Group name').fill('Picnic');
+  await button(page, 'Back').click();
+  await button(page, 'Next (2)').click();
+  await expect(page.getByLabel('Group name')).toHaveValue('Picnic');
+  await expect(shown(page, 'With Ben and Cy')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Create group').click();
+  await expect(page).toHaveURL(/\/chat\//);
+  await expect(chatRow(bens, 'Picnic')).toContainText('Ana');
+  expect(await ben.chats()).toMatchObject([
+    { title: 'Picnic', memberCount: 3 },
+  ]);
+});
+
+test('check 3: the 101st member is refused', async ({ kith }) => {
+  const [ana] = await kith.family('Ana', 'Ben');
+  const others = await Promise.all(
+    Array.from({ length: 99 }, (_, n) => kith.person(`Cousin ${n}`)),
+  );
+  await ana.save(...others);
+  const group = await ana.group('Reunion', others);
+  const page = await kith.open(ana, `group/${group.id}`);
+  await expect(shown(page, '100/100 members')).toBeVisible();
+  await button(page, 'Add members').click();
+  await page.getByRole('checkbox', { name: 'Ben' }).click();
+  await button(page, 'Add (1)').click();
+  await expect(shown(page, 'Group is full (100)')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, '100/100 members')).toBeVisible();
+  expect((await ana.chat(group)).memberCount).toBe(100);
+});
+
+test("an admin's changes reach the other members at once", async ({ kith }) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben', 'Cy');
+  const group = await ana.group('Picnic', [ben]);
+  const path = `group/${group.id}`;
+  const [page, bens] = [await kith.open(ana, path), await kith.open(ben, path)];
+  await expect(shown(bens, '2/100 members')).toBeVisible();
+  await expect(button(bens, 'Add members')).toBeHidden();
+
+  await button(page, 'Rename group: Picnic').click();
+  await page.getByLabel('Group name').fill('Sunday picnic');
+  await button(page, 'Save').click();
+  await expect(shown(bens, 'Sunday picnic')).toBeVisible();
+
+  await button(page, 'Add members').click();
+  await page.getByRole('checkbox', { name: 'Cy' }).click();
+  await button(page, 'Add (1)').click();
+  await expect(shown(bens, '3/100 members')).toBeVisible();
+  await expect(button(bens, 'Cy')).toBeVisible();
+
+  await button(page, 'Make admin: Ben').click();
+  await choose(page, 'Make admin');
+  await expect(button(bens, 'Add members')).toBeVisible();
+  await expectAccessible(bens);
+  await button(page, 'Dismiss as admin: Ben').click();
+  await expect(button(bens, 'Add members')).toBeHidden();
+
+  await button(page, 'Remove from group: Ben').click();
+  await choose(page, 'Remove');
+  await expect(shown(bens, 'This chat is no longer available')).toBeVisible();
+  await button(bens, 'Go to Chats').click();
+  await expect(shown(bens, 'No chats yet')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(chatRow(page, 'Sunday picnic')).toContainText('You removed Ben');
+});
+
+test('a member is blocked from the list, and the last admin hands over', async ({
+  kith,
+}) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben');
+  const group = await ana.group('Picnic', [ben]);
+  const [page, bens] = [
+    await kith.open(ana, `group/${group.id}`),
+    await kith.open(ben),
+  ];
+  await button(page, 'Ben').click();
+  await choose(page, 'Block');
+  await expect(page.getByRole('dialog')).toContainText('Block Ben?');
+  await choose(page, 'Block');
+  await expect
+    .poll(async () => (await ana.call('listBlocks')).people)
+    .toMatchObject([{ id: ben.id }]);
+
+  await button(page, 'Leave group').click();
+  await choose(page, 'Leave');
+  await expect(shown(page, 'No chats yet')).toBeVisible();
+  await expect(chatRow(bens, 'Picnic')).toContainText('You are now an admin');
+});
+
+test('an invite link outlasts signing up, needs approval, and can be revoked', async ({
+  kith,
+}) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben');
+  const group = await ana.group('Picnic', []);
+  const page = await kith.open(ana, `group/${group.id}`);
+  await button(page, 'Invite link').click();
+  await button(page, 'Create link').click();
+  const link = await shown(page, /\/app\/join\//).innerText();
+  await expect(page.getByRole('img', { name: /QR code/ })).toBeVisible();
+
+  const zoes = await kith.open(null, link.replace(`${kith.url}/app/`, ''));
+  await signIn(zoes, freshPhone());
+  await zoes.getByRole('textbox', { name: /name/i }).fill('Zoe');
+  await button(zoes, 'Continue').click();
+  await expect(shown(zoes, '1 member')).toBeVisible();
+  await expectAccessible(zoes);
+  await button(zoes, 'Ask to join').click();
+  await expect(shown(zoes, /^You asked to join/)).toBeVisible();
+
+  const bens = await kith.open(ben, 'new-chat');
+  await button(bens, 'Join with a link').click();
+  await bens
+    .getByRole('textbox', { name: 'Invite link' })
+    .fill(`Come along: ${link}.`);
+  await choose(bens, 'Continue');
+  await button(bens, 'Ask to join').click();
+  await button(page, 'Decline Ben').click();
+  await expect(button(page, 'Approve Ben')).toBeHidden();
+  await expectAccessible(page);
+
+  await page.goto('./');
+  await expect(chatRow(page, 'Picnic')).toHaveAccessibleName(/1 wants to join/);
+  await page.goto(`./group/${group.id}/invite`);
+  await button(page, 'Approve Zoe').click();
+  await expect(button(zoes, 'Open chat')).toBeVisible();
+
+  await button(page, 'Revoke link').click();
+  await choose(page, 'Revoke');
+  await expect(shown(page, 'No invite link yet')).toBeVisible();
+  await bens.goto(link);
+  await expect(shown(bens, 'This link no longer works')).toBeVisible();
+  expect((await ana.chat(group)).memberCount).toBe(2);
+});
