@@ -80,4 +80,14 @@ export const refusalsInSpanish: Partial<
   'invalid.bankOnly': 'Solo las tarjetas bancarias lo tienen',
   'invalid.notForBank': 'Una tarjeta bancaria no lleva código ni foto',
   'invalid.colour': 'Un color se escribe como #CC3E70',
+
+  upload_too_large:
+    'Las fotos y los vídeos pueden ocupar hasta 100 MB, y los archivos hasta 50 MB',
+  quota_exceeded: 'Tu espacio en este servidor está lleno',
+  unreadable_media:
+    'Está dañado o tiene un formato que no se puede mostrar. Envíalo como archivo',
+  too_many_pixels:
+    'Tiene demasiados píxeles para mostrarse. Envíalo como archivo',
+  upload_conflict: 'La subida va por otro punto',
+  range_unavailable: 'El archivo no tiene esos bytes',
 };
