@@ -1,8 +1,4 @@
-import {
-  CreateBucketCommand,
-  PutObjectCommand,
-  S3Client,
-} from '@aws-sdk/client-s3';
+import { S3 as Client } from '@aws-sdk/client-s3';
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -56,7 +52,7 @@ export async function startS3(): Promise<S3> {
   const host = `127.0.0.1:${ports['s3.port']}`;
   return Object.assign(service, {
     async freshBucket() {
-      const client = new S3Client({
+      const client = new Client({
         endpoint: `http://${host}`,
         region: 'us-east-1',
         forcePathStyle: true,
@@ -65,10 +61,9 @@ export async function startS3(): Promise<S3> {
         maxAttempts: 10,
       });
       const Bucket = `kith-${randomUUID()}`;
-      await client.send(new CreateBucketCommand({ Bucket }));
-      await client.send(
-        new PutObjectCommand({ Bucket, Key: 'ready', Body: Buffer.from('1') }),
-      );
+      await client.createBucket({ Bucket });
+      await client.putObject({ Bucket, Key: 'ready', Body: Buffer.from('1') });
+      await client.deleteObject({ Bucket, Key: 'ready' });
       client.destroy();
       return `http://${accessKey}:${secretKey}@${host}/${Bucket}`;
     },

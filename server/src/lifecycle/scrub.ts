@@ -20,16 +20,12 @@ const scrubPostgres = (ctx: Context): Promise<void> =>
     // Behind a long reader, such as a backup, all other queries would queue too.
     await sql`set lock_timeout = '2s'`.execute(db);
     try {
-      // The planner's statistics hold samples of the values.
-      const tables = [...(await tableNames({ ...ctx, db })), 'pg_statistic'];
-      for (const table of tables) {
+      for (const table of await tableNames({ ...ctx, db })) {
         const { rows } = await sql<{ small: boolean }>`
           select pg_total_relation_size(${table}) < ${REWRITE_BYTES} as small
         `.execute(db);
         const full = sql.lit(Boolean(rows[0]?.small));
-        await sql`vacuum (analyze, full ${full}) ${sql.table(table)}`.execute(
-          db,
-        );
+        await sql`vacuum (full ${full}) ${sql.table(table)}`.execute(db);
       }
     } finally {
       await sql`reset lock_timeout`.execute(db);

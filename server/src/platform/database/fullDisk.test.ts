@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { serverForTest } from '../../testing/serverForTest';
 
-// A limit on pages makes SQLite fail just as a full disk does.
+// A limit on pages makes SQLite fail just as a full disk does. It holds for one
+// connection, which is all that the stand-in has.
 test.skipIf(process.env.TEST_POSTGRES_URL)(
   'a full disk is named, harms nothing, and the same send works once there is room',
   async () => {
-    const server = await serverForTest();
+    const server = await serverForTest({ standIn: true, logLevel: 'silent' });
     const pragma = async (text: string) =>
       (await sql.raw(`pragma ${text}`).execute(server.ctx.db)).rows[0];
     const [ana, ben] = await server.family('Ana', 'Ben');

@@ -4,6 +4,23 @@ import type { Side } from './copy';
 import { applyMigrations, formatOf, MIGRATIONS } from './format';
 import { sqliteFile } from './open';
 import { newSnapshotFolder, snapshot } from './snapshot';
+import type { AnyDb } from './tables/define';
+
+/** Text columns that queries are planned by, and that hold nothing a user wrote. */
+const PLANNED_BY = '^(id|.*_id|departure|role|type|deleted)$';
+
+/** PostgreSQL's planner keeps samples of values, where no purge could reach them. */
+async function keepTextOutOfStatistics(work: AnyDb): Promise<void> {
+  const { rows } = await sql<{ table_name: string; column_name: string }>`
+    select table_name, column_name from information_schema.columns
+    where table_schema = current_schema() and data_type = 'text'
+      and column_name !~ ${PLANNED_BY}`.execute(work);
+  for (const { table_name, column_name } of rows) {
+    await sql`alter table ${sql.id(table_name)} alter ${sql.id(column_name)} set statistics 0`.execute(
+      work,
+    );
+  }
+}
 
 /**
  * Brings the data up to date in one transaction, after a snapshot. Kysely's own
@@ -26,6 +43,7 @@ export async function migrate(
         await sql`select pg_advisory_xact_lock(0)`.execute(work);
       }
       await applyMigrations(work, migrations);
+      if (dialect === 'postgres') await keepTextOutOfStatistics(work);
     });
   } catch (error) {
     // Nothing has changed, and a service that keeps restarting must not fill the disk.
