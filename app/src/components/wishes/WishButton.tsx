@@ -3,13 +3,15 @@ import { FlashList } from '@shopify/flash-list';
 import Gift from 'lucide-react-native/icons/gift';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHint } from '../../hooks/wishes/useHint';
+import { toastError } from '../../hooks/prompts';
+import { useAppDispatch } from '../../hooks/redux';
+import { sendMessage } from '../../redux/features/outbox/outboxThunks';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
-import { Empty } from '../ui/Empty';
 import { IconButton } from '../ui/IconButton';
 import { Loaded } from '../ui/Loaded';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
+import { NoWishes } from './NoWishes';
 import { WishPhoto } from './WishPhoto';
 
 interface PickerProps {
@@ -24,7 +26,7 @@ function WishPicker({ onPick, onClose }: PickerProps): ReactElement {
   const wanted = query.data?.wishes.filter(wish => wish.state !== 'fulfilled');
   const add = (): void => {
     onClose();
-    navigation.navigate('WishForm', {});
+    navigation.navigate('WishForm');
   };
   return (
     <Sheet tall title={t('wishes.hintAWish')} onClose={onClose}>
@@ -44,12 +46,7 @@ function WishPicker({ onPick, onClose }: PickerProps): ReactElement {
               )}
             />
           ) : (
-            <Empty
-              icon={Gift}
-              title={t('wishes.none')}
-              text={t('wishes.noneText')}
-              action={{ title: t('wishes.add'), onPress: add }}
-            />
+            <NoWishes onAdd={add} />
           )
         }
       </Loaded>
@@ -64,16 +61,14 @@ interface Props {
 }
 
 /** In the composer: sends one of the user's own wishes as a card. */
-export function WishButton(props: Props): ReactElement {
+export function WishButton({ onSent, ...place }: Props): ReactElement {
   const { t } = useTranslation();
-  const hint = useHint();
+  const dispatch = useAppDispatch();
   const [picking, setPicking] = useState(false);
-  const send = async (wishId: string): Promise<void> => {
+  function send(wishId: string): void {
     setPicking(false);
-    if (await hint(wishId, [props.chatId], props.quotedMessageId)) {
-      props.onSent();
-    }
-  };
+    dispatch(sendMessage({ ...place, wishId })).then(onSent, toastError);
+  }
   return (
     <>
       <IconButton

@@ -2,8 +2,7 @@ import type { Wish } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppSelector } from '../../hooks/redux';
-import { selectUserId } from '../../redux/features/session/sessionSelectors';
+import { useIsMine } from '../../hooks/wishes/useIsMine';
 import { formatPrice } from '../../utils/decimals';
 import { layout } from '../personal/layout';
 import { Tag } from '../ui/Badge';
@@ -11,7 +10,7 @@ import { Text } from '../ui/Text';
 
 function StateTag({ wish }: { wish: Wish }): ReactElement | null {
   const { t } = useTranslation();
-  const mine = useAppSelector(selectUserId) === wish.ownerId;
+  const mine = useIsMine(wish);
   if (wish.state === 'open') return null;
   if (wish.state === 'fulfilled') {
     return <Tag color="green" title={t('wishes.fulfilled')} />;

@@ -1,0 +1,59 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { entrySchema, type Goal, type GoalEntry } from '@kith/protocol';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSave } from '../../hooks/personal/useSave';
+import { goalsApi } from '../../redux/features/goals/goalsApi';
+import { decimalMark, editableDecimal } from '../../utils/decimals';
+import { FormSheet } from '../circle/FormSheet';
+import { FormField } from '../ui/FormField';
+
+interface Props {
+  goal: Goal;
+  /** The entry to correct. Without one, it logs a new one. */
+  entry?: GoalEntry;
+  onClose(): void;
+}
+
+export function EntrySheet({ goal, entry, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [add] = goalsApi.useAddGoalEntryMutation();
+  const [update] = goalsApi.useUpdateGoalEntryMutation();
+  const { id, unit } = goal;
+  const form = useForm({
+    resolver: valibotResolver(entrySchema(decimalMark())),
+    defaultValues: {
+      amount: editableDecimal(entry?.amount),
+      note: entry?.note ?? '',
+    },
+  });
+  const saving = useSave(
+    form,
+    (body, clientId) =>
+      entry
+        ? update({ params: { id, entryId: entry.id }, body })
+        : add({ params: { id }, body: { ...body, clientId } }),
+    onClose,
+  );
+  const field = { control: form.control, onSubmitEditing: saving.save };
+  return (
+    <FormSheet
+      title={t(entry ? 'goals.correct' : 'goals.log')}
+      action={t('common.save')}
+      attempt={saving}
+      edited={form.formState.isDirty}
+      onSubmit={saving.save}
+      onClose={onClose}
+    >
+      <FormField
+        {...field}
+        autoFocus
+        name="amount"
+        label={unit ? t('goals.amountIn', { unit }) : t('goals.amount')}
+        inputMode="decimal"
+      />
+      <FormField {...field} name="note" label={t('goals.note')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import type { GoalEntry, GoalHistory } from '@kith/protocol';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { layout, STAY_AT_TOP } from '../personal/layout';
+import { Text } from '../ui/Text';
+import { EntryRow } from './EntryRow';
+import { EntrySheet } from './EntrySheet';
+import { GoalSummary } from './GoalSummary';
+
+export function GoalDetail({ goal }: { goal: GoalHistory }): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<{ entry?: GoalEntry } | null>(null);
+  const newestFirst = useMemo(() => goal.entries.toReversed(), [goal.entries]);
+  return (
+    <>
+      <FlashList
+        data={newestFirst}
+        keyExtractor={entry => entry.id}
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        ListHeaderComponent={
+          <GoalSummary goal={goal} onLog={() => setSheet({})} />
+        }
+        ListEmptyComponent={
+          <Text color="quiet" style={layout.item}>
+            {t('goals.noEntries')}
+          </Text>
+        }
+        renderItem={({ item: entry }) => (
+          <EntryRow
+            goal={goal}
+            entry={entry}
+            onCorrect={() => setSheet({ entry })}
+          />
+        )}
+      />
+      {sheet && (
+        <EntrySheet goal={goal} {...sheet} onClose={() => setSheet(null)} />
+      )}
+    </>
+  );
+}

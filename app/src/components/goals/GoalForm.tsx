@@ -1,0 +1,75 @@
+import { type Goal, LIST_LIMITS } from '@kith/protocol';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGoalForm } from '../../hooks/goals/useGoalForm';
+import { useToday } from '../../hooks/goals/useToday';
+import { layout } from '../personal/layout';
+import { SaveButton } from '../personal/SaveButton';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/FormField';
+import { FormScreen } from '../ui/FormScreen';
+import { IconButton } from '../ui/IconButton';
+import { DeadlineField } from './DeadlineField';
+
+export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const createdOn = goal?.createdOn ?? today;
+  const [{ control }, saving] = useGoalForm(createdOn, goal);
+  const steps = useFieldArray({ control, name: 'steps' });
+  return (
+    <FormScreen title={t(goal ? 'goals.edit' : 'goals.add')}>
+      <FormField control={control} name="title" label={t('goals.title')} />
+      <View style={layout.fields}>
+        <FormField
+          control={control}
+          name="target"
+          label={t('goals.target')}
+          inputMode="decimal"
+          style={layout.wide}
+        />
+        <FormField
+          control={control}
+          name="unit"
+          label={t('goals.unit')}
+          placeholder="km"
+          autoCapitalize="none"
+          style={layout.narrow}
+        />
+      </View>
+      <DeadlineField control={control} earliest={createdOn} />
+      {steps.fields.map(({ id }, index) => (
+        <View key={id} style={layout.fields}>
+          <FormField
+            control={control}
+            name={`steps.${index}.title`}
+            label={t('goals.step', { number: index + 1 })}
+            style={layout.wide}
+          />
+          <View style={layout.besideField}>
+            <IconButton
+              icon={X}
+              color="quiet"
+              label={t('goals.removeStep', { number: index + 1 })}
+              onPress={() => steps.remove(index)}
+            />
+          </View>
+        </View>
+      ))}
+      {steps.fields.length < LIST_LIMITS.steps && (
+        <Button
+          small
+          kind="link"
+          icon={Plus}
+          title={t('goals.addStep')}
+          onPress={() => steps.append({ title: '', done: false })}
+        />
+      )}
+      <SaveButton {...saving} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { type Goal, standingOn } from '@kith/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Tag } from '../ui/Badge';
+import { Text } from '../ui/Text';
+
+interface Props {
+  goal: Goal;
+  today: string;
+}
+
+/** Days left, or the state that takes their place. */
+export function GoalStanding({ goal, today }: Props): ReactElement {
+  const { t } = useTranslation();
+  if (goal.state === 'completed') {
+    return <Tag color="green" title={t('goals.completed')} />;
+  }
+  if (goal.state === 'abandoned') {
+    return <Tag color="quiet" title={t('goals.abandoned')} />;
+  }
+  const { state, daysLeft } = standingOn(today, goal.deadline);
+  return state === 'overdue' ? (
+    <Text variant="section" color="red">
+      {t('goals.overdue')}
+    </Text>
+  ) : (
+    <Text variant="preview" color="quiet">
+      {t('goals.daysLeft', { count: daysLeft })}
+    </Text>
+  );
+}

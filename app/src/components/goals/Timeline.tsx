@@ -1,0 +1,94 @@
+import type { GoalEntry, GoalHistory } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { formatDate } from '../../i18n/format';
+import { space } from '../../theme';
+import { formatAmount } from '../../utils/decimals';
+import { layout, STAY_AT_TOP } from '../personal/layout';
+import { IconDisc } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+interface Stop {
+  goal: GoalHistory;
+  entry?: GoalEntry;
+}
+
+function TimelineStop({ goal, entry }: Stop): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  if (!entry) {
+    return (
+      <Row
+        leading={<IconDisc icon={Trophy} disc="blush" color="pink" />}
+        title={goal.title}
+        note={t('goals.reachedOn', {
+          amount: formatAmount(goal.current, goal.unit),
+          date: formatDate(goal.completedAt ?? goal.createdAt),
+        })}
+        onPress={() => navigation.navigate('Goal', { goalId: goal.id })}
+      />
+    );
+  }
+  return (
+    <View style={styles.entry}>
+      <View style={styles.dot} />
+      <View style={layout.flow}>
+        <Text variant="label">+{formatAmount(entry.amount, goal.unit)}</Text>
+        <Text variant="caption" color="quiet">
+          {formatDate(entry.createdAt)}
+        </Text>
+      </View>
+      {entry.note !== null && <Text color="quiet">{entry.note}</Text>}
+    </View>
+  );
+}
+
+/** Completed goals, each followed by the entries that led to it. */
+export function Timeline({ goals }: { goals: GoalHistory[] }): ReactElement {
+  const stops = useMemo(
+    () =>
+      goals.flatMap((goal): Stop[] => [
+        { goal },
+        ...goal.entries.map(entry => ({ goal, entry })),
+      ]),
+    [goals],
+  );
+  return (
+    <FlashList
+      data={stops}
+      keyExtractor={({ goal, entry }) => (entry ?? goal).id}
+      getItemType={({ entry }) => (entry ? 'entry' : 'goal')}
+      contentContainerStyle={layout.list}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      renderItem={({ item }) => <TimelineStop {...item} />}
+    />
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  // The line runs under the middle of the disc, and the text under the title.
+  entry: {
+    marginLeft: space.xl + 19,
+    paddingLeft: 31,
+    paddingRight: space.xl,
+    paddingVertical: space.sm,
+    borderLeftWidth: 2,
+    borderColor: colors.line,
+  },
+  dot: {
+    position: 'absolute',
+    top: space.md,
+    left: -6,
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: colors.green,
+  },
+}));

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Saving } from '../../hooks/personal/useSave';
+import { errorText } from '../../i18n/errorText';
+import { Button } from '../ui/Button';
+import { ErrorLine } from '../ui/Field';
+
+interface Props extends Saving {
+  disabled?: boolean;
+}
+
+export function SaveButton({
+  save,
+  invalid,
+  error,
+  ...button
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ErrorLine>
+        {invalid ? t('common.checkFields') : error && errorText(error)}
+      </ErrorLine>
+      <Button {...button} title={t('common.save')} onPress={save} />
+    </>
+  );
+}

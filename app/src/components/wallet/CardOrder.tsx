@@ -1,0 +1,68 @@
+import type { Card } from '@kith/protocol';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { succeeds } from '../../hooks/chats/succeeds';
+import { cardsApi } from '../../redux/features/wallet/cardsApi';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { CARD_SHAPE } from './CardFace';
+import { ShelfList } from './ShelfList';
+
+/** Buttons, not dragging, so that it works by keyboard and with a screen reader. */
+export function CardOrder({ cards }: { cards: Card[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [order] = cardsApi.useOrderCardsMutation();
+
+  /** The button that puts `lower` before `upper`. */
+  const swapping = (upper?: Card, lower?: Card) =>
+    upper && lower
+      ? {
+          onPress: () =>
+            succeeds(order({ body: { ids: [lower.id, upper.id] } })),
+        }
+      : { disabled: true, color: 'chip' as const };
+
+  function renderRow(shelf: Card[], at: number): ReactElement {
+    const card = shelf[at] as Card;
+    const { name } = card;
+    return (
+      <Row
+        title={name}
+        note={card.issuer}
+        leading={
+          <View style={[styles.swatch, { backgroundColor: card.colour }]} />
+        }
+        actions={
+          <>
+            <IconButton
+              icon={ArrowUp}
+              label={t('wallet.moveUp', { name })}
+              {...swapping(shelf[at - 1], card)}
+            />
+            <IconButton
+              icon={ArrowDown}
+              label={t('wallet.moveDown', { name })}
+              {...swapping(card, shelf[at + 1])}
+            />
+          </>
+        }
+      />
+    );
+  }
+  return <ShelfList cards={cards} columns={1} renderRow={renderRow} />;
+}
+
+const useStyles = makeStyles(colors => ({
+  swatch: {
+    width: 52,
+    aspectRatio: CARD_SHAPE,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+}));

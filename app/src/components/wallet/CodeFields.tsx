@@ -1,0 +1,66 @@
+import { CODE_FORMATS, type CodeFormat } from '@kith/protocol';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { CardFormState } from '../../hooks/wallet/useCardForm';
+import { Choices } from '../personal/Choices';
+import { layout } from '../personal/layout';
+import { FormField } from '../ui/FormField';
+import { IconButton } from '../ui/IconButton';
+import { ScanSheet } from './ScanSheet';
+
+const EDIT = { shouldDirty: true };
+
+/** A card's code, typed or scanned, and how it is drawn. */
+export function CodeFields({ form }: { form: CardFormState }): ReactElement {
+  const { t } = useTranslation();
+  const [scanning, setScanning] = useState(false);
+  const format = useWatch({ control: form.control, name: 'codeFormat' });
+  function setFormat(next: CodeFormat): void {
+    form.setValue('codeFormat', next, EDIT);
+    void form.trigger('code');
+  }
+  return (
+    <>
+      <View style={layout.fields}>
+        <FormField
+          control={form.control}
+          name="code"
+          label={t('wallet.code')}
+          inputMode={format === 'ean13' ? 'numeric' : 'text'}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          style={layout.wide}
+        />
+        <View style={layout.besideField}>
+          <IconButton
+            icon={ScanLine}
+            disc="blush"
+            color="pink"
+            label={t('wallet.scan')}
+            onPress={() => setScanning(true)}
+          />
+        </View>
+      </View>
+      <Choices
+        label={t('wallet.format')}
+        options={CODE_FORMATS}
+        titleOf={option => t(`wallet.formats.${option}`)}
+        value={format}
+        onChange={setFormat}
+      />
+      {scanning && (
+        <ScanSheet
+          onClose={() => setScanning(false)}
+          onScan={(code, scanned) => {
+            form.setValue('code', code, EDIT);
+            setFormat(scanned);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Wish } from '@kith/protocol';
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { WishFormState } from '../../hooks/wishes/useWishForm';
+import { ContactPicker } from '../circle/ContactPicker';
+import { Choices } from '../personal/Choices';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+export function VisibilityFields({
+  control,
+}: Pick<WishFormState, 'control'>): ReactElement {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState(false);
+  const visibility = useController({ control, name: 'visibility' }).field;
+  const viewers = useController({ control, name: 'visibleTo' }).field;
+  const chosen = viewers.value ?? [];
+  const close = (): void => setPicking(false);
+  return (
+    <>
+      <Choices<Wish['visibility']>
+        label={t('wishes.visibility')}
+        options={['circle', 'selected']}
+        titleOf={option => t(`wishes.${option}`)}
+        value={visibility.value}
+        onChange={visibility.onChange}
+      />
+      {visibility.value === 'selected' && (
+        <>
+          <Button
+            kind="outline"
+            title={t('wishes.choose')}
+            onPress={() => setPicking(true)}
+          />
+          <Text variant="caption" color="quiet" center>
+            {t('wishes.chosen', { count: chosen.length })}
+          </Text>
+        </>
+      )}
+      {picking && (
+        <Sheet
+          tall
+          title={t('wishes.choose')}
+          onClose={close}
+          actions={<Button small title={t('common.done')} onPress={close} />}
+        >
+          <ContactPicker
+            chosen={chosen}
+            onPick={({ userId }) =>
+              viewers.onChange(
+                chosen.includes(userId)
+                  ? chosen.filter(id => id !== userId)
+                  : [...chosen, userId],
+              )
+            }
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

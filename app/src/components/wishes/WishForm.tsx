@@ -1,0 +1,63 @@
+import type { Wish } from '@kith/protocol';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useWishForm } from '../../hooks/wishes/useWishForm';
+import { FormPhoto } from '../personal/FormPhoto';
+import { layout } from '../personal/layout';
+import { SaveButton } from '../personal/SaveButton';
+import { FormField } from '../ui/FormField';
+import { FormScreen } from '../ui/FormScreen';
+import { VisibilityFields } from './VisibilityFields';
+
+export function WishForm({ wish }: { wish?: Wish }): ReactElement {
+  const { t } = useTranslation();
+  const [{ control }, saving] = useWishForm(wish);
+  const [uploading, setUploading] = useState(false);
+  return (
+    <FormScreen title={t(wish ? 'wishes.edit' : 'wishes.add')}>
+      <FormField control={control} name="title" label={t('wishes.title')} />
+      <FormField
+        control={control}
+        name="note"
+        label={t('wishes.note')}
+        multiline
+      />
+      <FormField
+        control={control}
+        name="link"
+        label={t('wishes.link')}
+        placeholder="https://"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <View style={layout.fields}>
+        <FormField
+          control={control}
+          name="priceEstimate"
+          label={t('wishes.price')}
+          inputMode="decimal"
+          style={layout.wide}
+        />
+        <FormField
+          control={control}
+          name="currency"
+          label={t('wishes.currency')}
+          placeholder="EUR"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          style={layout.narrow}
+        />
+      </View>
+      <FormPhoto
+        control={control}
+        shape="tile"
+        label={t('wishes.photo')}
+        onBusyChange={setUploading}
+      />
+      <VisibilityFields control={control} />
+      <SaveButton {...saving} disabled={uploading} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Wish } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { layout } from '../personal/layout';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { WishActions } from './WishActions';
+import { WishFacts } from './WishFacts';
+import { WishPhoto } from './WishPhoto';
+
+export function WishItem({ wish }: { wish: Wish }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Card style={[layout.item, styles.card]}>
+      <Touch
+        style={layout.line}
+        onPress={() => navigation.navigate('Wish', { wishId: wish.id })}
+      >
+        <WishPhoto url={wish.photoUrl} />
+        <View style={layout.grow}>
+          <Text variant="rowTitle" style={layout.title}>
+            {wish.title}
+          </Text>
+          <WishFacts wish={wish} />
+        </View>
+      </Touch>
+      <View style={layout.flow}>
+        {/* Keyed, so that a recycled row does not inherit a spinner. */}
+        <WishActions key={wish.id} wish={wish} small />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingBottom: space.sm } });
