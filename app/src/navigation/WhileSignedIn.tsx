@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenChat } from '../hooks/chats/useOpenChat';
+import { useBookSync } from '../hooks/circle/useBookSync';
 import { toast } from '../hooks/prompts';
 import { useAppDispatch } from '../hooks/redux';
 import { sessionStarted } from '../redux/events';
@@ -14,6 +15,7 @@ export function WhileSignedIn(): null {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const openChat = useOpenChat();
+  useBookSync();
 
   useEffect(
     () => pushGateway.onMessage(({ chatId }) => openChat(chatId)),

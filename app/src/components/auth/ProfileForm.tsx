@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { DisplayName } from '@kith/protocol';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -9,6 +9,7 @@ import { useKeepEdits } from '../../hooks/useKeepEdits';
 import { errorText } from '../../i18n/errorText';
 import { useUpdateMeMutation } from '../../redux/features/account/accountApi';
 import { selectUser } from '../../redux/features/session/sessionSelectors';
+import { PhotoField } from '../media/PhotoField';
 import { Button } from '../ui/Button';
 import { ErrorLine } from '../ui/Field';
 import { FormField } from '../ui/FormField';
@@ -34,18 +35,30 @@ export function ProfileForm({
   const { t } = useTranslation();
   const user = useAppSelector(selectUser);
   const [updateMe, { isLoading, error }] = useUpdateMeMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setValue } = useForm({
     resolver: valibotResolver(Profile),
     defaultValues: { displayName: user?.displayName ?? '' },
   });
+  const [avatarUrl, setAvatarUrl] = useState(user?.avatarUrl ?? null);
+  const [uploading, setUploading] = useState(false);
   const markSaved = useKeepEdits(formState.isDirty);
   const save = handleSubmit(async body => {
-    if ((await updateMe({ body })).error) return;
+    if (uploading || (await updateMe({ body })).error) return;
     markSaved();
     onSaved?.();
   });
   return (
     <>
+      <PhotoField
+        shape="round"
+        label={t('auth.avatar')}
+        url={avatarUrl}
+        onBusyChange={setUploading}
+        onChange={photo => {
+          setAvatarUrl(photo?.thumbnailUrl ?? null);
+          setValue('avatarId', photo?.id ?? null, { shouldDirty: true });
+        }}
+      />
       <FormField
         control={control}
         name="displayName"
@@ -56,7 +69,7 @@ export function ProfileForm({
       />
       {children}
       <ErrorLine>{error && errorText(error)}</ErrorLine>
-      <Button title={action} busy={isLoading} onPress={save} />
+      <Button title={action} busy={isLoading || uploading} onPress={save} />
     </>
   );
 }

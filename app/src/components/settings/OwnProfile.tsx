@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { useAppSelector } from '../../hooks/redux';
 import { selectUser } from '../../redux/features/session/sessionSelectors';
 import { space } from '../../theme';
+import { formatPhone } from '../../utils/formatPhone';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -26,9 +26,7 @@ export function OwnProfile(): ReactElement | null {
         <Text variant="header" style={styles.start}>
           {user.displayName}
         </Text>
-        <Text color="quiet">
-          {parsePhoneNumberFromString(user.phone)?.formatInternational()}
-        </Text>
+        <Text color="quiet">{formatPhone(user.phone)}</Text>
         <Text variant="tag" color="pink">
           {t('settings.editProfile')}
         </Text>

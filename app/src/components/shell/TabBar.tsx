@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { usePersonalLists } from '../../hooks/personal/usePersonalLists';
 import { useAppSelector } from '../../hooks/redux';
 import { selectUnreadTotal } from '../../redux/features/chats/chatSelectors';
 import type { TabName } from '../../types/routes';
@@ -32,20 +33,25 @@ export function TabBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const unread = useAppSelector(selectUnreadTotal);
+  const lost = usePersonalLists();
+  const badges: Partial<Record<TabName, { count: number; label: string }>> = {
+    Chats: { count: unread, label: t('common.unreadTab', { count: unread }) },
+    Wishes: { count: lost, label: t('wishes.lostTab', { count: lost }) },
+  };
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const name = route.name as TabName;
         const active = index === state.index;
         const color = active ? 'pink' : 'idleTab';
-        const count = name === 'Chats' ? unread : 0;
+        const { count = 0, label } = badges[name] ?? {};
         const title = t(`common.tabs.${name}`);
         return (
           <Touch
             key={name}
             role="tab"
             aria-selected={active}
-            label={count ? t('common.unreadTab', { count }) : title}
+            label={count ? label : title}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >

@@ -9,7 +9,7 @@ import { Touch, type TouchProps } from './Touch';
 interface Props extends Pick<TouchProps, 'label' | 'disabled' | 'style'> {
   title: string;
   onPress(): void;
-  kind?: 'fill' | 'outline' | 'danger' | 'link';
+  kind?: 'fill' | 'outline' | 'danger' | 'link' | 'quiet';
   /** A pill for a row or a card, in place of the full-width button. */
   small?: boolean;
   icon?: Glyph;
@@ -21,6 +21,7 @@ const TEXT = {
   outline: 'pink',
   danger: 'red',
   link: 'pink',
+  quiet: 'ink',
 } as const;
 
 export function Button({
@@ -72,5 +73,6 @@ const useStyles = makeStyles(colors => ({
   fill: { backgroundColor: colors.fill, borderColor: colors.fill },
   outline: { borderColor: colors.pink },
   danger: { borderColor: colors.red },
+  quiet: { backgroundColor: colors.chip, borderColor: colors.chip },
   link: { borderColor: 'transparent' },
 }));

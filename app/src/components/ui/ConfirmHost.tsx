@@ -21,7 +21,7 @@ export function ConfirmHost(): ReactElement | null {
       />
       <Button
         title={t('common.cancel')}
-        kind="link"
+        kind="quiet"
         onPress={() => answer(false)}
       />
     </Sheet>

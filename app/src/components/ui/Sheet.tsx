@@ -6,10 +6,11 @@ import {
   useCallback,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
+import { useRise } from '../../hooks/useRise';
 import { radius, space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -38,6 +39,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // The library animates a fixed height, and ours follows the content.
+  const rise = useRise(160);
   const open = useCallback(
     (sheet: ComponentRef<typeof RBSheet> | null) => sheet?.open(),
     [],
@@ -61,6 +64,7 @@ export function Sheet({
         draggableIcon: styles.grip,
         container: [
           styles.sheet,
+          rise as ViewStyle,
           { height: tall ? '82%' : 'auto', paddingBottom: bottom + space.sm },
         ],
       }}

@@ -15,6 +15,13 @@ export const settingsScreens: Entries = {
     ),
     path: 'settings/profile',
   },
+  Blocked: {
+    component: later(
+      'BlockedScreen',
+      () => import('../../screens/settings/BlockedScreen'),
+    ),
+    path: 'settings/blocked',
+  },
   Devices: {
     component: later(
       'DevicesScreen',

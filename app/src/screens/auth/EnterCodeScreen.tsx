@@ -16,6 +16,7 @@ import { formatDuration } from '../../i18n/format';
 import { useGetSettingsQuery } from '../../redux/features/account/accountApi';
 import { signIn } from '../../redux/features/session/sessionThunks';
 import type { ScreenProps } from '../../types/routes';
+import { formatPhone } from '../../utils/formatPhone';
 
 export function EnterCodeScreen({
   route,
@@ -53,7 +54,7 @@ export function EnterCodeScreen({
     <FormScreen title={t('auth.signIn')}>
       <Welcome
         title={t('auth.codeTitle')}
-        text={t(`auth.delivery.${delivery}`, { phone })}
+        text={t(`auth.delivery.${delivery}`, { phone: formatPhone(phone) })}
       />
       <CodeBoxes
         label={t('auth.code')}

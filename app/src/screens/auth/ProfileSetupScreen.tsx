@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '../../components/auth/ProfileForm';
 import { Welcome } from '../../components/auth/Welcome';
+import { BookAccessCard } from '../../components/circle/BookAccessCard';
 import { FormScreen } from '../../components/ui/FormScreen';
 
 export function ProfileSetupScreen(): ReactElement {
@@ -9,7 +10,9 @@ export function ProfileSetupScreen(): ReactElement {
   return (
     <FormScreen>
       <Welcome title={t('auth.profileTitle')} text={t('auth.profileText')} />
-      <ProfileForm action={t('auth.continue')} />
+      <ProfileForm action={t('auth.continue')}>
+        <BookAccessCard />
+      </ProfileForm>
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { i18n } from '../../../i18n';
 import { wordMessage } from '../../../utils/wordMessage';
 import type { RootState } from '../../state';
+import { selectContactsById, shownName } from '../circle/circleSelectors';
 import { selectPerson } from '../people/peopleSlice';
 import { selectUserId } from '../session/sessionSelectors';
 import type { Alert } from './watchAlerts';
@@ -11,8 +12,12 @@ export function wordAlert(
 ): { title: string; body: string } {
   const { t } = i18n;
   const nameOf = (id: string): string =>
-    selectPerson(state, id)?.displayName ?? t('common.someone');
-  const title = chat.title ?? t('common.someone');
+    shownName(
+      selectContactsById(state).get(id),
+      selectPerson(state, id) ?? chat.peer,
+      t,
+    );
+  const title = chat.peer ? nameOf(chat.peer.id) : (chat.title ?? '');
   if (!preview)
     return { title, body: t('notifications.newMessages', { count }) };
   const text = wordMessage(preview, { t, myId: selectUserId(state), nameOf });
