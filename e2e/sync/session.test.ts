@@ -89,6 +89,8 @@ test.each([
   await phone.send(chat, 'unsent');
   phone.setAirplaneMode(offline);
   await phone.dispatch(leave());
+  phone.dispatch(draftChanged({ chatId: chat.id, draft: { text: 'late' } }));
+  await phone.engine.persistence.flush();
 
   expect(phone.state.session).toMatchObject({ status: 'signedOut' });
   expect(selectSessionExpired(phone.state)).toBe(false);

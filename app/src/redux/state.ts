@@ -1,12 +1,12 @@
-import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api';
 import { accountCleared } from './events';
 import { chatsSlice } from './features/chats/chatsSlice';
 import { connectionSlice } from './features/connection/connectionSlice';
-import { draftsSlice } from './features/drafts/draftsSlice';
+import { draftChanged, draftsSlice } from './features/drafts/draftsSlice';
 import { keptSlice } from './features/kept/keptSlice';
 import { messagesSlice } from './features/messages/messagesSlice';
-import { outboxSlice } from './features/outbox/outboxSlice';
+import { itemsQueued, outboxSlice } from './features/outbox/outboxSlice';
 import { peopleSlice } from './features/people/peopleSlice';
 import { sessionSlice } from './features/session/sessionSlice';
 import { typingSlice } from './features/typing/typingSlice';
@@ -41,13 +41,24 @@ function survivors(state: RootState, keepUnsent: boolean): Partial<RootState> {
   };
 }
 
-export const reducer = (
+/** A screen that closes with the sign-out may still save its draft, which must not reach the next user. */
+function comesTooLate({ session }: RootState, action: UnknownAction): boolean {
+  if (session.status !== 'signedOut') return false;
+  return (
+    keptSlice.actions.valueKept.match(action) ||
+    (!session.saved.owner && isAnyOf(draftChanged, itemsQueued)(action))
+  );
+}
+
+export function reducer(
   state: RootState | undefined,
   action: UnknownAction,
-): RootState =>
-  rootReducer(
+): RootState {
+  if (state && comesTooLate(state, action)) return state;
+  return rootReducer(
     state && accountCleared.match(action)
       ? survivors(state, action.payload.keepUnsent)
       : state,
     action,
   );
+}

@@ -10,9 +10,9 @@ import { uuid } from './device/random';
 import { recordStore } from './device/recordStore';
 import { serverAccess } from './device/serverAccess';
 import { tabs } from './device/tabs';
-import { FailureError } from './failure';
 import type { Platform } from './platform';
 import { openSocket } from './socket';
+import { uploader } from './uploader';
 
 /** The developer's own machine, as a simulator or an emulator sees it. */
 const DEVELOPMENT_SERVER = System.select({
@@ -31,7 +31,7 @@ export const devicePlatform: Platform = {
   foreground,
   tabs,
   openSocket,
-  upload: () => Promise.reject(new FailureError('unavailable')),
+  upload: uploader,
   removeFile: outboxFiles.remove,
   async wipe({ files }) {
     await Promise.allSettled([
