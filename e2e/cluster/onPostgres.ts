@@ -1,0 +1,17 @@
+// Runs the server's tests on a throwaway PostgreSQL, so that no query is for SQLite alone.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { startPostgres } from './services';
+
+const postgres = await startPostgres(['max_connections=300', 'fsync=off']);
+const tests = spawn(
+  'npx',
+  ['vitest', 'run', '--project=server', ...process.argv.slice(2)],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, TEST_POSTGRES_URL: postgres.url },
+  },
+);
+const [status] = await once(tests, 'exit');
+await postgres.stop();
+process.exit(status ?? 1);
