@@ -65,3 +65,13 @@ jest.mock('react-native-vision-camera', () => ({
   useCameraDevice: jest.fn(() => ({ id: 'back' })),
   useCodeScanner: scanner => scanner,
 }));
+jest.mock('react-native-keychain', () => {
+  const secrets = new Map();
+  return {
+    ACCESSIBLE: {},
+    getGenericPassword: async ({ service }) => secrets.get(service) ?? false,
+    setGenericPassword: async (_, password, { service }) =>
+      secrets.set(service, { password }),
+    resetGenericPassword: async ({ service }) => secrets.delete(service),
+  };
+});
