@@ -1,0 +1,162 @@
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { useOutboxPreview } from '../../hooks/media/useOutboxPreview';
+import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import {
+  sendAsFile,
+  unreadableIn,
+} from '../../redux/features/media/mediaThunks';
+import type { PendingSend } from '../../redux/features/outbox/outboxItem';
+import { selectUploadProgress } from '../../redux/features/outbox/outboxSelectors';
+import { discardItem } from '../../redux/features/outbox/outboxThunks';
+import type { LocalAttachment } from '../../services/uploadTypes';
+import { radius, space } from '../../theme';
+import { isVisual } from '../../utils/media/picks';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { Album, bubbleStyles } from './Album';
+import { FileLabel, formatPercent } from './FileLabel';
+import { MessageAttachments } from './MessageAttachments';
+import { Tile } from './Tile';
+import { VoicePlayer } from './VoicePlayer';
+
+function LocalTile({ file }: { file: LocalAttachment }): ReactElement {
+  const uri = useOutboxPreview(
+    file.kind === 'photo' ? file.key : file.posterKey,
+  );
+  return <Tile item={file} uri={uri} disc={0} />;
+}
+
+function LocalVoice({ file }: { file: LocalAttachment }): ReactElement {
+  return <VoicePlayer own uri={useOutboxPreview(file.key)} note={file} />;
+}
+
+/** Alone in following the progress, so that the pictures are not drawn again. */
+function Progress({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const fraction = useAppSelector(state => selectUploadProgress(state, id));
+  const percent = Math.round((fraction ?? 0) * 100);
+  return (
+    <View style={styles.progress}>
+      <View
+        role="progressbar"
+        aria-label={t('media.uploading')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { width: `${percent}%` }]} />
+      </View>
+      <Text aria-hidden variant="tag" color="white">
+        {formatPercent(percent / 100)}
+      </Text>
+      <IconButton
+        icon={X}
+        size={18}
+        disc="veil"
+        discSize={32}
+        color="white"
+        label={t('media.cancelUpload')}
+        onPress={() => dispatch(discardItem(id))}
+      />
+    </View>
+  );
+}
+
+interface Props {
+  entry: PendingSend;
+  onLongPress?: () => void;
+}
+
+/** What a queued message carries, at the size that it will have once sent. */
+export const PendingAttachments = memo(function PendingAttachments({
+  entry,
+  onLongPress,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { id, chatId, attachments, error } = entry;
+  if (attachments.length === 0) {
+    return (
+      <MessageAttachments
+        own
+        autoLoad
+        attachments={entry.forwardedAttachments}
+        chatId={chatId}
+        messageId={id}
+        onLongPress={onLongPress}
+      />
+    );
+  }
+  const pictures = attachments.filter(isVisual);
+  const uploading = !error && attachments.some(file => !file.uploadedId);
+  const progress = uploading && <Progress id={id} />;
+  const unreadable = unreadableIn(entry);
+
+  return (
+    <View style={bubbleStyles.attachments}>
+      <Album items={pictures} cell={file => <LocalTile file={file} />}>
+        <View style={[StyleSheet.absoluteFill, styles.veil]}>
+          {error && <View style={[StyleSheet.absoluteFill, styles.failed]} />}
+          {progress}
+        </View>
+      </Album>
+      {attachments.map(file => {
+        if (isVisual(file)) return null;
+        return file.kind === 'voice' ? (
+          <LocalVoice key={file.key} file={file} />
+        ) : (
+          <FileLabel
+            key={file.key}
+            own
+            name={file.fileName}
+            bytes={file.sizeBytes}
+          />
+        );
+      })}
+      {pictures.length === 0 && progress}
+      {unreadable && (
+        <Touch
+          style={styles.offer}
+          onPress={() => dispatch(sendAsFile(id, unreadable))}
+        >
+          <Text variant="pill" color="onFill" center>
+            {t('media.sendAsFile')}
+          </Text>
+        </Touch>
+      )}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  veil: {
+    justifyContent: 'center',
+    padding: space.md,
+    backgroundColor: colors.veil,
+  },
+  failed: { opacity: 0.35, backgroundColor: colors.red },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  track: {
+    flex: 1,
+    height: 6,
+    borderRadius: 3,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.white,
+  },
+  bar: { height: 4, backgroundColor: colors.white },
+  offer: {
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.washOnFill,
+  },
+}));

@@ -1,0 +1,85 @@
+import type { Attachment } from '@kith/protocol';
+import Download from 'lucide-react-native/icons/download';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { formatBytes, formatDuration } from '../../i18n/format';
+import { Picture } from '../../services/device/Picture';
+import { radius } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { IconDisc } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+interface Props {
+  item: Pick<Attachment, 'kind' | 'durationMs' | 'placeholder'>;
+  uri: string | undefined;
+  /** The size of an item that is not loaded until it is tapped. */
+  heldBackBytes?: number;
+  /** The play button's width; 0 for none. */
+  disc?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A photo or a video's poster. Its size comes from its place, never from the picture. */
+export function Tile({
+  item,
+  uri,
+  heldBackBytes,
+  disc = 52,
+  style,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { kind, durationMs, placeholder } = item;
+  const video = kind === 'video';
+  const held = heldBackBytes !== undefined;
+  const length =
+    video && durationMs !== undefined && formatDuration(durationMs);
+  const tag = held ? formatBytes(heldBackBytes) : length;
+  return (
+    <View aria-hidden style={[styles.tile, video && styles.video, style]}>
+      {!video && !held && <Icon of={ImageIcon} color="prompt" />}
+      {placeholder && (
+        <Picture uri={placeholder} style={StyleSheet.absoluteFill} />
+      )}
+      {uri && !held && <Picture uri={uri} style={StyleSheet.absoluteFill} />}
+      {(video || held) && disc > 0 && (
+        <IconDisc
+          icon={held ? Download : Play}
+          filled={!held}
+          color="white"
+          disc="veil"
+          discSize={disc}
+          size={Math.round(disc * 0.45)}
+        />
+      )}
+      {tag && disc > 24 && (
+        <Text variant="time" color="white" numberOfLines={1} style={styles.tag}>
+          {tag}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.chip,
+  },
+  video: { backgroundColor: colors.toast },
+  tag: {
+    position: 'absolute',
+    left: 6,
+    bottom: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: radius.quote,
+    overflow: 'hidden',
+    backgroundColor: colors.toast,
+  },
+}));
