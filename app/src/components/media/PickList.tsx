@@ -1,0 +1,77 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Chosen } from '../../services/media/keepPicks';
+import { radius, space } from '../../theme';
+import { isVisual } from '../../utils/media/picks';
+import { IconButton } from '../ui/IconButton';
+import { FileLabel } from './FileLabel';
+import { Tile } from './Tile';
+
+interface Props {
+  picks: Chosen[];
+  onRemove(pick: Chosen): void;
+}
+
+/** What is about to be sent. */
+export function PickList({ picks, onRemove }: Props): ReactElement {
+  const { t } = useTranslation();
+  const pictures = picks.filter(isVisual);
+  const files = picks.filter(pick => !isVisual(pick));
+  const alone = pictures.length === 1;
+  const remove = (pick: Chosen) => ({
+    icon: X,
+    label: t('media.remove', { name: pick.name }),
+    onPress: () => onRemove(pick),
+  });
+  return (
+    <View style={styles.list}>
+      {pictures.map((pick, index) => (
+        <View
+          key={pick.uri + index}
+          style={alone ? styles.alone : styles.picture}
+        >
+          <Tile
+            item={pick}
+            uri={pick.kind === 'photo' ? pick.uri : pick.poster?.uri}
+            disc={alone ? 52 : 30}
+            style={styles.tile}
+          />
+          <View style={styles.corner}>
+            <IconButton
+              {...remove(pick)}
+              color="white"
+              disc="veil"
+              discSize={26}
+              size={16}
+            />
+          </View>
+        </View>
+      ))}
+      {files.map((pick, index) => (
+        <View key={pick.uri + index} style={styles.file}>
+          <View style={styles.grow}>
+            <FileLabel name={pick.name} bytes={pick.size} />
+          </View>
+          <IconButton {...remove(pick)} color="quiet" size={18} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexDirection: 'row', flexWrap: 'wrap' },
+  picture: { width: '33.33%', aspectRatio: 1, padding: 3 },
+  alone: { width: '100%', height: 240, padding: 3 },
+  tile: { borderRadius: radius.toast },
+  corner: { position: 'absolute', top: 0, right: 0 },
+  file: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xs,
+  },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,92 @@
+import type { Attachment } from '@kith/protocol';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { VideoPlayer } from '../../services/device/VideoPlayer';
+import { radius, space } from '../../theme';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+interface Props {
+  item: Attachment;
+  autoPlay: boolean;
+  /** What the viewer's buttons take, above and below. */
+  margins: { paddingTop: number; paddingBottom: number };
+  onDownload(): void;
+}
+
+/** It lies over the gallery, whose gestures would swallow those of a player's controls. */
+export function ViewerVideo({
+  item,
+  autoPlay,
+  margins,
+  onDownload,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [state, setState] = useState<
+    'poster' | 'playing' | 'noCodec' | 'failed'
+  >(autoPlay ? 'playing' : 'poster');
+  const play = () => setState('playing');
+
+  if (state === 'playing') {
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.stage, margins]}>
+        <VideoPlayer
+          uri={item.url}
+          label={t('media.kinds.video')}
+          style={styles.player}
+          onUnsupported={() => setState('noCodec')}
+          onError={() => setState('failed')}
+        />
+      </View>
+    );
+  }
+  const noCodec = state === 'noCodec';
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.centre]}>
+      {state === 'poster' ? (
+        <IconButton
+          icon={Play}
+          filled
+          color="white"
+          disc="toast"
+          discSize={64}
+          size={28}
+          label={t('media.play')}
+          onPress={play}
+        />
+      ) : (
+        <View style={styles.notice}>
+          <Text role="alert" color="onToast" center>
+            {t(noCodec ? 'media.noCodec' : 'common.notLoaded')}
+          </Text>
+          <Button
+            title={t(noCodec ? 'media.download' : 'common.retry')}
+            onPress={noCodec ? onDownload : play}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  stage: { backgroundColor: colors.black },
+  player: { flex: 1 },
+  centre: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  notice: {
+    maxWidth: 280,
+    gap: space.lg,
+    padding: space.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.toast,
+  },
+}));
