@@ -3,7 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAppDispatch } from '../../hooks/redux';
 import { useCardForm } from '../../hooks/wallet/useCardForm';
+import { discardUpload } from '../../redux/features/media/mediaThunks';
 import { Choices } from '../personal/Choices';
 import { FormPhoto } from '../personal/FormPhoto';
 import { layout } from '../personal/layout';
@@ -16,6 +18,7 @@ import { ColourChoices } from './ColourChoices';
 
 export function CardForm({ card }: { card?: Card }): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [form, saving] = useCardForm(card);
   const [uploading, setUploading] = useState(false);
   const { control } = form;
@@ -25,8 +28,11 @@ export function CardForm({ card }: { card?: Card }): ReactElement {
   const bank = type.value === 'bank';
   function setType(next: CardType): void {
     type.onChange(next);
-    // The photo field deletes an unsaved upload as it leaves the screen.
-    if (next === 'bank') form.setValue('photoId', card?.photoId ?? null);
+    const picked = form.getValues('photoId');
+    if (next !== 'bank' || !picked || picked === card?.photoId) return;
+    // A photo is uploaded as soon as it is picked, and may show the number.
+    dispatch(discardUpload(picked));
+    form.setValue('photoId', card?.photoId ?? null);
   }
   return (
     <FormScreen title={t(card ? 'wallet.edit' : 'wallet.add')}>
