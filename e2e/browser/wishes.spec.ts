@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, test } from '../support/fixtures';
+import { answer, button, seen } from '../support/locators';
+import { pickPhoto } from '../support/pickPhoto';
+
+const add = (person, title: string, more = {}) =>
+  person.call('createWish', { body: { title, visibility: 'circle', ...more } });
+
+async function friendsWishes(kith, person): Promise<Page> {
+  const page = await kith.open(person, 'wishes');
+  await page.getByRole('tab', { name: "Friends' wishes" }).click();
+  return page;
+}
+
+test('check 8: the second to reserve sees "Already reserved", and the owner no name', async ({
+  kith,
+}) => {
+  const [ana, ben, cy] = await kith.family('Ana', 'Ben', 'Cy');
+  await add(ana, 'Kite', {
+    visibility: 'selected',
+    visibleTo: [ben.id, cy.id],
+  });
+  const anas = await kith.open(ana, 'wishes');
+  const bens = await friendsWishes(kith, ben);
+  const cys = await friendsWishes(kith, cy);
+  await expect(button(cys, 'Reserve')).toBeVisible();
+  await expectAccessible(cys);
+
+  // Cy taps before the news reaches him.
+  await cys.route('**/wishes/friends', route => route.abort());
+  await button(bens, 'Reserve').click();
+  await expect(seen(bens, 'Reserved by you')).toBeVisible();
+  await button(cys, 'Reserve').click();
+  await expect(seen(cys, 'Already reserved')).toBeVisible();
+
+  await expect(seen(anas, 'Reserved')).toBeVisible();
+  await expectAccessible(anas);
+  await button(anas, /Kite/).click();
+  await expect(seen(anas, '2 contacts can see it')).toBeVisible();
+  await expect(anas.getByText('Ben')).toHaveCount(0);
+
+  await button(bens, 'Cancel reservation').click();
+  await expect(seen(anas, 'Reserved')).toBeHidden();
+  await button(bens, 'Reserve').click();
+  await button(bens, 'Mark fulfilled').click();
+  await answer(bens, 'Mark fulfilled');
+  await expect(seen(anas, 'Fulfilled')).toBeVisible();
+});
+
+test('a wish keeps its price, photo and audience when saved, reopened and saved', async ({
+  kith,
+}) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben', 'Cy');
+  const page = await kith.open(ana, 'wishes');
+  await button(page, 'Add a wish').first().click();
+  await page.getByLabel('Title').fill('Kite');
+  await page.getByLabel('Link').fill('javascript:alert(1)');
+  await page.getByLabel('Price estimate').fill('49,90');
+  await page.getByLabel('Currency').fill('eur');
+  await pickPhoto(page, 'Photo');
+  await page.getByRole('radio', { name: 'Chosen contacts' }).click();
+  await button(page, 'Choose contacts').click();
+  await page.getByRole('checkbox', { name: 'Ben' }).click();
+  await button(page, 'Done').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('A link starts with http')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('Link').fill('shop.example/kite');
+  await button(page, 'Save').click();
+
+  await button(page, /Kite.*€49\.90/).click();
+  await expect(page.getByRole('link')).toHaveText('https://shop.example/kite');
+  await expectAccessible(page);
+  await button(page, 'Edit').click();
+  await expect(page.getByLabel('Price estimate')).toHaveValue('49.90');
+  await page.getByLabel('Note').fill('A red one');
+  await button(page, 'Back').click();
+  await answer(page, 'Cancel');
+  await button(page, 'Save').click();
+  await expect(page.getByLabel('Note')).toBeHidden();
+  const [wish] = (await ana.call('listMyWishes')).wishes;
+  expect(wish).toMatchObject({
+    note: 'A red one',
+    priceEstimate: '49.90',
+    visibleTo: [ben.id],
+  });
+  expect((await ben.fetch(wish.photoUrl)).status).toBe(200);
+});
