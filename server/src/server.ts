@@ -8,6 +8,7 @@ import { registerMessages } from './messages/routes';
 import type { Context } from './platform/context';
 import { readMeta } from './platform/database/meta';
 import { createHttp } from './platform/http/create';
+import { drainOnClose } from './platform/http/drain';
 import { type Api, createApi } from './platform/http/handle';
 import { serveWebApp } from './platform/http/webApp';
 import { serveMetrics } from './platform/metrics';
@@ -47,11 +48,6 @@ export async function serve(ctx: Context): Promise<string> {
   });
   await serveWebApp(http);
 
-  ctx.onClose(async () => {
-    io.engine.close();
-    // A kept-alive link whose call ends only now would otherwise stay open.
-    const closer = setInterval(() => http.server.closeIdleConnections(), 100);
-    await http.close().finally(() => clearInterval(closer));
-  });
+  drainOnClose(ctx, http);
   return http.listen({ host, port, backlog: 4096 });
 }

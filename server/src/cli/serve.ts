@@ -6,7 +6,6 @@ import { readAllowedNumbers } from '../accounts/admission';
 import { defaultConfig } from '../platform/config';
 import { openContext } from '../platform/context';
 import { STAND_IN_CODE } from '../platform/sms';
-import { serve as listen } from '../server';
 import { requireSafeToServe } from './safety';
 import { ALL_SETTINGS, givenSettings, withSettings } from './settings';
 
@@ -31,6 +30,8 @@ export const serve = withSettings(
     process.once('exit', () => rmSync(config.dataDir, { recursive: true }));
   }
 
+  // Loaded only now, so that the other commands start quickly.
+  const { serve: listen } = await import('../server');
   const ctx = await openContext(config);
   const url = await listen(ctx);
   let closing: Promise<void> | undefined;
