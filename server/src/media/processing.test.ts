@@ -123,7 +123,7 @@ test('what is damaged or no picture is refused, but goes as a file', async () =>
     jpeg.subarray(0, jpeg.length - 60),
     made.heic().subarray(0, -20),
     (await made.movie()).subarray(0, 30_000),
-    (await made.movie(50_000, true)).subarray(0, 30_000),
+    (await made.movie(50_000, { indexFirst: true })).subarray(0, 30_000),
     Buffer.from(
       '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
     ),

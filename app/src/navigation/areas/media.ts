@@ -1,3 +1,11 @@
-import type { Entries } from '../entry';
+import { type Entries, later } from '../entry';
 
-export const mediaScreens: Entries = {};
+export const mediaScreens: Entries = {
+  SharedMedia: {
+    component: later(
+      'SharedMediaScreen',
+      () => import('../../screens/media/SharedMediaScreen'),
+    ),
+    path: 'chat/:chatId/shared',
+  },
+};

@@ -91,10 +91,13 @@ const AVC_CONFIG = Buffer.from(
 );
 
 /**
- * Two seconds as a phone stores them: a MOV of 320 by 240 that is shown turned,
+ * A video as a phone stores it: a MOV of 320 by 240 that is shown turned,
  * with its place, and its index last. The frames are noise, as nothing decodes them.
  */
-export async function movie(bytes = 50_000, indexFirst = false) {
+export async function movie(
+  bytes = 50_000,
+  { frames = 50, indexFirst = false } = {},
+) {
   const output = new Output({
     format: new MovOutputFormat({ fastStart: indexFirst && 'in-memory' }),
     target: new BufferTarget(),
@@ -107,8 +110,8 @@ export async function movie(bytes = 50_000, indexFirst = false) {
   await output.start();
   const picture = { codec: 'avc1.42c00a', description: AVC_CONFIG };
   const sound = { codec: 'mp4a.40.2', description: Buffer.from([0x12, 0x08]) };
-  for (let frame = 0; frame < 50; frame++) {
-    const data = randomBytes(Math.floor(bytes / 50));
+  for (let frame = 0; frame < frames; frame++) {
+    const data = randomBytes(Math.floor(bytes / frames));
     data.writeUInt32BE(data.length - 4);
     data[4] = 0x65;
     await video.add(new EncodedPacket(data, 'key', frame / 25, 1 / 25), {

@@ -18,11 +18,12 @@ const slice = createSlice({
       state.viewing = payload;
     },
   },
-  selectors: { selectViewing: state => state.viewing },
 }).injectInto(rootReducer);
 
 export const { viewed } = slice.actions;
-export const { selectViewing } = slice.selectors;
+
+export const selectViewing = (state: object): Viewing | null =>
+  slice.selectSlice(state).viewing;
 
 /** Opens a photo or video among all those of the chat that are loaded. */
 export const viewInChat =

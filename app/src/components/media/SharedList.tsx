@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useChat } from '../../hooks/chats/useChat';
+import { type SharedEntry, useShared } from '../../hooks/media/useShared';
+import { useAppDispatch } from '../../hooks/redux';
+import { useWide } from '../../hooks/useWide';
+import { formatDate } from '../../i18n/format';
+import type { SharedKind } from '../../redux/features/media/sharedApi';
+import { viewed } from '../../redux/features/media/viewerSlice';
+import { Empty } from '../ui/Empty';
+import { Loaded } from '../ui/Loaded';
+import { Touch } from '../ui/Touch';
+import { SharedRow } from './SharedRow';
+import { Tile } from './Tile';
+
+const ICONS = { media: Images, files: FileText, links: Link };
+
+export function SharedList({
+  chatId,
+  kind,
+}: {
+  chatId: string;
+  kind: SharedKind;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const shared = useShared(chatId, kind);
+  const request = useChat(chatId)?.request ?? true;
+  const columns = useWide() ? 5 : 3;
+  const grid = kind === 'media';
+
+  function view(index: number) {
+    const items = shared.currentData?.flatMap(({ item }) => item ?? []) ?? [];
+    // In a request, not even the neighbours load unasked.
+    const alone = { items: items.slice(index, index + 1), index: 0 };
+    dispatch(viewed(request ? alone : { items, index }));
+  }
+
+  function draw({ item: entry, index }: { item: SharedEntry; index: number }) {
+    const { item, message } = entry;
+    if (!grid || !item) return <SharedRow entry={entry} />;
+    const label = `${t(`media.kinds.${item.kind}`)}, ${formatDate(message.createdAt)}`;
+    return (
+      <View style={styles.cell}>
+        <Touch label={label} style={styles.square} onPress={() => view(index)}>
+          <Tile
+            item={item}
+            uri={item.thumbnailUrl}
+            heldBackBytes={request ? item.sizeBytes : undefined}
+            disc={36}
+            style={styles.tile}
+          />
+        </Touch>
+      </View>
+    );
+  }
+
+  return (
+    <Loaded query={shared}>
+      {entries =>
+        entries.length === 0 ? (
+          <Empty
+            icon={ICONS[kind]}
+            title={t(`media.shared.none.${kind}`)}
+            text={t('media.shared.noneText')}
+          />
+        ) : (
+          <FlashList
+            data={entries}
+            renderItem={draw}
+            keyExtractor={entry => entry.key}
+            numColumns={grid ? columns : 1}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={grid ? styles.grid : undefined}
+            onEndReached={shared.loadMore}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: 13 },
+  cell: { padding: 3 },
+  square: { aspectRatio: 1 },
+  tile: { borderRadius: 10 },
+});
