@@ -8,6 +8,7 @@
     />
     <meta name="theme-color" content="#CC3E70" />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-512.png" />
     <title>Kith</title>
     <style>
       html,

@@ -38,7 +38,15 @@ export default defineConfig(({ mode }) => ({
         description: 'A private messenger for friends and family',
         theme_color: '#CC3E70',
         background_color: '#FFFFFF',
-        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+        icons: [
+          { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },
+          {
+            src: 'icon-512.png',
+            sizes: '512x512',
+            type: 'image/png',
+            purpose: 'any maskable',
+          },
+        ],
       },
       workbox: {
         globPatterns: ['**/*.{js,css,html,svg}'],
@@ -54,7 +62,9 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
     // 'use client' means nothing here.
-    rolldownOptions: { checks: { moduleLevelDirective: false } },
+    rolldownOptions: {
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
+    },
   },
   // `npm run web` takes everything outside /app/ from a `kith serve` beside it.
   server: {
