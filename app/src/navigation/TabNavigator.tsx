@@ -6,7 +6,7 @@ import { NewSignInStrip } from '../components/settings/NewSignInStrip';
 import { TabBar } from '../components/shell/TabBar';
 import { Empty } from '../components/ui/Empty';
 import { useWide } from '../hooks/useWide';
-import type { TabRoutes } from '../types/routes';
+import type { TabName, TabRoutes } from '../types/routes';
 import { screenLayout } from './screenLayout';
 import { tabs } from './screens';
 
@@ -21,10 +21,15 @@ export function TabNavigator(): ReactElement {
   const wide = useWide();
   return (
     <Tabs.Navigator
-      tabBar={props => (
+      tabBar={({ state, navigation }) => (
         <>
           <NewSignInStrip />
-          <TabBar {...props} />
+          {!wide && (
+            <TabBar
+              active={state.routeNames[state.index] as TabName}
+              onChoose={navigation.navigate}
+            />
+          )}
         </>
       )}
       screenOptions={{ headerShown: false }}

@@ -4,7 +4,7 @@ import { conversationScreens } from './areas/conversation';
 import { mediaScreens } from './areas/media';
 import { personalScreens } from './areas/personal';
 import { settingsScreens } from './areas/settings';
-import type { StackRoutes, TabName } from '../types/routes';
+import { type StackRoutes, TAB_NAMES, type TabName } from '../types/routes';
 import type { Entries, Entry } from './entry';
 
 /** Every screen of a signed-in user. */
@@ -17,15 +17,12 @@ export const screens: Entries = {
   ...settingsScreens,
 };
 
-const TAB_ORDER: string[] = ['Chats', 'Wishes', 'Goals', 'Circle', 'Wallet'];
-
 const all = Object.entries(screens);
 
-export const tabs = TAB_ORDER.flatMap(tab =>
+export const tabs = TAB_NAMES.flatMap(tab =>
   all.filter(([name]) => name === tab),
 ) as [TabName, Entry][];
 
-export const stacked = all.filter(([name]) => !TAB_ORDER.includes(name)) as [
-  keyof StackRoutes,
-  Entry,
-][];
+export const stacked = all.filter(
+  ([name]) => !TAB_NAMES.includes(name as TabName),
+) as [keyof StackRoutes, Entry][];

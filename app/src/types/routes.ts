@@ -10,7 +10,15 @@ import type { MediaRoutes } from './media';
 import type { PersonalRoutes } from './personal';
 import type { SettingsRoutes } from './settings';
 
-export type TabName = 'Chats' | 'Wishes' | 'Goals' | 'Circle' | 'Wallet';
+export const TAB_NAMES = [
+  'Chats',
+  'Wishes',
+  'Goals',
+  'Circle',
+  'Wallet',
+] as const;
+
+export type TabName = (typeof TAB_NAMES)[number];
 
 export type TabRoutes = Record<TabName, undefined>;
 

@@ -6,6 +6,7 @@ import { crashReports } from '../../services/device/crashReports';
 import { hideSplash } from '../../services/device/splash';
 import { makeStyles } from '../../context/ThemeContext';
 import { Empty } from '../ui/Empty';
+import { startOver } from './startOver';
 
 function Crashed({ onRetry }: { onRetry(): void }): ReactNode {
   return (
@@ -34,7 +35,11 @@ export class ErrorBoundary extends Component<PropsWithChildren> {
 
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
-    return <Crashed onRetry={() => this.setState({ crashed: false })} />;
+    return (
+      <Crashed
+        onRetry={() => startOver(() => this.setState({ crashed: false }))}
+      />
+    );
   }
 }
 

@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Gift from 'lucide-react-native/icons/gift';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Target from 'lucide-react-native/icons/target';
@@ -7,11 +6,12 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { usePersonalLists } from '../../hooks/personal/usePersonalLists';
 import { useAppSelector } from '../../hooks/redux';
 import { selectUnreadTotal } from '../../redux/features/chats/chatSelectors';
-import type { TabName } from '../../types/routes';
+import { TAB_NAMES, type TabName } from '../../types/routes';
 import { Badge } from '../ui/Badge';
 import { type Glyph, Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -25,13 +25,17 @@ const ICONS: Record<TabName, Glyph> = {
   Wallet,
 };
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+interface Props {
+  active: TabName;
+  onChoose(tab: TabName): void;
+  /** Upright at the left, on a wide window. */
+  rail?: boolean;
+}
+
+export function TabBar({ active, onChoose, rail }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { top, bottom, left } = useSafeAreaInsets();
   const unread = useAppSelector(selectUnreadTotal);
   const lost = usePersonalLists();
   const badges: Partial<Record<TabName, { count: number; label: string }>> = {
@@ -39,21 +43,26 @@ export function TabBar({
     Wishes: { count: lost, label: t('wishes.lostTab', { count: lost }) },
   };
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName;
-        const active = index === state.index;
-        const color = active ? 'pink' : 'idleTab';
+    <View
+      role="tablist"
+      style={
+        rail
+          ? [styles.rail, { paddingTop: top + 8, paddingLeft: left }]
+          : [styles.bar, { paddingBottom: bottom }]
+      }
+    >
+      {TAB_NAMES.map(name => {
+        const color = name === active ? 'pink' : 'idleTab';
         const { count = 0, label } = badges[name] ?? {};
         const title = t(`common.tabs.${name}`);
         return (
           <Touch
             key={name}
             role="tab"
-            aria-selected={active}
+            aria-selected={name === active}
             label={count ? label : title}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            onPress={() => onChoose(name)}
+            style={[styles.tab, rail ? styles.railTab : styles.barTab]}
           >
             <View>
               <Icon of={ICONS[name]} size={24} color={color} />
@@ -83,8 +92,15 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.canvas,
   },
+  rail: {
+    gap: 8,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.canvas,
+  },
+  barTab: { flex: 1 },
+  railTab: { width: 80 },
   tab: {
-    flex: 1,
     alignItems: 'center',
     gap: 3,
     paddingTop: 10,
