@@ -6,6 +6,9 @@ import {
 } from '../support/fixtures';
 import { button, chatRow, choose, fromRowMenu, shown } from './chatsControls';
 
+const spaced = (phone: string) =>
+  phone.replace(/(\d{3})(\d{3})(\d{4})$/, ' $1 $2 $3');
+
 test('a first chat starts from the picker', async ({ kith }) => {
   const [ana, ben] = await kith.family('Ana', 'Ben');
   const page = await kith.open(ana);
@@ -23,9 +26,9 @@ test('a first chat starts from the picker', async ({ kith }) => {
     .toBe('Hello Ben');
 
   await button(page, 'Back').click();
-  await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/Hello Ben, Sent/);
+  await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/Sent Hello Ben/);
   await ben.read((await ben.chats())[0].lastMessage);
-  await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/Hello Ben, Read/);
+  await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/Read Hello Ben/);
 });
 
 test('the 31st new chat in an hour says how long to wait', async ({ kith }) => {
@@ -60,7 +63,7 @@ test('the list follows messages, typing, pins and mutes', async ({ kith }) => {
   await fromRowMenu(page, 'Ben', 'Pin');
   await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/Pinned/);
   await cy.say(withCy, 'third');
-  await expect(chatRow(page, 'Cy')).toHaveAccessibleName(/third, 2 unread/);
+  await expect(chatRow(page, 'Cy')).toHaveAccessibleName(/third 2 unread/);
   expect(await isAbove('Ben', 'Cy')).toBe(true);
 
   await fromRowMenu(page, 'Cy', 'Mute');
@@ -107,7 +110,7 @@ test('a chat whose newest unread message is hidden still ends up read', async ({
   const { id } = await ben.say(chat, 'hidden');
   await ana.call('deleteMessage', { params: { id } });
   const page = await kith.open(ana);
-  await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/kept, 1 unread/);
+  await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/kept 1 unread/);
   await chatRow(page, 'Ben').click();
   await expect.poll(async () => (await ana.chat(chat)).unreadCount).toBe(0);
   await page.goto('./');
@@ -125,7 +128,7 @@ test('a message queued for a group that is lost keeps its text and says why', as
   await page.keyboard.press('Enter');
   await button(page, 'Back').click();
   await expect(chatRow(page, 'Picnic')).toHaveAccessibleName(
-    /cake, Waiting to send/,
+    /Waiting to send I will bring cake/,
   );
   await ana.call('removeMember', { params: { id: group.id, userId: cy.id } });
   await page.context().setOffline(false);
@@ -150,7 +153,7 @@ test("a stranger's message waits in Requests until it is accepted", async ({
     page.getByRole('tab', { name: 'Chats', exact: true }),
   ).toBeVisible();
   await button(page, /^Requests/).click();
-  await expect(shown(page, max.phone)).toBeVisible();
+  await expect(shown(page, spaced(max.phone))).toBeVisible();
   await expect(shown(page, /Your Circle also sees your wishes/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Accept').click();
@@ -196,10 +199,10 @@ test('a profile shows a number only from the Circle, and blocks and unblocks', a
   await ben.group('Picnic', [ana, cy]);
   const page = await kith.open(ana, `person/${cy.id}`);
   await expect(shown(page, /^Not in your Circle/)).toBeVisible();
-  await expect(page.getByText(cy.phone)).toBeHidden();
+  await expect(page.getByText(spaced(cy.phone))).toBeHidden();
 
   await page.goto(`./person/${ben.id}`);
-  await expect(shown(page, ben.phone)).toBeVisible();
+  await expect(shown(page, spaced(ben.phone))).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Block').click();
   await choose(page, 'Block');

@@ -7,9 +7,9 @@ export const button = (page: Page, name: string | RegExp) =>
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 
-/** A row's label is its title, then the rest after a comma. */
+/** A row's name starts with its title, and ends with its time, preview and marks. */
 export const chatRow = (page: Page, title: string) =>
-  button(page, new RegExp(`^${title}, `));
+  button(page, new RegExp(`^${title} .*\\d:\\d`)).first();
 
 /** Presses a button of the open sheet or question. */
 export const choose = (page: Page, name: string) =>

@@ -4,6 +4,7 @@ export const groups = words(
   {
     newGroup: 'New group',
     next: 'Next ({{count}})',
+    choose: 'Choose people from your Circle',
     skip: 'Continue without members',
     name: 'Group name',
     photo: 'Group photo',
@@ -79,6 +80,7 @@ export const groups = words(
   {
     newGroup: 'Nuevo grupo',
     next: 'Siguiente ({{count}})',
+    choose: 'Elige a personas de tu Círculo',
     skip: 'Continuar sin miembros',
     name: 'Nombre del grupo',
     photo: 'Foto del grupo',

@@ -2,7 +2,7 @@ import { type Chat, lastActiveAt } from '@kith/protocol';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { memo, type ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChat } from '../../hooks/chats/useChat';
@@ -11,7 +11,6 @@ import { useChatPreview } from '../../hooks/chats/useChatPreview';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useChatBeside } from '../../hooks/useChatBeside';
 import { formatNumber, formatWhen } from '../../i18n/format';
-import { space } from '../../theme';
 import { Avatar } from '../ui/Avatar';
 import { Badge, Tag } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -22,6 +21,18 @@ import { StatusMark } from './StatusMark';
 interface Handlers {
   onOpen(chatId: string): void;
   onMenu?(chatId: string): void;
+}
+
+/** An icon or a count, whose label becomes part of the row's name. */
+function Mark({
+  label,
+  children,
+}: PropsWithChildren<{ label: string }>): ReactElement {
+  return (
+    <View role="img" aria-label={label}>
+      {children}
+    </View>
+  );
 }
 
 function Summary({
@@ -36,22 +47,10 @@ function Summary({
   const selected = useChatBeside() === chat.id;
   const { id, unreadCount, applicantCount, pinned } = chat;
   const unread = unreadCount > 0;
-  const when = formatWhen(lastActiveAt(chat));
-  // It starts with the words in view, in their order, so that voice control finds the row.
-  const label = [
-    title,
-    when,
-    kind === 'draft' ? `${t('chats.row.draft')} ${text}` : text,
-    unread && t('chats.row.unread', { count: unreadCount }),
-    status && t(`chats.status.${status}`),
-    pinned && t('chats.row.pinned'),
-    muted && t('chats.row.muted'),
-    applicantCount > 0 && t('chats.row.applicants', { count: applicantCount }),
-  ];
+  const calm = muted || chat.request;
 
   return (
     <ListLine
-      label={label.filter(Boolean).join(', ')}
       aria-current={selected || undefined}
       selected={selected}
       onPress={() => onOpen(id)}
@@ -60,15 +59,27 @@ function Summary({
       title={title}
       corner={
         <>
-          {muted && <Icon of={BellOff} size={12} color="quiet" />}
-          {pinned && <Icon of={Pin} size={12} color="quiet" />}
-          <Text variant="time" color={unread && !muted ? 'pink' : 'quiet'}>
-            {when}
+          {muted && (
+            <Mark label={t('chats.row.muted')}>
+              <Icon of={BellOff} size={12} color="quiet" />
+            </Mark>
+          )}
+          {pinned && (
+            <Mark label={t('chats.row.pinned')}>
+              <Icon of={Pin} size={12} color="quiet" />
+            </Mark>
+          )}
+          <Text variant="time" color={unread && !calm ? 'pink' : 'quiet'}>
+            {formatWhen(lastActiveAt(chat))}
           </Text>
         </>
       }
     >
-      {status && <StatusMark status={status} size={14} />}
+      {status && (
+        <Mark label={t(`chats.status.${status}`)}>
+          <StatusMark status={status} size={14} />
+        </Mark>
+      )}
       {kind === 'draft' && (
         <Text variant="preview" color="pink">
           {t('chats.row.draft')}
@@ -82,13 +93,16 @@ function Summary({
       >
         {text}
       </Text>
-      <View aria-hidden style={styles.counts}>
-        {' '}
-        {applicantCount > 0 && (
+      {applicantCount > 0 && (
+        <Mark label={t('chats.row.applicants', { count: applicantCount })}>
           <Tag icon={UserPlus} title={formatNumber(applicantCount)} />
-        )}
-        <Badge count={unreadCount} muted={muted || chat.request} />
-      </View>
+        </Mark>
+      )}
+      {unread && (
+        <Mark label={t('chats.row.unread', { count: unreadCount })}>
+          <Badge count={unreadCount} muted={calm} />
+        </Mark>
+      )}
     </ListLine>
   );
 }
@@ -104,6 +118,5 @@ export const ChatRow = memo(function ChatRow({
 
 const styles = StyleSheet.create({
   preview: { flex: 1, textAlign: 'left' },
-  counts: { flexDirection: 'row', gap: space.xs },
   unread: { fontWeight: '500' },
 });

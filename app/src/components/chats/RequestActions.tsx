@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRequest } from '../../hooks/chats/useRequest';
 import { space } from '../../theme';
+import { formatPhone } from '../../utils/formatPhone';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -19,7 +20,7 @@ export function RequestActions({ chat }: { chat: Chat }): ReactElement {
     <View style={styles.panel}>
       {peer?.phone ? (
         <Text variant="rowTitle" selectable style={styles.number}>
-          {peer.phone}
+          {formatPhone(peer.phone)}
         </Text>
       ) : null}
       <Text variant="preview" color="quiet">

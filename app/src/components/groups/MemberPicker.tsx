@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useNameOf } from '../../hooks/circle/useShownName';
-import { space } from '../../theme';
+import { space, TOUCH } from '../../theme';
 import { ContactPicker } from '../circle/ContactPicker';
 import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
 
 interface Props {
   chosen: string[];
@@ -33,25 +34,26 @@ export function MemberPicker({
     );
   return (
     <>
-      {chosen.length > 0 && (
-        <ScrollView
-          ref={chips}
-          style={styles.tray}
-          contentContainerStyle={styles.chips}
-          keyboardShouldPersistTaps="handled"
-          onContentSizeChange={() => chips.current?.scrollToEnd()}
-        >
-          {chosen.map(id => (
-            <Chip
-              key={id}
-              icon={X}
-              title={nameOf(id)}
-              label={t('groups.unchoose', { name: nameOf(id) })}
-              onPress={() => toggle(id)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        ref={chips}
+        style={styles.tray}
+        contentContainerStyle={styles.chips}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={() => chips.current?.scrollToEnd()}
+      >
+        {chosen.length === 0 && <Text color="quiet">{t('groups.choose')}</Text>}
+        {chosen.map(id => (
+          <Chip
+            key={id}
+            icon={X}
+            title={nameOf(id)}
+            label={t('groups.unchoose', { name: nameOf(id) })}
+            onPress={() => toggle(id)}
+          />
+        ))}
+      </ScrollView>
       <ContactPicker
         chosen={chosen}
         except={except}
@@ -63,10 +65,11 @@ export function MemberPicker({
 }
 
 const useStyles = makeStyles(colors => ({
-  tray: { flexGrow: 0, maxHeight: 112 },
+  // Always one line tall, so that a tick never moves the list under the finger.
+  tray: { flexGrow: 0, flexShrink: 0 },
   chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: TOUCH + space.xs,
     columnGap: space.sm,
     paddingHorizontal: space.xl,
     paddingTop: space.xs,

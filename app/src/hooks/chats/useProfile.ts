@@ -1,6 +1,7 @@
 import type { Chat, Person } from '@kith/protocol';
 import { selectDirectChatId } from '../../redux/features/chats/chatSelectors';
 import { selectBlockedIds } from '../../redux/features/session/sessionSelectors';
+import { formatPhone } from '../../utils/formatPhone';
 import { useContacts } from '../circle/useContacts';
 import { useShownName } from '../circle/useShownName';
 import { useAppSelector } from '../redux';
@@ -30,7 +31,7 @@ export function useProfile(userId: string): Profile {
   return {
     person,
     name: useShownName(userId, person),
-    phone: contact?.phone,
+    phone: contact && formatPhone(contact.phone),
     chat,
     blocked: useAppSelector(state => selectBlockedIds(state).includes(userId)),
   };

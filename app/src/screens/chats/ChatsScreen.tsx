@@ -20,13 +20,6 @@ import {
   selectChatsLoaded,
 } from '../../redux/features/chats/chatSelectors';
 
-const ABOVE_CHATS = (
-  <>
-    <StrandedSends />
-    <RequestsRow />
-  </>
-);
-
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -66,8 +59,17 @@ export function ChatsScreen(): ReactElement {
     >
       <SearchPill onPress={() => navigation.navigate('Search', {})} />
       <ConnectionStrip />
-      {ids.length > 0 && <NotificationOffer />}
-      <ChatList ids={ids} header={ABOVE_CHATS} empty={empty} />
+      <ChatList
+        ids={ids}
+        header={
+          <>
+            {ids.length > 0 && <NotificationOffer />}
+            <StrandedSends />
+            <RequestsRow />
+          </>
+        }
+        empty={empty}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { splitAtMatch } from '@kith/protocol';
 
 /** Few enough that the match shows on a narrow screen, even in wide characters. */
-const LEAD = 16;
+const LEAD = 20;
 const TAIL = 160;
 
 interface Excerpt {
