@@ -4,8 +4,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { succeeds } from '../../hooks/chats/succeeds';
+import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { space } from '../../theme';
 import { ChatAvatar } from '../chats/ChatAvatar';
+import { PhotoField } from '../media/PhotoField';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
@@ -16,6 +19,7 @@ export function GroupHeading({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [renaming, setRenaming] = useState(false);
+  const [update] = groupsApi.useUpdateGroupMutation();
   const admin = chat.role === 'admin';
   const name = (
     <Text variant="name" center style={styles.name}>
@@ -39,7 +43,23 @@ export function GroupHeading({ chat }: { chat: Chat }): ReactElement {
   );
   return (
     <View style={styles.heading}>
-      <ChatAvatar chat={chat} size={96} />
+      {admin ? (
+        <PhotoField
+          label={t('groups.photo')}
+          shape="round"
+          url={chat.photoUrl}
+          onChange={photo =>
+            succeeds(
+              update({
+                params: { id: chat.id },
+                body: { photoId: photo?.id ?? null },
+              }),
+            )
+          }
+        />
+      ) : (
+        <ChatAvatar chat={chat} size={96} />
+      )}
       {admin ? editableName : name}
       <Text variant="preview" color="quiet">
         {t('groups.size', {

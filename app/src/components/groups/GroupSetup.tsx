@@ -4,6 +4,7 @@ import { useNameOf } from '../../hooks/circle/useShownName';
 import type { NewGroup } from '../../hooks/groups/useNewGroup';
 import { errorText } from '../../i18n/errorText';
 import { listNames } from '../../utils/wordMessage';
+import { PhotoField } from '../media/PhotoField';
 import { Button } from '../ui/Button';
 import { ErrorLine } from '../ui/Field';
 import { FormField } from '../ui/FormField';
@@ -12,15 +13,21 @@ import { Text } from '../ui/Text';
 export function GroupSetup({ group }: { group: NewGroup }): ReactElement {
   const { t } = useTranslation();
   const nameOf = useNameOf();
-  const [uploading] = useState(false);
-  const { form, memberIds, create, busy, error } = group;
+  const [uploading, setUploading] = useState(false);
+  const { form, memberIds, photo, setPhoto, create, busy, error } = group;
   const names = listNames(
     t,
     memberIds.map(id => nameOf(id)),
   );
   return (
     <>
-      
+      <PhotoField
+        label={t('groups.photo')}
+        shape="round"
+        url={photo?.thumbnailUrl ?? null}
+        onChange={setPhoto}
+        onBusyChange={setUploading}
+      />
       <FormField
         autoFocus
         control={form.control}
