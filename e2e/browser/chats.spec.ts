@@ -211,3 +211,22 @@ test('a profile shows a number only from the Circle, and blocks and unblocks', a
   await expect(button(page, 'Block')).toBeVisible();
   expect((await ana.call('listBlocks')).people).toEqual([]);
 });
+
+test('a wide window marks the open chat, and Back skips those opened before', async ({
+  kith,
+}) => {
+  const [ana, ben, cy] = await kith.family('Ana', 'Ben', 'Cy');
+  await ben.say(await ben.direct(ana), 'from Ben');
+  await cy.say(await cy.direct(ana), 'from Cy');
+  const page = await kith.open(ana, '', {
+    viewport: { width: 1280, height: 800 },
+  });
+  await chatRow(page, 'Ben').click();
+  await page.getByRole('textbox').fill('half a thought');
+  await chatRow(page, 'Cy').click();
+  await expect(chatRow(page, 'Cy')).toHaveAttribute('aria-current', 'true');
+  await expect(chatRow(page, 'Ben')).not.toHaveAttribute('aria-current');
+  await expect(chatRow(page, 'Ben')).toContainText('Draft:half a thought');
+  await page.goBack();
+  await expect(shown(page, 'Choose a chat')).toBeVisible();
+});

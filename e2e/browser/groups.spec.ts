@@ -13,8 +13,9 @@ test('a group is made in two steps, and going back loses nothing', async ({
   const [ana, ben] = await kith.family('Ana', 'Ben', 'Cy', 'Di');
   const [page, bens] = [await kith.open(ana, 'new-chat'), await kith.open(ben)];
   await button(page, 'New group').click();
-  for (const name of ['Ben', 'Cy', 'Di'])
+  for (const name of ['Ben', 'Cy', 'Di']) {
     await page.getByRole('checkbox', { name }).click();
+  }
   await button(page, 'Remove Di').click();
   await expectAccessible(page);
   await button(page, 'Next (2)').click();

@@ -27,8 +27,9 @@ export function listNames(
 ): string {
   const shown = names.slice(0, NAMED);
   const count = total - shown.length;
-  if (count > 0)
+  if (count > 0) {
     return t('chats.names.more', { names: shown.join(', '), count });
+  }
   const last = shown.pop() ?? '';
   return shown.length > 0
     ? t('chats.names.and', { names: shown.join(', '), last })
@@ -66,14 +67,16 @@ export function wordMessage(message: Wordable, voice: Voice): string {
   const { t } = voice;
   const { notice, senderId, deleted, attachments, wishId } = message;
   if (notice && senderId) return wordNotice(notice, senderId, voice);
-  if (deleted)
+  if (deleted) {
     return t(
       deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted',
     );
+  }
 
   const text = message.text?.replace(/\s+/g, ' ').trim() ?? '';
-  if (wishId)
+  if (wishId) {
     return `${MARKS.wish} ${text || (voice.wishText ?? t('chats.content.wish'))}`;
+  }
   const [first] = attachments;
   if (!first) return text;
   const count = attachments.length;

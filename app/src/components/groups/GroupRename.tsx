@@ -23,8 +23,9 @@ export function GroupRename({
   useKeepEdits(formState.isDirty);
   const save = handleSubmit(async body => {
     const same = body.title === chat.title;
-    if (same || (await succeeds(update({ params: { id: chat.id }, body }))))
+    if (same || (await succeeds(update({ params: { id: chat.id }, body })))) {
       onDone();
+    }
   });
   return (
     <View style={styles.form}>

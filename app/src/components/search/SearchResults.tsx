@@ -19,13 +19,14 @@ import { MessageResult } from './MessageResult';
 /** What follows the results so far: more on their way, a failure, or word that there are none. */
 function Footer({ search }: { search: MessageSearch }): ReactElement | null {
   const { t } = useTranslation();
-  if (search.loading)
+  if (search.loading) {
     return (
       <ActivityIndicator
         aria-label={t('common.loading')}
         style={styles.footer}
       />
     );
+  }
   if (search.error) {
     return (
       <NoticeStrip

@@ -54,8 +54,9 @@ export function useChatPreview(chat: Chat): Preview {
         : t('chats.row.typing'),
     };
   }
-  if (draft && !unsent?.error && chat.unreadCount === 0)
+  if (draft && !unsent?.error && chat.unreadCount === 0) {
     return { kind: 'draft', text: draft };
+  }
 
   const kind = 'message';
   if (unsent) return { kind, text, status: unsent.error ? 'failed' : 'queued' };

@@ -1,5 +1,8 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+} from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 import { selectDirectChatId } from '../../redux/features/chats/chatSelectors';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { toastError } from '../prompts';
@@ -7,28 +10,27 @@ import { useAppStore } from '../redux';
 
 /** Opens a chat straight over the tabs, so that Back leads to the list and not to a picker. */
 export function useOpenChat(): (chatId: string) => void {
-  const navigation = useNavigation();
+  // Not useNavigation: beside a wide window's screens, the list belongs to no navigator.
+  const root = useContext(NavigationContainerRefContext);
   return useCallback(
     chatId => {
-      const stack = navigation.getParent() ?? navigation;
-      stack.dispatch(state => {
-        const [first] = state.routes;
-        const tabs = first?.name === 'Tabs' ? first : { name: 'Tabs' };
-        const open = state.routes.find(
-          ({ name, params }) =>
-            name === 'Conversation' &&
-            (params as { chatId: string }).chatId === chatId,
-        );
-        return CommonActions.reset({
-          index: 1,
-          routes: [
-            tabs,
-            open ?? { name: 'Conversation', params: { chatId } },
-          ] as never,
-        });
+      if (!root) return;
+      const { key, routes } = root.getRootState();
+      const tabs = routes.find(({ name }) => name === 'Tabs') ?? {
+        name: 'Tabs',
+      };
+      const chat = routes.find(
+        ({ name, params }) =>
+          name === 'Conversation' &&
+          (params as { chatId: string }).chatId === chatId,
+      ) ?? { name: 'Conversation', params: { chatId } };
+      const reset = CommonActions.reset({
+        index: 1,
+        routes: [tabs, chat] as never,
       });
+      root.dispatch({ ...reset, target: key });
     },
-    [navigation],
+    [root],
   );
 }
 

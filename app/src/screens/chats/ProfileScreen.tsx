@@ -27,8 +27,9 @@ function Profile({ userId }: { userId: string }): ReactElement {
   const { destructive, ...block } = useBlockAction(userId, name);
   const [adding, setAdding] = useState(false);
   if (person === undefined) return <Skeleton />;
-  if (person === null)
+  if (person === null) {
     return <Empty icon={UserX} title={t('chats.person.unknown')} />;
+  }
 
   const accepted = chat?.request === false ? chat : undefined;
   const stranger = !phone && !person.deleted;
