@@ -137,12 +137,14 @@ export async function dump(database) {
   return tables;
 }
 
-/** The files under a folder whose bytes hold any of these texts. */
-export const filesHolding = (folder: string, ...texts: string[]) =>
+export const filesIn = (folder: string) =>
   readdirSync(folder, { recursive: true, withFileTypes: true })
     .filter(entry => entry.isFile())
-    .map(entry => join(entry.parentPath, entry.name))
-    .filter(file => {
-      const bytes = readFileSync(file);
-      return texts.some(text => bytes.includes(text));
-    });
+    .map(entry => join(entry.parentPath, entry.name));
+
+/** The files under a folder whose bytes hold any of these texts. */
+export const filesHolding = (folder: string, ...texts: string[]) =>
+  filesIn(folder).filter(file => {
+    const bytes = readFileSync(file);
+    return texts.some(text => bytes.includes(text));
+  });
