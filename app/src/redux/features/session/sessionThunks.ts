@@ -1,5 +1,3 @@
-import { addAppListener } from '../../listeners';
-import { accountCleared } from '../../events';
 import type { AppThunk } from '../../thunk';
 
 type Step = AppThunk<Promise<void>>;
@@ -25,11 +23,3 @@ export const signOut = (): Step => (_dispatch, _getState, engine) =>
 
 export const deleteAccount = (): Step => (_dispatch, _getState, engine) =>
   engine.deleteAccount();
-
-/** Runs each time an account leaves this device. Answers a function that stops it. */
-export const onWipe =
-  (wipe: () => void | Promise<void>): AppThunk<() => void> =>
-  dispatch =>
-    dispatch(
-      addAppListener({ actionCreator: accountCleared, effect: () => wipe() }),
-    ) as unknown as () => void;
