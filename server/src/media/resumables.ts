@@ -68,7 +68,8 @@ export function appendPart(
     if (size === 0) return start;
     const key = `${randomUUID()}.part`;
     await loosenBlobs(ctx.db, [key], upload.expires_at);
-    await ctx.blobs.put(key, file);
+    // The sender still has it, and a part that is lost only starts the upload afresh.
+    await ctx.blobs.put(key, file, { expendable: true });
     const counted = await transact(ctx, async ({ db }) => {
       const { numUpdatedRows } = await db
         .updateTable('resumables')

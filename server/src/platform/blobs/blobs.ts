@@ -10,8 +10,15 @@ export interface ByteRange {
 export interface Blobs {
   /** A local folder for files on their way in. */
   scratchDir: string;
-  /** Stores a file of `scratchDir`, which it may move. Once it answers, a crash loses nothing. */
-  put(key: string, file: string): Promise<void>;
+  /**
+   * Stores a file of `scratchDir`, which it may move. Once it answers, a power
+   * cut loses nothing, unless the blob is `expendable`.
+   */
+  put(
+    key: string,
+    file: string,
+    options?: { expendable: boolean },
+  ): Promise<void>;
   /** Answers null when there is no such blob. */
   read(key: string, range?: ByteRange): Promise<Readable | null>;
   /** A blob that is already gone is fine. */

@@ -20,15 +20,16 @@ export function folderBlobs(root: string): Blobs {
   return {
     // On the same disk, so that storing a file is a rename.
     scratchDir: join(root, SCRATCH),
-    async put(key, file) {
+    async put(key, file, options) {
       const path = pathOf(key);
       const shelf = dirname(path);
-      await sync(file);
+      const durable = !options?.expendable;
+      if (durable) await sync(file);
       if (await mkdir(shelf, { recursive: true, mode: 0o700 })) {
         await sync(root);
       }
       await rename(file, path);
-      await sync(shelf);
+      if (durable) await sync(shelf);
     },
     async read(key, range) {
       const handle = await open(pathOf(key)).catch(unlessMissing);
