@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useOpenChat } from '../../hooks/chats/useOpenChat';
-import { useAppDispatch } from '../../hooks/redux';
+import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { toastError } from '../../hooks/prompts';
 import { syncNow } from '../../redux/features/connection/connectionThunks';
 import { ChatRow } from './ChatRow';
@@ -23,11 +23,13 @@ export function ChatList({ ids, header, empty }: Props): ReactElement {
   const [refreshing, setRefreshing] = useState(false);
   const [menu, setMenu] = useState<ChatMenu | null>(null);
   const openMenu = useCallback((chatId: string) => setMenu({ chatId }), []);
+  // Checked at each change in the store, so that after midnight a time becomes "Yesterday".
+  const day = useAppSelector(() => new Date().getDate());
   const renderItem = useCallback(
     ({ item }: { item: string }) => (
-      <ChatRow chatId={item} onOpen={openChat} onMenu={openMenu} />
+      <ChatRow key={day} chatId={item} onOpen={openChat} onMenu={openMenu} />
     ),
-    [openChat, openMenu],
+    [day, openChat, openMenu],
   );
 
   async function refresh(): Promise<void> {
