@@ -15,7 +15,7 @@ import { useNames } from './useNames';
 
 export type SendStatus = Tick | 'queued' | 'failed';
 
-export interface Preview {
+interface Preview {
   kind: 'typing' | 'draft' | 'message';
   text: string;
   /** For the user's own message. */
