@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { button, chatRow, shown } from './chatsControls';
+import { chatRow } from '../support/chatList';
+import { button, seen } from '../support/locators';
 
 test('check 7: "pic" finds the picnic, and opens the chat there', async ({
   kith,
@@ -18,7 +19,7 @@ test('check 7: "pic" finds the picnic, and opens the chat there', async ({
   await expectAccessible(page);
   await result.click();
   await expect(page).toHaveURL(/\/chat\//);
-  await expect(shown(page, 'Who is coming to the picnic?')).toBeInViewport();
+  await expect(seen(page, 'Who is coming to the picnic?')).toBeInViewport();
 });
 
 test('a match is found and made bold in any script', async ({ kith }) => {
@@ -34,7 +35,7 @@ test('a match is found and made bold in any script', async ({ kith }) => {
   const page = await kith.open(ana, 'search');
   for (const [query, , match] of cases) {
     await page.getByRole('searchbox').fill(query);
-    await expect(shown(page, match)).toHaveCSS('font-weight', '700');
+    await expect(seen(page, match)).toHaveCSS('font-weight', '700');
     await expect(button(page, /^Ben/)).toHaveCount(1);
   }
 });
@@ -54,7 +55,7 @@ test('search pages, keeps to one chat, finds titles and says what is wrong', asy
   const page = await kith.open(ana, 'search');
   const box = page.getByRole('searchbox');
   await box.fill('c');
-  await expect(shown(page, /^Type at least 2 characters/)).toBeVisible();
+  await expect(seen(page, /^Type at least 2 characters/)).toBeVisible();
   await box.fill('cake');
   await expect(chatRow(page, 'Cake club')).toBeVisible();
   await page.mouse.move(200, 500);
@@ -67,11 +68,11 @@ test('search pages, keeps to one chat, finds titles and says what is wrong', asy
   await box.fill('cake');
   await expect(button(page, /cake/)).toHaveText([/the oldest cake/]);
   await box.fill('scone');
-  await expect(shown(page, 'No results')).toBeVisible();
+  await expect(seen(page, 'No results')).toBeVisible();
 
   await page.context().setOffline(true);
   await box.fill('oldest');
-  await expect(shown(page, 'You are offline')).toBeVisible();
+  await expect(seen(page, 'You are offline')).toBeVisible();
   await page.context().setOffline(false);
   await expect(button(page, /the oldest/)).toBeVisible();
 });
