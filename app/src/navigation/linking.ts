@@ -11,6 +11,10 @@ const pathsOf = (entries: [string, Entry][]): object =>
     entries.map(([name, { path, parse }]) => [name, { path, parse }]),
   );
 
+const home = () => ({
+  routes: [{ name: 'Tabs', state: { routes: [{ name: 'Chats' }] } }],
+});
+
 /** Screens by address. Right after a sign-in the app opens on Chats, unless an invitation led here. */
 export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
   let arriving = justSignedIn;
@@ -24,7 +28,8 @@ export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
     getStateFromPath(path, config) {
       const stale = arriving && !path.includes('/join/');
       arriving = false;
-      return stale ? undefined : getStateFromPath(path, config);
+      // React Navigation finds nothing at the bare /app/, and Back throws on nothing.
+      return (!stale && getStateFromPath(path, config)) || home();
     },
   };
 }
