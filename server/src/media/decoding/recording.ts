@@ -1,7 +1,5 @@
 import {
   Conversion,
-  FilePathSource,
-  FilePathTarget,
   Input,
   type InputTrack,
   MATROSKA,
@@ -15,21 +13,22 @@ import {
   WEBM,
   WebMOutputFormat,
 } from 'mediabunny';
+import { open } from 'node:fs/promises';
 import { requireWholeBoxes } from './boxes';
+import { sourceOf, targetOf } from './files';
 import { type Decoded, type DecodeTask, TooManyPixels } from './task';
 
 const MAX_VIDEO_SIDE = 16_384;
 const MAX_DURATION_MS = 2 ** 31 - 1;
 /** The index of a video is held in memory. This is over four hours at 60 frames a second. */
 const MAX_PACKETS = 1_000_000;
-const BUFFER_BYTES = 1024 * 1024;
 
 /** The index goes first, so that playing can start before the rest has loaded. */
 const mp4 = (): OutputFormat => new Mp4OutputFormat({ fastStart: 'reserve' });
 
-const openInput = (file: string): Input =>
+const openInput = (fd: number): Input =>
   new Input({
-    source: new FilePathSource(file, { maxCacheSize: 2 * BUFFER_BYTES }),
+    source: sourceOf(fd),
     formats: [MP4, QTFF, WEBM, MATROSKA, MP3],
   });
 
@@ -49,13 +48,13 @@ async function packetsOf(track: InputTrack | null): Promise<number> {
 async function repack(
   input: Input,
   format: OutputFormat,
-  target: string,
+  target: number,
 ): Promise<number> {
   const video = await input.getPrimaryVideoTrack();
   const audio = await input.getPrimaryAudioTrack();
   const output = new Output({
     format,
-    target: new FilePathTarget(target, { chunkSize: BUFFER_BYTES }),
+    target: targetOf(target),
   });
   const conversion = await Conversion.init({
     input,
@@ -80,7 +79,7 @@ async function repack(
   return durationMs;
 }
 
-async function cleanVideo(input: Input, target: string): Promise<Decoded> {
+async function cleanVideo(input: Input, target: number): Promise<Decoded> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw new Error('No picture in the file');
   const width = Math.round(await track.getDisplayWidth());
@@ -98,7 +97,7 @@ async function cleanVideo(input: Input, target: string): Promise<Decoded> {
 }
 
 /** AAC from phones and MP3 from browsers: what every device plays. */
-async function cleanVoice(input: Input, target: string): Promise<Decoded> {
+async function cleanVoice(input: Input, target: number): Promise<Decoded> {
   const codec = await (await input.getPrimaryAudioTrack())?.getCodec();
   if (await input.getPrimaryVideoTrack()) throw new Error('Not only sound');
   if (codec === 'aac') {
@@ -112,7 +111,14 @@ async function cleanVoice(input: Input, target: string): Promise<Decoded> {
 
 export async function cleanRecording(task: DecodeTask): Promise<Decoded> {
   await requireWholeBoxes(task.source);
-  const input = openInput(task.source);
   const clean = task.kind === 'voice' ? cleanVoice : cleanVideo;
-  return clean(input, task.target).finally(() => input.dispose());
+  const source = await open(task.source);
+  const input = openInput(source.fd);
+  try {
+    const target = await open(task.target, 'w+');
+    return await clean(input, target.fd).finally(() => target.close());
+  } finally {
+    input.dispose();
+    await source.close();
+  }
 }
