@@ -14,7 +14,8 @@ export function openWriter(ctx: Context): Writer {
   if (ctx.dialect !== 'sqlite' || ctx.config.standIn) {
     return async sends => ({ acks: await settleSends(ctx, sends), events: [] });
   }
-  const thread = openWorkers<Task, Settled>('settle', 1, ctx.config, {
+  const thread = openWorkers<Task, Settled>('settle', 1, {
+    workerData: ctx.config,
     minThreads: 1,
   });
   ctx.onClose(() => thread.destroy());

@@ -1,18 +1,19 @@
 import { Piscina } from 'piscina';
 import { distPath } from './dist';
 
-/** Threads that run the built NAME.worker.ts. Beyond `minThreads`, they start on demand and end when idle. */
+type Options = NonNullable<ConstructorParameters<typeof Piscina>[0]>;
+
+/** Threads that run the built NAME.worker.ts. By default they start on demand and end when idle. */
 export function openWorkers<Task, Result>(
   name: string,
   maxThreads: number,
-  workerData?: unknown,
-  { minThreads = 0 } = {},
+  options: Pick<Options, 'workerData' | 'minThreads' | 'resourceLimits'> = {},
 ): Piscina<Task, Result> {
   return new Piscina({
     filename: distPath(`workers/${name}.js`),
-    minThreads,
+    minThreads: 0,
     maxThreads,
     idleTimeout: 60_000,
-    workerData,
+    ...options,
   });
 }

@@ -11,7 +11,10 @@ export type Decoder = (task: DecodeTask) => Promise<Decoded>;
 export function openDecoder(ctx: Context): Decoder {
   const photoThreads = availableParallelism() > 2 ? 2 : 1;
   const photos = openWorkers<DecodeTask, DecodeOutcome>('media', photoThreads);
-  const recordings = openWorkers<DecodeTask, DecodeOutcome>('media', 1);
+  const recordings = openWorkers<DecodeTask, DecodeOutcome>('media', 1, {
+    // A thread frees spent buffers only when it collects, so make it collect often.
+    resourceLimits: { maxYoungGenerationSizeMb: 3 },
+  });
   ctx.onClose(() => Promise.all([photos.close(), recordings.close()]));
 
   return async task => {

@@ -14,11 +14,9 @@ export class ReaderDriver extends DummyDriver {
   }
 
   override async acquireConnection(): Promise<DatabaseConnection> {
-    const workers = (this.workers ??= openWorkers(
-      'sqlite-reader',
-      THREADS,
-      this.file,
-    ));
+    const workers = (this.workers ??= openWorkers('sqlite-reader', THREADS, {
+      workerData: this.file,
+    }));
     return {
       async executeQuery<R>({
         sql,
