@@ -1,7 +1,6 @@
 import type { Route, RouteInput, RouteResponse } from '@kith/protocol';
 import { FailureError, toFailure } from './failure';
 import { request, type RequestInput } from './request';
-import type { Tokens } from './tokens';
 
 /** A route's `params`, `query` and `body`; nothing for a route that has none. */
 export type CallInput<R extends Route> = keyof RouteInput<R> extends never
@@ -18,6 +17,14 @@ export interface Http {
     route: R,
     ...input: keyof RouteInput<R> extends never ? [] : [RouteInput<R>]
   ): Promise<RouteResponse<R>>;
+}
+
+/** What a call needs of a sign-in. */
+interface Tokens {
+  address: string;
+  signal: AbortSignal;
+  current(): Promise<string>;
+  renew(refused: string): Promise<string>;
 }
 
 interface Source {
