@@ -13,7 +13,7 @@ export const notifications = words(
         'Hear of messages while Kith is in the background. Uses more battery',
     },
     allow: 'Allow notifications',
-    offer: 'Know when someone writes',
+    offer: 'Get notified',
     turnOn: 'Turn on',
     notNow: 'Not now',
     denied:
@@ -37,7 +37,7 @@ export const notifications = words(
         'Recibe avisos con Kith en segundo plano. Gasta más batería',
     },
     allow: 'Permitir notificaciones',
-    offer: 'Entérate cuando te escriban',
+    offer: 'Recibe avisos',
     turnOn: 'Activar',
     notNow: 'Ahora no',
     denied:

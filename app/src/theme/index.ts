@@ -6,8 +6,6 @@ const shared = {
   onFill: '#FFFFFF',
   /** Only for graphics with no text. */
   accent: '#FF4E8C',
-  notice: '#FEF3C7',
-  onNotice: '#92400E',
   toast: 'rgba(22, 22, 28, 0.92)',
   onToast: '#F2F2F2',
   scrim: 'rgba(0, 0, 0, 0.45)',
@@ -35,6 +33,8 @@ const light = {
   pink: '#D7004B',
   green: '#137036',
   red: '#D71212',
+  notice: '#FEF3C7',
+  onNotice: '#92400E',
 };
 
 export type Colors = typeof light;
@@ -57,6 +57,8 @@ const dark: Colors = {
   pink: '#FF4E8C',
   green: '#22C55E',
   red: '#EF4848',
+  notice: '#33260A',
+  onNotice: '#FCD34D',
 };
 
 export interface Theme {

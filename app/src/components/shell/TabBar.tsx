@@ -12,7 +12,7 @@ import { usePersonalLists } from '../../hooks/personal/usePersonalLists';
 import { useAppSelector } from '../../hooks/redux';
 import { selectUnreadTotal } from '../../redux/features/chats/chatSelectors';
 import { TAB_NAMES, type TabName } from '../../types/routes';
-import { Badge } from '../ui/Badge';
+import { Badge, badgeText } from '../ui/Badge';
 import { type Glyph, Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
@@ -24,6 +24,12 @@ const ICONS: Record<TabName, Glyph> = {
   Circle: Users,
   Wallet,
 };
+
+// A label must hold the text in view, for those who steer by voice.
+const counted = (count: number) => ({
+  count,
+  replace: { count: badgeText(count) },
+});
 
 interface Props {
   active: TabName;
@@ -39,8 +45,8 @@ export function TabBar({ active, onChoose, rail }: Props): ReactElement {
   const unread = useAppSelector(selectUnreadTotal);
   const lost = usePersonalLists();
   const badges: Partial<Record<TabName, { count: number; label: string }>> = {
-    Chats: { count: unread, label: t('common.unreadTab', { count: unread }) },
-    Wishes: { count: lost, label: t('wishes.lostTab', { count: lost }) },
+    Chats: { count: unread, label: t('common.unreadTab', counted(unread)) },
+    Wishes: { count: lost, label: t('wishes.lostTab', counted(lost)) },
   };
   return (
     <View
@@ -64,12 +70,7 @@ export function TabBar({ active, onChoose, rail }: Props): ReactElement {
             onPress={() => onChoose(name)}
             style={[styles.tab, rail ? styles.railTab : styles.barTab]}
           >
-            <View>
-              <Icon of={ICONS[name]} size={24} color={color} />
-              <View style={styles.badge}>
-                <Badge count={count} />
-              </View>
-            </View>
+            <Icon of={ICONS[name]} size={24} color={color} />
             <Text
               variant="tag"
               color={color}
@@ -78,6 +79,9 @@ export function TabBar({ active, onChoose, rail }: Props): ReactElement {
             >
               {title}
             </Text>
+            <View style={styles.badge}>
+              <Badge count={count} />
+            </View>
           </Touch>
         );
       })}
@@ -106,5 +110,5 @@ const useStyles = makeStyles(colors => ({
     paddingTop: 10,
     paddingBottom: 8,
   },
-  badge: { position: 'absolute', top: -7, left: 14 },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 2 },
 }));

@@ -5,6 +5,9 @@ import { radius, space } from '../../theme';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 
+export const badgeText = (count: number): string =>
+  count > 9 ? '9+' : String(count);
+
 /** A count, or nothing at zero. Whatever holds it says what it counts. */
 export function Badge({
   count,
@@ -18,7 +21,7 @@ export function Badge({
   return (
     <View style={[styles.badge, muted && styles.muted]}>
       <Text variant="badge" color={muted ? 'ink' : 'onFill'}>
-        {count > 9 ? '9+' : count}
+        {badgeText(count)}
       </Text>
     </View>
   );
