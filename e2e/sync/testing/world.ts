@@ -11,7 +11,7 @@ import { Wire } from './wire';
 const UNLIMITED = { points: 1_000_000, seconds: 1 };
 
 /** A device with a link of its own. */
-export class Phone extends Device {
+class Phone extends Device {
   constructor(
     readonly wire: Wire,
     overrides?: Partial<Platform>,

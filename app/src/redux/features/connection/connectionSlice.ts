@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type Connection = 'offline' | 'connecting' | 'syncing' | 'online';
+type Connection = 'offline' | 'connecting' | 'syncing' | 'online';
 
 interface ConnectionState {
   status: Connection;

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { readTable, recordsRead } from '../../events';
 
 /** Whose outbox the device holds. */
-export interface Owner {
+interface Owner {
   userId: string;
   address: string;
 }
