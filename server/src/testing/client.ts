@@ -14,7 +14,7 @@ interface Input {
 }
 
 /** A socket that records all that it hears. */
-export class Line {
+class Line {
   readonly events: { event: string; payload: any }[] = [];
   readonly socket: Socket;
 

@@ -31,7 +31,7 @@ export interface Api {
   ): void;
 }
 
-export async function authenticate(
+async function authenticate(
   ctx: Context,
   request: FastifyRequest,
   auth?: Route['auth'],
