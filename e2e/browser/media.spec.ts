@@ -3,7 +3,7 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import { heic, movie, photo } from '../../server/src/media/testing/fixtures';
 import { download, upload } from '../../server/src/media/testing/uploads';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { button, choose, shown } from './chatsControls';
+import { button, answer, seen } from '../support/locators';
 import {
   attach,
   attachAndSend,
@@ -11,7 +11,7 @@ import {
   named,
   recordWebm,
   watchRequests,
-} from './mediaControls';
+} from '../support/attachments';
 
 const MB = 2 ** 20;
 const BYTES = 'application/octet-stream';
@@ -38,8 +38,8 @@ test('an album, a video and a file are sent and opened', async ({ kith }) => {
   ]);
   await page.getByLabel('Caption').fill('At the beach');
   await expectAccessible(page);
-  await choose(page, 'Send');
-  await expect(shown(bens, 'At the beach').last()).toBeVisible();
+  await answer(page, 'Send');
+  await expect(seen(bens, 'At the beach').last()).toBeVisible();
   await button(bens, 'Photo 1 of 2').click();
   const full = bens.getByRole('img', { name: 'Photo' });
   await expect(full).toHaveJSProperty('naturalWidth', 60);
@@ -57,7 +57,7 @@ test('an album, a video and a file are sent and opened', async ({ kith }) => {
   await bens.mouse.down();
   await bens.mouse.move(380, 422, { steps: 8 });
   await bens.mouse.up();
-  await expect(shown(bens, '1 of 2')).toBeVisible();
+  await expect(seen(bens, '1 of 2')).toBeVisible();
   await bens.keyboard.press('Escape');
 
   await attachAndSend(page, 'Videos', [
@@ -68,7 +68,7 @@ test('an album, a video and a file are sent and opened', async ({ kith }) => {
     bens.locator('video').evaluate((one: any) => one.currentTime);
   await expect.poll(played).toBeGreaterThan(0);
   expect((await carried()).at(-1).thumbnailUrl).toBeDefined();
-  await choose(bens, 'Close');
+  await answer(bens, 'Close');
 
   const file = { name: 'Año 明天.pdf', bytes: randomBytes(2000) };
   await attachAndSend(page, 'Files', [named(file.name, BYTES, file.bytes)]);
@@ -86,7 +86,7 @@ test('an oversized item is refused with no request made', async ({
   truncateSync(path, 51 * MB);
   await attach(page, 'Files', path);
   await expect(
-    shown(page, 'big.zip is 51 MB. The limit is 50 MB.'),
+    seen(page, 'big.zip is 51 MB. The limit is 50 MB.'),
   ).toBeVisible();
   expect(requests).toEqual([]);
 });
@@ -149,8 +149,8 @@ test('a damaged photo that was dropped can go as a file', async ({ kith }) => {
     return data;
   });
   await page.dispatchEvent('body', 'drop', { dataTransfer });
-  await choose(page, 'Send');
-  await expect(shown(page, /This is damaged/)).toBeVisible();
+  await answer(page, 'Send');
+  await expect(seen(page, /This is damaged/)).toBeVisible();
   await button(page, 'Send as a file').click();
   await expect
     .poll(carried)
@@ -172,9 +172,7 @@ test('nothing loads unasked in a request, and a video that cannot play can be sa
   const requests = watchRequests(page, /^\/media\//);
   await page.goto(`./chat/${chat.id}`);
   await button(page, 'Video 2 of 2').click();
-  await expect(
-    shown(page, 'This device cannot play this video.'),
-  ).toBeVisible();
+  await expect(seen(page, 'This device cannot play this video.')).toBeVisible();
   expect(new Set(requests)).toEqual(new Set([items[1].url]));
   expect((await downloadedBy(page, 'Download')).name).toBe('noise.mp4');
 });
@@ -220,7 +218,7 @@ test('a chat lists its media, files and links as they stand', async ({
     attachmentIds: [list.id],
   });
   const page = await kith.open(ana, `chat/${chat.id}/shared`);
-  await expect(shown(page, 'No photos or videos yet')).toBeVisible();
+  await expect(seen(page, 'No photos or videos yet')).toBeVisible();
 
   const { id } = await upload(ben, 'photo', await photo());
   const sent = await ben.say(chat, { attachmentIds: [id] });
@@ -229,10 +227,10 @@ test('a chat lists its media, files and links as they stand', async ({
     'naturalWidth',
     60,
   );
-  await choose(page, 'Close');
+  await answer(page, 'Close');
   await expectAccessible(page);
   await ben.call('deleteMessage', { params: sent, query: { for: 'everyone' } });
-  await expect(shown(page, 'No photos or videos yet')).toBeVisible();
+  await expect(seen(page, 'No photos or videos yet')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Files' }).click();
   expect(`${(await downloadedBy(page, 'Open list.txt')).bytes}`).toBe('eggs');

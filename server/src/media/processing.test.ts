@@ -168,3 +168,27 @@ describe('a file', () => {
     );
   });
 });
+
+test('a picture or recording with bytes changed is taken or refused, never an error', async () => {
+  const originals = [
+    ['photo', await made.photo(6)],
+    ['photo', await made.animation(['#f00', '#00f'])],
+    ['video', await made.movie(500)],
+    ['voice', made.silence(5)],
+  ] as const;
+  const changes = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1 });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...originals),
+      changes,
+      async ([kind, original], edits) => {
+        const bytes = Buffer.from(original);
+        for (const [at, value] of edits) bytes[at % bytes.length] = value;
+        expect([200, 422]).toContain(
+          (await tryUpload(ana, kind, bytes)).status,
+        );
+      },
+    ),
+    { seed: 1, numRuns: 60 },
+  );
+});

@@ -61,8 +61,9 @@ export function Viewer({ items, index: first }: Viewing): ReactElement {
   const inBrowsers = {
     onKeyDown({ key, target }: KeyboardEvent) {
       // In a video the arrows seek.
-      if ((target as HTMLElement).tagName !== 'VIDEO')
+      if ((target as HTMLElement).tagName !== 'VIDEO') {
         step(KEY_STEPS[key] ?? 0);
+      }
     },
   };
 

@@ -21,8 +21,9 @@ export function sendForm(
   const { http } = context;
   return http.authorized(async token => {
     const form = new FormData();
-    for (const [name, value] of Object.entries(fields))
+    for (const [name, value] of Object.entries(fields)) {
       form.append(name, value);
+    }
     // The real name is a field, as phones percent-encode this one.
     form.append(
       'file',

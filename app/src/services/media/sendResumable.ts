@@ -13,8 +13,9 @@ const paramsOf = (url: string) => ({ id: url.slice(url.lastIndexOf('/') + 1) });
 
 function failureOf({ originalResponse }: Partial<DetailedError>): FailureError {
   if (!originalResponse?.getStatus()) return new FailureError('offline');
-  if (originalResponse.getStatus() === 401)
+  if (originalResponse.getStatus() === 401) {
     return new FailureError('unauthorized');
+  }
   try {
     const { error } = JSON.parse(originalResponse.getBody());
     return new FailureError(error.code ? error : 'unavailable');

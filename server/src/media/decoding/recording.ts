@@ -1,6 +1,8 @@
 import {
   Conversion,
   Input,
+  Logging,
+  LogLevel,
   type InputTrack,
   MATROSKA,
   MP3,
@@ -22,6 +24,9 @@ const MAX_VIDEO_SIDE = 16_384;
 const MAX_DURATION_MS = 2 ** 31 - 1;
 /** The index of a video is held in memory. This is over four hours at 60 frames a second. */
 const MAX_PACKETS = 1_000_000;
+
+// A sender's broken file is no matter for the host's log.
+Logging.level = LogLevel.Silent;
 
 /** The index goes first, so that playing can start before the rest has loaded. */
 const mp4 = (): OutputFormat => new Mp4OutputFormat({ fastStart: 'reserve' });

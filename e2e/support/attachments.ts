@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { button, choose } from './chatsControls';
+import { button, answer } from './locators';
 
 export const named = (name: string, mimeType: string, buffer: Buffer) => ({
   name,
@@ -22,7 +22,7 @@ export async function attach(
 
 export async function attachAndSend(...picking: Parameters<typeof attach>) {
   await attach(...picking);
-  await choose(picking[0], 'Send');
+  await answer(picking[0], 'Send');
 }
 
 export async function downloadedBy(page: Page, name: string) {
