@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirm } from '../../hooks/prompts';
+import { confirmDiscard } from '../../hooks/useKeepEdits';
 import { errorText } from '../../i18n/errorText';
 import { Button } from '../ui/Button';
 import { ErrorLine } from '../ui/Field';
@@ -26,19 +25,13 @@ export function FormSheet({
   onClose,
   children,
 }: Props): ReactElement | null {
-  const { t } = useTranslation();
   // iOS shows one sheet at a time, so this one steps aside for the question.
   const [asking, setAsking] = useState(false);
 
   async function close() {
     if (!edited) return onClose();
     setAsking(true);
-    const discard = await confirm({
-      title: t('common.discardTitle'),
-      action: t('common.discard'),
-      destructive: true,
-    });
-    if (discard) onClose();
+    if (await confirmDiscard()) onClose();
     else setAsking(false);
   }
 

@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { circleApi } from '../../redux/features/circle/circleApi';
-import { confirm, toastError } from '../prompts';
+import { succeeds } from '../chats/succeeds';
+import { confirm } from '../prompts';
 
 /** Each answers whether it was done, and shows a failure itself. */
 interface Blocking {
   /** Asks first, so close any sheet before calling it. */
   block(userId: string, name: string): Promise<boolean>;
   unblock(userId: string): Promise<boolean>;
-}
-
-function succeeded({ error }: { error?: unknown }) {
-  if (error) toastError(error);
-  return !error;
 }
 
 export function useBlocking(): Blocking {
@@ -25,7 +21,7 @@ export function useBlocking(): Blocking {
         text: t('circle.blockText'),
         action: t('circle.block'),
         destructive: true,
-      })) && succeeded(await block({ params: { userId } })),
-    unblock: async userId => succeeded(await unblock({ params: { userId } })),
+      })) && succeeds(block({ params: { userId } })),
+    unblock: async userId => succeeds(unblock({ params: { userId } })),
   };
 }

@@ -1,0 +1,101 @@
+// The whole app as a phone runs it, less the native code, against the real server.
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native/pure';
+import { Linking } from 'react-native';
+import Contacts from 'react-native-contacts';
+import { check } from 'react-native-permissions';
+import { App } from '../App';
+import { screens } from '../src/navigation/screens';
+import { store } from '../src/redux/appStore';
+import { signOut } from '../src/redux/features/session/sessionThunks';
+import { crashReports } from '../src/services/device/crashReports';
+import { CODE, startFamily } from './family';
+
+// Until the test types its own server's address, the app must have none.
+jest.mock('../src/services/devicePlatform', () => {
+  const { devicePlatform } = jest.requireActual(
+    '../src/services/devicePlatform',
+  );
+  return { devicePlatform: { ...devicePlatform, defaultAddress: '' } };
+});
+
+// A real server answers when it likes, not inside act().
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+const PATIENCE = { timeout: 30_000 };
+const crashes = jest.spyOn(crashReports, 'capture');
+let family;
+
+const press = async name =>
+  fireEvent.press(await screen.findByRole('button', { name }, PATIENCE));
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+
+async function followLink(path) {
+  const address = path.replace(/:(\w+)/g, (_, name) => family.params[name]);
+  const [, listener] = Linking.addEventListener.mock.lastCall;
+  await act(async () => listener({ url: `kith://app/${address}` }));
+  await waitFor(
+    () => expect(screen.queryAllByLabelText('Loading').length).toBe(0),
+    PATIENCE,
+  );
+}
+
+beforeAll(async () => {
+  family = await startFamily();
+  render(<App />);
+});
+
+afterAll(async () => {
+  await act(() => store.dispatch(signOut()));
+  screen.unmount();
+  await family.stop();
+});
+
+afterEach(() => expect(crashes.mock.calls.splice(0)).toEqual([]));
+
+test('a new user signs in, refuses the address book, and later allows it', async () => {
+  check.mockResolvedValue('blocked');
+  await type('Server', family.url);
+  await type('Phone number', '+1 202 555 0103');
+  await press('Send code');
+  await type('Six-digit code', CODE);
+  await screen.findByRole('button', { name: 'Settings' }, PATIENCE);
+  await type('Your name', 'Cy');
+
+  check.mockResolvedValue('granted');
+  Contacts.getAllWithoutPhotos.mockResolvedValueOnce([
+    { givenName: 'Aunt Ana', phoneNumbers: [{ number: '(202) 555-0101' }] },
+    { givenName: 'Dentist', phoneNumbers: [{ number: '(202) 555-0199' }] },
+  ]);
+  await press('Continue');
+  await screen.findByText('No chats yet', {}, PATIENCE);
+  fireEvent.press(screen.getByRole('tab', { name: 'Circle' }));
+  await screen.findByText('Aunt Ana', {}, PATIENCE);
+  expect(screen.getAllByTestId('contact')).toHaveLength(1);
+});
+
+describe('signed in', () => {
+  beforeAll(async () => {
+    await act(() => store.dispatch(signOut()));
+    await type('Phone number', family.ana.phone);
+    await press('Send code');
+    await type('Six-digit code', CODE);
+    await screen.findByText('Picnic', {}, PATIENCE);
+  });
+
+  test.each(Object.entries(screens))(
+    '%s opens from its link',
+    async (_, { path, component }) => {
+      await followLink(path);
+      const shown = (await component._payload?._result)?.default ?? component;
+      expect(screen.UNSAFE_queryAllByType(shown).length).toBeGreaterThan(0);
+      expect(screen.queryByText('This could not be loaded')).toBeNull();
+    },
+  );
+});
