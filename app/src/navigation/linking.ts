@@ -2,6 +2,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import type { StackRoutes } from '../types/routes';
 import type { Entry } from './entry';
 import { stacked, tabs } from './screens';
@@ -17,7 +18,8 @@ const home = () => ({
 
 /** Screens by address. Right after a sign-in the app opens on Chats, unless an invitation led here. */
 export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
-  let arriving = justSignedIn;
+  // Only a browser still holds the address of whoever was here before.
+  let arriving = justSignedIn && Platform.OS === 'web';
   return {
     prefixes: ['kith://'],
     config: {

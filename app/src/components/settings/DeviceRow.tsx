@@ -14,8 +14,9 @@ export function DeviceRow({ session }: { session: Session }): ReactElement {
   const { id, current, createdAt, lastUsedAt } = session;
   const name = session.deviceName || t('settings.devices.unnamed');
   const since = t('settings.devices.signedIn', { date: formatDate(createdAt) });
-  if (current)
+  if (current) {
     return <Row icon={MonitorSmartphone} title={name} note={since} />;
+  }
 
   async function signOut(): Promise<void> {
     const sure = await confirm({

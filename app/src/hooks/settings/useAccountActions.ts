@@ -22,8 +22,9 @@ function useAction(
   return {
     busy,
     async onPress() {
-      if (question && !(await confirm({ ...question, destructive: true })))
+      if (question && !(await confirm({ ...question, destructive: true }))) {
         return;
+      }
       await run(() => job().catch(toastError));
     },
   };

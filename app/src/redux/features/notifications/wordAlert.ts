@@ -18,8 +18,9 @@ export function wordAlert(
       t,
     );
   const title = chat.peer ? nameOf(chat.peer.id) : (chat.title ?? '');
-  if (!preview)
+  if (!preview) {
     return { title, body: t('notifications.newMessages', { count }) };
+  }
   const text = wordMessage(preview, { t, myId: selectUserId(state), nameOf });
   return {
     title: count > 1 ? t('notifications.counted', { title, count }) : title,
