@@ -1,5 +1,4 @@
 import type { ContactGroup } from '@kith/protocol';
-import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -26,7 +25,6 @@ interface Props {
 /** The Circle's people who are not archived, narrowed by a group and by search. */
 export function CircleView({ contacts, groups }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [text, setText] = useState('');
   const [groupId, setGroupId] = useState<string>();
   const [sheet, setSheet] = useState<'menu' | 'people' | null>(null);
@@ -71,23 +69,16 @@ export function CircleView({ contacts, groups }: Props): ReactElement {
         />
       </View>
       <GroupChips groups={groups} activeId={group?.id} onChoose={setGroupId} />
-      <View style={styles.links}>
+      {group && (
         <Button
           kind="link"
           small
-          title={t('circle.archived')}
-          onPress={() => navigation.navigate('Archived')}
+          icon={Pencil}
+          title={t('circle.editGroup')}
+          style={styles.edit}
+          onPress={() => setSheet('menu')}
         />
-        {group && (
-          <Button
-            kind="link"
-            small
-            icon={Pencil}
-            title={t('circle.editGroup')}
-            onPress={() => setSheet('menu')}
-          />
-        )}
-      </View>
+      )}
       <ContactList
         contacts={shown}
         groups={groups}
@@ -107,10 +98,5 @@ export function CircleView({ contacts, groups }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.xl, paddingBottom: space.xs },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingHorizontal: space.sm,
-  },
+  edit: { alignSelf: 'flex-end', marginHorizontal: space.sm },
 });

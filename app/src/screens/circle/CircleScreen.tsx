@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
@@ -13,6 +15,7 @@ import { useContacts } from '../../hooks/circle/useContacts';
 
 export function CircleScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useContacts();
   const [adding, setAdding] = useState(false);
   const add = { title: t('circle.addPeople'), onPress: () => setAdding(true) };
@@ -21,12 +24,20 @@ export function CircleScreen(): ReactElement {
       tab
       title={t('common.tabs.Circle')}
       actions={
-        <IconButton
-          icon={UserPlus}
-          disc="canvas"
-          label={add.title}
-          onPress={add.onPress}
-        />
+        <>
+          <IconButton
+            icon={Archive}
+            disc="canvas"
+            label={t('circle.archived')}
+            onPress={() => navigation.navigate('Archived')}
+          />
+          <IconButton
+            icon={UserPlus}
+            disc="canvas"
+            label={add.title}
+            onPress={add.onPress}
+          />
+        </>
       }
     >
       <Loaded query={query}>
