@@ -43,6 +43,8 @@ export function Album<T>({
 /** Around all that a bubble carries, sent or not. */
 export const bubbleStyles = StyleSheet.create({
   attachments: { width: 210, maxWidth: '100%', gap: space.xs },
+  /** Pictures reach a bubble's edge; all else keeps the margin of its text. */
+  inset: { paddingHorizontal: space.sm, paddingVertical: 2 },
 });
 
 const styles = StyleSheet.create({

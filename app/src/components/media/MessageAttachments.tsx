@@ -79,10 +79,14 @@ export const MessageAttachments = memo(function MessageAttachments({
       />
       {attachments.map(item => {
         if (isVisual(item)) return null;
-        return item.kind === 'voice' ? (
-          <VoicePlayer key={item.id} uri={item.url} note={item} {...shared} />
-        ) : (
-          <FileItem key={item.id} item={item} {...shared} />
+        return (
+          <View key={item.id} style={bubbleStyles.inset}>
+            {item.kind === 'voice' ? (
+              <VoicePlayer uri={item.url} note={item} {...shared} />
+            ) : (
+              <FileItem item={item} {...shared} />
+            )}
+          </View>
         );
       })}
     </View>

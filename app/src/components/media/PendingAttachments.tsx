@@ -111,18 +111,19 @@ export const PendingAttachments = memo(function PendingAttachments({
       </Album>
       {attachments.map(file => {
         if (isVisual(file)) return null;
-        return file.kind === 'voice' ? (
-          <LocalVoice key={file.key} file={file} />
-        ) : (
-          <FileLabel
-            key={file.key}
-            own
-            name={file.fileName}
-            bytes={file.sizeBytes}
-          />
+        return (
+          <View key={file.key} style={bubbleStyles.inset}>
+            {file.kind === 'voice' ? (
+              <LocalVoice file={file} />
+            ) : (
+              <FileLabel own name={file.fileName} bytes={file.sizeBytes} />
+            )}
+          </View>
         );
       })}
-      {pictures.length === 0 && progress}
+      {pictures.length === 0 && progress && (
+        <View style={bubbleStyles.inset}>{progress}</View>
+      )}
       {unreadable && (
         <Touch
           style={styles.offer}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';
 import {
   type ReactElement,
+  use,
   useCallback,
   useEffect,
   useRef,
@@ -38,7 +39,7 @@ export function Viewer({ items, index: first }: Viewing): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const navigation = use(NavigationContainerRefContext);
   const { top, bottom } = useSafeAreaInsets();
   const { run, progress } = useFileActions();
   const gallery = useRef<GalleryRefType>(null);
@@ -48,7 +49,7 @@ export function Viewer({ items, index: first }: Viewing): ReactElement {
 
   const close = useCallback(() => void dispatch(viewed(null)), [dispatch]);
   // The browser's Back button changes the screen underneath.
-  useEffect(() => navigation.addListener('state', close), [navigation, close]);
+  useEffect(() => navigation?.addListener('state', close), [navigation, close]);
 
   function show(next: number) {
     if (next === index || !items[next]) return;
