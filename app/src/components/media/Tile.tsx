@@ -2,7 +2,7 @@ import type { Attachment } from '@kith/protocol';
 import Download from 'lucide-react-native/icons/download';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { formatBytes, formatDuration } from '../../i18n/format';
@@ -32,6 +32,9 @@ export function Tile({
 }: Props): ReactElement {
   const styles = useStyles();
   const { kind, durationMs, placeholder } = item;
+  // What stands in would show through the clear parts of a picture.
+  const [loaded, setLoaded] = useState<string>();
+  const waiting = !uri || loaded !== uri;
   const video = kind === 'video';
   const held = heldBackBytes !== undefined;
   const length =
@@ -39,11 +42,17 @@ export function Tile({
   const tag = held ? formatBytes(heldBackBytes) : length;
   return (
     <View aria-hidden style={[styles.tile, video && styles.video, style]}>
-      {!video && !held && <Icon of={ImageIcon} color="prompt" />}
-      {placeholder && (
+      {waiting && !video && !held && <Icon of={ImageIcon} color="prompt" />}
+      {waiting && placeholder && (
         <Picture uri={placeholder} style={StyleSheet.absoluteFill} />
       )}
-      {uri && !held && <Picture uri={uri} style={StyleSheet.absoluteFill} />}
+      {uri && !held && (
+        <Picture
+          uri={uri}
+          onLoad={() => setLoaded(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {(video || held) && disc > 0 && (
         <IconDisc
           icon={held ? Download : Play}
