@@ -1,0 +1,144 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Forward from 'lucide-react-native/icons/forward';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { useThreadScope } from '../../hooks/conversation/useThreadScope';
+import { type ColorName, radius, space } from '../../theme';
+import { isStored, type Said } from '../../utils/conversation/rows';
+import { isFewEmoji } from '../../utils/conversation/textSpans';
+import { MessageAttachments } from '../media/MessageAttachments';
+import { PendingAttachments } from '../media/PendingAttachments';
+import { type Glyph, Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { WishMessageCard } from '../wishes/WishMessageCard';
+import { MessageText } from './MessageText';
+import { Quote } from './Quote';
+
+function Remark({
+  icon,
+  text,
+  color,
+}: {
+  icon: Glyph;
+  text: string;
+  color: ColorName;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.remark}>
+      <Icon of={icon} size={13} color={color} />
+      <Text variant="preview" color={color} style={styles.italic}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function Bubble({
+  said,
+  own,
+}: {
+  said: Said;
+  own: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const scope = useThreadScope();
+  const { text, wishId, quotedMessageId } = said;
+  const shape = [styles.bubble, own ? styles.ownCorner : styles.incomingCorner];
+
+  if (isStored(said) && said.deleted) {
+    const gone =
+      said.deleted === 'account'
+        ? 'common.deletedAccount'
+        : 'chats.content.deleted';
+    return (
+      <View style={[shape, styles.deleted]}>
+        <Remark icon={Ban} text={t(gone)} color="quiet" />
+      </View>
+    );
+  }
+
+  const forwarded = isStored(said)
+    ? said.forwarded
+    : said.forwardedFromId !== null;
+  const hasMedia =
+    said.attachments.length > 0 ||
+    (!isStored(said) && said.forwardedAttachments.length > 0);
+  const framed = forwarded || quotedMessageId !== null;
+  const openMenu = (): void => scope.openMenu(said);
+  const wish = wishId && (
+    <WishMessageCard wishId={wishId} onLongPress={openMenu} />
+  );
+
+  if (!framed && !hasMedia) {
+    if (wish && !text) return wish;
+    if (!wish && text && isFewEmoji(text))
+      return <Text style={styles.emoji}>{text}</Text>;
+  }
+
+  return (
+    <View
+      style={[
+        shape,
+        own ? styles.own : styles.incoming,
+        hasMedia || wish ? styles.narrow : null,
+      ]}
+    >
+      {forwarded && (
+        <Remark
+          icon={Forward}
+          text={t('conversation.forwarded')}
+          color={own ? 'onFill' : 'quiet'}
+        />
+      )}
+      {quotedMessageId && (
+        <Quote messageId={quotedMessageId} own={own} onLongPress={openMenu} />
+      )}
+      {hasMedia &&
+        (isStored(said) ? (
+          <MessageAttachments
+            attachments={said.attachments}
+            own={own}
+            autoLoad={!scope.request}
+            chatId={said.chatId}
+            messageId={said.id}
+            onLongPress={openMenu}
+          />
+        ) : (
+          <PendingAttachments entry={said} onLongPress={openMenu} />
+        ))}
+      {wish}
+      {text ? (
+        <MessageText
+          text={text}
+          mentions={said.mentions}
+          own={own}
+          onLongPress={openMenu}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bubble: { padding: 3, borderRadius: radius.bubble, maxWidth: 520 },
+  // A caption wraps to the width of what it is under.
+  narrow: { maxWidth: 216, gap: 2 },
+  ownCorner: { borderTopRightRadius: 4 },
+  incomingCorner: { borderTopLeftRadius: 4 },
+  own: { backgroundColor: colors.fill },
+  incoming: { backgroundColor: colors.bubble },
+  deleted: { borderWidth: 1, borderColor: colors.line, paddingBottom: 7 },
+  remark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 9,
+    paddingTop: space.xs,
+  },
+  italic: { flexShrink: 1, fontStyle: 'italic' },
+  emoji: { fontSize: 40, lineHeight: 50 },
+}));

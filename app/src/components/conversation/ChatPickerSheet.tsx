@@ -1,0 +1,147 @@
+import { LIMITS } from '@kith/protocol';
+import { FlashList } from '@shopify/flash-list';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import {
+  type Recipient,
+  useRecipients,
+} from '../../hooks/conversation/useRecipients';
+import { useAttempt } from '../../hooks/useAttempt';
+import { errorText } from '../../i18n/errorText';
+import { radius, space } from '../../theme';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Empty } from '../ui/Empty';
+import { ErrorLine } from '../ui/Field';
+import { SearchBox } from '../ui/SearchBox';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+interface Props {
+  title: string;
+  /** What is being sent. */
+  excerpt?: string;
+  onSend(chatIds: string[]): Promise<unknown>;
+  onClose(): void;
+}
+
+const UNANCHORED = { disabled: true };
+
+/** Chooses a few chats to send something to. It closes once that is queued, or says why not. */
+export function ChatPickerSheet({
+  title,
+  excerpt,
+  onSend,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState<Recipient[]>([]);
+  const { found, chatIdsOf } = useRecipients(search);
+  const { run, busy, error } = useAttempt();
+  const count = chosen.length;
+  const full = count >= LIMITS.forwardTargets;
+
+  async function send(): Promise<void> {
+    if (await run(async () => onSend(await chatIdsOf(chosen)))) onClose();
+  }
+
+  function renderRow({ item }: { item: Recipient }): ReactElement {
+    const { id, chatId, name, avatarUrl, memberCount } = item;
+    const checked = chosen.some(one => one.id === id);
+    return (
+      <ChoiceRow
+        role="checkbox"
+        title={name}
+        note={
+          memberCount
+            ? t('conversation.members', { count: memberCount })
+            : !chatId && t('conversation.picker.newChat')
+        }
+        leading={<Avatar name={name} url={avatarUrl} size={46} />}
+        checked={checked}
+        highlighted={checked}
+        disabled={full && !checked}
+        onPress={() =>
+          setChosen(
+            checked ? chosen.filter(one => one.id !== id) : [...chosen, item],
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <View style={styles.block}>
+        {excerpt ? (
+          <View style={styles.excerpt}>
+            <Text variant="preview" color="quiet" numberOfLines={2}>
+              {excerpt}
+            </Text>
+          </View>
+        ) : null}
+        <SearchBox
+          label={t('conversation.picker.search')}
+          value={search}
+          onChangeText={setSearch}
+        />
+      </View>
+      {found.length === 0 ? (
+        <Empty
+          icon={Users}
+          title={t('conversation.picker.nobody')}
+          text={t('conversation.picker.nobodyText')}
+        />
+      ) : (
+        <FlashList
+          data={found}
+          keyExtractor={one => one.id}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={UNANCHORED}
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+      <View style={styles.block}>
+        <ErrorLine>{error ? errorText(error) : null}</ErrorLine>
+        {full && (
+          <Text role="status" variant="caption" color="quiet" center>
+            {t('conversation.picker.limit', { count })}
+          </Text>
+        )}
+        <Button
+          title={
+            count > 0
+              ? t('conversation.picker.sendTo', { count })
+              : t('conversation.picker.choose')
+          }
+          icon={count > 0 ? SendHorizontal : undefined}
+          disabled={count === 0}
+          busy={busy}
+          onPress={send}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  block: {
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+  },
+  excerpt: {
+    padding: 10,
+    borderRadius: radius.quote,
+    borderLeftWidth: 3,
+    borderColor: colors.accent,
+    backgroundColor: colors.raised,
+  },
+}));

@@ -1,0 +1,188 @@
+import { characterCount, isBlank, LIMITS, type Message } from '@kith/protocol';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import {
+  memo,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { useComposer } from '../../hooks/conversation/useComposer';
+import { useMentionPicker } from '../../hooks/conversation/useMentionPicker';
+import { errorText } from '../../i18n/errorText';
+import { formatNumber } from '../../i18n/format';
+import { space } from '../../theme';
+import { AttachButton } from '../media/AttachButton';
+import { VoiceRecorder } from '../media/VoiceRecorder';
+import { ErrorLine } from '../ui/Field';
+import { IconButton } from '../ui/IconButton';
+import { WishButton } from '../wishes/WishButton';
+import { ComposerInput } from './ComposerInput';
+import { MentionPicker } from './MentionPicker';
+import { ReplyBar } from './ReplyBar';
+
+export interface ComposerHandle {
+  quote(message: Message): void;
+  edit(message: Message): void;
+}
+
+/** Send stays this long, or a second tap on it would start a recording. */
+const SEND_LINGERS_MS = 700;
+
+export const Composer = memo(function Composer({
+  chatId,
+  ref,
+}: {
+  chatId: string;
+  ref: Ref<ComposerHandle>;
+}) {
+  const { t } = useTranslation();
+  const input = useRef<TextInput>(null);
+  const composer = useComposer(chatId);
+  const { writing, quotedMessageId, edited, tooLong } = composer;
+  const { text } = writing;
+  const [caret, setCaret] = useState({ at: text.length, moved: true });
+  const [unfolded, setUnfolded] = useState(false);
+  const [recording, setRecording] = useState(false);
+  const [justSent, setJustSent] = useState(false);
+  useEffect(() => {
+    if (!justSent) return undefined;
+    const timer = setTimeout(() => setJustSent(false), SEND_LINGERS_MS);
+    return () => clearTimeout(timer);
+  }, [justSent]);
+
+  // A closing sheet hands the focus back, so this waits a frame.
+  const focus = (): void =>
+    void requestAnimationFrame(() => input.current?.focus());
+  useImperativeHandle(ref, () => ({
+    quote: message => void composer.quote(message.id).then(focus),
+    edit: message =>
+      void composer.edit(message).then(() => {
+        setCaret({ at: message.text?.length ?? 0, moved: true });
+        focus();
+      }),
+  }));
+
+  const picker = useMentionPicker(chatId, writing, caret.at, picked => {
+    composer.write(picked);
+    setCaret({ at: picked.caret, moved: true });
+    focus();
+  });
+
+  function onText(next: string): void {
+    composer.type(next);
+    // A guess, until the selection event that follows.
+    setCaret({
+      at: Math.max(0, caret.at + next.length - text.length),
+      moved: false,
+    });
+    setUnfolded(false);
+  }
+
+  function submit(): void {
+    input.current?.focus();
+    if (tooLong) return;
+    composer.submit();
+    setJustSent(true);
+  }
+
+  const closeBar = (): void =>
+    void (edited ? composer.edit(null) : composer.dropQuote());
+
+  function onKey(key: string): boolean {
+    if (picker.press(key)) return true;
+    if (key === 'Enter') submit();
+    if (key === 'Escape') closeBar();
+    return key === 'Enter';
+  }
+
+  const barId = edited?.id ?? quotedMessageId;
+  const folded = text !== '' && !unfolded;
+  const slot = { chatId, quotedMessageId, onSent: composer.dropQuote };
+  return (
+    <>
+      <MentionPicker {...picker} />
+      {barId && (
+        <ReplyBar
+          messageId={barId}
+          editing={edited !== null}
+          onClose={closeBar}
+        />
+      )}
+      {tooLong && (
+        <View style={styles.error}>
+          <ErrorLine>
+            {t('conversation.composer.tooLong', {
+              reason: errorText({ code: 'message_too_long' }),
+              excess: formatNumber(
+                characterCount(text.trim()) - LIMITS.messageText,
+              ),
+            })}
+          </ErrorLine>
+        </View>
+      )}
+      <View style={styles.row}>
+        <View
+          style={[
+            styles.tools,
+            (folded || edited || recording) && styles.hidden,
+          ]}
+        >
+          <AttachButton
+            {...slot}
+            caption={edited ? '' : text}
+            onSent={edited ? slot.onSent : composer.clear}
+          />
+          <WishButton {...slot} />
+        </View>
+        {folded && !edited && !recording && (
+          <IconButton
+            icon={ChevronRight}
+            color="pink"
+            label={t('conversation.composer.unfold')}
+            onPress={() => setUnfolded(true)}
+          />
+        )}
+        {!recording && (
+          <ComposerInput
+            ref={input}
+            text={text}
+            invalid={tooLong}
+            caret={caret.moved ? caret.at : undefined}
+            onText={onText}
+            onCaret={at =>
+              setCaret(now =>
+                now.at === at && !now.moved ? now : { at, moved: false },
+              )
+            }
+            onKey={onKey}
+          />
+        )}
+        {!recording && (edited || justSent || !isBlank(text)) ? (
+          <IconButton
+            icon={edited ? Check : SendHorizontal}
+            disc="fill"
+            color="onFill"
+            label={t(`conversation.composer.${edited ? 'saveEdit' : 'send'}`)}
+            disabled={tooLong}
+            onPress={submit}
+          />
+        ) : (
+          <VoiceRecorder {...slot} onActiveChange={setRecording} />
+        )}
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', padding: 6 },
+  tools: { flexDirection: 'row' },
+  hidden: { display: 'none' },
+  error: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

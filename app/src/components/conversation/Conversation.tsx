@@ -1,0 +1,136 @@
+import type { Chat } from '@kith/protocol';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../context/ThemeContext';
+import { useThreadPlace } from '../../hooks/conversation/useThreadPlace';
+import {
+  type ThreadScope,
+  ThreadScopeContext,
+} from '../../hooks/conversation/useThreadScope';
+import { useUnreadMark } from '../../hooks/conversation/useUnreadMark';
+import { useAppSelector } from '../../hooks/redux';
+import { useWide } from '../../hooks/useWide';
+import { selectThread } from '../../redux/features/messages/messageSelectors';
+import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
+import {
+  selectBlockedIds,
+  selectUserId,
+} from '../../redux/features/session/sessionSelectors';
+import { enterSends } from '../../services/device/enterSends';
+import { KeyboardAvoidingView } from '../../services/device/keyboard';
+import { isStored } from '../../utils/conversation/rows';
+import { ConnectionStrip } from '../chats/ConnectionStrip';
+import type { ComposerHandle } from './Composer';
+import { MessageList } from './MessageList';
+import { MessageSheets, type OpenSheet } from './MessageSheets';
+import { NotLoaded } from './NotLoaded';
+import { Refusals } from './Refusals';
+import { ThreadFoot } from './ThreadFoot';
+import { ThreadHeader } from './ThreadHeader';
+
+/** Whatever the user sends, and by whichever button, takes them to the end. */
+function useOnSend(chatId: string, goTo: (target: 'latest') => void): void {
+  const order = useAppSelector(
+    state => selectPendingSends(state, chatId).at(-1)?.order ?? 0,
+  );
+  const newest = useRef(order);
+  useEffect(() => {
+    if (order <= newest.current) return;
+    newest.current = order;
+    goTo('latest');
+  }, [order, goTo]);
+}
+
+export function Conversation({
+  chat,
+  seq,
+}: {
+  chat: Chat;
+  seq: number | undefined;
+}): ReactElement {
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const composer = useRef<ComposerHandle>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const thread = useAppSelector(state => selectThread(state, chat.id));
+  const unread = useUnreadMark(chat);
+  const { place, moving, goTo } = useThreadPlace(
+    chat.id,
+    seq,
+    unread?.after ?? null,
+  );
+  useOnSend(chat.id, goTo);
+
+  const { request, peer } = chat;
+  const myId = useAppSelector(selectUserId) ?? '';
+  const blocked = useAppSelector(state =>
+    selectBlockedIds(state).includes(peer?.id ?? ''),
+  );
+  const canWrite = !request && !blocked && !peer?.deleted;
+  const group = chat.type === 'group';
+  // At a desk, dragging across a bubble selects its text.
+  const swipes = !(useWide() && enterSends());
+  const scope = useMemo<ThreadScope>(
+    () => ({
+      myId,
+      group,
+      request,
+      canWrite,
+      swipes,
+      openMenu: said =>
+        setSheet({ kind: isStored(said) ? 'menu' : 'pending', id: said.id }),
+      showReactors: ({ id }) => setSheet({ kind: 'reactors', id }),
+      quote: message => composer.current?.quote(message),
+      jumpTo: goTo,
+    }),
+    [myId, group, request, canWrite, swipes, goTo],
+  );
+
+  return (
+    <ThreadScopeContext value={scope}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, which the foot already clears.
+        keyboardVerticalOffset={-bottom}
+        style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+      >
+        <ThreadHeader chat={chat} />
+        <ConnectionStrip />
+        <View style={styles.thread}>
+          {place && thread.status === 'ready' ? (
+            <MessageList
+              key={place.window}
+              chat={chat}
+              thread={thread}
+              unread={unread}
+              place={place}
+              moving={moving}
+              goTo={goTo}
+            />
+          ) : (
+            <NotLoaded chatId={chat.id} />
+          )}
+        </View>
+        <Refusals chatId={chat.id} />
+        <View style={[styles.foot, { paddingBottom: bottom }]}>
+          <ThreadFoot chat={chat} composer={composer} />
+        </View>
+      </KeyboardAvoidingView>
+      {sheet && (
+        <MessageSheets
+          chat={chat}
+          sheet={sheet}
+          onSheet={setSheet}
+          onEdit={message => composer.current?.edit(message)}
+        />
+      )}
+    </ThreadScopeContext>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  thread: { flex: 1, minHeight: 60, backgroundColor: colors.canvas },
+  foot: { flexShrink: 1, borderTopWidth: 1, borderColor: colors.line },
+}));

@@ -1,0 +1,114 @@
+import type { Message } from '@kith/protocol';
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { useThreadScope } from '../../hooks/conversation/useThreadScope';
+import { radius, space, TOUCH } from '../../theme';
+import { EMOJI_GROUPS, QUICK_EMOJI } from '../../utils/conversation/emoji';
+import { reactionOf } from '../../utils/conversation/reactions';
+import { IconButton } from '../ui/IconButton';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+export interface ReactingProps {
+  message: Message;
+  /** Null takes the reaction back. */
+  onReact(emoji: string | null): void;
+  onClose(): void;
+}
+
+type Choosing = Omit<ReactingProps, 'onClose'>;
+
+/** Choosing one's present reaction again takes it back. */
+function Choices({
+  emoji,
+  message,
+  onReact,
+}: Choosing & { emoji: string[] }): ReactElement[] {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const mine = reactionOf(message.reactions, useThreadScope().myId);
+  return emoji.map(one => (
+    <Touch
+      key={one}
+      label={
+        one === mine
+          ? `${t('conversation.reactions.takeBack')} ${one}`
+          : t('conversation.reactions.with', { emoji: one })
+      }
+      onPress={() => onReact(one === mine ? null : one)}
+      style={[styles.choice, one === mine && styles.mine]}
+    >
+      <Text allowFontScaling={false} style={styles.glyph}>
+        {one}
+      </Text>
+    </Touch>
+  ));
+}
+
+export function EmojiPill({
+  onMore,
+  ...choosing
+}: Choosing & { onMore(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={useStyles().pill}>
+      <Choices {...choosing} emoji={QUICK_EMOJI} />
+      <IconButton
+        icon={Plus}
+        disc="chip"
+        discSize={34}
+        label={t('conversation.reactions.more')}
+        onPress={onMore}
+      />
+    </View>
+  );
+}
+
+export function EmojiSheet({
+  onClose,
+  ...choosing
+}: ReactingProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Sheet title={t('conversation.reactions.more')} onClose={onClose}>
+      {EMOJI_GROUPS.map(({ name, emoji }) => (
+        <Fragment key={name}>
+          <SectionLabel>{t(`conversation.emoji.${name}`)}</SectionLabel>
+          <View style={styles.grid}>
+            <Choices {...choosing} emoji={emoji} />
+          </View>
+        </Fragment>
+      ))}
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  pill: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 350,
+    paddingHorizontal: 3,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.md },
+  choice: { width: TOUCH, alignItems: 'center', borderRadius: radius.round },
+  mine: {
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.blush,
+  },
+  glyph: { fontSize: 26, lineHeight: 34 },
+}));

@@ -1,0 +1,51 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { radius, space } from '../../theme';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { Touch } from '../ui/Touch';
+
+export function JumpButton({
+  count,
+  onPress,
+}: {
+  count: number;
+  onPress(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touch
+      label={
+        count > 0
+          ? t('conversation.toLatestUnread', { count })
+          : t('conversation.toLatest')
+      }
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon of={ChevronDown} color="pink" />
+      <View style={styles.badge}>
+        <Badge count={count} />
+      </View>
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  button: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.18)',
+  },
+  badge: { position: 'absolute', top: -10 },
+}));

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import type { MentionPicking } from '../../hooks/conversation/useMentionPicker';
+import { Avatar } from '../ui/Avatar';
+import { Row } from '../ui/Row';
+
+export function MentionPicker({
+  offered,
+  active,
+  pick,
+}: MentionPicking): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (offered.length === 0) return null;
+  return (
+    <ScrollView
+      role="group"
+      aria-label={t('conversation.composer.mention')}
+      keyboardShouldPersistTaps="always"
+      style={styles.list}
+    >
+      {offered.map(({ member, name }, index) => (
+        <Row
+          key={member.id}
+          title={name}
+          leading={<Avatar name={name} url={member.avatarUrl} size={28} />}
+          highlighted={index === active}
+          onPress={() => pick(member)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  list: {
+    flexGrow: 0,
+    maxHeight: 220,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+}));

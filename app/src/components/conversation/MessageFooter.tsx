@@ -1,0 +1,152 @@
+import type { Message, Tick } from '@kith/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { usePendingActions } from '../../hooks/conversation/usePendingActions';
+import { useThreadScope } from '../../hooks/conversation/useThreadScope';
+import { errorText } from '../../i18n/errorText';
+import { formatTime } from '../../i18n/format';
+import type { PendingSend } from '../../redux/features/outbox/outboxItem';
+import { radius, space } from '../../theme';
+import { countReactions, reactionOf } from '../../utils/conversation/reactions';
+import { isStored, type Said } from '../../utils/conversation/rows';
+import { StatusMark } from '../chats/StatusMark';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+const EMOJI_SHOWN = 4;
+
+function Reactions({ message }: { message: Message }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { myId, showReactors } = useThreadScope();
+  const counts = countReactions(message.reactions);
+  const words = counts.map(({ emoji, count }) => `${emoji} ${count}`);
+  const mine = reactionOf(message.reactions, myId);
+  const rest = counts
+    .slice(EMOJI_SHOWN)
+    .reduce((sum, { count }) => sum + count, 0);
+  return (
+    <Touch
+      label={t('conversation.reactions.summary', { list: words.join(', ') })}
+      onPress={() => showReactors(message)}
+      style={styles.reactions}
+    >
+      {counts.slice(0, EMOJI_SHOWN).map(({ emoji }, index) => (
+        <Text
+          key={emoji}
+          variant="section"
+          style={[styles.reaction, emoji === mine && styles.mine]}
+        >
+          {words[index]}
+        </Text>
+      ))}
+      {rest > 0 && (
+        <Text variant="section" style={styles.reaction}>
+          +{rest}
+        </Text>
+      )}
+    </Touch>
+  );
+}
+
+function Failure({ send }: { send: PendingSend }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { retry, discard } = usePendingActions(send);
+  return (
+    <View style={styles.failure}>
+      <Text role="alert" variant="caption" color="red" style={styles.reason}>
+        {errorText(send.error)}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          small
+          kind="link"
+          title={t('common.discard')}
+          onPress={discard}
+        />
+        <Button small title={t('common.retry')} onPress={retry} />
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  said: Said;
+  own: boolean;
+  tick: Tick | undefined;
+}
+
+/** Below a bubble: reactions, the time, and how far one's own message has come. */
+export function MessageFooter({ said, own, tick }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const stored = isStored(said);
+  const status = stored
+    ? !said.deleted && tick
+    : said.error
+      ? 'failed'
+      : 'queued';
+  const time = formatTime(said.createdAt);
+  return (
+    <>
+      <View style={[styles.footer, own && styles.own]}>
+        {stored && said.reactions.length > 0 && <Reactions message={said} />}
+        <Text variant="time" color="quiet">
+          {stored && said.editedAt && !said.deleted
+            ? `${t('conversation.edited')} · ${time}`
+            : time}
+        </Text>
+        {status && (
+          <View accessible role="img" aria-label={t(`chats.status.${status}`)}>
+            <StatusMark status={status} size={13} />
+          </View>
+        )}
+      </View>
+      {!stored && said.error && <Failure send={said} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+    paddingTop: 2,
+    paddingHorizontal: space.xs,
+    pointerEvents: 'box-none',
+  },
+  own: { justifyContent: 'flex-end' },
+  // A thumb's height to the touch, and a pill's to the eye.
+  reactions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignContent: 'center',
+    gap: 3,
+    marginVertical: -9,
+    marginRight: 2,
+  },
+  reaction: {
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    overflow: 'hidden',
+    borderRadius: radius.toast,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+  },
+  mine: { borderColor: colors.accent, backgroundColor: colors.blush },
+  failure: { alignItems: 'flex-end', paddingTop: 2 },
+  reason: { maxWidth: '82%', textAlign: 'right' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+}));

@@ -1,0 +1,84 @@
+import { parseMessageId } from '@kith/protocol';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { useExcerpt } from '../../hooks/conversation/useExcerpt';
+import { useThreadScope } from '../../hooks/conversation/useThreadScope';
+import { radius, space } from '../../theme';
+import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+interface Props {
+  messageId: string;
+  own: boolean;
+  onLongPress(): void;
+}
+
+/** The original inside a reply. Tapping it goes there. */
+export function Quote({ messageId, own, onLongPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { jumpTo } = useThreadScope();
+  const { message, name, text, picture } = useExcerpt(messageId);
+  const look = [styles.quote, own ? styles.own : styles.incoming];
+  const words = (
+    <View style={styles.words}>
+      {message && (
+        <Text
+          variant="tag"
+          color={own ? 'onFill' : 'green'}
+          numberOfLines={1}
+          style={styles.start}
+        >
+          {name}
+        </Text>
+      )}
+      <Text
+        variant="caption"
+        color={own ? 'onFill' : 'ink'}
+        numberOfLines={2}
+        style={[styles.start, !message && styles.missing]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+  if (!message) return <View style={look}>{words}</View>;
+  return (
+    <Touch
+      label={t('conversation.quoteOf', { name, text })}
+      onPress={() => jumpTo(parseMessageId(messageId).seq)}
+      onLongPress={onLongPress}
+      style={look}
+    >
+      {words}
+      {picture && <AttachmentThumbnail attachment={picture} size={48} />}
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  quote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 44,
+    margin: space.xs,
+    marginBottom: 2,
+    overflow: 'hidden',
+    borderRadius: radius.quote,
+    borderLeftWidth: 3,
+  },
+  own: { backgroundColor: colors.washOnFill, borderColor: colors.onFill },
+  incoming: { backgroundColor: colors.wash, borderColor: colors.green },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: 5,
+  },
+  start: { textAlign: 'left' },
+  missing: { fontStyle: 'italic' },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { copyAndSay } from '../../hooks/chats/copyAndSay';
+import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import { errorText } from '../../i18n/errorText';
+import { selectRefusals } from '../../redux/features/outbox/outboxSelectors';
+import { discardItem } from '../../redux/features/outbox/outboxThunks';
+import { NoticeStrip } from '../ui/NoticeStrip';
+
+/** Why a reaction, edit or delete was refused, one at a time. An edit's text is handed back. */
+export function Refusals({ chatId }: { chatId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const change = useAppSelector(state => selectRefusals(state, chatId)[0]);
+  if (!change) return null;
+  const typed = change.kind === 'edit' && change.text;
+  return (
+    <NoticeStrip
+      text={t(`conversation.refused.${change.kind}`, {
+        reason: errorText(change.error),
+      })}
+      action={{
+        title: t(typed ? 'conversation.refused.copy' : 'common.close'),
+        async onPress() {
+          if (typed) await copyAndSay(typed);
+          dispatch(discardItem(change.id));
+        },
+      }}
+    />
+  );
+}

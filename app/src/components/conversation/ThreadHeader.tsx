@@ -1,0 +1,174 @@
+import type { Chat } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Images from 'lucide-react-native/icons/images';
+import Info from 'lucide-react-native/icons/info';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../context/ThemeContext';
+import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
+import { useChatSettings } from '../../hooks/chats/useChatSettings';
+import { useIsMuted } from '../../hooks/chats/useIsMuted';
+import { useNames } from '../../hooks/chats/useNames';
+import { useWatching } from '../../hooks/conversation/useWatching';
+import { useAppSelector } from '../../hooks/redux';
+import { useGoBack } from '../../hooks/useGoBack';
+import { selectTypists } from '../../redux/features/typing/typingSlice';
+import { SystemBars } from '../../services/device/SystemBars';
+import { space } from '../../theme';
+import { listNames } from '../../utils/wordMessage';
+import { ChatAvatar } from '../chats/ChatAvatar';
+import { MuteSheet } from '../chats/MuteSheet';
+import { ActionSheet } from '../ui/ActionSheet';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+/** Who is typing, or else a group's size. Here it moves no message. */
+function Subtitle({ chat }: { chat: Chat }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const typists = useAppSelector(state => selectTypists(state, chat.id));
+  const nameOf = useNames(typists);
+  const count = typists.length;
+  if (chat.type === 'direct' && count === 0) return null;
+  const typing =
+    chat.type === 'direct'
+      ? t('chats.row.typing')
+      : t('conversation.typing', {
+          count,
+          names: listNames(t, typists.map(nameOf)),
+        });
+  return (
+    <Text
+      variant="caption"
+      color="onFill"
+      numberOfLines={1}
+      style={styles.start}
+    >
+      {count > 0
+        ? typing
+        : t('conversation.members', { count: chat.memberCount })}
+    </Text>
+  );
+}
+
+export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { title } = useChatIdentity(chat);
+  const muted = useIsMuted(chat);
+  const update = useChatSettings(chat.id);
+  const [sheet, setSheet] = useState<'menu' | 'mute' | null>(null);
+  const close = (): void => setSheet(null);
+  const { id: chatId, peer } = chat;
+  const openInfo = (): void =>
+    peer
+      ? navigation.navigate('Profile', { userId: peer.id })
+      : navigation.navigate('GroupInfo', { chatId });
+
+  return (
+    <View style={[styles.header, { paddingTop: top + 6 }]}>
+      {useWatching() && <SystemBars content="light" />}
+      <IconButton
+        icon={ChevronLeft}
+        size={26}
+        color="onFill"
+        label={t('common.back')}
+        onPress={goBack}
+      />
+      <Touch onPress={openInfo} style={styles.identity}>
+        <ChatAvatar chat={chat} size={38} ringed />
+        <View style={styles.names}>
+          <View style={styles.titleLine}>
+            <Text
+              role="heading"
+              variant="button"
+              color="onFill"
+              numberOfLines={1}
+              style={styles.start}
+            >
+              {title}
+            </Text>
+            {muted && (
+              <View role="img" aria-label={t('chats.row.muted')}>
+                <Icon of={BellOff} size={13} color="onFill" />
+              </View>
+            )}
+          </View>
+          <Subtitle chat={chat} />
+        </View>
+      </Touch>
+      <IconButton
+        icon={EllipsisVertical}
+        disc="washOnFill"
+        discSize={32}
+        size={18}
+        color="onFill"
+        label={t('conversation.chatMenu')}
+        onPress={() => setSheet('menu')}
+      />
+      {sheet === 'menu' && (
+        <ActionSheet
+          title={title}
+          onClose={close}
+          actions={[
+            {
+              title: t(peer ? 'chats.profile' : 'conversation.groupInfo'),
+              icon: Info,
+              onPress: openInfo,
+            },
+            {
+              title: t('conversation.searchInChat'),
+              icon: Search,
+              onPress: () => navigation.navigate('Search', { chatId }),
+            },
+            !chat.request && {
+              title: t('chats.sharedMedia'),
+              icon: Images,
+              onPress: () => navigation.navigate('SharedMedia', { chatId }),
+            },
+            !chat.request &&
+              (muted
+                ? {
+                    title: t('chats.unmute'),
+                    icon: Bell,
+                    onPress: () => update({ mute: 'off' }),
+                  }
+                : {
+                    title: t('chats.mute'),
+                    icon: BellOff,
+                    onPress: () => setSheet('mute'),
+                  }),
+          ]}
+        />
+      )}
+      {sheet === 'mute' && <MuteSheet chatId={chatId} onClose={close} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 2,
+    paddingRight: space.sm,
+    paddingBottom: 6,
+    backgroundColor: colors.fill,
+  },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  names: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  start: { flexShrink: 1, textAlign: 'left' },
+}));

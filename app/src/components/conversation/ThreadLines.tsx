@@ -1,0 +1,157 @@
+// The rows of a thread that are not bubbles.
+import type { Message } from '@kith/protocol';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { useChat } from '../../hooks/chats/useChat';
+import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
+import { useMessageWording } from '../../hooks/chats/useMessageWording';
+import type { Paging } from '../../hooks/conversation/usePaging';
+import { formatDay } from '../../i18n/format';
+import { radius, space, TOUCH } from '../../theme';
+import { Avatar } from '../ui/Avatar';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+export const Intro = memo(function Intro({ chatId }: { chatId: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const chat = useChat(chatId);
+  const { title, avatarUrl } = useChatIdentity(chat);
+  return (
+    <View style={styles.intro}>
+      <View style={styles.ring}>
+        <Avatar name={title} url={avatarUrl} size={88} />
+      </View>
+      <Text variant="header" center style={styles.name}>
+        {title}
+      </Text>
+      <Text variant="preview" color="quiet" center>
+        {t(`conversation.intro.${chat?.type ?? 'direct'}`)}
+      </Text>
+    </View>
+  );
+});
+
+export function DayLine({ at }: { at: string }): ReactElement {
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="tag"
+      color="quiet"
+      center
+      style={useStyles().day}
+    >
+      {formatDay(at)}
+    </Text>
+  );
+}
+
+export const NoticeLine = memo(function NoticeLine({
+  message,
+}: {
+  message: Message;
+}) {
+  return (
+    <Text variant="caption" color="quiet" center style={useStyles().notice}>
+      {useMessageWording(message)}
+    </Text>
+  );
+});
+
+export function UnreadLine({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.unread}>
+      <Text variant="tag" color="pink" center>
+        {t('conversation.unread', { count })}
+      </Text>
+    </View>
+  );
+}
+
+interface FoldedProps {
+  messageIds: string[];
+  onShow(messageIds: string[]): void;
+}
+
+export function FoldedLine({ messageIds, onShow }: FoldedProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touch onPress={() => onShow(messageIds)} style={styles.folded}>
+      <Text variant="caption" color="quiet" center style={styles.foldedText}>
+        {t('conversation.folded', { count: messageIds.length })}
+      </Text>
+    </Touch>
+  );
+}
+
+/** The end of what is loaded. */
+export function PageEdge({
+  more,
+  failed,
+  load,
+}: Paging & { more: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.edge}>
+      {more && failed && (
+        <Touch onPress={load}>
+          <Text variant="tag" color="pink" center>
+            {t('conversation.pageFailed')}
+          </Text>
+        </Touch>
+      )}
+      {more && !failed && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.accent}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  intro: {
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xxl,
+    paddingBottom: space.sm,
+  },
+  ring: {
+    marginBottom: space.xs,
+    padding: space.xs,
+    borderWidth: 2,
+    borderRadius: radius.round,
+    borderColor: `${colors.accent}55`,
+  },
+  name: { alignSelf: 'stretch' },
+  day: { paddingTop: space.lg, paddingBottom: space.xs },
+  notice: { paddingHorizontal: 32, paddingVertical: 6 },
+  unread: {
+    marginVertical: space.sm,
+    paddingVertical: 6,
+    backgroundColor: colors.blush,
+  },
+  folded: { alignSelf: 'center', marginHorizontal: space.lg },
+  foldedText: {
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: radius.field,
+    borderColor: colors.prompt,
+  },
+  edge: {
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+  },
+}));

@@ -1,0 +1,67 @@
+import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { indexOfSeq, type Row } from '../../utils/conversation/rows';
+import type { ListRef } from './useFollowing';
+import type { Place } from './useThreadPlace';
+
+export const FLASH_MS = 2000;
+
+/** How far down the window a message's top stands when it looks centred in the thread. */
+const MIDDLE = 0.37;
+const ABOVE_DIVIDER = 56;
+
+interface Jumps {
+  /** Where the list begins; with no index, at its end. */
+  opening: {
+    initialScrollIndex?: number;
+    initialScrollIndexParams?: { viewOffset: number };
+  };
+  flashingKey: string | undefined;
+}
+
+/** Scrolls the list to each new place, and flashes the message there. */
+export function useJumps(
+  list: ListRef,
+  following: RefObject<boolean>,
+  {
+    rows,
+    place,
+    dividerIndex,
+  }: { rows: Row[]; place: Place; dividerIndex: number },
+): Jumps {
+  const { height } = useWindowDimensions();
+  const [first] = useState(place);
+  const [faded, setFaded] = useState<Place | null>(null);
+  const { target } = place;
+  const toMessage = typeof target === 'number';
+  const index = toMessage
+    ? indexOfSeq(rows, target)
+    : target === 'unread'
+      ? dividerIndex
+      : -1;
+
+  const scroll = useEffectEvent(() => {
+    following.current = index < 0;
+    void (index < 0
+      ? list.current?.scrollToEnd({ animated: false })
+      : list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+  });
+  useEffect(() => {
+    if (place !== first) scroll();
+    if (typeof place.target !== 'number') return undefined;
+    const timer = setTimeout(() => setFaded(place), FLASH_MS);
+    return () => clearTimeout(timer);
+  }, [place, first]);
+
+  const viewOffset = toMessage ? -height * MIDDLE : -ABOVE_DIVIDER;
+  return {
+    opening:
+      place === first && index >= 0
+        ? {
+            initialScrollIndex: index,
+            initialScrollIndexParams: { viewOffset },
+          }
+        : {},
+    flashingKey: toMessage && faded !== place ? rows[index]?.key : undefined,
+  };
+}

@@ -1,0 +1,29 @@
+import { useCallback, useEffect, useState } from 'react';
+import { selectConnection } from '../../redux/features/connection/connectionSlice';
+import {
+  loadNewer,
+  loadOlder,
+} from '../../redux/features/messages/messageThunks';
+import { useAppDispatch, useAppSelector } from '../redux';
+
+const LOADS = { older: loadOlder, newer: loadNewer };
+
+export interface Paging {
+  failed: boolean;
+  load(): void;
+}
+
+/** One end of the history. A failure holds until Retry, or until the connection is back. */
+export function usePaging(chatId: string, end: keyof typeof LOADS): Paging {
+  const dispatch = useAppDispatch();
+  const [failed, setFailed] = useState(false);
+  const online = useAppSelector(state => selectConnection(state) === 'online');
+  useEffect(() => {
+    if (online) setFailed(false);
+  }, [online]);
+  const load = useCallback(() => {
+    setFailed(false);
+    dispatch(LOADS[end](chatId)).catch(() => setFailed(true));
+  }, [dispatch, chatId, end]);
+  return { failed, load };
+}

@@ -1,0 +1,83 @@
+import { buildRows, indexOfSeq, newestSeqUpTo } from './rows';
+
+const at = day => new Date(2026, 2, day, 12).toISOString();
+const message = (seq, senderId, more = {}) => ({
+  id: `m${seq}`,
+  clientId: `c${seq}`,
+  seq,
+  senderId,
+  createdAt: at(1),
+  ...more,
+});
+const rowsOf = (messages, more = {}) =>
+  buildRows({
+    messages,
+    pending: [],
+    hasOlder: false,
+    hasNewer: false,
+    myId: 'me',
+    unreadAfter: null,
+    foldedSenderIds: [],
+    unfoldedIds: new Set(),
+    ...more,
+  });
+const types = rows => rows.map(row => row.type).join(' ');
+
+test('a day line opens each day, but never tops a page from mid-history', () => {
+  const messages = [message(1, 'ana'), message(2, 'me', { createdAt: at(2) })];
+  expect(types(rowsOf(messages))).toBe('intro day incoming day own');
+  expect(types(rowsOf(messages, { hasOlder: true }))).toBe('incoming day own');
+});
+
+test('a run ends with its sender', () => {
+  const rows = rowsOf(
+    ['ana', 'ana', 'ben', 'me', 'me'].map((id, seq) => message(seq + 1, id)),
+  );
+  expect(rows.slice(2).map(row => row.startsRun)).toEqual([
+    true,
+    false,
+    true,
+    true,
+    false,
+  ]);
+});
+
+test('the divider stands above the first message that counts as unread', () => {
+  const messages = [
+    message(5, 'ana'),
+    message(6, 'ana', { notice: { kind: 'left' } }),
+    message(7, 'ana'),
+    message(8, 'ana'),
+  ];
+  expect(types(rowsOf(messages, { hasOlder: true, unreadAfter: 5 }))).toBe(
+    'incoming notice unread incoming incoming',
+  );
+  expect(
+    types(rowsOf(messages, { hasOlder: true, unreadAfter: 1 })),
+  ).not.toContain('unread');
+});
+
+test("a blocked person's messages fold into one row until they are asked for", () => {
+  const messages = [message(1, 'max'), message(2, 'max'), message(3, 'ana')];
+  const folded = rowsOf(messages, { foldedSenderIds: ['max'] });
+  expect(types(folded)).toBe('intro day folded incoming');
+  expect(indexOfSeq(folded, 1)).toBe(2);
+  const unfoldedIds = new Set(folded[2].messageIds);
+  expect(
+    types(rowsOf(messages, { foldedSenderIds: ['max'], unfoldedIds })),
+  ).toBe('intro day incoming incoming incoming');
+});
+
+test('a queued message follows the latest page, and keeps its key once stored', () => {
+  const messages = [message(1, 'ana', { createdAt: at(2) })];
+  const pending = [{ id: 'c2', createdAt: at(1) }];
+  const queued = rowsOf(messages, { pending });
+  expect(types(queued)).toBe('intro day incoming own');
+  expect(newestSeqUpTo(queued, 3)).toBe(1);
+  expect(rowsOf([...messages, message(2, 'me')]).at(-1).key).toBe(
+    queued.at(-1).key,
+  );
+  expect(types(rowsOf(messages, { pending, hasNewer: true }))).toBe(
+    'intro day incoming',
+  );
+});
