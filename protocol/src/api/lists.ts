@@ -17,16 +17,13 @@ export const LIST_LIMITS = {
   cardCode: 500,
 } as const;
 
-/** Trimmed text, or null for an empty field. */
-export const textOrBlank = (
-  maximum: number,
-): v.GenericSchema<string, string | null> =>
+/** An empty field is no note. */
+export const OptionalNote = v.nullish(
   v.pipe(
-    freeText(maximum),
+    freeText(LIST_LIMITS.note),
     v.transform(text => text || null),
-  );
-
-export const OptionalNote = v.nullish(textOrBlank(LIST_LIMITS.note));
+  ),
+);
 
 /** Sending a new item again with the same `clientId` replaces it, and adds no second one. */
 export const RetryKey = { clientId: v.optional(Id) };
