@@ -227,8 +227,9 @@ export function parseSetting<K extends SettingName>(
   label = labelOf(name),
 ): Config[K] {
   const result = v.safeParse(SETTINGS[name].schema, text);
-  if (!result.success)
+  if (!result.success) {
     throw new SetupError(`${label} ${result.issues[0].message}`);
+  }
   return result.output;
 }
 

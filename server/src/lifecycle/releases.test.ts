@@ -1,9 +1,11 @@
+import Sqlite from 'better-sqlite3';
 import { unzipSync } from 'fflate';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
 import { kithOk, served, tempFolder } from '../cli/testing/kith';
 import { MIGRATIONS } from '../platform/database/format';
+import { sqliteFile } from '../platform/database/open';
 import { everythingSeenBy } from './testing/life';
 
 /** testing/record.ts makes these. */
@@ -15,6 +17,15 @@ function unpacked(format: number) {
     writeFileSync(join(folder, name), bytes);
   }
   return folder;
+}
+
+function schemaIn(dataDir: string) {
+  const sqlite = new Sqlite(sqliteFile(dataDir), { readonly: true });
+  const query =
+    'select sql from sqlite_schema where sql not null order by name';
+  const statements = sqlite.prepare(query).pluck().all() as string[];
+  sqlite.close();
+  return statements.map(text => text.replace(/\s+/g, ' '));
 }
 
 test.for(MIGRATIONS.map((_, index) => index + 1))(
@@ -30,5 +41,7 @@ test.for(MIGRATIONS.map((_, index) => index + 1))(
         expect(await everythingSeenBy(person)).toMatchObject(seen);
       }
     }
+    // A restore builds its tables afresh, so an edit to a released migration shows here.
+    expect(schemaIn(folder)).toEqual(schemaIn(restored));
   },
 );

@@ -45,10 +45,9 @@ async function* messagesOf(
   chat: Chat,
 ): AsyncGenerator<Message[]> {
   for (let after = 0; ; await otherWork()) {
-    const rows = await visibleMessages(db, userId)
+    const rows = await visibleMessages(db, userId, after)
       .selectAll('m')
       .where('me.chat_id', '=', chat.id)
-      .where('m.seq', '>', after)
       .where('m.seq', '<=', chat.lastSeq)
       .orderBy('m.seq')
       .limit(LIMITS.page)
