@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useOpenChat } from '../../hooks/chats/useOpenChat';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { toastError } from '../../hooks/prompts';
+import { selectChatIds } from '../../redux/features/chats/chatSelectors';
 import { syncNow } from '../../redux/features/connection/connectionThunks';
 import { ChatRow } from './ChatRow';
 import { type ChatMenu, ChatSheet } from './ChatSheet';
@@ -12,13 +13,13 @@ const FREE_SCROLL = { disabled: true };
 const FILL = { flexGrow: 1 };
 
 interface Props {
-  ids: string[];
   header: ReactElement;
   empty: ReactElement;
 }
 
-export function ChatList({ ids, header, empty }: Props): ReactElement {
+export function ChatList({ header, empty }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const ids = useAppSelector(selectChatIds);
   const openChat = useOpenChat();
   const [refreshing, setRefreshing] = useState(false);
   const [menu, setMenu] = useState<ChatMenu | null>(null);

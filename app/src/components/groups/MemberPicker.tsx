@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useNameOf } from '../../hooks/circle/useShownName';
+import { KeyboardAvoidingView } from '../../services/device/keyboard';
 import { space, TOUCH } from '../../theme';
 import { ContactPicker } from '../circle/ContactPicker';
 import { Chip } from '../ui/Chip';
@@ -33,7 +34,11 @@ export function MemberPicker({
       chosen.includes(id) ? chosen.filter(one => one !== id) : [...chosen, id],
     );
   return (
-    <>
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      style={styles.picker}
+    >
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -60,11 +65,12 @@ export function MemberPicker({
         onPick={({ userId }) => toggle(userId)}
       />
       <View style={styles.footer}>{children}</View>
-    </>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = makeStyles(colors => ({
+  picker: { flex: 1 },
   // Always one line tall, so that a tick never moves the list under the finger.
   tray: { flexGrow: 0, flexShrink: 0 },
   chips: {

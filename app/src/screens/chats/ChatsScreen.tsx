@@ -23,7 +23,7 @@ import {
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ids = useAppSelector(selectChatIds);
+  const hasChats = useAppSelector(state => selectChatIds(state).length > 0);
   const loaded = useAppSelector(selectChatsLoaded);
   const newChat = (): void => navigation.navigate('NewChat');
   const empty = loaded ? (
@@ -60,10 +60,9 @@ export function ChatsScreen(): ReactElement {
       <SearchPill onPress={() => navigation.navigate('Search', {})} />
       <ConnectionStrip />
       <ChatList
-        ids={ids}
         header={
           <>
-            {ids.length > 0 && <NotificationOffer />}
+            {hasChats && <NotificationOffer />}
             <StrandedSends />
             <RequestsRow />
           </>
