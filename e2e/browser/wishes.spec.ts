@@ -86,3 +86,52 @@ test('a wish keeps its price, photo and audience when saved, reopened and saved'
   });
   expect((await ben.fetch(wish.photoUrl)).status).toBe(200);
 });
+
+test('a hinted wish shows only to those who may see it, in the chat and its preview', async ({
+  kith,
+}) => {
+  const [ana, ben, cy] = await kith.family('Ana', 'Ben', 'Cy');
+  await add(ana, 'Telescope', { visibility: 'selected', visibleTo: [ben.id] });
+  const group = await ana.group('Family', [ben, cy]);
+  const anas = await kith.open(ana, `chat/${group.id}`);
+  await button(anas, 'Wish').click();
+  await button(anas, /Telescope/).click();
+
+  const cys = await kith.open(cy);
+  await button(cys, /Wish unavailable/).click();
+  await expect(seen(cys, 'Wish unavailable')).toBeVisible();
+  await expect(cys.getByText('Telescope')).toHaveCount(0);
+
+  const bens = await kith.open(ben);
+  await button(bens, /Telescope/).click();
+  await seen(bens, 'Telescope').click();
+  await button(bens, 'Reserve').click();
+  await expect(seen(anas, 'Reserved')).toBeVisible();
+  await expectAccessible(anas);
+});
+
+test('Hint sends a card, and a reserver is told when the wish is deleted', async ({
+  kith,
+}) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben');
+  const { id } = await add(ana, 'Kite');
+  const anas = await kith.open(ana, `wish/${id}`);
+  await button(anas, 'Hint').click();
+  await anas.getByRole('checkbox', { name: 'Ben' }).click();
+  await button(anas, /^Send/).click();
+  const bens = await kith.open(ben);
+  await expect(button(bens, /Kite/)).toBeVisible();
+
+  await ben.call('reserveWish', { params: { id } });
+  await button(anas, 'Delete').click();
+  await answer(anas, 'Delete');
+  await expect(button(bens, /Wish unavailable/)).toBeVisible();
+  await bens.getByRole('tab', { name: 'Wishes, 1 notice' }).click();
+  const notice = seen(
+    bens,
+    '“Kite”, which you reserved for Ana, is no longer available.',
+  );
+  await expect(notice).toBeVisible();
+  await button(bens, 'Dismiss').click();
+  await expect(notice).toBeHidden();
+});

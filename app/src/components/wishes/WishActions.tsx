@@ -6,6 +6,7 @@ import { confirm } from '../../hooks/prompts';
 import { useIsMine } from '../../hooks/wishes/useIsMine';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
 import { Button } from '../ui/Button';
+import { HintButton } from './HintButton';
 
 interface Props {
   wish: Wish;
@@ -43,6 +44,7 @@ export function WishActions({ wish, small }: Props): ReactElement | null {
   }
   return (
     <>
+      {mine && <HintButton wish={wish} small={small} />}
       <Button
         small={small}
         kind={mine ? 'link' : 'fill'}
