@@ -23,9 +23,10 @@ export async function attach(
 export async function attachAndSend(...picking: Parameters<typeof attach>) {
   await attach(...picking);
   await answer(picking[0], 'Send');
+  await picking[0].getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-export async function downloadedBy(page: Page, name: string) {
+export async function downloadedBy(page: Page, name: string | RegExp) {
   const starting = page.waitForEvent('download');
   await button(page, name).click();
   const download = await starting;

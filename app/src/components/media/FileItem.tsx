@@ -29,7 +29,6 @@ export function FileItem({
   return (
     <View style={styles.row}>
       <Touch
-        label={t('media.open', { name })}
         style={styles.file}
         onPress={() => run('open', item)}
         onLongPress={onLongPress}

@@ -8,7 +8,7 @@ import { isVisual } from '../../utils/media/picks';
 import { Touch } from '../ui/Touch';
 import { Album, bubbleStyles } from './Album';
 import { FileItem } from './FileItem';
-import { Tile } from './Tile';
+import { Tile, tileLabel } from './Tile';
 import { VoicePlayer } from './VoicePlayer';
 
 /** A GIF moves in its bubble unless it is larger than this. */
@@ -52,6 +52,9 @@ export const MessageAttachments = memo(function MessageAttachments({
     return place.total > 1 ? t('media.nth', { kind, ...place }) : kind;
   }
 
+  const heldBack = (item: Attachment) =>
+    autoLoad ? undefined : item.sizeBytes;
+
   const open = (item: Attachment) =>
     autoLoad
       ? dispatch(viewInChat(chatId, messageId, item))
@@ -63,7 +66,7 @@ export const MessageAttachments = memo(function MessageAttachments({
         items={pictures}
         cell={(item, disc) => (
           <Touch
-            label={labelOf(item)}
+            label={tileLabel(labelOf(item), item, heldBack(item))}
             style={styles.cell}
             onPress={() => open(item)}
             onLongPress={onLongPress}
@@ -72,7 +75,7 @@ export const MessageAttachments = memo(function MessageAttachments({
               item={item}
               uri={bubbleUri(item)}
               disc={disc}
-              heldBackBytes={autoLoad ? undefined : item.sizeBytes}
+              heldBackBytes={heldBack(item)}
             />
           </Touch>
         )}

@@ -16,7 +16,7 @@ import { Empty } from '../ui/Empty';
 import { Loaded } from '../ui/Loaded';
 import { Touch } from '../ui/Touch';
 import { SharedRow } from './SharedRow';
-import { Tile } from './Tile';
+import { Tile, tileLabel } from './Tile';
 
 const ICONS = { media: Images, files: FileText, links: Link };
 
@@ -44,14 +44,19 @@ export function SharedList({
   function draw({ item: entry, index }: { item: SharedEntry; index: number }) {
     const { item, message } = entry;
     if (!grid || !item) return <SharedRow entry={entry} />;
-    const label = `${t(`media.kinds.${item.kind}`)}, ${formatDate(message.createdAt)}`;
+    const name = `${t(`media.kinds.${item.kind}`)}, ${formatDate(message.createdAt)}`;
+    const heldBack = request ? item.sizeBytes : undefined;
     return (
       <View style={styles.cell}>
-        <Touch label={label} style={styles.square} onPress={() => view(index)}>
+        <Touch
+          label={tileLabel(name, item, heldBack)}
+          style={styles.square}
+          onPress={() => view(index)}
+        >
           <Tile
             item={item}
             uri={item.thumbnailUrl}
-            heldBackBytes={request ? item.sizeBytes : undefined}
+            heldBackBytes={heldBack}
             disc={36}
             style={styles.tile}
           />

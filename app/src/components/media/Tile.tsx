@@ -22,6 +22,22 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+function tagOf(
+  { kind, durationMs }: Props['item'],
+  heldBackBytes?: number,
+): string | undefined {
+  if (heldBackBytes !== undefined) return formatBytes(heldBackBytes);
+  const timed = kind === 'video' && durationMs !== undefined;
+  return timed ? formatDuration(durationMs) : undefined;
+}
+
+/** For the button around a tile, whose name must hold the text that it shows. */
+export const tileLabel = (
+  name: string,
+  item: Props['item'],
+  heldBackBytes?: number,
+): string => [name, tagOf(item, heldBackBytes)].filter(Boolean).join(', ');
+
 /** A photo or a video's poster. Its size comes from its place, never from the picture. */
 export function Tile({
   item,
@@ -31,15 +47,13 @@ export function Tile({
   style,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { kind, durationMs, placeholder } = item;
+  const { kind, placeholder } = item;
   // What stands in would show through the clear parts of a picture.
   const [loaded, setLoaded] = useState<string>();
   const waiting = !uri || loaded !== uri;
   const video = kind === 'video';
   const held = heldBackBytes !== undefined;
-  const length =
-    video && durationMs !== undefined && formatDuration(durationMs);
-  const tag = held ? formatBytes(heldBackBytes) : length;
+  const tag = tagOf(item, heldBackBytes);
   return (
     <View aria-hidden style={[styles.tile, video && styles.video, style]}>
       {waiting && !video && !held && <Icon of={ImageIcon} color="prompt" />}

@@ -58,24 +58,38 @@ export function VoicePlayer({
         color={ink}
         onSeek={seek}
       />
-      <Touch
-        label={t('media.speed', { speed: times })}
-        onPress={nextSpeed}
-        onLongPress={onLongPress}
-        style={styles.speed}
-      >
-        <Text variant="pill" color={ink}>
-          {times}
-        </Text>
-        <Text variant="time" color={own ? 'onFill' : 'quiet'}>
+      <View>
+        {' '}
+        <Touch
+          label={t('media.speed', { speed: times })}
+          onPress={nextSpeed}
+          onLongPress={onLongPress}
+          style={styles.speed}
+        >
+          <Text variant="pill" color={ink}>
+            {times}
+          </Text>
+        </Touch>{' '}
+        <Text
+          variant="time"
+          style={styles.time}
+          color={own ? 'onFill' : 'quiet'}
+        >
           {formatDuration(positionMs || durationMs)}
         </Text>
-      </Touch>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   player: { flexDirection: 'row', alignItems: 'center' },
-  speed: { alignItems: 'flex-end', paddingLeft: space.xs },
+  speed: { alignItems: 'flex-end', paddingBottom: space.lg },
+  // Within the button's height, but no part of its name.
+  time: {
+    marginTop: -22,
+    marginBottom: space.sm,
+    textAlign: 'right',
+    pointerEvents: 'none',
+  },
 });
