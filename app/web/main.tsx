@@ -1,6 +1,10 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { i18n } from '../src/i18n';
+
+// Otherwise a tab that was left stays underneath, where the keyboard still reaches it.
+enableScreens();
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);
 

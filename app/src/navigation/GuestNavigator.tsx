@@ -6,7 +6,7 @@ import { screenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<AuthRoutes>();
 
-export const guestScreens = {
+const guestScreens = {
   SignIn: later('SignInScreen', () => import('../screens/auth/SignInScreen')),
   EnterCode: later(
     'EnterCodeScreen',
