@@ -75,8 +75,9 @@ export function Bubble({
 
   if (!framed && !hasMedia) {
     if (wish && !text) return wish;
-    if (!wish && text && isFewEmoji(text))
+    if (!wish && text && isFewEmoji(text)) {
       return <Text style={styles.emoji}>{text}</Text>;
+    }
   }
 
   return (

@@ -95,13 +95,15 @@ export const MessageList = memo(function MessageList({
     // A thread shorter than the screen never scrolls.
     if (atBottom && distance <= 0) following.current = true;
     setFar(!following.current && distance > FAR_FROM_END);
-    if (watching)
+    if (watching) {
       dispatch(
         markSeen(chat.id, { seq: newestSeqUpTo(rows, endIndex), atBottom }),
       );
+    }
     if (hasOlder && !older.failed && startIndex < PAGE_AHEAD) older.load();
-    if (hasNewer && !newer.failed && rows.length - endIndex < PAGE_AHEAD)
+    if (hasNewer && !newer.failed && rows.length - endIndex < PAGE_AHEAD) {
       newer.load();
+    }
   }, 120);
   useEffect(surveySoon, [
     surveySoon,

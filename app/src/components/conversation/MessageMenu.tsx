@@ -84,8 +84,9 @@ export function MessageMenu({
       action: t('common.delete'),
       destructive: true,
     });
-    if (sure)
+    if (sure) {
       await dispatch(deleteMessage(message.id, scope)).catch(toastError);
+    }
   }
 
   return (

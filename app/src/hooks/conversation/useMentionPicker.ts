@@ -52,8 +52,9 @@ export function useMentionPicker(
 
   // The text gets their own name, as the one in an address book is private.
   function pick({ id, displayName }: Member): void {
-    if (query)
+    if (query) {
       onPicked(insertMention(writing, query, { id, name: displayName ?? '' }));
+    }
   }
 
   function press(key: string): boolean {

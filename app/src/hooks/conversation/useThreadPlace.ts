@@ -41,8 +41,9 @@ export function useThreadPlace(
     (target: Target) => {
       const held = selectWindow(store.getState(), chatId);
       const seq = target === 'unread' ? firstUnread : target;
-      if (typeof seq !== 'number')
+      if (typeof seq !== 'number') {
         return held?.to == null ? null : loadLatest(chatId);
+      }
       return held && covers(held, seq) ? null : loadAround(chatId, seq);
     },
     [store, chatId, firstUnread],
