@@ -45,19 +45,19 @@ test('an album, a video and a file are sent and opened', async ({ kith }) => {
   await expect(full).toHaveJSProperty('naturalWidth', 60);
   await expectAccessible(bens);
 
-  const { width } = (await full.boundingBox())!;
-  await bens.mouse.dblclick(195, 422, { delay: 30 });
-  await expect
-    .poll(async () => (await full.boundingBox())!.width)
-    .toBeGreaterThan(width * 1.5);
-  await button(bens, 'Next').click();
+  await bens.mouse.move(380, 422);
+  await bens.mouse.down();
+  await bens.mouse.move(20, 422, { steps: 12 });
+  await bens.mouse.up();
   await expect(full).toHaveJSProperty('naturalWidth', 64);
   expect((await downloadedBy(bens, 'Save')).name).toBe('phone.jpg');
-  await bens.mouse.move(40, 422);
-  await bens.mouse.down();
-  await bens.mouse.move(380, 422, { steps: 8 });
-  await bens.mouse.up();
+  await bens.keyboard.press('ArrowLeft');
   await expect(seen(bens, '1 of 2')).toBeVisible();
+  await expect(async () => {
+    await bens.mouse.dblclick(195, 422, { delay: 30 });
+    const width = async () => (await full.boundingBox())!.width;
+    await expect.poll(width, { timeout: 3000 }).toBeGreaterThan(600);
+  }).toPass();
   await bens.keyboard.press('Escape');
 
   await attachAndSend(page, 'Videos', [

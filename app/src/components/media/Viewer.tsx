@@ -51,10 +51,10 @@ export function Viewer({ items, index: first }: Viewing): ReactElement {
   // The browser's Back button changes the screen underneath.
   useEffect(() => navigation?.addListener('state', close), [navigation, close]);
 
+  // The gallery keeps the first of these, so it must not read state.
   function show(next: number) {
-    if (next === index || !items[next]) return;
     setIndex(next);
-    setMoved(true);
+    if (next !== first) setMoved(true);
   }
   function step(by: number) {
     if (items[index + by]) gallery.current?.setIndex(index + by);
