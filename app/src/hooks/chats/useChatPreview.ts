@@ -54,7 +54,7 @@ export function useChatPreview(chat: Chat): Preview {
         : t('chats.row.typing'),
     };
   }
-  if (draft && !unsent?.error && chat.unreadCount === 0) {
+  if (draft && !unsent?.error) {
     return { kind: 'draft', text: draft };
   }
 

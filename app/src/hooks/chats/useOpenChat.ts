@@ -5,6 +5,7 @@ import {
 import { useCallback, useContext } from 'react';
 import { selectDirectChatId } from '../../redux/features/chats/chatSelectors';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
+import { uuid } from '../../services/device/random';
 import { toastError } from '../prompts';
 import { useAppStore } from '../redux';
 
@@ -15,20 +16,20 @@ export function useOpenChat(): (chatId: string) => void {
   return useCallback(
     chatId => {
       if (!root) return;
-      const { key, routes } = root.getRootState();
-      const tabs = routes.find(({ name }) => name === 'Tabs') ?? {
-        name: 'Tabs',
-      };
-      const chat = routes.find(
+      const state = root.getRootState();
+      const tabs = state.routes.filter(({ name }) => name === 'Tabs');
+      const chat = state.routes.find(
         ({ name, params }) =>
           name === 'Conversation' &&
           (params as { chatId: string }).chatId === chatId,
-      ) ?? { name: 'Conversation', params: { chatId } };
+      ) ?? { key: uuid(), name: 'Conversation', params: { chatId } };
+      // The stack keeps its key, or a browser would add this to its history.
       const reset = CommonActions.reset({
-        index: 1,
-        routes: [tabs, chat] as never,
+        ...state,
+        index: tabs.length,
+        routes: [...tabs, chat],
       });
-      root.dispatch({ ...reset, target: key });
+      root.dispatch({ ...reset, target: state.key });
     },
     [root],
   );
