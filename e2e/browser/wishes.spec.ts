@@ -119,6 +119,7 @@ test('Hint sends a card, and a reserver is told when the wish is deleted', async
   await button(anas, 'Hint').click();
   await anas.getByRole('checkbox', { name: 'Ben' }).click();
   await button(anas, /^Send/).click();
+  await expect(seen(anas, 'Your hint is on its way')).toBeVisible();
   const bens = await kith.open(ben);
   await expect(button(bens, /Kite/)).toBeVisible();
 

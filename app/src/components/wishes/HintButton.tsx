@@ -2,6 +2,7 @@ import type { Wish } from '@kith/protocol';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toast } from '../../hooks/prompts';
 import { useAppDispatch } from '../../hooks/redux';
 import { sendMessage } from '../../redux/features/outbox/outboxThunks';
 import { ChatPickerSheet } from '../conversation/ChatPickerSheet';
@@ -21,6 +22,7 @@ export function HintButton({ wish, small }: Props): ReactElement {
     for (const chatId of chatIds) {
       await dispatch(sendMessage({ chatId, wishId: wish.id }));
     }
+    toast(t('wishes.hinted'));
   }
   return (
     <>
