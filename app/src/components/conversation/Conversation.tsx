@@ -101,7 +101,7 @@ export function Conversation({
           {place && thread.status === 'ready' ? (
             <MessageList
               key={place.window}
-              chat={chat}
+              chatId={chat.id}
               thread={thread}
               unread={unread}
               place={place}

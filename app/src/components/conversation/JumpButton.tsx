@@ -3,20 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { useChat } from '../../hooks/chats/useChat';
 import { radius, space } from '../../theme';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Touch } from '../ui/Touch';
 
 export function JumpButton({
-  count,
+  chatId,
   onPress,
 }: {
-  count: number;
+  chatId: string;
   onPress(): void;
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const count = useChat(chatId)?.unreadCount ?? 0;
   return (
     <Touch
       label={

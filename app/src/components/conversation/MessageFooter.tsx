@@ -1,12 +1,14 @@
-import type { Message, Tick } from '@kith/protocol';
+import { type Message, tickOf } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
+import { useAppSelector } from '../../hooks/redux';
 import { errorText } from '../../i18n/errorText';
 import { formatTime } from '../../i18n/format';
+import { selectChat } from '../../redux/features/chats/chatSelectors';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { radius, space } from '../../theme';
 import { countReactions, reactionOf } from '../../utils/conversation/reactions';
@@ -52,6 +54,21 @@ function Reactions({ message }: { message: Message }): ReactElement {
   );
 }
 
+/** It alone hears of receipts, so that they render no bubble. */
+function Status({ said }: { said: Said }): ReactElement {
+  const { t } = useTranslation();
+  const status = useAppSelector(state => {
+    if (!isStored(said)) return said.error ? 'failed' : 'queued';
+    const chat = selectChat(state, said.chatId);
+    return chat ? tickOf(said, chat) : 'sent';
+  });
+  return (
+    <View accessible role="img" aria-label={t(`chats.status.${status}`)}>
+      <StatusMark status={status} size={13} />
+    </View>
+  );
+}
+
 function Failure({ send }: { send: PendingSend }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -77,19 +94,13 @@ function Failure({ send }: { send: PendingSend }): ReactElement {
 interface Props {
   said: Said;
   own: boolean;
-  tick: Tick | undefined;
 }
 
 /** Below a bubble: reactions, the time, and how far one's own message has come. */
-export function MessageFooter({ said, own, tick }: Props): ReactElement {
+export function MessageFooter({ said, own }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const stored = isStored(said);
-  const status = stored
-    ? !said.deleted && tick
-    : said.error
-      ? 'failed'
-      : 'queued';
   const time = formatTime(said.createdAt);
   return (
     <>
@@ -100,11 +111,7 @@ export function MessageFooter({ said, own, tick }: Props): ReactElement {
             ? `${t('conversation.edited')} · ${time}`
             : time}
         </Text>
-        {status && (
-          <View accessible role="img" aria-label={t(`chats.status.${status}`)}>
-            <StatusMark status={status} size={13} />
-          </View>
-        )}
+        {own && !(stored && said.deleted) && <Status said={said} />}
       </View>
       {!stored && said.error && <Failure send={said} />}
     </>

@@ -1,6 +1,13 @@
-import { type Chat, tickOf } from '@kith/protocol';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -14,15 +21,12 @@ import type { Place, Target } from '../../hooks/conversation/useThreadPlace';
 import { useThrottled } from '../../hooks/conversation/useThrottled';
 import type { UnreadMark } from '../../hooks/conversation/useUnreadMark';
 import { useWatching } from '../../hooks/conversation/useWatching';
-import { useAppDispatch } from '../../hooks/redux';
+import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import { selectChat } from '../../redux/features/chats/chatSelectors';
 import type { Thread } from '../../redux/features/messages/messageSelectors';
 import { markSeen } from '../../redux/features/messages/messageThunks';
 import { space } from '../../theme';
-import {
-  isStored,
-  newestSeqUpTo,
-  type Row,
-} from '../../utils/conversation/rows';
+import { newestSeqUpTo, type Row } from '../../utils/conversation/rows';
 import { JumpButton } from './JumpButton';
 import { MessageRow } from './MessageRow';
 import {
@@ -43,7 +47,7 @@ const keyOf = (row: Row): string => row.key;
 const typeOf = (row: Row): string => row.type;
 
 interface Props {
-  chat: Chat;
+  chatId: string;
   thread: Thread;
   unread: UnreadMark | null;
   place: Place;
@@ -53,7 +57,7 @@ interface Props {
 
 /** The thread. It pages both ways, and marks as read what is on screen. */
 export const MessageList = memo(function MessageList({
-  chat,
+  chatId,
   thread,
   unread,
   place,
@@ -65,13 +69,17 @@ export const MessageList = memo(function MessageList({
   const list = useRef<FlashListRef<Row>>(null);
   const watching = useWatching();
   const { hasOlder, hasNewer } = thread;
-  const { rows, unfold } = useRows(chat, thread, unread?.after ?? null);
-  const older = usePaging(chat.id, 'older');
-  const newer = usePaging(chat.id, 'newer');
+  const { rows, unfold } = useRows(chatId, thread, unread?.after ?? null);
+  const older = usePaging(chatId, 'older');
+  const newer = usePaging(chatId, 'newer');
   const [far, setFar] = useState(false);
 
   const dividerIndex = rows.findLastIndex(row => row.type === 'unread');
-  const unseen = unread !== null && chat.lastReadSeq <= unread.after;
+  const unseen = useAppSelector(
+    state =>
+      unread !== null &&
+      selectChat(state, chatId)?.lastReadSeq === unread.after,
+  );
   const { following, trackScroll, keepUp } = useFollowing(list, {
     atStart:
       place.target === 'latest' ||
@@ -97,7 +105,7 @@ export const MessageList = memo(function MessageList({
     setFar(!following.current && distance > FAR_FROM_END);
     if (watching) {
       dispatch(
-        markSeen(chat.id, { seq: newestSeqUpTo(rows, endIndex), atBottom }),
+        markSeen(chatId, { seq: newestSeqUpTo(rows, endIndex), atBottom }),
       );
     }
     if (hasOlder && !older.failed && startIndex < PAGE_AHEAD) older.load();
@@ -114,33 +122,38 @@ export const MessageList = memo(function MessageList({
     newer.failed,
   ]);
 
-  function renderRow({ item: row }: { item: Row }): ReactElement {
-    switch (row.type) {
-      case 'intro':
-        return <Intro chatId={chat.id} />;
-      case 'day':
-        return <DayLine at={row.at} />;
-      case 'unread':
-        return <UnreadLine count={unread?.count ?? 0} />;
-      case 'notice':
-        return <NoticeLine message={row.message} />;
-      case 'folded':
-        return <FoldedLine messageIds={row.messageIds} onShow={unfold} />;
-      default: {
-        const { said, startsRun } = row;
-        const own = row.type === 'own';
-        return (
-          <MessageRow
-            said={said}
-            own={own}
-            startsRun={startsRun}
-            tick={own && isStored(said) ? tickOf(said, chat) : undefined}
-            flashing={row.key === flashingKey}
-          />
-        );
+  const unreadCount = unread?.count ?? 0;
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row }): ReactElement => {
+      switch (row.type) {
+        case 'intro':
+          return <Intro chatId={chatId} />;
+        case 'day':
+          return <DayLine at={row.at} />;
+        case 'unread':
+          return <UnreadLine count={unreadCount} />;
+        case 'notice':
+          return <NoticeLine message={row.message} />;
+        case 'folded':
+          return <FoldedLine messageIds={row.messageIds} onShow={unfold} />;
+        default:
+          return (
+            <MessageRow
+              said={row.said}
+              own={row.type === 'own'}
+              startsRun={row.startsRun}
+              flashing={row.key === flashingKey}
+            />
+          );
       }
-    }
-  }
+    },
+    [chatId, unreadCount, unfold, flashingKey],
+  );
+
+  const topEdge = useMemo(
+    () => <PageEdge more={hasOlder} {...older} />,
+    [hasOlder, older],
+  );
 
   function onResize(): void {
     if (!moving) keepUp();
@@ -163,7 +176,7 @@ export const MessageList = memo(function MessageList({
         getItemType={typeOf}
         maintainVisibleContentPosition={FROM_BOTTOM}
         // The top edge keeps its height when it is empty, or the list would jump.
-        ListHeaderComponent={<PageEdge more={hasOlder} {...older} />}
+        ListHeaderComponent={topEdge}
         ListFooterComponent={hasNewer ? <PageEdge more {...newer} /> : null}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
@@ -175,7 +188,7 @@ export const MessageList = memo(function MessageList({
         }}
       />
       {(far || hasNewer) && (
-        <JumpButton count={chat.unreadCount} onPress={() => goTo('latest')} />
+        <JumpButton chatId={chatId} onPress={() => goTo('latest')} />
       )}
     </View>
   );

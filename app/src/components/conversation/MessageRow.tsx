@@ -1,4 +1,3 @@
-import type { Tick } from '@kith/protocol';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {
   memo,
@@ -64,7 +63,7 @@ interface Props {
   said: Said;
   own: boolean;
   startsRun: boolean;
-  tick: Tick | undefined;
+
   flashing: boolean;
 }
 
@@ -73,7 +72,6 @@ export const MessageRow = memo(function MessageRow({
   said,
   own,
   startsRun,
-  tick,
   flashing,
 }: Props) {
   const { t } = useTranslation();
@@ -140,7 +138,7 @@ export const MessageRow = memo(function MessageRow({
       ) : (
         line
       )}
-      <MessageFooter said={said} own={own} tick={tick} />
+      <MessageFooter said={said} own={own} />
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { indexOfSeq, type Row } from '../../utils/conversation/rows';
 import type { ListRef } from './useFollowing';
@@ -40,18 +40,20 @@ export function useJumps(
       ? dividerIndex
       : -1;
 
-  const scroll = useEffectEvent(() => {
+  const reached = useRef(place);
+  useEffect(() => {
+    if (reached.current === place) return;
+    reached.current = place;
     following.current = index < 0;
     void (index < 0
       ? list.current?.scrollToEnd({ animated: false })
       : list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
-  });
+  }, [place, index, list, following]);
   useEffect(() => {
-    if (place !== first) scroll();
     if (typeof place.target !== 'number') return undefined;
     const timer = setTimeout(() => setFaded(place), FLASH_MS);
     return () => clearTimeout(timer);
-  }, [place, first]);
+  }, [place]);
 
   const viewOffset = toMessage ? -height * MIDDLE : -ABOVE_DIVIDER;
   return {

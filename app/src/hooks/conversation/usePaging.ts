@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { selectConnection } from '../../redux/features/connection/connectionSlice';
 import {
   loadNewer,
@@ -25,5 +25,5 @@ export function usePaging(chatId: string, end: keyof typeof LOADS): Paging {
     setFailed(false);
     dispatch(LOADS[end](chatId)).catch(() => setFailed(true));
   }, [dispatch, chatId, end]);
-  return { failed, load };
+  return useMemo(() => ({ failed, load }), [failed, load]);
 }

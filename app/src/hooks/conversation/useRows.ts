@@ -1,4 +1,3 @@
-import type { Chat } from '@kith/protocol';
 import { useCallback, useMemo, useState } from 'react';
 import type { Thread } from '../../redux/features/messages/messageSelectors';
 import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
@@ -10,12 +9,12 @@ import { useThreadScope } from './useThreadScope';
 const NOBODY: string[] = [];
 
 export function useRows(
-  chat: Chat,
+  chatId: string,
   { messages, hasOlder, hasNewer }: Thread,
   unreadAfter: number | null,
 ): { rows: Row[]; unfold(messageIds: string[]): void } {
   const { myId, group } = useThreadScope();
-  const pending = useAppSelector(state => selectPendingSends(state, chat.id));
+  const pending = useAppSelector(state => selectPendingSends(state, chatId));
   const foldedSenderIds = useAppSelector(state =>
     group ? selectBlockedIds(state) : NOBODY,
   );

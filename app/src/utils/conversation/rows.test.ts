@@ -81,3 +81,11 @@ test('a queued message follows the latest page, and keeps its key once stored', 
     'intro day incoming',
   );
 });
+
+test('an arrival leaves the rows of earlier messages as they were', () => {
+  const messages = [message(1, 'ana'), message(2, 'me')];
+  const before = rowsOf(messages);
+  const after = rowsOf([...messages, message(3, 'me')]);
+  expect(after[2]).toBe(before[2]);
+  expect(after[3]).toBe(before[3]);
+});

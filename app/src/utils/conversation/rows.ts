@@ -1,4 +1,5 @@
 import { countsAsUnread, type Message } from '@kith/protocol';
+import { shallowEqual } from 'react-redux';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 
 /** What a bubble shows: a stored message, or one still in the outbox. */
@@ -39,6 +40,17 @@ function dayOf(said: Said): number {
     days.set(said, day);
   }
   return day;
+}
+
+const built = new WeakMap<Said, Row>();
+
+/** The list skips a row that keeps its identity. */
+function reused(row: Row): Row {
+  if (!('said' in row)) return row;
+  const before = built.get(row.said);
+  if (before && shallowEqual(before, row)) return before;
+  built.set(row.said, row);
+  return row;
 }
 
 export function buildRows(source: RowSource): Row[] {
@@ -107,7 +119,7 @@ export function buildRows(source: RowSource): Row[] {
     addDayLine(send);
     addOwn(send, send.id, null);
   }
-  return rows;
+  return rows.map(reused);
 }
 
 const seqOf = (row: Row | undefined): number | null =>
