@@ -17,7 +17,9 @@ const checkout = process.cwd();
 const PATH = process.env.PATH.split(':')
   .filter(folder => !folder.startsWith(checkout))
   .join(':');
-const env = { ...process.env, PATH, NODE_ENV: undefined };
+// Where SQLite has to be compiled, optimising it would take minutes each time.
+const quickBuild = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
+const env = { ...process.env, ...quickBuild, PATH, NODE_ENV: undefined };
 
 async function run(cwd: string, program: string, ...args: string[]) {
   const options = { cwd, env, maxBuffer: 2 ** 26 };
