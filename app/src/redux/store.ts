@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Platform } from '../services/platform';
 import { api } from './api';
 import { Engine } from './engine';
+import { batchBursts, createPacer } from './pacing';
 import { reducer } from './state';
 
 const configure = (engine: Engine) =>
@@ -17,7 +18,11 @@ const configure = (engine: Engine) =>
         serializableCheck: false,
       })
         .prepend(createListenerMiddleware().middleware)
-        .concat(api.middleware),
+        .concat(api.middleware, batchBursts),
+    enhancers: defaults =>
+      defaults({
+        autoBatch: { type: 'callback', queueNotification: createPacer() },
+      }),
   });
 
 export type AppStore = ReturnType<typeof configure>;
