@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
+import { answer, button } from '../../support/locators';
 
 export const composer = (page: Page) =>
   page.getByRole('textbox', { name: 'Message', exact: true });
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** The rows that hold exactly this text, a quote of it included. */
 export const bubble = (page: Page, text: string) =>
@@ -22,15 +20,11 @@ export async function write(page: Page, text: string) {
 
 /** Chooses from a message's menu. */
 export async function choose(page: Page, text: string, action: string) {
-  await page
-    .getByRole('article')
-    .getByText(text, { exact: true })
-    .first()
+  const quoting = page.getByRole('button', { name: `: ${text}` });
+  await bubble(page, text)
+    .filter({ hasNot: quoting })
     .click({ button: 'right' });
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: action, exact: true })
-    .click();
+  await answer(page, action);
 }
 
 /** Sends "note 1" to "note COUNT" through the API, and answers the messages. */

@@ -1,0 +1,135 @@
+import { expect, expectAccessible, test } from '../../support/fixtures';
+import { answer, button, seen } from '../../support/locators';
+import { bubble, choose, composer } from './locators';
+
+async function family(kith) {
+  const [ana, ben, cy] = await kith.family('Ana', 'Ben', 'Cy');
+  const chat = await ana.group('Family', [ben, cy]);
+  const mine = await ana.say(chat, 'Picnic at noon');
+  const theirs = await ben.say(chat, 'I bring bread');
+  const page = await kith.open(ana, `chat/${chat.id}`);
+  return { ana, ben, cy, chat, mine, theirs, page };
+}
+
+test('a long press, the keyboard and a swipe each reach a message', async ({
+  kith,
+}) => {
+  const { page } = await family(kith);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await seen(page, 'I bring bread').click({ delay: 700 });
+  await expect(button(page, 'Quote')).toBeVisible();
+  await expectAccessible(page);
+  await answer(page, 'Copy');
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe(
+    'I bring bread',
+  );
+
+  await button(bubble(page, 'Picnic at noon'), 'Message actions').press(
+    'Enter',
+  );
+  await expect(button(page, 'Edit')).toBeVisible();
+  await answer(page, 'Close');
+
+  await seen(page, 'I bring bread').hover();
+  const { x, y } = (await seen(page, 'I bring bread').boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + 180, y + 14, { steps: 6 });
+  await page.mouse.up();
+  await expect(button(page, 'Remove quote')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a forward reaches a chat and someone new, five at most', async ({
+  kith,
+}) => {
+  const { ana, ben, cy, page } = await family(kith);
+  for (const title of ['G1', 'G2', 'G3']) await ana.group(title, [ben]);
+  await choose(page, 'I bring bread', 'Forward');
+  const choice = name => page.getByRole('checkbox', { name });
+  for (const name of ['G1', 'G2', 'G3', 'Family', 'Cy']) {
+    await choice(name).click();
+  }
+  await expect(choice('Ben')).toBeDisabled();
+  await expectAccessible(page);
+  await answer(page, 'Send to 5 chats');
+  await expect(bubble(page, 'Forwarded')).toContainText('I bring bread');
+  await expect
+    .poll(
+      async () =>
+        (await cy.chats()).find(chat => chat.type === 'direct')?.lastMessage,
+    )
+    .toMatchObject({
+      text: 'I bring bread',
+      forwarded: true,
+      senderId: ana.id,
+    });
+});
+
+test('reactions are counted, named, changed and taken back', async ({
+  kith,
+}) => {
+  const { ben, cy, chat, mine, page } = await family(kith);
+  const bens = await kith.open(ben, `chat/${chat.id}`);
+  await cy.call('react', { params: { id: mine.id }, body: { emoji: '❤️' } });
+  await choose(bens, 'Picnic at noon', 'React with ❤️');
+  await button(page, 'Reactions: ❤️ 2').click();
+  await expect(page.getByRole('dialog')).toContainText('Ben');
+  await expect(page.getByRole('dialog')).toContainText('Cy');
+  await expectAccessible(page);
+  await answer(page, 'Close');
+
+  await choose(bens, 'Picnic at noon', 'More emoji');
+  await answer(bens, 'React with 🎉');
+  await button(bens, 'Reactions: ❤️ 1, 🎉 1').click();
+  await answer(bens, 'Take back');
+  await expect(button(page, 'Reactions: ❤️ 1')).toBeVisible();
+});
+
+test('an edit and a delete for everyone reach the others, and spare the draft', async ({
+  kith,
+}) => {
+  const { ben, chat, mine, page } = await family(kith);
+  await ben.say(chat, { text: 'Fine', quotedMessageId: mine.id });
+  const bens = await kith.open(ben, `chat/${chat.id}`);
+  await composer(page).fill('half a thought');
+  await choose(page, 'Picnic at noon', 'Edit');
+  await expect(composer(page)).toHaveValue('Picnic at noon');
+  await composer(page).fill('Picnic at one');
+  await button(page, 'Save edit').click();
+  await expect(composer(page)).toHaveValue('half a thought');
+  await expect(
+    bens.getByRole('article').filter({ hasText: 'edited' }),
+  ).toContainText('Picnic at one');
+  await expect(button(bens, 'Quote of Ana: Picnic at one')).toBeVisible();
+
+  await choose(page, 'Picnic at one', 'Delete for everyone');
+  await answer(page, 'Delete');
+  await expect(bubble(bens, 'Message deleted')).toHaveCount(2);
+  await expect(bens.getByText('Picnic at')).toHaveCount(0);
+});
+
+test('delete for me hides a message from me alone', async ({ kith }) => {
+  const { ana, ben, cy, chat, theirs, page } = await family(kith);
+  await choose(page, 'I bring bread', 'Delete for me');
+  await answer(page, 'Delete');
+  await cy.say(chat, { text: 'Which kind?', quotedMessageId: theirs.id });
+  await expect(bubble(page, 'Which kind?')).toContainText(
+    'Message unavailable',
+  );
+  await expect(bubble(page, 'I bring bread')).toBeHidden();
+  await expect.poll(() => ana.texts(chat)).not.toContain('I bring bread');
+  expect(await ben.texts(chat)).toContain('I bring bread');
+});
+
+test('a sender sees who has read a message', async ({ kith }) => {
+  const { cy, mine, page } = await family(kith);
+  await choose(page, 'Picnic at noon', 'Who has read it');
+  await expect(
+    page.getByRole('group', { name: 'Not delivered yet' }),
+  ).toContainText('Cy');
+  await cy.read(mine);
+  await expect(page.getByRole('group', { name: 'Read by' })).toContainText(
+    'Cy',
+  );
+  await expectAccessible(page);
+});
