@@ -71,6 +71,20 @@ test('Back and reload keep one’s place', async ({ kith }) => {
   await expect(heading('Chats')).toBeVisible();
 });
 
+test('Back from the first chat opened after a reload leads to the list', async ({
+  kith,
+}) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben');
+  await ben.say(await ben.direct(ana), 'Picnic?');
+  const page = await kith.open(ana);
+  await page.reload();
+  await seen(page, 'Picnic?').click();
+  await page.getByRole('textbox', { name: 'Message' }).waitFor();
+  await page.goBack();
+  await expect(page).toHaveURL(`${kith.url}/app/`);
+  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+});
+
 test('an invitation outlasts signing up', async ({ kith }) => {
   const [ana, ben] = await kith.family('Ana', 'Ben');
   const params = { id: (await ana.group('Cousins', [ben])).id };
@@ -131,6 +145,8 @@ test('the app can be installed, and opens offline with its chats', async ({
   ).toEqual([]);
 
   await page.context().setOffline(true);
+  await page.reload();
+  await expect(seen(page, 'Picnic?')).toBeVisible();
   await page.goto(`chat/${chat.id}`);
   await page.getByRole('textbox', { name: 'Message' }).fill('Yes!');
   await expect(seen(page, 'Picnic?')).toBeVisible();

@@ -1,4 +1,5 @@
 import {
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
@@ -27,6 +28,9 @@ export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
       initialRouteName: 'Tabs',
       screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stacked) },
     } as LinkingOptions<StackRoutes>['config'],
+    // Without its slash the list would lie outside the service worker's scope.
+    getPathFromState: (state, config) =>
+      getPathFromState(state, config).replace(/^\/app$/, '/app/'),
     getStateFromPath(path, config) {
       const stale = arriving && !path.includes('/join/');
       arriving = false;
