@@ -8,6 +8,7 @@ import { useAppDispatch } from '../hooks/redux';
 import { sessionStarted } from '../redux/events';
 import { addAppListener } from '../redux/listeners';
 import { pushGateway } from '../redux/notifications';
+import { usePreloading } from './usePreloading';
 
 /** What runs, unseen, for as long as someone is signed in. */
 export function WhileSignedIn(): null {
@@ -16,6 +17,7 @@ export function WhileSignedIn(): null {
   const navigation = useNavigation();
   const openChat = useOpenChat();
   useBookSync();
+  usePreloading();
 
   useEffect(
     () => pushGateway.onMessage(({ chatId }) => openChat(chatId)),
