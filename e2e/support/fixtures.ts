@@ -73,8 +73,9 @@ export const test = base.extend<{ kith: Kith }, { server: Reachable }>({
         closing.push(context);
         context.on('weberror', error => errors.push(`${error.error().stack}`));
         context.on('console', line => {
-          if (line.text().includes('Content Security'))
+          if (line.text().includes('Content Security')) {
             errors.push(line.text());
+          }
         });
         const page = await context.newPage();
         await page.goto(person ? './' : `./${path}`);

@@ -81,8 +81,9 @@ test.each(['stranger', 'removed', 'blocked'])(
     expect(JSON.stringify(line.events)).not.toContain(SECRET);
 
     for (const [name, { kind, input }] of Object.entries(everyRoute(world))) {
-      if (name === 'deleteMe')
+      if (name === 'deleteMe') {
         outsider = await server.person('', outsider.phone);
+      }
       const { status, body } = await outsider.try(name, input);
       expect(textOf(body), name).not.toContain(SECRET);
       if (kind === 'hidden') expect([name, status]).toEqual([name, 404]);

@@ -75,8 +75,9 @@ const canBeSent = ({ params = {}, headers = {} }) =>
 test('no route answers bad input with a 5xx', async () => {
   const world = await furnish(server);
   for (const [name, { input }] of Object.entries(everyRoute(world))) {
-    if (name === 'signOut' || name === 'deleteMe' || name === 'endSession')
+    if (name === 'signOut' || name === 'deleteMe' || name === 'endSession') {
       continue;
+    }
     const base =
       routes[name].method === 'GET'
         ? input

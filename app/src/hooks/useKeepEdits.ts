@@ -15,8 +15,9 @@ export function useKeepEdits(edited: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
   usePreventRemove(edited, async ({ data }) => {
-    if (saved.current || (await confirmDiscard()))
+    if (saved.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
+    }
   });
   return () => void (saved.current = true);
 }

@@ -29,8 +29,9 @@ export const issueText = (issue: string): string =>
 
 function waitText(seconds: number): string {
   if (seconds < 120) return i18n.t('errors.waitSeconds', { count: seconds });
-  if (seconds < 7200)
+  if (seconds < 7200) {
     return i18n.t('errors.waitMinutes', { count: Math.ceil(seconds / 60) });
+  }
   return i18n.t('errors.waitHours', { count: Math.ceil(seconds / 3600) });
 }
 

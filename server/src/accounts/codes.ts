@@ -78,8 +78,9 @@ export async function sendCode(
     { limit: 'codesPerNumber', key },
     ...byAddress(ctx, 'codesPerAddress', address),
   ];
-  if (ctx.courier.delivery === 'sms' && !shutOut)
+  if (ctx.courier.delivery === 'sms' && !shutOut) {
     costs.push({ limit: 'smsPerDay', key: '' });
+  }
   await transact(ctx, async work => {
     for (const cost of costs) await spend(work, { ...cost, tag });
   });

@@ -73,8 +73,9 @@ describe('codes', () => {
   test('one network address cannot ask for codes without end', async () => {
     server.advance(HOUR_MS);
     const statuses = [];
-    for (let n = 0; n < 31; n++)
+    for (let n = 0; n < 31; n++) {
       statuses.push((await ask(freshPhone())).status);
+    }
     expect(statuses).toEqual([...Array(30).fill(200), 429]);
     server.advance(HOUR_MS);
   });

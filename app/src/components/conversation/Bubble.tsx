@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { type ColorName, radius, space } from '../../theme';
-import { isStored, type Said } from '../../utils/conversation/rows';
+import { isStored, type Said } from '../../redux/features/conversation/rows';
 import { isFewEmoji } from '../../utils/conversation/textSpans';
 import { MessageAttachments } from '../media/MessageAttachments';
 import { PendingAttachments } from '../media/PendingAttachments';

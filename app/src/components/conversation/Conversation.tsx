@@ -19,7 +19,7 @@ import {
 } from '../../redux/features/session/sessionSelectors';
 import { enterSends } from '../../services/device/enterSends';
 import { KeyboardAvoidingView } from '../../services/device/keyboard';
-import { isStored } from '../../utils/conversation/rows';
+import { isStored } from '../../redux/features/conversation/rows';
 import { ConnectionStrip } from '../chats/ConnectionStrip';
 import type { ComposerHandle } from './Composer';
 import { MessageList } from './MessageList';

@@ -12,7 +12,7 @@ import { selectChat } from '../../redux/features/chats/chatSelectors';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { radius, space } from '../../theme';
 import { countReactions, reactionOf } from '../../utils/conversation/reactions';
-import { isStored, type Said } from '../../utils/conversation/rows';
+import { isStored, type Said } from '../../redux/features/conversation/rows';
 import { StatusMark } from '../chats/StatusMark';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';

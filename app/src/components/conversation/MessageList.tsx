@@ -26,7 +26,10 @@ import { selectChat } from '../../redux/features/chats/chatSelectors';
 import type { Thread } from '../../redux/features/messages/messageSelectors';
 import { markSeen } from '../../redux/features/messages/messageThunks';
 import { space } from '../../theme';
-import { newestSeqUpTo, type Row } from '../../utils/conversation/rows';
+import {
+  newestSeqUpTo,
+  type Row,
+} from '../../redux/features/conversation/rows';
 import { JumpButton } from './JumpButton';
 import { MessageRow } from './MessageRow';
 import {

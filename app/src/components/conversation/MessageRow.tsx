@@ -14,7 +14,7 @@ import { FLASH_MS } from '../../hooks/conversation/useJumps';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { usePerson } from '../../hooks/usePerson';
 import { space, TOUCH } from '../../theme';
-import { isStored, type Said } from '../../utils/conversation/rows';
+import { isStored, type Said } from '../../redux/features/conversation/rows';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef } from 'react';
 import type { NativeScrollEvent } from 'react-native';
-import type { Row } from '../../utils/conversation/rows';
+import type { Row } from '../../redux/features/conversation/rows';
 
 export type ListRef = RefObject<FlashListRef<Row> | null>;
 

@@ -1,6 +1,6 @@
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { indexOfSeq, type Row } from '../../utils/conversation/rows';
+import { indexOfSeq, type Row } from '../../redux/features/conversation/rows';
 import type { ListRef } from './useFollowing';
 import type { Place } from './useThreadPlace';
 

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Thread } from '../../redux/features/messages/messageSelectors';
 import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
 import { selectBlockedIds } from '../../redux/features/session/sessionSelectors';
-import { buildRows, type Row } from '../../utils/conversation/rows';
+import { buildRows, type Row } from '../../redux/features/conversation/rows';
 import { useAppSelector } from '../redux';
 import { useThreadScope } from './useThreadScope';
 

@@ -1,6 +1,6 @@
 import type { Message } from '@kith/protocol';
 import { createContext, useContext } from 'react';
-import type { Said } from '../../utils/conversation/rows';
+import type { Said } from '../../redux/features/conversation/rows';
 
 /** What every bubble of a chat shares. It seldom changes, so bubbles seldom render again. */
 export interface ThreadScope {

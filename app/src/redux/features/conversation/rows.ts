@@ -1,6 +1,6 @@
 import { countsAsUnread, type Message } from '@kith/protocol';
 import { shallowEqual } from 'react-redux';
-import type { PendingSend } from '../../redux/features/outbox/outboxItem';
+import type { PendingSend } from '../outbox/outboxItem';
 
 /** What a bubble shows: a stored message, or one still in the outbox. */
 export type Said = Message | PendingSend;
