@@ -31,6 +31,9 @@
           background-color: #0a0a0a;
         }
       }
+      [data-testid='thread'] div:not(article *) {
+        reading-flow: source-order;
+      }
       :focus-visible {
         outline: 2px solid #ff4e8c;
         outline-offset: -2px;

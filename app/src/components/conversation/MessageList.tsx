@@ -32,6 +32,7 @@ import {
 } from '../../redux/features/conversation/rows';
 import { JumpButton } from './JumpButton';
 import { MessageRow } from './MessageRow';
+import { OrderedCell } from './OrderedCell';
 import {
   DayLine,
   FoldedLine,
@@ -166,6 +167,7 @@ export const MessageList = memo(function MessageList({
   return (
     <View
       role="region"
+      testID="thread"
       aria-label={t('conversation.messages')}
       style={styles.fill}
       onLayout={onResize}
@@ -177,6 +179,7 @@ export const MessageList = memo(function MessageList({
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        CellRendererComponent={OrderedCell}
         maintainVisibleContentPosition={FROM_BOTTOM}
         // The top edge keeps its height when it is empty, or the list would jump.
         ListHeaderComponent={topEdge}
