@@ -1,4 +1,5 @@
 import type { MessageAck } from '@kith/protocol';
+import { sql } from 'kysely';
 import { workerData } from 'piscina';
 import type { Config } from '../platform/config';
 import { openContext } from '../platform/context';
@@ -18,6 +19,8 @@ export interface Settled {
 }
 
 const ctx = await openContext(workerData as Config);
+// Else each bulk insert writes its undo log to a temporary file.
+await sql`pragma temp_store = memory`.execute(ctx.db);
 
 export default async function settle({ sends, now }: Task): Promise<Settled> {
   const events: Settled['events'] = [];

@@ -11,10 +11,8 @@ export function connectSqlite(
   if (sqlite.readonly) {
     sqlite.pragma('mmap_size = 2147418112');
   } else {
-    // A batch touches a page or two for each chat, and waits for them to reach
-    // the disk. Small pages and rare checkpoints halve that wait.
-    sqlite.pragma('page_size = 2048');
     sqlite.pragma('journal_mode = WAL');
+    // Batches write the same pages again and again, which a rare checkpoint copies once.
     sqlite.pragma('wal_autocheckpoint = 8000');
     sqlite.pragma('synchronous = FULL');
     // What a user deletes must not linger in free pages.
