@@ -1,4 +1,5 @@
 import type { TextStyle } from 'react-native';
+import { textSize } from './textSize';
 
 const shared = {
   /** Buttons, own bubbles, badges and the thread's header, always under `onFill`. */
@@ -72,23 +73,23 @@ export const themes = {
 } satisfies Record<string, Theme>;
 
 export const typeScale = {
-  hero: { fontSize: 26, fontWeight: '800' },
-  tabTitle: { fontSize: 22, fontWeight: '700' },
-  name: { fontSize: 20, fontWeight: '700' },
-  header: { fontSize: 17, fontWeight: '700' },
-  button: { fontSize: 16, fontWeight: '700' },
-  action: { fontSize: 16, fontWeight: '500' },
-  rowTitle: { fontSize: 15, fontWeight: '600' },
-  label: { fontSize: 15, fontWeight: '500' },
-  message: { fontSize: 14.5, lineHeight: 20 },
-  body: { fontSize: 14, lineHeight: 20 },
-  pill: { fontSize: 13, fontWeight: '700' },
-  section: { fontSize: 13, fontWeight: '600' },
-  preview: { fontSize: 13 },
-  tag: { fontSize: 12, fontWeight: '600' },
-  caption: { fontSize: 12 },
-  time: { fontSize: 11 },
-  badge: { fontSize: 10, fontWeight: '700' },
+  hero: { fontSize: textSize(26), fontWeight: '800' },
+  tabTitle: { fontSize: textSize(22), fontWeight: '700' },
+  name: { fontSize: textSize(20), fontWeight: '700' },
+  header: { fontSize: textSize(17), fontWeight: '700' },
+  button: { fontSize: textSize(16), fontWeight: '700' },
+  action: { fontSize: textSize(16), fontWeight: '500' },
+  rowTitle: { fontSize: textSize(15), fontWeight: '600' },
+  label: { fontSize: textSize(15), fontWeight: '500' },
+  message: { fontSize: textSize(14.5), lineHeight: textSize(20) },
+  body: { fontSize: textSize(14), lineHeight: textSize(20) },
+  pill: { fontSize: textSize(13), fontWeight: '700' },
+  section: { fontSize: textSize(13), fontWeight: '600' },
+  preview: { fontSize: textSize(13) },
+  tag: { fontSize: textSize(12), fontWeight: '600' },
+  caption: { fontSize: textSize(12) },
+  time: { fontSize: textSize(11) },
+  badge: { fontSize: textSize(10), fontWeight: '700' },
 } satisfies Record<string, TextStyle>;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;

@@ -11,6 +11,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { usePersonalLists } from '../../hooks/personal/usePersonalLists';
 import { useAppSelector } from '../../hooks/redux';
 import { selectUnreadTotal } from '../../redux/features/chats/chatSelectors';
+import { textSize } from '../../theme/textSize';
 import { TAB_NAMES, type TabName } from '../../types/routes';
 import { Badge, badgeText } from '../ui/Badge';
 import { type Glyph, Icon } from '../ui/Icon';
@@ -24,6 +25,9 @@ const ICONS: Record<TabName, Glyph> = {
   Circle: Users,
   Wallet,
 };
+
+/** Five labels fit side by side on the narrowest phone only up to this text size. */
+const LABEL_SCALE = 1.35;
 
 // A label must hold the text in view, for those who steer by voice.
 const counted = (count: number) => ({
@@ -74,8 +78,8 @@ export function TabBar({ active, onChoose, rail }: Props): ReactElement {
             <Text
               variant="tag"
               color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={LABEL_SCALE}
+              style={styles.label}
             >
               {title}
             </Text>
@@ -110,5 +114,6 @@ const useStyles = makeStyles(colors => ({
     paddingTop: 10,
     paddingBottom: 8,
   },
+  label: { fontSize: textSize(12, LABEL_SCALE) },
   badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 2 },
 }));

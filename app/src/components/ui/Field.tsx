@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { radius, space } from '../../theme';
+import { textSize } from '../../theme/textSize';
 import { Text } from './Text';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
@@ -76,7 +77,7 @@ const useStyles = makeStyles(colors => ({
   field: { gap: 6 },
   input: {
     padding: space.lg,
-    fontSize: 16,
+    fontSize: textSize(16),
     color: colors.ink,
     backgroundColor: colors.canvas,
     borderRadius: radius.field,

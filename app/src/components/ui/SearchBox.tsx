@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { radius, space, TOUCH } from '../../theme';
+import { textSize } from '../../theme/textSize';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -65,7 +66,7 @@ const useStyles = makeStyles(colors => ({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH,
-    fontSize: 16,
+    fontSize: textSize(16),
     color: colors.ink,
   },
 }));

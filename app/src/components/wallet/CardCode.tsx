@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import Barcode from 'react-native-barcode-svg';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { radius, space } from '../../theme';
+import { textSize } from '../../theme/textSize';
 import { QrCode } from '../ui/QrCode';
 import { Text } from '../ui/Text';
 
@@ -76,7 +77,7 @@ const useStyles = makeStyles(colors => ({
   code: {
     alignSelf: 'stretch',
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-    fontSize: 18,
-    lineHeight: 24,
+    fontSize: textSize(18),
+    lineHeight: textSize(24),
   },
 }));

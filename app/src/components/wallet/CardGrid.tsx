@@ -1,8 +1,9 @@
 import type { Card } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { space } from '../../theme';
+import { useFontScale } from '../../theme/textSize';
 import { layout } from '../personal/layout';
 import { Touch } from '../ui/Touch';
 import { CARD_SHAPE, CardFace } from './CardFace';
@@ -12,7 +13,7 @@ const NARROWEST = 150;
 
 export function CardGrid({ cards }: { cards: Card[] }): ReactElement {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [listWidth, setListWidth] = useState(0);
   // With a gap counted after every card, the last one too.
   const room = listWidth - 2 * space.xl + space.md;
