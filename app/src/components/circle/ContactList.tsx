@@ -1,6 +1,5 @@
 import type { ContactGroup } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
@@ -11,6 +10,7 @@ import type { NamedContact } from '../../redux/features/circle/circleSelectors';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { List } from '../ui/List';
 import { Row } from '../ui/Row';
 import { ContactMenu } from './ContactMenu';
 import { SwipeAction } from './SwipeAction';
@@ -85,12 +85,10 @@ export function ContactList({
       {contacts.length === 0 ? (
         empty
       ) : (
-        <FlashList
+        <List
           data={contacts}
           renderItem={renderItem}
           keyExtractor={contact => contact.userId}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={header}
         />
       )}

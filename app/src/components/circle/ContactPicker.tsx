@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import {
 import { space } from '../../theme';
 import { Avatar } from '../ui/Avatar';
 import { ChoiceRow } from '../ui/ChoiceRow';
+import { List } from '../ui/List';
 import { Loaded } from '../ui/Loaded';
 import { Row } from '../ui/Row';
 import { SearchBox } from '../ui/SearchBox';
@@ -71,12 +71,10 @@ export function ContactPicker({
       </View>
       <Loaded query={query}>
         {() => (
-          <FlashList
+          <List
             data={shown}
             renderItem={renderItem}
             keyExtractor={contact => contact.userId}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={searching ? null : header}
             ListEmptyComponent={
               <Empty

@@ -1,8 +1,8 @@
 import type { GoalEntry, GoalHistory } from '@kith/protocol';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { layout, STAY_AT_TOP } from '../personal/layout';
+import { layout } from '../personal/layout';
+import { List } from '../ui/List';
 import { Text } from '../ui/Text';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
@@ -14,10 +14,9 @@ export function GoalDetail({ goal }: { goal: GoalHistory }): ReactElement {
   const newestFirst = useMemo(() => goal.entries.toReversed(), [goal.entries]);
   return (
     <>
-      <FlashList
+      <List
         data={newestFirst}
         keyExtractor={entry => entry.id}
-        maintainVisibleContentPosition={STAY_AT_TOP}
         ListHeaderComponent={
           <GoalSummary goal={goal} onLog={() => setSheet({})} />
         }

@@ -1,13 +1,13 @@
 import type { Goal } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Target from 'lucide-react-native/icons/target';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/goals/useToday';
-import { layout, STAY_AT_TOP } from '../personal/layout';
+import { layout } from '../personal/layout';
 import { Card } from '../ui/Card';
 import { Empty } from '../ui/Empty';
+import { List } from '../ui/List';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { GoalProgress, percentText, Spread } from './GoalProgress';
@@ -40,11 +40,10 @@ export function GoalList({ goals }: { goals: Goal[] }): ReactElement {
     );
   }
   return (
-    <FlashList
+    <List
       data={listed}
       keyExtractor={goal => goal.id}
       contentContainerStyle={layout.list}
-      maintainVisibleContentPosition={STAY_AT_TOP}
       renderItem={({ item: goal }) => (
         <Touch
           style={layout.item}

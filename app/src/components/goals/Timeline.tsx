@@ -1,6 +1,5 @@
 import type { GoalEntry, GoalHistory } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +8,9 @@ import { makeStyles } from '../../context/ThemeContext';
 import { formatDate } from '../../i18n/format';
 import { space } from '../../theme';
 import { formatAmount } from '../../utils/decimals';
-import { layout, STAY_AT_TOP } from '../personal/layout';
+import { layout } from '../personal/layout';
 import { IconDisc } from '../ui/IconButton';
+import { List } from '../ui/List';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -61,12 +61,11 @@ export function Timeline({ goals }: { goals: GoalHistory[] }): ReactElement {
     [goals],
   );
   return (
-    <FlashList
+    <List
       data={stops}
       keyExtractor={({ goal, entry }) => (entry ?? goal).id}
       getItemType={({ entry }) => (entry ? 'entry' : 'goal')}
       contentContainerStyle={layout.list}
-      maintainVisibleContentPosition={STAY_AT_TOP}
       renderItem={({ item }) => <TimelineStop {...item} />}
     />
   );

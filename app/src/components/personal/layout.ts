@@ -31,6 +31,3 @@ export const layout = StyleSheet.create({
   /** Lets a full-width row stand among a form's fields. */
   bleed: { marginHorizontal: -space.xl },
 });
-
-/** FlashList would otherwise hold its place, and leave a new first item out of view. */
-export const STAY_AT_TOP = { disabled: true };

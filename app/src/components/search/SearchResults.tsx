@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { errorText } from '../../i18n/errorText';
 import { space } from '../../theme';
 import { ChatRow } from '../chats/ChatRow';
 import { Empty } from '../ui/Empty';
+import { List } from '../ui/List';
 import { Failed } from '../ui/Loaded';
 import { NoticeStrip } from '../ui/NoticeStrip';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -74,7 +74,7 @@ export function SearchResults({
     </>
   );
   return (
-    <FlashList
+    <List
       key={query}
       data={messages}
       keyExtractor={message => message.id}
@@ -83,7 +83,6 @@ export function SearchResults({
       ListFooterComponent={<Footer search={search} />}
       onEndReached={search.loadMore}
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />
   );

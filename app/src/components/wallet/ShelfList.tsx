@@ -1,9 +1,8 @@
 import type { Card } from '@kith/protocol';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { walletRows } from '../../utils/wallet/shelves';
-import { STAY_AT_TOP } from '../personal/layout';
+import { List } from '../ui/List';
 import { SectionLabel } from '../ui/SectionLabel';
 
 interface Props {
@@ -17,11 +16,10 @@ export function ShelfList({ cards, columns, renderRow }: Props): ReactElement {
   const { t } = useTranslation();
   const rows = useMemo(() => walletRows(cards, columns), [cards, columns]);
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => (row.heading ? 'heading' : 'cards')}
-      maintainVisibleContentPosition={STAY_AT_TOP}
       renderItem={({ item: row }) =>
         row.heading ? (
           <SectionLabel>{t(`wallet.${row.heading}`)}</SectionLabel>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Gift from 'lucide-react-native/icons/gift';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useAppDispatch } from '../../hooks/redux';
 import { sendMessage } from '../../redux/features/outbox/outboxThunks';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
 import { IconButton } from '../ui/IconButton';
+import { List } from '../ui/List';
 import { Loaded } from '../ui/Loaded';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
@@ -33,7 +33,7 @@ function WishPicker({ onPick, onClose }: PickerProps): ReactElement {
       <Loaded query={query}>
         {() =>
           wanted?.length ? (
-            <FlashList
+            <List
               data={wanted}
               keyExtractor={wish => wish.id}
               renderItem={({ item: wish }) => (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import { ChatRow } from '../../components/chats/ChatRow';
 import { RequestActions } from '../../components/chats/RequestActions';
 import { Empty } from '../../components/ui/Empty';
+import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { makeStyles } from '../../context/ThemeContext';
@@ -44,7 +44,7 @@ export function RequestsScreen(): ReactElement {
           text={t('chats.requests.emptyText')}
         />
       ) : (
-        <FlashList
+        <List
           data={ids}
           keyExtractor={id => id}
           renderItem={({ item }) => <Request id={item} />}

@@ -1,6 +1,5 @@
 import type { Chat } from '@kith/protocol';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { AdminRows } from '../../components/groups/AdminRows';
 import { GroupHeading } from '../../components/groups/GroupHeading';
 import { GroupScreen } from '../../components/groups/GroupScreen';
 import { MemberRow } from '../../components/groups/MemberRow';
+import { List } from '../../components/ui/List';
 import { Loaded } from '../../components/ui/Loaded';
 import { Row } from '../../components/ui/Row';
 import { SectionLabel } from '../../components/ui/SectionLabel';
@@ -31,12 +31,10 @@ function GroupInfo({ chat }: { chat: Chat }): ReactElement {
   }
 
   return (
-    <FlashList
+    <List
       data={inListOrder(members.currentData?.members ?? [], myId)}
       keyExtractor={member => member.id}
       renderItem={({ item }) => <MemberRow chat={chat} member={item} />}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
           <GroupHeading chat={chat} />
