@@ -59,7 +59,6 @@ export function VoicePlayer({
         onSeek={seek}
       />
       <View>
-        {' '}
         <Touch
           label={t('media.speed', { speed: times })}
           onPress={nextSpeed}
@@ -69,7 +68,7 @@ export function VoicePlayer({
           <Text variant="pill" color={ink}>
             {times}
           </Text>
-        </Touch>{' '}
+        </Touch>
         <Text
           variant="time"
           style={styles.time}
