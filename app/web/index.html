@@ -31,8 +31,14 @@
           background-color: #0a0a0a;
         }
       }
-      [data-testid='thread'] div:not(article *) {
+      div:has(> [data-cell]) {
         reading-flow: source-order;
+      }
+      /* Three dots beside the message that is pointed at, with no render. */
+      article:hover [data-menu],
+      [data-menu]:focus {
+        background: radial-gradient(currentColor 1.4px, transparent 1.9px)
+          content-box center / 6px 6px repeat-x;
       }
       :focus-visible {
         outline: 2px solid #ff4e8c;

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { plainIcons } from './plainIcons.mts';
 import { precompress } from './precompress.mts';
 import { reactNativeSources } from './reactNativeSources.mts';
 
@@ -29,6 +30,7 @@ export default defineConfig(({ mode }) => ({
   },
   plugins: [
     reactNativeSources,
+    plainIcons,
     precompress,
     VitePWA({
       injectRegister: 'script-defer',

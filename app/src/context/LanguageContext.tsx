@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import {
   createContext,
   type PropsWithChildren,
@@ -6,6 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { deviceLanguage, i18n } from '../i18n';
 import { LANGUAGES } from '../i18n/areas';
 import { preferences } from '../services/device/preferences';
@@ -30,10 +32,13 @@ const LanguageContext = createContext<ChosenLanguage>({
   choose() {},
 });
 
+const Translate = createContext<TFunction>(i18n.t);
+
 export function LanguageProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const [choice, setChoice] = useState(atStart);
+  const { t } = useTranslation();
   const value = useMemo<ChosenLanguage>(
     () => ({
       choice,
@@ -45,7 +50,14 @@ export function LanguageProvider({
     }),
     [choice],
   );
-  return <LanguageContext value={value}>{children}</LanguageContext>;
+  return (
+    <LanguageContext value={value}>
+      <Translate value={t}>{children}</Translate>
+    </LanguageContext>
+  );
 }
+
+/** The `t` of one shared useTranslation, which is too slow to call in each row of a list. */
+export const useT = (): TFunction => useContext(Translate);
 
 export const useLanguage = (): ChosenLanguage => useContext(LanguageContext);

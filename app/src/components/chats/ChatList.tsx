@@ -1,15 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useOpenChat } from '../../hooks/chats/useOpenChat';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { toastError } from '../../hooks/prompts';
 import { selectChatIds } from '../../redux/features/chats/chatSelectors';
 import { syncNow } from '../../redux/features/connection/connectionThunks';
+import { List } from '../ui/List';
 import { ChatRow } from './ChatRow';
 import { type ChatMenu, ChatSheet } from './ChatSheet';
 
-// A chat that moves to the top must come into view, not push the list down.
-const FREE_SCROLL = { disabled: true };
 const FILL = { flexGrow: 1 };
 
 interface Props {
@@ -41,14 +39,13 @@ export function ChatList({ header, empty }: Props): ReactElement {
 
   return (
     <>
-      <FlashList
+      <List
         data={ids}
         keyExtractor={id => id}
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         contentContainerStyle={ids.length === 0 ? FILL : undefined}
-        maintainVisibleContentPosition={FREE_SCROLL}
         refreshing={refreshing}
         onRefresh={refresh}
       />

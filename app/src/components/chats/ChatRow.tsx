@@ -3,8 +3,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useT } from '../../context/LanguageContext';
+import { StyleSheet } from 'react-native';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useChatPreview } from '../../hooks/chats/useChatPreview';
@@ -14,7 +14,8 @@ import { formatNumber, formatWhen } from '../../i18n/format';
 import { Avatar } from '../ui/Avatar';
 import { Badge, Tag } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { PlainView } from '../ui/plain';
+import { RowText } from '../ui/Text';
 import { ListLine } from './ListLine';
 import { StatusMark } from './StatusMark';
 
@@ -29,9 +30,9 @@ function Mark({
   children,
 }: PropsWithChildren<{ label: string }>): ReactElement {
   return (
-    <View role="img" aria-label={label}>
+    <PlainView role="img" aria-label={label}>
       {children}
-    </View>
+    </PlainView>
   );
 }
 
@@ -40,7 +41,7 @@ function Summary({
   onOpen,
   onMenu,
 }: Handlers & { chat: Chat }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { title, avatarUrl } = useChatIdentity(chat);
   const { kind, text, status } = useChatPreview(chat);
   const muted = useIsMuted(chat);
@@ -69,9 +70,9 @@ function Summary({
               <Icon of={Pin} size={12} color="quiet" />
             </Mark>
           )}
-          <Text variant="time" color={unread && !calm ? 'pink' : 'quiet'}>
+          <RowText variant="time" color={unread && !calm ? 'pink' : 'quiet'}>
             {formatWhen(lastActiveAt(chat))}
-          </Text>
+          </RowText>
         </>
       }
     >
@@ -81,18 +82,18 @@ function Summary({
         </Mark>
       )}
       {kind === 'draft' && (
-        <Text variant="preview" color="pink">
+        <RowText variant="preview" color="pink">
           {t('chats.row.draft')}
-        </Text>
+        </RowText>
       )}
-      <Text
+      <RowText
         variant="preview"
         color={kind === 'typing' ? 'pink' : unread ? 'ink' : 'quiet'}
         numberOfLines={1}
         style={[styles.preview, unread && styles.unread]}
       >
         {text}
-      </Text>
+      </RowText>
       {applicantCount > 0 && (
         <Mark label={t('chats.row.applicants', { count: applicantCount })}>
           <Tag icon={UserPlus} title={formatNumber(applicantCount)} />

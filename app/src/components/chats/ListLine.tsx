@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { space } from '../../theme';
-import { Text } from '../ui/Text';
+import { PlainView } from '../ui/plain';
+import { RowText } from '../ui/Text';
 import { Touch, type TouchProps } from '../ui/Touch';
 
 interface Props extends TouchProps {
@@ -26,15 +26,15 @@ export function ListLine({
   return (
     <Touch {...touch} style={[styles.row, selected && styles.selected]}>
       {avatar}
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
+      <PlainView style={styles.lines}>
+        <PlainView style={styles.line}>
+          <RowText variant="rowTitle" numberOfLines={1} style={styles.title}>
             {title}
-          </Text>
+          </RowText>
           {corner}
-        </View>
-        <View style={styles.line}>{children}</View>
-      </View>
+        </PlainView>
+        <PlainView style={styles.line}>{children}</PlainView>
+      </PlainView>
     </Touch>
   );
 }

@@ -1,8 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Forward from 'lucide-react-native/icons/forward';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useT } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { type ColorName, radius, space } from '../../theme';
@@ -11,7 +10,8 @@ import { isFewEmoji } from '../../utils/conversation/textSpans';
 import { MessageAttachments } from '../media/MessageAttachments';
 import { PendingAttachments } from '../media/PendingAttachments';
 import { type Glyph, Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { PlainView } from '../ui/plain';
+import { RowText } from '../ui/Text';
 import { WishMessageCard } from '../wishes/WishMessageCard';
 import { MessageText } from './MessageText';
 import { Quote } from './Quote';
@@ -27,12 +27,12 @@ function Remark({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.remark}>
+    <PlainView style={styles.remark}>
       <Icon of={icon} size={13} color={color} />
-      <Text variant="preview" color={color} style={styles.italic}>
+      <RowText variant="preview" color={color} style={styles.italic}>
         {text}
-      </Text>
-    </View>
+      </RowText>
+    </PlainView>
   );
 }
 
@@ -43,7 +43,7 @@ export function Bubble({
   said: Said;
   own: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const scope = useThreadScope();
   const { text, wishId, quotedMessageId } = said;
@@ -55,9 +55,9 @@ export function Bubble({
         ? 'common.deletedAccount'
         : 'chats.content.deleted';
     return (
-      <View style={[shape, styles.deleted]}>
+      <PlainView style={[shape, styles.deleted]}>
         <Remark icon={Ban} text={t(gone)} color="quiet" />
-      </View>
+      </PlainView>
     );
   }
 
@@ -76,12 +76,12 @@ export function Bubble({
   if (!framed && !hasMedia) {
     if (wish && !text) return wish;
     if (!wish && text && isFewEmoji(text)) {
-      return <Text style={styles.emoji}>{text}</Text>;
+      return <RowText style={styles.emoji}>{text}</RowText>;
     }
   }
 
   return (
-    <View
+    <PlainView
       style={[
         shape,
         own ? styles.own : styles.incoming,
@@ -120,7 +120,7 @@ export function Bubble({
           onLongPress={openMenu}
         />
       ) : null}
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,5 +1,4 @@
 import { LIMITS } from '@kith/protocol';
-import { FlashList } from '@shopify/flash-list';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
@@ -19,6 +18,7 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { Empty } from '../ui/Empty';
 import { ErrorLine } from '../ui/Field';
 import { SearchBox } from '../ui/SearchBox';
+import { List } from '../ui/List';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -29,8 +29,6 @@ interface Props {
   onSend(chatIds: string[]): Promise<unknown>;
   onClose(): void;
 }
-
-const UNANCHORED = { disabled: true };
 
 /** Chooses a few chats to send something to. It closes once that is queued, or says why not. */
 export function ChatPickerSheet({
@@ -100,12 +98,10 @@ export function ChatPickerSheet({
           text={t('conversation.picker.nobodyText')}
         />
       ) : (
-        <FlashList
+        <List
           data={found}
           keyExtractor={one => one.id}
           renderItem={renderRow}
-          maintainVisibleContentPosition={UNANCHORED}
-          keyboardShouldPersistTaps="handled"
         />
       )}
       <View style={styles.block}>

@@ -10,7 +10,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useT } from '../../context/LanguageContext';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { useComposer } from '../../hooks/conversation/useComposer';
 import { useMentionPicker } from '../../hooks/conversation/useMentionPicker';
@@ -41,7 +41,7 @@ export const Composer = memo(function Composer({
   chatId: string;
   ref: Ref<ComposerHandle>;
 }) {
-  const { t } = useTranslation();
+  const t = useT();
   const input = useRef<TextInput>(null);
   const composer = useComposer(chatId);
   const { writing, quotedMessageId, edited, tooLong } = composer;

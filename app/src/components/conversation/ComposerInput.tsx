@@ -1,5 +1,5 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useT } from '../../context/LanguageContext';
 import {
   Platform,
   TextInput,
@@ -9,6 +9,7 @@ import {
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { enterSends } from '../../services/device/enterSends';
 import { radius, space } from '../../theme';
+import { textSize } from '../../theme/textSize';
 
 interface Props {
   ref: Ref<TextInput>;
@@ -32,7 +33,7 @@ export function ComposerInput({
   onCaret,
   onKey,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { colors } = useTheme();
   const [desktop] = useState(enterSends);
@@ -99,8 +100,8 @@ const useStyles = makeStyles(colors => ({
     maxHeight: 132,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    fontSize: 15,
-    lineHeight: 20,
+    fontSize: textSize(15),
+    lineHeight: textSize(20),
     color: colors.ink,
     ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useT } from '../../context/LanguageContext';
 import { ScrollView } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import type { MentionPicking } from '../../hooks/conversation/useMentionPicker';
@@ -11,7 +11,7 @@ export function MentionPicker({
   active,
   pick,
 }: MentionPicking): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   if (offered.length === 0) return null;
   return (

@@ -1,7 +1,6 @@
 import { type Message, tickOf } from '@kith/protocol';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useT } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
@@ -15,13 +14,14 @@ import { countReactions, reactionOf } from '../../utils/conversation/reactions';
 import { isStored, type Said } from '../../redux/features/conversation/rows';
 import { StatusMark } from '../chats/StatusMark';
 import { Button } from '../ui/Button';
-import { Text } from '../ui/Text';
+import { PlainView } from '../ui/plain';
+import { RowText, Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
 const EMOJI_SHOWN = 4;
 
 function Reactions({ message }: { message: Message }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { myId, showReactors } = useThreadScope();
   const counts = countReactions(message.reactions);
@@ -37,18 +37,18 @@ function Reactions({ message }: { message: Message }): ReactElement {
       style={styles.reactions}
     >
       {counts.slice(0, EMOJI_SHOWN).map(({ emoji }, index) => (
-        <Text
+        <RowText
           key={emoji}
           variant="section"
           style={[styles.reaction, emoji === mine && styles.mine]}
         >
           {words[index]}
-        </Text>
+        </RowText>
       ))}
       {rest > 0 && (
-        <Text variant="section" style={styles.reaction}>
+        <RowText variant="section" style={styles.reaction}>
           +{rest}
-        </Text>
+        </RowText>
       )}
     </Touch>
   );
@@ -56,29 +56,29 @@ function Reactions({ message }: { message: Message }): ReactElement {
 
 /** It alone hears of receipts, so that they render no bubble. */
 function Status({ said }: { said: Said }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const status = useAppSelector(state => {
     if (!isStored(said)) return said.error ? 'failed' : 'queued';
     const chat = selectChat(state, said.chatId);
     return chat ? tickOf(said, chat) : 'sent';
   });
   return (
-    <View accessible role="img" aria-label={t(`chats.status.${status}`)}>
+    <PlainView accessible role="img" aria-label={t(`chats.status.${status}`)}>
       <StatusMark status={status} size={13} />
-    </View>
+    </PlainView>
   );
 }
 
 function Failure({ send }: { send: PendingSend }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { retry, discard } = usePendingActions(send);
   return (
-    <View style={styles.failure}>
+    <PlainView style={styles.failure}>
       <Text role="alert" variant="caption" color="red" style={styles.reason}>
         {errorText(send.error)}
       </Text>
-      <View style={styles.buttons}>
+      <PlainView style={styles.buttons}>
         <Button
           small
           kind="link"
@@ -86,8 +86,8 @@ function Failure({ send }: { send: PendingSend }): ReactElement {
           onPress={discard}
         />
         <Button small title={t('common.retry')} onPress={retry} />
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   );
 }
 
@@ -98,21 +98,21 @@ interface Props {
 
 /** Below a bubble: reactions, the time, and how far one's own message has come. */
 export function MessageFooter({ said, own }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const stored = isStored(said);
   const time = formatTime(said.createdAt);
   return (
     <>
-      <View style={[styles.footer, own && styles.own]}>
+      <PlainView style={[styles.footer, own && styles.own]}>
         {stored && said.reactions.length > 0 && <Reactions message={said} />}
-        <Text variant="time" color="quiet">
+        <RowText variant="time" color="quiet">
           {stored && said.editedAt && !said.deleted
             ? `${t('conversation.edited')} · ${time}`
             : time}
-        </Text>
+        </RowText>
         {own && !(stored && said.deleted) && <Status said={said} />}
-      </View>
+      </PlainView>
       {!stored && said.error && <Failure send={said} />}
     </>
   );

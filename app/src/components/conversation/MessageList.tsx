@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   type ReactElement,
@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useT } from '../../context/LanguageContext';
 import { StyleSheet, View } from 'react-native';
 import {
   distanceToEnd,
@@ -30,9 +30,10 @@ import {
   newestSeqUpTo,
   type Row,
 } from '../../redux/features/conversation/rows';
+import { List } from '../ui/List';
 import { JumpButton } from './JumpButton';
 import { MessageRow } from './MessageRow';
-import { OrderedCell } from './OrderedCell';
+import { SwipeToQuote } from './SwipeToQuote';
 import {
   DayLine,
   FoldedLine,
@@ -44,11 +45,18 @@ import {
 
 /** The next page is asked for this many rows before it is needed. */
 const PAGE_AHEAD = 25;
+const DRAW_AHEAD = 250;
 const FAR_FROM_END = 160;
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 
 const keyOf = (row: Row): string => row.key;
-const typeOf = (row: Row): string => row.type;
+
+/** A row is reused for one of the same build, so that little of it is made anew. */
+function typeOf(row: Row): string {
+  if (!('said' in row)) return row.type;
+  if (row.said.attachments.length > 0) return `${row.type} media`;
+  return row.said.quotedMessageId ? `${row.type} quote` : row.type;
+}
 
 interface Props {
   chatId: string;
@@ -68,7 +76,7 @@ export const MessageList = memo(function MessageList({
   moving,
   goTo,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const list = useRef<FlashListRef<Row>>(null);
   const watching = useWatching();
@@ -172,27 +180,28 @@ export const MessageList = memo(function MessageList({
       style={styles.fill}
       onLayout={onResize}
     >
-      <FlashList
-        {...opening}
-        ref={list}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        CellRendererComponent={OrderedCell}
-        maintainVisibleContentPosition={FROM_BOTTOM}
-        // The top edge keeps its height when it is empty, or the list would jump.
-        ListHeaderComponent={topEdge}
-        ListFooterComponent={hasNewer ? <PageEdge more {...newer} /> : null}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        onLoad={surveySoon}
-        onContentSizeChange={onResize}
-        onScroll={({ nativeEvent }) => {
-          trackScroll(nativeEvent);
-          surveySoon();
-        }}
-      />
+      <SwipeToQuote>
+        <List
+          {...opening}
+          ref={list}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          maintainVisibleContentPosition={FROM_BOTTOM}
+          // The top edge keeps its height when it is empty, or the list would jump.
+          ListHeaderComponent={topEdge}
+          ListFooterComponent={hasNewer ? <PageEdge more {...newer} /> : null}
+          drawDistance={DRAW_AHEAD}
+          contentContainerStyle={styles.content}
+          onLoad={surveySoon}
+          onContentSizeChange={onResize}
+          onScroll={({ nativeEvent }) => {
+            trackScroll(nativeEvent);
+            surveySoon();
+          }}
+        />
+      </SwipeToQuote>
       {(far || hasNewer) && (
         <JumpButton chatId={chatId} onPress={() => goTo('latest')} />
       )}

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {
   memo,
   type MouseEvent,
@@ -6,8 +5,8 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useT } from '../../context/LanguageContext';
+import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { FLASH_MS } from '../../hooks/conversation/useJumps';
@@ -16,12 +15,11 @@ import { usePerson } from '../../hooks/usePerson';
 import { space, TOUCH } from '../../theme';
 import { isStored, type Said } from '../../redux/features/conversation/rows';
 import { Avatar } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { PlainButton, PlainView } from '../ui/plain';
+import { RowText } from '../ui/Text';
 import { Bubble } from './Bubble';
 import { MessageFooter } from './MessageFooter';
-import { SwipeToQuote } from './SwipeToQuote';
+import { SwipeLine } from './SwipeToQuote';
 
 function Sender({ userId }: { userId: string }): ReactElement {
   const styles = useStyles();
@@ -29,12 +27,17 @@ function Sender({ userId }: { userId: string }): ReactElement {
   const name = useShownName(userId);
   const person = usePerson(userId);
   return (
-    <View style={styles.sender}>
+    <PlainView style={styles.sender}>
       <Avatar name={name} url={request ? null : person?.avatarUrl} size={20} />
-      <Text variant="tag" color="quiet" numberOfLines={1} style={styles.shrink}>
+      <RowText
+        variant="tag"
+        color="quiet"
+        numberOfLines={1}
+        style={styles.shrink}
+      >
         {name}
-      </Text>
-    </View>
+      </RowText>
+    </PlainView>
   );
 }
 
@@ -59,11 +62,13 @@ function Flash(): ReactElement {
   );
 }
 
+/** A browser's page draws this button's dots. */
+const MENU_MARK = { 'data-menu': '' };
+
 interface Props {
   said: Said;
   own: boolean;
   startsRun: boolean;
-
   flashing: boolean;
 }
 
@@ -74,52 +79,21 @@ export const MessageRow = memo(function MessageRow({
   startsRun,
   flashing,
 }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const scope = useThreadScope();
-  const [pointedAt, setPointedAt] = useState(false);
   const stored = isStored(said) ? said : null;
   const quotable = scope.canWrite && stored && !stored.deleted;
   const openMenu = (): void => scope.openMenu(said);
-  const point = (): void => setPointedAt(true);
-  const leave = (): void => setPointedAt(false);
   const inBrowsers = {
-    onMouseEnter: point,
-    onMouseLeave: leave,
     onContextMenu(event: MouseEvent) {
       event.preventDefault();
       openMenu();
     },
   };
 
-  const line = (
-    <View style={[styles.line, own && styles.ownLine]}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        delayLongPress={350}
-        onLongPress={openMenu}
-        style={[styles.hold, said.quotedMessageId ? styles.withQuote : null]}
-      >
-        <Bubble said={said} own={own} />
-      </Pressable>
-      {/* The way in for a mouse, a keyboard and a screen reader. */}
-      <View style={styles.beside}>
-        <Touch
-          label={t('conversation.menu.open')}
-          onPress={openMenu}
-          onFocus={point}
-          onBlur={leave}
-          style={styles.more}
-        >
-          {pointedAt && <Icon of={Ellipsis} size={18} color="quiet" />}
-        </Touch>
-      </View>
-    </View>
-  );
-
   return (
-    <View
+    <PlainView
       {...inBrowsers}
       role="article"
       style={[styles.row, startsRun && styles.first]}
@@ -128,18 +102,29 @@ export const MessageRow = memo(function MessageRow({
       {scope.group && startsRun && stored && !own && (
         <Sender userId={stored.senderId} />
       )}
-      {scope.swipes ? (
-        <SwipeToQuote
-          own={own}
-          onQuote={quotable ? () => scope.quote(stored) : null}
+      <SwipeLine
+        own={own}
+        onQuote={quotable ? () => scope.quote(stored) : null}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          delayLongPress={350}
+          onLongPress={openMenu}
+          style={[styles.hold, said.quotedMessageId ? styles.withQuote : null]}
         >
-          {line}
-        </SwipeToQuote>
-      ) : (
-        line
-      )}
+          <Bubble said={said} own={own} />
+        </Pressable>
+        {/* The way in for a mouse, a keyboard and a screen reader. */}
+        <PlainButton
+          {...MENU_MARK}
+          label={t('conversation.menu.open')}
+          onPress={openMenu}
+          style={styles.more}
+        />
+      </SwipeLine>
       <MessageFooter said={said} own={own} />
-    </View>
+    </PlainView>
   );
 });
 
@@ -155,11 +140,15 @@ const useStyles = makeStyles(colors => ({
     marginBottom: space.xs,
   },
   shrink: { flexShrink: 1 },
-  line: { flexDirection: 'row' },
-  ownLine: { flexDirection: 'row-reverse' },
   hold: { maxWidth: '82%', cursor: 'auto' },
   withQuote: { minWidth: 210 },
   // The button overhangs, so that it does not make a one-line message taller.
-  beside: { width: TOUCH, justifyContent: 'center' },
-  more: { position: 'absolute', alignItems: 'center' },
+  more: {
+    alignSelf: 'center',
+    width: TOUCH,
+    height: TOUCH,
+    marginVertical: -TOUCH / 2,
+    paddingHorizontal: 13,
+    color: colors.quiet,
+  },
 }));

@@ -16,7 +16,7 @@ import {
   type Span,
   toSpans,
 } from '../../utils/conversation/textSpans';
-import { Text } from '../ui/Text';
+import { RowText, Text } from '../ui/Text';
 
 async function askAndOpen(href: string): Promise<void> {
   const sure = await confirm({
@@ -84,14 +84,15 @@ export function MessageText({
     );
   }
 
+  const Words = spans.every(({ kind }) => kind === 'text') ? RowText : Text;
   return (
-    <Text
+    <Words
       variant="message"
       color={own ? 'onFill' : 'ink'}
       style={[styles.text, isRightToLeft(text) && styles.rightToLeft]}
     >
       {spans.map(draw)}
-    </Text>
+    </Words>
   );
 }
 

@@ -1,13 +1,13 @@
 import { parseMessageId } from '@kith/protocol';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useT } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useExcerpt } from '../../hooks/conversation/useExcerpt';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { radius, space } from '../../theme';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
-import { Text } from '../ui/Text';
+import { PlainView } from '../ui/plain';
+import { RowText } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
 interface Props {
@@ -18,34 +18,34 @@ interface Props {
 
 /** The original inside a reply. Tapping it goes there. */
 export function Quote({ messageId, own, onLongPress }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { jumpTo } = useThreadScope();
   const { message, name, text, picture } = useExcerpt(messageId);
   const look = [styles.quote, own ? styles.own : styles.incoming];
   const words = (
-    <View style={styles.words}>
+    <PlainView style={styles.words}>
       {message && (
-        <Text
+        <RowText
           variant="tag"
           color={own ? 'onFill' : 'green'}
           numberOfLines={1}
           style={styles.start}
         >
           {name}
-        </Text>
+        </RowText>
       )}
-      <Text
+      <RowText
         variant="caption"
         color={own ? 'onFill' : 'ink'}
         numberOfLines={2}
         style={[styles.start, !message && styles.missing]}
       >
         {text}
-      </Text>
-    </View>
+      </RowText>
+    </PlainView>
   );
-  if (!message) return <View style={look}>{words}</View>;
+  if (!message) return <PlainView style={look}>{words}</PlainView>;
   return (
     <Touch
       label={t('conversation.quoteOf', { name, text })}

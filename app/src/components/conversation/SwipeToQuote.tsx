@@ -1,78 +1,184 @@
 import Reply from 'lucide-react-native/icons/reply';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useContext,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
+import {
+  setNativeProps,
+  useAnimatedReaction,
+  useAnimatedRef,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { IconDisc } from '../ui/IconButton';
+import { PlainView } from '../ui/plain';
 
+const BEGINS_AT = 12;
 const QUOTE_AT = 40;
 const FURTHEST = 64;
 
-interface Props {
-  own: boolean;
-  onQuote: (() => void) | null;
-  children: ReactElement;
+const AT_REST = { transform: [{ translateX: 0 }] };
+const DOWN = Platform.OS === 'web' ? 'onPointerDown' : 'onTouchStart';
+
+/** The line under the finger. */
+interface Grip {
+  /** The sign of a drag towards the centre. */
+  inward: number;
+  view: View | null;
+  quote(): void;
+  setPulled(pulled: boolean): void;
 }
 
-/** Dragging a bubble towards the centre quotes it. */
-export function SwipeToQuote({ own, onQuote, children }: Props): ReactElement {
-  const pull = useSharedValue(0);
-  const [pulling, setPulling] = useState(false);
-  const inward = own ? -1 : 1;
-  const enabled = onQuote !== null;
-  // The list reuses this row for other messages, and the gesture is made once.
-  const latest = useRef(onQuote);
-  useEffect(() => {
-    latest.current = onQuote;
-  });
+const Gripping = createContext<(line: Grip | null) => void>(() => {});
+
+/** Dragging a bubble towards the centre quotes it. One gesture serves all the lines inside. */
+export function SwipeToQuote({ children }: PropsWithChildren): ReactElement {
+  const { swipes } = useThreadScope();
+  const gripped = useRef<Grip | null>(null);
+  const inward = useSharedValue(0);
+  const startX = useSharedValue(0);
+  const shift = useSharedValue(0);
+  // Moved directly, so that no row needs an animated view of its own.
+  const sliding = useAnimatedRef<View>();
+  const held = useSharedValue(false);
+  useAnimatedReaction(
+    () => (held.value ? shift.value : null),
+    translateX => {
+      if (translateX === null) return;
+      setNativeProps(sliding, { transform: [{ translateX }] });
+    },
+  );
 
   const pan = useMemo(() => {
-    const quote = (): void => latest.current?.();
-    return Gesture.Pan()
-      .enabled(enabled)
-      .activeOffsetX(12 * inward)
-      .failOffsetY([-12, 12])
-      .onStart(() => scheduleOnRN(setPulling, true))
-      .onUpdate(({ translationX }) => {
-        pull.value = Math.max(0, Math.min(FURTHEST, translationX * inward));
-      })
-      .onEnd((_event, completed) => {
-        if (completed && pull.value >= QUOTE_AT) scheduleOnRN(quote);
-        pull.value = withTiming(0, { duration: 160 });
-        scheduleOnRN(setPulling, false);
-      });
-  }, [enabled, inward, pull]);
+    let pulled: Grip | null = null;
+    function take(): void {
+      pulled = gripped.current;
+      if (!pulled?.view) return;
+      sliding(pulled.view);
+      held.value = true;
+      pulled.setPulled(true);
+    }
+    const quote = (): void => pulled?.quote();
+    const letGo = (): void => pulled?.setPulled(false);
+    return (
+      Gesture.Pan()
+        .enabled(swipes)
+        .activeOffsetX([-BEGINS_AT, BEGINS_AT])
+        .failOffsetY([-BEGINS_AT, BEGINS_AT])
+        .onBegin(({ absoluteX }) => {
+          startX.value = absoluteX;
+        })
+        // Any other drag is left to the scrubber, or to the system's Back.
+        .onTouchesMove(({ allTouches: [touch] }, gesture) => {
+          const moved = (touch?.absoluteX ?? startX.value) - startX.value;
+          if (Math.abs(moved) > BEGINS_AT / 2 && moved * inward.value <= 0) {
+            gesture.fail();
+          }
+        })
+        .onStart(() => {
+          // The last line may still be on its way back.
+          if (held.value) setNativeProps(sliding, AT_REST);
+          held.value = false;
+          scheduleOnRN(take);
+        })
+        .onUpdate(({ translationX }) => {
+          const pull = Math.min(FURTHEST, translationX * inward.value);
+          shift.value = Math.max(0, pull) * inward.value;
+        })
+        .onEnd((_event, completed) => {
+          if (completed && Math.abs(shift.value) >= QUOTE_AT)
+            {scheduleOnRN(quote);}
+          shift.value = withTiming(0, { duration: 160 });
+          scheduleOnRN(letGo);
+        })
+    );
+  }, [swipes, inward, startX, shift, sliding, held]);
 
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: pull.value * inward }],
-  }));
+  const grip = useCallback(
+    (line: Grip | null) => {
+      gripped.current = line;
+      inward.value = line?.inward ?? 0;
+    },
+    [inward],
+  );
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View style={slide}>
-        {children}
-        {pulling && (
-          <View style={[styles.disc, own ? styles.right : styles.left]}>
-            <IconDisc
-              icon={Reply}
-              disc="fill"
-              color="onFill"
-              discSize={32}
-              size={16}
-            />
-          </View>
-        )}
-      </Animated.View>
+    <GestureDetector
+      gesture={pan}
+      touchAction="pan-y"
+      userSelect={swipes ? 'none' : 'auto'}
+    >
+      <PlainView
+        {...{ [`${DOWN}Capture`]: () => grip(null) }}
+        collapsable={false}
+        style={styles.fill}
+      >
+        <Gripping value={grip}>{children}</Gripping>
+      </PlainView>
     </GestureDetector>
   );
 }
 
+interface LineProps extends PropsWithChildren {
+  own: boolean;
+  onQuote: (() => void) | null;
+}
+
+/** A bubble and what stands beside it, which slide together. */
+export function SwipeLine({ own, onQuote, children }: LineProps): ReactElement {
+  const grip = useContext(Gripping);
+  const line = useRef<View>(null);
+  const [pulled, setPulled] = useState(false);
+  const onDown = (): void =>
+    grip(
+      onQuote && {
+        inward: own ? -1 : 1,
+        view: line.current,
+        quote: onQuote,
+        setPulled,
+      },
+    );
+  return (
+    <PlainView
+      {...{ [DOWN]: onDown }}
+      ref={line}
+      collapsable={false}
+      style={[styles.line, own && styles.own, pulled && styles.holding]}
+    >
+      {children}
+      {pulled && (
+        <View style={[styles.disc, own ? styles.right : styles.left]}>
+          <IconDisc
+            icon={Reply}
+            disc="fill"
+            color="onFill"
+            discSize={32}
+            size={16}
+          />
+        </View>
+      )}
+    </PlainView>
+  );
+}
+
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    ...(Platform.OS === 'web' && { touchAction: 'pan-y pinch-zoom' }),
+  },
+  own: { flexDirection: 'row-reverse' },
+  holding: { position: 'relative' },
   disc: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   left: { left: -QUOTE_AT },
   right: { right: -QUOTE_AT },

@@ -8,7 +8,7 @@ import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useT } from '../../context/LanguageContext';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
@@ -33,7 +33,7 @@ import { Touch } from '../ui/Touch';
 
 /** Who is typing, or else a group's size. Here it moves no message. */
 function Subtitle({ chat }: { chat: Chat }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const typists = useAppSelector(state => selectTypists(state, chat.id));
   const nameOf = useNames(typists);
@@ -61,7 +61,7 @@ function Subtitle({ chat }: { chat: Chat }): ReactElement | null {
 }
 
 export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const navigation = useNavigation();

@@ -1,11 +1,12 @@
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { Picture } from '../../services/device/Picture';
 import { radius } from '../../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { PlainView } from './plain';
+import { RowText } from './Text';
 
 interface Props {
   name: string | null | undefined;
@@ -20,28 +21,29 @@ export function Avatar({ name, url, size, ringed }: Props): ReactElement {
   const styles = useStyles();
   const initial = /[\p{L}\p{Extended_Pictographic}]/u.exec(name ?? '')?.[0];
   return (
-    <View
+    <PlainView
       aria-hidden
       style={[
         styles.disc,
         ringed && styles.ring,
+        url ? styles.framing : null,
         { width: size, height: size },
       ]}
     >
       {initial ? (
-        <Text
+        <RowText
           color="onFill"
           variant="header"
           allowFontScaling={false}
           style={{ fontSize: Math.max(10, size * 0.38) }}
         >
           {initial.toUpperCase()}
-        </Text>
+        </RowText>
       ) : (
         <Icon of={User} size={size / 2} color="onFill" />
       )}
       {url ? <Picture uri={url} style={StyleSheet.absoluteFill} /> : null}
-    </View>
+    </PlainView>
   );
 }
 
@@ -49,9 +51,9 @@ const useStyles = makeStyles(colors => ({
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
     borderRadius: radius.round,
     backgroundColor: colors.fill,
   },
+  framing: { position: 'relative', overflow: 'hidden' },
   ring: { borderWidth: 2, borderColor: colors.onFill },
 }));

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { radius, space } from '../../theme';
 import { type Glyph, Icon } from './Icon';
-import { Text } from './Text';
+import { PlainView } from './plain';
+import { RowText } from './Text';
 
 export const badgeText = (count: number): string =>
   count > 9 ? '9+' : String(count);
@@ -19,11 +19,11 @@ export function Badge({
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View style={[styles.badge, muted && styles.muted]}>
-      <Text variant="badge" color={muted ? 'ink' : 'onFill'}>
+    <PlainView style={[styles.badge, muted && styles.muted]}>
+      <RowText variant="badge" color={muted ? 'ink' : 'onFill'}>
         {badgeText(count)}
-      </Text>
-    </View>
+      </RowText>
+    </PlainView>
   );
 }
 
@@ -37,12 +37,12 @@ interface TagProps {
 export function Tag({ title, color = 'pink', icon }: TagProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.tag, color !== 'pink' && styles.plainTag]}>
+    <PlainView style={[styles.tag, color !== 'pink' && styles.plainTag]}>
       {icon && <Icon of={icon} size={12} color={color} />}
-      <Text variant="tag" color={color}>
+      <RowText variant="tag" color={color}>
         {title}
-      </Text>
-    </View>
+      </RowText>
+    </PlainView>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { type ColorName, radius } from '../../theme';
 import { type Glyph, Icon } from './Icon';
+import { PlainView } from './plain';
 import { Touch, type TouchProps } from './Touch';
 
 interface DiscProps {
@@ -25,9 +26,9 @@ export function IconDisc({
   const backgroundColor = useTheme().colors[disc ?? 'page'];
   const shape = { width: discSize, height: discSize };
   return (
-    <View style={[styles.disc, shape, disc && { backgroundColor }]}>
+    <PlainView style={[styles.disc, shape, disc && { backgroundColor }]}>
       <Icon of={icon} size={size} {...look} />
-    </View>
+    </PlainView>
   );
 }
 

@@ -2,28 +2,36 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as Base, type TextProps } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { type ColorName, typeScale } from '../../theme';
+import { PlainText, type PlainTextProps } from './plain';
 
-interface Props extends TextProps {
+interface Look {
   variant?: keyof typeof typeScale;
   color?: ColorName;
   center?: boolean;
 }
 
-export function Text({
+function useLook<Props extends Look & Pick<TextProps, 'style'>>({
   variant = 'body',
   color = 'ink',
   center,
   style,
   ...rest
-}: Props): ReactElement {
+}: Props) {
   const colors = useColorStyles();
-  return (
-    <Base
-      {...rest}
-      style={[styles[variant], colors[color], center && styles.center, style]}
-    />
-  );
+  return {
+    ...rest,
+    style: [styles[variant], colors[color], center && styles.center, style],
+  };
 }
+
+export const Text = (props: Look & TextProps): ReactElement => (
+  <Base {...useLook(props)} />
+);
+
+/** Text that is cheap enough for a list's rows, and can do no more than PlainText. */
+export const RowText = (props: Look & PlainTextProps): ReactElement => (
+  <PlainText {...useLook(props)} />
+);
 
 const styles = StyleSheet.create({
   ...typeScale,

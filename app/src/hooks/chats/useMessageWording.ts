@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useT } from '../../context/LanguageContext';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { type Wordable, wordMessage } from '../../utils/wordMessage';
 import { useAppSelector } from '../redux';
@@ -9,7 +9,7 @@ import { useNames } from './useNames';
 export function useMessageWording(
   message: Wordable | null | undefined,
 ): string {
-  const { t } = useTranslation();
+  const t = useT();
   const myId = useAppSelector(selectUserId);
   const { notice, senderId = '' } = message ?? {};
   const nameOf = useNames(notice ? [senderId, ...(notice.userIds ?? [])] : []);

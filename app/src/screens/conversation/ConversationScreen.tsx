@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useT } from '../../context/LanguageContext';
 import { Conversation } from '../../components/conversation/Conversation';
 import { NotLoaded } from '../../components/conversation/NotLoaded';
 import { Empty } from '../../components/ui/Empty';
@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../types/routes';
 export function ConversationScreen({
   route,
 }: ScreenProps<'Conversation'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { chatId, seq } = route.params;
