@@ -1,8 +1,12 @@
-import type { Attachment } from '@kith/protocol';
+import type { Attachment, AttachmentKind } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
-import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { withScratch, writeTo } from '../platform/blobs/scratch';
+import {
+  sizeOf,
+  withScratch,
+  writePaced,
+  writeTo,
+} from '../platform/blobs/scratch';
 import type { Context } from '../platform/context';
 import type { AttachmentRow } from '../platform/database/tables/media';
 import { found, Refusal } from '../platform/refusal';
@@ -10,18 +14,35 @@ import { HOUR_MS } from '../platform/time';
 import { transact, type Work } from '../platform/transaction';
 import { attachmentView, thumbnailKey } from './attachments';
 import type { Decoder } from './decoding/decoder';
-import type { DecodeTask } from './decoding/task';
+import type { DecodeTask, Sources } from './decoding/task';
 import { keepBlobs, loosenBlobs } from './looseBlobs';
 import { type Offer, withExtension } from './offer';
 import { requireDiskRoom, takeFromQuota } from './room';
-import { kindOfMedia, mimeOfFile, sniff } from './sniff';
+import { isVideo, kindOfMedia, mimeOfFile, sniff } from './sniff';
 
 type Bytes = AsyncIterable<Uint8Array>;
-type Paths = Pick<DecodeTask, 'source' | 'target' | 'thumbnail'>;
+type Paths = Pick<DecodeTask, 'sources' | 'target' | 'thumbnail'>;
 type Facts = Omit<
   AttachmentRow,
   'id' | 'owner_id' | 'size_bytes' | 'created_at' | 'claimed_at'
 >;
+
+export interface Arrival {
+  bytes: Bytes;
+  /** The same bytes, if they already lie on this disk. */
+  files?: Sources;
+}
+
+/** A video is written anew anyway, so it is read where it lies. All else is first made one file. */
+async function sourcesOf(
+  kind: AttachmentKind,
+  { bytes, files }: Arrival,
+  file: string,
+): Promise<Sources> {
+  if (files && kind === 'video' && isVideo(await sniff(files[0]))) return files;
+  await (kind === 'file' ? writePaced : writeTo)(file, bytes);
+  return [file];
+}
 
 /** The one way in which bytes become an attachment, whichever route brought them. */
 export class Pipeline {
@@ -33,18 +54,18 @@ export class Pipeline {
   /** `alongside` runs first in the transaction that stores the attachment. */
   store(
     offer: Offer,
-    bytes: Bytes,
+    arrival: Arrival,
     alongside?: (work: Work, attachmentId: string) => Promise<void>,
   ): Promise<Attachment> {
     const { ctx } = this;
-    return this.receive(bytes, async paths => {
+    return this.receive(offer.kind, arrival, async paths => {
       const facts = await this.examine(offer, paths);
-      const file = facts.kind === 'file' ? paths.source : paths.target;
+      const file = facts.kind === 'file' ? paths.sources[0] : paths.target;
       const row: AttachmentRow = {
         ...facts,
         id: randomUUID(),
         owner_id: offer.ownerId,
-        size_bytes: (await stat(file)).size,
+        size_bytes: await sizeOf([file]),
         created_at: ctx.now(),
         claimed_at: null,
       };
@@ -67,8 +88,8 @@ export class Pipeline {
   /** The server decodes no video, so a poster is a picture from the sender. */
   storePoster(videoId: string, bytes: Bytes): Promise<Attachment> {
     const { blobs, db } = this.ctx;
-    return this.receive(bytes, async paths => {
-      const mime = await sniff(paths.source);
+    return this.receive('photo', { bytes }, async paths => {
+      const mime = await sniff(paths.sources[0]);
       const kind = kindOfMedia('photo', mime);
       if (kind !== 'photo') throw new Refusal('unreadable_media');
       const { placeholder } = await this.decode({ ...paths, kind, mime });
@@ -85,14 +106,13 @@ export class Pipeline {
   }
 
   private receive<T>(
-    bytes: Bytes,
+    kind: AttachmentKind,
+    arrival: Arrival,
     job: (paths: Paths) => Promise<T>,
   ): Promise<T> {
     return withScratch(this.ctx.blobs, async folder => {
-      const source = join(folder, 'source');
-      await writeTo(source, bytes);
       return job({
-        source,
+        sources: await sourcesOf(kind, arrival, join(folder, 'source')),
         target: join(folder, 'target'),
         thumbnail: join(folder, 'thumbnail'),
       });
@@ -100,7 +120,7 @@ export class Pipeline {
   }
 
   private async examine(offer: Offer, paths: Paths): Promise<Facts> {
-    const mime = await sniff(paths.source);
+    const mime = await sniff(paths.sources[0]);
     if (offer.kind === 'file') {
       return {
         kind: 'file',
@@ -113,7 +133,7 @@ export class Pipeline {
       };
     }
     const kind = kindOfMedia(offer.kind, mime);
-    await requireDiskRoom(this.ctx, (await stat(paths.source)).size);
+    await requireDiskRoom(this.ctx, await sizeOf(paths.sources));
     const decoded = await this.decode({ ...paths, kind, mime });
     return {
       kind,

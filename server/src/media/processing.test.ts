@@ -62,9 +62,12 @@ describe('a photo', () => {
 });
 
 describe('a video', () => {
-  async function inParts(bytes: Buffer) {
+  async function inParts(bytes: Buffer, cuts = [1000]) {
     const parts = await Resumable.start(ana, 'video', bytes.length, 'a.MOV');
-    await parts.send(ana, 0, bytes);
+    const starts = [0, ...cuts].sort((a, b) => a - b);
+    for (const [index, start] of starts.entries()) {
+      await parts.send(ana, start, bytes.subarray(start, starts[index + 1]));
+    }
     return (await parts.finish(ana)).body;
   }
 
@@ -94,6 +97,30 @@ describe('a video', () => {
       formats: ALL_FORMATS,
     }).getTracks();
     expect(tracks.map(track => track.type)).toEqual(['video', 'audio']);
+  });
+
+  test('loses a track that logs its place as it goes', async () => {
+    const original = await made.movie(5000, { placeIn: 'track' });
+    expect(original.includes(made.PLACE)).toBe(true);
+    const { url } = await upload(ana, 'video', original);
+    expect((await bytesAt(url)).includes(made.PLACE)).toBe(false);
+  });
+
+  test('is the same wherever its parts were cut', async () => {
+    const original = await made.movie(5000);
+    const framesOf = async ({ url }: { url: string }) => {
+      const stored = await bytesAt(url);
+      return stored.subarray(stored.indexOf('mdat'));
+    };
+    const whole = await framesOf(await upload(ana, 'video', original));
+    const place = fc.integer({ min: 1, max: original.length - 1 });
+    await fc.assert(
+      fc.asyncProperty(fc.uniqueArray(place), async cuts => {
+        const item = await inParts(original, cuts);
+        expect(await framesOf(item)).toEqual(whole);
+      }),
+      { seed: 1, numRuns: 12, examples: [[[1, 9]], [[9]]] },
+    );
   });
 
   test('takes a poster from its sender, until it is sent', async () => {

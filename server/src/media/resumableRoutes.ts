@@ -8,7 +8,7 @@ import { attachmentView } from './attachments';
 import { whileReceiving } from './incoming';
 import type { Pipeline } from './pipeline';
 import {
-  bytesOfParts,
+  arrivalOf,
   dropParts,
   dropResumable,
   requireResumable,
@@ -40,7 +40,7 @@ async function finish(
     if (upload.attachment_id) return await resultOf(ctx, upload.attachment_id);
     return await pipeline.store(
       { ownerId, kind, fileName },
-      bytesOfParts(ctx, upload),
+      await arrivalOf(ctx, upload),
       async (work, attachmentId) => {
         const { numUpdatedRows } = await work.db
           .updateTable('resumables')

@@ -1,18 +1,23 @@
 import { UPLOAD_BYTES } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { withScratch, writeTo } from '../platform/blobs/scratch';
+import { sizeOf, withScratch, writeTo } from '../platform/blobs/scratch';
 import type { Context } from '../platform/context';
 import type { ResumableRow } from '../platform/database/tables/media';
 import { found, Refusal } from '../platform/refusal';
 import { DAY_MS } from '../platform/time';
 import { transact, type Work } from '../platform/transaction';
-import type { Offer } from './offer';
+import type { Sources } from './decoding/task';
 import { discardBlobs, loosenBlobs } from './looseBlobs';
+import type { Offer } from './offer';
+import type { Arrival } from './pipeline';
 import { metered, requireDiskRoom, takeFromQuota } from './room';
 
 // Each request's bytes become one blob, and the database says which belong
 // together, so that any server can take up an upload where another left it.
+
+/** A phone sends the largest video in about 100. */
+const MAX_OPEN_PARTS = 200;
 
 export async function createResumable(
   ctx: Context,
@@ -88,26 +93,50 @@ export function appendPart(
   });
 }
 
-/** Fails if parts are missing, as when the upload is cancelled meanwhile. */
-export async function* bytesOfParts(
+async function* bytesOfParts(
+  { blobs }: Context,
+  keys: string[],
+  size: number,
+): AsyncGenerator<Uint8Array> {
+  let total = 0;
+  for (const key of keys) {
+    const bytes = found(await blobs.read(key));
+    for await (const chunk of bytes as AsyncIterable<Uint8Array>) {
+      total += chunk.length;
+      yield chunk;
+    }
+  }
+  if (total !== size) throw new Refusal('not_found');
+}
+
+async function filesOfParts(
+  { blobs: { pathOf } }: Context,
+  keys: string[],
+  size: number,
+): Promise<Sources | undefined> {
+  if (!pathOf || keys.length > MAX_OPEN_PARTS) return undefined;
+  const [first, ...rest] = keys.map(pathOf);
+  if (!first) return undefined;
+  const files: Sources = [first, ...rest];
+  return (await sizeOf(files).catch(() => 0)) === size ? files : undefined;
+}
+
+/** Its bytes fail if parts are missing, as after a power cut or when the upload is cancelled meanwhile. */
+export async function arrivalOf(
   ctx: Context,
   { id, size_bytes }: ResumableRow,
-): AsyncGenerator<Uint8Array> {
+): Promise<Arrival> {
   const parts = await ctx.db
     .selectFrom('resumable_parts')
     .select('blob_key')
     .where('resumable_id', '=', id)
     .orderBy('start')
     .execute();
-  let total = 0;
-  for (const part of parts) {
-    const bytes = found(await ctx.blobs.read(part.blob_key));
-    for await (const chunk of bytes as AsyncIterable<Uint8Array>) {
-      total += chunk.length;
-      yield chunk;
-    }
-  }
-  if (total !== size_bytes) throw new Refusal('not_found');
+  const keys = parts.map(part => part.blob_key);
+  return {
+    bytes: bytesOfParts(ctx, keys, size_bytes),
+    files: await filesOfParts(ctx, keys, size_bytes),
+  };
 }
 
 export async function dropParts(work: Work, id: string): Promise<void> {

@@ -43,7 +43,9 @@ export async function registerMedia(api: Api): Promise<void> {
       const { fields, bytes } = await readForm(request);
       const offer = offerOf(userId, fields);
       const limit = UPLOAD_BYTES[offer.kind];
-      return pipeline.store(offer, metered(ctx, bytes, limit, quota));
+      return pipeline.store(offer, {
+        bytes: metered(ctx, bytes, limit, quota),
+      });
     }),
   );
 

@@ -33,6 +33,9 @@ export function mimeOfFile(sniffed: string, fileName: string): string {
   return BY_EXTENSION[extname(fileName).toLowerCase()] ?? sniffed;
 }
 
+export const isVideo = (sniffed: string): boolean =>
+  sniffed.startsWith('video/');
+
 /** Pickers mislabel, so the bytes decide between a photo and a video. */
 export function kindOfMedia(
   claimed: Exclude<AttachmentKind, 'file'>,
@@ -40,6 +43,6 @@ export function kindOfMedia(
 ): DecodeTask['kind'] {
   if (claimed === 'voice') return claimed;
   if (PHOTO.test(sniffed)) return 'photo';
-  if (sniffed.startsWith('video/')) return 'video';
+  if (isVideo(sniffed)) return 'video';
   throw new Refusal('unreadable_media');
 }

@@ -1,6 +1,6 @@
 import { LIMITS, UPLOAD_STALL_MS } from '@kith/protocol';
 import { randomBytes } from 'node:crypto';
-import { readdirSync } from 'node:fs';
+import { readdirSync, truncateSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { afterEach, describe, expect, test, vi } from 'vitest';
@@ -11,6 +11,7 @@ import type { Person } from '../testing/client';
 import { useServer } from '../testing/server';
 import { sweepMedia } from './sweep';
 import { keysOf } from './testing/blobs';
+import { movie } from './testing/fixtures';
 import { download, Resumable, tryUpload, upload } from './testing/uploads';
 
 const server = useServer();
@@ -150,6 +151,19 @@ describe('a resumable upload', () => {
     expect(huge.status).toBe(413);
     const parts = await Resumable.start(ana, 'file', 10);
     expect((await parts.send(ana, 0, randomBytes(11))).status).toBe(413);
+  });
+
+  test('starts afresh if a power cut shortened a part', async () => {
+    const ana = await server.person('Ana');
+    const bytes = await movie();
+    const parts = await Resumable.start(ana, 'video', bytes.length);
+    await expect.poll(partsKept).toEqual([]);
+    await parts.send(ana, 0, bytes);
+    const [key] = await partsKept();
+    truncateSync(server.ctx.blobs.pathOf!(key!), bytes.length - 1);
+    expect((await parts.finish(ana)).code).toBe('not_found');
+    expect(await parts.offset(ana)).toBeNull();
+    await expect.poll(partsKept).toEqual([]);
   });
 
   test('is cleared a day after it began', async () => {

@@ -1,33 +1,64 @@
 import { CustomSource, StreamTarget, type StreamTargetChunk } from 'mediabunny';
-import { fstatSync, readSync, writeSync } from 'node:fs';
+import { closeSync, fstatSync, openSync, readSync, writeSync } from 'node:fs';
+import type { PacedFile } from '../../platform/blobs/pacing';
+import type { Content } from './task';
 
 // A recording is copied a packet at a time. On a thread of its own, blocking
 // calls do that several times faster than the library's file classes, and they
 // leave Node's shared I/O threads to the rest of the server.
 
-export const sourceOf = (fd: number): CustomSource =>
-  new CustomSource({
-    maxCacheSize: 256 * 1024,
-    getSize: () => fstatSync(fd).size,
+/** Open files, read as if they were joined. */
+export function contentOf(fds: number[]): Content {
+  let size = 0;
+  const pieces = fds.map(fd => ({
+    fd,
+    from: size,
+    to: (size += fstatSync(fd).size),
+  }));
+  return {
+    size,
     read(start, end) {
       const bytes = Buffer.allocUnsafeSlow(end - start);
-      return bytes.subarray(0, readSync(fd, bytes, 0, bytes.length, start));
+      let filled = 0;
+      for (const { fd, from, to } of pieces) {
+        const at = start + filled;
+        const length = Math.min(to, end) - at;
+        if (length <= 0) continue;
+        if (readSync(fd, bytes, filled, length, at - from) < length) {
+          throw new Error('A file became shorter');
+        }
+        filled += length;
+      }
+      return bytes.subarray(0, filled);
     },
-  });
+  };
+}
 
-export const targetOf = (fd: number): StreamTarget =>
+export async function withContent<T>(
+  files: string[],
+  job: (content: Content) => Promise<T>,
+): Promise<T> {
+  const fds: number[] = [];
+  try {
+    for (const file of files) fds.push(openSync(file, 'r'));
+    return await job(contentOf(fds));
+  } finally {
+    for (const fd of fds) closeSync(fd);
+  }
+}
+
+export const sourceOf = ({ size, read }: Content): CustomSource =>
+  new CustomSource({ maxCacheSize: 256 * 1024, getSize: () => size, read });
+
+export const targetOf = ({ handle, wrote }: PacedFile): StreamTarget =>
   new StreamTarget(
     new WritableStream<StreamTargetChunk>({
       write({ data, position }) {
         for (let done = 0; done < data.length;) {
-          done += writeSync(
-            fd,
-            data,
-            done,
-            data.length - done,
-            position + done,
-          );
+          const rest = data.length - done;
+          done += writeSync(handle.fd, data, done, rest, position + done);
         }
+        return wrote(data.length);
       },
     }),
   );

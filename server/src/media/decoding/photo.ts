@@ -37,8 +37,11 @@ function requireSane(width: number, height: number, limit: number): void {
 /** libheif applies the container's rotation. The EXIF one repeats it, and is left behind. */
 async function openHeic(file: string): Promise<Sharp> {
   const { default: decode } = await import('heic-decode');
-  await requireWholeBoxes(file);
   const buffer = await readFile(file);
+  requireWholeBoxes({
+    size: buffer.length,
+    read: (start, end) => buffer.subarray(start, end),
+  });
   const images = (await decode.all({ buffer })) as HeicImages;
   try {
     const [image] = images;
@@ -51,7 +54,7 @@ async function openHeic(file: string): Promise<Sharp> {
   }
 }
 
-async function open({ source, mime }: DecodeTask): Promise<[Sharp, Format]> {
+async function open(source: string, mime: string): Promise<[Sharp, Format]> {
   if (/^image\/hei[cf]/.test(mime)) return [await openHeic(source), 'jpeg'];
   const image = sharp(source, {
     animated: mime === 'image/gif' || mime === 'image/webp',
@@ -73,7 +76,7 @@ const shrunk = (file: string, side: number): Sharp =>
 
 /** Writes the pixels anew, upright and in sRGB, which leaves all metadata behind. */
 export async function cleanPhoto(task: DecodeTask): Promise<Decoded> {
-  const [image, format] = await open(task);
+  const [image, format] = await open(task.sources[0], task.mime);
   const { extension, options } = FORMATS[format];
   const { width, height, pageHeight } = await image
     .timeout({ seconds: 120 })

@@ -15,10 +15,15 @@ import {
   WEBM,
   WebMOutputFormat,
 } from 'mediabunny';
-import { open } from 'node:fs/promises';
+import { type PacedFile, withPacedFile } from '../../platform/blobs/pacing';
 import { requireWholeBoxes } from './boxes';
-import { sourceOf, targetOf } from './files';
-import { type Decoded, type DecodeTask, TooManyPixels } from './task';
+import { contentOf, sourceOf, targetOf, withContent } from './files';
+import {
+  type Content,
+  type Decoded,
+  type DecodeTask,
+  TooManyPixels,
+} from './task';
 
 const MAX_VIDEO_SIDE = 16_384;
 const MAX_DURATION_MS = 2 ** 31 - 1;
@@ -31,9 +36,9 @@ Logging.level = LogLevel.Silent;
 /** The index goes first, so that playing can start before the rest has loaded. */
 const mp4 = (): OutputFormat => new Mp4OutputFormat({ fastStart: 'reserve' });
 
-const openInput = (fd: number): Input =>
+const openInput = (content: Content): Input =>
   new Input({
-    source: sourceOf(fd),
+    source: sourceOf(content),
     formats: [MP4, QTFF, WEBM, MATROSKA, MP3],
   });
 
@@ -53,14 +58,11 @@ async function packetsOf(track: InputTrack | null): Promise<number> {
 async function repack(
   input: Input,
   format: OutputFormat,
-  target: number,
+  target: PacedFile,
 ): Promise<number> {
   const video = await input.getPrimaryVideoTrack();
   const audio = await input.getPrimaryAudioTrack();
-  const output = new Output({
-    format,
-    target: targetOf(target),
-  });
+  const output = new Output({ format, target: targetOf(target) });
   const conversion = await Conversion.init({
     input,
     output,
@@ -77,14 +79,14 @@ async function repack(
   }
   await conversion.execute();
 
-  const copy = openInput(target);
+  const copy = openInput(contentOf([target.handle.fd]));
   const seconds = await copy.computeDuration().finally(() => copy.dispose());
   const durationMs = Math.max(0, Math.round(seconds * 1000));
   if (durationMs > MAX_DURATION_MS) throw new Error('An absurd length');
   return durationMs;
 }
 
-async function cleanVideo(input: Input, target: number): Promise<Decoded> {
+async function cleanVideo(input: Input, target: PacedFile): Promise<Decoded> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw new Error('No picture in the file');
   const width = Math.round(await track.getDisplayWidth());
@@ -102,7 +104,7 @@ async function cleanVideo(input: Input, target: number): Promise<Decoded> {
 }
 
 /** AAC from phones and MP3 from browsers: what every device plays. */
-async function cleanVoice(input: Input, target: number): Promise<Decoded> {
+async function cleanVoice(input: Input, target: PacedFile): Promise<Decoded> {
   const codec = await (await input.getPrimaryAudioTrack())?.getCodec();
   if (await input.getPrimaryVideoTrack()) throw new Error('Not only sound');
   if (codec === 'aac') {
@@ -114,16 +116,13 @@ async function cleanVoice(input: Input, target: number): Promise<Decoded> {
   return { mime: 'audio/mpeg', extension: 'mp3', durationMs };
 }
 
-export async function cleanRecording(task: DecodeTask): Promise<Decoded> {
-  await requireWholeBoxes(task.source);
+export function cleanRecording(task: DecodeTask): Promise<Decoded> {
   const clean = task.kind === 'voice' ? cleanVoice : cleanVideo;
-  const source = await open(task.source);
-  const input = openInput(source.fd);
-  try {
-    const target = await open(task.target, 'w+');
-    return await clean(input, target.fd).finally(() => target.close());
-  } finally {
-    input.dispose();
-    await source.close();
-  }
+  return withContent(task.sources, content => {
+    requireWholeBoxes(content);
+    const input = openInput(content);
+    return withPacedFile(task.target, target => clean(input, target)).finally(
+      () => input.dispose(),
+    );
+  });
 }

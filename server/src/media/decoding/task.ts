@@ -1,10 +1,19 @@
 import type { AttachmentKind, ErrorCode } from '@kith/protocol';
 
+/** Files whose bytes, in turn, are an upload. Only a video may have several. */
+export type Sources = [string, ...string[]];
+
+export interface Content {
+  size: number;
+  /** Answers fewer bytes past the end. */
+  read(start: number, end: number): Uint8Array;
+}
+
 export interface DecodeTask {
   kind: Exclude<AttachmentKind, 'file'>;
   /** What the bytes say they are. */
   mime: string;
-  source: string;
+  sources: Sources;
   target: string;
   thumbnail: string;
 }

@@ -4,7 +4,9 @@ import {
   EncodedPacket,
   EncodedVideoPacketSource,
   MovOutputFormat,
+  Mp4OutputFormat,
   Output,
+  TextSubtitleSource,
 } from 'mediabunny';
 import { randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
@@ -96,18 +98,26 @@ const AVC_CONFIG = Buffer.from(
  */
 export async function movie(
   bytes = 50_000,
-  { frames = 50, indexFirst = false } = {},
+  { frames = 50, indexFirst = false, placeIn = 'tag' } = {},
 ) {
+  // The library writes a text track only into an MP4.
+  const Format = placeIn === 'track' ? Mp4OutputFormat : MovOutputFormat;
   const output = new Output({
-    format: new MovOutputFormat({ fastStart: indexFirst && 'in-memory' }),
+    format: new Format({ fastStart: indexFirst && 'in-memory' }),
     target: new BufferTarget(),
   });
   const video = new EncodedVideoPacketSource('avc');
   const audio = new EncodedAudioPacketSource('aac');
   output.addVideoTrack(video, { rotation: 90 });
   output.addAudioTrack(audio);
-  output.setMetadataTags({ raw: { '©xyz': PLACE } });
+  const log = new TextSubtitleSource('webvtt');
+  if (placeIn === 'track') output.addSubtitleTrack(log);
+  else output.setMetadataTags({ raw: { '©xyz': PLACE } });
   await output.start();
+  if (placeIn === 'track') {
+    await log.add(`WEBVTT\n\n00:00.000 --> 00:01.000\n${PLACE}\n`);
+    log.close();
+  }
   const picture = { codec: 'avc1.42c00a', description: AVC_CONFIG };
   const sound = { codec: 'mp4a.40.2', description: Buffer.from([0x12, 0x08]) };
   for (let frame = 0; frame < frames; frame++) {

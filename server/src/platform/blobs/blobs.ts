@@ -21,6 +21,8 @@ export interface Blobs {
   ): Promise<void>;
   /** Answers null when there is no such blob. */
   read(key: string, range?: ByteRange): Promise<Readable | null>;
+  /** Where to read a blob in place, if blobs are on this machine's disk. */
+  pathOf?(key: string): string;
   /** A blob that is already gone is fine. */
   remove(key: string): Promise<void>;
   keys(): AsyncIterable<string>;

@@ -37,6 +37,7 @@ export function folderBlobs(root: string): Blobs {
         handle?.createReadStream({ ...range, highWaterMark: IO_BYTES }) ?? null
       );
     },
+    pathOf,
     remove: key => rm(pathOf(key), { force: true }),
     async *keys() {
       for (const shelf of (await readdir(root).catch(unlessMissing)) ?? []) {

@@ -4,6 +4,7 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { type Blobs, IO_BYTES } from './blobs';
+import { withPacedFile } from './pacing';
 
 /** Lends a folder of its own to a job, and clears it away however the job ends. */
 export async function withScratch<T>(
@@ -27,6 +28,28 @@ export async function writeTo(
   const target = createWriteStream(file, { highWaterMark: IO_BYTES });
   await pipeline(source, target);
   return target.bytesWritten;
+}
+
+/** For a file that will be stored as it is, whose sync then has little left to do. */
+export const writePaced = (
+  file: string,
+  source: AsyncIterable<Uint8Array>,
+): Promise<number> =>
+  withPacedFile(file, ({ wrote }) =>
+    writeTo(
+      file,
+      (async function* () {
+        for await (const chunk of source) {
+          yield chunk;
+          await wrote(chunk.length);
+        }
+      })(),
+    ),
+  );
+
+export async function sizeOf(files: string[]): Promise<number> {
+  const all = await Promise.all(files.map(file => stat(file)));
+  return all.reduce((sum, { size }) => sum + size, 0);
 }
 
 /** Clears what a crash left behind. */
