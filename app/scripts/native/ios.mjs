@@ -38,6 +38,19 @@ test('iOS: no cleartext to the internet, and kith:// links', () => {
   assert.deepEqual(info.CFBundleURLTypes[0].CFBundleURLSchemes, ['kith']);
 });
 
+test('iOS: the scene delegate that Info.plist names exists', () => {
+  const [{ UISceneDelegateClassName: name }] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  assert.match(
+    readText('ios/Kith/AppDelegate.swift'),
+    new RegExp(
+      `^class ${name.split('.').at(-1)}:.* UIWindowSceneDelegate`,
+      'm',
+    ),
+  );
+});
+
 test('iOS: every file that the Xcode project names exists', () => {
   const project = readText('ios/Kith.xcodeproj/project.pbxproj');
   const missing = project
