@@ -34,6 +34,14 @@
       div:has(> [data-cell]) {
         reading-flow: source-order;
       }
+      [data-cell] {
+        position: absolute;
+        top: 0;
+        left: 0;
+        display: flex;
+        flex-direction: column;
+        contain: layout style;
+      }
       /* Three dots beside the message that is pointed at, with no render. */
       article:hover [data-menu],
       [data-menu]:focus {
@@ -41,8 +49,8 @@
           content-box center / 6px 6px repeat-x;
       }
       :focus-visible {
-        outline: 2px solid #ff4e8c;
-        outline-offset: -2px;
+        outline: auto 2px #d7004b;
+        outline-offset: -3px;
       }
       input:focus-visible,
       textarea:focus-visible {

@@ -7,6 +7,7 @@ import { TabBar } from '../components/shell/TabBar';
 import { Empty } from '../components/ui/Empty';
 import { useWide } from '../hooks/useWide';
 import type { TabName, TabRoutes } from '../types/routes';
+import { RestWhileCovered } from './RestWhileCovered';
 import { screenLayout } from './screenLayout';
 import { tabs } from './screens';
 
@@ -20,28 +21,30 @@ function ChooseChat(): ReactElement {
 export function TabNavigator(): ReactElement {
   const wide = useWide();
   return (
-    <Tabs.Navigator
-      tabBar={({ state, navigation }) => (
-        <>
-          <NewSignInStrip />
-          {!wide && (
-            <TabBar
-              active={state.routeNames[state.index] as TabName}
-              onChoose={navigation.navigate}
-            />
-          )}
-        </>
-      )}
-      screenOptions={{ headerShown: false }}
-      screenLayout={screenLayout}
-    >
-      {tabs.map(([name, { component }]) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          component={wide && name === 'Chats' ? ChooseChat : component}
-        />
-      ))}
-    </Tabs.Navigator>
+    <RestWhileCovered>
+      <Tabs.Navigator
+        tabBar={({ state, navigation }) => (
+          <>
+            <NewSignInStrip />
+            {!wide && (
+              <TabBar
+                active={state.routeNames[state.index] as TabName}
+                onChoose={navigation.navigate}
+              />
+            )}
+          </>
+        )}
+        screenOptions={{ headerShown: false }}
+        screenLayout={screenLayout}
+      >
+        {tabs.map(([name, { component }]) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={wide && name === 'Chats' ? ChooseChat : component}
+          />
+        ))}
+      </Tabs.Navigator>
+    </RestWhileCovered>
   );
 }

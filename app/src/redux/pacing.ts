@@ -1,4 +1,9 @@
-import { isAnyOf, SHOULD_AUTOBATCH, type Middleware } from '@reduxjs/toolkit';
+import {
+  isAnyOf,
+  SHOULD_AUTOBATCH,
+  type Middleware,
+  type Store,
+} from '@reduxjs/toolkit';
 import { chatsChanged, messagesArrived } from './events';
 import { readLocally } from './features/chats/chatsSlice';
 import { historyChanged } from './features/messages/messagesSlice';
@@ -35,5 +40,29 @@ export function createPacer(): (notify: () => void) => void {
   return notify => {
     const rest = Math.max(0, restUntil - Date.now());
     setTimeout(() => draw(notify), Math.min(rest, LONGEST_REST_MS));
+  };
+}
+
+/** The same store, whose listeners can be left in peace for a while. */
+export function pausable<S extends Store>(
+  store: S,
+): { store: S; setPaused(paused: boolean): void } {
+  const listeners = new Set<() => void>();
+  let paused = false;
+  function subscribe(listener: () => void) {
+    listeners.add(listener);
+    const unsubscribe = store.subscribe(() => paused || listener());
+    return () => {
+      listeners.delete(listener);
+      unsubscribe();
+    };
+  }
+  return {
+    store: { ...store, subscribe },
+    setPaused(now) {
+      const resumed = paused && !now;
+      paused = now;
+      if (resumed) listeners.forEach(listener => listener());
+    },
   };
 }

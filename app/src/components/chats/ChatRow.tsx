@@ -11,6 +11,7 @@ import { useChatPreview } from '../../hooks/chats/useChatPreview';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useChatBeside } from '../../hooks/useChatBeside';
 import { formatNumber, formatWhen } from '../../i18n/format';
+import { useLargeText } from '../../theme/useLargeText';
 import { Avatar } from '../ui/Avatar';
 import { Badge, Tag } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -89,7 +90,7 @@ function Summary({
       <RowText
         variant="preview"
         color={kind === 'typing' ? 'pink' : unread ? 'ink' : 'quiet'}
-        numberOfLines={1}
+        numberOfLines={useLargeText() ? 2 : 1}
         style={[styles.preview, unread && styles.unread]}
       >
         {text}

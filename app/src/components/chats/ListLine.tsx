@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { makeStyles } from '../../context/ThemeContext';
 import { space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { PlainView } from '../ui/plain';
 import { RowText } from '../ui/Text';
 import { Touch, type TouchProps } from '../ui/Touch';
@@ -23,6 +24,7 @@ export function ListLine({
   ...touch
 }: Props): ReactElement {
   const styles = useStyles();
+  const stacked = useLargeText();
   return (
     <Touch {...touch} style={[styles.row, selected && styles.selected]}>
       {avatar}
@@ -31,9 +33,12 @@ export function ListLine({
           <RowText variant="rowTitle" numberOfLines={1} style={styles.title}>
             {title}
           </RowText>
-          {corner}
+          {!stacked && corner}
         </PlainView>
         <PlainView style={styles.line}>{children}</PlainView>
+        {stacked && corner && (
+          <PlainView style={styles.line}>{corner}</PlainView>
+        )}
       </PlainView>
     </Touch>
   );

@@ -2,7 +2,7 @@ import type { Message } from '@kith/protocol';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { radius, space, TOUCH } from '../../theme';
@@ -28,7 +28,8 @@ function Choices({
   emoji,
   message,
   onReact,
-}: Choosing & { emoji: string[] }): ReactElement[] {
+  style,
+}: Choosing & { emoji: string[]; style?: ViewStyle }): ReactElement[] {
   const { t } = useTranslation();
   const styles = useStyles();
   const mine = reactionOf(message.reactions, useThreadScope().myId);
@@ -41,7 +42,7 @@ function Choices({
           : t('conversation.reactions.with', { emoji: one })
       }
       onPress={() => onReact(one === mine ? null : one)}
-      style={[styles.choice, one === mine && styles.mine]}
+      style={[styles.choice, style, one === mine && styles.mine]}
     >
       <Text allowFontScaling={false} style={styles.glyph}>
         {one}
@@ -75,13 +76,18 @@ export function EmojiSheet({
 }: ReactingProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const narrow = useWindowDimensions().width < 8 * TOUCH + 2 * space.md;
   return (
     <Sheet title={t('conversation.reactions.more')} onClose={onClose}>
       {EMOJI_GROUPS.map(({ name, emoji }) => (
         <Fragment key={name}>
           <SectionLabel>{t(`conversation.emoji.${name}`)}</SectionLabel>
           <View style={styles.grid}>
-            <Choices {...choosing} emoji={emoji} />
+            <Choices
+              {...choosing}
+              emoji={emoji}
+              style={narrow ? styles.sixth : styles.eighth}
+            />
           </View>
         </Fragment>
       ))}
@@ -94,9 +100,8 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     justifyContent: 'space-between',
     alignSelf: 'center',
-    width: '100%',
+    width: '97%',
     maxWidth: 350,
-    paddingHorizontal: 3,
     paddingVertical: space.xs,
     borderRadius: radius.round,
     borderWidth: 1,
@@ -105,6 +110,8 @@ const useStyles = makeStyles(colors => ({
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.md },
   choice: { width: TOUCH, alignItems: 'center', borderRadius: radius.round },
+  sixth: { width: '16.66%' },
+  eighth: { width: '12.5%' },
   mine: {
     borderWidth: 1,
     borderColor: colors.accent,

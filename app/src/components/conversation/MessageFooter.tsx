@@ -10,6 +10,7 @@ import { formatTime } from '../../i18n/format';
 import { selectChat } from '../../redux/features/chats/chatSelectors';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { radius, space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { countReactions, reactionOf } from '../../utils/conversation/reactions';
 import { isStored, type Said } from '../../redux/features/conversation/rows';
 import { StatusMark } from '../chats/StatusMark';
@@ -34,7 +35,7 @@ function Reactions({ message }: { message: Message }): ReactElement {
     <Touch
       label={t('conversation.reactions.summary', { list: words.join(', ') })}
       onPress={() => showReactors(message)}
-      style={styles.reactions}
+      style={[styles.reactions, !useLargeText() && styles.overhang]}
     >
       {counts.slice(0, EMOJI_SHOWN).map(({ emoji }, index) => (
         <RowText
@@ -129,16 +130,16 @@ const useStyles = makeStyles(colors => ({
     pointerEvents: 'box-none',
   },
   own: { justifyContent: 'flex-end' },
-  // A thumb's height to the touch, and a pill's to the eye.
   reactions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     flexShrink: 1,
     alignContent: 'center',
     gap: 3,
-    marginVertical: -9,
     marginRight: 2,
   },
+  // A thumb's height to the touch, and a pill's to the eye.
+  overhang: { marginVertical: -9 },
   reaction: {
     paddingHorizontal: 7,
     paddingVertical: 2,

@@ -22,6 +22,7 @@ import { confirm, toastError } from '../../hooks/prompts';
 import { useAppDispatch } from '../../hooks/redux';
 import { deleteMessage } from '../../redux/features/outbox/outboxThunks';
 import { radius, space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import type { Action } from '../ui/ActionSheet';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -33,7 +34,10 @@ import { EmojiPill, type ReactingProps } from './EmojiPickers';
 function Tile({ title, icon, destructive, onPress }: Action): ReactElement {
   const styles = useStyles();
   return (
-    <Touch onPress={onPress} style={styles.tile}>
+    <Touch
+      onPress={onPress}
+      style={[styles.tile, useLargeText() && styles.wide]}
+    >
       <View style={styles.tileIcon}>
         <Icon of={icon} color={destructive ? 'red' : 'pink'} />
       </View>
@@ -164,6 +168,8 @@ const useStyles = makeStyles(colors => ({
   },
   tiles: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.md,
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     paddingVertical: space.md,
@@ -174,6 +180,7 @@ const useStyles = makeStyles(colors => ({
     justifyContent: 'flex-start',
     gap: 6,
   },
+  wide: { width: '50%' },
   tileIcon: {
     width: 52,
     height: 52,

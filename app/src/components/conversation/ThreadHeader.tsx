@@ -1,6 +1,5 @@
 import type { Chat } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -13,11 +12,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
-import { useChatSettings } from '../../hooks/chats/useChatSettings';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
+import { useMuteAction } from '../../hooks/chats/useMuteAction';
 import { useNames } from '../../hooks/chats/useNames';
 import { useWatching } from '../../hooks/conversation/useWatching';
 import { useAppSelector } from '../../hooks/redux';
+import { useChatBeside } from '../../hooks/useChatBeside';
 import { useGoBack } from '../../hooks/useGoBack';
 import { selectTypists } from '../../redux/features/typing/typingSlice';
 import { SystemBars } from '../../services/device/SystemBars';
@@ -68,8 +68,9 @@ export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
   const goBack = useGoBack();
   const { title } = useChatIdentity(chat);
   const muted = useIsMuted(chat);
-  const update = useChatSettings(chat.id);
+  const beside = useChatBeside() !== null;
   const [sheet, setSheet] = useState<'menu' | 'mute' | null>(null);
+  const mute = useMuteAction(chat, () => setSheet('mute'));
   const close = (): void => setSheet(null);
   const { id: chatId, peer } = chat;
   const openInfo = (): void =>
@@ -78,15 +79,19 @@ export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
       : navigation.navigate('GroupInfo', { chatId });
 
   return (
-    <View style={[styles.header, { paddingTop: top + 6 }]}>
+    <View
+      style={[styles.header, beside && styles.beside, { paddingTop: top + 6 }]}
+    >
       {useWatching() && <SystemBars content="light" />}
-      <IconButton
-        icon={ChevronLeft}
-        size={26}
-        color="onFill"
-        label={t('common.back')}
-        onPress={goBack}
-      />
+      {!beside && (
+        <IconButton
+          icon={ChevronLeft}
+          size={26}
+          color="onFill"
+          label={t('common.back')}
+          onPress={goBack}
+        />
+      )}
       <Touch onPress={openInfo} style={styles.identity}>
         <ChatAvatar chat={chat} size={38} ringed />
         <View style={styles.names}>
@@ -138,18 +143,7 @@ export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
               icon: Images,
               onPress: () => navigation.navigate('SharedMedia', { chatId }),
             },
-            !chat.request &&
-              (muted
-                ? {
-                    title: t('chats.unmute'),
-                    icon: Bell,
-                    onPress: () => update({ mute: 'off' }),
-                  }
-                : {
-                    title: t('chats.mute'),
-                    icon: BellOff,
-                    onPress: () => setSheet('mute'),
-                  }),
+            !chat.request && mute,
           ]}
         />
       )}
@@ -167,6 +161,8 @@ const useStyles = makeStyles(colors => ({
     paddingBottom: 6,
     backgroundColor: colors.fill,
   },
+  // As tall as the header of the list that it stands beside.
+  beside: { minHeight: 64, paddingLeft: space.lg },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   names: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },

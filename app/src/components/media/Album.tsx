@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '../../theme';
 import { albumRows } from '../../utils/media/picks';
+import { PlainView } from '../ui/plain';
 
 const GAP = 2;
 
@@ -21,22 +22,22 @@ export function Album<T>({
 }: Props<T>): ReactElement | null {
   if (items.length === 0) return null;
   return (
-    <View style={styles.album}>
+    <PlainView style={styles.album}>
       {albumRows(items).map((row, rowIndex) => {
         const wide = row.length === 1 && items.length > 1;
         const aspectRatio = wide ? 1.6 : row.length;
         return (
-          <View key={rowIndex} style={[styles.row, { aspectRatio }]}>
+          <PlainView key={rowIndex} style={[styles.row, { aspectRatio }]}>
             {row.map((item, index) => (
-              <View key={index} style={styles.cell}>
+              <PlainView key={index} style={styles.cell}>
                 {cell(item, [52, 36, 24][row.length - 1] ?? 0)}
-              </View>
+              </PlainView>
             ))}
-          </View>
+          </PlainView>
         );
       })}
       {children}
-    </View>
+    </PlainView>
   );
 }
 
@@ -49,6 +50,7 @@ export const bubbleStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   album: {
+    position: 'relative',
     gap: GAP,
     borderRadius: radius.field,
     overflow: 'hidden',

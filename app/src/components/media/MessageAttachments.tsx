@@ -1,10 +1,11 @@
 import type { Attachment } from '@kith/protocol';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useT } from '../../context/LanguageContext';
+import { StyleSheet } from 'react-native';
 import { useAppDispatch } from '../../hooks/redux';
 import { viewed, viewInChat } from '../../redux/features/media/viewerSlice';
 import { isVisual } from '../../utils/media/picks';
+import { PlainView } from '../ui/plain';
 import { Touch } from '../ui/Touch';
 import { Album, bubbleStyles } from './Album';
 import { FileItem } from './FileItem';
@@ -37,7 +38,7 @@ export const MessageAttachments = memo(function MessageAttachments({
   messageId,
   onLongPress,
 }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   if (attachments.length === 0) return null;
   const pictures = attachments.filter(isVisual);
@@ -61,7 +62,7 @@ export const MessageAttachments = memo(function MessageAttachments({
       : dispatch(viewed({ items: [item], index: 0 }));
 
   return (
-    <View style={bubbleStyles.attachments}>
+    <PlainView style={bubbleStyles.attachments}>
       <Album
         items={pictures}
         cell={(item, disc) => (
@@ -83,16 +84,16 @@ export const MessageAttachments = memo(function MessageAttachments({
       {attachments.map(item => {
         if (isVisual(item)) return null;
         return (
-          <View key={item.id} style={bubbleStyles.inset}>
+          <PlainView key={item.id} style={bubbleStyles.inset}>
             {item.kind === 'voice' ? (
               <VoicePlayer uri={item.url} note={item} {...shared} />
             ) : (
               <FileItem item={item} {...shared} />
             )}
-          </View>
+          </PlainView>
         );
       })}
-    </View>
+    </PlainView>
   );
 });
 

@@ -3,13 +3,14 @@ import Download from 'lucide-react-native/icons/download';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { formatBytes, formatDuration } from '../../i18n/format';
 import { Picture } from '../../services/device/Picture';
 import { radius } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { IconDisc } from '../ui/IconButton';
+import { PlainView } from '../ui/plain';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -55,7 +56,7 @@ export function Tile({
   const held = heldBackBytes !== undefined;
   const tag = tagOf(item, heldBackBytes);
   return (
-    <View aria-hidden style={[styles.tile, video && styles.video, style]}>
+    <PlainView aria-hidden style={[styles.tile, video && styles.video, style]}>
       {waiting && !video && !held && <Icon of={ImageIcon} color="prompt" />}
       {waiting && placeholder && (
         <Picture uri={placeholder} style={StyleSheet.absoluteFill} />
@@ -82,12 +83,13 @@ export function Tile({
           {tag}
         </Text>
       )}
-    </View>
+    </PlainView>
   );
 }
 
 const useStyles = makeStyles(colors => ({
   tile: {
+    position: 'relative',
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,23 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
-
-interface CellProps extends ViewProps {
-  index: number;
-  ref?: Ref<View>;
-}
-
-const CELL = { dataSet: { cell: '' } };
-
-/**
- * The list reuses its rows, which leaves them in any order in a page. This
- * tells Tab and screen readers the order on screen; index.html turns it on.
- */
-function BrowserCell({ index, style, ...rest }: CellProps): ReactElement {
-  const order = { readingOrder: String(index + 1) } as ViewStyle;
-  return <View {...rest} {...CELL} style={[style, order]} />;
-}
+import { ListCell } from './ListCell';
 
 // FlashList would otherwise hold its place, and leave a new first row out of view.
 const STAY_AT_TOP = { disabled: true };
@@ -31,7 +15,7 @@ export function List<Item>(
 ): ReactElement {
   return (
     <FlashList
-      CellRendererComponent={Platform.OS === 'web' ? BrowserCell : undefined}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
       {...props}

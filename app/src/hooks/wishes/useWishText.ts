@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useT } from '../../context/LanguageContext';
 import { useWish } from './useWish';
 
 /** A wish in one line, for a preview or a quote. Null when there is no id. */
 export function useWishText(id: string | null | undefined): string | null {
-  const { t } = useTranslation();
+  const t = useT();
   const { wish } = useWish(id);
   if (!id) return null;
   if (wish === null) return t('wishes.unavailable');
