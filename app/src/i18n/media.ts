@@ -25,7 +25,7 @@ export const media = words(
     remove: 'Remove {{name}}',
     tooLarge: '{{name}} is {{size}}. The limit is {{limit}}.',
     tooMany: 'You can send up to {{limit}} at once. The rest were left out.',
-    filesStayWhole: 'Files are sent as they are, with any location in them.',
+    filesStayWhole: 'Sent as they are, with any location in them.',
     discardCaption: 'Discard this message?',
     uploading: 'Uploading',
     cancelUpload: 'Cancel upload',
@@ -51,7 +51,6 @@ export const media = words(
     removePhoto: 'Remove photo',
     notAPhoto: 'This photo is damaged or cannot be shown. Choose another.',
     shared: {
-      title: 'Media, files and links',
       media: 'Media',
       files: 'Files',
       links: 'Links',
@@ -88,8 +87,7 @@ export const media = words(
     remove: 'Quitar {{name}}',
     tooLarge: '{{name}} ocupa {{size}}. El límite es {{limit}}.',
     tooMany: 'Puedes enviar hasta {{limit}} a la vez. El resto quedó fuera.',
-    filesStayWhole:
-      'Los archivos se envían tal cual, con la ubicación que contengan.',
+    filesStayWhole: 'Se envían tal cual, con la ubicación que contengan.',
     discardCaption: '¿Descartar este mensaje?',
     uploading: 'Subiendo',
     cancelUpload: 'Cancelar la subida',
@@ -115,7 +113,6 @@ export const media = words(
     removePhoto: 'Quitar la foto',
     notAPhoto: 'Esta foto está dañada o no se puede mostrar. Elige otra.',
     shared: {
-      title: 'Multimedia, archivos y enlaces',
       media: 'Multimedia',
       files: 'Archivos',
       links: 'Enlaces',

@@ -4,7 +4,7 @@ import type { Http } from './http';
 /** A picked file that waits in the outbox. */
 export interface LocalAttachment extends Pick<
   Attachment,
-  'kind' | 'fileName' | 'sizeBytes' | 'mime' | 'width' | 'height' | 'durationMs'
+  'kind' | 'fileName' | 'sizeBytes' | 'mime' | 'durationMs'
 > {
   /** Its key in `outboxFiles`. */
   key: string;

@@ -135,7 +135,7 @@ export const Composer = memo(function Composer({
         >
           <AttachButton
             {...slot}
-            caption={edited ? '' : text}
+            readCaption={() => (edited ? '' : text)}
             onSent={edited ? slot.onSent : composer.clear}
           />
           <WishButton {...slot} />

@@ -7,11 +7,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useT } from '../../context/LanguageContext';
 import { useAttaching } from '../../hooks/media/useAttaching';
 import { confirm } from '../../hooks/prompts';
-import { useAppDispatch } from '../../hooks/redux';
-import { sendPicks } from '../../redux/features/media/mediaThunks';
 import { onFilesOffered } from '../../services/device/pickers';
 import { IconButton } from '../ui/IconButton';
 import { AttachSheet } from './AttachSheet';
@@ -20,7 +18,7 @@ interface Props {
   chatId: string;
   quotedMessageId: string | null;
   /** The composer's text, which the caption starts from. */
-  caption: string;
+  readCaption(): string;
   onSent(): void;
 }
 
@@ -28,14 +26,14 @@ interface Props {
 export function AttachButton({
   chatId,
   quotedMessageId,
-  caption,
+  readCaption,
   onSent,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const t = useT();
   const attaching = useAttaching();
   const [open, setOpen] = useState(false);
   const [edited, setEdited] = useState<string | null>(null);
+  const caption = open ? readCaption() : '';
   const text = edited ?? caption;
 
   const add = useRef(attaching.add);
@@ -67,8 +65,7 @@ export function AttachButton({
   }
 
   async function send() {
-    const message = { chatId, quotedMessageId, text: text.trim() };
-    await dispatch(sendPicks(message, attaching.picks));
+    await attaching.send({ chatId, quotedMessageId, text: text.trim() });
     reset();
     onSent();
   }

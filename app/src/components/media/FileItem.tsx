@@ -1,33 +1,48 @@
 import type { Attachment } from '@kith/protocol';
 import Download from 'lucide-react-native/icons/download';
-import { type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useT } from '../../context/LanguageContext';
 import { useFileActions } from '../../hooks/media/useFileActions';
 import { IconButton } from '../ui/IconButton';
+import { PlainView } from '../ui/plain';
 import { Touch } from '../ui/Touch';
 import { FileLabel } from './FileLabel';
+
+/** A browser needs none, since there to open a file is to save it. */
+export function SaveButton({
+  name,
+  own,
+  onPress,
+}: {
+  name: string;
+  own?: boolean;
+  onPress(): void;
+}): ReactElement | null {
+  const t = useT();
+  if (Platform.OS === 'web') return null;
+  return (
+    <IconButton
+      icon={Download}
+      color={own ? 'onFill' : 'pink'}
+      label={t('media.saveFile', { name })}
+      onPress={onPress}
+    />
+  );
+}
 
 interface Props {
   item: Attachment;
   own?: boolean;
   onLongPress?: () => void;
-  /** More buttons. */
-  children?: ReactNode;
 }
 
-/** A file that opens on a tap. In a browser, to open it is to save it. */
-export function FileItem({
-  item,
-  own,
-  onLongPress,
-  children,
-}: Props): ReactElement {
-  const { t } = useTranslation();
+/** A file in a bubble. Key it by its file, since it follows a download. */
+export function FileItem({ item, own, onLongPress }: Props): ReactElement {
   const { run, progress } = useFileActions();
   const name = item.fileName;
   return (
-    <View style={styles.row}>
+    <PlainView style={styles.row}>
       <Touch
         style={styles.file}
         onPress={() => run('open', item)}
@@ -40,16 +55,8 @@ export function FileItem({
           progress={progress}
         />
       </Touch>
-      {Platform.OS !== 'web' && (
-        <IconButton
-          icon={Download}
-          color={own ? 'onFill' : 'pink'}
-          label={t('media.saveFile', { name })}
-          onPress={() => run('save', item)}
-        />
-      )}
-      {children}
-    </View>
+      <SaveButton name={name} own={own} onPress={() => run('save', item)} />
+    </PlainView>
   );
 }
 

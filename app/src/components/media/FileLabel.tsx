@@ -1,10 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { formatBytes, formatNumber } from '../../i18n/format';
 import { space } from '../../theme';
-import { Icon } from '../ui/Icon';
+import { type Glyph, Icon } from '../ui/Icon';
+import { PlainView } from '../ui/plain';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -19,21 +19,40 @@ interface Props {
 export const formatPercent = (fraction: number): string =>
   formatNumber(fraction, { style: 'percent' });
 
-/** A file's icon, name and size. */
-export function FileLabel({ name, bytes, own, progress }: Props): ReactElement {
-  const styles = useStyles();
-  const facts = [
+/** The line under a file's name. */
+export const fileFacts = ({ name, bytes, progress }: Props): string =>
+  [
     // A long name is cut at its end, which says what it is.
     /\.(\w{1,5})$/.exec(name)?.[1]?.toUpperCase(),
     formatBytes(bytes),
     progress && formatPercent(progress),
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+export function FileIcon({
+  icon = FileText,
+  own,
+}: {
+  icon?: Glyph;
+  own?: boolean;
+}): ReactElement {
+  const styles = useStyles();
   return (
-    <View style={styles.file}>
-      <View style={[styles.icon, own && styles.ownIcon]}>
-        <Icon of={FileText} size={20} color={own ? 'onFill' : 'pink'} />
-      </View>
-      <View style={styles.texts}>
+    <PlainView style={[styles.icon, own && styles.ownIcon]}>
+      <Icon of={icon} size={20} color={own ? 'onFill' : 'pink'} />
+    </PlainView>
+  );
+}
+
+/** A file's icon, name and size. */
+export function FileLabel(file: Props): ReactElement {
+  const styles = useStyles();
+  const { name, own } = file;
+  return (
+    <PlainView style={styles.file}>
+      <FileIcon own={own} />
+      <PlainView style={styles.texts}>
         <Text
           variant="section"
           color={own ? 'onFill' : 'ink'}
@@ -42,10 +61,10 @@ export function FileLabel({ name, bytes, own, progress }: Props): ReactElement {
           {name}
         </Text>
         <Text variant="caption" color={own ? 'onFill' : 'quiet'}>
-          {facts.filter(Boolean).join(' · ')}
+          {fileFacts(file)}
         </Text>
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   );
 }
 

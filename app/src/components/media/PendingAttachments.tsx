@@ -32,7 +32,7 @@ function LocalTile({ file }: { file: LocalAttachment }): ReactElement {
 }
 
 function LocalVoice({ file }: { file: LocalAttachment }): ReactElement {
-  return <VoicePlayer own uri={useOutboxPreview(file.key)} note={file} />;
+  return <VoicePlayer own uri={useOutboxPreview(file.key) ?? ''} note={file} />;
 }
 
 /** Alone in following the progress, so that the pictures are not drawn again. */

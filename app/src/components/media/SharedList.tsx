@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Link from 'lucide-react-native/icons/link';
@@ -12,12 +11,15 @@ import { useWide } from '../../hooks/useWide';
 import { formatDate } from '../../i18n/format';
 import type { SharedKind } from '../../redux/features/media/sharedApi';
 import { viewed } from '../../redux/features/media/viewerSlice';
+import { space } from '../../theme';
 import { Empty } from '../ui/Empty';
+import { List } from '../ui/List';
 import { Loaded } from '../ui/Loaded';
 import { Touch } from '../ui/Touch';
 import { SharedRow } from './SharedRow';
 import { Tile, tileLabel } from './Tile';
 
+const GAP = 6;
 const ICONS = { media: Images, files: FileText, links: Link };
 
 export function SharedList({
@@ -75,12 +77,11 @@ export function SharedList({
             text={t('media.shared.noneText')}
           />
         ) : (
-          <FlashList
+          <List
             data={entries}
             renderItem={draw}
             keyExtractor={entry => entry.key}
             numColumns={grid ? columns : 1}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={grid ? styles.grid : undefined}
             onEndReached={shared.loadMore}
           />
@@ -91,8 +92,8 @@ export function SharedList({
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: 13 },
-  cell: { padding: 3 },
+  grid: { paddingHorizontal: space.xl - GAP / 2 },
+  cell: { padding: GAP / 2 },
   square: { aspectRatio: 1 },
   tile: { borderRadius: 10 },
 });

@@ -1,24 +1,24 @@
+import type { Attachment, Message } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useT } from '../../context/LanguageContext';
+import { useFileActions } from '../../hooks/media/useFileActions';
 import type { SharedEntry } from '../../hooks/media/useShared';
 import { toastError } from '../../hooks/prompts';
 import { formatDate } from '../../i18n/format';
 import { openLink } from '../../services/device/links';
-import { space } from '../../theme';
-import { IconButton, IconDisc } from '../ui/IconButton';
+import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
-import { FileItem } from './FileItem';
+import { SaveButton } from './FileItem';
+import { fileFacts, FileIcon } from './FileLabel';
 
-/** A file or a link, with the way back to its message. */
-export function SharedRow({ entry }: { entry: SharedEntry }): ReactElement {
-  const { t } = useTranslation();
+function ShowInChat({ message }: { message: Message }): ReactElement {
+  const t = useT();
   const navigation = useNavigation();
-  const { chatId, seq, createdAt } = entry.message;
-  const showInChat = (
+  const { chatId, seq } = message;
+  return (
     <IconButton
       icon={MessageCircle}
       size={20}
@@ -29,31 +29,45 @@ export function SharedRow({ entry }: { entry: SharedEntry }): ReactElement {
       }
     />
   );
-  if (entry.item) {
-    return (
-      <View style={styles.file}>
-        <FileItem key={entry.key} item={entry.item}>
-          {showInChat}
-        </FileItem>
-      </View>
-    );
-  }
+}
+
+function FileRow({
+  item,
+  message,
+}: {
+  item: Attachment;
+  message: Message;
+}): ReactElement {
+  const { run, progress } = useFileActions();
+  const name = item.fileName;
   return (
     <Row
-      role="link"
-      title={entry.href}
-      note={formatDate(createdAt)}
-      leading={<IconDisc icon={Link} disc="blush" color="pink" />}
-      actions={showInChat}
-      onPress={() => openLink(entry.href).catch(toastError)}
+      title={name}
+      note={fileFacts({ name, bytes: item.sizeBytes, progress })}
+      leading={<FileIcon />}
+      actions={
+        <>
+          <SaveButton name={name} onPress={() => run('save', item)} />
+          <ShowInChat message={message} />
+        </>
+      }
+      onPress={() => run('open', item)}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  file: {
-    paddingLeft: space.xl,
-    paddingRight: space.lg,
-    paddingVertical: space.xs,
-  },
-});
+/** A file or a link, with the way back to its message. */
+export function SharedRow({ entry }: { entry: SharedEntry }): ReactElement {
+  const { key, item, message } = entry;
+  if (item) return <FileRow key={key} item={item} message={message} />;
+  return (
+    <Row
+      role="link"
+      title={entry.href}
+      note={formatDate(message.createdAt)}
+      leading={<FileIcon icon={Link} />}
+      actions={<ShowInChat message={message} />}
+      onPress={() => openLink(entry.href).catch(toastError)}
+    />
+  );
+}

@@ -13,7 +13,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
@@ -76,7 +76,8 @@ export function Viewer({ items, index: first }: Viewing): ReactElement {
       aria-label={t('media.shared.media')}
       onRequestClose={close}
     >
-      <GestureHandlerRootView style={styles.viewer}>
+      <GestureHandlerRootView style={styles.grow}>
+        <View style={[StyleSheet.absoluteFill, styles.backdrop]} />
         <View {...inBrowsers} tabIndex={-1} style={styles.grow}>
           <Gallery
             ref={gallery}
@@ -163,7 +164,7 @@ export function Viewer({ items, index: first }: Viewing): ReactElement {
 }
 
 const useStyles = makeStyles(colors => ({
-  viewer: { flex: 1, backgroundColor: colors.black },
+  backdrop: { opacity: 0.92, backgroundColor: colors.black },
   grow: { flex: 1, outlineWidth: 0 },
   gap: { flex: 1, pointerEvents: 'none' },
   bar: {

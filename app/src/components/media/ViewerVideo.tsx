@@ -1,10 +1,11 @@
 import type { Attachment } from '@kith/protocol';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { VideoPlayer } from '../../services/device/VideoPlayer';
+import { voiceNotes } from '../../services/media/voiceNotes';
 import { radius, space } from '../../theme';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -31,6 +32,9 @@ export function ViewerVideo({
     'poster' | 'playing' | 'noCodec' | 'failed'
   >(autoPlay ? 'playing' : 'poster');
   const play = () => setState('playing');
+  useEffect(() => {
+    if (state === 'playing') voiceNotes.pause();
+  }, [state]);
 
   if (state === 'playing') {
     return (

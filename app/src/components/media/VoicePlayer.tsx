@@ -2,45 +2,48 @@ import type { Attachment } from '@kith/protocol';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useVoicePlayback } from '../../hooks/media/useVoicePlayback';
+import { StyleSheet } from 'react-native';
+import { useT } from '../../context/LanguageContext';
+import { useVoiceNote } from '../../hooks/media/useVoiceNote';
+import { toast } from '../../hooks/prompts';
 import { formatDuration, formatNumber } from '../../i18n/format';
+import { voiceNotes } from '../../services/media/voiceNotes';
 import { space } from '../../theme';
 import { IconDisc } from '../ui/IconButton';
+import { PlainView } from '../ui/plain';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { Scrubber } from './Scrubber';
 
 interface Props {
-  uri: string | undefined;
+  uri: string;
   note: Pick<Attachment, 'mime' | 'durationMs'>;
   own?: boolean;
   onLongPress?: () => void;
 }
 
-/** It loads nothing until it is played. Key it by its note, since it holds a position. */
+/** It loads nothing until it is played. */
 export function VoicePlayer({
   uri,
   note,
   own,
   onLongPress,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { playing, positionMs, speed, toggle, seek, nextSpeed } =
-    useVoicePlayback(uri, note.mime);
+  const t = useT();
+  const { playing, positionMs, speed } = useVoiceNote(uri);
+  const onFailed = () => toast(t('media.notPlayed'), { failed: true });
   const durationMs = note.durationMs ?? 0;
   const ink = own ? 'onFill' : 'pink';
   const times = `${formatNumber(speed)}×`;
   return (
-    <View
+    <PlainView
       role="group"
       aria-label={t('media.kinds.voice')}
       style={styles.player}
     >
       <Touch
         label={t(playing ? 'media.pause' : 'media.play')}
-        onPress={toggle}
+        onPress={() => voiceNotes.toggle(uri, note.mime, onFailed)}
         onLongPress={onLongPress}
       >
         <IconDisc
@@ -56,12 +59,12 @@ export function VoicePlayer({
         positionMs={positionMs}
         durationMs={durationMs}
         color={ink}
-        onSeek={seek}
+        onSeek={to => voiceNotes.seek(uri, to)}
       />
-      <View>
+      <PlainView style={styles.figures}>
         <Touch
           label={t('media.speed', { speed: times })}
-          onPress={nextSpeed}
+          onPress={() => voiceNotes.nextSpeed(uri)}
           onLongPress={onLongPress}
           style={styles.speed}
         >
@@ -76,13 +79,14 @@ export function VoicePlayer({
         >
           {formatDuration(positionMs || durationMs)}
         </Text>
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   );
 }
 
 const styles = StyleSheet.create({
   player: { flexDirection: 'row', alignItems: 'center' },
+  figures: { marginLeft: space.sm, paddingVertical: space.xs },
   speed: { alignItems: 'flex-end', paddingBottom: space.lg },
   // Within the button's height, but no part of its name.
   time: {

@@ -83,7 +83,8 @@ export function VoiceRecorder({
       )}
       <IconButton
         icon={active ? Send : Mic}
-        color={busy ? 'prompt' : 'pink'}
+        disc={active && !busy ? 'fill' : undefined}
+        color={busy ? 'prompt' : active ? 'onFill' : 'pink'}
         label={t(active ? 'media.sendVoice' : 'media.record')}
         onPress={
           active ? () => send({ chatId, quotedMessageId }, onSent) : start
@@ -100,6 +101,8 @@ const useStyles = makeStyles(colors => ({
     flex: 1,
     minHeight: 52,
     borderRadius: radius.composer,
+    borderWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.raised,
   },
   listening: {

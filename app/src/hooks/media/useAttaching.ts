@@ -1,6 +1,8 @@
 import { type AttachmentKind, LIMITS } from '@kith/protocol';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { errorText } from '../../i18n/errorText';
+import { sendPicks } from '../../redux/features/media/mediaThunks';
+import type { Outgoing } from '../../redux/features/outbox/outboxThunks';
 import type { PickedFile } from '../../services/device/pickedFile';
 import {
   pickDocuments,
@@ -9,8 +11,9 @@ import {
   takeVideo,
 } from '../../services/device/pickers';
 import { videoPoster } from '../../services/device/videoPoster';
-import type { Chosen } from '../../services/media/keepPicks';
+import { type Chosen, releasePicks } from '../../services/media/keepPicks';
 import { kindOf, sortPicks } from '../../utils/media/picks';
+import { useAppDispatch } from '../redux';
 import { pickProblems } from './pickProblems';
 
 const PICKERS = {
@@ -27,10 +30,13 @@ async function chosenOf(
   file: PickedFile,
   kind: AttachmentKind,
 ): Promise<Chosen> {
-  const poster =
-    kind === 'video' ? await videoPoster(file).catch(() => null) : null;
+  const poster = kind === 'video' ? await videoPoster(file) : null;
   return { ...file, kind, poster };
 }
+
+/** By address, since iOS copies a file that is picked twice to one place. */
+const without = (picks: Chosen[], kept: Chosen[]): Chosen[] =>
+  picks.filter(({ uri }) => !kept.some(one => one.uri === uri));
 
 export interface Attaching {
   picks: Chosen[];
@@ -41,16 +47,25 @@ export interface Attaching {
   add(files: PickedFile[]): Promise<void>;
   remove(pick: Chosen): void;
   clear(): void;
+  send(message: Outgoing): Promise<void>;
 }
 
 /** What has been chosen for the next message. */
 export function useAttaching(): Attaching {
+  const dispatch = useAppDispatch();
   const [picks, showPicks] = useState<Chosen[]>([]);
   const [problem, setProblem] = useState('');
   // Choices end out of order, and each must add to the latest.
   const held = useRef(picks);
+  // The sheet can be closed while its picks are being copied to the outbox.
+  const copying = useRef<Promise<unknown>>(Promise.resolve());
+  const release = useCallback((spent: Chosen[]) => {
+    void copying.current.then(() => releasePicks(spent));
+  }, []);
+  useEffect(() => () => release(held.current), [release]);
 
   function hold(next: Chosen[], nextProblem = '') {
+    release(without(held.current, next));
     showPicks((held.current = next));
     setProblem(nextProblem);
   }
@@ -61,6 +76,7 @@ export function useAttaching(): Attaching {
       files.map(file => chosenOf(file, asFiles ? 'file' : kindOf(file))),
     );
     const sorted = sortPicks(held.current, offered);
+    release(without(offered, sorted.taken));
     hold(sorted.taken, pickProblems(sorted));
   }
 
@@ -75,5 +91,10 @@ export function useAttaching(): Attaching {
       ),
     remove: pick => hold(held.current.filter(one => one !== pick)),
     clear: () => hold([]),
+    send(message) {
+      const sent = dispatch(sendPicks(message, held.current));
+      copying.current = sent.catch(() => {});
+      return sent;
+    },
   };
 }

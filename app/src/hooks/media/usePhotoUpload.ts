@@ -8,7 +8,7 @@ import {
   uploadPhoto,
 } from '../../redux/features/media/mediaThunks';
 import type { PickedFile } from '../../services/device/pickedFile';
-import type { Chosen } from '../../services/media/keepPicks';
+import { type Chosen, releasePicks } from '../../services/media/keepPicks';
 import { sortPicks } from '../../utils/media/picks';
 import { useAppDispatch } from '../redux';
 import { pickProblems } from './pickProblems';
@@ -79,8 +79,10 @@ export function usePhotoUpload(given: PhotoChanges): PhotoUpload {
     sending,
     problem,
     async upload(picking) {
+      let files: PickedFile[] = [];
       try {
-        const [file] = await picking;
+        files = await picking;
+        const [file] = files;
         if (!file) return;
         const sorted = sortPicks<Chosen>([], [{ ...file, kind: 'photo' }]);
         setProblem(pickProblems(sorted));
@@ -88,6 +90,8 @@ export function usePhotoUpload(given: PhotoChanges): PhotoUpload {
       } catch (error) {
         const unreadable = isUnreadable(errorCode(error));
         setProblem(unreadable ? t('media.notAPhoto') : errorText(error));
+      } finally {
+        releasePicks(files);
       }
     },
     remove() {

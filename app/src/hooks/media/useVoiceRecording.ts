@@ -6,6 +6,8 @@ import {
   type Recording,
   recordVoice,
 } from '../../services/device/voiceRecorder';
+import { releasePicks } from '../../services/media/keepPicks';
+import { voiceNotes } from '../../services/media/voiceNotes';
 import { toastError } from '../prompts';
 import { useAppDispatch } from '../redux';
 import { useAttempt } from '../useAttempt';
@@ -61,11 +63,14 @@ export function useVoiceRecording(): VoiceRecording {
     if (stage.name === 'recorded') return stage.note;
     const finishing = recording.current!.finish();
     recording.current = null;
-    finishing.then(
-      note => setStage({ name: 'recorded', note }),
-      () => setStage(IDLE),
-    );
-    return finishing;
+    try {
+      const note = await finishing;
+      setStage({ name: 'recorded', note });
+      return note;
+    } catch (error) {
+      setStage(IDLE);
+      throw error;
+    }
   }
 
   return {
@@ -73,6 +78,7 @@ export function useVoiceRecording(): VoiceRecording {
     busy,
     start: () =>
       step(async () => {
+        voiceNotes.pause();
         const started = await recordVoice(heard);
         // The chat may have closed while the system asked for the microphone.
         if (!mounted.current) return started.cancel();
@@ -82,6 +88,7 @@ export function useVoiceRecording(): VoiceRecording {
     stop: () => step(finish),
     discard: () =>
       step(async () => {
+        if (stage.name === 'recorded') releasePicks([stage.note]);
         const unwanted = recording.current;
         recording.current = null;
         setStage(IDLE);
@@ -91,6 +98,7 @@ export function useVoiceRecording(): VoiceRecording {
       step(async () => {
         const note = await finish();
         await dispatch(sendPicks(message, [{ ...note, kind: 'voice' }]));
+        releasePicks([note]);
         setStage(IDLE);
         onSent();
       }),

@@ -16,7 +16,7 @@ export function SharedMediaScreen({
 }: ScreenProps<'SharedMedia'>): ReactElement {
   const { t } = useTranslation();
   const [kind, setKind] = useState<SharedKind>('media');
-  const title = t('media.shared.title');
+  const title = t('chats.sharedMedia');
   return (
     <Screen title={title}>
       <View role="radiogroup" aria-label={title} style={styles.chips}>
@@ -39,7 +39,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: space.sm,
-    paddingHorizontal: space.lg,
+    rowGap: space.xs,
+    paddingHorizontal: space.xl,
     paddingVertical: space.xs,
   },
 });

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useMediaSource } from './useMediaSource';
 
-export interface PictureProps {
+interface Props {
   /** A path on our server, or a file:, blob: or data: URI. */
   uri: string;
   /** It must give a size: a picture does not size itself. */
@@ -11,8 +11,7 @@ export interface PictureProps {
   fit?: 'cover' | 'contain';
   /** Leave it out for decoration, which screen readers skip. */
   label?: string;
-  onLoad?(size: { width: number; height: number }): void;
-  onError?(): void;
+  onLoad?(): void;
 }
 
 export function Picture({
@@ -21,8 +20,7 @@ export function Picture({
   fit = 'cover',
   label,
   onLoad,
-  onError,
-}: PictureProps): ReactElement {
+}: Props): ReactElement {
   const { source, failed, fail } = useMediaSource(uri);
   if (failed) return <View style={style} />;
   return (
@@ -33,13 +31,8 @@ export function Picture({
       accessible={label !== undefined}
       accessibilityRole="image"
       accessibilityLabel={label}
-      onLoad={({ nativeEvent: { width, height } }) =>
-        onLoad?.({ width, height })
-      }
-      onError={() => {
-        fail();
-        onError?.();
-      }}
+      onLoad={onLoad}
+      onError={fail}
     />
   );
 }

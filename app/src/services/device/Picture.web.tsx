@@ -8,7 +8,6 @@ export const Picture: typeof Phone.Picture = function Picture({
   fit = 'cover',
   label = '',
   onLoad,
-  onError,
 }) {
   const { source, failed, fail } = useMediaSource(uri);
   return (
@@ -27,13 +26,8 @@ export const Picture: typeof Phone.Picture = function Picture({
             height: '100%',
             objectFit: fit,
           }}
-          onLoad={({ currentTarget: image }) =>
-            onLoad?.({ width: image.naturalWidth, height: image.naturalHeight })
-          }
-          onError={() => {
-            fail();
-            onError?.();
-          }}
+          onLoad={onLoad}
+          onError={fail}
         />
       )}
     </View>

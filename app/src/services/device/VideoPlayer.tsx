@@ -4,12 +4,10 @@ import Video, { type OnVideoErrorData } from 'react-native-video';
 import { useMediaSource } from './useMediaSource';
 
 interface Props {
-  /** A path on our server, or a local URI. */
+  /** A path on our server. */
   uri: string;
   label: string;
   style?: StyleProp<ViewStyle>;
-  /** It plays as soon as it can, unless this is set. */
-  paused?: boolean;
   /** This device lacks the codec: offer a download. */
   onUnsupported(): void;
   /** Any other failure, such as a lost connection. */
@@ -25,11 +23,11 @@ const lacksCodec = ({ error }: OnVideoErrorData) =>
   IOS_CODEC_ERRORS.includes(error.code ?? 0) ||
   ANDROID_CODEC_ERROR.test(error.errorCode ?? '');
 
+/** It plays as soon as it can. */
 export function VideoPlayer({
   uri,
   label,
   style,
-  paused = false,
   onUnsupported,
   onError,
 }: Props): ReactElement {
@@ -41,7 +39,6 @@ export function VideoPlayer({
       style={style}
       accessibilityLabel={label}
       controls
-      paused={paused}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
       onError={event => {

@@ -5,7 +5,6 @@ import type * as Phone from './VideoPlayer';
 
 // A browser reports a failed request as an unsupported source too.
 const isReachable = async (uri: string) =>
-  uri.startsWith('blob:') ||
   fetch(uri, { headers: { Range: 'bytes=0-0' }, cache: 'no-store' }).then(
     response => response.ok,
     () => false,
@@ -15,7 +14,6 @@ export const VideoPlayer: typeof Phone.VideoPlayer = function VideoPlayer({
   uri,
   label,
   style,
-  paused = false,
   onUnsupported,
   onError,
 }) {
@@ -23,10 +21,9 @@ export const VideoPlayer: typeof Phone.VideoPlayer = function VideoPlayer({
   const video = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {
-    if (paused) video.current?.pause();
     // Where autoplay is refused, the controls offer Play.
-    else video.current?.play().catch(() => {});
-  }, [paused, source, failed]);
+    video.current?.play().catch(() => {});
+  }, [source, failed]);
 
   return (
     <View style={style}>

@@ -35,7 +35,8 @@ export const outboxFiles: typeof Phone.outboxFiles = {
   },
 
   async previewUri(key) {
-    const uri = previews.get(key) ?? holdBlob(await stored(key), key).uri;
+    const blob = await stored(key);
+    const uri = previews.get(key) ?? holdBlob(blob, key).uri;
     previews.set(key, uri);
     return uri;
   },

@@ -1,13 +1,11 @@
-/** A file that the user chose or recorded. It is temporary until it is kept. */
+/** A file that the user chose or recorded. It lasts until `releasePicked`. */
 export interface PickedFile {
-  /** Picture, VideoPlayer and playVoice all accept it. */
+  /** Picture and playVoice accept it. */
   uri: string;
   name: string;
   /** As the device labels it, which may be wrong. */
   mime: string;
   size: number;
-  width?: number;
-  height?: number;
   durationMs?: number;
 }
 

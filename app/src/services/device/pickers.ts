@@ -1,4 +1,8 @@
-import { stat } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  stat,
+  TemporaryDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -14,7 +18,7 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import { DeviceError } from './deviceError';
-import { pathOf } from './localPaths';
+import { pathOf, removeIfPresent } from './localPaths';
 import { askPermission } from './permissions';
 import { UNKNOWN_MIME, type PickedFile } from './pickedFile';
 import { uuid } from './random';
@@ -37,15 +41,13 @@ const encoding = () =>
 const sizeOf = async (uri: string) => (await stat(pathOf(uri))).size;
 
 async function fromAsset(asset: Asset): Promise<PickedFile> {
-  const { uri, width, height, duration } = asset;
+  const { uri, duration } = asset;
   if (!uri) throw new DeviceError('failed');
   return {
     uri,
     name: asset.fileName ?? uri.slice(uri.lastIndexOf('/') + 1),
     mime: asset.type ?? UNKNOWN_MIME,
     size: asset.fileSize ?? (await sizeOf(uri)),
-    width,
-    height,
     durationMs: duration ? Math.round(duration * 1000) : undefined,
   };
 }
@@ -119,6 +121,13 @@ export async function pickDocuments(options: {
     if (error.code === errorCodes.OPERATION_CANCELED) return [];
     throw new DeviceError('failed', error.message);
   }
+}
+
+/** Deletes the copy that a picker or the recorder made, and never the user's own file. */
+export async function releasePicked({ uri }: PickedFile): Promise<void> {
+  const path = pathOf(uri);
+  const ours = [CachesDirectoryPath, TemporaryDirectoryPath];
+  if (ours.some(folder => path.startsWith(folder))) await removeIfPresent(path);
 }
 
 /** Hears of files pasted into, or dropped on, a browser's window. */

@@ -1,10 +1,19 @@
-import { holdBlob } from './browser/heldBlobs';
-import { measure } from './browser/measure';
+import { holdBlob, releaseBlob } from './browser/heldBlobs';
+import { withVideo } from './browser/withVideo';
 import type { PickedFile } from './pickedFile';
 import type * as Phone from './pickers';
 
+async function fromFile(file: File): Promise<PickedFile> {
+  const picked = holdBlob(file, file.name);
+  if (!file.type.startsWith('video/')) return picked;
+  const durationMs = await withVideo(picked.uri, ({ duration }) =>
+    Number.isFinite(duration) ? Math.round(duration * 1000) : undefined,
+  );
+  return { ...picked, durationMs };
+}
+
 const describe = (files: Iterable<File>) =>
-  Promise.all([...files].map(file => measure(holdBlob(file, file.name))));
+  Promise.all([...files].map(fromFile));
 
 function choose(
   settings: Partial<Pick<HTMLInputElement, 'accept' | 'multiple' | 'capture'>>,
@@ -45,6 +54,13 @@ export const pickDocuments: typeof Phone.pickDocuments = ({
   extensions = [],
 }) => choose({ accept: extensions.join(','), multiple: limit > 1 });
 
+export const releasePicked: typeof Phone.releasePicked = async ({ uri }) =>
+  releaseBlob(uri);
+
+/** Word and Excel put a picture of it beside the text that is copied. */
+const isRichText = (data: DataTransfer | null) =>
+  ['text/plain', 'text/html'].every(type => data?.types.includes(type));
+
 export const onFilesOffered: typeof Phone.onFilesOffered = handler => {
   const take = (event: Event, data: DataTransfer | null) => {
     if (!data?.files.length) return;
@@ -53,7 +69,13 @@ export const onFilesOffered: typeof Phone.onFilesOffered = handler => {
   };
   const listening = new AbortController();
   const options = { signal: listening.signal, capture: true };
-  window.addEventListener('paste', e => take(e, e.clipboardData), options);
+  window.addEventListener(
+    'paste',
+    event => {
+      if (!isRichText(event.clipboardData)) take(event, event.clipboardData);
+    },
+    options,
+  );
   window.addEventListener('drop', e => take(e, e.dataTransfer), options);
   window.addEventListener(
     'dragover',

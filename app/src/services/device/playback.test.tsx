@@ -48,7 +48,7 @@ test.each([
   expect(onUnsupported).toHaveBeenCalledTimes(calls);
 });
 
-test('a voice note plays from a download, and the next one stops it', async () => {
+test('a voice note plays from a download, from where it stood', async () => {
   const calls = [];
   const log = name => async value => calls.push([name, value]);
   createSound.mockImplementation(
@@ -74,13 +74,13 @@ test('a voice note plays from a download, and the next one stops it', async () =
   };
   const onEnd = jest.fn();
 
-  playVoice({ ...note, onEnd });
+  const playback = playVoice({ ...note, onEnd });
   await waitFor(() => expect(calls).toHaveLength(3));
   expect(calls).toEqual([
     ['startPlayer', expect.stringMatching(/^file:.*\.mp3$/)],
     ['seekToPlayer', 500],
     ['setPlaybackSpeed', 2],
   ]);
-  playVoice({ ...note, onEnd() {} }).stop();
+  playback.stop();
   expect(onEnd.mock.calls).toEqual([['stopped']]);
 });

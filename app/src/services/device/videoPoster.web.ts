@@ -1,12 +1,10 @@
 import { holdBlob } from './browser/heldBlobs';
-import { reaches, videoElement } from './browser/measure';
+import { reaches, withVideo } from './browser/withVideo';
 import type * as Phone from './videoPoster';
 
 const LONGEST_SIDE = 640;
 
-export const videoPoster: typeof Phone.videoPoster = async ({ uri }) => {
-  const video = videoElement(uri);
-  if (!(await reaches(video, 'loadedmetadata'))) return null;
+async function frameOf(video: HTMLVideoElement): Promise<Blob | null> {
   const { videoWidth, videoHeight } = video;
   // The very first frame is often black.
   video.currentTime = Math.min(0.1, video.duration / 2);
@@ -20,8 +18,10 @@ export const videoPoster: typeof Phone.videoPoster = async ({ uri }) => {
     height,
   });
   canvas.getContext('2d')?.drawImage(video, 0, 0, width, height);
-  const jpeg = await new Promise<Blob | null>(resolve =>
-    canvas.toBlob(resolve, 'image/jpeg', 0.8),
-  );
-  return jpeg && { ...holdBlob(jpeg, 'poster.jpg'), width, height };
+  return new Promise(resolve => canvas.toBlob(resolve, 'image/jpeg', 0.8));
+}
+
+export const videoPoster: typeof Phone.videoPoster = async ({ uri }) => {
+  const jpeg = await withVideo(uri, frameOf).catch(() => null);
+  return jpeg ? holdBlob(jpeg, 'poster.jpg') : null;
 };

@@ -8,7 +8,7 @@ interface Options {
   fromMs: number;
   speed: number;
   onProgress(positionMs: number): void;
-  /** Called once, however it ends: "stopped" also when another note starts. */
+  /** Called once, however it ends. */
   onEnd(how: 'finished' | 'stopped' | 'failed'): void;
 }
 
@@ -19,8 +19,6 @@ export interface Playback {
   stop(): void;
 }
 
-let current: Playback | undefined;
-
 // On iOS the library drops a request's headers, so a note is downloaded first.
 async function localUri({ uri, mime }: Options) {
   if (!uri.startsWith('/')) return uri;
@@ -28,9 +26,7 @@ async function localUri({ uri, mime }: Options) {
   return cachedDownload({ path: uri, name });
 }
 
-/** Plays one note at a time. */
 export function playVoice(options: Options): Playback {
-  current?.stop();
   const sound = createSound();
   let ended = false;
   let steps: Promise<unknown> = Promise.resolve();
@@ -68,5 +64,5 @@ export function playVoice(options: Options): Playback {
       options.onProgress(currentPosition),
     ),
   );
-  return (current = playback);
+  return playback;
 }

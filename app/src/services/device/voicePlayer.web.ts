@@ -1,10 +1,7 @@
 import { serverAccess } from './serverAccess';
 import type * as Phone from './voicePlayer';
 
-let current: Phone.Playback | undefined;
-
 export const playVoice: typeof Phone.playVoice = options => {
-  current?.stop();
   const audio = new Audio(serverAccess.source(options.uri).uri);
   let ended = false;
 
@@ -12,6 +9,9 @@ export const playVoice: typeof Phone.playVoice = options => {
     if (ended) return;
     ended = true;
     audio.pause();
+    // Else it goes on downloading.
+    audio.removeAttribute('src');
+    audio.load();
     options.onEnd(how);
   };
   audio.ontimeupdate = () => {
@@ -21,13 +21,13 @@ export const playVoice: typeof Phone.playVoice = options => {
   audio.onpause = () => end(audio.ended ? 'finished' : 'stopped');
   audio.onerror = () => end('failed');
 
-  current = {
+  const playback: Phone.Playback = {
     seek: positionMs => void (audio.currentTime = positionMs / 1000),
     setSpeed: speed => void (audio.playbackRate = speed),
     stop: () => end('stopped'),
   };
-  current.seek(options.fromMs);
-  current.setSpeed(options.speed);
+  playback.seek(options.fromMs);
+  playback.setSpeed(options.speed);
   audio.play().catch(() => end('failed'));
-  return current;
+  return playback;
 };

@@ -1,6 +1,7 @@
 import type { AttachmentKind } from '@kith/protocol';
 import { outboxFiles } from '../device/outboxFiles';
 import type { PickedFile } from '../device/pickedFile';
+import { releasePicked } from '../device/pickers';
 import { FailureError } from '../failure';
 import type { LocalAttachment } from '../uploadTypes';
 
@@ -8,6 +9,14 @@ import type { LocalAttachment } from '../uploadTypes';
 export interface Chosen extends PickedFile {
   kind: AttachmentKind;
   poster?: PickedFile | null;
+}
+
+/** For picks that were kept, or are not wanted after all. */
+export function releasePicks(picks: Omit<Chosen, 'kind'>[]): void {
+  const files = picks.flatMap(pick =>
+    pick.poster ? [pick, pick.poster] : pick,
+  );
+  void Promise.allSettled(files.map(releasePicked));
 }
 
 export async function dropKept(files: LocalAttachment[]): Promise<void> {
@@ -20,12 +29,10 @@ export async function keepPicks(picks: Chosen[]): Promise<LocalAttachment[]> {
   const kept: LocalAttachment[] = [];
   try {
     for (const pick of picks) {
-      const { kind, name, size, mime, width, height, durationMs } = pick;
+      const { kind, name, size, mime, durationMs } = pick;
       const file: LocalAttachment = {
         kind,
         mime,
-        width,
-        height,
         durationMs,
         key: await outboxFiles.keep(pick),
         fileName: name,

@@ -1,0 +1,81 @@
+import { type Playback, playVoice } from '../device/voicePlayer';
+
+export interface NoteState {
+  playing: boolean;
+  positionMs: number;
+  speed: number;
+}
+
+const SPEEDS = [1, 1.5, 2];
+const UNTOUCHED: NoteState = { playing: false, positionMs: 0, speed: 1 };
+
+const states = new Map<string, NoteState>();
+const listeners = new Set<() => void>();
+let current: { uri: string; playback: Playback } | undefined;
+
+const stateOf = (uri: string): NoteState => states.get(uri) ?? UNTOUCHED;
+
+const playbackOf = (uri: string): Playback | undefined =>
+  current?.uri === uri ? current.playback : undefined;
+
+function change(uri: string, next: Partial<NoteState>): void {
+  states.set(uri, { ...stateOf(uri), ...next });
+  listeners.forEach(listener => listener());
+}
+
+function pause(): void {
+  current?.playback.stop();
+}
+
+/**
+ * Plays one note at a time, and knows where each stands by its address. It is
+ * kept apart from the bubbles, which come and go as a chat scrolls.
+ */
+export const voiceNotes = {
+  stateOf,
+  pause,
+
+  subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  },
+
+  toggle(uri: string, mime: string, onFailed: () => void): void {
+    const { playing, positionMs: fromMs, speed } = stateOf(uri);
+    pause();
+    if (playing) return;
+    change(uri, { playing: true });
+    const playback = playVoice({
+      uri,
+      mime,
+      speed,
+      fromMs,
+      onProgress: positionMs => change(uri, { positionMs }),
+      onEnd(how) {
+        current = undefined;
+        change(uri, {
+          playing: false,
+          ...(how === 'finished' && { positionMs: 0 }),
+        });
+        if (how === 'failed') onFailed();
+      },
+    });
+    current = { uri, playback };
+  },
+
+  seek(uri: string, positionMs: number): void {
+    change(uri, { positionMs });
+    playbackOf(uri)?.seek(positionMs);
+  },
+
+  nextSpeed(uri: string): void {
+    const speed = SPEEDS[SPEEDS.indexOf(stateOf(uri).speed) + 1] ?? 1;
+    change(uri, { speed });
+    playbackOf(uri)?.setSpeed(speed);
+  },
+
+  forget(uri: string): void {
+    playbackOf(uri)?.stop();
+    states.delete(uri);
+  },
+};
