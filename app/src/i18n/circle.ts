@@ -25,6 +25,13 @@ export const circle = words(
     added: 'Added to your Circle',
     notJoined:
       '{{phone}} is not on Kith yet. They will appear here when they join.',
+    waiting: {
+      title: 'Not on Kith yet',
+      text: 'Whoever signs up with one of these numbers joins your Circle. Remove any that are wrong.',
+      imported_one: '{{count}} number from a file',
+      imported_other: '{{count}} numbers from files',
+      remove: 'Remove {{name}}',
+    },
     import: 'Import a contacts file',
     importHint:
       'A vCard or CSV export from iPhone, Android, Google or Outlook. It is read on this device, and numbers are sent only as hashes.',
@@ -110,6 +117,13 @@ export const circle = words(
     ownNumber: 'Ese es tu propio número',
     added: 'Se añadió a tu Círculo',
     notJoined: '{{phone}} aún no está en Kith. Aparecerá aquí cuando se una.',
+    waiting: {
+      title: 'Aún no están en Kith',
+      text: 'Quien se registre con uno de estos números entrará en tu Círculo. Quita los que estén mal.',
+      imported_one: '{{count}} número de un archivo',
+      imported_other: '{{count}} números de archivos',
+      remove: 'Quitar {{name}}',
+    },
     import: 'Importar un archivo de contactos',
     importHint:
       'Un vCard o CSV exportado de iPhone, Android, Google u Outlook. Se lee en este dispositivo y los números solo se envían como hashes.',

@@ -1,23 +1,28 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Phone from 'lucide-react-native/icons/phone';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactImport } from '../../hooks/circle/useContactImport';
 import { toast, toastError } from '../../hooks/prompts';
-import { useAppDispatch } from '../../hooks/redux';
+import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { syncBooks } from '../../redux/features/circle/bookThunks';
+import { selectWaiting } from '../../redux/features/circle/ownBook';
 import { addressBook } from '../../services/device/addressBook';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { AddNumberSheet } from './AddNumberSheet';
 import { ImportSheet } from './ImportSheet';
+import { WaitingSheet } from './WaitingSheet';
 
 /** The ways into the Circle, and the sheets that they lead to. */
 export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [typing, setTyping] = useState(false);
+  const [step, setStep] = useState<'typing' | 'waiting'>();
+  const { typed, imported } = useAppSelector(selectWaiting);
+  const waiting = typed.length + imported.length > 0;
   const importing = useContactImport();
 
   function refresh() {
@@ -25,7 +30,8 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
     dispatch(syncBooks()).then(() => toast(t('circle.refreshed')), toastError);
   }
 
-  if (typing) return <AddNumberSheet onClose={onClose} />;
+  if (step === 'typing') return <AddNumberSheet onClose={onClose} />;
+  if (step === 'waiting' && waiting) return <WaitingSheet onClose={onClose} />;
   if (importing.state) {
     return <ImportSheet state={importing.state} onClose={onClose} />;
   }
@@ -34,7 +40,7 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
       <Row
         icon={Phone}
         title={t('circle.addNumber')}
-        onPress={() => setTyping(true)}
+        onPress={() => setStep('typing')}
       />
       {addressBook.canImport && (
         <Row
@@ -45,6 +51,13 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
         />
       )}
       <Row icon={RefreshCw} title={t('circle.refresh')} onPress={refresh} />
+      {waiting && (
+        <Row
+          icon={Hourglass}
+          title={t('circle.waiting.title')}
+          onPress={() => setStep('waiting')}
+        />
+      )}
     </Sheet>
   );
 }

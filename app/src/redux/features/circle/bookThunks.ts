@@ -7,7 +7,6 @@ import {
 import { api } from '../../api';
 import type { RootState } from '../../state';
 import type { AppThunk } from '../../thunk';
-import { keptValue } from '../kept/keptSlice';
 import { selectUser, selectUserId } from '../session/sessionSelectors';
 import { circleApi } from './circleApi';
 import { bookNames, selectContactsById } from './circleSelectors';
@@ -18,9 +17,7 @@ import {
   stableBatches,
   type HashedBook,
 } from './hashBook';
-
-/** The app's own address book: numbers that were typed in or imported. */
-const ownBook = keptValue<HashedBook>('ownBook', {});
+import { awaitNumbers, forgetWaiting, ownBook } from './ownBook';
 
 const selectRegion = (state: RootState) =>
   regionOf(selectUser(state)?.phone ?? '');
@@ -44,17 +41,13 @@ const matchBook =
       }
       if (!shallowEqual(before, names)) dispatch(bookNames.set(names));
     }
+    dispatch(forgetWaiting([...found.keys()]));
     const shown = selectContactsById(getState());
     if ([...found.values()].some(userId => !shown.has(userId))) {
       dispatch(api.util.invalidateTags(['circle']));
     }
     return found;
   };
-
-const keepInOwnBook =
-  (book: HashedBook): AppThunk =>
-  (dispatch, getState) =>
-    void dispatch(ownBook.set({ ...ownBook.select(getState()), ...book }));
 
 /** Matches both books again, so that people who have joined since appear. */
 export const syncBooks =
@@ -64,7 +57,10 @@ export const syncBooks =
     const entries = await addressBook.read();
     const { book } = await hashBook(entries, selectRegion(getState()), known);
     if (!user || selectUserId(getState()) !== user.id) return;
-    await dispatch(matchBook({ ...ownBook.select(getState()), ...book }));
+    for (const [hash, { name }] of Object.entries(ownBook.select(getState()))) {
+      book[hash] ||= name;
+    }
+    await dispatch(matchBook(book));
   };
 
 /** Answers the user's id, or null if the number has no account yet. */
@@ -73,7 +69,7 @@ export const addNumber =
   async dispatch => {
     const hash = hashPhone(phone);
     const userId = (await dispatch(matchBook({ [hash]: '' }))).get(hash);
-    if (!userId) dispatch(keepInOwnBook({ [hash]: name }));
+    if (!userId) dispatch(awaitNumbers({ [hash]: { name, phone } }));
     else if (name) {
       const change = { params: { userId }, body: { localName: name } };
       const { initiate } = circleApi.endpoints.updateContact;
@@ -96,7 +92,10 @@ export const importEntries =
   async (dispatch, getState) => {
     const { book, entries } = await hashBook(source, selectRegion(getState()));
     const found = await dispatch(matchBook(book));
-    dispatch(keepInOwnBook(book));
+    const waiting = Object.entries(book)
+      .filter(([hash]) => !found.has(hash))
+      .map(([hash, name]) => [hash, { name }] as const);
+    dispatch(awaitNumbers(Object.fromEntries(waiting)));
     return {
       read: entries.length,
       matched: found.size,
