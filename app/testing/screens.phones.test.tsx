@@ -36,10 +36,15 @@ const press = async name =>
 const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 
-async function followLink(path) {
+async function tapLink(path) {
   const address = path.replace(/:(\w+)/g, (_, name) => family.params[name]);
-  const [, listener] = Linking.addEventListener.mock.lastCall;
-  await act(async () => listener({ url: `kith://app/${address}` }));
+  for (const [, listener] of Linking.addEventListener.mock.calls) {
+    await act(async () => listener({ url: `kith://app/${address}` }));
+  }
+}
+
+async function followLink(path) {
+  await tapLink(path);
   await waitFor(
     () => expect(screen.queryAllByLabelText('Loading').length).toBe(0),
     PATIENCE,
@@ -78,6 +83,17 @@ test('a new user signs in, refuses the address book, and later allows it', async
   fireEvent.press(screen.getByRole('tab', { name: 'Circle' }));
   await screen.findByText('Aunt Ana', {}, PATIENCE);
   expect(screen.getAllByTestId('contact')).toHaveLength(1);
+});
+
+test('an invite link that is tapped during sign-in opens afterwards', async () => {
+  await act(() => store.dispatch(signOut()));
+  await type('Phone number', '+1 202 555 0104');
+  await tapLink('join/:code');
+  await press('Send code');
+  await type('Six-digit code', CODE);
+  await type('Your name', 'Di');
+  await press('Continue');
+  await screen.findByRole('button', { name: 'Ask to join' }, PATIENCE);
 });
 
 describe('signed in', () => {

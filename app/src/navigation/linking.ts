@@ -4,6 +4,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import { incomingLinks } from '../services/device/incomingLinks';
 import type { StackRoutes } from '../types/routes';
 import type { Entry } from './entry';
 import { stacked, tabs } from './screens';
@@ -23,6 +24,8 @@ export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
   let arriving = justSignedIn && Platform.OS === 'web';
   return {
     prefixes: ['kith://'],
+    getInitialURL: incomingLinks.first,
+    subscribe: incomingLinks.follow,
     config: {
       path: 'app',
       initialRouteName: 'Tabs',
