@@ -11,6 +11,7 @@ module.exports = {
   DocumentDirectoryPath: `${root}/Documents`,
   CachesDirectoryPath: `${root}/Caches`,
   LibraryDirectoryPath: `${root}/Library`,
+  TemporaryDirectoryPath: `${root}/tmp`,
   exists: async file => fs.existsSync(file),
   mkdir: jest.fn(
     async folder => void fs.mkdirSync(folder, { recursive: true }),

@@ -56,6 +56,9 @@ jest.mock('@react-native-documents/viewer', () => ({
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { saveAsset: jest.fn() },
 }));
+jest.mock('react-native-create-thumbnail', () => ({
+  createThumbnail: jest.fn(),
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-nitro-sound', () => ({ createSound: jest.fn() }));
 jest.mock('react-native-video', () => 'Video');

@@ -28,6 +28,7 @@ export const NEEDS = {
     ios: ['Contacts'],
     handlers: ['Contacts'],
   },
+  'react-native-create-thumbnail': {},
   'react-native-date-picker': {},
   'react-native-device-info': {},
   'react-native-edge-to-edge': {},
