@@ -6,6 +6,7 @@ export const errors = words(
     offline: 'Check your connection and try again.',
     timeout: 'The server took too long to answer.',
     device_storage: 'This device has no room to store it.',
+    damaged: 'It was damaged on this device. Only its text could be kept.',
     invalid_address: 'No Kith server answers at this address.',
     insecure_address: 'The address must start with https://',
     permission:
@@ -29,6 +30,7 @@ export const errors = words(
     offline: 'Revisa tu conexión e inténtalo de nuevo.',
     timeout: 'El servidor tardó demasiado en responder.',
     device_storage: 'No queda espacio en este dispositivo.',
+    damaged: 'Se dañó en este dispositivo. Solo se pudo conservar su texto.',
     invalid_address: 'Ningún servidor de Kith responde en esta dirección.',
     insecure_address: 'La dirección debe empezar por https://',
     permission: 'Kith no tiene permiso para esto. Puedes darlo en los ajustes.',

@@ -40,6 +40,8 @@ export class Engine implements Caller {
   live: LiveSession | null = null;
   private store!: StoreAccess;
   private tokens: Tokens | null = null;
+  /** The device holds records that could not be read, of someone unknown. */
+  private unread = false;
   private readonly steps = new JobQueue();
   private readonly watchers: (() => void)[] = [];
 
@@ -93,16 +95,17 @@ export class Engine implements Caller {
     const { platform } = this;
     return this.inTurn(`sign in ${proof.code}`, async () => {
       if (this.tokens) return;
-      const { address, saved } = this.session;
+      const { address } = this.session;
       const deviceName = platform.deviceName();
       const body = { ...proof, deviceName, cookie: !platform.keychain };
       const answer = await request(routes.verifyCode, { body }, { address });
       const { user } = answer;
       farewell.forget(platform);
-      const { owner } = saved;
-      if (owner && (owner.userId !== user.id || owner.address !== address)) {
-        await this.wipe({ keepUnsent: false });
-      }
+      if (this.unread) await this.load().catch(() => {});
+      const { owner } = this.session.saved;
+      const anothers =
+        owner && (owner.userId !== user.id || owner.address !== address);
+      if (anothers || this.unread) await this.wipe({ keepUnsent: false });
       this.run(await Tokens.issue(platform, address, answer), user);
       await this.persistence.flush().catch(() => {});
       platform.tabs.post({ signedIn: true });
@@ -151,17 +154,23 @@ export class Engine implements Caller {
     return this.steps.run('session', name, step);
   }
 
+  private async load() {
+    await this.persistence.load();
+    this.unread = false;
+  }
+
   private async restore() {
     const { address } = this.session;
     let tokens: Tokens | null = null;
     try {
-      await this.persistence.load();
+      await this.load();
       const { user, owner } = this.session.saved;
       if (user && owner?.address === address) {
         tokens = await Tokens.restore(this.platform, address);
       }
     } catch {
       // What cannot be read now may be readable later, so nothing is wiped.
+      this.unread = true;
       return this.reset({ keepUnsent: true });
     }
     const { user } = this.session.saved;

@@ -30,17 +30,23 @@ export const accountCleared = createAction<{ keepUnsent: boolean }>(
 /** Records read from the device, or written by another tab. */
 export const recordsRead = createAction<Records>('events/recordsRead');
 
+/** No row is bare text, so such a record is damaged. */
+const unlessDamaged = <T>(_id: string, value: unknown): T | null =>
+  typeof value === 'string' ? null : (value as T);
+
 /** Copies one table's part of `recordsRead` into its slice. */
 export function readTable<T>(
   records: Records,
   name: string,
   rows: Record<string, T>,
+  read: (id: string, value: unknown) => T | null = unlessDamaged,
 ): void {
   for (const [key, value] of Object.entries(records)) {
     const { table, id } = parseRecordKey(key);
     if (table !== name) continue;
-    if (value === null) delete rows[id];
+    const row = value === null ? null : read(id, value);
+    if (row === null) delete rows[id];
     // Frozen, so that Immer does not walk every cached message at start.
-    else rows[id] = Object.freeze(value) as T;
+    else rows[id] = Object.freeze(row) as T;
   }
 }

@@ -5,6 +5,7 @@ const DEVICE_FAILURES = {
   offline: 'No connection',
   timeout: 'The server took too long to answer',
   device_storage: 'This device could not save it',
+  damaged: 'This message was damaged on this device',
   invalid_address: 'No Kith server answers at this address',
   insecure_address: 'The address must start with https://',
 } as const;
@@ -28,7 +29,7 @@ export class FailureError extends Error {
   }
 }
 
-function failureOf(code: FailureCode): Failure {
+export function failureOf(code: FailureCode): Failure {
   const message =
     code in ERRORS
       ? ERRORS[code as ErrorCode][1]

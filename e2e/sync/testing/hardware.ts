@@ -1,4 +1,5 @@
 import type { Tabs } from '../../../app/src/services/platform';
+import { decodeRecord } from '../../../app/src/services/storage/records';
 
 export class Switch {
   private value = true;
@@ -23,6 +24,7 @@ export class Disk {
   readonly secrets = new Map<string, string>();
   readonly preferences = new Map<string, string>();
   full = false;
+  locked = false;
 
   get text() {
     return [...this.records.values()].join('\n');
@@ -39,10 +41,12 @@ export class Disk {
     return {
       unplug: () => void (plugged = false),
       records: {
-        readAll: async () =>
-          Object.fromEntries(
-            [...records].map(([key, json]) => [key, JSON.parse(json)]),
-          ),
+        readAll: async () => {
+          if (this.locked) throw new Error('The disk is locked');
+          return Object.fromEntries(
+            [...records].map(([key, json]) => [key, decodeRecord(json)]),
+          );
+        },
         write: (changes: object) =>
           change(() => {
             for (const [key, value] of Object.entries(changes)) {

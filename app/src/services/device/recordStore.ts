@@ -1,6 +1,6 @@
 import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
-import type { RecordStore } from '../storage/records';
+import { decodeRecord, type RecordStore } from '../storage/records';
 import { keychain } from './keychain';
 import { removeIfPresent } from './localPaths';
 import { randomHex } from './random';
@@ -41,7 +41,7 @@ export const recordStore: RecordStore = {
     return Object.fromEntries(
       mmkv
         .getAllKeys()
-        .map(key => [key, JSON.parse(mmkv.getString(key) ?? 'null')]),
+        .map(key => [key, decodeRecord(mmkv.getString(key) ?? 'null')]),
     );
   },
 

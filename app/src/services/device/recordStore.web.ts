@@ -1,5 +1,5 @@
 import { openDB, type IDBPDatabase } from 'idb';
-import type { RecordStore } from '../storage/records';
+import { decodeRecord, type RecordStore } from '../storage/records';
 
 const STORE = 'records';
 
@@ -20,7 +20,7 @@ export const recordStore: RecordStore = {
       store.getAll(),
     ]);
     return Object.fromEntries(
-      keys.map((key, index) => [key, JSON.parse(values[index])]),
+      keys.map((key, index) => [key, decodeRecord(values[index])]),
     );
   },
 

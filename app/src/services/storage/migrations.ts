@@ -20,8 +20,8 @@ const withoutCaches: Migration = records =>
   );
 
 /**
- * Reads the records in this app's version. What a newer app has cached is
- * dropped, to be fetched again.
+ * Reads the records in this app's version. What an unknown version has cached
+ * is dropped, to be fetched again.
  */
 export async function openRecords(
   store: RecordStore,
@@ -31,10 +31,12 @@ export async function openRecords(
   const records = await store.readAll();
   const found = Number(records[VERSION_KEY] ?? current);
   if (found === current) return records;
-  const newer = found > current;
-  const migrate = newer ? withoutCaches : migrations[found - 1]!;
-  const { [VERSION_KEY]: _, ...changes } = migrate(records);
+  const migrate = migrations[found - 1];
+  const { [VERSION_KEY]: _, ...changes } = (migrate ?? withoutCaches)(records);
   // Phones write record by record, so the version goes last.
-  await store.write({ ...changes, [VERSION_KEY]: newer ? current : found + 1 });
+  await store.write({
+    ...changes,
+    [VERSION_KEY]: migrate ? found + 1 : current,
+  });
   return openRecords(store, migrations);
 }

@@ -15,3 +15,12 @@ export function parseRecordKey(key: string): { table: string; id: string } {
   const slash = key.indexOf('/');
   return { table: key.slice(0, slash), id: key.slice(slash + 1) };
 }
+
+/** A damaged record stays as its bare text, so that it does not hide the others. */
+export function decodeRecord(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}

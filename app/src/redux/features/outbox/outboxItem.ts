@@ -27,6 +27,18 @@ export interface PendingSend extends Queued {
   attachments: LocalAttachment[];
 }
 
+export const EMPTY_SEND: Omit<PendingSend, keyof Queued> = {
+  kind: 'send',
+  chatTitle: null,
+  text: null,
+  mentions: [],
+  quotedMessageId: null,
+  wishId: null,
+  forwardedFromId: null,
+  forwardedAttachments: [],
+  attachments: [],
+};
+
 export type Change = { messageId: string } & (
   | { kind: 'react'; emoji: string | null }
   | { kind: 'edit'; text: string; mentions?: Mention[] }

@@ -6,7 +6,7 @@ import {
   type SendMessage,
 } from '@kith/protocol';
 import {
-  FailureError,
+  failureOf,
   isPassing,
   toFailure,
   type Failure,
@@ -158,7 +158,7 @@ export class OutboxSender {
     if (answer?.status === 'retry') {
       return { ...answer.error, retryAfter: answer.retryAfter };
     }
-    return answer || !isQueued() ? null : new FailureError('timeout').failure;
+    return answer || !isQueued() ? null : failureOf('timeout');
   }
 
   private async change(item: PendingChange) {

@@ -3,6 +3,7 @@ import type { Failure } from '../../../services/failure';
 import type { LocalAttachment } from '../../../services/uploadTypes';
 import { readTable, recordsRead } from '../../events';
 import type { OutboxItem } from './outboxItem';
+import { readItem } from './readItem';
 
 interface OutboxState {
   items: Record<string, OutboxItem>;
@@ -59,7 +60,7 @@ export const outboxSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(recordsRead, (state, { payload }) =>
-      readTable(payload, 'outbox', state.items),
+      readTable(payload, 'outbox', state.items, readItem),
     ),
 });
 

@@ -10,7 +10,12 @@ import type { LocalAttachment } from '../../../services/uploadTypes';
 import type { RootState } from '../../state';
 import type { AppThunk } from '../../thunk';
 import { selectQuoted } from '../messages/messageSelectors';
-import type { Change, OutboxItem, PendingSend } from './outboxItem';
+import {
+  type Change,
+  EMPTY_SEND,
+  type OutboxItem,
+  type PendingSend,
+} from './outboxItem';
 import { selectOutbox } from './outboxSelectors';
 import { itemRetried, itemsQueued, itemsRemoved } from './outboxSlice';
 import { removeItems } from './removeItems';
@@ -64,7 +69,7 @@ function checkText(text: string, hasOtherContent: boolean) {
 }
 
 const sendOf = (state: RootState, one: Outgoing): Unqueued<PendingSend> => ({
-  kind: 'send',
+  ...EMPTY_SEND,
   chatId: one.chatId,
   chatTitle: state.chats.byId[one.chatId]?.title ?? null,
   text: one.text || null,
@@ -72,8 +77,6 @@ const sendOf = (state: RootState, one: Outgoing): Unqueued<PendingSend> => ({
   quotedMessageId: one.quotedMessageId ?? null,
   wishId: one.wishId ?? null,
   attachments: one.attachments ?? [],
-  forwardedFromId: null,
-  forwardedAttachments: [],
 });
 
 export const sendMessage =
