@@ -49,6 +49,8 @@ const MISSING_SYNTAX = {
     'Hermes lacks iterator helpers: spread into an array first.',
   'NewExpression[callee.property.name="NumberFormat"] Property[key.name=/^(notation|signDisplay)$/]':
     'Hermes on iOS ignores this option.',
+  'JSXElement[openingElement.name.name=/^(View|ScrollView|Touch)$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type="Literal"])':
+    'On a phone, text and spaces must stand inside <Text>.',
 };
 
 /** services/device/ wraps each of these once. */
@@ -65,6 +67,7 @@ const NATIVE_LIBRARIES = [
   ...[
     'bootsplash',
     'contacts',
+    'create-thumbnail',
     'date-picker',
     'device-info',
     'edge-to-edge',

@@ -25,6 +25,8 @@ const phone = (platform, testMatch) => ({
   setupFiles: ['<rootDir>/testing/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/testing/cleanUp.js'],
   moduleNameMapper: {
+    // As Metro does. The compiled copy hides its callbacks from the worklets plugin.
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${packages}/react-native-gesture-handler/src/components/$1`,
     '^lucide-react-native/icons/(.*)$': `${packages}/lucide-react-native/dist/cjs/icons/$1.js`,
   },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],

@@ -37,7 +37,7 @@ export function useRequest({ id, peer, addedBy }: Chat): Request {
   }
 
   async function block(userId: string): Promise<void> {
-    if (await blocking.block(userId, name)) await deleteRequest(call);
+    if (await blocking.block(userId, name)) await succeeds(deleteRequest(call));
   }
 
   return {
