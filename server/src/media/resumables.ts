@@ -71,7 +71,8 @@ export function appendPart(
     const rest = upload.size_bytes - start;
     const size = await writeTo(file, metered(ctx, bytes, rest));
     if (size === 0) return start;
-    const key = `${randomUUID()}.part`;
+    // Keys that start alike share a folder.
+    const key = `${upload.id}.${randomUUID()}.part`;
     await loosenBlobs(ctx.db, [key], upload.expires_at);
     // The sender still has it, and a part that is lost only starts the upload afresh.
     await ctx.blobs.put(key, file, { expendable: true });
