@@ -1,7 +1,7 @@
 import type { Attachment } from '@kith/protocol';
 import { memo, type ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
 import { StyleSheet } from 'react-native';
+import { useT } from '../../context/LanguageContext';
 import { useAppDispatch } from '../../hooks/redux';
 import { viewed, viewInChat } from '../../redux/features/media/viewerSlice';
 import { isVisual } from '../../utils/media/picks';

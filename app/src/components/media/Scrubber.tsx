@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { useT } from '../../context/LanguageContext';
 import { useTheme } from '../../context/ThemeContext';
 import { formatDuration } from '../../i18n/format';
 import { type ColorName, TOUCH } from '../../theme';
@@ -29,7 +29,7 @@ export function Scrubber({
   color,
   onSeek,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const backgroundColor = useTheme().colors[color];
   const track = useRef({ left: 0, width: 1 });
   const seek = (ms: number) => onSeek(Math.max(0, Math.min(ms, durationMs)));

@@ -18,15 +18,21 @@ function ShowInChat({ message }: { message: Message }): ReactElement {
   const t = useT();
   const navigation = useNavigation();
   const { chatId, seq } = message;
+  function show() {
+    const under = navigation
+      .getState()
+      ?.routes.findLast(({ name }) => name === 'Conversation');
+    // Going back to another chat's screen would drop what is being written there.
+    const pop = (under?.params as { chatId?: string })?.chatId === chatId;
+    navigation.navigate('Conversation', { chatId, seq }, { pop });
+  }
   return (
     <IconButton
       icon={MessageCircle}
       size={20}
       color="quiet"
       label={t('media.shared.showInChat')}
-      onPress={() =>
-        navigation.navigate('Conversation', { chatId, seq }, { pop: true })
-      }
+      onPress={show}
     />
   );
 }

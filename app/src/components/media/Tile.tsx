@@ -57,7 +57,9 @@ export function Tile({
   const tag = tagOf(item, heldBackBytes);
   return (
     <PlainView aria-hidden style={[styles.tile, video && styles.video, style]}>
-      {waiting && !video && !held && <Icon of={ImageIcon} color="prompt" />}
+      {waiting && !placeholder && !video && !held && (
+        <Icon of={ImageIcon} color="prompt" />
+      )}
       {waiting && placeholder && (
         <Picture uri={placeholder} style={StyleSheet.absoluteFill} />
       )}

@@ -3,8 +3,8 @@ import Send from 'lucide-react-native/icons/send-horizontal';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useT } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useVoiceRecording } from '../../hooks/media/useVoiceRecording';
 import { formatDuration } from '../../i18n/format';
@@ -27,7 +27,7 @@ export function VoiceRecorder({
   onSent,
   onActiveChange,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { stage, busy, start, stop, discard, send } = useVoiceRecording();
   const active = stage.name !== 'idle';

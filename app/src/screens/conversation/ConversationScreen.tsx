@@ -8,6 +8,7 @@ import { Empty } from '../../components/ui/Empty';
 import { Screen } from '../../components/ui/Screen';
 import { useChat } from '../../hooks/chats/useChat';
 import { useIsGone } from '../../hooks/conversation/useIsGone';
+import { usePauseOnLeaving } from '../../hooks/media/useVoiceNote';
 import { useAppDispatch } from '../../hooks/redux';
 import { openChat } from '../../redux/features/messages/messageThunks';
 import type { ScreenProps } from '../../types/routes';
@@ -22,6 +23,7 @@ export function ConversationScreen({
   const chat = useChat(chatId);
   const gone = useIsGone(chatId);
   useEffect(() => dispatch(openChat(chatId)), [dispatch, chatId]);
+  usePauseOnLeaving(chatId);
 
   if (chat) {
     // The seq may come from a mistyped address.
