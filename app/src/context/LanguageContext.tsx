@@ -32,6 +32,16 @@ const LanguageContext = createContext<ChosenLanguage>({
   choose() {},
 });
 
+/** Looks each text up once, unless values go into it. */
+function remembering(t: TFunction): TFunction {
+  const known = new Map<string, unknown>();
+  return ((key: never, values: never) => {
+    if (values) return t(key, values);
+    if (!known.has(key)) known.set(key, t(key));
+    return known.get(key);
+  }) as TFunction;
+}
+
 const Translate = createContext<TFunction>(i18n.t);
 
 export function LanguageProvider({
@@ -39,6 +49,7 @@ export function LanguageProvider({
 }: PropsWithChildren): ReactElement {
   const [choice, setChoice] = useState(atStart);
   const { t } = useTranslation();
+  const translate = useMemo(() => remembering(t), [t]);
   const value = useMemo<ChosenLanguage>(
     () => ({
       choice,
@@ -52,7 +63,7 @@ export function LanguageProvider({
   );
   return (
     <LanguageContext value={value}>
-      <Translate value={t}>{children}</Translate>
+      <Translate value={translate}>{children}</Translate>
     </LanguageContext>
   );
 }

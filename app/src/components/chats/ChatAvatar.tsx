@@ -1,13 +1,15 @@
-import type { Chat } from '@kith/protocol';
 import type { ReactElement } from 'react';
-import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
+import {
+  type ChatFace,
+  useChatIdentity,
+} from '../../hooks/chats/useChatIdentity';
 import { Avatar } from '../ui/Avatar';
 
 export function ChatAvatar({
   chat,
   ...look
 }: {
-  chat: Chat;
+  chat: ChatFace;
   size: number;
   ringed?: boolean;
 }): ReactElement {

@@ -1,6 +1,5 @@
 import type { Chat } from '@kith/protocol';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { useThreadPlace } from '../../hooks/conversation/useThreadPlace';
@@ -12,7 +11,6 @@ import { useUnreadMark } from '../../hooks/conversation/useUnreadMark';
 import { useAppSelector } from '../../hooks/redux';
 import { useWide } from '../../hooks/useWide';
 import { selectThread } from '../../redux/features/messages/messageSelectors';
-import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
 import {
   selectBlockedIds,
   selectUserId,
@@ -21,6 +19,7 @@ import { enterSends } from '../../services/device/enterSends';
 import { KeyboardAvoidingView } from '../../services/device/keyboard';
 import { isStored } from '../../redux/features/conversation/rows';
 import { ConnectionStrip } from '../chats/ConnectionStrip';
+import { PlainView } from '../ui/plain';
 import type { ComposerHandle } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageSheets, type OpenSheet } from './MessageSheets';
@@ -28,19 +27,6 @@ import { NotLoaded } from './NotLoaded';
 import { Refusals } from './Refusals';
 import { ThreadFoot } from './ThreadFoot';
 import { ThreadHeader } from './ThreadHeader';
-
-/** Whatever the user sends, and by whichever button, takes them to the end. */
-function useOnSend(chatId: string, goTo: (target: 'latest') => void): void {
-  const order = useAppSelector(
-    state => selectPendingSends(state, chatId).at(-1)?.order ?? 0,
-  );
-  const newest = useRef(order);
-  useEffect(() => {
-    if (order <= newest.current) return;
-    newest.current = order;
-    goTo('latest');
-  }, [order, goTo]);
-}
 
 export function Conversation({
   chat,
@@ -53,14 +39,15 @@ export function Conversation({
   const { bottom, left, right } = useSafeAreaInsets();
   const composer = useRef<ComposerHandle>(null);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const thread = useAppSelector(state => selectThread(state, chat.id));
+  const ready = useAppSelector(
+    state => selectThread(state, chat.id).status === 'ready',
+  );
   const unread = useUnreadMark(chat);
   const { place, moving, goTo } = useThreadPlace(
     chat.id,
     seq,
     unread?.after ?? null,
   );
-  useOnSend(chat.id, goTo);
 
   const { request, peer } = chat;
   const myId = useAppSelector(selectUserId) ?? '';
@@ -97,12 +84,11 @@ export function Conversation({
       >
         <ThreadHeader chat={chat} />
         <ConnectionStrip />
-        <View style={styles.thread}>
-          {place && thread.status === 'ready' ? (
+        <PlainView style={styles.thread}>
+          {place && ready ? (
             <MessageList
               key={place.window}
               chatId={chat.id}
-              thread={thread}
               unread={unread}
               place={place}
               moving={moving}
@@ -111,11 +97,11 @@ export function Conversation({
           ) : (
             <NotLoaded chatId={chat.id} />
           )}
-        </View>
+        </PlainView>
         <Refusals chatId={chat.id} />
-        <View style={[styles.foot, { paddingBottom: bottom }]}>
+        <PlainView style={[styles.foot, { paddingBottom: bottom }]}>
           <ThreadFoot chat={chat} composer={composer} />
-        </View>
+        </PlainView>
       </KeyboardAvoidingView>
       {sheet && (
         <MessageSheets

@@ -9,12 +9,18 @@ import {
   useState,
 } from 'react';
 import { useT } from '../../context/LanguageContext';
-import { StyleSheet, View } from 'react-native';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {
   distanceToEnd,
   useFollowing,
 } from '../../hooks/conversation/useFollowing';
 import { useJumps } from '../../hooks/conversation/useJumps';
+import { useOnSend } from '../../hooks/conversation/useOnSend';
 import { usePaging } from '../../hooks/conversation/usePaging';
 import { useRows } from '../../hooks/conversation/useRows';
 import type { Place, Target } from '../../hooks/conversation/useThreadPlace';
@@ -22,8 +28,9 @@ import { useThrottled } from '../../hooks/conversation/useThrottled';
 import type { UnreadMark } from '../../hooks/conversation/useUnreadMark';
 import { useWatching } from '../../hooks/conversation/useWatching';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import { useSteady } from '../../hooks/useSteady';
 import { selectChat } from '../../redux/features/chats/chatSelectors';
-import type { Thread } from '../../redux/features/messages/messageSelectors';
+import { selectThread } from '../../redux/features/messages/messageSelectors';
 import { markSeen } from '../../redux/features/messages/messageThunks';
 import { space } from '../../theme';
 import {
@@ -60,7 +67,6 @@ function typeOf(row: Row): string {
 
 interface Props {
   chatId: string;
-  thread: Thread;
   unread: UnreadMark | null;
   place: Place;
   moving: boolean;
@@ -68,9 +74,8 @@ interface Props {
 }
 
 /** The thread. It pages both ways, and marks as read what is on screen. */
-export const MessageList = memo(function MessageList({
+function Messages({
   chatId,
-  thread,
   unread,
   place,
   moving,
@@ -80,10 +85,12 @@ export const MessageList = memo(function MessageList({
   const dispatch = useAppDispatch();
   const list = useRef<FlashListRef<Row>>(null);
   const watching = useWatching();
+  const thread = useAppSelector(state => selectThread(state, chatId));
   const { hasOlder, hasNewer } = thread;
   const { rows, unfold } = useRows(chatId, thread, unread?.after ?? null);
   const older = usePaging(chatId, 'older');
   const newer = usePaging(chatId, 'newer');
+  const toLatest = (): void => goTo('latest');
   const [far, setFar] = useState(false);
 
   const dividerIndex = rows.findLastIndex(row => row.type === 'unread');
@@ -99,6 +106,7 @@ export const MessageList = memo(function MessageList({
     hasNewer,
     unseenIndex: unseen ? dividerIndex : -1,
   });
+  useOnSend(chatId, () => following.current || toLatest());
   const { opening, flashingKey } = useJumps(list, following, {
     rows,
     place,
@@ -167,10 +175,27 @@ export const MessageList = memo(function MessageList({
     [hasOlder, older],
   );
 
-  function onResize(): void {
+  const bottomEdge = useMemo(
+    () => (hasNewer ? <PageEdge more {...newer} /> : null),
+    [hasNewer, newer],
+  );
+
+  const onResize = useSteady(() => {
     if (!moving) keepUp();
     surveySoon();
-  }
+  });
+  const onScroll = useSteady(
+    (event: NativeSyntheticEvent<NativeScrollEvent>) => {
+      trackScroll(event.nativeEvent);
+      surveySoon();
+    },
+  );
+  // A new row is in view in the frame that draws it.
+  const placed = useRef(rows);
+  const onRowsPlaced = useSteady(() => {
+    if (placed.current !== rows) onResize();
+    placed.current = rows;
+  });
 
   return (
     <View
@@ -180,32 +205,35 @@ export const MessageList = memo(function MessageList({
       style={styles.fill}
       onLayout={onResize}
     >
-      <SwipeToQuote>
-        <List
-          {...opening}
-          ref={list}
-          data={rows}
-          renderItem={renderRow}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
-          maintainVisibleContentPosition={FROM_BOTTOM}
-          // The top edge keeps its height when it is empty, or the list would jump.
-          ListHeaderComponent={topEdge}
-          ListFooterComponent={hasNewer ? <PageEdge more {...newer} /> : null}
-          drawDistance={DRAW_AHEAD}
-          contentContainerStyle={styles.content}
-          onLoad={surveySoon}
-          onContentSizeChange={onResize}
-          onScroll={({ nativeEvent }) => {
-            trackScroll(nativeEvent);
-            surveySoon();
-          }}
-        />
-      </SwipeToQuote>
-      {(far || hasNewer) && (
-        <JumpButton chatId={chatId} onPress={() => goTo('latest')} />
-      )}
+      <List
+        {...opening}
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={FROM_BOTTOM}
+        // The top edge keeps its height when it is empty, or the list would jump.
+        ListHeaderComponent={topEdge}
+        ListFooterComponent={bottomEdge}
+        drawDistance={DRAW_AHEAD}
+        contentContainerStyle={styles.content}
+        onLoad={surveySoon}
+        onCommitLayoutEffect={onRowsPlaced}
+        onContentSizeChange={onResize}
+        onScroll={onScroll}
+      />
+      {(far || hasNewer) && <JumpButton chatId={chatId} onPress={toLatest} />}
     </View>
+  );
+}
+
+/** The gesture stands outside, so that no arrival renders it again. */
+export const MessageList = memo(function MessageList(props: Props) {
+  return (
+    <SwipeToQuote>
+      <Messages {...props} />
+    </SwipeToQuote>
   );
 });
 

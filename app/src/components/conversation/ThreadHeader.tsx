@@ -6,12 +6,14 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useT } from '../../context/LanguageContext';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
-import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
+import {
+  type ChatFace,
+  useChatIdentity,
+} from '../../hooks/chats/useChatIdentity';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useMuteAction } from '../../hooks/chats/useMuteAction';
 import { useNames } from '../../hooks/chats/useNames';
@@ -28,11 +30,15 @@ import { MuteSheet } from '../chats/MuteSheet';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { PlainView } from '../ui/plain';
+import { RowText, Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
+type Heading = ChatFace &
+  Pick<Chat, 'id' | 'type' | 'memberCount' | 'mutedUntil'>;
+
 /** Who is typing, or else a group's size. Here it moves no message. */
-function Subtitle({ chat }: { chat: Chat }): ReactElement | null {
+function Subtitle({ chat }: { chat: Heading }): ReactElement | null {
   const t = useT();
   const styles = useStyles();
   const typists = useAppSelector(state => selectTypists(state, chat.id));
@@ -47,7 +53,7 @@ function Subtitle({ chat }: { chat: Chat }): ReactElement | null {
           names: listNames(t, typists.map(nameOf)),
         });
   return (
-    <Text
+    <RowText
       variant="caption"
       color="onFill"
       numberOfLines={1}
@@ -56,11 +62,11 @@ function Subtitle({ chat }: { chat: Chat }): ReactElement | null {
       {count > 0
         ? typing
         : t('conversation.members', { count: chat.memberCount })}
-    </Text>
+    </RowText>
   );
 }
 
-export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
+const Header = memo(function Header(chat: Heading) {
   const t = useT();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -79,7 +85,7 @@ export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
       : navigation.navigate('GroupInfo', { chatId });
 
   return (
-    <View
+    <PlainView
       style={[styles.header, beside && styles.beside, { paddingTop: top + 6 }]}
     >
       {useWatching() && <SystemBars content="light" />}
@@ -94,8 +100,8 @@ export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
       )}
       <Touch onPress={openInfo} style={styles.identity}>
         <ChatAvatar chat={chat} size={38} ringed />
-        <View style={styles.names}>
-          <View style={styles.titleLine}>
+        <PlainView style={styles.names}>
+          <PlainView style={styles.titleLine}>
             <Text
               role="heading"
               variant="button"
@@ -106,13 +112,13 @@ export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
               {title}
             </Text>
             {muted && (
-              <View role="img" aria-label={t('chats.row.muted')}>
+              <PlainView role="img" aria-label={t('chats.row.muted')}>
                 <Icon of={BellOff} size={13} color="onFill" />
-              </View>
+              </PlainView>
             )}
-          </View>
+          </PlainView>
           <Subtitle chat={chat} />
-        </View>
+        </PlainView>
       </Touch>
       <IconButton
         icon={EllipsisVertical}
@@ -148,7 +154,18 @@ export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
         />
       )}
       {sheet === 'mute' && <MuteSheet chatId={chatId} onClose={close} />}
-    </View>
+    </PlainView>
+  );
+});
+
+/** Takes only what it shows of the chat, which changes with every message. */
+export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
+  const { id, type, peer, request, title, photoUrl, memberCount, mutedUntil } =
+    chat;
+  return (
+    <Header
+      {...{ id, type, peer, request, title, photoUrl, memberCount, mutedUntil }}
+    />
   );
 }
 

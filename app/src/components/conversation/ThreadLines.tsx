@@ -93,6 +93,7 @@ export function FoldedLine({ messageIds, onShow }: FoldedProps): ReactElement {
 /** The end of what is loaded. */
 export function PageEdge({
   more,
+  loading,
   failed,
   load,
 }: Paging & { more: boolean }): ReactElement {
@@ -108,7 +109,8 @@ export function PageEdge({
           </Text>
         </Touch>
       )}
-      {more && !failed && (
+      {/* Even out of sight, a spinner costs each frame something. */}
+      {more && loading && (
         <ActivityIndicator
           aria-label={t('common.loading')}
           color={colors.accent}

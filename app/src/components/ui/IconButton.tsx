@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { type ColorName, radius } from '../../theme';
@@ -36,7 +36,7 @@ interface Props extends DiscProps, Pick<TouchProps, 'disabled' | 'onPress'> {
   label: string;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   label,
   disabled,
   onPress,
@@ -52,7 +52,7 @@ export function IconButton({
       <IconDisc {...disc} />
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center' },

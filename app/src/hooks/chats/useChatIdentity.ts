@@ -1,8 +1,10 @@
 import type { Chat } from '@kith/protocol';
 import { useShownName } from '../circle/useShownName';
 
+export type ChatFace = Pick<Chat, 'peer' | 'request' | 'title' | 'photoUrl'>;
+
 /** The title and picture that a chat goes by. A request's picture is never fetched. */
-export function useChatIdentity(chat: Chat | undefined): {
+export function useChatIdentity(chat: ChatFace | undefined): {
   title: string;
   avatarUrl: string | null;
 } {

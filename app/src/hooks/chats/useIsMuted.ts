@@ -5,7 +5,9 @@ import { useEffect, useState } from 'react';
 const LONGEST_WAIT_MS = 8 * 86_400_000;
 
 /** Turns false by itself when the mute runs out. */
-export function useIsMuted(chat: Chat | undefined): boolean {
+export function useIsMuted(
+  chat: Pick<Chat, 'mutedUntil'> | undefined,
+): boolean {
   const [now, setNow] = useState(Date.now);
   const until = chat?.mutedUntil;
   useEffect(() => {

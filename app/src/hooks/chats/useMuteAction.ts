@@ -8,7 +8,7 @@ import { useIsMuted } from './useIsMuted';
 
 /** A menu's Mute, which asks for how long, or its Unmute. */
 export function useMuteAction(
-  chat: Chat | undefined,
+  chat: Pick<Chat, 'id' | 'mutedUntil'> | undefined,
   askHowLong: () => void,
 ): { title: string; icon: LucideIcon; onPress(): void } {
   const t = useT();

@@ -28,7 +28,8 @@ export function useMentionPicker(
   onPicked: (writing: Writing & { caret: number }) => void,
 ): MentionPicking {
   const { group, myId } = useThreadScope();
-  const { members } = useMembers(group ? chatId : undefined);
+  // Fetched with the first key, which is in time for an @ and not in the way of opening.
+  const { members } = useMembers(group && writing.text ? chatId : undefined);
   const nameOf = useNameOf();
   const [steering, setSteering] = useState({
     text: '',

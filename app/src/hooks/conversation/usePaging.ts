@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '../redux';
 const LOADS = { older: loadOlder, newer: loadNewer };
 
 export interface Paging {
+  loading: boolean;
   failed: boolean;
   load(): void;
 }
@@ -17,13 +18,17 @@ export interface Paging {
 export function usePaging(chatId: string, end: keyof typeof LOADS): Paging {
   const dispatch = useAppDispatch();
   const [failed, setFailed] = useState(false);
+  const [loading, setLoading] = useState(false);
   const online = useAppSelector(state => selectConnection(state) === 'online');
   useEffect(() => {
     if (online) setFailed(false);
   }, [online]);
   const load = useCallback(() => {
     setFailed(false);
-    dispatch(LOADS[end](chatId)).catch(() => setFailed(true));
+    setLoading(true);
+    dispatch(LOADS[end](chatId))
+      .catch(() => setFailed(true))
+      .finally(() => setLoading(false));
   }, [dispatch, chatId, end]);
-  return useMemo(() => ({ failed, load }), [failed, load]);
+  return useMemo(() => ({ loading, failed, load }), [loading, failed, load]);
 }

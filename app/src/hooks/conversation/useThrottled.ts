@@ -1,12 +1,10 @@
 import { useCallback, useEffect, useRef } from 'react';
+import { useSteady } from '../useSteady';
 
 /** However often it is asked, runs the latest `job` once, `ms` after the first asking. */
 export function useThrottled(job: () => void, ms: number): () => void {
-  const latest = useRef(job);
+  const run = useSteady(job);
   const timer = useRef<ReturnType<typeof setTimeout> | undefined>(undefined);
-  useEffect(() => {
-    latest.current = job;
-  });
   useEffect(
     () => () => {
       clearTimeout(timer.current);
@@ -17,7 +15,7 @@ export function useThrottled(job: () => void, ms: number): () => void {
   return useCallback(() => {
     timer.current ??= setTimeout(() => {
       timer.current = undefined;
-      latest.current();
+      run();
     }, ms);
-  }, [ms]);
+  }, [ms, run]);
 }
