@@ -78,3 +78,24 @@ test('losing a group, or the other person, is said at once', async ({
   ).toBeVisible();
   await expect(page.getByText('so you cannot write here')).toBeVisible();
 });
+
+test('a message of a purged account says so', async ({ kith }) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben');
+  const page = await kith.open(ana, '', { serviceWorkers: 'block' });
+  // The purge runs by the hour, so its marks are put on the page of messages here.
+  await page.route('**/chats/*/messages*', async route => {
+    const json = await (await route.fetch()).json();
+    for (const message of json.messages) {
+      if (!message.notice)
+        Object.assign(message, { text: null, deleted: 'account' });
+    }
+    await route.fulfill({ json });
+  });
+  await page.goto('about:blank');
+  const group = await ben.group('Club', [ana]);
+  await ben.say(group, 'A secret');
+  await page.goto(`./chat/${group.id}`);
+  await bubble(page, 'Deleted account').click({ button: 'right' });
+  await expect(button(page, 'Delete for me')).toBeVisible();
+  await expect(button(page, 'Forward')).toBeHidden();
+});

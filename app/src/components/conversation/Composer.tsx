@@ -14,15 +14,16 @@ import { useT } from '../../context/LanguageContext';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { useComposer } from '../../hooks/conversation/useComposer';
 import { useMentionPicker } from '../../hooks/conversation/useMentionPicker';
+import { useSteady } from '../../hooks/useSteady';
 import { errorText } from '../../i18n/errorText';
 import { formatNumber } from '../../i18n/format';
 import { space } from '../../theme';
-import { AttachButton } from '../media/AttachButton';
 import { VoiceRecorder } from '../media/VoiceRecorder';
 import { ErrorLine } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
-import { WishButton } from '../wishes/WishButton';
+import { PlainView } from '../ui/plain';
 import { ComposerInput } from './ComposerInput';
+import { ComposerTools } from './ComposerTools';
 import { MentionPicker } from './MentionPicker';
 import { ReplyBar } from './ReplyBar';
 
@@ -84,12 +85,12 @@ export const Composer = memo(function Composer({
     setUnfolded(false);
   }
 
-  function submit(): void {
+  const submit = useSteady(() => {
     input.current?.focus();
     if (tooLong) return;
     composer.submit();
     setJustSent(true);
-  }
+  });
 
   const closeBar = (): void =>
     void (edited ? composer.edit(null) : composer.dropQuote());
@@ -103,10 +104,14 @@ export const Composer = memo(function Composer({
 
   const barId = edited?.id ?? quotedMessageId;
   const folded = text !== '' && !unfolded;
-  const slot = { chatId, quotedMessageId, onSent: composer.dropQuote };
+  const place = { chatId, quotedMessageId };
+  const unfold = useSteady(() => setUnfolded(true));
+  const dropQuote = useSteady(composer.dropQuote);
+  const readCaption = useSteady(() => (edited ? '' : text));
+  const onAttached = useSteady(edited ? dropQuote : composer.clear);
   return (
     <>
-      <MentionPicker {...picker} />
+      {picker.offered.length > 0 && <MentionPicker {...picker} />}
       {barId && (
         <ReplyBar
           messageId={barId}
@@ -126,26 +131,20 @@ export const Composer = memo(function Composer({
           </ErrorLine>
         </View>
       )}
-      <View style={styles.row}>
-        <View
-          style={[
-            styles.tools,
-            (folded || edited || recording) && styles.hidden,
-          ]}
-        >
-          <AttachButton
-            {...slot}
-            readCaption={() => (edited ? '' : text)}
-            onSent={edited ? slot.onSent : composer.clear}
-          />
-          <WishButton {...slot} />
-        </View>
+      <PlainView style={styles.row}>
+        <ComposerTools
+          {...place}
+          hidden={folded || edited !== null || recording}
+          readCaption={readCaption}
+          onAttached={onAttached}
+          onWishSent={dropQuote}
+        />
         {folded && !edited && !recording && (
           <IconButton
             icon={ChevronRight}
             color="pink"
             label={t('conversation.composer.unfold')}
-            onPress={() => setUnfolded(true)}
+            onPress={unfold}
           />
         )}
         {!recording && (
@@ -173,16 +172,18 @@ export const Composer = memo(function Composer({
             onPress={submit}
           />
         ) : (
-          <VoiceRecorder {...slot} onActiveChange={setRecording} />
+          <VoiceRecorder
+            {...place}
+            onSent={dropQuote}
+            onActiveChange={setRecording}
+          />
         )}
-      </View>
+      </PlainView>
     </>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', padding: 6 },
-  tools: { flexDirection: 'row' },
-  hidden: { display: 'none' },
   error: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

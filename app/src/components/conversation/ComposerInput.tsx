@@ -1,15 +1,11 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { useT } from '../../context/LanguageContext';
-import {
-  Platform,
-  TextInput,
-  type TextInputKeyPressEvent,
-  View,
-} from 'react-native';
+import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { enterSends } from '../../services/device/enterSends';
 import { radius, space } from '../../theme';
 import { textSize } from '../../theme/textSize';
+import { PlainView } from '../ui/plain';
 
 interface Props {
   ref: Ref<TextInput>;
@@ -53,7 +49,7 @@ export function ComposerInput({
     'aria-invalid': invalid,
   };
   return (
-    <View
+    <PlainView
       style={[
         styles.pill,
         focused && styles.focused,
@@ -79,7 +75,7 @@ export function ComposerInput({
         onBlur={() => setFocused(false)}
         style={styles.input}
       />
-    </View>
+    </PlainView>
   );
 }
 

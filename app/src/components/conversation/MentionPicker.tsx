@@ -10,10 +10,9 @@ export function MentionPicker({
   offered,
   active,
   pick,
-}: MentionPicking): ReactElement | null {
+}: MentionPicking): ReactElement {
   const t = useT();
   const styles = useStyles();
-  if (offered.length === 0) return null;
   return (
     <ScrollView
       role="group"
