@@ -71,14 +71,16 @@ export function Tile({
         />
       )}
       {(video || held) && disc > 0 && (
-        <IconDisc
-          icon={held ? Download : Play}
-          filled={!held}
-          color="white"
-          disc="veil"
-          discSize={disc}
-          size={Math.round(disc * 0.45)}
-        />
+        <PlainView style={styles.over}>
+          <IconDisc
+            icon={held ? Download : Play}
+            filled={!held}
+            color="white"
+            disc="veil"
+            discSize={disc}
+            size={Math.round(disc * 0.45)}
+          />
+        </PlainView>
       )}
       {tag && disc > 24 && (
         <Text variant="time" color="white" numberOfLines={1} style={styles.tag}>
@@ -98,6 +100,8 @@ const useStyles = makeStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.chip,
   },
+  // In a browser, what has no position is painted under the picture.
+  over: { position: 'relative' },
   video: { backgroundColor: colors.toast },
   tag: {
     position: 'absolute',
