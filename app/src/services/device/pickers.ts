@@ -61,13 +61,13 @@ function fromResponse(response: ImagePickerResponse): Promise<PickedFile[]> {
 }
 
 export async function pickMedia(options: {
-  kind: 'photo' | 'video' | 'any';
+  kind: 'photo' | 'video';
   limit: number;
 }): Promise<PickedFile[]> {
   return fromResponse(
     await launchImageLibrary({
       ...encoding(),
-      mediaType: options.kind === 'any' ? 'mixed' : options.kind,
+      mediaType: options.kind,
       selectionLimit: options.limit,
     }),
   );

@@ -33,9 +33,7 @@ function choose(
   });
 }
 
-const PHOTOS = 'image/*,.heic,.heif';
-const VIDEOS = 'video/*,.mov';
-const ACCEPT = { photo: PHOTOS, video: VIDEOS, any: `${PHOTOS},${VIDEOS}` };
+const ACCEPT = { photo: 'image/*,.heic,.heif', video: 'video/*,.mov' };
 
 export const pickMedia: typeof Phone.pickMedia = ({ kind, limit }) =>
   choose({ accept: ACCEPT[kind], multiple: limit > 1 });
