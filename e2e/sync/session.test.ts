@@ -1,5 +1,5 @@
 import { routes } from '@kith/protocol';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { draftChanged } from '../../app/src/redux/features/drafts/draftsSlice';
 import { selectSessionExpired } from '../../app/src/redux/features/session/sessionSelectors';
 import {
@@ -43,6 +43,20 @@ test('calls that meet an expired token share one refresh', async () => {
   const users = await Promise.all([1, 2, 3, 4].map(() => getMe(phone)));
   expect(users.map(user => user.id)).toEqual(Array(4).fill(ana.id));
   expect(refreshes(phone)).toHaveLength(1);
+});
+
+test('a token is renewed before it ends, as pictures cannot ask for a new one', async () => {
+  const phone = await phoneOf(await server.person('Ana'), { timeScale: 1 });
+  const beatAfter = async minutes => {
+    vi.setSystemTime(Date.now() + minutes * 60_000);
+    phone.engine.live.link.wake();
+    await getMe(phone);
+  };
+  onTestFinished(() => void vi.useRealTimers());
+  await beatAfter(10);
+  expect(refreshes(phone)).toEqual([]);
+  await beatAfter(2);
+  await eventually(() => expect(refreshes(phone)).toHaveLength(1));
 });
 
 test('a refresh whose reply is lost signs no one out', async () => {

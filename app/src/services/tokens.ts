@@ -1,4 +1,5 @@
 import { routes } from '@kith/protocol';
+import { jwtDecode } from 'jwt-decode';
 import { FailureError, toFailure } from './failure';
 import type { Platform } from './platform';
 import { request } from './request';
@@ -19,10 +20,7 @@ const RENEW_AT = 0.75;
 
 /** Both ends come from the server's clock, which the device's need not match. */
 function lifetimeMs(accessToken: string): number {
-  const claims = accessToken.split('.')[1] ?? '';
-  const { exp, iat } = JSON.parse(
-    atob(claims.replace(/-/g, '+').replace(/_/g, '/')),
-  );
+  const { exp, iat } = jwtDecode<{ exp: number; iat: number }>(accessToken);
   return (exp - iat) * 1000;
 }
 
