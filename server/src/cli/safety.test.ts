@@ -21,6 +21,7 @@ test.each([
   [{ databaseUrl, redisUrl: 'redis://cache.example' }, '--redis-url'],
   [{ s3Url: 'http://a:b@store.example/kith' }, '--s3-url'],
   [{ smsUrl: 'http://sms.example/?{to}{text}' }, '--sms-url'],
+  [{ sentryDsn: 'http://key@sentry.example/1' }, '--sentry-dsn'],
 ])('%j is refused', (given, cause) => {
   expect(check(given)).toThrow(cause);
 });

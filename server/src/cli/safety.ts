@@ -24,7 +24,7 @@ function isProtected({ protocol, hostname, searchParams }: URL): boolean {
 
 export function requireProtectedLinks(config: Config): void {
   if (config.privateNetwork) return;
-  for (const name of LINKS) {
+  for (const name of [...LINKS, 'sentryDsn'] as const) {
     const url = config[name];
     if (url && !isProtected(new URL(url))) {
       throw new SetupError(

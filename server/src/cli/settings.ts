@@ -94,7 +94,7 @@ const SETTINGS: { [K in keyof Config]: Setting<Config[K]> } = {
   },
   privateNetwork: {
     flag: '--private-network',
-    help: 'allow links without TLS to the database, Redis, S3 and the SMS gateway',
+    help: 'allow links without TLS to the database, Redis, S3, the SMS gateway and Sentry',
     schema: Switch,
   },
   host: {
