@@ -1,7 +1,7 @@
 // Hermes has no crypto; this adds getRandomValues. Browsers get an empty module.
 import 'react-native-get-random-values';
 import { bytesToHex } from '@noble/hashes/utils';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
 /** `byteCount` bytes from the system's secure generator, as hex. */
 export function randomHex(byteCount: number): string {
@@ -9,4 +9,5 @@ export function randomHex(byteCount: number): string {
   return bytesToHex(crypto.getRandomValues(new Uint8Array(byteCount)));
 }
 
-export const uuid = (): string => v4();
+/** It rises with time, so the server appends to its index of clientIds. It is no secret. */
+export const uuid = (): string => v7();
