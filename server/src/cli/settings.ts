@@ -1,75 +1,24 @@
-import { type RateName, RATES } from '@kith/protocol';
 import { type Command, Option } from 'commander';
 import ipaddr from 'ipaddr.js';
 import { isSupportedCountry } from 'libphonenumber-js';
-import { existsSync } from 'node:fs';
 import * as v from 'valibot';
 import { type Config, defaultConfig, SetupError } from '../platform/config';
+import {
+  File,
+  List,
+  Megabytes,
+  Port,
+  Rates,
+  Switch,
+  Text,
+  url,
+} from './values';
 
 interface Setting<T> {
   flag: string;
   help: string;
   schema: v.GenericSchema<string, T>;
 }
-
-const Text = v.pipe(v.string(), v.trim(), v.nonEmpty('must not be empty'));
-const Whole = v.pipe(
-  Text,
-  v.digits('must be a whole number'),
-  v.transform(Number),
-);
-const Port = v.pipe(Whole, v.maxValue(65_535, 'must be at most 65535'));
-const Megabytes = v.pipe(
-  Whole,
-  v.transform(count => count * 1024 ** 2),
-);
-const File = v.pipe(
-  Text,
-  v.check(path => existsSync(path), 'names no file'),
-);
-const List = v.pipe(
-  Text,
-  v.transform(text => text.split(/[\s,]+/).filter(Boolean)),
-);
-const Switch = v.pipe(
-  Text,
-  v.toLowerCase(),
-  v.picklist(['true', '1', 'false', '0'], 'must be true or false'),
-  v.transform(text => text === 'true' || text === '1'),
-);
-
-const url = (...schemes: string[]): v.GenericSchema<string> =>
-  v.pipe(
-    Text,
-    v.check(
-      text =>
-        URL.canParse(text) && schemes.some(one => text.startsWith(`${one}://`)),
-      `must be a URL that starts with ${schemes.map(one => `${one}://`).join(' or ')}`,
-    ),
-  );
-
-const OVERRIDE = new RegExp(
-  `^(${Object.keys(RATES).join('|')})=([1-9]\\d*)/([1-9]\\d*)$`,
-);
-
-const Rates = v.pipe(
-  List,
-  v.everyItem(
-    item => OVERRIDE.test(item),
-    `must be NAME=POINTS/SECONDS, with a NAME of ${Object.keys(RATES).join(', ')}`,
-  ),
-  v.transform(items => {
-    const rates: Config['rates'] = { ...RATES };
-    for (const item of items) {
-      const [name, points, seconds] = item.split(/[=/]/);
-      rates[name as RateName] = {
-        points: Number(points),
-        seconds: Number(seconds),
-      };
-    }
-    return rates;
-  }),
-);
 
 const SETTINGS: { [K in keyof Config]: Setting<Config[K]> } = {
   dataDir: {
