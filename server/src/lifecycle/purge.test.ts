@@ -135,6 +135,25 @@ describe('the purge', () => {
     expect(`${(await download(cy, file.url)).bytes}`).toBe('recipe');
   });
 
+  test('goes on to the next account when one fails', async () => {
+    const [kim, ...leavers] = await server.family('Kim', 'Lou', 'Mo');
+    for (const one of leavers) {
+      await one.say(await one.direct(kim), 'Bye');
+      await one.call('deleteMe');
+    }
+    const unpurged = async () =>
+      (await dump(server.ctx)).users.filter(
+        user => user.deletion_requested_at && !user.purged_at,
+      );
+    vi.spyOn(server.ctx.realtime, 'emit').mockImplementationOnce(() => {
+      throw new Error('Broken');
+    });
+    await purge(server.ctx);
+    expect(await unpurged()).toHaveLength(1);
+    await purge(server.ctx);
+    expect(await unpurged()).toEqual([]);
+  });
+
   test('clears what has expired, and nothing sooner', async () => {
     const [dee, eve] = await server.family('Dee', 'Eve');
     const chat = await dee.direct(eve);

@@ -13,7 +13,12 @@ async function eraseDeletedAccounts(ctx: Context): Promise<void> {
     .where('deletion_requested_at', 'is not', null)
     .where('purged_at', 'is', null)
     .execute();
-  for (const { id } of users) await eraseAccount(ctx, id);
+  // One that keeps failing must not hold up the others past their 30 days.
+  for (const { id } of users) {
+    await eraseAccount(ctx, id).catch((err: unknown) =>
+      ctx.log.error({ err, userId: id }, 'The purge of an account failed'),
+    );
+  }
 }
 
 async function eraseExpired({ db, now }: Context): Promise<void> {
