@@ -7,7 +7,7 @@ const shared = {
   onFill: '#FFFFFF',
   /** Only for graphics with no text. */
   accent: '#FF4E8C',
-  toast: 'rgba(22, 22, 28, 0.92)',
+  toast: '#24242B',
   onToast: '#F2F2F2',
   scrim: 'rgba(0, 0, 0, 0.45)',
   /** Over a photo, or a quote in an own bubble. */
@@ -48,7 +48,7 @@ const dark: Colors = {
   raised: '#111111',
   bubble: '#1E1E1E',
   line: '#1E1E1E',
-  chip: '#1A1A1A',
+  chip: '#262628',
   blush: '#2E1820',
   wash: 'rgba(0, 0, 0, 0.35)',
   ink: '#FFFFFF',

@@ -1,4 +1,5 @@
 import type {
+  NavigationProp,
   NavigatorScreenParams,
   RouteProp,
 } from '@react-navigation/native';
@@ -20,7 +21,13 @@ export const TAB_NAMES = [
 
 export type TabName = (typeof TAB_NAMES)[number];
 
-export type TabRoutes = Record<TabName, undefined>;
+export type TabRoutes = {
+  Chats: undefined;
+  Wishes: { of?: 'mine' | 'friends' } | undefined;
+  Goals: undefined;
+  Circle: { groupId?: string } | undefined;
+  Wallet: undefined;
+};
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -34,6 +41,11 @@ export type StackRoutes = {
 
 export interface ScreenProps<Name extends keyof StackRoutes> {
   route: RouteProp<StackRoutes, Name>;
+}
+
+export interface TabProps<Name extends TabName> {
+  route: RouteProp<TabRoutes, Name>;
+  navigation: NavigationProp<TabRoutes, Name>;
 }
 
 declare global {

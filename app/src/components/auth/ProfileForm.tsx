@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useAppSelector } from '../../hooks/redux';
 import { useKeepEdits } from '../../hooks/useKeepEdits';
-import { errorText } from '../../i18n/errorText';
 import { useUpdateMeMutation } from '../../redux/features/account/accountApi';
 import { selectUser } from '../../redux/features/session/sessionSelectors';
 import { PhotoField } from '../media/PhotoField';
@@ -68,7 +67,7 @@ export function ProfileForm({
         onSubmitEditing={() => save()}
       />
       {children}
-      <ErrorLine>{error && errorText(error)}</ErrorLine>
+      <ErrorLine of={error} />
       <Button title={action} busy={isLoading || uploading} onPress={save} />
     </>
   );

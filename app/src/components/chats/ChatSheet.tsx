@@ -1,5 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pin from 'lucide-react-native/icons/pin';
@@ -11,7 +9,7 @@ import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useChatSettings } from '../../hooks/chats/useChatSettings';
-import { useIsMuted } from '../../hooks/chats/useIsMuted';
+import { useMuteAction } from '../../hooks/chats/useMuteAction';
 import { useLeaveGroup } from '../../hooks/groups/useLeaveGroup';
 import { ActionSheet } from '../ui/ActionSheet';
 import { useMuteActions } from './MuteSheet';
@@ -31,7 +29,7 @@ export function ChatSheet({
   const navigation = useNavigation();
   const chat = useChat(chatId);
   const { title } = useChatIdentity(chat);
-  const muted = useIsMuted(chat);
+  const mute = useMuteAction(chat, () => onChange({ chatId, muting: true }));
   const update = useChatSettings(chatId);
   const spans = useMuteActions(chatId);
   const leave = useLeaveGroup();
@@ -44,17 +42,7 @@ export function ChatSheet({
       icon: pinned ? PinOff : Pin,
       onPress: () => update({ pinned: !pinned }),
     },
-    muted
-      ? {
-          title: t('chats.unmute'),
-          icon: Bell,
-          onPress: () => update({ mute: 'off' }),
-        }
-      : {
-          title: t('chats.mute'),
-          icon: BellOff,
-          onPress: () => onChange({ chatId, muting: true }),
-        },
+    mute,
     peer
       ? {
           title: t('chats.profile'),

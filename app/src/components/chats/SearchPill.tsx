@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../../context/ThemeContext';
 import { radius, space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
@@ -10,11 +11,12 @@ import { Touch } from '../ui/Touch';
 export function SearchPill({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const large = useLargeText();
   return (
     <Touch onPress={onPress} style={styles.pill}>
       <Icon of={Search} size={16} color="quiet" />
       <Text variant="label" color="quiet" style={styles.text}>
-        {t('chats.searchMessages')}
+        {t(large ? 'common.search' : 'chats.searchMessages')}
       </Text>
     </Touch>
   );

@@ -9,8 +9,9 @@ import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { useAttempt } from '../../hooks/useAttempt';
 import { addNumber } from '../../redux/features/circle/bookThunks';
 import { selectUser } from '../../redux/features/session/sessionSelectors';
+import { formatPhone } from '../../utils/formatPhone';
 import { FormField } from '../ui/FormField';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../ui/FormSheet';
 import { OptionalName } from './optionalName';
 
 const formFor = (ownPhone: string) =>
@@ -45,7 +46,11 @@ export function AddNumberSheet({ onClose, onAdded }: Props): ReactElement {
     }
     const userId = await dispatch(addNumber(phone, name));
     onClose();
-    toast(t(userId ? 'circle.added' : 'circle.notJoined', { phone }));
+    toast(
+      t(userId ? 'circle.added' : 'circle.notJoined', {
+        phone: formatPhone(phone),
+      }),
+    );
     if (userId) onAdded?.(userId);
   }
   const submit = handleSubmit(({ phone, name }) =>

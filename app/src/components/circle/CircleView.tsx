@@ -20,13 +20,20 @@ import { GroupMenu, GroupPeopleSheet } from './GroupSheets';
 interface Props {
   contacts: NamedContact[];
   groups: ContactGroup[];
+  groupId: string | undefined;
+  onGroup(id: string | undefined): void;
 }
 
 /** The Circle's people who are not archived, narrowed by a group and by search. */
-export function CircleView({ contacts, groups }: Props): ReactElement {
+export function CircleView({
+  contacts,
+  groups,
+  groupId,
+  onGroup,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [groupId, setGroupId] = useState<string>();
+
   const [sheet, setSheet] = useState<'menu' | 'people' | null>(null);
   const group = groups.find(({ id }) => id === groupId);
   const shown = useMemo(
@@ -68,7 +75,7 @@ export function CircleView({ contacts, groups }: Props): ReactElement {
           onChangeText={setText}
         />
       </View>
-      <GroupChips groups={groups} activeId={group?.id} onChoose={setGroupId} />
+      <GroupChips groups={groups} activeId={group?.id} onChoose={onGroup} />
       {group && (
         <Button
           kind="link"

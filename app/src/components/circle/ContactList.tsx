@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArchiving } from '../../hooks/circle/useArchiving';
 import type { NamedContact } from '../../redux/features/circle/circleSelectors';
+import { formatPhone } from '../../utils/formatPhone';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -36,7 +37,7 @@ export function ContactList({
   function noteOf({ blocked, groupIds, phone }: NamedContact) {
     if (blocked) return t('circle.blocked');
     const own = groups.filter(group => groupIds.includes(group.id));
-    return own.map(group => group.name).join(', ') || phone;
+    return own.map(group => group.name).join(', ') || formatPhone(phone);
   }
 
   function renderItem({ item }: { item: NamedContact }) {

@@ -17,8 +17,8 @@ import { SearchBox } from '../ui/SearchBox';
 import { Empty } from '../ui/Empty';
 
 interface Props {
-  /** With `chosen`, it reports a tick or an untick. */
-  onPick(contact: NamedContact): void;
+  /** Given the user ids that are ticked after a tap, or else the one that was tapped. */
+  onChange(userIds: string[]): void;
   /** User ids. Given, it makes the rows check circles. */
   chosen?: readonly string[];
   /** User ids to leave out, such as a group's members. */
@@ -29,7 +29,7 @@ interface Props {
 
 /** A searchable list of the Circle, less the blocked. Archived people show only when searched for or chosen. */
 export function ContactPicker({
-  onPick,
+  onChange,
   chosen,
   except,
   header,
@@ -52,7 +52,12 @@ export function ContactPicker({
     const row = {
       title: item.name,
       leading: <Avatar name={item.name} url={item.avatarUrl} size={48} />,
-      onPress: () => onPick(item),
+      onPress: () =>
+        onChange(
+          ticked.has(item.userId)
+            ? [...ticked].filter(id => id !== item.userId)
+            : [...ticked, item.userId],
+        ),
     };
     if (!chosen) return <Row {...row} />;
     return (

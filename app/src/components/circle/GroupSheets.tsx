@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTicks } from '../../hooks/circle/useTicks';
 import { confirm, toastError } from '../../hooks/prompts';
 import {
   useDeleteContactGroupMutation,
@@ -32,11 +31,11 @@ export function GroupPeopleSheet({
   const members = contacts.filter(({ groupIds }) =>
     groupIds.includes(group.id),
   );
-  const [userIds, toggle] = useTicks(members.map(({ userId }) => userId));
+  const [userIds, setUserIds] = useState(members.map(({ userId }) => userId));
   const params = { id: group.id };
   return (
     <Sheet title={group.name} onClose={onClose} tall>
-      <ContactPicker chosen={userIds} onPick={({ userId }) => toggle(userId)} />
+      <ContactPicker chosen={userIds} onChange={setUserIds} />
       <SaveFooter
         save={() =>
           update({ params, body: { userIds } }).unwrap().then(onClose)

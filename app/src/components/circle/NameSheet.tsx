@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useAttempt } from '../../hooks/useAttempt';
 import { FormField } from '../ui/FormField';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../ui/FormSheet';
 
 interface Props {
   title: string;

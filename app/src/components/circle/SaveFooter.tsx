@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
-import { errorText } from '../../i18n/errorText';
-import { space } from '../../theme';
 import { Button } from '../ui/Button';
 import { ErrorLine } from '../ui/Field';
+import { Footer } from '../ui/Footer';
 
 /** The Save button below a list of choices, and why it failed. */
 export function SaveFooter({
@@ -16,13 +14,9 @@ export function SaveFooter({
   const { t } = useTranslation();
   const { run, busy, error } = useAttempt();
   return (
-    <View style={styles.footer}>
-      <ErrorLine>{error ? errorText(error) : null}</ErrorLine>
+    <Footer>
+      <ErrorLine of={error} />
       <Button title={t('common.save')} busy={busy} onPress={() => run(save)} />
-    </View>
+    </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.sm },
-});

@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { useTheme } from '../../context/ThemeContext';
 import type { GoalFormState } from '../../hooks/goals/useGoalForm';
 import { currentLocale } from '../../i18n';
 import { issueText } from '../../i18n/errorText';
 import { DateField } from '../../services/device/DateField';
-import { radius } from '../../theme';
-import { ErrorLine } from '../ui/Field';
-import { Text } from '../ui/Text';
+import { Labelled, useFieldBox } from '../ui/Field';
 
 interface Props extends Pick<GoalFormState, 'control'> {
   earliest: string;
@@ -17,16 +15,14 @@ interface Props extends Pick<GoalFormState, 'control'> {
 
 export function DeadlineField({ control, earliest }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   const { dark, colors } = useTheme();
   const { field, fieldState } = useController({ control, name: 'deadline' });
   const issue = fieldState.error?.message;
+  const box = useFieldBox(false, Boolean(issue));
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="section" color="quiet">
-        {t('goals.deadline')}
-      </Text>
-      <View style={[styles.box, Boolean(issue) && styles.wrong]}>
+    <Labelled label={t('goals.deadline')} error={issue && issueText(issue)}>
+      <View style={box}>
         <DateField
           label={t('goals.deadline')}
           value={field.value}
@@ -37,18 +33,6 @@ export function DeadlineField({ control, earliest }: Props): ReactElement {
           color={colors.ink}
         />
       </View>
-      <ErrorLine>{issue && issueText(issue)}</ErrorLine>
-    </View>
+    </Labelled>
   );
 }
-
-const useStyles = makeStyles(colors => ({
-  field: { gap: 6 },
-  box: {
-    borderWidth: 1,
-    borderRadius: radius.field,
-    borderColor: colors.accent,
-    backgroundColor: colors.canvas,
-  },
-  wrong: { borderColor: colors.red },
-}));

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useSave } from '../../hooks/personal/useSave';
 import { goalsApi } from '../../redux/features/goals/goalsApi';
 import { decimalMark, editableDecimal } from '../../utils/decimals';
-import { FormSheet } from '../circle/FormSheet';
 import { FormField } from '../ui/FormField';
+import { FormSheet } from '../ui/FormSheet';
 
 interface Props {
   goal: Goal;

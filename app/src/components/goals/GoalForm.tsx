@@ -4,12 +4,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useGoalForm } from '../../hooks/goals/useGoalForm';
 import { useToday } from '../../hooks/goals/useToday';
-import { layout } from '../personal/layout';
 import { SaveButton } from '../personal/SaveButton';
 import { Button } from '../ui/Button';
+import { FieldPair } from '../ui/FieldPair';
 import { FormField } from '../ui/FormField';
 import { FormScreen } from '../ui/FormScreen';
 import { IconButton } from '../ui/IconButton';
@@ -24,13 +23,12 @@ export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
   return (
     <FormScreen title={t(goal ? 'goals.edit' : 'goals.add')}>
       <FormField control={control} name="title" label={t('goals.title')} />
-      <View style={layout.fields}>
+      <FieldPair short="last">
         <FormField
           control={control}
           name="target"
           label={t('goals.target')}
           inputMode="decimal"
-          style={layout.wide}
         />
         <FormField
           control={control}
@@ -38,27 +36,25 @@ export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
           label={t('goals.unit')}
           placeholder="km"
           autoCapitalize="none"
-          style={layout.narrow}
         />
-      </View>
+      </FieldPair>
       <DeadlineField control={control} earliest={createdOn} />
       {steps.fields.map(({ id }, index) => (
-        <View key={id} style={layout.fields}>
-          <FormField
-            control={control}
-            name={`steps.${index}.title`}
-            label={t('goals.step', { number: index + 1 })}
-            style={layout.wide}
-          />
-          <View style={layout.besideField}>
+        <FormField
+          key={id}
+          control={control}
+          name={`steps.${index}.title`}
+          label={t('goals.step', { number: index + 1 })}
+
+          beside={
             <IconButton
               icon={X}
               color="quiet"
               label={t('goals.removeStep', { number: index + 1 })}
               onPress={() => steps.remove(index)}
             />
-          </View>
-        </View>
+          }
+        />
       ))}
       {steps.fields.length < LIST_LIMITS.steps && (
         <Button

@@ -1,6 +1,7 @@
 import { type Goal, standingOn } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../i18n/format';
 import { Tag } from '../ui/Badge';
 import { Text } from '../ui/Text';
 
@@ -25,7 +26,7 @@ export function GoalStanding({ goal, today }: Props): ReactElement {
     </Text>
   ) : (
     <Text variant="preview" color="quiet">
-      {t('goals.daysLeft', { count: daysLeft })}
+      {t('goals.daysLeft', { count: daysLeft, days: formatNumber(daysLeft) })}
     </Text>
   );
 }

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../hooks/circle/useShownName';
 import type { NewGroup } from '../../hooks/groups/useNewGroup';
-import { errorText } from '../../i18n/errorText';
 import { listNames } from '../../utils/wordMessage';
 import { PhotoField } from '../media/PhotoField';
 import { Button } from '../ui/Button';
@@ -39,7 +38,7 @@ export function GroupSetup({ group }: { group: NewGroup }): ReactElement {
       <Text color="quiet" center>
         {names ? t('groups.with', { names }) : t('groups.alone')}
       </Text>
-      <ErrorLine>{error ? errorText(error) : null}</ErrorLine>
+      <ErrorLine of={error} />
       <Button
         title={t('groups.create')}
         busy={busy}

@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useNameOf } from '../../hooks/circle/useShownName';
 import { KeyboardAvoidingView } from '../../services/device/keyboard';
 import { space, TOUCH } from '../../theme';
 import { ContactPicker } from '../circle/ContactPicker';
 import { Chip } from '../ui/Chip';
+import { Footer } from '../ui/Footer';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -26,13 +26,10 @@ export function MemberPicker({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   const nameOf = useNameOf();
   const chips = useRef<ScrollView>(null);
-  const toggle = (id: string): void =>
-    onChange(
-      chosen.includes(id) ? chosen.filter(one => one !== id) : [...chosen, id],
-    );
+
   return (
     <KeyboardAvoidingView
       automaticOffset
@@ -40,7 +37,7 @@ export function MemberPicker({
       style={styles.picker}
     >
       <ScrollView
-        horizontal
+        horizontal={chosen.length > 0}
         showsHorizontalScrollIndicator={false}
         ref={chips}
         style={styles.tray}
@@ -55,36 +52,26 @@ export function MemberPicker({
             icon={X}
             title={nameOf(id)}
             label={t('groups.unchoose', { name: nameOf(id) })}
-            onPress={() => toggle(id)}
+            onPress={() => onChange(chosen.filter(one => one !== id))}
           />
         ))}
       </ScrollView>
-      <ContactPicker
-        chosen={chosen}
-        except={except}
-        onPick={({ userId }) => toggle(userId)}
-      />
-      <View style={styles.footer}>{children}</View>
+      <ContactPicker chosen={chosen} except={except} onChange={onChange} />
+      <Footer>{children}</Footer>
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   picker: { flex: 1 },
   // Always one line tall, so that a tick never moves the list under the finger.
   tray: { flexGrow: 0, flexShrink: 0 },
   chips: {
+    flexDirection: 'row',
     alignItems: 'center',
     minHeight: TOUCH + space.xs,
     columnGap: space.sm,
     paddingHorizontal: space.xl,
     paddingTop: space.xs,
   },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.xl,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
-}));
+});

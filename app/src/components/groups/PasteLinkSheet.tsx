@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inviteCodeIn } from '../../utils/chats/inviteLinks';
-import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/FormSheet';
 
 /** A phone cannot hand links to a self-hosted server over to the app, so they are pasted. */
 export function PasteLinkSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -21,7 +20,13 @@ export function PasteLinkSheet({ onClose }: { onClose(): void }): ReactElement {
   }
 
   return (
-    <Sheet padded title={t('groups.join.byLink')} onClose={onClose}>
+    <FormSheet
+      title={t('groups.join.byLink')}
+      action={t('groups.join.look')}
+      edited={text !== ''}
+      onSubmit={follow}
+      onClose={onClose}
+    >
       <Field
         autoFocus
         autoCapitalize="none"
@@ -34,7 +39,6 @@ export function PasteLinkSheet({ onClose }: { onClose(): void }): ReactElement {
         onChangeText={setText}
         onSubmitEditing={follow}
       />
-      <Button title={t('groups.join.look')} onPress={follow} />
-    </Sheet>
+    </FormSheet>
   );
 }

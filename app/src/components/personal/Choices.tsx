@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
+import { Labelled } from '../ui/Field';
 
 export function RadioGroup({
   label,
@@ -12,12 +12,11 @@ export function RadioGroup({
   children: ReactNode;
 }): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label}>
-      <Text aria-hidden variant="section" color="quiet">
-        {label}
-      </Text>
-      <View style={styles.options}>{children}</View>
-    </View>
+    <Labelled label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.options}>
+        {children}
+      </View>
+    </Labelled>
   );
 }
 
@@ -46,5 +45,10 @@ export function Choices<T extends string>(props: Props<T>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginVertical: -space.xs,
+  },
 });

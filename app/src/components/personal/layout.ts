@@ -6,13 +6,6 @@ export const layout = StyleSheet.create({
   /** One card of a list. */
   item: { marginHorizontal: space.xl, marginBottom: space.md },
   list: { paddingVertical: space.md },
-  page: {
-    gap: space.lg,
-    padding: space.xl,
-    width: '100%',
-    maxWidth: 520,
-    alignSelf: 'center',
-  },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   /** Side by side while they fit. */
   flow: {
@@ -21,13 +14,8 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.sm,
   },
-  fields: { flexDirection: 'row', gap: space.md },
-  wide: { flex: 3 },
-  narrow: { flex: 2 },
-  /** Below the field's label, level with its box. */
-  besideField: { paddingTop: 26 },
   grow: { flex: 1, gap: space.xs },
-  title: { flexShrink: 1, textAlign: 'left' },
+  title: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
   /** Lets a full-width row stand among a form's fields. */
   bleed: { marginHorizontal: -space.xl },
 });

@@ -7,6 +7,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { useAppSelector } from '../../hooks/redux';
 import { selectUser } from '../../redux/features/session/sessionSelectors';
 import { space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { formatPhone } from '../../utils/formatPhone';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
@@ -18,10 +19,13 @@ export function OwnProfile(): ReactElement | null {
   const styles = useStyles();
   const { navigate } = useNavigation();
   const user = useAppSelector(selectUser);
+  const large = useLargeText();
   if (!user) return null;
   return (
     <Touch style={styles.row} onPress={() => navigate('EditProfile')}>
-      <Avatar name={user.displayName} url={user.avatarUrl} size={64} />
+      {!large && (
+        <Avatar name={user.displayName} url={user.avatarUrl} size={64} />
+      )}
       <View style={styles.texts}>
         <Text variant="header" style={styles.start}>
           {user.displayName}

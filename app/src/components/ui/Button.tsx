@@ -37,7 +37,12 @@ export function Button({
   const { colors } = useTheme();
   const color = TEXT[kind];
   return (
-    <Touch {...touch} disabled={disabled || busy} aria-busy={busy}>
+    <Touch
+      {...touch}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[styles.touch, touch.style]}
+    >
       <View style={[styles.shape, styles[kind], small && styles.small]}>
         {busy ? (
           <ActivityIndicator aria-hidden size="small" color={colors[color]} />
@@ -58,6 +63,7 @@ export function Button({
 }
 
 const useStyles = makeStyles(colors => ({
+  touch: { maxWidth: '100%', borderRadius: radius.round },
   shape: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -68,8 +74,12 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.round,
     borderWidth: 1,
   },
-  small: { paddingHorizontal: 14, paddingVertical: 7 },
-  title: { flexShrink: 1 },
+  small: {
+    marginVertical: space.xs,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+  },
+  title: { flexShrink: 1, minWidth: 0 },
   fill: { backgroundColor: colors.fill, borderColor: colors.fill },
   outline: { borderColor: colors.pink },
   danger: { borderColor: colors.red },

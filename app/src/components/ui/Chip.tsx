@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { radius, space } from '../../theme';
+import { useFontScale } from '../../theme/textSize';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
@@ -15,14 +16,16 @@ interface Props extends Pick<TouchProps, 'label' | 'onPress' | 'onLongPress'> {
 
 export function Chip({ title, active, icon, ...touch }: Props): ReactElement {
   const styles = useStyles();
+  const maxWidth = 220 * useFontScale();
   const color = active ? 'onFill' : 'ink';
   return (
     <Touch
       {...touch}
       role={active === undefined ? 'button' : 'radio'}
       aria-checked={active}
+      style={styles.touch}
     >
-      <View style={[styles.chip, active && styles.active]}>
+      <View style={[styles.chip, active && styles.active, { maxWidth }]}>
         <Text
           variant="section"
           color={color}
@@ -38,12 +41,13 @@ export function Chip({ title, active, icon, ...touch }: Props): ReactElement {
 }
 
 const useStyles = makeStyles(colors => ({
+  touch: { maxWidth: '100%', borderRadius: radius.round },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    maxWidth: 220,
+    marginVertical: space.xs,
     paddingHorizontal: 14,
     paddingVertical: space.sm,
     borderRadius: radius.round,

@@ -9,7 +9,7 @@ interface Props {
   icon: Glyph;
   title: string;
   text?: string;
-  action?: { title: string; onPress(): void };
+  action?: { title: string; busy?: boolean; onPress(): void };
   children?: ReactNode;
 }
 
@@ -27,7 +27,7 @@ export function Empty({
       keyboardShouldPersistTaps="handled"
     >
       <Icon of={icon} size={48} color="accent" />
-      <Text variant="header" center>
+      <Text variant="header" center style={styles.title}>
         {title}
       </Text>
       {text ? (
@@ -35,7 +35,7 @@ export function Empty({
           {text}
         </Text>
       ) : null}
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </ScrollView>
   );
@@ -46,8 +46,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.md,
-    padding: 32,
+    gap: space.sm,
+    padding: space.xxl,
   },
-  text: { maxWidth: 320 },
+  title: { maxWidth: '100%', marginTop: space.sm },
+  text: { width: '100%', maxWidth: 300 },
+  action: { minWidth: 160, marginTop: space.md },
 });

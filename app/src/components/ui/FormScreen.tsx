@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from '../../services/device/keyboard';
-import { space } from '../../theme';
+import { columns } from './Column';
 import { Screen } from './Screen';
 
 /** A screen of fields that scrolls clear of the keyboard. */
@@ -14,20 +13,10 @@ export function FormScreen({
       <KeyboardAwareScrollView
         bottomOffset={64}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.form}
+        contentContainerStyle={columns.padded}
       >
         {children}
       </KeyboardAwareScrollView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  form: {
-    gap: space.lg,
-    padding: space.xxl,
-    width: '100%',
-    maxWidth: 520,
-    alignSelf: 'center',
-  },
-});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -12,9 +13,14 @@ interface Props {
 
 export function NoticeStrip({ text, action }: Props): ReactElement {
   const styles = useStyles();
+  const large = useLargeText();
   return (
     <View role="status" aria-live="polite" style={styles.strip}>
-      <Text variant="preview" color="onNotice" style={styles.text}>
+      <Text
+        variant="preview"
+        color="onNotice"
+        style={[styles.text, large && styles.roomy]}
+      >
         {text}
       </Text>
       {action && (
@@ -31,10 +37,13 @@ export function NoticeStrip({ text, action }: Props): ReactElement {
 const useStyles = makeStyles(colors => ({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    justifyContent: 'flex-end',
+    columnGap: space.md,
     paddingHorizontal: space.xl,
     backgroundColor: colors.notice,
   },
-  text: { flex: 1, paddingVertical: space.sm },
+  text: { flex: 1, minWidth: 0, paddingVertical: space.sm },
+  roomy: { minWidth: '70%' },
 }));

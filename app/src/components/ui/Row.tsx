@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { type ColorName, space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
@@ -33,6 +34,8 @@ export function Row({
   ...touch
 }: RowProps): ReactElement {
   const styles = useStyles();
+  const large = useLargeText();
+  const lines = leading && !large ? 2 : undefined;
   const content = (
     <>
       {leading ?? (icon && <Icon of={icon} color={color ?? 'pink'} />)}
@@ -40,7 +43,7 @@ export function Row({
         <Text
           variant={leading ? 'rowTitle' : 'label'}
           color={color}
-          numberOfLines={leading ? 2 : undefined}
+          numberOfLines={lines}
           style={styles.start}
         >
           {title}
@@ -49,7 +52,7 @@ export function Row({
           <Text
             variant={leading ? 'preview' : 'caption'}
             color="quiet"
-            numberOfLines={leading ? 2 : undefined}
+            numberOfLines={lines}
             style={styles.start}
           >
             {note}
@@ -59,7 +62,12 @@ export function Row({
       {trailing}
     </>
   );
-  const main = [styles.main, leading ? styles.withAvatar : null];
+  const main = [
+    styles.main,
+    leading ? styles.withAvatar : null,
+    actions ? styles.withActions : null,
+    large && styles.roomy,
+  ];
   return (
     <View style={[styles.row, highlighted && styles.highlighted]}>
       {touch.onPress ? (
@@ -77,6 +85,7 @@ export function Row({
 const useStyles = makeStyles(colors => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     backgroundColor: colors.page,
   },
@@ -90,12 +99,16 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: 13,
   },
   withAvatar: { gap: space.md, paddingVertical: space.sm },
+  withActions: { paddingRight: space.sm },
+  // Buttons that would squeeze large text go below it.
+  roomy: { minWidth: '70%' },
   texts: { flex: 1, gap: 2 },
   start: { textAlign: 'left' },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    marginLeft: 'auto',
     paddingRight: space.lg,
   },
 }));

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useWide } from '../../hooks/useWide';
 import { space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function Screen({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const wide = useWide();
   const goBack = useGoBack();
   const safe = {
     paddingTop: top,
@@ -44,7 +46,13 @@ export function Screen({
   return (
     <View style={[styles.screen, safe]}>
       {title !== undefined && (
-        <View style={[styles.header, tab ? styles.tabHeader : styles.ruled]}>
+        <View
+          style={[
+            styles.header,
+            tab ? styles.tabHeader : styles.ruled,
+            wide && styles.level,
+          ]}
+        >
           {!tab && (
             <IconButton
               icon={ArrowLeft}
@@ -57,7 +65,6 @@ export function Screen({
             <Text
               role="heading"
               variant={tab ? 'tabTitle' : 'header'}
-              numberOfLines={2}
               style={styles.grow}
             >
               {title}
@@ -89,7 +96,9 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: 10,
     minHeight: 64,
   },
+  // As tall as the chat list's header beside it.
+  level: { minHeight: 64 },
   ruled: { borderBottomWidth: 1, borderColor: colors.line },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   canvas: { backgroundColor: colors.canvas },
 }));

@@ -6,6 +6,7 @@ import { TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { radius, space, TOUCH } from '../../theme';
 import { textSize } from '../../theme/textSize';
+import { useLargeText } from '../../theme/useLargeText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -20,6 +21,7 @@ export function SearchBox({ label, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const large = useLargeText();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, focused && styles.focused]}>
@@ -28,7 +30,7 @@ export function SearchBox({ label, ...input }: Props): ReactElement {
         {...input}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={large ? t('common.search') : label}
         placeholderTextColor={colors.prompt}
         autoCapitalize="none"
         autoCorrect={false}
@@ -61,7 +63,7 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.canvas,
   },
-  focused: { borderColor: colors.accent },
+  focused: { borderColor: colors.pink },
   input: {
     flex: 1,
     minWidth: 0,

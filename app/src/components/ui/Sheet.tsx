@@ -11,9 +11,11 @@ import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { useRise } from '../../hooks/useRise';
+import { useWide } from '../../hooks/useWide';
 import { radius, space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useReturnFocus } from './useReturnFocus';
 
 interface Props {
   title: string;
@@ -27,7 +29,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. iOS shows one at a time, so close it before the next. */
+/**
+ * Open for as long as it is mounted. iOS shows one at a time, so close it
+ * before the next. On a wide window it stands in the middle.
+ */
 export function Sheet({
   title,
   onClose,
@@ -39,6 +44,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
+  useReturnFocus();
   // The library animates a fixed height, and ours follows the content.
   const rise = useRise(160);
   const open = useCallback(
@@ -54,28 +61,24 @@ export function Sheet({
   return (
     <RBSheet
       ref={open}
-      draggable
+      draggable={!wide}
       openDuration={0}
       closeDuration={0}
       onClose={onClose}
       customModalProps={modal}
       customStyles={{
-        wrapper: styles.scrim,
+        wrapper: [styles.scrim, wide && styles.centred],
         draggableIcon: styles.grip,
         container: [
           styles.sheet,
+          wide && styles.dialog,
           rise as ViewStyle,
           { height: tall ? '82%' : 'auto', paddingBottom: bottom + space.sm },
         ],
       }}
     >
       <View style={styles.header}>
-        <Text
-          role="heading"
-          variant="header"
-          numberOfLines={2}
-          style={styles.grow}
-        >
+        <Text role="heading" variant="header" style={styles.title}>
           {title}
         </Text>
         {actions}
@@ -108,18 +111,28 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
+  centred: { justifyContent: 'center' },
+  dialog: {
+    maxWidth: 480,
+    paddingTop: space.sm,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
   grip: {
     width: 36,
     height: 4,
     marginBottom: 0,
+    opacity: 0.4,
     backgroundColor: colors.prompt,
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: space.xl,
     paddingRight: space.sm,
   },
+  title: { flex: 1, minWidth: 0, paddingVertical: 11, textAlign: 'left' },
   grow: { flex: 1 },
   padded: {
     gap: space.lg,

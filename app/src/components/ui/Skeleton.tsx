@@ -39,7 +39,7 @@ export function Skeleton(): ReactElement {
 }
 
 const useStyles = makeStyles(colors => ({
-  list: { flex: 1, overflow: 'hidden' },
+  list: { flex: 1, paddingTop: space.sm, overflow: 'hidden' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

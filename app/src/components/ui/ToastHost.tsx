@@ -65,7 +65,9 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: 14,
     paddingVertical: space.md,
     borderRadius: radius.toast,
+    borderWidth: 1,
+    borderColor: colors.chip,
     backgroundColor: colors.toast,
   },
-  text: { flex: 1, fontWeight: '500' },
+  text: { flex: 1, minWidth: 0, fontWeight: '500' },
 }));

@@ -2,7 +2,7 @@ import { type Card, mediaUrl } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { cardsApi } from '../../redux/features/wallet/cardsApi';
 import { Picture } from '../../services/device/Picture';
@@ -10,6 +10,7 @@ import { radius, space } from '../../theme';
 import { layout } from '../personal/layout';
 import { OwnerActions } from '../personal/OwnerActions';
 import { ChoiceRow } from '../ui/ChoiceRow';
+import { Column } from '../ui/Column';
 import { Screen } from '../ui/Screen';
 import { CardCode } from './CardCode';
 import { CARD_SHAPE, CardFace } from './CardFace';
@@ -29,7 +30,7 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
   );
   return (
     <Screen title={t('wallet.card')} actions={actions}>
-      <ScrollView contentContainerStyle={layout.page}>
+      <Column padded>
         <CardFace card={card} style={card.code ? styles.face : styles.whole} />
         {card.code !== null && (
           <CardCode code={card.code} format={card.codeFormat} />
@@ -52,7 +53,7 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
             style={styles.photo}
           />
         )}
-      </ScrollView>
+      </Column>
     </Screen>
   );
 }

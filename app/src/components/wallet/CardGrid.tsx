@@ -1,7 +1,7 @@
 import type { Card } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { useFontScale } from '../../theme/textSize';
 import { layout } from '../personal/layout';
@@ -23,7 +23,7 @@ export function CardGrid({ cards }: { cards: Card[] }): ReactElement {
   const face = { flexGrow: 1, width, minHeight: width / CARD_SHAPE };
 
   const renderRow = (shelf: Card[], at: number): ReactElement => (
-    <View style={[layout.fields, layout.item]}>
+    <View style={[layout.item, styles.shelf]}>
       {shelf.slice(at, at + columns).map((card, column) => (
         <Touch
           key={column}
@@ -48,3 +48,7 @@ export function CardGrid({ cards }: { cards: Card[] }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  shelf: { flexDirection: 'row', gap: space.md },
+});

@@ -25,7 +25,7 @@ export function CardOrder({ cards }: { cards: Card[] }): ReactElement {
           onPress: () =>
             succeeds(order({ body: { ids: [lower.id, upper.id] } })),
         }
-      : { disabled: true, color: 'chip' as const };
+      : { disabled: true, color: 'prompt' as const };
 
   function renderRow(shelf: Card[], at: number): ReactElement {
     const card = shelf[at] as Card;

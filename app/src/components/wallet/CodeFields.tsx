@@ -3,10 +3,8 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { CardFormState } from '../../hooks/wallet/useCardForm';
 import { Choices } from '../personal/Choices';
-import { layout } from '../personal/layout';
 import { FormField } from '../ui/FormField';
 import { IconButton } from '../ui/IconButton';
 import { ScanSheet } from './ScanSheet';
@@ -24,18 +22,15 @@ export function CodeFields({ form }: { form: CardFormState }): ReactElement {
   }
   return (
     <>
-      <View style={layout.fields}>
-        <FormField
-          control={form.control}
-          name="code"
-          label={t('wallet.code')}
-          inputMode={format === 'ean13' ? 'numeric' : 'text'}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          style={layout.wide}
-        />
-        <View style={layout.besideField}>
+      <FormField
+        control={form.control}
+        name="code"
+        label={t('wallet.code')}
+        inputMode={format === 'ean13' ? 'numeric' : 'text'}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        beside={
           <IconButton
             icon={ScanLine}
             disc="blush"
@@ -43,8 +38,8 @@ export function CodeFields({ form }: { form: CardFormState }): ReactElement {
             label={t('wallet.scan')}
             onPress={() => setScanning(true)}
           />
-        </View>
-      </View>
+        }
+      />
       <Choices
         label={t('wallet.format')}
         options={CODE_FORMATS}

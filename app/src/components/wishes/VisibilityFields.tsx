@@ -46,16 +46,7 @@ export function VisibilityFields({
           onClose={close}
           actions={<Button small title={t('common.done')} onPress={close} />}
         >
-          <ContactPicker
-            chosen={chosen}
-            onPick={({ userId }) =>
-              viewers.onChange(
-                chosen.includes(userId)
-                  ? chosen.filter(id => id !== userId)
-                  : [...chosen, userId],
-              )
-            }
-          />
+          <ContactPicker chosen={chosen} onChange={viewers.onChange} />
         </Sheet>
       )}
     </>

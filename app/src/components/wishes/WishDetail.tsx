@@ -1,13 +1,14 @@
 import { mediaUrl, type Wish } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
 import { toastError } from '../../hooks/prompts';
 import { useIsMine } from '../../hooks/wishes/useIsMine';
 import { openLink } from '../../services/device/links';
 import { Picture } from '../../services/device/Picture';
-import { radius } from '../../theme';
-import { layout } from '../personal/layout';
+import { radius, space } from '../../theme';
+import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { WishActions } from './WishActions';
@@ -16,6 +17,7 @@ import { WishOwner } from './WishOwner';
 
 export function WishDetail({ wish }: { wish: Wish }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const mine = useIsMine(wish);
   const { link, photoId } = wish;
   const audience =
@@ -23,10 +25,7 @@ export function WishDetail({ wish }: { wish: Wish }): ReactElement {
       ? t('wishes.shared')
       : t('wishes.chosen', { count: wish.visibleTo.length });
   return (
-    <ScrollView
-      contentContainerStyle={layout.page}
-      keyboardShouldPersistTaps="handled"
-    >
+    <Column padded>
       {!mine && <WishOwner userId={wish.ownerId} />}
       {photoId !== null && (
         <Picture
@@ -36,8 +35,10 @@ export function WishDetail({ wish }: { wish: Wish }): ReactElement {
           style={styles.photo}
         />
       )}
-      <Text variant="name">{wish.title}</Text>
-      <WishFacts wish={wish} />
+      <View style={styles.heading}>
+        <Text variant="name">{wish.title}</Text>
+        <WishFacts large wish={wish} />
+      </View>
       {wish.note !== null && <Text selectable>{wish.note}</Text>}
       {link !== null && (
         <Touch role="link" onPress={() => openLink(link).catch(toastError)}>
@@ -50,11 +51,17 @@ export function WishDetail({ wish }: { wish: Wish }): ReactElement {
       <Text variant="caption" color="quiet" center>
         {mine ? audience : t('wishes.secret')}
       </Text>
-    </ScrollView>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.card },
+const useStyles = makeStyles(colors => ({
+  photo: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    borderRadius: radius.card,
+    backgroundColor: colors.bubble,
+  },
+  heading: { gap: space.xs },
   link: { textDecorationLine: 'underline' },
-});
+}));

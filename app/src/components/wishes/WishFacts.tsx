@@ -1,8 +1,9 @@
 import type { Wish } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsMine } from '../../hooks/wishes/useIsMine';
+import { space } from '../../theme';
 import { formatPrice } from '../../utils/decimals';
 import { layout } from '../personal/layout';
 import { Tag } from '../ui/Badge';
@@ -24,11 +25,17 @@ function StateTag({ wish }: { wish: Wish }): ReactElement | null {
 }
 
 /** A wish's price and state, on one line. */
-export function WishFacts({ wish }: { wish: Wish }): ReactElement {
+export function WishFacts({
+  wish,
+  large,
+}: {
+  wish: Wish;
+  large?: boolean;
+}): ReactElement {
   return (
-    <View style={layout.flow}>
+    <View style={[layout.flow, styles.facts]}>
       {wish.priceEstimate !== null && (
-        <Text variant="preview" color="quiet">
+        <Text variant={large ? 'action' : 'preview'} color="quiet">
           {formatPrice(wish.priceEstimate, wish.currency)}
         </Text>
       )}
@@ -36,3 +43,5 @@ export function WishFacts({ wish }: { wish: Wish }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ facts: { rowGap: space.xs } });

@@ -1,11 +1,10 @@
 import type { Wish } from '@kith/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useWishForm } from '../../hooks/wishes/useWishForm';
 import { FormPhoto } from '../personal/FormPhoto';
-import { layout } from '../personal/layout';
 import { SaveButton } from '../personal/SaveButton';
+import { FieldPair } from '../ui/FieldPair';
 import { FormField } from '../ui/FormField';
 import { FormScreen } from '../ui/FormScreen';
 import { VisibilityFields } from './VisibilityFields';
@@ -32,13 +31,12 @@ export function WishForm({ wish }: { wish?: Wish }): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <View style={layout.fields}>
+      <FieldPair short="last">
         <FormField
           control={control}
           name="priceEstimate"
           label={t('wishes.price')}
           inputMode="decimal"
-          style={layout.wide}
         />
         <FormField
           control={control}
@@ -47,9 +45,8 @@ export function WishForm({ wish }: { wish?: Wish }): ReactElement {
           placeholder="EUR"
           autoCapitalize="characters"
           autoCorrect={false}
-          style={layout.narrow}
         />
-      </View>
+      </FieldPair>
       <FormPhoto
         control={control}
         shape="tile"

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { layout } from '../personal/layout';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -13,14 +14,15 @@ import { WishPhoto } from './WishPhoto';
 
 export function WishItem({ wish }: { wish: Wish }): ReactElement {
   const navigation = useNavigation();
+  const stacked = useLargeText();
   return (
     <Card style={[layout.item, styles.card]}>
       <Touch
-        style={layout.line}
+        style={stacked ? styles.stack : layout.line}
         onPress={() => navigation.navigate('Wish', { wishId: wish.id })}
       >
         <WishPhoto url={wish.photoUrl} />
-        <View style={layout.grow}>
+        <View style={stacked ? styles.stack : layout.grow}>
           <Text variant="rowTitle" style={layout.title}>
             {wish.title}
           </Text>
@@ -35,4 +37,7 @@ export function WishItem({ wish }: { wish: Wish }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.sm },
+  stack: { gap: space.sm },
+});

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import { Welcome } from '../../components/auth/Welcome';
 import { Button } from '../../components/ui/Button';
 import { ErrorLine, Field } from '../../components/ui/Field';
+import { FieldPair } from '../../components/ui/FieldPair';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { NoticeStrip } from '../../components/ui/NoticeStrip';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
@@ -17,7 +18,6 @@ import {
   selectSessionExpired,
 } from '../../redux/features/session/sessionSelectors';
 import { setServerAddress } from '../../redux/features/session/sessionThunks';
-import { space } from '../../theme';
 import { callingCodeOf, typedPhone } from '../../utils/typedPhone';
 
 // A browser's server is the one that it came from.
@@ -73,14 +73,13 @@ export function SignInScreen(): ReactElement {
           autoCorrect={false}
         />
       )}
-      <View style={styles.phone}>
+      <FieldPair short="first">
         <Field
           label={t('auth.countryCode')}
           value={callingCode}
           onChangeText={setCallingCode}
           inputMode="tel"
           maxLength={5}
-          style={styles.code}
         />
         <Field
           label={t('auth.phone')}
@@ -90,9 +89,8 @@ export function SignInScreen(): ReactElement {
           inputMode="tel"
           autoComplete="tel"
           onSubmitEditing={submit}
-          style={styles.number}
         />
-      </View>
+      </FieldPair>
       <ErrorLine>{errors.none}</ErrorLine>
       <Button
         title={t(
@@ -106,9 +104,3 @@ export function SignInScreen(): ReactElement {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  phone: { flexDirection: 'row', gap: space.md },
-  code: { width: 96 },
-  number: { flex: 1 },
-});

@@ -21,7 +21,7 @@ export function NewChatScreen(): ReactElement {
   return (
     <Screen title={t('chats.newChat')}>
       <ContactPicker
-        onPick={({ userId }) => openDirectChat(userId)}
+        onChange={([userId]) => userId && openDirectChat(userId)}
         header={
           <>
             <DiscRow

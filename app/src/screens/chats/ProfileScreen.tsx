@@ -6,10 +6,10 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { MuteRow } from '../../components/chats/MuteRow';
 import { ProfileHeading } from '../../components/chats/ProfileHeading';
 import { AddNumberSheet } from '../../components/circle/AddNumberSheet';
+import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -64,7 +64,7 @@ function Profile({ userId }: { userId: string }): ReactElement {
     },
   ];
   return (
-    <ScrollView>
+    <Column>
       <ProfileHeading
         name={name}
         avatarUrl={chat?.request ? null : person.avatarUrl}
@@ -76,7 +76,7 @@ function Profile({ userId }: { userId: string }): ReactElement {
         <Row {...block} color={destructive ? 'red' : undefined} />
       )}
       {adding && <AddNumberSheet onClose={() => setAdding(false)} />}
-    </ScrollView>
+    </Column>
   );
 }
 

@@ -12,8 +12,12 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { useContacts } from '../../hooks/circle/useContacts';
+import type { TabProps } from '../../types/routes';
 
-export function CircleScreen(): ReactElement {
+export function CircleScreen({
+  route,
+  navigation: tab,
+}: TabProps<'Circle'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useContacts();
@@ -43,7 +47,12 @@ export function CircleScreen(): ReactElement {
       <Loaded query={query}>
         {contacts =>
           contacts.length > 0 ? (
-            <CircleView contacts={contacts} groups={query.groups} />
+            <CircleView
+              contacts={contacts}
+              groups={query.groups}
+              groupId={route.params?.groupId}
+              onGroup={groupId => tab.setParams({ groupId })}
+            />
           ) : (
             <Empty
               icon={Users}

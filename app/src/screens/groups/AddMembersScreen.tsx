@@ -6,7 +6,6 @@ import { Button } from '../../components/ui/Button';
 import { ErrorLine } from '../../components/ui/Field';
 import { Loaded } from '../../components/ui/Loaded';
 import { useGoBack } from '../../hooks/useGoBack';
-import { errorText } from '../../i18n/errorText';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import type { ScreenProps } from '../../types/routes';
 
@@ -41,7 +40,7 @@ export function AddMembersScreen({
               onChange={choose}
               except={data.members.map(member => member.id)}
             >
-              <ErrorLine>{error ? errorText(error) : null}</ErrorLine>
+              <ErrorLine of={error} />
               <Button
                 title={t('groups.add', { count: chosen.length })}
                 disabled={chosen.length === 0}

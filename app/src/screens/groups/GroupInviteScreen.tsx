@@ -1,11 +1,10 @@
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { ApplicantRow } from '../../components/groups/ApplicantRow';
 import { GroupScreen } from '../../components/groups/GroupScreen';
 import { InviteLink } from '../../components/groups/InviteLink';
-import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
 import { Loaded } from '../../components/ui/Loaded';
 import { SectionLabel } from '../../components/ui/SectionLabel';
@@ -29,7 +28,7 @@ export function GroupInviteScreen({
         <Loaded query={invite}>
           {({ code, applicants }) =>
             code ? (
-              <ScrollView>
+              <Column>
                 {applicants.length > 0 && (
                   <SectionLabel>{t('groups.invite.waiting')}</SectionLabel>
                 )}
@@ -41,19 +40,18 @@ export function GroupInviteScreen({
                   />
                 ))}
                 <InviteLink chat={chat} code={code} />
-              </ScrollView>
+              </Column>
             ) : (
               <Empty
                 icon={Link}
                 title={t('groups.invite.noneTitle')}
                 text={t('groups.invite.explain')}
-              >
-                <Button
-                  title={t('groups.invite.create')}
-                  busy={isLoading}
-                  onPress={() => succeeds(create(call))}
-                />
-              </Empty>
+                action={{
+                  title: t('groups.invite.create'),
+                  busy: isLoading,
+                  onPress: () => succeeds(create(call)),
+                }}
+              />
             )
           }
         </Loaded>

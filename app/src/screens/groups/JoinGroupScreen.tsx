@@ -1,17 +1,18 @@
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
 import { ErrorLine } from '../../components/ui/Field';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useOpenChat } from '../../hooks/chats/useOpenChat';
-import { errorCode, errorText } from '../../i18n/errorText';
+import { errorCode } from '../../i18n/errorText';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
@@ -40,7 +41,7 @@ export function JoinGroupScreen({
       ) : (
         <Loaded query={preview}>
           {({ title, memberCount, state, chatId }) => (
-            <ScrollView contentContainerStyle={styles.page}>
+            <Column padded>
               <Card style={styles.card}>
                 <Avatar name={title} size={96} />
                 <Text variant="tabTitle" center style={styles.text}>
@@ -70,8 +71,8 @@ export function JoinGroupScreen({
                   onPress={() => openChat(chatId)}
                 />
               )}
-              <ErrorLine>{error ? errorText(error) : null}</ErrorLine>
-            </ScrollView>
+              <ErrorLine of={error} />
+            </Column>
           )}
         </Loaded>
       )}
@@ -80,13 +81,6 @@ export function JoinGroupScreen({
 }
 
 const styles = StyleSheet.create({
-  page: {
-    gap: space.lg,
-    padding: space.xxl,
-    width: '100%',
-    maxWidth: 520,
-    alignSelf: 'center',
-  },
   card: {
     alignItems: 'center',
     paddingVertical: 32,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../../components/personal/AddButton';
 import { Screen } from '../../components/ui/Screen';
@@ -7,14 +7,19 @@ import { Segments } from '../../components/ui/Segments';
 import { FriendsWishes } from '../../components/wishes/FriendsWishes';
 import { LostNotice } from '../../components/wishes/LostNotice';
 import { MyWishes } from '../../components/wishes/MyWishes';
+import type { TabProps } from '../../types/routes';
 
 const SEGMENTS = ['mine', 'friends'] as const;
 type Segment = (typeof SEGMENTS)[number];
 
-export function WishesScreen(): ReactElement {
+export function WishesScreen({
+  route,
+  navigation: tab,
+}: TabProps<'Wishes'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [segment, setSegment] = useState<Segment>('mine');
+  const segment = route.params?.of === 'friends' ? 'friends' : 'mine';
+  const setSegment = (of: Segment): void => tab.setParams({ of });
   function add(): void {
     setSegment('mine');
     navigation.navigate('WishForm');

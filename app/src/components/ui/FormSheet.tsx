@@ -1,14 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { confirmDiscard } from '../../hooks/useKeepEdits';
-import { errorText } from '../../i18n/errorText';
-import { Button } from '../ui/Button';
-import { ErrorLine } from '../ui/Field';
-import { Sheet } from '../ui/Sheet';
+import { Button } from './Button';
+import { ErrorLine } from './Field';
+import { Sheet } from './Sheet';
 
 interface Props {
   title: string;
   action: string;
-  attempt: { busy: boolean; error: unknown };
+  attempt?: { busy: boolean; error: unknown };
   /** If so, closing asks first. */
   edited: boolean;
   onSubmit(): void;
@@ -19,7 +18,7 @@ interface Props {
 export function FormSheet({
   title,
   action,
-  attempt: { busy, error },
+  attempt,
   edited,
   onSubmit,
   onClose,
@@ -39,8 +38,8 @@ export function FormSheet({
   return (
     <Sheet title={title} onClose={close} padded>
       {children}
-      <ErrorLine>{error ? errorText(error) : null}</ErrorLine>
-      <Button title={action} busy={busy} onPress={onSubmit} />
+      <ErrorLine of={attempt?.error} />
+      <Button title={action} busy={attempt?.busy} onPress={onSubmit} />
     </Sheet>
   );
 }
