@@ -8,6 +8,7 @@ import { preferences } from './device/preferences';
 import { foreground, online } from './device/presence';
 import { uuid } from './device/random';
 import { recordStore } from './device/recordStore';
+import { clearScratch } from './device/scratch';
 import { serverAccess } from './device/serverAccess';
 import { tabs } from './device/tabs';
 import type { Platform } from './platform';
@@ -36,6 +37,7 @@ export const devicePlatform: Platform = {
   async wipe({ files }) {
     await Promise.allSettled([
       clearPictureCache(),
+      clearScratch(),
       notifier.cancelAll(),
       files && outboxFiles.wipe(),
     ]);

@@ -1,0 +1,4 @@
+import { removeIfPresent, SCRATCH } from './localPaths';
+
+/** Removes downloads, exports and recordings. */
+export const clearScratch = (): Promise<void> => removeIfPresent(SCRATCH);
