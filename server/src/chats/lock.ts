@@ -1,6 +1,7 @@
 import type { Role } from '@kith/protocol';
 import { sql } from 'kysely';
 import { hasBlocked, hasInCircle, type Stance } from '../access/consent';
+import { listQuery } from '../platform/database/listQuery';
 import type { Flag } from '../platform/database/tables/define';
 import { found, Refusal } from '../platform/refusal';
 import type { Work } from '../platform/transaction';
@@ -28,28 +29,34 @@ const IN_CIRCLE = sql<boolean>`(${peer} is not null and ${hasInCircle(me, peer)}
 const BLOCKS = sql<boolean>`(${peer} is not null and ${hasBlocked(me, peer)})`;
 
 /** Locks in id order, so that two batches cannot wait for each other. */
-export async function lockChats(
-  work: Work,
-  ids: string[],
-): Promise<Map<string, LockedChat>> {
-  const rows = await work.db
+export const lockChatRows = listQuery((db, ids) =>
+  db
     .selectFrom('chats')
     .select(['id', 'type', 'last_seq', 'rev'])
     .where('id', 'in', ids)
     .orderBy('id')
-    .forUpdate()
-    .execute();
+    .forUpdate(),
+);
+
+const presentMembers = listQuery((db, chatIds) =>
+  db
+    .selectFrom('members')
+    .select(['chat_id', 'user_id', 'role', 'request', 'listed'])
+    .select([IN_CIRCLE.as('in_circle'), BLOCKS.as('blocks')])
+    .where('chat_id', 'in', chatIds)
+    .where('departure', 'is', null),
+);
+
+export async function lockChats(
+  work: Work,
+  ids: string[],
+): Promise<Map<string, LockedChat>> {
+  const rows = await lockChatRows(work.db, ids);
   const chats = new Map<string, LockedChat>();
   for (const { id, type, last_seq, rev } of rows) {
     chats.set(id, { id, type, last_seq, rev, members: [] });
   }
-  const members = await work.db
-    .selectFrom('members')
-    .select(['chat_id', 'user_id', 'role', 'request', 'listed'])
-    .select([IN_CIRCLE.as('in_circle'), BLOCKS.as('blocks')])
-    .where('chat_id', 'in', ids)
-    .where('departure', 'is', null)
-    .execute();
+  const members = await presentMembers(work.db, ids);
   for (const member of members) chats.get(member.chat_id)?.members.push(member);
   return chats;
 }

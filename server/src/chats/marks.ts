@@ -3,6 +3,7 @@ import { hasBlocked } from '../access/consent';
 import { groupBy } from '../platform/collections';
 import { rowsOf } from '../platform/database/rows';
 import type { Work } from '../platform/transaction';
+import { lockChatRows } from './lock';
 
 /** How far a member says they have read and received. Zero says nothing. */
 export interface Claim {
@@ -91,13 +92,7 @@ export async function settleMarks(
   chatIds: string[],
   claims: Iterable<Claim> = [],
 ): Promise<void> {
-  const chats = await work.db
-    .selectFrom('chats')
-    .select(['id', 'last_seq'])
-    .where('id', 'in', chatIds)
-    .orderBy('id')
-    .forUpdate()
-    .execute();
+  const chats = await lockChatRows(work.db, chatIds);
   const blocksPeer = hasBlocked(
     sql.ref('members.user_id'),
     sql.ref('members.peer_id'),

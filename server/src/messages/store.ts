@@ -4,6 +4,7 @@ import { lockChats, type LockedChat } from '../chats/lock';
 import { updateMembership } from '../chats/membership';
 import { messageViews } from '../chats/messageView';
 import { Timeline } from '../chats/timeline';
+import { listQuery } from '../platform/database/listQuery';
 import { Refusal } from '../platform/refusal';
 import type { Work } from '../platform/transaction';
 import { draftOf } from './draft';
@@ -15,17 +16,17 @@ export interface Send {
   payload: SendMessage;
 }
 
+const sentUnder = listQuery((db, clientIds) =>
+  db.selectFrom('messages').selectAll().where('client_id', 'in', clientIds),
+);
+
 /** What was stored before under these clientIds, by sender and clientId. */
 async function findRepeats(
   work: Work,
   sends: Send[],
 ): Promise<Map<string, Message>> {
   const clientIds = sends.map(send => send.payload.clientId);
-  const rows = await work.db
-    .selectFrom('messages')
-    .selectAll()
-    .where('client_id', 'in', clientIds)
-    .execute();
+  const rows = await sentUnder(work.db, clientIds);
   const messages = await messageViews(work.db, rows);
   return new Map(messages.map(one => [one.senderId + one.clientId, one]));
 }

@@ -33,7 +33,7 @@ class SqliteCompiler extends SqliteQueryCompiler {
     if (!list) return super.visitBinaryOperation(node);
     this.visitNode(node.leftOperand);
     this.append(' in (select value from json_each(');
-    this.appendValue(JSON.stringify(list));
+    this.appendValue(list);
     this.append('))');
   }
 

@@ -37,6 +37,17 @@ test('an upgrade leaves a snapshot, and the older Kith then refuses the data', a
   await expect(migrate(ctx, dataDir)).rejects.toThrow('from a newer Kith');
 });
 
+test('a query from before an upgrade answers the columns of after', async () => {
+  const { ctx, dataDir } = await withAna();
+  const ana = () => ctx.db.selectFrom('users').selectAll().executeTakeFirst();
+  const { display_name, ...rest } = await ana();
+  await migrate(ctx, dataDir, [
+    ...MIGRATIONS,
+    db => sql`alter table users rename display_name to called`.execute(db),
+  ]);
+  expect(await ana()).toEqual({ ...rest, called: display_name });
+});
+
 test('an upgrade that fails halfway changes nothing', async () => {
   const { ctx, dataDir, snapshots } = await withAna();
   const failing = () => Promise.reject(new Error('Halfway'));
