@@ -1,10 +1,17 @@
 import type { Message, MessageAck } from '@kith/protocol';
 import type { Context } from '../platform/context';
+import type { Realtime } from '../platform/realtime';
 import { Refusal, refusalFor } from '../platform/refusal';
 import { transact } from '../platform/transaction';
 import { type Send, storeSends } from './store';
 
 const FAULT_RETRY_SECONDS = 2;
+
+export interface Settled {
+  acks: MessageAck[];
+  /** Held back, so that those of all batches go out in order, whichever thread stored them. */
+  events: Parameters<Realtime['emit']>[];
+}
 
 export function ackOf(send: Send, outcome: Message | Refusal): MessageAck {
   const { clientId } = send.payload;
@@ -19,11 +26,7 @@ export function ackOf(send: Send, outcome: Message | Refusal): MessageAck {
   return { clientId, status: 'retry', retryAfter, error };
 }
 
-/** Commits a batch, and answers an ack for each send, whatever went wrong. */
-export async function settleSends(
-  ctx: Context,
-  sends: Send[],
-): Promise<MessageAck[]> {
+async function commit(ctx: Context, sends: Send[]): Promise<MessageAck[]> {
   try {
     const outcomes = await transact(ctx, work => storeSends(work, sends));
     return outcomes.map((outcome, at) => ackOf(sends[at] as Send, outcome));
@@ -32,10 +35,21 @@ export async function settleSends(
     if (sends.length > 1 && refusal.body.code === 'internal') {
       // One bad message must fail no other.
       const acks = [];
-      for (const send of sends) acks.push(...(await settleSends(ctx, [send])));
+      for (const send of sends) acks.push(...(await commit(ctx, [send])));
       return acks;
     }
     ctx.log.error({ err }, 'Messages could not be stored');
     return sends.map(send => ackOf(send, refusal));
   }
+}
+
+/** Commits a batch, and answers an ack for each send, whatever went wrong. */
+export async function settleSends(
+  ctx: Context,
+  sends: Send[],
+): Promise<Settled> {
+  const events: Settled['events'] = [];
+  const realtime = Object.create(ctx.realtime) as Realtime;
+  realtime.emit = (...event) => void events.push(event);
+  return { acks: await commit({ ...ctx, realtime }, sends), events };
 }
