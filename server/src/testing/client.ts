@@ -84,12 +84,11 @@ export class Client {
     });
   }
 
-  /** Answers whatever came. A success is checked against the route's schema. */
-  async try(name: RouteName, { params, query, body, headers }: Input = {}) {
+  request(name: RouteName, { params, query, body, headers }: Input = {}) {
     const route: Route = routes[name];
     const search = new URLSearchParams(JSON.parse(JSON.stringify(query ?? {})));
     const form = body instanceof FormData;
-    const response = await this.fetch(`${pathOf(route, params)}?${search}`, {
+    return this.fetch(`${pathOf(route, params)}?${search}`, {
       method: route.method,
       headers: {
         ...(!form && { 'content-type': 'application/json' }),
@@ -97,6 +96,12 @@ export class Client {
       },
       body: form ? body : JSON.stringify(body),
     });
+  }
+
+  /** Answers whatever came. A success is checked against the route's schema. */
+  async try(name: RouteName, input?: Input) {
+    const route: Route = routes[name];
+    const response = await this.request(name, input);
     const json = response.headers.get('content-type')?.includes('json');
     const answer: any = await (json ? response.json() : response.arrayBuffer());
     if (response.ok && route.response) v.parse(route.response, answer);
