@@ -1,20 +1,7 @@
-import { type PropsWithChildren, type ReactElement, Suspense } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary } from '../components/shell/ErrorBoundary';
-import { i18n } from '../i18n';
 
-/** Around each screen: a spinner while its code loads, and a way on if it crashes. */
+/** Around each screen: a way on if it crashes. */
 export const screenLayout = ({ children }: PropsWithChildren): ReactElement => (
-  <ErrorBoundary>
-    <Suspense
-      fallback={
-        <ActivityIndicator
-          aria-label={i18n.t('common.loading')}
-          style={StyleSheet.absoluteFill}
-        />
-      }
-    >
-      {children}
-    </Suspense>
-  </ErrorBoundary>
+  <ErrorBoundary>{children}</ErrorBoundary>
 );

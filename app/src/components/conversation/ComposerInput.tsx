@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { useT } from '../../context/LanguageContext';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
@@ -8,7 +8,7 @@ import { textSize } from '../../theme/textSize';
 import { PlainView } from '../ui/plain';
 
 interface Props {
-  ref: Ref<TextInput>;
+  ref: RefObject<TextInput | null>;
   text: string;
   invalid: boolean;
   /** Given only to move the caret. */
@@ -35,6 +35,13 @@ export function ComposerInput({
   const [desktop] = useState(enterSends);
   const [focused, setFocused] = useState(false);
 
+  useEffect(() => {
+    if (!desktop) return undefined;
+    // With autoFocus, the screen's first frame would wait for it.
+    const timer = setTimeout(() => ref.current?.focus());
+    return () => clearTimeout(timer);
+  }, [desktop, ref]);
+
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const { key, shiftKey, isComposing, keyCode } =
       event.nativeEvent as KeyboardEvent;
@@ -60,7 +67,6 @@ export function ComposerInput({
         {...inBrowsers}
         ref={ref}
         multiline
-        autoFocus={desktop}
         aria-label={t('conversation.composer.label')}
         placeholder={t('conversation.composer.label')}
         placeholderTextColor={colors.prompt}

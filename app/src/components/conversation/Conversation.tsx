@@ -27,6 +27,7 @@ import { NotLoaded } from './NotLoaded';
 import { Refusals } from './Refusals';
 import { ThreadFoot } from './ThreadFoot';
 import { ThreadHeader } from './ThreadHeader';
+import { Unsent } from './Unsent';
 
 export function Conversation({
   chat,
@@ -95,7 +96,12 @@ export function Conversation({
               goTo={goTo}
             />
           ) : (
-            <NotLoaded chatId={chat.id} />
+            <>
+              <PlainView style={styles.above}>
+                <NotLoaded chatId={chat.id} />
+              </PlainView>
+              <Unsent chatId={chat.id} />
+            </>
           )}
         </PlainView>
         <Refusals chatId={chat.id} />
@@ -118,5 +124,6 @@ export function Conversation({
 const useStyles = makeStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
   thread: { flex: 1, minHeight: 60, backgroundColor: colors.canvas },
+  above: { flex: 1, overflow: 'hidden' },
   foot: { flexShrink: 1, borderTopWidth: 1, borderColor: colors.line },
 }));

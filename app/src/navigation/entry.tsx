@@ -1,4 +1,6 @@
-import { type ComponentType, createElement, lazy, useState } from 'react';
+import { type ComponentType, createElement, useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { i18n } from '../i18n';
 import type { StackRoutes, TabName } from '../types/routes';
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each screen has its own route
@@ -21,11 +23,27 @@ export function later<Name extends string>(
 ): Entry['component'] {
   let loaded: Screen | undefined;
   const preload = async (): Promise<Screen> => (loaded = (await load())[name]);
-  const Lazy = lazy(async () => ({ default: await preload() }));
+  // Not React's lazy: once Suspense shows a spinner, it keeps it for 300 ms.
   function Later(props: object) {
-    // A lazy component suspends once even when its code is there.
-    const [screen] = useState(() => loaded ?? Lazy);
-    return createElement(screen, props);
+    const [screen, setScreen] = useState(() => loaded);
+    useEffect(() => {
+      if (screen) return;
+      preload().then(
+        ready => setScreen(() => ready),
+        // Thrown while rendering, it reaches the screen's error boundary.
+        error =>
+          setScreen(() => {
+            throw error;
+          }),
+      );
+    }, [screen]);
+    if (screen) return createElement(screen, props);
+    return (
+      <ActivityIndicator
+        aria-label={i18n.t('common.loading')}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   }
   return Object.assign(Later, { preload });
 }
