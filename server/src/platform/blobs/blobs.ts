@@ -28,6 +28,3 @@ export interface Blobs {
   keys(): AsyncIterable<string>;
   close(): Promise<void>;
 }
-
-/** Few large reads and writes cost far less than many of Node's small default. */
-export const IO_BYTES = 512 * 1024;

@@ -1,8 +1,10 @@
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { type Blobs, IO_BYTES } from './blobs';
+import type { Blobs } from './blobs';
 
 const SCRATCH = 'incoming';
+/** Few large reads cost far less than many of Node's small default. */
+const READ_BYTES = 512 * 1024;
 
 async function sync(path: string): Promise<void> {
   const handle = await open(path, 'r');
@@ -34,7 +36,8 @@ export function folderBlobs(root: string): Blobs {
     async read(key, range) {
       const handle = await open(pathOf(key)).catch(unlessMissing);
       return (
-        handle?.createReadStream({ ...range, highWaterMark: IO_BYTES }) ?? null
+        handle?.createReadStream({ ...range, highWaterMark: READ_BYTES }) ??
+        null
       );
     },
     pathOf,

@@ -3,8 +3,11 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { type Blobs, IO_BYTES } from './blobs';
+import type { Blobs } from './blobs';
 import { withPacedFile } from './pacing';
+
+/** Enough that a socket is still read while the last write is under way. */
+const WRITE_BUFFER_BYTES = 2 * 1024 * 1024;
 
 /** Lends a folder of its own to a job, and clears it away however the job ends. */
 export async function withScratch<T>(
@@ -25,7 +28,7 @@ export async function writeTo(
   file: string,
   source: AsyncIterable<Uint8Array>,
 ): Promise<number> {
-  const target = createWriteStream(file, { highWaterMark: IO_BYTES });
+  const target = createWriteStream(file, { highWaterMark: WRITE_BUFFER_BYTES });
   await pipeline(source, target);
   return target.bytesWritten;
 }
