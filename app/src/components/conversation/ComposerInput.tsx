@@ -1,4 +1,10 @@
-import { type ReactElement, type RefObject, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useT } from '../../context/LanguageContext';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
@@ -35,6 +41,11 @@ export function ComposerInput({
   const [desktop] = useState(enterSends);
   const [focused, setFocused] = useState(false);
 
+  // Each new object would move the caret again.
+  const selection = useMemo(
+    () => (caret === undefined ? undefined : { start: caret, end: caret }),
+    [caret],
+  );
   useEffect(() => {
     if (!desktop) return undefined;
     // With autoFocus, the screen's first frame would wait for it.
@@ -71,9 +82,7 @@ export function ComposerInput({
         placeholder={t('conversation.composer.label')}
         placeholderTextColor={colors.prompt}
         value={text}
-        selection={
-          caret === undefined ? undefined : { start: caret, end: caret }
-        }
+        selection={selection}
         onChangeText={onText}
         onSelectionChange={event => onCaret(event.nativeEvent.selection.end)}
         onKeyPress={desktop ? onKeyPress : undefined}

@@ -1,10 +1,7 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { type ReactElement, useEffect } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { ChatGone } from '../../components/chats/ChatGone';
 import { Conversation } from '../../components/conversation/Conversation';
 import { NotLoaded } from '../../components/conversation/NotLoaded';
-import { Empty } from '../../components/ui/Empty';
 import { Screen } from '../../components/ui/Screen';
 import { useChat } from '../../hooks/chats/useChat';
 import { useIsGone } from '../../hooks/conversation/useIsGone';
@@ -16,9 +13,7 @@ import type { ScreenProps } from '../../types/routes';
 export function ConversationScreen({
   route,
 }: ScreenProps<'Conversation'>): ReactElement {
-  const t = useT();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const { chatId, seq } = route.params;
   const chat = useChat(chatId);
   const gone = useIsGone(chatId);
@@ -32,19 +27,7 @@ export function ConversationScreen({
   }
   return (
     <Screen title="">
-      {gone ? (
-        <Empty
-          icon={MessageCircleOff}
-          title={t('chats.goneTitle')}
-          text={t('chats.goneText')}
-          action={{
-            title: t('chats.toChats'),
-            onPress: () => navigation.dispatch(StackActions.popTo('Tabs')),
-          }}
-        />
-      ) : (
-        <NotLoaded chatId={chatId} />
-      )}
+      {gone ? <ChatGone /> : <NotLoaded chatId={chatId} />}
     </Screen>
   );
 }
