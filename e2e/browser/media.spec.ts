@@ -305,6 +305,8 @@ test('a chat lists its media, files and links as they stand', async ({
   await page.getByRole('radio', { name: 'Files' }).click();
   expect(`${(await downloadedBy(page, /^list.txt/)).bytes}`).toBe('eggs');
   await page.getByRole('radio', { name: 'Links' }).click();
+  await expect(page).toHaveURL(/kind=links/);
+  await page.reload();
   await expect(page.getByRole('link')).toContainText('https://example.com/map');
   await expectAccessible(page);
 });

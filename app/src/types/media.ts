@@ -1,1 +1,1 @@
-export type MediaRoutes = { SharedMedia: { chatId: string } };
+export type MediaRoutes = { SharedMedia: { chatId: string; kind?: string } };

@@ -1,21 +1,22 @@
-import { type ReactElement, useState } from 'react';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SharedList } from '../../components/media/SharedList';
 import { Chip } from '../../components/ui/Chip';
 import { Screen } from '../../components/ui/Screen';
-import {
-  SHARED_KINDS,
-  type SharedKind,
-} from '../../redux/features/media/sharedApi';
+import { SHARED_KINDS } from '../../redux/features/media/sharedApi';
 import { space } from '../../theme';
+import type { MediaRoutes } from '../../types/media';
 import type { ScreenProps } from '../../types/routes';
 
 export function SharedMediaScreen({
   route,
 }: ScreenProps<'SharedMedia'>): ReactElement {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<SharedKind>('media');
+  const navigation =
+    useNavigation<NavigationProp<MediaRoutes, 'SharedMedia'>>();
+  const kind = SHARED_KINDS.find(one => one === route.params.kind) ?? 'media';
   const title = t('chats.sharedMedia');
   return (
     <Screen title={title}>
@@ -25,7 +26,7 @@ export function SharedMediaScreen({
             key={one}
             title={t(`media.shared.${one}`)}
             active={one === kind}
-            onPress={() => setKind(one)}
+            onPress={() => navigation.setParams({ kind: one })}
           />
         ))}
       </View>

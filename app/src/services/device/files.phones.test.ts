@@ -13,6 +13,7 @@ import { Platform } from 'react-native';
 import { cachedDownload } from './cachedDownload';
 import { downloads } from './downloads';
 import { outboxFiles } from './outboxFiles';
+import { clearScratch } from './scratch';
 import { serverAccess } from './serverAccess';
 
 const MB = 1024 * 1024;
@@ -38,7 +39,7 @@ beforeEach(() => {
   serverAccess.set({ address: 'https://kith.example', accessToken: 'secret' });
   serverAnswers(200, 'bytes');
 });
-afterEach(() => outboxFiles.wipe());
+afterEach(() => Promise.all([outboxFiles.wipe(), clearScratch()]));
 
 test('a kept file is a copy, out of backups, under a key that is no path', async () => {
   const key = await outboxFiles.keep(picked('Año 100% #1.mp4', 'first'));

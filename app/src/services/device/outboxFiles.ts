@@ -6,13 +6,7 @@ import {
   stat,
 } from '@dr.pogodin/react-native-fs';
 import type { Upload, UploadOptions } from 'tus-js-client';
-import {
-  extensionOf,
-  pathOf,
-  removeIfPresent,
-  SCRATCH,
-  uriOf,
-} from './localPaths';
+import { extensionOf, pathOf, removeIfPresent, uriOf } from './localPaths';
 import type { PickedFile } from './pickedFile';
 import { uuid } from './random';
 
@@ -78,8 +72,5 @@ export const outboxFiles = {
 
   remove: (key: string): Promise<void> => removeIfPresent(pathFor(key)),
 
-  /** For signing out: it takes downloads and recordings too. */
-  async wipe(): Promise<void> {
-    await Promise.all([FOLDER, SCRATCH].map(removeIfPresent));
-  },
+  wipe: (): Promise<void> => removeIfPresent(FOLDER),
 };

@@ -6,8 +6,8 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
-import { outboxFiles } from './outboxFiles';
 import { releasePicked } from './pickers';
+import { clearScratch } from './scratch';
 import { videoPoster } from './videoPoster';
 
 const android = Platform.OS === 'android';
@@ -36,7 +36,7 @@ test('a poster has its size on disk, and goes at sign-out', async () => {
   );
   expect(poster).toMatchObject({ mime: 'image/jpeg', size: 5 });
   expect([isThere(made), isThere(poster)]).toEqual([false, true]);
-  await outboxFiles.wipe();
+  await clearScratch();
   expect(isThere(poster)).toBe(false);
 });
 

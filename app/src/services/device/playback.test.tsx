@@ -8,7 +8,6 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { createSound } from 'react-native-nitro-sound';
-import { outboxFiles } from './outboxFiles';
 import { Picture } from './Picture';
 import { serverAccess } from './serverAccess';
 import { VideoPlayer } from './VideoPlayer';
@@ -16,8 +15,6 @@ import { playVoice } from './voicePlayer';
 
 const signInWith = accessToken =>
   act(() => serverAccess.set({ address: 'https://kith.example', accessToken }));
-
-afterAll(() => outboxFiles.wipe());
 
 test('a picture holds still as tokens rotate, and retries with the next after a failure', () => {
   const image = () => screen.UNSAFE_getByType('FastImage');
