@@ -139,6 +139,26 @@ test('a retried creation makes one group', async () => {
   expect(await ana.chats()).toHaveLength(1);
 });
 
+test('a second try at a new group takes its changes, until something has happened there', async () => {
+  const [ana, ben, cy] = await server.family('Ana', 'Ben', 'Cy');
+  const clientId = crypto.randomUUID();
+  const create = (title, { id }) =>
+    ana.call('createChat', {
+      body: { type: 'group', title, memberIds: [id], clientId },
+    });
+  const group = await create('Trp', ben);
+  expect((await create('Trp', ben)).lastSeq).toBe(group.lastSeq);
+  const amended = { id: group.id, title: 'Trip', memberCount: 2 };
+  expect(await create('Trip', cy)).toMatchObject(amended);
+  expect(await ben.chats()).toEqual([]);
+
+  expect(await create('Trp', ben)).toMatchObject(amended);
+  expect(await members(cy, group)).toMatchObject([
+    { id: ana.id },
+    { id: cy.id },
+  ]);
+});
+
 test('pin and mute are for oneself', async () => {
   const [ana, ben] = await server.family('Ana', 'Ben');
   const group = await ana.group('Trip', [ben]);

@@ -9,7 +9,8 @@ import { found, Refusal } from '../platform/refusal';
 import { isoTime } from '../platform/time';
 import { lockKey, type Work } from '../platform/transaction';
 import { addFromCircle, admit } from './arrival';
-import { lockAsAdmin, lockChat, memberOf } from './lock';
+import { removeMember } from './departure';
+import { lockAsAdmin, lockChat, type LockedChat, memberOf } from './lock';
 import { postNotice } from './notices';
 
 interface NewGroup {
@@ -17,6 +18,24 @@ interface NewGroup {
   memberIds: string[];
   photoId?: string | null;
   clientId?: string;
+}
+
+/** Its maker may have changed the form before trying again. That holds until anything else happens there. */
+async function amendNewGroup(
+  work: Work,
+  made: { id: string; photo_id: string | null },
+  userId: string,
+  { title, memberIds, photoId = null }: NewGroup,
+): Promise<void> {
+  const { id, last_seq, members } = await lockChat(work, made.id);
+  if (last_seq > 1) return;
+  for (const { user_id } of members) {
+    if (user_id === userId || memberIds.includes(user_id)) continue;
+    await removeMember(work, id, userId, user_id);
+  }
+  const photo = photoId === made.photo_id ? undefined : photoId;
+  await updateGroup(work, id, userId, { title, photoId: photo });
+  await addAndTell(work, await lockChat(work, id), userId, memberIds);
 }
 
 export async function createGroup(
@@ -28,10 +47,13 @@ export async function createGroup(
   await lockKey(work, unique_key);
   const repeat = await work.db
     .selectFrom('chats')
-    .select('id')
+    .select(['id', 'photo_id'])
     .where('unique_key', '=', unique_key)
     .executeTakeFirst();
-  if (repeat) return repeat.id;
+  if (repeat) {
+    await amendNewGroup(work, repeat, userId, { title, memberIds, photoId });
+    return repeat.id;
+  }
 
   await requireOwnPhoto(work.db, userId, photoId);
   await spend(work, { limit: 'newGroups', key: userId });
@@ -56,6 +78,19 @@ export async function createGroup(
   return id;
 }
 
+/** Answers whether anyone was added. */
+async function addAndTell(
+  work: Work,
+  chat: LockedChat,
+  adminId: string,
+  wanted: string[],
+): Promise<boolean> {
+  const userIds = await addFromCircle(work, chat, adminId, wanted);
+  if (userIds.length === 0) return false;
+  await postNotice(work, chat.id, adminId, { kind: 'added', userIds });
+  return true;
+}
+
 export async function addMembers(
   work: Work,
   chatId: string,
@@ -63,10 +98,8 @@ export async function addMembers(
   wanted: string[],
 ): Promise<void> {
   const chat = await lockAsAdmin(work, chatId, adminId);
-  const userIds = await addFromCircle(work, chat, adminId, wanted);
-  if (userIds.length > 0) {
-    await postNotice(work, chatId, adminId, { kind: 'added', userIds });
-  } else if (wanted.some(id => !memberOf(chat, id))) {
+  const added = await addAndTell(work, chat, adminId, wanted);
+  if (!added && wanted.some(id => !memberOf(chat, id))) {
     throw new Refusal('cannot_add');
   }
 }
