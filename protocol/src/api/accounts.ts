@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ById, freeText, Id, idList, nameText, Timestamp } from '../fields';
 import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
+import { TimeZone } from '../rules/calendar';
 import { normaliseDigits, normalisePhone } from '../rules/phone';
 
 export const DELETED_ACCOUNT = 'Deleted account';
@@ -134,6 +135,10 @@ export const accountRoutes = {
     path: '/me/export',
     summary: "Download all of the user's data as a zip",
     auth: 'download',
+    query: v.object({
+      language: v.optional(v.picklist(['en', 'es']), 'en'),
+      timeZone: v.optional(TimeZone, 'UTC'),
+    }),
   },
   listSessions: {
     method: 'GET',

@@ -7,6 +7,7 @@ import { transact } from '../platform/transaction';
 import { deleteAccount } from './deletion';
 import { zipOf } from './export/archive';
 import { exportEntries } from './export/entries';
+import { wordingFor } from './export/wording';
 import { purge } from './purge';
 
 export function registerLifecycle({ ctx, handle }: Api): void {
@@ -15,12 +16,12 @@ export function registerLifecycle({ ctx, handle }: Api): void {
     clearCookies(reply);
   });
 
-  handle(routes.exportMe, async ({ userId, reply }) => {
+  handle(routes.exportMe, async ({ userId, query, reply }) => {
     await transact(ctx, work => spend(work, { limit: 'exports', key: userId }));
     const name = `kith-${isoTime(ctx.now()).slice(0, 10)}.zip`;
     reply.type('application/zip');
     reply.header('content-disposition', `attachment; filename="${name}"`);
-    return zipOf(exportEntries(ctx, userId));
+    return zipOf(exportEntries(ctx, userId, wordingFor(query)));
   });
 
   // At start too, for a server that never stays up for an hour.

@@ -9,7 +9,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import { goalsApi } from '../../redux/features/goals/goalsApi';
 import { decimalMark, editableDecimal } from '../../utils/decimals';
-import { deviceTimeZone, suggestedDeadline } from '../../utils/goals/deadlines';
+import { suggestedDeadline } from '../../utils/goals/deadlines';
+import { deviceTimeZone } from '../../utils/timeZone';
 import { type Saving, useSaveAndLeave } from '../personal/useSave';
 
 type Typed = v.InferInput<ReturnType<typeof goalSchema>>;

@@ -2,9 +2,6 @@ import moment from 'moment';
 
 const DAY = 'YYYY-MM-DD';
 
-export const deviceTimeZone = (): string =>
-  new Intl.DateTimeFormat().resolvedOptions().timeZone;
-
 export const localToday = (): string => moment().format(DAY);
 
 export const suggestedDeadline = (): string =>

@@ -1,29 +1,12 @@
-import {
-  type Attachment,
-  DELETED_ACCOUNT,
-  type Message,
-  type Notice,
-} from '@kith/protocol';
+import type { Attachment, Message } from '@kith/protocol';
 import { safeName } from './archive';
 import { href, type Html, paragraph, tags, time } from './html';
+import type { Wording } from './wording';
 
 export type NameOf = (userId: string) => string;
 
 export const mediaPath = ({ id, fileName }: Attachment): string =>
   `media/${id}-${safeName(fileName)}`;
-
-const NOTICES: Record<Notice['kind'], string> = {
-  created: 'created the group',
-  renamed: 'renamed the group to',
-  photoChanged: 'changed the photo',
-  added: 'added',
-  joined: 'joined',
-  removed: 'removed',
-  left: 'left',
-  promoted: 'made an admin of',
-  demoted: 'took the admin role from',
-  succeeded: 'became an admin',
-};
 
 function attachmentHtml(attachment: Attachment): Html {
   const { kind, fileName } = attachment;
@@ -40,23 +23,25 @@ export function messageHtml(
   message: Message,
   viewerId: string,
   nameOf: NameOf,
+  words: Wording,
 ): Html {
   const { id, notice, deleted, quotedMessageId } = message;
   const sender = tags`<bdi>${nameOf(message.senderId)}</bdi>`;
   if (notice) {
     const object = notice.title ?? notice.userIds?.map(nameOf).join(', ');
-    return tags`<p class="notice">${sender} ${NOTICES[notice.kind]} <bdi>${object}</bdi></p>\n`;
+    return tags`<p class="notice">${sender} ${words[notice.kind]} <bdi>${object}</bdi></p>\n`;
   }
   const remarks = [
-    message.forwarded && 'forwarded',
-    message.editedAt && 'edited',
-    message.wishId && 'hinted at a wish',
+    message.forwarded && words.forwarded,
+    message.editedAt && words.edited,
+    message.wishId && words.hint,
     ...message.reactions.map(one => `${one.emoji} ${nameOf(one.userId)}`),
   ].filter(Boolean);
-  const gone = deleted === 'account' ? DELETED_ACCOUNT : 'Message deleted';
+  const gone =
+    deleted === 'account' ? words.deletedAccount : words.deletedMessage;
   return tags`<article id="${id}" class="${message.senderId === viewerId && 'mine'}">
-<b>${sender}</b> <small>${time(message.createdAt)}</small>
-${quotedMessageId && tags`<small><a href="#${quotedMessageId}">in reply</a></small>`}
+<b>${sender}</b> <small>${time(message.createdAt, words)}</small>
+${quotedMessageId && tags`<small><a href="#${quotedMessageId}">${words.reply}</a></small>`}
 ${message.attachments.map(attachmentHtml)}
 ${paragraph(deleted ? tags`<i>${gone}</i>` : message.text)}
 <small>${remarks.join(' · ')}</small>

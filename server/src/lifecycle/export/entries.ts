@@ -1,7 +1,6 @@
 import {
   type Attachment,
   type Chat,
-  DELETED_ACCOUNT,
   LIMITS,
   type Message,
 } from '@kith/protocol';
@@ -25,6 +24,7 @@ import { type Entry, safeName } from './archive';
 import { mediaPath, messageHtml } from './chatPage';
 import { pageStart } from './html';
 import { indexPage } from './indexPage';
+import type { Wording } from './wording';
 
 const textEntry = (
   path: string,
@@ -65,6 +65,7 @@ async function* chatEntries(
   userId: string,
   { chat, title, stem }: { chat: Chat; title: string; stem: string },
   files: Map<string, Attachment>,
+  words: Wording,
 ): AsyncGenerator<Entry> {
   const members = await db
     .selectFrom('members')
@@ -74,7 +75,9 @@ async function* chatEntries(
     .execute();
   const people = members.map(personView);
   const names = new Map(people.map(one => [one.id, one.displayName ?? '']));
-  for (const one of people) if (one.deleted) names.set(one.id, DELETED_ACCOUNT);
+  for (const one of people) {
+    if (one.deleted) names.set(one.id, words.deletedAccount);
+  }
 
   async function* json(): AsyncGenerator<string> {
     const head = { id: chat.id, type: chat.type, title, people };
@@ -94,10 +97,12 @@ async function* chatEntries(
     yield '\n]}\n';
   }
   async function* html(): AsyncGenerator<string> {
-    yield pageStart(title).markup;
+    yield pageStart(title, words).markup;
     const nameOf = (id: string): string => names.get(id) ?? '';
     for await (const page of messagesOf(db, userId, chat)) {
-      yield page.map(one => messageHtml(one, userId, nameOf).markup).join('');
+      yield page
+        .map(one => messageHtml(one, userId, nameOf, words).markup)
+        .join('');
     }
   }
   yield textEntry(`${stem}.json`, json());
@@ -127,6 +132,7 @@ async function ownPhotos(
 export async function* exportEntries(
   ctx: Context,
   userId: string,
+  words: Wording,
 ): AsyncGenerator<Entry> {
   const { db } = ctx;
   const user = await loadUser(db, userId);
@@ -138,14 +144,16 @@ export async function* exportEntries(
   const cards = await listCards(db, userId);
   const photos = await ownPhotos(db, userId, [...wishes, ...cards]);
   const chats = (await chatViews(db, userId)).map((chat, index) => {
-    const title = chat.title ?? 'Chat';
+    const title = chat.peer?.deleted
+      ? words.deletedAccount
+      : (chat.title ?? 'Chat');
     const stem = `chats/${index + 1}-${safeName(title)}`;
     return { chat, title, stem, path: `${stem}.html` };
   });
 
   const paths = new Map(photos.map(one => [one.id, mediaPath(one)]));
   const lists = { chats, contacts, blocked, wishes, goals, cards };
-  const index = indexPage({ user, photos: paths, ...lists });
+  const index = indexPage({ user, photos: paths, ...lists }, words);
   yield textEntry('index.html', index.markup);
   yield jsonEntry('account.json', user);
   yield jsonEntry('contacts.json', { contacts, groups, blocked });
@@ -154,7 +162,7 @@ export async function* exportEntries(
   yield jsonEntry('cards.json', { cards });
 
   const files = new Map(photos.map(one => [one.id, one]));
-  for (const chat of chats) yield* chatEntries(db, userId, chat, files);
+  for (const chat of chats) yield* chatEntries(db, userId, chat, files, words);
   for (const file of files.values()) {
     const bytes = await ctx.blobs.read(file.id);
     // Its message may have been deleted since.

@@ -13,8 +13,10 @@ import { safeName, zipOf } from './archive';
 
 const server = useServer();
 
-async function exportOf(person): Promise<Record<string, string>> {
-  const zip = unzipSync(new Uint8Array(await person.call('exportMe')));
+async function exportOf(person, query = {}): Promise<Record<string, string>> {
+  const zip = unzipSync(
+    new Uint8Array(await person.call('exportMe', { query })),
+  );
   return Object.fromEntries(
     Object.entries(zip).map(([path, bytes]) => [path, strFromU8(bytes)]),
   );
@@ -58,6 +60,18 @@ test("it holds all that is the user's, and every link in it leads somewhere", as
     );
   expect(links.length).toBeGreaterThan(6);
   expect(Object.keys(files)).toEqual(expect.arrayContaining(links));
+});
+
+test("its pages are in the reader's language and time zone", async () => {
+  const [ana, ben] = await server.family('Ana', 'Ben');
+  const { createdAt } = await ana.say(await ana.group('Casa', [ben]), 'Hola');
+  const timeZone = 'Asia/Kathmandu';
+  const files = await exportOf(ana, { language: 'es', timeZone });
+  expect(files['index.html']).toMatch(/lang="es".*Tus datos de Kith/s);
+  const page = files['chats/1-Casa.html'];
+  expect(page).toContain('creó el grupo');
+  const there = new Date(Date.parse(createdAt) + 345 * 60_000);
+  expect(page).toContain(`${there.toISOString().slice(13, 16)}</time>`);
 });
 
 test('it never tells who reserved a wish', async () => {

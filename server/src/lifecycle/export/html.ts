@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import type { Wording } from './wording';
 
 /** Markup that is safe to put in a page. */
 export class Html {
@@ -29,8 +30,11 @@ const STYLE = new Html(`
 `);
 
 /** The start of a page that runs no script. Its body follows, and needs no closing. */
-export const pageStart = (title: string): Html => tags`<!doctype html>
-<html lang="en">
+export const pageStart = (
+  title: string,
+  { language }: Wording,
+): Html => tags`<!doctype html>
+<html lang="${language}">
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="script-src 'none'">
 <meta name="viewport" content="width=device-width">
@@ -42,8 +46,8 @@ export const pageStart = (title: string): Html => tags`<!doctype html>
 export const paragraph = (text: Part): Html =>
   tags`${text && tags`<p dir="auto">${text}</p>`}`;
 
-export const time = (iso: string): Html =>
-  tags`<time datetime="${iso}">${iso.slice(0, 16).replace('T', ' ')} UTC</time>`;
+export const time = (iso: string, { timeOf }: Wording): Html =>
+  tags`<time datetime="${iso}">${timeOf(iso)}</time>`;
 
 export const href = (path: string): string =>
   path.split('/').map(encodeURIComponent).join('/');

@@ -7,6 +7,7 @@ import type {
   Wish,
 } from '@kith/protocol';
 import { href, type Html, pageStart, paragraph, tags, time } from './html';
+import type { Wording } from './wording';
 
 interface Contents {
   user: User;
@@ -26,26 +27,30 @@ const joined = (...facts: (string | null | false)[]): Html =>
 const item = (title: string | null, ...rest: Html[]): Html =>
   tags`<article><b dir="auto">${title}</b>${rest}</article>\n`;
 
-const section = (title: string, items: Html[]): Html =>
-  tags`<h2>${title}</h2>\n${items.length > 0 ? items : paragraph('None')}`;
-
-const goalHtml = (goal: GoalHistory): Html =>
+const goalHtml = (goal: GoalHistory, words: Wording): Html =>
   item(
     goal.title,
     joined(
-      `${goal.current} of ${goal.target} ${goal.unit}`,
-      `by ${goal.deadline}`,
-      goal.state,
+      `${goal.current} ${words.of} ${goal.target} ${goal.unit}`,
+      `${words.by} ${goal.deadline}`,
+      words[goal.state],
     ),
     ...goal.steps.map(step =>
       paragraph(`${step.done ? '☑' : '☐'} ${step.title}`),
     ),
     ...goal.entries.map(({ createdAt, amount, note }) =>
-      paragraph(tags`${time(createdAt)}: ${amount} ${goal.unit} ${note}`),
+      paragraph(
+        tags`${time(createdAt, words)}: ${amount} ${goal.unit} ${note}`,
+      ),
     ),
   );
 
-export function indexPage({ user, photos, ...lists }: Contents): Html {
+export function indexPage(
+  { user, photos, ...lists }: Contents,
+  words: Wording,
+): Html {
+  const section = (title: string, items: Html[]): Html =>
+    tags`<h2>${title}</h2>\n${items.length > 0 ? items : paragraph(words.none)}`;
   const photo = (id: string | null): Html => {
     const path = photos.get(id);
     return tags`${path && tags`<img src="${href(path)}" alt="">`}`;
@@ -56,32 +61,33 @@ export function indexPage({ user, photos, ...lists }: Contents): Html {
   const contacts = lists.contacts.map(one =>
     item(
       one.localName ?? one.displayName,
-      joined(one.phone, one.archived && 'archived'),
+      joined(one.phone, one.archived && words.archived),
     ),
   );
   const wishes = lists.wishes.map(one =>
     item(
       one.title,
       photo(one.photoId),
-      joined(one.priceEstimate, one.currency, one.link, one.state),
+      joined(one.priceEstimate, one.currency, one.link, words[one.state]),
       paragraph(one.note),
     ),
   );
+  const goals = lists.goals.map(goal => goalHtml(goal, words));
   const cards = lists.cards.map(one =>
     item(
       one.name,
       photo(one.photoId),
-      joined(one.issuer, one.type, one.last4, one.code),
+      joined(one.issuer, words[one.type], one.last4, one.code),
     ),
   );
   const blocked = lists.blocked.map(one => paragraph(one.displayName));
-  return tags`${pageStart('Your Kith data')}
+  return tags`${pageStart(words.title, words)}
 ${joined(user.displayName, user.phone)}
-<p>The JSON files beside these pages hold every field.</p>
-${section('Chats', chats)}
-${section('Wishes', wishes)}
-${section('Goals', lists.goals.map(goalHtml))}
-${section('Circle', contacts)}
-${section('Blocked', blocked)}
-${section('Wallet', cards)}`;
+<p>${words.lead}</p>
+${section(words.chats, chats)}
+${section(words.wishes, wishes)}
+${section(words.goals, goals)}
+${section(words.circle, contacts)}
+${section(words.blocked, blocked)}
+${section(words.wallet, cards)}`;
 }

@@ -1,5 +1,7 @@
 import { routes } from '@kith/protocol';
+import { i18n } from '../../../i18n';
 import { downloads } from '../../../services/device/downloads';
+import { deviceTimeZone } from '../../../utils/timeZone';
 import type { AppThunk } from '../../thunk';
 
 export const exportData =
@@ -7,8 +9,12 @@ export const exportData =
   async (_dispatch, _getState, { http }) => {
     // A browser reports no failure of a download, so first see that the server answers.
     await http.call(routes.getMe);
+    const query = new URLSearchParams({
+      language: i18n.language,
+      timeZone: deviceTimeZone(),
+    });
     await downloads.save({
-      path: routes.exportMe.path,
+      path: `${routes.exportMe.path}?${query}`,
       name: 'kith-export.zip',
       mime: 'application/zip',
       changes: true,

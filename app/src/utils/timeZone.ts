@@ -1,0 +1,2 @@
+export const deviceTimeZone = (): string =>
+  new Intl.DateTimeFormat().resolvedOptions().timeZone;

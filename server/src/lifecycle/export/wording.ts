@@ -1,0 +1,116 @@
+import {
+  DELETED_ACCOUNT,
+  type RouteRequest,
+  type routes,
+} from '@kith/protocol';
+
+const en = {
+  title: 'Your Kith data',
+  lead: 'The JSON files beside these pages hold every field.',
+  chats: 'Chats',
+  wishes: 'Wishes',
+  goals: 'Goals',
+  circle: 'Circle',
+  blocked: 'Blocked',
+  wallet: 'Wallet',
+  none: 'None',
+  of: 'of',
+  by: 'by',
+  archived: 'archived',
+
+  open: 'open',
+  reserved: 'reserved',
+  fulfilled: 'fulfilled',
+  active: 'active',
+  completed: 'completed',
+  overdue: 'overdue',
+  abandoned: 'abandoned',
+  bank: 'bank',
+  loyalty: 'loyalty',
+  discount: 'discount',
+  other: 'other',
+
+  forwarded: 'forwarded',
+  edited: 'edited',
+  hint: 'hinted at a wish',
+  reply: 'in reply',
+  deletedMessage: 'Message deleted',
+  deletedAccount: DELETED_ACCOUNT,
+
+  created: 'created the group',
+  renamed: 'renamed the group to',
+  photoChanged: 'changed the photo',
+  added: 'added',
+  joined: 'joined',
+  removed: 'removed',
+  left: 'left',
+  promoted: 'made an admin of',
+  demoted: 'took the admin role from',
+  succeeded: 'became an admin',
+};
+
+type Words = Record<keyof typeof en, string>;
+
+const es: Words = {
+  title: 'Tus datos de Kith',
+  lead: 'Los archivos JSON junto a estas páginas contienen todos los campos.',
+  chats: 'Chats',
+  wishes: 'Deseos',
+  goals: 'Metas',
+  circle: 'Círculo',
+  blocked: 'Bloqueados',
+  wallet: 'Cartera',
+  none: 'Nada',
+  of: 'de',
+  by: 'para el',
+  archived: 'archivado',
+
+  open: 'disponible',
+  reserved: 'reservado',
+  fulfilled: 'cumplido',
+  active: 'activa',
+  completed: 'completada',
+  overdue: 'vencida',
+  abandoned: 'abandonada',
+  bank: 'bancaria',
+  loyalty: 'fidelidad',
+  discount: 'descuento',
+  other: 'otra',
+
+  forwarded: 'reenviado',
+  edited: 'editado',
+  hint: 'insinuó un deseo',
+  reply: 'en respuesta',
+  deletedMessage: 'Mensaje eliminado',
+  deletedAccount: 'Cuenta eliminada',
+
+  created: 'creó el grupo',
+  renamed: 'cambió el nombre del grupo a',
+  photoChanged: 'cambió la foto',
+  added: 'añadió a',
+  joined: 'se unió',
+  removed: 'quitó a',
+  left: 'salió',
+  promoted: 'nombró admin a',
+  demoted: 'quitó el rol de admin a',
+  succeeded: 'ahora es admin',
+};
+
+/** The pages' texts and times, for the person who will read them. */
+export interface Wording extends Words {
+  language: string;
+  timeOf(iso: string): string;
+}
+
+export function wordingFor({
+  language,
+  timeZone,
+}: RouteRequest<typeof routes.exportMe>['query']): Wording {
+  const times = new Intl.DateTimeFormat(language, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone,
+  });
+  const timeOf = (iso: string): string => times.format(new Date(iso));
+  return { ...{ en, es }[language], language, timeOf };
+}
