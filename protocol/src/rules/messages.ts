@@ -42,7 +42,7 @@ export const chatStamp = (
 export const lastActiveAt = (chat: Chat): string =>
   chat.lastMessage?.createdAt ?? chat.createdAt;
 
-export const isMuted = (chat: Chat, now: number): boolean =>
+export const isMuted = (chat: Pick<Chat, 'mutedUntil'>, now: number): boolean =>
   chat.mutedUntil !== null && Date.parse(chat.mutedUntil) > now;
 
 /** Why this text cannot be a message. A caption or a wish's text may be blank. */

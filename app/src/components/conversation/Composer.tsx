@@ -132,13 +132,20 @@ export const Composer = memo(function Composer({
         </View>
       )}
       <PlainView style={styles.row}>
-        <ComposerTools
-          {...place}
-          hidden={folded || edited !== null || recording}
-          readCaption={readCaption}
-          onAttached={onAttached}
-          onWishSent={dropQuote}
-        />
+        {/* Hidden, they still take what is pasted or dropped. */}
+        <PlainView
+          style={[
+            styles.tools,
+            (folded || edited || recording) && styles.hidden,
+          ]}
+        >
+          <ComposerTools
+            {...place}
+            readCaption={readCaption}
+            onAttached={onAttached}
+            onWishSent={dropQuote}
+          />
+        </PlainView>
         {folded && !edited && !recording && (
           <IconButton
             icon={ChevronRight}
@@ -185,5 +192,7 @@ export const Composer = memo(function Composer({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', padding: 6 },
+  tools: { flexDirection: 'row' },
+  hidden: { display: 'none' },
   error: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

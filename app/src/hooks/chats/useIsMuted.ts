@@ -17,5 +17,5 @@ export function useIsMuted(
     const timer = setTimeout(() => setNow(Date.now()), wait + 1000);
     return () => clearTimeout(timer);
   }, [until]);
-  return chat !== undefined && isMuted(chat as Chat, now);
+  return chat !== undefined && isMuted(chat, now);
 }
