@@ -18,8 +18,9 @@ export async function touchUsers(
     .returning(['id', 'rev'])
     .execute();
   work.afterCommit(() => {
-    for (const { id, rev } of users) {
-      work.realtime.emit([id], 'account.changed', { userRev: rev, topics });
+    for (const [userRev, alike] of groupBy(users, user => user.rev)) {
+      const ids = alike.map(user => user.id);
+      work.realtime.emit(ids, 'account.changed', { userRev, topics });
     }
   });
 }
