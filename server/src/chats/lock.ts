@@ -1,7 +1,7 @@
 import type { Role } from '@kith/protocol';
 import { sql } from 'kysely';
 import { hasBlocked, hasInCircle, type Stance } from '../access/consent';
-import { listQuery } from '../platform/database/listQuery';
+import { listQuery } from '../platform/database/builtOnce';
 import type { Flag } from '../platform/database/tables/define';
 import { found, Refusal } from '../platform/refusal';
 import type { Work } from '../platform/transaction';

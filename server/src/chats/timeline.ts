@@ -1,5 +1,7 @@
 import type { Message, Notice } from '@kith/protocol';
+import { sql } from 'kysely';
 import { groupBy } from '../platform/collections';
+import { insertRows, listQuery } from '../platform/database/builtOnce';
 import { type MessageRow, WITHHELD } from '../platform/database/tables/chats';
 import { flag } from '../platform/database/tables/define';
 import type { Work } from '../platform/transaction';
@@ -22,6 +24,17 @@ interface Entry {
   message: Message;
   socketId: string | undefined;
 }
+
+/** Each of these chats now stands where its newest message does. */
+const advanceChats = listQuery((db, ids) =>
+  db
+    .updateTable('chats')
+    .set(
+      sql`(last_seq, rev)`,
+      sql`(select seq, rev from messages where chat_id = chats.id order by seq desc limit 1)`,
+    )
+    .where('id', 'in', ids),
+);
 
 /** Numbers new messages in locked chats, then stores and announces them together. */
 export class Timeline {
@@ -64,10 +77,11 @@ export class Timeline {
   async store(): Promise<void> {
     const { entries, work } = this;
     if (entries.length === 0) return;
-    await work.db
-      .insertInto('messages')
-      .values(entries.map(entry => entry.row))
-      .execute();
+    await insertRows(
+      work.db,
+      'messages',
+      entries.map(entry => entry.row),
+    );
     const carried = entries.flatMap(({ row, message }) =>
       message.attachments.map(({ id }, position) => ({
         chat_id: row.chat_id,
@@ -81,21 +95,10 @@ export class Timeline {
     }
 
     const byChat = groupBy(entries, entry => entry.chat);
-    // Chats that grew by as much share a statement; most grow by one.
-    for (const [growth, chats] of groupBy(byChat, ([, own]) => own.length)) {
-      await work.db
-        .updateTable('chats')
-        .set(eb => ({
-          last_seq: eb('last_seq', '+', growth),
-          rev: eb('rev', '+', growth),
-        }))
-        .where(
-          'id',
-          'in',
-          chats.map(([chat]) => chat.id),
-        )
-        .execute();
-    }
+    await advanceChats(
+      work.db,
+      [...byChat.keys()].map(chat => chat.id),
+    );
     work.afterCommit(() => {
       for (const [chat, own] of byChat) this.announce(chat, own);
     });

@@ -42,8 +42,8 @@ async function runBatch(
     const { acks, events } = await write(allowed.map(({ send }) => send));
     // After the next batch is on its way, so that the two overlap.
     setImmediate(() => {
-      acks.forEach((ack, at) => allowed[at]?.socket.emit('message.ack', ack));
       for (const event of events) ctx.realtime.emit(...event);
+      acks.forEach((ack, at) => allowed[at]?.socket.emit('message.ack', ack));
     });
   } catch (err) {
     ctx.log.error({ err }, 'The writing thread failed');

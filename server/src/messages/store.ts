@@ -4,7 +4,7 @@ import { lockChats, type LockedChat } from '../chats/lock';
 import { updateMembership } from '../chats/membership';
 import { messageViews } from '../chats/messageView';
 import { Timeline } from '../chats/timeline';
-import { listQuery } from '../platform/database/listQuery';
+import { listQuery } from '../platform/database/builtOnce';
 import { Refusal } from '../platform/refusal';
 import type { Work } from '../platform/transaction';
 import { draftOf } from './draft';

@@ -1,0 +1,51 @@
+// Building a query takes longer than the database does to answer a small one,
+// so those on a message's way are built once.
+import type {
+  Compilable,
+  CompiledQuery,
+  DialectAdapter,
+  InsertObject,
+} from 'kysely';
+import type { Db, Tables } from './tables';
+
+type Built = Map<unknown, CompiledQuery>;
+
+const builtFor = new WeakMap<DialectAdapter, Built>();
+
+function once(db: Db, key: unknown, build: () => Compilable): CompiledQuery {
+  const { adapter } = db.getExecutor();
+  const built: Built = builtFor.get(adapter) ?? new Map();
+  const query = built.get(key) ?? build().compile();
+  builtFor.set(adapter, built.set(key, query));
+  return query;
+}
+
+/** A query whose only input is the list of one `in`. */
+export function listQuery<Row>(
+  build: (db: Db, list: string[]) => Compilable<Row>,
+): (db: Db, list: string[]) => Promise<Row[]> {
+  return async (db, list) => {
+    const query = once(db, build, () => build(db, []));
+    const parameters = query.parameters.map(one =>
+      Array.isArray(one) ? list : one,
+    );
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
+
+/** Inserts rows that each have a plain value for every column. */
+export async function insertRows<T extends keyof Tables>(
+  db: Db,
+  table: T,
+  rows: (Tables[T] & InsertObject<Tables, T>)[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[T])[];
+  const query = once(db, `${table} ${rows.length} ${columns.join()}`, () =>
+    db.insertInto(table).values(rows),
+  );
+  const parameters: unknown[] = [];
+  for (const row of rows) {
+    for (const name of columns) parameters.push(row[name]);
+  }
+  await db.executeQuery({ ...query, parameters });
+}
