@@ -68,6 +68,8 @@ test('a typed number joins now, or when its owner signs up', async ({
 
   await press(page, 'Add people');
   await press(page, 'Add a number');
+  await add(ana.phone, 'Me');
+  await expect(page.getByRole('alert')).toHaveText('That is your own number');
   await add('12', 'Benny');
   await expect(page.getByText('This is not a phone number')).toBeVisible();
   await expectAccessible(page);

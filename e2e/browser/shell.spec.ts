@@ -71,6 +71,18 @@ test('Back and reload keep one’s place', async ({ kith }) => {
   await expect(heading('Chats')).toBeVisible();
 });
 
+test('after a reload, Back leads to the screen’s own tab, which keeps its choice', async ({
+  kith,
+}) => {
+  const page = await kith.open(await kith.person('Ana'), 'wish-form');
+  await button(page, 'Back').click();
+  const friends = page.getByRole('tab', { name: "Friends' wishes" });
+  await friends.click();
+  await expect(page).toHaveURL(/friends/);
+  await page.reload();
+  await expect(friends).toHaveAttribute('aria-selected', 'true');
+});
+
 test('Back from the first chat opened after a reload leads to the list', async ({
   kith,
 }) => {

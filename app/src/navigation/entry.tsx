@@ -10,6 +10,8 @@ export interface Entry {
   component: Screen & { preload?(): Promise<unknown> };
   /** Its address under /app/. A parameter that is not in it goes in the query. */
   path: string;
+  /** The tab that Back leads to when its address opened it, if not Chats. */
+  tab?: TabName;
   parse?: Record<string, (text: string) => unknown>;
 }
 

@@ -5,18 +5,27 @@ import {
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { incomingLinks } from '../services/device/incomingLinks';
-import type { StackRoutes } from '../types/routes';
-import type { Entry } from './entry';
-import { stacked, tabs } from './screens';
+import type { StackRoutes, TabName } from '../types/routes';
+import type { Entries, Entry } from './entry';
+import { screens, stacked, tabs } from './screens';
 
 const pathsOf = (entries: [string, Entry][]): object =>
   Object.fromEntries(
     entries.map(([name, { path, parse }]) => [name, { path, parse }]),
   );
 
-const home = () => ({
-  routes: [{ name: 'Tabs', state: { routes: [{ name: 'Chats' }] } }],
+const tabsAt = (name: TabName) => ({
+  name: 'Tabs',
+  state: { routes: [{ name }] },
 });
+
+/** The screen at an address, above the tab that it belongs to. */
+const stateAt: typeof getStateFromPath = (path, config) => {
+  const state = getStateFromPath(path, config);
+  const top = state?.routes[1];
+  const tab = top && screens[top.name as keyof Entries]?.tab;
+  return tab ? { ...state, routes: [tabsAt(tab), top] } : state;
+};
 
 /** Screens by address. Right after a sign-in the app opens on Chats, unless an invitation led here. */
 export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
@@ -38,7 +47,7 @@ export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
       const stale = arriving && !path.includes('/join/');
       arriving = false;
       // React Navigation finds nothing at the bare /app/, and Back throws on nothing.
-      return (!stale && getStateFromPath(path, config)) || home();
+      return (!stale && stateAt(path, config)) || { routes: [tabsAt('Chats')] };
     },
   };
 }

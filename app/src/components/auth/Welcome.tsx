@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
+import { useWide } from '../../hooks/useWide';
 import { space } from '../../theme';
 import { Text } from '../ui/Text';
 
@@ -19,8 +20,9 @@ export function Welcome({
   logo?: boolean;
 }): ReactElement {
   const { colors } = useTheme();
+  const wide = useWide();
   return (
-    <View style={styles.head}>
+    <View style={[styles.head, wide && styles.lower]}>
       {logo && (
         <Svg
           aria-hidden
@@ -50,5 +52,6 @@ const styles = StyleSheet.create({
     paddingTop: space.xxl,
     paddingBottom: space.sm,
   },
+  lower: { paddingTop: 96 },
   logo: { marginBottom: space.md },
 });

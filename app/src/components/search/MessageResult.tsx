@@ -9,6 +9,7 @@ import { useShownName } from '../../hooks/circle/useShownName';
 import { useAppSelector } from '../../hooks/redux';
 import { formatWhen } from '../../i18n/format';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
+import { useLargeText } from '../../theme/useLargeText';
 import { excerptOf } from '../../utils/search/excerpt';
 import { ListLine } from '../chats/ListLine';
 import { Avatar } from '../ui/Avatar';
@@ -24,6 +25,7 @@ export function MessageResult({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { chatId, seq, senderId } = message;
+  const large = useLargeText();
   const chat = useChat(chatId);
   const { title, avatarUrl } = useChatIdentity(chat);
   const mine = useAppSelector(selectUserId) === senderId;
@@ -44,7 +46,7 @@ export function MessageResult({
       <Text
         variant="preview"
         color="quiet"
-        numberOfLines={2}
+        numberOfLines={large ? 5 : 2}
         style={styles.excerpt}
       >
         {sender ? t('chats.row.from', { name: sender, text: before }) : before}
@@ -55,4 +57,6 @@ export function MessageResult({
   );
 }
 
-const styles = StyleSheet.create({ excerpt: { flex: 1, textAlign: 'left' } });
+const styles = StyleSheet.create({
+  excerpt: { flex: 1, minWidth: 0, textAlign: 'left' },
+});

@@ -28,7 +28,7 @@ export function FormField<Values extends FieldValues, Output>({
       value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={issue && issueText(issue)}
+      error={issue ? issueText(issue) : rest.error}
     />
   );
 }

@@ -13,6 +13,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { useRise } from '../../hooks/useRise';
 import { useWide } from '../../hooks/useWide';
 import { radius, space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useReturnFocus } from './useReturnFocus';
@@ -45,6 +46,8 @@ export function Sheet({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const wide = useWide();
+  // A long title in large text would leave no room for the rest.
+  const titleScrolls = useLargeText() && !tall;
   useReturnFocus();
   // The library animates a fixed height, and ours follows the content.
   const rise = useRise(160);
@@ -58,6 +61,15 @@ export function Sheet({
     statusBarTranslucent: true,
     navigationBarTranslucent: true,
   };
+  const header = (
+    <View style={styles.header}>
+      <Text role="heading" variant="header" style={styles.title}>
+        {title}
+      </Text>
+      {actions}
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+    </View>
+  );
   return (
     <RBSheet
       ref={open}
@@ -77,21 +89,13 @@ export function Sheet({
         ],
       }}
     >
-      <View style={styles.header}>
-        <Text role="heading" variant="header" style={styles.title}>
-          {title}
-        </Text>
-        {actions}
-        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-      </View>
+      {!titleScrolls && header}
       {tall ? (
         <View style={styles.grow}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={padded && styles.padded}
-        >
-          {children}
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {titleScrolls && header}
+          <View style={padded && styles.padded}>{children}</View>
         </ScrollView>
       )}
     </RBSheet>
@@ -108,7 +112,7 @@ const useStyles = makeStyles(colors => ({
     borderTopRightRadius: radius.sheet,
     borderWidth: 1,
     borderBottomWidth: 0,
-    borderColor: colors.line,
+    borderColor: colors.chip,
     backgroundColor: colors.page,
   },
   centred: { justifyContent: 'center' },

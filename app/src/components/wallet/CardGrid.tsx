@@ -18,7 +18,7 @@ export function CardGrid({ cards }: { cards: Card[] }): ReactElement {
   // With a gap counted after every card, the last one too.
   const room = listWidth - 2 * space.xl + space.md;
   const fitting = Math.floor(room / (NARROWEST * fontScale + space.md));
-  const columns = Math.max(1, fitting);
+  const columns = Math.min(Math.max(1, fitting), 3);
   const width = room / columns - space.md;
   const face = { flexGrow: 1, width, minHeight: width / CARD_SHAPE };
 

@@ -14,5 +14,6 @@ export const circleScreens: Entries = {
       () => import('../../screens/circle/ArchivedScreen'),
     ),
     path: 'circle/archived',
+    tab: 'Circle',
   },
 };

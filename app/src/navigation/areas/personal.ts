@@ -14,6 +14,7 @@ export const personalScreens: Entries = {
       () => import('../../screens/wishes/WishScreen'),
     ),
     path: 'wish/:wishId',
+    tab: 'Wishes',
   },
   WishForm: {
     component: later(
@@ -21,6 +22,7 @@ export const personalScreens: Entries = {
       () => import('../../screens/wishes/WishFormScreen'),
     ),
     path: 'wish-form',
+    tab: 'Wishes',
   },
   Goals: {
     component: later(
@@ -35,6 +37,7 @@ export const personalScreens: Entries = {
       () => import('../../screens/goals/GoalScreen'),
     ),
     path: 'goal/:goalId',
+    tab: 'Goals',
   },
   GoalForm: {
     component: later(
@@ -42,6 +45,7 @@ export const personalScreens: Entries = {
       () => import('../../screens/goals/GoalFormScreen'),
     ),
     path: 'goal-form',
+    tab: 'Goals',
   },
   Achievements: {
     component: later(
@@ -49,6 +53,7 @@ export const personalScreens: Entries = {
       () => import('../../screens/goals/AchievementsScreen'),
     ),
     path: 'achievements',
+    tab: 'Goals',
   },
   Wallet: {
     component: later(
@@ -63,6 +68,7 @@ export const personalScreens: Entries = {
       () => import('../../screens/wallet/CardScreen'),
     ),
     path: 'card/:cardId',
+    tab: 'Wallet',
   },
   CardForm: {
     component: later(
@@ -70,5 +76,6 @@ export const personalScreens: Entries = {
       () => import('../../screens/wallet/CardFormScreen'),
     ),
     path: 'card-form',
+    tab: 'Wallet',
   },
 };
