@@ -88,7 +88,6 @@ export const circle = words(
       'Archiving only tidies your lists. Archived people can still write to you and see your wishes.',
     blocked: 'Blocked',
     block: 'Block',
-    unblock: 'Unblock',
     blockTitle: 'Block {{name}}?',
     blockText:
       'Their messages will not reach you, and they will not see your wishes. They are not told.',
@@ -180,7 +179,6 @@ export const circle = words(
       'Archivar solo ordena tus listas. Las personas archivadas aún pueden escribirte y ver tus deseos.',
     blocked: 'Bloqueado',
     block: 'Bloquear',
-    unblock: 'Desbloquear',
     blockTitle: '¿Bloquear a {{name}}?',
     blockText:
       'Sus mensajes no te llegarán y no verá tus deseos. No se le avisa.',

@@ -1,10 +1,8 @@
 import type { Chat } from '@kith/protocol';
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChatSettings } from '../../hooks/chats/useChatSettings';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
+import { useMuteAction } from '../../hooks/chats/useMuteAction';
 import { formatDate, formatTime } from '../../i18n/format';
 import { Row } from '../ui/Row';
 import { MuteSheet } from './MuteSheet';
@@ -15,32 +13,16 @@ const isForever = (until: string): boolean =>
 
 export function MuteRow({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
-  const update = useChatSettings(chat.id);
   const [choosing, setChoosing] = useState(false);
+  const action = useMuteAction(chat, () => setChoosing(true));
   const until = useIsMuted(chat) && chat.mutedUntil;
-  if (until) {
-    const note = isForever(until)
+  const noteOf = (end: string): string =>
+    isForever(end)
       ? t('chats.mutedAlways')
-      : t('chats.mutedUntil', {
-          date: formatDate(until),
-          time: formatTime(until),
-        });
-    return (
-      <Row
-        icon={Bell}
-        title={t('chats.unmute')}
-        note={note}
-        onPress={() => update({ mute: 'off' })}
-      />
-    );
-  }
+      : t('chats.mutedUntil', { date: formatDate(end), time: formatTime(end) });
   return (
     <>
-      <Row
-        icon={BellOff}
-        title={t('chats.mute')}
-        onPress={() => setChoosing(true)}
-      />
+      <Row {...action} note={until && noteOf(until)} />
       {choosing && (
         <MuteSheet chatId={chat.id} onClose={() => setChoosing(false)} />
       )}

@@ -36,7 +36,7 @@ export function RequestActions({ chat }: { chat: Chat }): ReactElement {
         />
         <Button
           small
-          kind="outline"
+          kind="quiet"
           title={t('common.delete')}
           onPress={remove}
           style={styles.button}

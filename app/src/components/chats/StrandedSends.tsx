@@ -47,7 +47,7 @@ function Stranded({ send }: { send: PendingSend }): ReactElement {
         {text ? (
           <Button
             small
-            kind="outline"
+            kind="quiet"
             title={t('common.copy')}
             onPress={() => copyAndSay(text)}
           />

@@ -1,12 +1,11 @@
 import type { ContactGroup } from '@kith/protocol';
 import Archive from 'lucide-react-native/icons/archive';
-import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useArchiving } from '../../hooks/circle/useArchiving';
-import { useBlocking } from '../../hooks/circle/useBlocking';
 import { useUpdateContactMutation } from '../../redux/features/circle/circleApi';
 import type { NamedContact } from '../../redux/features/circle/circleSelectors';
 import { Row } from '../ui/Row';
@@ -27,8 +26,8 @@ export function ContactMenu({ contact, groups, onClose }: Props): ReactElement {
   const [step, setStep] = useState<'menu' | 'rename' | 'groups'>('menu');
   const [update] = useUpdateContactMutation();
   const toggleArchived = useArchiving();
-  const { block, unblock } = useBlocking();
-  const { userId, name, archived, blocked } = contact;
+  const { userId, name, archived } = contact;
+  const block = useBlockAction(userId, name);
   const closeAnd = (action: () => unknown) => () => {
     onClose();
     action();
@@ -75,12 +74,10 @@ export function ContactMenu({ contact, groups, onClose }: Props): ReactElement {
         onPress={closeAnd(() => toggleArchived(contact))}
       />
       <Row
-        icon={Ban}
-        color="red"
-        title={t(blocked ? 'circle.unblock' : 'circle.block')}
-        onPress={closeAnd(() =>
-          blocked ? unblock(userId) : block(userId, name),
-        )}
+        icon={block.icon}
+        color={block.destructive ? 'red' : undefined}
+        title={block.title}
+        onPress={closeAnd(block.onPress)}
       />
     </Sheet>
   );

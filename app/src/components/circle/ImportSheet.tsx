@@ -5,7 +5,6 @@ import { useTheme } from '../../context/ThemeContext';
 import type { ImportState } from '../../hooks/circle/useContactImport';
 import { formatNumber } from '../../i18n/format';
 import { Button } from '../ui/Button';
-import { ErrorLine } from '../ui/Field';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -27,7 +26,7 @@ export function ImportSheet({
   const { colors } = useTheme();
   return (
     <Sheet title={t(TITLES[state.step])} onClose={onClose} padded>
-      {state.step === 'failed' && <ErrorLine>{state.reason}</ErrorLine>}
+      {state.step === 'failed' && <Text role="alert">{state.reason}</Text>}
       {state.step === 'done' && (
         <>
           {COUNTS.map(count => (

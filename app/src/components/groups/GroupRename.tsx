@@ -39,7 +39,7 @@ export function GroupRename({
       <View style={styles.buttons}>
         <Button
           small
-          kind="outline"
+          kind="quiet"
           title={t('common.cancel')}
           onPress={onDone}
         />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Saving } from '../../hooks/personal/useSave';
-import { errorText } from '../../i18n/errorText';
 import { Button } from '../ui/Button';
 import { ErrorLine } from '../ui/Field';
 
@@ -18,9 +17,11 @@ export function SaveButton({
   const { t } = useTranslation();
   return (
     <>
-      <ErrorLine>
-        {invalid ? t('common.checkFields') : error && errorText(error)}
-      </ErrorLine>
+      {invalid ? (
+        <ErrorLine>{t('common.checkFields')}</ErrorLine>
+      ) : (
+        <ErrorLine of={error} />
+      )}
       <Button {...button} title={t('common.save')} onPress={save} />
     </>
   );

@@ -49,7 +49,8 @@ export function MessageResult({
         numberOfLines={large ? 5 : 2}
         style={styles.excerpt}
       >
-        {sender ? t('chats.row.from', { name: sender, text: before }) : before}
+        {sender && t('chats.row.from', { name: sender, text: '' })}
+        {before}
         <Text variant="pill">{match}</Text>
         {after}
       </Text>

@@ -8,7 +8,6 @@ import { ErrorLine } from '../../components/ui/Field';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { Screen } from '../../components/ui/Screen';
 import { useNewGroup } from '../../hooks/groups/useNewGroup';
-import { errorText } from '../../i18n/errorText';
 
 export function NewGroupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,9 +25,7 @@ export function NewGroupScreen(): ReactElement {
   return (
     <Screen title={t('groups.newGroup')}>
       <MemberPicker chosen={group.memberIds} onChange={group.setMemberIds}>
-        <ErrorLine>
-          {tooMany ? errorText({ code: 'group_full' }) : null}
-        </ErrorLine>
+        <ErrorLine of={tooMany && { code: 'group_full' }} />
         <Button
           kind={count > 0 ? 'fill' : 'outline'}
           title={count > 0 ? t('groups.next', { count }) : t('groups.skip')}
