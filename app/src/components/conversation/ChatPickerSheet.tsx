@@ -12,6 +12,7 @@ import {
 import { useAttempt } from '../../hooks/useAttempt';
 import { errorText } from '../../i18n/errorText';
 import { radius, space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
@@ -39,6 +40,7 @@ export function ChatPickerSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const largeText = useLargeText();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<Recipient[]>([]);
   const { found, chatIdsOf } = useRecipients(search);
@@ -78,7 +80,7 @@ export function ChatPickerSheet({
   return (
     <Sheet tall title={title} onClose={onClose}>
       <View style={styles.block}>
-        {excerpt ? (
+        {excerpt && !largeText ? (
           <View style={styles.excerpt}>
             <Text variant="preview" color="quiet" numberOfLines={2}>
               {excerpt}

@@ -63,7 +63,12 @@ const BARE = {
   minWidth: 0,
   padding: 0,
 };
-const CUT = { maxWidth: '100%', overflow: 'clip', textOverflow: 'ellipsis' };
+const CUT = {
+  maxWidth: '100%',
+  overflow: 'clip',
+  textOverflow: 'ellipsis',
+  minWidth: 0,
+};
 
 // A name that ends in $raw becomes one class, which every other style overrides.
 const styles = StyleSheet.create({
@@ -83,7 +88,7 @@ const styles = StyleSheet.create({
     wordWrap: 'break-word',
     minWidth: 'auto',
   },
-  oneLine: { ...CUT, minWidth: 0, whiteSpace: 'nowrap', wordWrap: 'normal' },
+  oneLine: { ...CUT, whiteSpace: 'nowrap', wordWrap: 'normal' },
   clamped: { ...CUT, display: '-webkit-box', WebkitBoxOrient: 'vertical' },
   button: { cursor: 'pointer' },
 } as Record<string, unknown> as Record<string, TextStyle>);
