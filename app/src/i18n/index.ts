@@ -2,6 +2,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { type Language, LANGUAGES, type Words, wordsIn } from './areas';
+import { isolate } from './isolate';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -22,7 +23,7 @@ void i18next.use(initReactI18next).init({
     LANGUAGES.map(language => [language, { translation: wordsIn(language) }]),
   ),
   // React shows text as text. A name that holds {{ or $t( stays as it is too.
-  interpolation: { escapeValue: false, skipOnVariables: true },
+  interpolation: { escape: isolate, skipOnVariables: true },
 });
 
 export const i18n = i18next;
