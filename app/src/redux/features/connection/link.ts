@@ -148,13 +148,13 @@ export class Link {
     const { signal } = attempt;
     this.failures = 0;
     while (!signal.aborted) {
+      inBackground(this.tokens.renewIfOld());
       await this.rest(
         platform.foreground.now() ? HEARTBEAT_MS : BACKGROUND_HEARTBEAT_MS,
       );
       if (signal.aborted) return;
       this.heard = false;
       this.emit('heartbeat', {});
-      inBackground(this.tokens.renewIfOld());
       void wait(ANSWER_MS, signal).then(() => this.heard || attempt.abort());
     }
   }
