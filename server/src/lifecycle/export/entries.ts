@@ -55,6 +55,7 @@ async function* messagesOf(
     const last = rows.at(-1);
     if (!last) return;
     yield messageViews(db, rows);
+    if (rows.length < LIMITS.page) return;
     after = last.seq;
   }
 }
