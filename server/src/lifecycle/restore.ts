@@ -1,3 +1,4 @@
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import {
@@ -74,7 +75,6 @@ async function prepare(staged: Context, old: Db): Promise<void> {
   await db.deleteFrom('sessions').execute();
   await db.deleteFrom('codes').execute();
   await writeMeta(db, 'epoch', randomUUID());
-  await writeMeta(db, 'scrub', 'restore');
 
   // Newer media stays for as long as the snapshot that refers to it.
   const newer = await blobKeysOf(old);
@@ -91,6 +91,21 @@ async function setAside(old: Store, config: Config): Promise<string | null> {
   const secret = secretPath(config);
   if (existsSync(secret)) copyFileSync(secret, secretIn(folder));
   return folder;
+}
+
+/** SQLite copies pages only into a file with pages of the same size. */
+async function sharePageSize(from: Store, to: Store): Promise<boolean> {
+  if (to.dialect !== 'sqlite') return false;
+  const sizeIn = async ({ db }: Store): Promise<number | undefined> =>
+    (await sql<{ page_size: number }>`pragma page_size`.execute(db)).rows[0]
+      ?.page_size;
+  return (await sizeIn(from)) === (await sizeIn(to));
+}
+
+/** In one transaction, and many times faster than row by row. It leaves no page of the old data. */
+async function replacePages(fromDir: string, toDir: string): Promise<void> {
+  const source = new Sqlite(sqliteFile(fromDir), { readonly: true });
+  await source.backup(sqliteFile(toDir)).finally(() => source.close());
 }
 
 async function overwrite(
@@ -112,7 +127,12 @@ async function overwrite(
       const tally = await copyMedia({ ...staged, blobs }, target.blobs);
       const replaced = await setAside(target, config);
       writeSecret(secretPath(config), readFileSync(secretFile, 'utf8'));
-      await replaceTables(staged, target);
+      if (await sharePageSize(staged, target)) {
+        await replacePages(dataDir, config.dataDir);
+      } else {
+        await writeMeta(staged.db, 'scrub', 'restore');
+        await replaceTables(staged, target);
+      }
       return { ...tally, replaced };
     });
   } finally {
