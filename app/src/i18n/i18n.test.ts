@@ -20,6 +20,13 @@ test('every refusal of the protocol has Spanish', () => {
   expect(keys.filter(key => !spanish[key])).toEqual([]);
 });
 
+test('a name stays as it was typed, and a right-to-left one is set apart', async () => {
+  await i18n.changeLanguage('en');
+  const left = actor => i18n.t('chats.notice.left', { actor });
+  expect(left("<O'Neil & {{actor}}>")).toBe("<O'Neil & {{actor}}> left");
+  expect(left('ليلى')).toBe('\u200e\u2068ليلى\u2069 left');
+});
+
 test('a limit says what it is and how long to wait', async () => {
   const refusal = {
     code: 'rate_limited',

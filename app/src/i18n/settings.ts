@@ -84,7 +84,7 @@ export const settings = words(
       unnamed: 'Dispositivo desconocido',
       signedIn: 'Sesión iniciada el {{date}}',
       lastActive: 'Última actividad: {{when}}',
-      signOutName: 'Cerrar la sesión de {{name}}',
+      signOutName: 'Cerrar sesión en {{name}}',
       confirm: '¿Cerrar la sesión de {{name}}?',
       confirmText:
         'Pierde el acceso al instante y necesitará un código nuevo para volver a entrar.',
