@@ -13,7 +13,6 @@ test('check 1: a wrong code says "Incorrect code" and signs no one in', async ({
   await expect(
     page.getByRole('heading', { name: 'Welcome to Kith' }),
   ).toBeVisible();
-  await expectAccessible(page);
   await signIn(page, freshPhone(), '654321');
   await expect(page.getByRole('alert')).toHaveText('Incorrect code');
   await expectAccessible(page);

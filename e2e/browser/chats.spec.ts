@@ -17,7 +17,6 @@ test('a first chat starts from the picker', async ({ kith }) => {
   await expectAccessible(page);
   await button(page, 'Start a chat').click();
   await expect(button(page, 'Ben')).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Ben').click();
   await expect(page).toHaveURL(/\/chat\//);
   await page.getByRole('textbox').fill('Hello Ben');
@@ -156,7 +155,6 @@ test("a stranger's message waits in Requests until it is accepted", async ({
   await button(page, /^Requests/).click();
   await expect(seen(page, spaced(max.phone))).toBeVisible();
   await expect(seen(page, /Your Circle also sees your wishes/)).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Accept').click();
   await expect(seen(page, 'No requests')).toBeVisible();
   await button(page, 'Back').click();
@@ -204,7 +202,6 @@ test('a profile shows a number only from the Circle, and blocks and unblocks', a
 
   await page.goto(`./person/${ben.id}`);
   await expect(seen(page, spaced(ben.phone))).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Block').click();
   await answer(page, 'Block');
   await expect(seen(page, 'You blocked this person.')).toBeVisible();

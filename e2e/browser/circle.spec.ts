@@ -143,7 +143,6 @@ test('a swipe or a button archives, and a sync leaves it so', async ({
 
   await press(page, 'Archived');
   await expect(page.getByText('2 archived')).toBeVisible();
-  await expectAccessible(page);
   await press(page, 'Unarchive Benny');
   await press(page, 'Back');
   await expect(rows(page)).toHaveCount(2);

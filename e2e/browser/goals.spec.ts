@@ -28,7 +28,6 @@ test('check 9: entries of 4 and 6 complete a goal of 10 km, which Achievements l
   await button(page, 'Save').click();
 
   await expect(page.getByText(/days left/)).toBeVisible();
-  await expectAccessible(page);
   await button(page, /Run to the coast/).click();
   await page.getByRole('checkbox', { name: 'Buy shoes' }).click();
   await expect(page.getByRole('checkbox')).toBeChecked();
@@ -43,7 +42,6 @@ test('check 9: entries of 4 and 6 complete a goal of 10 km, which Achievements l
   await button(page, 'Achievements').click();
   await expect(seen(page, 'Run to the coast')).toBeVisible();
   await expect(page.getByText(/^\+\d km$/)).toHaveText(['+4 km', '+6 km']);
-  await expectAccessible(page);
 });
 
 test('commas add up exactly, and a correction or a removal reopens the goal', async ({

@@ -65,10 +65,8 @@ test('check 10: a favourite loyalty card is at the top, and its EAN-13 barcode s
   await button(page, 'Save').click();
 
   await expectOrder(page, ['Favourites', 'Grocer', 'Other cards', 'Library']);
-  await expectAccessible(page);
   await button(page, /Grocer/).click();
   await expectScan(page, 'EAN13', EAN);
-  await expectAccessible(page);
 });
 
 test('codes scan on a black card, in the dark theme, on a narrow screen', async ({

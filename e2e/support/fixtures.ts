@@ -8,6 +8,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { Person } from '../../server/src/testing/client';
 import { type Reachable, startKith } from '../cluster/services';
+import { controlFaults } from './layout';
 
 export { expect };
 
@@ -18,9 +19,9 @@ export const freshPhone = () => `+1202${2_000_000 + phones++}`;
 
 /** Goes through the sign-in screens. */
 export async function signIn(page: Page, phone: string, code = CODE) {
-  await page.getByLabel('Phone number').fill(phone);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('Six-digit code').fill(code);
+  await page.getByLabel(/Phone number|Número de teléfono/).fill(phone);
+  await page.getByRole('button', { name: /Send code|Enviar código/ }).click();
+  await page.locator('[autocomplete=one-time-code]').fill(code);
 }
 
 interface Kith {
@@ -97,14 +98,17 @@ const AXE = readFileSync(
   'utf8',
 );
 
-/** axe finds nothing serious in what is on screen. */
+/** axe finds nothing serious in what is on screen, and each control suits a thumb and a keyboard. */
 export async function expectAccessible(page: Page) {
   await page.evaluate(AXE);
-  const { violations } = await page.evaluate<any>('axe.run()');
+  const { violations } = await page.evaluate<any>(
+    'axe.run({ resultTypes: ["violations"] })',
+  );
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(
       ({ id, nodes }) => `${id}: ${nodes[0].failureSummary}\n${nodes[0].html}`,
     );
   expect(serious).toEqual([]);
+  await expect.poll(() => controlFaults(page)).toEqual([]);
 }
