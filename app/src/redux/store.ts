@@ -2,10 +2,13 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Platform } from '../services/platform';
 import { api } from './api';
 import { Engine } from './engine';
-import { batchBursts, createPacer } from './pacing';
+import { createPacer } from './pacing';
 import { reducer } from './state';
 
-const configure = (engine: Engine) =>
+const configure = (
+  engine: Engine,
+  { middleware: pace, queueNotification } = createPacer(),
+) =>
   configureStore({
     reducer,
     // The state holds private messages.
@@ -18,10 +21,10 @@ const configure = (engine: Engine) =>
         serializableCheck: false,
       })
         .prepend(createListenerMiddleware().middleware)
-        .concat(api.middleware, batchBursts),
+        .concat(api.middleware, pace),
     enhancers: defaults =>
       defaults({
-        autoBatch: { type: 'callback', queueNotification: createPacer() },
+        autoBatch: { type: 'callback', queueNotification },
       }),
   });
 

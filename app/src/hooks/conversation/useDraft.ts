@@ -6,7 +6,6 @@ import {
 } from '../../redux/features/drafts/draftsSlice';
 import type { Writing } from '../../utils/conversation/mentions';
 import { useAppSelector, useAppStore } from '../redux';
-import { useThrottled } from './useThrottled';
 
 export interface FullDraft extends Writing {
   quotedMessageId: string | null;
@@ -17,6 +16,8 @@ export const NO_DRAFT: FullDraft = {
   mentions: [],
   quotedMessageId: null,
 };
+
+const SAVE_EVERY_MS = 300;
 
 interface DraftState {
   draft: FullDraft;
@@ -35,14 +36,17 @@ export function useDraft(chatId: string): DraftState {
   }));
   const current = useRef(draft);
   const saved = useRef(draft);
+  const savedAt = useRef(0);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const save = useCallback(() => {
+    clearTimeout(timer.current);
     // An untouched composer must not overwrite what another tab saved.
     if (saved.current === current.current) return;
     saved.current = current.current;
+    savedAt.current = Date.now();
     store.dispatch(draftChanged({ chatId, draft: current.current }));
   }, [store, chatId]);
-  const saveSoon = useThrottled(save, 250);
   // A phone may stop timers as soon as the app is in the background.
   const foreground = useAppSelector(selectIsForeground);
   useEffect(() => save, [save, foreground]);
@@ -50,7 +54,10 @@ export function useDraft(chatId: string): DraftState {
   function change(part: Partial<FullDraft>): void {
     current.current = { ...current.current, ...part };
     setDraft(current.current);
-    saveSoon();
+    // Just after a key, or in a pause: never as the next one comes.
+    const due = Date.now() - savedAt.current >= SAVE_EVERY_MS;
+    clearTimeout(timer.current);
+    timer.current = setTimeout(save, due ? 0 : SAVE_EVERY_MS);
   }
 
   return { draft, latest: () => current.current, change, save };
