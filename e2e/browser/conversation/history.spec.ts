@@ -81,6 +81,7 @@ test('a chat opens at its first unread message, and only what is seen is read', 
   await expect.poll(unread).toBe(0);
   for (let n = 0; n < 25; n++) await ben.say(chat, `burst\n${n}`);
   await expect(bubble(page, 'burst 24')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
 
   await scrollTo(page, 'note 145', -500);
   await ben.say(chat, 'Out of sight');
