@@ -35,7 +35,7 @@ export function Row({
 }: RowProps): ReactElement {
   const styles = useStyles();
   const large = useLargeText();
-  const lines = leading && !large ? 2 : undefined;
+  const lines = leading ? (large ? 6 : 2) : undefined;
   const content = (
     <>
       {leading ?? (icon && <Icon of={icon} color={color ?? 'pink'} />)}
