@@ -119,3 +119,28 @@ test('a covered list keeps only a screenful of its rows', async ({ kith }) => {
   await page.goBack();
   await expect(bubble(page, 'note 61')).toBeInViewport();
 });
+
+test('an older page keeps the place, also when newer ones are let go', async ({
+  kith,
+}) => {
+  // Several write, as one alone would meet the limit on messages.
+  const [ana, ...others] = await kith.family('Ana', 'Ben', 'Cy', 'Di', 'Ed');
+  const chat = await ana.group('Family', others);
+  let last;
+  for (let n = 1; n <= 780; n++)
+    last = await others[n % 4].say(chat, `note ${n}`);
+  await ana.read(last);
+  const page = await kith.open(ana, `chat/${chat.id}`);
+  await bubble(page, 'note 780').waitFor();
+  const topOfList = () =>
+    page.evaluate(`[...document.querySelectorAll('[data-testid=thread] div')]
+      .find(div => getComputedStyle(div).overflowY === 'auto').scrollTop = 0`);
+  for (let first = 721; first > 60; first -= 60) {
+    const older = page.waitForResponse(/messages\?.*before=/);
+    await topOfList();
+    await older;
+    // The page has been drawn once its last note is.
+    await bubble(page, `note ${first - 1}`).waitFor({ state: 'attached' });
+    await expect(bubble(page, `note ${first}`)).toBeInViewport();
+  }
+});
