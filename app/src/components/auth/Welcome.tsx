@@ -47,11 +47,10 @@ export function Welcome({
 
 const styles = StyleSheet.create({
   head: {
-    alignItems: 'center',
     gap: space.sm,
     paddingTop: space.xxl,
     paddingBottom: space.sm,
   },
   lower: { paddingTop: 96 },
-  logo: { marginBottom: space.md },
+  logo: { alignSelf: 'center', marginBottom: space.md },
 });

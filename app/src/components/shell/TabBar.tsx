@@ -114,6 +114,10 @@ const useStyles = makeStyles(colors => ({
     paddingTop: 10,
     paddingBottom: 8,
   },
-  label: { fontSize: textSize(12, LABEL_SCALE) },
+  label: {
+    maxWidth: '100%',
+    textAlign: 'center',
+    fontSize: textSize(12, LABEL_SCALE),
+  },
   badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 2 },
 }));

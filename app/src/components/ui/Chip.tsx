@@ -16,7 +16,7 @@ interface Props extends Pick<TouchProps, 'label' | 'onPress' | 'onLongPress'> {
 
 export function Chip({ title, active, icon, ...touch }: Props): ReactElement {
   const styles = useStyles();
-  const maxWidth = 220 * useFontScale();
+  const scale = useFontScale();
   const color = active ? 'onFill' : 'ink';
   return (
     <Touch
@@ -25,11 +25,17 @@ export function Chip({ title, active, icon, ...touch }: Props): ReactElement {
       aria-checked={active}
       style={styles.touch}
     >
-      <View style={[styles.chip, active && styles.active, { maxWidth }]}>
+      <View
+        style={[
+          styles.chip,
+          active && styles.active,
+          { maxWidth: 220 * scale },
+        ]}
+      >
         <Text
           variant="section"
           color={color}
-          numberOfLines={1}
+          numberOfLines={scale > 1 ? 2 : 1}
           style={styles.title}
         >
           {title}
@@ -54,5 +60,5 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.chip,
   },
   active: { backgroundColor: colors.fill },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 }));
