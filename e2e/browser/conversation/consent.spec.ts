@@ -86,8 +86,9 @@ test('a message of a purged account says so', async ({ kith }) => {
   await page.route('**/chats/*/messages*', async route => {
     const json = await (await route.fetch()).json();
     for (const message of json.messages) {
-      if (!message.notice)
+      if (!message.notice) {
         Object.assign(message, { text: null, deleted: 'account' });
+      }
     }
     await route.fulfill({ json });
   });

@@ -127,18 +127,25 @@ test('an older page keeps the place, also when newer ones are let go', async ({
   const [ana, ...others] = await kith.family('Ana', 'Ben', 'Cy', 'Di', 'Ed');
   const chat = await ana.group('Family', others);
   let last;
-  for (let n = 1; n <= 780; n++)
+  for (let n = 1; n <= 780; n++) {
     last = await others[n % 4].say(chat, `note ${n}`);
+  }
   await ana.read(last);
-  const page = await kith.open(ana, `chat/${chat.id}`);
+  const page = await kith.open(ana, `chat/${chat.id}`, {
+    serviceWorkers: 'block',
+  });
   await bubble(page, 'note 780').waitFor();
   const topOfList = () =>
     page.evaluate(`[...document.querySelectorAll('[data-testid=thread] div')]
       .find(div => getComputedStyle(div).overflowY === 'auto').scrollTop = 0`);
+  const asked = [];
+  await page.route(/messages\?.*before=/, route => void asked.push(route));
   for (let first = 721; first > 60; first -= 60) {
-    const older = page.waitForResponse(/messages\?.*before=/);
-    await topOfList();
-    await older;
+    await expect
+      .poll(() => topOfList().then(() => asked.length), { intervals: [200] })
+      .toBe(1);
+    await expect(bubble(page, `note ${first}`)).toBeInViewport();
+    await asked.pop().continue();
     // The page has been drawn once its last note is.
     await bubble(page, `note ${first - 1}`).waitFor({ state: 'attached' });
     await expect(bubble(page, `note ${first}`)).toBeInViewport();
