@@ -60,8 +60,9 @@ export function registerAccounts({ ctx, handle }: Api): void {
 
   handle(routes.refresh, async ({ body, request, reply }) => {
     const token = body.refreshToken ?? request.cookies[REFRESH_COOKIE] ?? '';
-    const grant = await rotate(ctx, token);
-    return tokensFor(ctx, grant, body.refreshToken ? null : reply);
+    const inCookie = !body.refreshToken;
+    const grant = await rotate(ctx, token, { inCookie });
+    return tokensFor(ctx, grant, inCookie ? reply : null);
   });
 
   handle(routes.signOut, async ({ userId, sessionId, reply }) => {

@@ -10,6 +10,12 @@ import { transact, type Work } from '../platform/transaction';
 /** A sign-in that is not used for this long has ended. */
 export const SESSION_IDLE_MS = 180 * DAY_MS;
 
+/**
+ * A browser may hold a new cookie for half a minute before it saves it. Were
+ * it replaced twice in that time, a crash would leave one that counts as stolen.
+ */
+const COOKIE_UNSAVED_MS = 60_000;
+
 export interface Grant {
   sessionId: string;
   refreshToken: string;
@@ -70,7 +76,11 @@ export async function endSessions(
  * again, as its reply may have been lost. An older one means that two parties
  * hold this sign-in, which ends it.
  */
-export async function rotate(ctx: Context, token: string): Promise<Grant> {
+export async function rotate(
+  ctx: Context,
+  token: string,
+  { inCookie }: { inCookie: boolean },
+): Promise<Grant> {
   const [id = '', generation = '', signature = ''] = token.split('.');
   if (!ctx.secrets.verify('refresh', `${id}.${generation}`, signature)) {
     throw new Refusal('unauthorized');
@@ -85,10 +95,13 @@ export async function rotate(ctx: Context, token: string): Promise<Grant> {
       .forUpdate()
       .executeTakeFirst();
     if (!session) return null;
-    const idle = work.now() - session.last_used_at > SESSION_IDLE_MS;
-    if (idle || next < session.generation) {
+    const idleMs = work.now() - session.last_used_at;
+    if (idleMs > SESSION_IDLE_MS || next < session.generation) {
       await endSessions(work, session.user_id, id);
       return null;
+    }
+    if (inCookie && idleMs < COOKIE_UNSAVED_MS) {
+      return grantOf(work, id, session.generation);
     }
     await work.db
       .updateTable('sessions')

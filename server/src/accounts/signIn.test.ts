@@ -10,6 +10,12 @@ const verify = (phone, code, more = {}) =>
   server.guest().try('verifyCode', { body: { phone, code, ...more } });
 const refresh = refreshToken =>
   server.guest().try('refresh', { body: { refreshToken } });
+const cookiesOf = reply => ({
+  cookie: reply.headers
+    .getSetCookie()
+    .map(one => one.split(';')[0])
+    .join(';'),
+});
 const wrongFor = phone =>
   server.codes.get(phone) === '000000' ? '000001' : '000000';
 
@@ -122,11 +128,29 @@ describe('tokens', () => {
     const signedIn = await verify(phone, code, { cookie: true });
     const cookies = signedIn.headers.getSetCookie();
     for (const one of cookies) expect(one).toMatch(/HttpOnly.*SameSite=Strict/);
-    const headers = { cookie: cookies.map(one => one.split(';')[0]).join(';') };
+    const headers = cookiesOf(signedIn);
     const renewed = await server.guest().try('refresh', { headers });
     expect(Object.keys(renewed.body)).toEqual(['accessToken']);
     expect(signedIn.body.refreshToken).toBeUndefined();
     expect((await server.guest().try('getMe', { headers })).status).toBe(401);
+  });
+
+  test('a browser that is killed before it saves its newest cookie stays signed in', async () => {
+    const phone = freshPhone();
+    const code = await issueCode(server.ctx, phone);
+    const load = headers => server.guest().try('refresh', { headers });
+    const saved = cookiesOf(await verify(phone, code, { cookie: true }));
+    server.advance(HOUR_MS);
+    let unsaved = saved;
+    for (let reloads = 0; reloads < 3; reloads++) {
+      unsaved = cookiesOf(await load(unsaved));
+    }
+    const reopened = await load(saved);
+    expect(reopened.status).toBe(200);
+
+    server.advance(HOUR_MS);
+    await load(cookiesOf(reopened));
+    expect((await load(saved)).status).toBe(401);
   });
 
   test('a new sign-in is announced, and signing it out cuts its socket', async () => {
