@@ -1,5 +1,9 @@
 import type * as Phone from './DateField';
 
+// What react-native-web gives all other text.
+const SYSTEM_FONTS =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 export const DateField: typeof Phone.DateField = ({
   label,
   value,
@@ -23,7 +27,7 @@ export const DateField: typeof Phone.DateField = ({
       border: 0,
       borderRadius: 'inherit',
       background: 'none',
-      font: '1rem system-ui, sans-serif',
+      font: `1rem ${SYSTEM_FONTS}`,
       color,
       colorScheme: dark ? 'dark' : 'light',
     }}
