@@ -96,8 +96,9 @@ export function SwipeToQuote({ children }: PropsWithChildren): ReactElement {
           shift.value = Math.max(0, pull) * inward.value;
         })
         .onEnd((_event, completed) => {
-          if (completed && Math.abs(shift.value) >= QUOTE_AT)
-            {scheduleOnRN(quote);}
+          if (completed && Math.abs(shift.value) >= QUOTE_AT) {
+            scheduleOnRN(quote);
+          }
           shift.value = withTiming(0, { duration: 160 });
           scheduleOnRN(letGo);
         })
