@@ -52,8 +52,17 @@ test('a long list keeps Tab in order, and its place and focus after Back', async
     await page.keyboard.press('Tab');
     await expect(goal(n)).toBeFocused();
   }
+  // The list is still scrolling as it is hidden, and reports the end of that after.
+  await goal(30).evaluate(row => {
+    let list: Element = row;
+    while (list.scrollTop === 0) list = list.parentElement!;
+    row.addEventListener('keydown', () =>
+      list.dispatchEvent(new Event('scroll')),
+    );
+  });
   await page.keyboard.press('Enter');
   await button(page, 'Log progress').waitFor();
+  await page.evaluate(() => new Promise(done => setTimeout(done, 200)));
   await page.goBack();
   await expect(goal(30)).toBeFocused();
   await expect(goal(30)).toBeInViewport();
