@@ -24,10 +24,12 @@ function refuse({ send, socket }: Waiting, refusal: Refusal): void {
   socket.emit('message.ack', ackOf(send, refusal));
 }
 
+/** Hands the telling of what it stored to `inTurn`. */
 async function runBatch(
   ctx: Context,
   write: Writer,
   batch: Waiting[],
+  inTurn: (tell: () => void) => void,
 ): Promise<void> {
   const waits = await Promise.all(
     batch.map(({ send }) => ctx.throttle.wait('messages', send.senderId)),
@@ -40,8 +42,7 @@ async function runBatch(
   if (allowed.length === 0) return;
   try {
     const { acks, events } = await write(allowed.map(({ send }) => send));
-    // After the next batch is on its way, so that the two overlap.
-    setImmediate(() => {
+    inTurn(() => {
       for (const event of events) ctx.realtime.emit(...event);
       acks.forEach((ack, at) => allowed[at]?.socket.emit('message.ack', ack));
     });
@@ -60,10 +61,22 @@ function clientIdIn(input: unknown): string | null {
 export function acceptSends(ctx: Context): void {
   const write = openWriter(ctx);
   const batcher = new Batcher<Waiting>(
-    batch => runBatch(ctx, write, batch),
+    batch => runBatch(ctx, write, batch, inTurn),
     BATCH_SIZE,
   );
   ctx.onClose(() => batcher.drain());
+
+  const untold: (() => void)[] = [];
+  const tellAll = (): void => untold.splice(0).forEach(tell => tell());
+  /**
+   * A batch that waits is started first, so that the two overlap. Otherwise a
+   * turn of the loop would only let the garbage collector in ahead of the events.
+   */
+  function inTurn(tell: () => void): void {
+    untold.push(tell);
+    if (batcher.backlog > 0) setImmediate(tellAll);
+    else tellAll();
+  }
 
   function receive(this: UserSocket, input: unknown): void {
     try {
