@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { truncateSync, writeFileSync } from 'node:fs';
 import {
   heic,
+  hevcMovie,
   movie,
   photo,
   silence,
@@ -210,6 +211,17 @@ test('nothing loads unasked in a request, and a video that cannot play can be sa
   await expect(seen(page, 'This device cannot play this video.')).toBeVisible();
   expect(new Set(requests)).toEqual(new Set([items[1].url]));
   expect((await downloadedBy(page, 'Download')).name).toBe('noise.mp4');
+});
+
+test('a video of which only the sound would play is offered as a download', async ({
+  kith,
+}) => {
+  const { ben, chat, page } = await inChat(kith);
+  const { id } = await upload(ben, 'video', await hevcMovie(), 'phone.mov');
+  await ben.say(chat, { attachmentIds: [id] });
+  await button(page, /^Video/).click();
+  await expect(seen(page, 'This device cannot play this video.')).toBeVisible();
+  expect((await downloadedBy(page, 'Download')).name).toBe('phone.mp4');
 });
 
 test('a voice note is recorded, heard, sent and played', async ({ kith }) => {

@@ -21,8 +21,11 @@ export const VideoPlayer: typeof Phone.VideoPlayer = function VideoPlayer({
   const video = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {
+    if (!video.current) return;
+    // Set as a prop, it would load before the mount, and React drops events until then.
+    video.current.src = source.uri;
     // Where autoplay is refused, the controls offer Play.
-    video.current?.play().catch(() => {});
+    video.current.play().catch(() => {});
   }, [source, failed]);
 
   return (
@@ -30,7 +33,6 @@ export const VideoPlayer: typeof Phone.VideoPlayer = function VideoPlayer({
       {!failed && (
         <video
           ref={video}
-          src={source.uri}
           aria-label={label}
           controls
           playsInline

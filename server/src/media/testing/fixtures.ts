@@ -144,3 +144,39 @@ export function silence(frames: number) {
   frame.writeUInt32BE(0xfffb54c0);
   return Buffer.concat(Array(frames).fill(frame));
 }
+
+/** Silence under a picture in HEVC, which Chromium without a GPU cannot decode. */
+export async function hevcMovie() {
+  const output = new Output({
+    format: new MovOutputFormat(),
+    target: new BufferTarget(),
+  });
+  const video = new EncodedVideoPacketSource('hevc');
+  const audio = new EncodedAudioPacketSource('mp3');
+  output.addVideoTrack(video);
+  output.addAudioTrack(audio);
+  await output.start();
+  const still = heic();
+  const box = (name: string) => {
+    const start = still.indexOf(name) - 4;
+    return still.subarray(start + 8, start + still.readUInt32BE(start));
+  };
+  const picture = { codec: 'hvc1.3.E.L30', description: box('hvcC') };
+  await video.add(new EncodedPacket(box('mdat'), 'key', 0, 1.2), {
+    decoderConfig: { ...picture, codedWidth: 64, codedHeight: 64 },
+  });
+  for (let frame = 0; frame < 50; frame++) {
+    await audio.add(
+      new EncodedPacket(silence(1), 'key', frame * 0.024, 0.024),
+      {
+        decoderConfig: {
+          codec: 'mp3',
+          sampleRate: 48_000,
+          numberOfChannels: 1,
+        },
+      },
+    );
+  }
+  await output.finalize();
+  return Buffer.from(output.target.buffer!);
+}
