@@ -1,4 +1,4 @@
-import { lazy, type ReactElement, Suspense } from 'react';
+import { lazy, type ReactElement, Suspense, useDeferredValue } from 'react';
 import { useAppSelector } from '../../hooks/redux';
 import { selectViewing } from '../../redux/features/media/viewerSlice';
 
@@ -9,11 +9,7 @@ const Viewer = lazy(async () => ({
 /** Outside any list, so that the viewer stays open while its bubble scrolls away. */
 export function ViewerHost(): ReactElement | null {
   const viewing = useAppSelector(selectViewing);
-  return (
-    viewing && (
-      <Suspense>
-        <Viewer {...viewing} />
-      </Suspense>
-    )
-  );
+  // Deferred, the first opening shows no fallback, which React would keep for 300 ms.
+  const shown = useDeferredValue(viewing);
+  return <Suspense>{viewing && shown && <Viewer {...viewing} />}</Suspense>;
 }
