@@ -67,9 +67,11 @@ export function AttachSheet({
             />
           ),
         )}
-        <View style={styles.gutter}>
-          <ErrorLine>{problem}</ErrorLine>
-        </View>
+        {problem ? (
+          <View style={styles.problem}>
+            <ErrorLine>{problem}</ErrorLine>
+          </View>
+        ) : null}
       </Sheet>
     );
   }
@@ -109,6 +111,6 @@ export function AttachSheet({
 }
 
 const styles = StyleSheet.create({
-  gutter: { paddingHorizontal: space.xl },
+  problem: { paddingHorizontal: space.xl, paddingBottom: space.md },
   picks: { maxHeight: 260 },
 });
