@@ -15,14 +15,18 @@ const COALESCE_MS = 50;
 const BATCH_SIZE = 20_000;
 
 export function acceptReceipts(ctx: Context): void {
-  const batcher = new Batcher<Claim>(async claims => {
-    const chatIds = [...new Set(claims.map(claim => claim.chatId))];
-    // Devices send their marks again until the server shows them.
-    await transact(ctx, work => settleMarks(work, chatIds, claims)).catch(
-      (err: unknown) => ctx.log.error({ err }, 'Receipts could not be stored'),
-    );
-    if (claims.length < BATCH_SIZE) await pause(COALESCE_MS);
-  }, BATCH_SIZE);
+  const batcher = new Batcher<Claim>(
+    async claims => {
+      const chatIds = [...new Set(claims.map(claim => claim.chatId))];
+      // Devices send their marks again until the server shows them.
+      await transact(ctx, work => settleMarks(work, chatIds, claims)).catch(
+        (err: unknown) =>
+          ctx.log.error({ err }, 'Receipts could not be stored'),
+      );
+      if (claims.length < BATCH_SIZE) await pause(COALESCE_MS);
+    },
+    () => BATCH_SIZE,
+  );
   ctx.onClose(() => batcher.drain());
 
   onEvent(ctx, 'read', ({ chatId, lastReadMessageId }, { data }) => {

@@ -12,8 +12,16 @@ import { ackOf } from './settle';
 import type { Send } from './store';
 import { openWriter, type Writer } from './writer';
 
-const BATCH_SIZE = 256;
+const WHOLE_BATCH = 32;
+const MAX_BATCH = 256;
 const MAX_BACKLOG = 20_000;
+
+/**
+ * Half of a crowd is left for the next batch, which is stored while this one is
+ * told. Taken whole, it would make the database and the sockets wait in turn.
+ */
+const batchSizeFor = (backlog: number): number =>
+  Math.min(MAX_BATCH, Math.max(WHOLE_BATCH, Math.ceil(backlog / 2)));
 
 interface Waiting {
   send: Send;
@@ -57,12 +65,12 @@ function clientIdIn(input: unknown): string | null {
   return typeof clientId === 'string' ? clientId.slice(0, 100) : null;
 }
 
-/** Takes all sends that are waiting as one batch: one commit, then their acks. */
+/** Takes the sends that are waiting in batches: one commit, then their acks. */
 export function acceptSends(ctx: Context): void {
   const write = openWriter(ctx);
   const batcher = new Batcher<Waiting>(
     batch => runBatch(ctx, write, batch, inTurn),
-    BATCH_SIZE,
+    batchSizeFor,
   );
   ctx.onClose(() => batcher.drain());
 

@@ -1,6 +1,6 @@
 /**
  * Hands what has piled up to `run`, one batch at a time and in order. `run`
- * deals with its own failures.
+ * deals with its own failures. `sizeFor` says how many of those waiting to take.
  */
 export class Batcher<T> {
   private readonly waiting: T[] = [];
@@ -8,7 +8,7 @@ export class Batcher<T> {
 
   constructor(
     private readonly run: (batch: T[]) => Promise<void>,
-    private readonly size: number,
+    private readonly sizeFor: (backlog: number) => number,
   ) {}
 
   get backlog(): number {
@@ -28,7 +28,7 @@ export class Batcher<T> {
     // Lets the rest of what the sockets hold arrive first.
     await new Promise(setImmediate);
     while (this.waiting.length > 0) {
-      await this.run(this.waiting.splice(0, this.size));
+      await this.run(this.waiting.splice(0, this.sizeFor(this.backlog)));
     }
     this.running = null;
   }
