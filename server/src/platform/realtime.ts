@@ -5,6 +5,7 @@ import {
   type ServerEvents,
 } from '@kith/protocol';
 import { Server, type Socket } from 'socket.io';
+import { jsonParser } from './jsonParser';
 
 /** Who is calling, on which sign-in. */
 export interface Caller {
@@ -24,6 +25,7 @@ export class Realtime {
   readonly io = new Server<Untrusted, ServerEvents, never, Caller>({
     transports: ['websocket'],
     serveClient: false,
+    parser: jsonParser,
     maxHttpBufferSize: LIMITS.eventBytes,
   });
 
