@@ -12,7 +12,7 @@ import { ackOf } from './settle';
 import type { Send } from './store';
 import { openWriter, type Writer } from './writer';
 
-const WHOLE_BATCH = 32;
+const WHOLE_BATCH = 24;
 const MAX_BATCH = 256;
 const MAX_BACKLOG = 20_000;
 
@@ -48,16 +48,14 @@ async function runBatch(
     return !seconds;
   });
   if (allowed.length === 0) return;
-  try {
-    const { acks, events } = await write(allowed.map(({ send }) => send));
-    inTurn(() => {
-      for (const event of events) ctx.realtime.emit(...event);
-      acks.forEach((ack, at) => allowed[at]?.socket.emit('message.ack', ack));
-    });
-  } catch (err) {
-    ctx.log.error({ err }, 'The writing thread failed');
-    for (const waiting of allowed) refuse(waiting, new Refusal('unavailable'));
-  }
+  await write(
+    allowed.map(({ send }) => send),
+    ({ acks, events }) =>
+      inTurn(() => {
+        for (const event of events) ctx.realtime.emit(...event);
+        acks.forEach((ack, at) => allowed[at]?.socket.emit('message.ack', ack));
+      }),
+  );
 }
 
 function clientIdIn(input: unknown): string | null {
@@ -67,7 +65,7 @@ function clientIdIn(input: unknown): string | null {
 
 /** Takes the sends that are waiting in batches: one commit, then their acks. */
 export function acceptSends(ctx: Context): void {
-  const write = openWriter(ctx);
+  const write: Writer = openWriter(ctx, () => batcher.backlog >= WHOLE_BATCH);
   const batcher = new Batcher<Waiting>(
     batch => runBatch(ctx, write, batch, inTurn),
     batchSizeFor,

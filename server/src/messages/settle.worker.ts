@@ -11,8 +11,14 @@ export interface Task {
 }
 
 const ctx = await openContext(workerData as Config);
-// Else each bulk insert writes its undo log to a temporary file.
+// Else each bulk update writes its undo log to a temporary file.
 await sql`pragma temp_store = memory`.execute(ctx.db);
 
-export default ({ sends, now }: Task): Promise<Settled> =>
-  settleSends({ ...ctx, now: () => now }, sends);
+let latest: Promise<Settled> | undefined;
+
+/** A batch may arrive before the last one is done, and must not overtake it. */
+export default function settleInTurn({ sends, now }: Task): Promise<Settled> {
+  const settle = (): Promise<Settled> =>
+    settleSends({ ...ctx, now: () => now }, sends);
+  return (latest = Promise.resolve(latest).then(settle, settle));
+}

@@ -1,28 +1,72 @@
 import type { Context } from '../platform/context';
+import type { Db } from '../platform/database/tables';
+import { Refusal } from '../platform/refusal';
 import { openWorkers } from '../platform/workers';
-import { type Settled, settleSends } from './settle';
+import { ackOf, type Settled, settleSends } from './settle';
 import type { Task } from './settle.worker';
 import type { Send } from './store';
 
-export type Writer = (sends: Send[]) => Promise<Settled>;
+/** Stores batches, and tells of each, in the order given. Resolves when it can take the next. */
+export type Writer = (
+  sends: Send[],
+  tell: (settled: Settled) => void,
+) => Promise<void>;
 
 /** Fewer sends than this mean that the sockets are quiet, and the trip to a thread only adds to the wait. */
 const THREAD_FROM = 4;
 
+/** Waits for SQLite's one connection, and answers how to let go of it. */
+const holdConnection = (db: Db): Promise<() => void> =>
+  new Promise((held, failed) => {
+    db.connection()
+      .execute(() => new Promise<void>(letGo => held(letGo)))
+      .catch(failed);
+  });
+
 /**
  * SQLite blocks its thread while it writes and waits for the disk. So a file's
  * batches are stored on a thread of their own, while this one serves sockets.
+ * While `isCrowded`, that thread is given its next batch ahead.
  */
-export function openWriter(ctx: Context): Writer {
-  const here: Writer = sends => settleSends(ctx, sends);
+export function openWriter(ctx: Context, isCrowded: () => boolean): Writer {
+  const here: Writer = async (sends, tell) =>
+    tell(await settleSends(ctx, sends));
   if (ctx.dialect !== 'sqlite' || ctx.config.standIn) return here;
+
   const thread = openWorkers<Task, Settled>('settle', 1, {
     workerData: ctx.config,
     minThreads: 1,
+    concurrentTasksPerWorker: 2,
   });
-  ctx.onClose(() => thread.destroy());
-  // Holding our own connection meanwhile keeps the two from meeting at SQLite's lock.
-  const apart: Writer = sends =>
-    ctx.db.connection().execute(() => thread.run({ sends, now: ctx.now() }));
-  return sends => (sends.length < THREAD_FROM ? here : apart)(sends);
+  const settleApart = (sends: Send[]): Promise<Settled> =>
+    thread.run({ sends, now: ctx.now() }).catch((err: unknown) => {
+      ctx.log.error({ err }, 'The writing thread failed');
+      const refusal = new Refusal('unavailable');
+      return { acks: sends.map(send => ackOf(send, refusal)), events: [] };
+    });
+
+  /** While the thread has work we hold our own connection, which keeps the two from meeting at SQLite's lock. */
+  let busy: { told: Promise<void>; letGo: () => void } | undefined;
+  ctx.onClose(async () => {
+    await busy?.told;
+    await thread.destroy();
+  });
+
+  return async (sends, tell) => {
+    if (ctx.queriesWaiting() > 0) await busy?.told;
+    const before = busy;
+    if (!before && sends.length < THREAD_FROM) return here(sends, tell);
+    const letGo = before?.letGo ?? (await holdConnection(ctx.db));
+    const inOrder = Promise.all([settleApart(sends), before?.told]);
+    const told = inOrder.then(([settled]) => {
+      if (busy?.told === told) {
+        busy = undefined;
+        letGo();
+      }
+      tell(settled);
+    });
+    busy = { told, letGo };
+    await before?.told;
+    if (!isCrowded()) await told;
+  };
 }

@@ -7,7 +7,7 @@ type Options = NonNullable<ConstructorParameters<typeof Piscina>[0]>;
 export function openWorkers<Task, Result>(
   name: string,
   maxThreads: number,
-  options: Pick<Options, 'workerData' | 'minThreads' | 'resourceLimits'> = {},
+  options: Options = {},
 ): Piscina<Task, Result> {
   return new Piscina({
     filename: distPath(`workers/${name}.js`),

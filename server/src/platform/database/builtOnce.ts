@@ -33,7 +33,10 @@ export function listQuery<Row>(
   };
 }
 
-/** Inserts rows that each have a plain value for every column. */
+/**
+ * Inserts rows that each have a plain value for every column. Call it in a
+ * transaction, as `or fail` spares SQLite an undo log for the statement itself.
+ */
 export async function insertRows<T extends keyof Tables>(
   db: Db,
   table: T,
@@ -41,7 +44,7 @@ export async function insertRows<T extends keyof Tables>(
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[T])[];
   const query = once(db, `${table} ${rows.length} ${columns.join()}`, () =>
-    db.insertInto(table).values(rows),
+    db.insertInto(table).orFail().values(rows),
   );
   const parameters: unknown[] = [];
   for (const row of rows) {

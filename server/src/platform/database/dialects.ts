@@ -4,6 +4,7 @@ import {
   type DatabaseConnection,
   type Driver,
   OperatorNode,
+  type OrActionNode,
   PostgresDialect,
   PostgresQueryCompiler,
   PrimitiveValueListNode,
@@ -17,7 +18,8 @@ import {
 
 // These let one query serve both databases. `where(column, 'in', list)` binds
 // the list as one parameter, so that it may be empty or huge and the statement
-// stays the same; `forUpdate()` is dropped for SQLite, which has one writer.
+// stays the same; `forUpdate()` is dropped for SQLite, which has one writer,
+// and `orFail()` for PostgreSQL.
 
 function listIn(node: BinaryOperationNode): readonly unknown[] | null {
   return OperatorNode.is(node.operator) &&
@@ -51,9 +53,21 @@ class PostgresCompiler extends PostgresQueryCompiler {
     this.appendValue(list);
     this.append(')');
   }
+
+  protected override visitOrAction(node: OrActionNode): void {
+    if (node.action !== 'fail') super.visitOrAction(node);
+  }
 }
 
-class ImmediateDriver extends SqliteDriver {
+export class ImmediateDriver extends SqliteDriver {
+  /** How many callers wait for the one connection. */
+  waiting = 0;
+
+  override acquireConnection(): Promise<DatabaseConnection> {
+    this.waiting++;
+    return super.acquireConnection().finally(() => this.waiting--);
+  }
+
   // Takes the write lock first, so that a `kith` command beside the server
   // makes a transaction wait and not fail halfway.
   override async beginTransaction(link: DatabaseConnection): Promise<void> {
@@ -70,7 +84,7 @@ class ImmediateDriver extends SqliteDriver {
 export class KithSqliteDialect extends SqliteDialect {
   constructor(
     config: SqliteDialectConfig,
-    private readonly driver: Driver = new ImmediateDriver(config),
+    private readonly driver: Driver,
   ) {
     super(config);
   }

@@ -3,7 +3,11 @@ import { join } from 'node:path';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
-import { KithPostgresDialect, KithSqliteDialect } from './dialects';
+import {
+  ImmediateDriver,
+  KithPostgresDialect,
+  KithSqliteDialect,
+} from './dialects';
 import { ReaderDriver } from './readerDriver';
 import { connectSqlite } from './sqlite';
 import type { Db } from './tables';
@@ -13,6 +17,8 @@ export interface Database {
   db: Db;
   /** For reads that may take long, such as a search. */
   slowReads: Db;
+  /** How many wait for a connection. */
+  queriesWaiting(): number;
   close(): Promise<void>;
 }
 
@@ -36,12 +42,19 @@ function openPostgres(url: string, log: Logger): Database {
   pool.on('error', err => log.warn({ err }, 'Lost a link to PostgreSQL'));
   pool.on('connect', client => client.on('error', () => {}));
   const db: Db = new Kysely({ dialect: new KithPostgresDialect({ pool }) });
-  return { dialect: 'postgres', db, slowReads: db, close: () => db.destroy() };
+  return {
+    dialect: 'postgres',
+    db,
+    slowReads: db,
+    queriesWaiting: () => pool.waitingCount,
+    close: () => db.destroy(),
+  };
 }
 
 export function openSqlite(file: string | null): Database {
   const config = { database: connectSqlite(file ?? ':memory:') };
-  const db: Db = new Kysely({ dialect: new KithSqliteDialect(config) });
+  const driver = new ImmediateDriver(config);
+  const db: Db = new Kysely({ dialect: new KithSqliteDialect(config, driver) });
   const slowReads: Db = file
     ? new Kysely({
         dialect: new KithSqliteDialect(config, new ReaderDriver(file)),
@@ -51,6 +64,7 @@ export function openSqlite(file: string | null): Database {
     dialect: 'sqlite',
     db,
     slowReads,
+    queriesWaiting: () => driver.waiting,
     async close() {
       if (file) await slowReads.destroy();
       await db.destroy();
