@@ -8,20 +8,12 @@ import {
   Refusal,
   refusalFor,
 } from '../platform/refusal';
+import { batchSizeFor, isCrowd } from './crowd';
 import { ackOf } from './settle';
 import type { Send } from './store';
 import { openWriter, type Writer } from './writer';
 
-const WHOLE_BATCH = 24;
-const MAX_BATCH = 256;
 const MAX_BACKLOG = 20_000;
-
-/**
- * Half of a crowd is left for the next batch, which is stored while this one is
- * told. Taken whole, it would make the database and the sockets wait in turn.
- */
-const batchSizeFor = (backlog: number): number =>
-  Math.min(MAX_BATCH, Math.max(WHOLE_BATCH, Math.ceil(backlog / 2)));
 
 interface Waiting {
   send: Send;
@@ -65,7 +57,7 @@ function clientIdIn(input: unknown): string | null {
 
 /** Takes the sends that are waiting in batches: one commit, then their acks. */
 export function acceptSends(ctx: Context): void {
-  const write: Writer = openWriter(ctx, () => batcher.backlog >= WHOLE_BATCH);
+  const write: Writer = openWriter(ctx, () => isCrowd(batcher.backlog));
   const batcher = new Batcher<Waiting>(
     batch => runBatch(ctx, write, batch, inTurn),
     batchSizeFor,
@@ -80,7 +72,7 @@ export function acceptSends(ctx: Context): void {
    */
   function inTurn(tell: () => void): void {
     untold.push(tell);
-    if (batcher.backlog > 0) setImmediate(tellAll);
+    if (batcher.backlog.length > 0) setImmediate(tellAll);
     else tellAll();
   }
 
@@ -89,7 +81,7 @@ export function acceptSends(ctx: Context): void {
       const payload = parseInput(SendMessage, input);
       const send = { payload, senderId: this.data.userId, socketId: this.id };
       const waiting = { send, socket: this };
-      if (batcher.backlog < MAX_BACKLOG) batcher.add(waiting);
+      if (batcher.backlog.length < MAX_BACKLOG) batcher.add(waiting);
       else refuse(waiting, new Refusal('unavailable'));
     } catch (error) {
       this.emit('message.ack', {

@@ -8,11 +8,11 @@ export class Batcher<T> {
 
   constructor(
     private readonly run: (batch: T[]) => Promise<void>,
-    private readonly sizeFor: (backlog: number) => number,
+    private readonly sizeFor: (backlog: readonly T[]) => number,
   ) {}
 
-  get backlog(): number {
-    return this.waiting.length;
+  get backlog(): readonly T[] {
+    return this.waiting;
   }
 
   add(item: T): void {

@@ -1,0 +1,23 @@
+import type { Send } from './store';
+
+const CROWD = 24;
+const MAX_BATCH = 256;
+
+type Backlog = readonly { send: Send }[];
+
+/** Many sends, mostly to different chats. Those to one chat share an event, so are best kept together. */
+export function isCrowd(backlog: Backlog): boolean {
+  if (backlog.length < CROWD) return false;
+  const next = backlog.slice(0, MAX_BATCH);
+  const chats = new Set(next.map(({ send }) => send.payload.chatId));
+  return chats.size > next.length / 2;
+}
+
+/**
+ * Half of a crowd is left for the next batch, which is stored while this one is
+ * told. Taken whole, it would make the database and the sockets wait in turn.
+ */
+export function batchSizeFor(backlog: Backlog): number {
+  if (!isCrowd(backlog)) return MAX_BATCH;
+  return Math.min(MAX_BATCH, Math.max(CROWD, Math.ceil(backlog.length / 2)));
+}
