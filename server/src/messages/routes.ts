@@ -10,8 +10,8 @@ import { acceptReceipts, listReceipts } from './receipts';
 import { acceptSends } from './sending';
 import { relayTyping } from './typing';
 
-export function registerMessages({ ctx, handle }: Api): void {
-  acceptSends(ctx);
+export async function registerMessages({ ctx, handle }: Api): Promise<void> {
+  await acceptSends(ctx);
   acceptReceipts(ctx);
   relayTyping(ctx);
 

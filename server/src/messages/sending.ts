@@ -56,8 +56,8 @@ function clientIdIn(input: unknown): string | null {
 }
 
 /** Takes the sends that are waiting in batches: one commit, then their acks. */
-export function acceptSends(ctx: Context): void {
-  const write: Writer = openWriter(ctx, () => isCrowd(batcher.backlog));
+export async function acceptSends(ctx: Context): Promise<void> {
+  const write: Writer = await openWriter(ctx, () => isCrowd(batcher.backlog));
   const batcher = new Batcher<Waiting>(
     batch => runBatch(ctx, write, batch, inTurn),
     batchSizeFor,

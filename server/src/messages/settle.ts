@@ -27,6 +27,7 @@ export function ackOf(send: Send, outcome: Message | Refusal): MessageAck {
 }
 
 async function commit(ctx: Context, sends: Send[]): Promise<MessageAck[]> {
+  if (sends.length === 0) return [];
   try {
     const outcomes = await transact(ctx, work => storeSends(work, sends));
     return outcomes.map((outcome, at) => ackOf(sends[at] as Send, outcome));

@@ -8,7 +8,7 @@ async function writing(isCrowded: () => boolean) {
   const server = await serverForTest();
   const [ana, ben] = await server.family('Ana', 'Ben');
   const { id: chatId } = await ana.direct(ben);
-  const writer = openWriter(server.ctx, isCrowded);
+  const writer = await openWriter(server.ctx, isCrowded);
   const told = [];
   let sent = 0;
   const write = (size: number) =>

@@ -28,16 +28,22 @@ const holdConnection = (db: Db): Promise<() => void> =>
  * batches are stored on a thread of their own, while this one serves sockets.
  * While `isCrowded`, that thread is given its next batch ahead.
  */
-export function openWriter(ctx: Context, isCrowded: () => boolean): Writer {
+export async function openWriter(
+  ctx: Context,
+  isCrowded: () => boolean,
+): Promise<Writer> {
   const here: Writer = async (sends, tell) =>
     tell(await settleSends(ctx, sends));
   if (ctx.dialect !== 'sqlite' || ctx.config.standIn) return here;
 
   const thread = openWorkers<Task, Settled>('settle', 1, {
     workerData: ctx.config,
-    minThreads: 1,
+    idleTimeout: Infinity,
     concurrentTasksPerWorker: 2,
+    stricterFIFO: true,
   });
+  // The server is not up until the thread has loaded and opened the data.
+  await thread.run({ sends: [], now: ctx.now() });
   const settleApart = (sends: Send[]): Promise<Settled> =>
     thread.run({ sends, now: ctx.now() }).catch((err: unknown) => {
       ctx.log.error({ err }, 'The writing thread failed');
@@ -49,7 +55,7 @@ export function openWriter(ctx: Context, isCrowded: () => boolean): Writer {
   let busy: { told: Promise<void>; letGo: () => void } | undefined;
   ctx.onClose(async () => {
     await busy?.told;
-    await thread.destroy();
+    await thread.close();
   });
 
   return async (sends, tell) => {

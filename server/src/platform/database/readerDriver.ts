@@ -1,13 +1,12 @@
 import { type DatabaseConnection, DummyDriver, type QueryResult } from 'kysely';
-import type { Piscina } from 'piscina';
-import { openWorkers } from '../workers';
+import { openWorkers, type Workers } from '../workers';
 import type { ReadTask } from './sqlite-reader.worker';
 
 const THREADS = 2;
 
 /** Runs reads of a SQLite file on other threads, where a long one holds up no message. */
 export class ReaderDriver extends DummyDriver {
-  private workers: Piscina<ReadTask, unknown[]> | undefined;
+  private workers: Workers<ReadTask, unknown[]> | undefined;
 
   constructor(private readonly file: string) {
     super();
@@ -31,6 +30,6 @@ export class ReaderDriver extends DummyDriver {
   }
 
   override async destroy(): Promise<void> {
-    await this.workers?.destroy();
+    await this.workers?.close();
   }
 }
