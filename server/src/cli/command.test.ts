@@ -42,6 +42,17 @@ test.each([
   },
 );
 
+test('a port that is taken is named, with what to do', async () => {
+  const { url } = await served(['--data', tempFolder()]);
+  const port = `--port=${new URL(url).port}`;
+  const { status, err } = await kith(['serve', port, '--data', tempFolder()]);
+  expect(status).toBe(1);
+  expect(err.trim().split('\n')).toEqual([
+    expect.stringContaining('EADDRINUSE'),
+    'Another program has that port; choose one with --port',
+  ]);
+});
+
 test('the stand-in prints its real port, takes 123456, and keeps nothing', async () => {
   const TMPDIR = tempFolder();
   const server = await new Service(
