@@ -1,12 +1,7 @@
 import type { Attachment, AttachmentKind } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import {
-  sizeOf,
-  withScratch,
-  writePaced,
-  writeTo,
-} from '../platform/blobs/scratch';
+import { sizeOf, withScratch, writeTo } from '../platform/blobs/scratch';
 import type { Context } from '../platform/context';
 import type { AttachmentRow } from '../platform/database/tables/media';
 import { found, Refusal } from '../platform/refusal';
@@ -40,7 +35,7 @@ async function sourcesOf(
   file: string,
 ): Promise<Sources> {
   if (files && kind === 'video' && isVideo(await sniff(files[0]))) return files;
-  await (kind === 'file' ? writePaced : writeTo)(file, bytes);
+  await writeTo(file, bytes, { paced: kind === 'file' });
   return [file];
 }
 

@@ -1,14 +1,13 @@
 import { CustomSource, StreamTarget, type StreamTargetChunk } from 'mediabunny';
-import { closeSync, fstatSync, openSync, readSync, writeSync } from 'node:fs';
-import type { PacedFile } from '../../platform/blobs/pacing';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import type { Write } from '../../platform/blobs/newFile';
 import type { Content } from './task';
 
-// A recording is copied a packet at a time. On a thread of its own, blocking
-// calls do that several times faster than the library's file classes, and they
-// leave Node's shared I/O threads to the rest of the server.
+// A recording is read a packet at a time. On a thread of its own, blocking
+// calls do that several times faster than the library's file source.
 
 /** Open files, read as if they were joined. */
-export function contentOf(fds: number[]): Content {
+function contentOf(fds: number[]): Content {
   let size = 0;
   const pieces = fds.map(fd => ({
     fd,
@@ -50,15 +49,9 @@ export async function withContent<T>(
 export const sourceOf = ({ size, read }: Content): CustomSource =>
   new CustomSource({ maxCacheSize: 256 * 1024, getSize: () => size, read });
 
-export const targetOf = ({ handle, wrote }: PacedFile): StreamTarget =>
+export const targetOf = (write: Write): StreamTarget =>
   new StreamTarget(
     new WritableStream<StreamTargetChunk>({
-      write({ data, position }) {
-        for (let done = 0; done < data.length;) {
-          const rest = data.length - done;
-          done += writeSync(handle.fd, data, done, rest, position + done);
-        }
-        return wrote(data.length);
-      },
+      write: ({ data, position }) => write(data, position),
     }),
   );

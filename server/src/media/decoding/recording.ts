@@ -1,5 +1,6 @@
 import {
   Conversion,
+  EncodedPacketSink,
   Input,
   Logging,
   LogLevel,
@@ -15,15 +16,10 @@ import {
   WEBM,
   WebMOutputFormat,
 } from 'mediabunny';
-import { type PacedFile, withPacedFile } from '../../platform/blobs/pacing';
+import { withNewFile } from '../../platform/blobs/newFile';
 import { requireWholeBoxes } from './boxes';
-import { contentOf, sourceOf, targetOf, withContent } from './files';
-import {
-  type Content,
-  type Decoded,
-  type DecodeTask,
-  TooManyPixels,
-} from './task';
+import { sourceOf, targetOf, withContent } from './files';
+import { type Decoded, type DecodeTask, TooManyPixels } from './task';
 
 const MAX_VIDEO_SIDE = 16_384;
 const MAX_DURATION_MS = 2 ** 31 - 1;
@@ -36,18 +32,30 @@ Logging.level = LogLevel.Silent;
 /** The index goes first, so that playing can start before the rest has loaded. */
 const mp4 = (): OutputFormat => new Mp4OutputFormat({ fastStart: 'reserve' });
 
-const openInput = (content: Content): Input =>
-  new Input({
-    source: sourceOf(content),
-    formats: [MP4, QTFF, WEBM, MATROSKA, MP3],
+const withInput = <T>(
+  files: string[],
+  job: (input: Input) => Promise<T>,
+): Promise<T> =>
+  withContent(files, content => {
+    requireWholeBoxes(content);
+    const input = new Input({
+      source: sourceOf(content),
+      formats: [MP4, QTFF, WEBM, MATROSKA, MP3],
+    });
+    return job(input).finally(() => input.dispose());
   });
 
+/** The library's own count is slower, and passes any limit if the packets take no time. */
 async function packetsOf(track: InputTrack | null): Promise<number> {
-  const stats = await track?.computePacketStats(MAX_PACKETS);
-  const count = stats?.packetCount ?? 0;
-  if (track && (count === 0 || count >= MAX_PACKETS)) {
-    throw new Error(`A track of ${count} packets`);
+  if (!track) return 0;
+  const sink = new EncodedPacketSink(track);
+  const unread = { metadataOnly: true };
+  let packet = await sink.getFirstPacket(unread);
+  let count = 0;
+  while (packet && ++count < MAX_PACKETS) {
+    packet = await sink.getNextPacket(packet, unread);
   }
+  if (count === 0 || packet) throw new Error(`A track of ${count} packets`);
   return count;
 }
 
@@ -55,14 +63,9 @@ async function packetsOf(track: InputTrack | null): Promise<number> {
  * Copies the main picture and sound into a new container, untouched. Tags stay
  * behind, and so do other tracks, where some cameras log their position.
  */
-async function repack(
-  input: Input,
-  format: OutputFormat,
-  target: PacedFile,
-): Promise<number> {
+async function copyTracks(input: Input, output: Output): Promise<void> {
   const video = await input.getPrimaryVideoTrack();
   const audio = await input.getPrimaryAudioTrack();
-  const output = new Output({ format, target: targetOf(target) });
   const conversion = await Conversion.init({
     input,
     output,
@@ -78,15 +81,24 @@ async function repack(
     throw new Error('A track cannot be copied');
   }
   await conversion.execute();
+}
 
-  const copy = openInput(contentOf([target.handle.fd]));
-  const seconds = await copy.computeDuration().finally(() => copy.dispose());
+/** Answers the length of the copy, in milliseconds. */
+async function repack(
+  input: Input,
+  format: OutputFormat,
+  target: string,
+): Promise<number> {
+  await withNewFile(target, { paced: true }, write =>
+    copyTracks(input, new Output({ format, target: targetOf(write) })),
+  );
+  const seconds = await withInput([target], copy => copy.computeDuration());
   const durationMs = Math.max(0, Math.round(seconds * 1000));
   if (durationMs > MAX_DURATION_MS) throw new Error('An absurd length');
   return durationMs;
 }
 
-async function cleanVideo(input: Input, target: PacedFile): Promise<Decoded> {
+async function cleanVideo(input: Input, target: string): Promise<Decoded> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw new Error('No picture in the file');
   const width = Math.round(await track.getDisplayWidth());
@@ -104,7 +116,7 @@ async function cleanVideo(input: Input, target: PacedFile): Promise<Decoded> {
 }
 
 /** AAC from phones and MP3 from browsers: what every device plays. */
-async function cleanVoice(input: Input, target: PacedFile): Promise<Decoded> {
+async function cleanVoice(input: Input, target: string): Promise<Decoded> {
   const codec = await (await input.getPrimaryAudioTrack())?.getCodec();
   if (await input.getPrimaryVideoTrack()) throw new Error('Not only sound');
   if (codec === 'aac') {
@@ -118,11 +130,5 @@ async function cleanVoice(input: Input, target: PacedFile): Promise<Decoded> {
 
 export function cleanRecording(task: DecodeTask): Promise<Decoded> {
   const clean = task.kind === 'voice' ? cleanVoice : cleanVideo;
-  return withContent(task.sources, content => {
-    requireWholeBoxes(content);
-    const input = openInput(content);
-    return withPacedFile(task.target, target => clean(input, target)).finally(
-      () => input.dispose(),
-    );
-  });
+  return withInput(task.sources, input => clean(input, task.target));
 }

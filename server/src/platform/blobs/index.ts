@@ -3,7 +3,7 @@ import type { Config } from '../config';
 import type { Blobs } from './blobs';
 import { folderBlobs } from './folder';
 import { s3Blobs } from './s3';
-import { withScratch, writePaced } from './scratch';
+import { withScratch, writeTo } from './scratch';
 
 export type { Blobs };
 
@@ -24,7 +24,7 @@ export async function copyBlobs(from: Blobs, to: Blobs): Promise<number> {
     for await (const key of from.keys()) {
       const bytes = await from.read(key);
       if (!bytes) continue;
-      await writePaced(file, bytes);
+      await writeTo(file, bytes, { paced: true });
       await to.put(key, file);
       copied++;
     }

@@ -1,13 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import type { Blobs } from './blobs';
-import { withPacedFile } from './pacing';
-
-/** Enough that a socket is still read while the last write is under way. */
-const WRITE_BUFFER_BYTES = 2 * 1024 * 1024;
+import { type NewFileOptions, withNewFile } from './newFile';
 
 /** Lends a folder of its own to a job, and clears it away however the job ends. */
 export async function withScratch<T>(
@@ -24,31 +19,19 @@ export async function withScratch<T>(
 }
 
 /** Answers how many bytes it wrote. */
-export async function writeTo(
+export const writeTo = (
   file: string,
   source: AsyncIterable<Uint8Array>,
-): Promise<number> {
-  const target = createWriteStream(file, { highWaterMark: WRITE_BUFFER_BYTES });
-  await pipeline(source, target);
-  return target.bytesWritten;
-}
-
-/** For a file that will be stored as it is, whose sync then has little left to do. */
-export const writePaced = (
-  file: string,
-  source: AsyncIterable<Uint8Array>,
+  options: NewFileOptions = {},
 ): Promise<number> =>
-  withPacedFile(file, ({ wrote }) =>
-    writeTo(
-      file,
-      (async function* () {
-        for await (const chunk of source) {
-          yield chunk;
-          await wrote(chunk.length);
-        }
-      })(),
-    ),
-  );
+  withNewFile(file, options, async write => {
+    let size = 0;
+    for await (const chunk of source) {
+      await write(chunk, size);
+      size += chunk.length;
+    }
+    return size;
+  });
 
 export async function sizeOf(files: string[]): Promise<number> {
   const all = await Promise.all(files.map(file => stat(file)));
