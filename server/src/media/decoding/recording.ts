@@ -1,6 +1,5 @@
 import {
   Conversion,
-  EncodedPacketSink,
   Input,
   Logging,
   LogLevel,
@@ -19,18 +18,23 @@ import {
 import { withNewFile } from '../../platform/blobs/newFile';
 import { requireWholeBoxes } from './boxes';
 import { sourceOf, targetOf, withContent } from './files';
+import { countPackets } from './packets';
 import { type Decoded, type DecodeTask, TooManyPixels } from './task';
 
 const MAX_VIDEO_SIDE = 16_384;
 const MAX_DURATION_MS = 2 ** 31 - 1;
-/** The index of a video is held in memory. This is over four hours at 60 frames a second. */
-const MAX_PACKETS = 1_000_000;
 
 // A sender's broken file is no matter for the host's log.
 Logging.level = LogLevel.Silent;
 
 /** The index goes first, so that playing can start before the rest has loaded. */
 const mp4 = (): OutputFormat => new Mp4OutputFormat({ fastStart: 'reserve' });
+
+const roomInIndex = async (
+  track: InputTrack,
+): Promise<{ maximumPacketCount: number }> => ({
+  maximumPacketCount: await countPackets(track),
+});
 
 const withInput = <T>(
   files: string[],
@@ -45,20 +49,6 @@ const withInput = <T>(
     return job(input).finally(() => input.dispose());
   });
 
-/** The library's own count is slower, and passes any limit if the packets take no time. */
-async function packetsOf(track: InputTrack | null): Promise<number> {
-  if (!track) return 0;
-  const sink = new EncodedPacketSink(track);
-  const unread = { metadataOnly: true };
-  let packet = await sink.getFirstPacket(unread);
-  let count = 0;
-  while (packet && ++count < MAX_PACKETS) {
-    packet = await sink.getNextPacket(packet, unread);
-  }
-  if (count === 0 || packet) throw new Error(`A track of ${count} packets`);
-  return count;
-}
-
 /**
  * Copies the main picture and sound into a new container, untouched. Tags stay
  * behind, and so do other tracks, where some cameras log their position.
@@ -72,8 +62,8 @@ async function copyTracks(input: Input, output: Output): Promise<void> {
     tracks: 'primary',
     tags: {},
     copy: { mode: 'forced', shiftTolerance: Infinity },
-    video: { maximumPacketCount: await packetsOf(video) },
-    audio: { maximumPacketCount: await packetsOf(audio) },
+    video: roomInIndex,
+    audio: roomInIndex,
     showWarnings: false,
   });
   const kept = conversion.utilizedTracks;
