@@ -46,8 +46,16 @@ export async function withContent<T>(
   }
 }
 
-export const sourceOf = ({ size, read }: Content): CustomSource =>
-  new CustomSource({ maxCacheSize: 256 * 1024, getSize: () => size, read });
+/** The library's cache joins reads that overlap, by copying both, so it is slow unless it reads ahead. */
+const EXACT = { maxCacheSize: 0 };
+const AHEAD = { maxCacheSize: 2 ** 20, prefetchProfile: 'fileSystem' } as const;
+
+/** Read `ahead` only where packets cannot be scattered: each keeps all that was read with it in memory. */
+export const sourceOf = (
+  { size, read }: Content,
+  { ahead }: { ahead: boolean },
+): CustomSource =>
+  new CustomSource({ ...(ahead ? AHEAD : EXACT), getSize: () => size, read });
 
 export const targetOf = (write: Write): StreamTarget =>
   new StreamTarget(

@@ -38,13 +38,15 @@ const roomInIndex = async (
 
 const withInput = <T>(
   files: string[],
+  mime: string,
   job: (input: Input) => Promise<T>,
 ): Promise<T> =>
   withContent(files, content => {
     requireWholeBoxes(content);
+    const mp3 = mime === MP3.mimeType;
     const input = new Input({
-      source: sourceOf(content),
-      formats: [MP4, QTFF, WEBM, MATROSKA, MP3],
+      source: sourceOf(content, { ahead: mp3 }),
+      formats: mp3 ? [MP3] : [MP4, QTFF, WEBM, MATROSKA, MP3],
     });
     return job(input).finally(() => input.dispose());
   });
@@ -82,7 +84,9 @@ async function repack(
   await withNewFile(target, { paced: true }, write =>
     copyTracks(input, new Output({ format, target: targetOf(write) })),
   );
-  const seconds = await withInput([target], copy => copy.computeDuration());
+  const seconds = await withInput([target], format.mimeType, copy =>
+    copy.computeDuration(),
+  );
   const durationMs = Math.max(0, Math.round(seconds * 1000));
   if (durationMs > MAX_DURATION_MS) throw new Error('An absurd length');
   return durationMs;
@@ -120,5 +124,5 @@ async function cleanVoice(input: Input, target: string): Promise<Decoded> {
 
 export function cleanRecording(task: DecodeTask): Promise<Decoded> {
   const clean = task.kind === 'voice' ? cleanVoice : cleanVideo;
-  return withInput(task.sources, input => clean(input, task.target));
+  return withInput(task.sources, task.mime, input => clean(input, task.target));
 }
