@@ -99,8 +99,11 @@ describe('a video', () => {
     expect(tracks.map(track => track.type)).toEqual(['video', 'audio']);
   });
 
-  test('loses a track that logs its place as it goes', async () => {
-    const original = await made.movie(5000, { placeIn: 'track' });
+  test.each([
+    ['a track that logs its place as it goes', { placeIn: 'track' }],
+    ['its place in Matroska too', { frames: 250, matroska: true }],
+  ])('loses %s', async (_, options) => {
+    const original = await made.movie(5000, options);
     expect(original.includes(made.PLACE)).toBe(true);
     const { url } = await upload(ana, 'video', original);
     expect((await bytesAt(url)).includes(made.PLACE)).toBe(false);
@@ -151,6 +154,10 @@ test('what is damaged or no picture is refused, but goes as a file', async () =>
     made.heic().subarray(0, -20),
     (await made.movie()).subarray(0, 30_000),
     (await made.movie(50_000, { indexFirst: true })).subarray(0, 30_000),
+    (await made.movie(50_000, { frames: 250, matroska: true })).subarray(
+      0,
+      30_000,
+    ),
     Buffer.from(
       '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
     ),

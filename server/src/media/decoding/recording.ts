@@ -92,6 +92,18 @@ async function repack(
   return durationMs;
 }
 
+/** Matroska is read up to any damage, without complaint. Its stated length may run a little past the last frame. */
+async function requireStatedLength(
+  track: InputTrack,
+  copiedMs: number,
+): Promise<void> {
+  const end = (await track.getDurationFromMetadata()) ?? -Infinity;
+  const statedMs = (end - (await track.getFirstTimestamp())) * 1000;
+  if (statedMs - copiedMs > Math.max(2000, statedMs / 10)) {
+    throw new Error('The file is cut short');
+  }
+}
+
 async function cleanVideo(input: Input, target: string): Promise<Decoded> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw new Error('No picture in the file');
@@ -106,6 +118,7 @@ async function cleanVideo(input: Input, target: string): Promise<Decoded> {
   const format = webm ? new WebMOutputFormat() : mp4();
   const extension = webm ? 'webm' : 'mp4';
   const durationMs = await repack(input, format, target);
+  if (fromMatroska) await requireStatedLength(track, durationMs);
   return { mime: `video/${extension}`, extension, width, height, durationMs };
 }
 

@@ -3,6 +3,7 @@ import {
   EncodedAudioPacketSource,
   EncodedPacket,
   EncodedVideoPacketSource,
+  MkvOutputFormat,
   MovOutputFormat,
   Mp4OutputFormat,
   Output,
@@ -98,12 +99,14 @@ const AVC_CONFIG = Buffer.from(
  */
 export async function movie(
   bytes = 50_000,
-  { frames = 50, indexFirst = false, placeIn = 'tag' } = {},
+  { frames = 50, indexFirst = false, placeIn = 'tag', matroska = false } = {},
 ) {
   // The library writes a text track only into an MP4.
   const Format = placeIn === 'track' ? Mp4OutputFormat : MovOutputFormat;
   const output = new Output({
-    format: new Format({ fastStart: indexFirst && 'in-memory' }),
+    format: matroska
+      ? new MkvOutputFormat()
+      : new Format({ fastStart: indexFirst && 'in-memory' }),
     target: new BufferTarget(),
   });
   const video = new EncodedVideoPacketSource('avc');
