@@ -1,29 +1,24 @@
 import fc from 'fast-check';
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, open, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { Readable } from 'node:stream';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { tempFolder } from '../../cli/testing/kith';
 import { withNewFile } from './newFile';
+import { writeTo } from './scratch';
 
 const MB = 2 ** 20;
-const folder = await mkdtemp(join(tmpdir(), 'kith-file-'));
-const path = join(folder, 'new');
-const handle = await open(path, 'w');
+const handle = await open(new URL(import.meta.url));
 const disk = Object.getPrototypeOf(handle);
 await handle.close();
 
+let path: string;
+beforeEach(() => void (path = join(tempFolder(), 'new')));
 afterEach(() => vi.restoreAllMocks());
-afterAll(() => rm(folder, { recursive: true }));
 
 const writeInTurn = (pieces: Buffer[]) =>
-  withNewFile(path, { paced: true }, async write => {
-    let at = 0;
-    for (const piece of pieces) {
-      await write(piece, at);
-      at += piece.length;
-    }
-  });
+  writeTo(path, Readable.from(pieces), { paced: true });
 
 test('each place in a file holds what was last written there', async () => {
   const step = fc.record({
