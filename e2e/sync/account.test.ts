@@ -27,8 +27,8 @@ test('a query follows its topic, also when the event is lost, and a kept one ope
     ana.call('createContactGroup', { body: { name } });
   const phone = await phoneOf(ana);
   await phone.dispatch(circle.initiate());
-  await addGroup('Work');
-  await eventually(() => expect(groupsOn(phone)).toEqual(['Work']));
+  await addGroup('Transaction');
+  await eventually(() => expect(groupsOn(phone)).toEqual(['Transaction']));
   phone.losesIncoming = event => event === 'account.changed';
   await addGroup('Choir');
   await eventually(() => expect(groupsOn(phone)).toHaveLength(2));

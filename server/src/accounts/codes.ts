@@ -9,7 +9,7 @@ import {
 } from '../platform/allowance';
 import type { Context } from '../platform/context';
 import { requireAllowedCountry, STAND_IN_CODE } from '../platform/sms';
-import { transact, type Work } from '../platform/transaction';
+import { transact, type Transaction } from '../platform/transaction';
 import { admissionProblem } from './admission';
 
 export const phoneKey = (ctx: Context, phone: string): string =>
@@ -81,8 +81,8 @@ export async function sendCode(
   if (ctx.courier.delivery === 'sms' && !shutOut) {
     costs.push({ limit: 'smsPerDay', key: '' });
   }
-  await transact(ctx, async work => {
-    for (const cost of costs) await spend(work, { ...cost, tag });
+  await transact(ctx, async tx => {
+    for (const cost of costs) await spend(tx, { ...cost, tag });
   });
   if (shutOut) return;
   const code = newCode(ctx);
@@ -100,17 +100,17 @@ export async function sendCode(
  * by number across codes, so that asking for new ones buys no more guesses.
  */
 export async function redeemCode(
-  work: Work,
+  tx: Transaction,
   attempt: { phone: string; code: string; address: string },
 ): Promise<boolean> {
   const { phone, code, address } = attempt;
-  const key = phoneKey(work, phone);
+  const key = phoneKey(tx, phone);
   const penalties: Spending[] = [
     { limit: 'wrongCodesPerNumber', key },
-    ...byAddress(work, 'wrongCodesPerAddress', address),
+    ...byAddress(tx, 'wrongCodesPerAddress', address),
   ];
-  for (const penalty of penalties) await checkAllowance(work, penalty);
-  const stored = await work.db
+  for (const penalty of penalties) await checkAllowance(tx, penalty);
+  const stored = await tx.db
     .updateTable('codes')
     .set(eb => ({ tries: eb('tries', '+', 1) }))
     .where('phone_key', '=', key)
@@ -118,13 +118,13 @@ export async function redeemCode(
     .executeTakeFirst();
   const right = stored
     ? stored.tries <= LIMITS.codeTries &&
-      stored.expires_at > work.now() &&
-      work.secrets.verify('code', phone + code, stored.hash)
-    : work.config.standIn && code === STAND_IN_CODE;
+      stored.expires_at > tx.now() &&
+      tx.secrets.verify('code', phone + code, stored.hash)
+    : tx.config.standIn && code === STAND_IN_CODE;
   if (right) {
-    await work.db.deleteFrom('codes').where('phone_key', '=', key).execute();
+    await tx.db.deleteFrom('codes').where('phone_key', '=', key).execute();
   } else {
-    for (const penalty of penalties) await spend(work, penalty);
+    for (const penalty of penalties) await spend(tx, penalty);
   }
   return right;
 }

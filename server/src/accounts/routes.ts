@@ -43,14 +43,14 @@ export function registerAccounts({ ctx, handle }: Api): void {
   });
 
   handle(routes.verifyCode, async ({ body, request, reply }) => {
-    const signedIn = await transact(ctx, async work => {
+    const signedIn = await transact(ctx, async tx => {
       // A wrong try must be committed, so it is refused only afterwards.
-      if (!(await redeemCode(work, { ...body, address: request.ip }))) return;
-      const problem = await admissionProblem(work, body.phone);
+      if (!(await redeemCode(tx, { ...body, address: request.ip }))) return;
+      const problem = await admissionProblem(tx, body.phone);
       if (problem) throw problem;
-      const userId = await findOrRegister(work, body.phone);
-      const grant = await startSession(work, userId, body.deviceName ?? '');
-      return { grant, user: await loadUser(work.db, userId) };
+      const userId = await findOrRegister(tx, body.phone);
+      const grant = await startSession(tx, userId, body.deviceName ?? '');
+      return { grant, user: await loadUser(tx.db, userId) };
     });
     if (!signedIn) throw new Refusal('incorrect_code');
     const { grant, user } = signedIn;
@@ -66,7 +66,7 @@ export function registerAccounts({ ctx, handle }: Api): void {
   });
 
   handle(routes.signOut, async ({ userId, sessionId, reply }) => {
-    await transact(ctx, work => endSessions(work, userId, sessionId));
+    await transact(ctx, tx => endSessions(tx, userId, sessionId));
     clearCookies(reply);
   });
 
@@ -75,8 +75,8 @@ export function registerAccounts({ ctx, handle }: Api): void {
   }));
 
   handle(routes.endSession, ({ userId, params }) =>
-    transact(ctx, async work => {
-      const ended = await endSessions(work, userId, params.id);
+    transact(ctx, async tx => {
+      const ended = await endSessions(tx, userId, params.id);
       if (ended === 0) throw new Refusal('not_found');
     }),
   );
@@ -84,7 +84,7 @@ export function registerAccounts({ ctx, handle }: Api): void {
   handle(routes.getMe, ({ userId }) => loadUser(ctx.db, userId));
 
   handle(routes.updateMe, async ({ userId, body }) => {
-    await transact(ctx, work => updateProfile(work, userId, body));
+    await transact(ctx, tx => updateProfile(tx, userId, body));
     return loadUser(ctx.db, userId);
   });
 

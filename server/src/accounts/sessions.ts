@@ -5,7 +5,7 @@ import type { Context } from '../platform/context';
 import type { Caller } from '../platform/realtime';
 import { Refusal } from '../platform/refusal';
 import { DAY_MS, isoTime } from '../platform/time';
-import { transact, type Work } from '../platform/transaction';
+import { transact, type Transaction } from '../platform/transaction';
 
 /** A sign-in that is not used for this long has ended. */
 export const SESSION_IDLE_MS = 180 * DAY_MS;
@@ -29,13 +29,13 @@ function grantOf(ctx: Context, sessionId: string, generation: number): Grant {
 }
 
 export async function startSession(
-  work: Work,
+  tx: Transaction,
   userId: string,
   deviceName: string,
 ): Promise<Grant> {
   const id = randomUUID();
-  const now = work.now();
-  await work.db
+  const now = tx.now();
+  await tx.db
     .insertInto('sessions')
     .values({
       id,
@@ -46,28 +46,28 @@ export async function startSession(
       last_used_at: now,
     })
     .execute();
-  await touchUsers(work, [userId], ['sessions']);
-  work.afterCommit(() =>
-    work.realtime.emit([userId], 'session.started', { id, deviceName }),
+  await touchUsers(tx, [userId], ['sessions']);
+  tx.afterCommit(() =>
+    tx.realtime.emit([userId], 'session.started', { id, deviceName }),
   );
-  return grantOf(work, id, 0);
+  return grantOf(tx, id, 0);
 }
 
 /** Ends one of a user's sign-ins, or all of them. Answers how many. */
 export async function endSessions(
-  work: Work,
+  tx: Transaction,
   userId: string,
   sessionId?: string,
 ): Promise<number> {
-  const ended = await work.db
+  const ended = await tx.db
     .updateTable('sessions')
-    .set({ ended_at: work.now() })
+    .set({ ended_at: tx.now() })
     .where(eb => eb.and({ user_id: userId, id: sessionId }))
     .where('ended_at', 'is', null)
     .returning('id')
     .execute();
-  work.afterCommit(() => work.realtime.disconnect(ended.map(row => row.id)));
-  await touchUsers(work, [userId], ['sessions']);
+  tx.afterCommit(() => tx.realtime.disconnect(ended.map(row => row.id)));
+  await touchUsers(tx, [userId], ['sessions']);
   return ended.length;
 }
 
@@ -86,8 +86,8 @@ export async function rotate(
     throw new Refusal('unauthorized');
   }
   const next = Number(generation) + 1;
-  const grant = await transact(ctx, async work => {
-    const session = await work.db
+  const grant = await transact(ctx, async tx => {
+    const session = await tx.db
       .selectFrom('sessions')
       .selectAll()
       .where('id', '=', id)
@@ -95,20 +95,20 @@ export async function rotate(
       .forUpdate()
       .executeTakeFirst();
     if (!session) return null;
-    const idleMs = work.now() - session.last_used_at;
+    const idleMs = tx.now() - session.last_used_at;
     if (idleMs > SESSION_IDLE_MS || next < session.generation) {
-      await endSessions(work, session.user_id, id);
+      await endSessions(tx, session.user_id, id);
       return null;
     }
     if (inCookie && idleMs < COOKIE_UNSAVED_MS) {
-      return grantOf(work, id, session.generation);
+      return grantOf(tx, id, session.generation);
     }
-    await work.db
+    await tx.db
       .updateTable('sessions')
-      .set({ generation: next, last_used_at: work.now() })
+      .set({ generation: next, last_used_at: tx.now() })
       .where('id', '=', id)
       .execute();
-    return grantOf(work, id, next);
+    return grantOf(tx, id, next);
   });
   if (!grant) throw new Refusal('unauthorized');
   return grant;

@@ -5,7 +5,7 @@ import { requireOwnPhoto } from '../media/attachments';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import type { Db } from '../platform/database/tables';
 import { isoTime } from '../platform/time';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { phoneKey } from './codes';
 
 export async function loadUser(db: Db, userId: string): Promise<User> {
@@ -25,10 +25,10 @@ export async function loadUser(db: Db, userId: string): Promise<User> {
 
 /** The id of the account of a verified number, new if there is none. */
 export async function findOrRegister(
-  work: Work,
+  tx: Transaction,
   phone: string,
 ): Promise<string> {
-  const known = await work.db
+  const known = await tx.db
     .selectFrom('users')
     .select('id')
     .where('phone', '=', phone)
@@ -36,19 +36,19 @@ export async function findOrRegister(
   if (known) return known.id;
 
   const id = randomUUID();
-  const phone_key = phoneKey(work, phone);
-  await work.db
+  const phone_key = phoneKey(tx, phone);
+  await tx.db
     .insertInto('users')
     .values({
       id,
       phone,
       phone_hash: createHash('sha256').update(phone).digest('hex'),
       phone_key,
-      created_at: work.now(),
+      created_at: tx.now(),
     })
     .execute();
   // Whoever blocked an earlier account of this number blocks this one.
-  const inherited = await work.db
+  const inherited = await tx.db
     .insertInto('blocks')
     .columns(['owner_id', 'user_id', 'phone_key', 'created_at'])
     .expression(eb =>
@@ -62,25 +62,25 @@ export async function findOrRegister(
     .returning('owner_id')
     .execute();
   // The number is now the new block's, so that lifting that one is final.
-  await work.db
+  await tx.db
     .updateTable('blocks')
     .set({ phone_key: null })
     .where('phone_key', '=', phone_key)
     .where('user_id', '!=', id)
     .execute();
   const blockers = inherited.map(block => block.owner_id);
-  await touchUsers(work, blockers, ['blocks']);
+  await touchUsers(tx, blockers, ['blocks']);
   return id;
 }
 
 /** Tells all who may hold a user's name or avatar that it has changed, or is gone. */
 export async function announceProfile(
-  work: Work,
+  tx: Transaction,
   userId: string,
 ): Promise<void> {
-  await touchMemberships(work, eb => eb('peer_id', '=', userId));
-  await touchUsers(work, [userId], ['me', 'people']);
-  await touchUsers(work, await acquaintancesOf(work.db, userId), [
+  await touchMemberships(tx, eb => eb('peer_id', '=', userId));
+  await touchUsers(tx, [userId], ['me', 'people']);
+  await touchUsers(tx, await acquaintancesOf(tx.db, userId), [
     'people',
     'circle',
     'blocks',
@@ -89,16 +89,16 @@ export async function announceProfile(
 }
 
 export async function updateProfile(
-  work: Work,
+  tx: Transaction,
   userId: string,
   { displayName, avatarId }: { displayName?: string; avatarId?: string | null },
 ): Promise<void> {
   if (displayName === undefined && avatarId === undefined) return;
-  await requireOwnPhoto(work.db, userId, avatarId);
-  await work.db
+  await requireOwnPhoto(tx.db, userId, avatarId);
+  await tx.db
     .updateTable('users')
     .set({ display_name: displayName, avatar_id: avatarId })
     .where('id', '=', userId)
     .execute();
-  await announceProfile(work, userId);
+  await announceProfile(tx, userId);
 }

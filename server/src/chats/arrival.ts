@@ -4,9 +4,9 @@ import { spend } from '../platform/allowance';
 import { touchUsers } from '../platform/announce';
 import { flag } from '../platform/database/tables/define';
 import { Refusal } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { type LockedChat, memberOf } from './lock';
-import { settleMarks } from './marks';
+import { advanceMarks } from './marks';
 
 interface Newcomer {
   userId: string;
@@ -22,14 +22,14 @@ function requireRoom(chat: LockedChat, count: number): void {
 
 /** The one way into a group. Newcomers see, and count for, only what comes next. */
 export async function admit(
-  work: Work,
+  tx: Transaction,
   chat: LockedChat,
   addedBy: string,
   newcomers: Newcomer[],
 ): Promise<void> {
   if (newcomers.length === 0) return;
   requireRoom(chat, newcomers.length);
-  const { last } = await work.db
+  const { last } = await tx.db
     .selectFrom('members')
     .select(eb => eb.fn.max<number | null>('join_order').as('last'))
     .where('chat_id', '=', chat.id)
@@ -38,14 +38,14 @@ export async function admit(
     departure: null,
     listed: 1,
     added_by: addedBy,
-    joined_at: work.now(),
+    joined_at: tx.now(),
     visible_after: chat.last_seq,
     read_seq: chat.last_seq,
     delivered_seq: chat.last_seq,
     pinned: 0,
     muted_until: null,
   } as const;
-  await work.db
+  await tx.db
     .insertInto('members')
     .values(
       newcomers.map(({ userId, role, request }, index) => ({
@@ -67,13 +67,13 @@ export async function admit(
     )
     .execute();
   const userIds = newcomers.map(newcomer => newcomer.userId);
-  await work.db
+  await tx.db
     .deleteFrom('applicants')
     .where('chat_id', '=', chat.id)
     .where('user_id', 'in', userIds)
     .execute();
-  await settleMarks(work, [chat.id]);
-  await touchUsers(work, userIds, ['chats']);
+  await advanceMarks(tx, [chat.id]);
+  await touchUsers(tx, userIds, ['chats']);
 }
 
 /**
@@ -82,15 +82,15 @@ export async function admit(
  * are passed over, with no word of why.
  */
 export async function addFromCircle(
-  work: Work,
+  tx: Transaction,
   chat: LockedChat,
   adminId: string,
   userIds: string[],
 ): Promise<string[]> {
   const wanted = userIds.filter(id => !memberOf(chat, id));
   requireRoom(chat, wanted.length);
-  const relations = await relationsOf(work.db, adminId, wanted);
-  const leavers = await work.db
+  const relations = await relationsOf(tx.db, adminId, wanted);
+  const leavers = await tx.db
     .selectFrom('members')
     .select('user_id')
     .where('chat_id', '=', chat.id)
@@ -106,7 +106,7 @@ export async function addFromCircle(
     return [{ userId, role: 'member', request }];
   });
   const points = newcomers.filter(newcomer => newcomer.request).length;
-  await spend(work, { limit: 'groupRequests', key: adminId, points });
-  await admit(work, chat, adminId, newcomers);
+  await spend(tx, { limit: 'groupRequests', key: adminId, points });
+  await admit(tx, chat, adminId, newcomers);
   return newcomers.map(newcomer => newcomer.userId);
 }

@@ -1,14 +1,14 @@
 import { memberships } from '../access/chats';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import { found, Refusal } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { lockAsMember, lockChats, type LockedChat, memberOf } from './lock';
-import { settleMarks } from './marks';
+import { advanceMarks } from './marks';
 import { postNotice } from './notices';
 
 /** Gives a group that has lost its last admin to its oldest member. */
-async function handOn(work: Work, chatId: string): Promise<void> {
-  const members = await work.db
+async function handOn(tx: Transaction, chatId: string): Promise<void> {
+  const members = await tx.db
     .selectFrom('members')
     .select(['user_id', 'role'])
     .where('chat_id', '=', chatId)
@@ -17,17 +17,17 @@ async function handOn(work: Work, chatId: string): Promise<void> {
     .execute();
   const [oldest] = members;
   if (!oldest || members.some(member => member.role === 'admin')) return;
-  await work.db
+  await tx.db
     .updateTable('members')
     .set({ role: 'admin' })
     .where('chat_id', '=', chatId)
     .where('user_id', '=', oldest.user_id)
     .execute();
-  await postNotice(work, chatId, oldest.user_id, { kind: 'succeeded' });
+  await postNotice(tx, chatId, oldest.user_id, { kind: 'succeeded' });
 }
 
 async function depart(
-  work: Work,
+  tx: Transaction,
   chat: LockedChat,
   userId: string,
   byId: string,
@@ -36,37 +36,37 @@ async function depart(
   // Who is removed before accepting has agreed to nothing, and counts as having left.
   const removed = byId !== userId;
   const agreed = !memberOf(chat, userId)?.request;
-  await work.db
+  await tx.db
     .updateTable('members')
     .set({ departure: removed && agreed ? 'removed' : 'left' })
     .where('chat_id', '=', chatId)
     .where('user_id', '=', userId)
     .execute();
-  work.afterCommit(() =>
-    work.realtime.emit([userId], 'member.changed', { chatId }),
+  tx.afterCommit(() =>
+    tx.realtime.emit([userId], 'member.changed', { chatId }),
   );
-  await touchUsers(work, [userId], ['chats']);
+  await touchUsers(tx, [userId], ['chats']);
   if (chat.type === 'direct') {
-    return touchMemberships(work, eb => eb('chat_id', '=', chatId));
+    return touchMemberships(tx, eb => eb('chat_id', '=', chatId));
   }
   await postNotice(
-    work,
+    tx,
     chatId,
     byId,
     removed ? { kind: 'removed', userIds: [userId] } : { kind: 'left' },
   );
-  await handOn(work, chatId);
-  await settleMarks(work, [chatId]);
+  await handOn(tx, chatId);
+  await advanceMarks(tx, [chatId]);
 }
 
 /** Leaves a group, or as its admin removes someone else from it. */
 export async function removeMember(
-  work: Work,
+  tx: Transaction,
   chatId: string,
   byId: string,
   userId: string,
 ): Promise<void> {
-  const { chat, member } = await lockAsMember(work, chatId, byId);
+  const { chat, member } = await lockAsMember(tx, chatId, byId);
   if (chat.type === 'direct') {
     throw new Refusal('invalid', { message: 'A direct chat cannot be left' });
   }
@@ -74,24 +74,27 @@ export async function removeMember(
     throw new Refusal('admins_only');
   }
   found(memberOf(chat, userId));
-  await depart(work, chat, userId, byId);
+  await depart(tx, chat, userId, byId);
 }
 
 /** For an account's deletion. It hands on the user's admin roles. */
-export async function leaveAllChats(work: Work, userId: string): Promise<void> {
-  const rows = await memberships(work.db, userId).select('chat_id').execute();
+export async function leaveAllChats(
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  const rows = await memberships(tx.db, userId).select('chat_id').execute();
   const chats = await lockChats(
-    work,
+    tx,
     rows.map(row => row.chat_id),
   );
-  for (const chat of chats.values()) await depart(work, chat, userId, userId);
-  const applications = await work.db
+  for (const chat of chats.values()) await depart(tx, chat, userId, userId);
+  const applications = await tx.db
     .deleteFrom('applicants')
     .where('user_id', '=', userId)
     .returning('chat_id')
     .execute();
   const chatIds = applications.map(row => row.chat_id);
-  await touchMemberships(work, eb =>
+  await touchMemberships(tx, eb =>
     eb('chat_id', 'in', chatIds).and('role', '=', 'admin'),
   );
 }

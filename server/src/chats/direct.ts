@@ -5,35 +5,35 @@ import { spend } from '../platform/allowance';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import { flag } from '../platform/database/tables/define';
 import { Refusal } from '../platform/refusal';
-import { lockKey, type Work } from '../platform/transaction';
+import { lockKey, type Transaction } from '../platform/transaction';
 
 /** Puts a chat in these members' lists. */
 export async function listChat(
-  work: Work,
+  tx: Transaction,
   chatId: string,
   userIds: string[],
 ): Promise<void> {
-  await work.db
+  await tx.db
     .updateTable('members')
     .set({ listed: 1 })
     .where('chat_id', '=', chatId)
     .where('user_id', 'in', userIds)
     .execute();
-  await touchMemberships(work, eb =>
+  await touchMemberships(tx, eb =>
     eb('chat_id', '=', chatId).and('user_id', 'in', userIds),
   );
-  await touchUsers(work, userIds, ['chats']);
+  await touchUsers(tx, userIds, ['chats']);
 }
 
 /** The id of a pair's one chat, which is created if need be. */
 export async function openDirectChat(
-  work: Work,
+  tx: Transaction,
   userId: string,
   peerId: string,
 ): Promise<string> {
   const pair = [userId, peerId].sort().join(' ');
-  await lockKey(work, pair);
-  const known = await work.db
+  await lockKey(tx, pair);
+  const known = await tx.db
     .selectFrom('chats')
     .innerJoin('members', 'members.chat_id', 'chats.id')
     .select(['id', 'listed'])
@@ -42,15 +42,15 @@ export async function openDirectChat(
     .executeTakeFirst();
   if (known?.listed) return known.id;
 
-  const relation = (await relationsOf(work.db, userId, [peerId])).get(peerId);
+  const relation = (await relationsOf(tx.db, userId, [peerId])).get(peerId);
   const problem = reachProblem(relation?.mine);
   if (problem) throw new Refusal(problem);
 
   const id = known?.id ?? chatIdFrom(randomUUID());
   if (!known) {
-    await spend(work, { limit: 'newDirectChats', key: userId });
-    const now = work.now();
-    await work.db
+    await spend(tx, { limit: 'newDirectChats', key: userId });
+    const now = tx.now();
+    await tx.db
       .insertInto('chats')
       .values({
         id,
@@ -68,7 +68,7 @@ export async function openDirectChat(
       joined_at: now,
     } as const;
     const request = flag(!relation?.theirs.in_circle);
-    await work.db
+    await tx.db
       .insertInto('members')
       .values([
         {
@@ -82,6 +82,6 @@ export async function openDirectChat(
       ])
       .execute();
   }
-  await listChat(work, id, [userId]);
+  await listChat(tx, id, [userId]);
   return id;
 }

@@ -7,7 +7,7 @@ import { spend } from '../platform/allowance';
 import type { Db } from '../platform/database/tables';
 import { found, Refusal } from '../platform/refusal';
 import { isoTime } from '../platform/time';
-import { lockKey, type Work } from '../platform/transaction';
+import { lockKey, type Transaction } from '../platform/transaction';
 import { addFromCircle, admit } from './arrival';
 import { removeMember } from './departure';
 import { lockAsAdmin, lockChat, type LockedChat, memberOf } from './lock';
@@ -22,43 +22,43 @@ interface NewGroup {
 
 /** Its maker may have changed the form before trying again. That holds until anything else happens there. */
 async function amendNewGroup(
-  work: Work,
+  tx: Transaction,
   made: { id: string; photo_id: string | null },
   userId: string,
   { title, memberIds, photoId = null }: NewGroup,
 ): Promise<void> {
-  const { id, last_seq, members } = await lockChat(work, made.id);
+  const { id, last_seq, members } = await lockChat(tx, made.id);
   if (last_seq > 1) return;
   for (const { user_id } of members) {
     if (user_id === userId || memberIds.includes(user_id)) continue;
-    await removeMember(work, id, userId, user_id);
+    await removeMember(tx, id, userId, user_id);
   }
   const photo = photoId === made.photo_id ? undefined : photoId;
-  await updateGroup(work, id, userId, { title, photoId: photo });
-  await addAndTell(work, await lockChat(work, id), userId, memberIds);
+  await updateGroup(tx, id, userId, { title, photoId: photo });
+  await addAndTell(tx, await lockChat(tx, id), userId, memberIds);
 }
 
 export async function createGroup(
-  work: Work,
+  tx: Transaction,
   userId: string,
   { title, memberIds, photoId, clientId = randomUUID() }: NewGroup,
 ): Promise<string> {
   const unique_key = `group ${userId} ${clientId}`;
-  await lockKey(work, unique_key);
-  const repeat = await work.db
+  await lockKey(tx, unique_key);
+  const repeat = await tx.db
     .selectFrom('chats')
     .select(['id', 'photo_id'])
     .where('unique_key', '=', unique_key)
     .executeTakeFirst();
   if (repeat) {
-    await amendNewGroup(work, repeat, userId, { title, memberIds, photoId });
+    await amendNewGroup(tx, repeat, userId, { title, memberIds, photoId });
     return repeat.id;
   }
 
-  await requireOwnPhoto(work.db, userId, photoId);
-  await spend(work, { limit: 'newGroups', key: userId });
+  await requireOwnPhoto(tx.db, userId, photoId);
+  await spend(tx, { limit: 'newGroups', key: userId });
   const id = chatIdFrom(randomUUID());
-  await work.db
+  await tx.db
     .insertInto('chats')
     .values({
       id,
@@ -67,85 +67,85 @@ export async function createGroup(
       title,
       photo_id: photoId,
       created_by: userId,
-      created_at: work.now(),
+      created_at: tx.now(),
     })
     .execute();
-  await admit(work, await lockChat(work, id), userId, [
+  await admit(tx, await lockChat(tx, id), userId, [
     { userId, role: 'admin', request: false },
   ]);
-  await addFromCircle(work, await lockChat(work, id), userId, memberIds);
-  await postNotice(work, id, userId, { kind: 'created', title });
+  await addFromCircle(tx, await lockChat(tx, id), userId, memberIds);
+  await postNotice(tx, id, userId, { kind: 'created', title });
   return id;
 }
 
 /** Answers whether anyone was added. */
 async function addAndTell(
-  work: Work,
+  tx: Transaction,
   chat: LockedChat,
   adminId: string,
   wanted: string[],
 ): Promise<boolean> {
-  const userIds = await addFromCircle(work, chat, adminId, wanted);
+  const userIds = await addFromCircle(tx, chat, adminId, wanted);
   if (userIds.length === 0) return false;
-  await postNotice(work, chat.id, adminId, { kind: 'added', userIds });
+  await postNotice(tx, chat.id, adminId, { kind: 'added', userIds });
   return true;
 }
 
 export async function addMembers(
-  work: Work,
+  tx: Transaction,
   chatId: string,
   adminId: string,
   wanted: string[],
 ): Promise<void> {
-  const chat = await lockAsAdmin(work, chatId, adminId);
-  const added = await addAndTell(work, chat, adminId, wanted);
+  const chat = await lockAsAdmin(tx, chatId, adminId);
+  const added = await addAndTell(tx, chat, adminId, wanted);
   if (!added && wanted.some(id => !memberOf(chat, id))) {
     throw new Refusal('cannot_add');
   }
 }
 
 export async function updateGroup(
-  work: Work,
+  tx: Transaction,
   chatId: string,
   adminId: string,
   { title, photoId }: { title?: string; photoId?: string | null },
 ): Promise<void> {
-  await lockAsAdmin(work, chatId, adminId);
-  const chat = work.db.updateTable('chats').where('id', '=', chatId);
+  await lockAsAdmin(tx, chatId, adminId);
+  const chat = tx.db.updateTable('chats').where('id', '=', chatId);
   if (title !== undefined) {
     const { numUpdatedRows } = await chat
       .set({ title })
       .where('title', '!=', title)
       .executeTakeFirst();
     if (numUpdatedRows > 0) {
-      await postNotice(work, chatId, adminId, { kind: 'renamed', title });
+      await postNotice(tx, chatId, adminId, { kind: 'renamed', title });
     }
   }
   if (photoId !== undefined) {
-    await requireOwnPhoto(work.db, adminId, photoId);
+    await requireOwnPhoto(tx.db, adminId, photoId);
     await chat.set({ photo_id: photoId }).execute();
-    await postNotice(work, chatId, adminId, { kind: 'photoChanged' });
+    await postNotice(tx, chatId, adminId, { kind: 'photoChanged' });
   }
 }
 
 export async function setRole(
-  work: Work,
+  tx: Transaction,
   chatId: string,
   adminId: string,
   { userId, role }: { userId: string; role: Role },
 ): Promise<void> {
-  const chat = await lockAsAdmin(work, chatId, adminId);
+  const chat = await lockAsAdmin(tx, chatId, adminId);
   if (found(memberOf(chat, userId)).role === role) return;
   const admins = chat.members.filter(member => member.role === 'admin');
   if (role === 'member' && admins.length === 1) throw new Refusal('last_admin');
-  await work.db
+  await tx.db
     .updateTable('members')
     .set({ role })
     .where('chat_id', '=', chatId)
     .where('user_id', '=', userId)
     .execute();
   const kind = role === 'admin' ? 'promoted' : 'demoted';
-  await postNotice(work, chatId, adminId, { kind, userIds: [userId] });
+  await postNotice(tx, chatId, adminId, { kind, userIds: [userId] });
 }
 
 export async function listMembers(

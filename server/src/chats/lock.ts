@@ -4,7 +4,7 @@ import { hasBlocked, hasInCircle, type Stance } from '../access/consent';
 import { listQuery } from '../platform/database/builtOnce';
 import type { Flag } from '../platform/database/tables/define';
 import { found, Refusal } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 
 /** A present member, with their stance towards the other person if the chat is direct. */
 export interface LockedMember extends Stance {
@@ -48,21 +48,23 @@ const presentMembers = listQuery((db, chatIds) =>
 );
 
 export async function lockChats(
-  work: Work,
+  tx: Transaction,
   ids: string[],
 ): Promise<Map<string, LockedChat>> {
-  const rows = await lockChatRows(work.db, ids);
+  const rows = await lockChatRows(tx.db, ids);
   const chats = new Map<string, LockedChat>();
   for (const { id, type, last_seq, rev } of rows) {
     chats.set(id, { id, type, last_seq, rev, members: [] });
   }
-  const members = await presentMembers(work.db, ids);
+  const members = await presentMembers(tx.db, ids);
   for (const member of members) chats.get(member.chat_id)?.members.push(member);
   return chats;
 }
 
-export const lockChat = async (work: Work, id: string): Promise<LockedChat> =>
-  found((await lockChats(work, [id])).get(id));
+export const lockChat = async (
+  tx: Transaction,
+  id: string,
+): Promise<LockedChat> => found((await lockChats(tx, [id])).get(id));
 
 export const memberOf = (
   chat: LockedChat,
@@ -80,21 +82,21 @@ export const peerOf = (
     : undefined;
 
 export async function lockAsMember(
-  work: Work,
+  tx: Transaction,
   chatId: string,
   userId: string,
 ): Promise<{ chat: LockedChat; member: LockedMember }> {
-  const chat = await lockChat(work, chatId);
+  const chat = await lockChat(tx, chatId);
   return { chat, member: found(memberOf(chat, userId)) };
 }
 
 /** Only a group has admins. */
 export async function lockAsAdmin(
-  work: Work,
+  tx: Transaction,
   chatId: string,
   userId: string,
 ): Promise<LockedChat> {
-  const { chat, member } = await lockAsMember(work, chatId, userId);
+  const { chat, member } = await lockAsMember(tx, chatId, userId);
   if (member.role !== 'admin') throw new Refusal('admins_only');
   return chat;
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { hasBlocked } from '../access/consent';
 import { groupBy } from '../platform/collections';
 import { rowsOf } from '../platform/database/rows';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { lockChatRows } from './lock';
 
 /** How far a member says they have read and received. Zero says nothing. */
@@ -46,14 +46,14 @@ function raiseTicks(members: Marks[]): Marks[] {
   });
 }
 
-function announceTicks(work: Work, chatId: string, risen: Marks[]): void {
+function announceTicks(tx: Transaction, chatId: string, risen: Marks[]): void {
   const alike = groupBy(
     risen,
     member => `${member.others_read_seq} ${member.others_delivered_seq}`,
   );
   for (const members of alike.values()) {
     const { others_read_seq, others_delivered_seq } = members[0] as Marks;
-    work.realtime.emit(
+    tx.realtime.emit(
       members.map(member => member.user_id),
       'read.update',
       { chatId, readSeq: others_read_seq, deliveredSeq: others_delivered_seq },
@@ -61,7 +61,7 @@ function announceTicks(work: Work, chatId: string, risen: Marks[]): void {
   }
 }
 
-async function storeMarks(work: Work, members: Marks[]): Promise<void> {
+async function storeMarks(tx: Transaction, members: Marks[]): Promise<void> {
   if (members.length === 0) return;
   const fresh = rowsOf(members, {
     chat_id: 'text',
@@ -79,7 +79,7 @@ async function storeMarks(work: Work, members: Marks[]): Promise<void> {
       others_delivered_seq = fresh.others_delivered_seq
     from ${fresh} as fresh
     where members.chat_id = fresh.chat_id and members.user_id = fresh.user_id
-  `.execute(work.db);
+  `.execute(tx.db);
 }
 
 /**
@@ -87,17 +87,17 @@ async function storeMarks(work: Work, members: Marks[]): Promise<void> {
  * ticks of these chats anew. A member hears only when their own ticks rise, so
  * a message to a hundred people costs a few hundred events.
  */
-export async function settleMarks(
-  work: Work,
+export async function advanceMarks(
+  tx: Transaction,
   chatIds: string[],
   claims: Iterable<Claim> = [],
 ): Promise<void> {
-  const chats = await lockChatRows(work.db, chatIds);
+  const chats = await lockChatRows(tx.db, chatIds);
   const blocksPeer = hasBlocked(
     sql.ref('members.user_id'),
     sql.ref('members.peer_id'),
   );
-  const rows = await work.db
+  const rows = await tx.db
     .selectFrom('members')
     .select(['chat_id', 'user_id', 'read_seq', 'delivered_seq'])
     .select(['others_read_seq', 'others_delivered_seq'])
@@ -126,14 +126,14 @@ export async function settleMarks(
       if (lastReadSeq > member.read_seq) {
         member.read_seq = lastReadSeq;
         changed.add(member);
-        work.afterCommit(() =>
-          work.realtime.emit([userId], 'read.own', { chatId, lastReadSeq }),
+        tx.afterCommit(() =>
+          tx.realtime.emit([userId], 'read.own', { chatId, lastReadSeq }),
         );
       }
     }
     const risen = raiseTicks(members);
     for (const member of risen) changed.add(member);
-    work.afterCommit(() => announceTicks(work, chatId, risen));
+    tx.afterCommit(() => announceTicks(tx, chatId, risen));
   }
-  await storeMarks(work, [...changed]);
+  await storeMarks(tx, [...changed]);
 }

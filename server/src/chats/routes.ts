@@ -1,7 +1,7 @@
 import { type Chat, lastActiveAt, routes } from '@kith/protocol';
 import type { Api } from '../platform/http/handle';
 import { onEvent } from '../platform/sockets';
-import { transact, type Work } from '../platform/transaction';
+import { transact, type Transaction } from '../platform/transaction';
 import { chatView, chatViews } from './chatView';
 import { removeMember } from './departure';
 import { openDirectChat } from './direct';
@@ -31,9 +31,14 @@ export function registerChats({ ctx, handle }: Api): void {
   /** Runs a job on the chat in the path, as the caller. */
   const inChat = <T, A extends unknown[]>(
     { userId, params }: InChat,
-    job: (work: Work, chatId: string, userId: string, ...rest: A) => Promise<T>,
+    job: (
+      tx: Transaction,
+      chatId: string,
+      userId: string,
+      ...rest: A
+    ) => Promise<T>,
     ...rest: A
-  ): Promise<T> => transact(ctx, work => job(work, params.id, userId, ...rest));
+  ): Promise<T> => transact(ctx, tx => job(tx, params.id, userId, ...rest));
 
   const viewOf = ({ userId, params }: InChat): Promise<Chat> =>
     chatView(ctx.db, userId, params.id);
@@ -51,10 +56,10 @@ export function registerChats({ ctx, handle }: Api): void {
   });
 
   handle(routes.createChat, async ({ userId, body }) => {
-    const id = await transact(ctx, work =>
+    const id = await transact(ctx, tx =>
       body.type === 'direct'
-        ? openDirectChat(work, userId, body.userId)
-        : createGroup(work, userId, body),
+        ? openDirectChat(tx, userId, body.userId)
+        : createGroup(tx, userId, body),
     );
     return chatView(ctx.db, userId, id);
   });
@@ -110,10 +115,10 @@ export function registerChats({ ctx, handle }: Api): void {
   );
 
   handle(routes.previewInvite, ({ userId, params: { code } }) =>
-    transact(ctx, work => followInvite(work, code, userId, { apply: false })),
+    transact(ctx, tx => followInvite(tx, code, userId, { apply: false })),
   );
 
   handle(routes.applyToJoin, ({ userId, params: { code } }) =>
-    transact(ctx, work => followInvite(work, code, userId, { apply: true })),
+    transact(ctx, tx => followInvite(tx, code, userId, { apply: true })),
   );
 }

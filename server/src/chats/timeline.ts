@@ -4,7 +4,7 @@ import { groupBy } from '../platform/collections';
 import { insertRows, listQuery } from '../platform/database/builtOnce';
 import { type MessageRow, WITHHELD } from '../platform/database/tables/chats';
 import { flag } from '../platform/database/tables/define';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { type Content, contentColumns } from './content';
 import { type LockedChat, peerOf } from './lock';
 import { messageView } from './messageView';
@@ -41,8 +41,8 @@ export class Timeline {
   private readonly entries: Entry[] = [];
   private readonly now: number;
 
-  constructor(private readonly work: Work) {
-    this.now = work.now();
+  constructor(private readonly tx: Transaction) {
+    this.now = tx.now();
   }
 
   /** `socketId` is the socket that will get this message in an ack. */
@@ -75,10 +75,10 @@ export class Timeline {
   }
 
   async store(): Promise<void> {
-    const { entries, work } = this;
+    const { entries, tx } = this;
     if (entries.length === 0) return;
     await insertRows(
-      work.db,
+      tx.db,
       'messages',
       entries.map(entry => entry.row),
     );
@@ -91,15 +91,15 @@ export class Timeline {
       })),
     );
     if (carried.length > 0) {
-      await work.db.insertInto('message_attachments').values(carried).execute();
+      await tx.db.insertInto('message_attachments').values(carried).execute();
     }
 
     const byChat = groupBy(entries, entry => entry.chat);
     await advanceChats(
-      work.db,
+      tx.db,
       [...byChat.keys()].map(chat => chat.id),
     );
-    work.afterCommit(() => {
+    tx.afterCommit(() => {
       for (const [chat, own] of byChat) this.announce(chat, own);
     });
   }
@@ -107,7 +107,7 @@ export class Timeline {
   private announce(chat: LockedChat, entries: Entry[]): void {
     const socketId = entries[0]?.socketId;
     const fromOneSocket = entries.every(entry => entry.socketId === socketId);
-    this.work.realtime.emit(
+    this.tx.realtime.emit(
       // A member who blocks the other can have sent none of these.
       chat.members.filter(one => !one.blocks).map(one => one.user_id),
       'message.new',

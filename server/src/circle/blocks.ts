@@ -5,7 +5,7 @@ import type { Db } from '../platform/database/tables';
 import { WITHHELD } from '../platform/database/tables/chats';
 import { invalidateChats } from '../platform/invalidate';
 import { found } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 
 export async function listBlocked(db: Db, ownerId: string): Promise<Person[]> {
   const rows = await db
@@ -19,46 +19,46 @@ export async function listBlocked(db: Db, ownerId: string): Promise<Person[]> {
 }
 
 async function announceBlock(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   userId: string,
 ): Promise<void> {
   // Unread counts leave out blocked people, in every chat that they wrote in.
-  const theirChats = work.db
+  const theirChats = tx.db
     .selectFrom('members as them')
     .select('them.chat_id')
     .where('them.user_id', '=', userId);
-  await touchMemberships(work, eb =>
+  await touchMemberships(tx, eb =>
     eb('user_id', '=', ownerId).and('chat_id', 'in', theirChats),
   );
-  await touchUsers(work, [ownerId], ['blocks', 'circle', 'wishes']);
-  await touchUsers(work, [userId], ['wishes']);
+  await touchUsers(tx, [ownerId], ['blocks', 'circle', 'wishes']);
+  await touchUsers(tx, [userId], ['wishes']);
 }
 
 export async function block(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   userId: string,
 ): Promise<void> {
   const { phone_key } = found(
-    await work.db
+    await tx.db
       .selectFrom('users')
       .select('phone_key')
       .where('id', '=', userId)
       .where('id', '!=', ownerId)
       .executeTakeFirst(),
   );
-  await work.db
+  await tx.db
     .insertInto('blocks')
     .values({
       owner_id: ownerId,
       user_id: userId,
       phone_key,
-      created_at: work.now(),
+      created_at: tx.now(),
     })
     .onConflict(conflict => conflict.doNothing())
     .execute();
-  await announceBlock(work, ownerId, userId);
+  await announceBlock(tx, ownerId, userId);
 }
 
 /**
@@ -66,11 +66,11 @@ export async function block(
  * was withheld. Those messages get a sign that keeps them at one tick.
  */
 async function markUndelivered(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   userId: string,
 ): Promise<void> {
-  const direct = await work.db
+  const direct = await tx.db
     .selectFrom('members')
     .innerJoin('chats', 'chats.id', 'members.chat_id')
     .select(['chat_id', 'delivered_seq'])
@@ -79,7 +79,7 @@ async function markUndelivered(
     .forUpdate()
     .executeTakeFirst();
   if (!direct) return;
-  const { numUpdatedRows } = await work.db
+  const { numUpdatedRows } = await tx.db
     .updateTable('messages')
     .set({ withheld: WITHHELD.openly })
     .where('chat_id', '=', direct.chat_id)
@@ -87,20 +87,20 @@ async function markUndelivered(
     .where('sender_id', '=', userId)
     .where('withheld', '=', WITHHELD.secretly)
     .executeTakeFirst();
-  if (numUpdatedRows > 0) await invalidateChats(work, [direct.chat_id]);
+  if (numUpdatedRows > 0) await invalidateChats(tx, [direct.chat_id]);
 }
 
 export async function unblock(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   userId: string,
 ): Promise<void> {
-  const { numDeletedRows } = await work.db
+  const { numDeletedRows } = await tx.db
     .deleteFrom('blocks')
     .where('owner_id', '=', ownerId)
     .where('user_id', '=', userId)
     .executeTakeFirst();
   if (numDeletedRows === 0n) return;
-  await markUndelivered(work, ownerId, userId);
-  await announceBlock(work, ownerId, userId);
+  await markUndelivered(tx, ownerId, userId);
+  await announceBlock(tx, ownerId, userId);
 }

@@ -39,7 +39,7 @@ test('a book of 10,000 passes again and again; a sweep does not, even after a re
 test('groups, names and archiving outlast a sync', async () => {
   const [ana, ben, cy] = await server.family('Ana', 'Ben', 'Cy');
   const { id } = await ana.call('createContactGroup', {
-    body: { name: 'Work' },
+    body: { name: 'Transaction' },
   });
   const kept = { localName: 'Benny', archived: true, groupIds: [id] };
   await ana.call('updateContact', { params: { userId: ben.id }, body: kept });

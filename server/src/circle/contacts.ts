@@ -8,7 +8,7 @@ import { groupBy } from '../platform/collections';
 import type { Db } from '../platform/database/tables';
 import { flag } from '../platform/database/tables/define';
 import { found } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { setGroupsOf } from './groups';
 
 /** From this size on, a digest of the list tells nothing of any one number in it. */
@@ -16,11 +16,11 @@ const BOOK_SIZE = 32;
 
 /** The one way into a Circle. It accepts those people's direct requests. */
 export async function addToCircle(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   userIds: string[],
 ): Promise<void> {
-  const rows = await work.db
+  const rows = await tx.db
     .insertInto('contacts')
     .columns(['owner_id', 'user_id'])
     .expression(eb =>
@@ -35,7 +35,7 @@ export async function addToCircle(
     .execute();
   if (rows.length === 0) return;
   const added = rows.map(row => row.user_id);
-  const accepted = await work.db
+  const accepted = await tx.db
     .updateTable('members')
     .set({ request: 0 })
     .where('user_id', '=', ownerId)
@@ -43,16 +43,16 @@ export async function addToCircle(
     .returning('chat_id')
     .execute();
   const chatIds = accepted.map(row => row.chat_id);
-  await touchMemberships(work, eb =>
+  await touchMemberships(tx, eb =>
     eb('user_id', '=', ownerId).and('chat_id', 'in', chatIds),
   );
-  await touchUsers(work, [ownerId], ['circle', 'wishes']);
+  await touchUsers(tx, [ownerId], ['circle', 'wishes']);
   // They may now see the owner's wishes.
-  await touchUsers(work, added, ['wishes']);
+  await touchUsers(tx, added, ['wishes']);
 }
 
 export async function matchContacts(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   given: string[],
 ): Promise<RouteResponse<typeof routes.matchContacts>> {
@@ -61,11 +61,11 @@ export async function matchContacts(
   // Asking about the same numbers again is no sweep, so it is free.
   const tag =
     hashes.length >= BOOK_SIZE
-      ? work.secrets.sign('book', ownerId + hashes.join(''))
+      ? tx.secrets.sign('book', ownerId + hashes.join(''))
       : undefined;
   const points = hashes.length;
-  await spend(work, { limit: 'contactHashes', key: ownerId, points, tag });
-  const contacts = await work.db
+  await spend(tx, { limit: 'contactHashes', key: ownerId, points, tag });
+  const contacts = await tx.db
     .selectFrom('users')
     .select([
       'id as userId',
@@ -78,7 +78,7 @@ export async function matchContacts(
     .$narrowType<{ hash: string }>()
     .execute();
   const userIds = contacts.map(contact => contact.userId);
-  await addToCircle(work, ownerId, userIds);
+  await addToCircle(tx, ownerId, userIds);
   return { contacts };
 }
 
@@ -118,23 +118,23 @@ export async function listContacts(
 }
 
 export async function updateContact(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   userId: string,
   change: Partial<Pick<Contact, 'localName' | 'archived' | 'groupIds'>>,
 ): Promise<Contact> {
   const load = async (): Promise<Contact> =>
-    found((await listContacts(work.db, ownerId, userId))[0]);
+    found((await listContacts(tx.db, ownerId, userId))[0]);
   const { localName, archived } = { ...(await load()), ...change };
-  await work.db
+  await tx.db
     .updateTable('contacts')
     .set({ local_name: localName, archived: flag(archived) })
     .where('owner_id', '=', ownerId)
     .where('user_id', '=', userId)
     .execute();
   if (change.groupIds) {
-    await setGroupsOf(work, ownerId, userId, change.groupIds);
+    await setGroupsOf(tx, ownerId, userId, change.groupIds);
   }
-  await touchUsers(work, [ownerId], ['circle']);
+  await touchUsers(tx, [ownerId], ['circle']);
   return load();
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { touchUsers } from '../platform/announce';
 import type { Db } from '../platform/database/tables';
 import { found, Refusal } from '../platform/refusal';
-import { lockKey, type Work } from '../platform/transaction';
+import { lockKey, type Transaction } from '../platform/transaction';
 
 export const listGroups = (db: Db, ownerId: string): Promise<ContactGroup[]> =>
   db
@@ -14,22 +14,22 @@ export const listGroups = (db: Db, ownerId: string): Promise<ContactGroup[]> =>
     .execute();
 
 async function requireGroup(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
 ): Promise<ContactGroup> {
-  const groups = await listGroups(work.db, ownerId);
+  const groups = await listGroups(tx.db, ownerId);
   return found(groups.find(group => group.id === id));
 }
 
 /** Pairs each of these groups with each of these people, as far as both are the owner's. */
 async function assign(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   groupIds: string[],
   userIds: string[],
 ): Promise<void> {
-  await work.db
+  await tx.db
     .insertInto('contact_group_members')
     .columns(['group_id', 'user_id'])
     .expression(eb =>
@@ -46,71 +46,71 @@ async function assign(
 }
 
 export async function setGroupsOf(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   userId: string,
   groupIds: string[],
 ): Promise<void> {
-  const owned = (await listGroups(work.db, ownerId)).map(group => group.id);
+  const owned = (await listGroups(tx.db, ownerId)).map(group => group.id);
   if (groupIds.some(id => !owned.includes(id))) throw new Refusal('not_found');
-  await work.db
+  await tx.db
     .deleteFrom('contact_group_members')
     .where('group_id', 'in', owned)
     .where('user_id', '=', userId)
     .execute();
-  await assign(work, ownerId, groupIds, [userId]);
+  await assign(tx, ownerId, groupIds, [userId]);
 }
 
 export async function createGroup(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   name: string,
 ): Promise<ContactGroup> {
-  await lockKey(work, `contact-groups:${ownerId}`);
-  const groups = await listGroups(work.db, ownerId);
+  await lockKey(tx, `contact-groups:${ownerId}`);
+  const groups = await listGroups(tx.db, ownerId);
   if (groups.length >= LIMITS.contactGroups) {
     throw new Refusal('too_many_contact_groups');
   }
   const id = randomUUID();
   const sortOrder = (groups.at(-1)?.sortOrder ?? -1) + 1;
-  await work.db
+  await tx.db
     .insertInto('contact_groups')
     .values({ id, owner_id: ownerId, name, sort_order: sortOrder })
     .execute();
-  await touchUsers(work, [ownerId], ['circle']);
+  await touchUsers(tx, [ownerId], ['circle']);
   return { id, name, sortOrder };
 }
 
 export async function updateGroup(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
   change: { name?: string; userIds?: string[] },
 ): Promise<ContactGroup> {
-  const group = await requireGroup(work, ownerId, id);
+  const group = await requireGroup(tx, ownerId, id);
   const name = change.name ?? group.name;
-  await work.db
+  await tx.db
     .updateTable('contact_groups')
     .set({ name })
     .where('id', '=', id)
     .execute();
   if (change.userIds) {
-    await work.db
+    await tx.db
       .deleteFrom('contact_group_members')
       .where('group_id', '=', id)
       .execute();
-    await assign(work, ownerId, [id], change.userIds);
+    await assign(tx, ownerId, [id], change.userIds);
   }
-  await touchUsers(work, [ownerId], ['circle']);
+  await touchUsers(tx, [ownerId], ['circle']);
   return { ...group, name };
 }
 
 export async function deleteGroup(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
 ): Promise<void> {
-  await requireGroup(work, ownerId, id);
-  await work.db.deleteFrom('contact_groups').where('id', '=', id).execute();
-  await touchUsers(work, [ownerId], ['circle']);
+  await requireGroup(tx, ownerId, id);
+  await tx.db.deleteFrom('contact_groups').where('id', '=', id).execute();
+  await touchUsers(tx, [ownerId], ['circle']);
 }

@@ -7,7 +7,7 @@ import { createGroup, deleteGroup, listGroups, updateGroup } from './groups';
 
 export function registerCircle({ ctx, handle }: Api): void {
   handle(routes.matchContacts, ({ userId, body }) =>
-    transact(ctx, work => matchContacts(work, userId, body.hashes)),
+    transact(ctx, tx => matchContacts(tx, userId, body.hashes)),
   );
 
   handle(routes.getCircle, async ({ userId }) => ({
@@ -16,19 +16,19 @@ export function registerCircle({ ctx, handle }: Api): void {
   }));
 
   handle(routes.updateContact, ({ userId, params, body }) =>
-    transact(ctx, work => updateContact(work, userId, params.userId, body)),
+    transact(ctx, tx => updateContact(tx, userId, params.userId, body)),
   );
 
   handle(routes.createContactGroup, ({ userId, body }) =>
-    transact(ctx, work => createGroup(work, userId, body.name)),
+    transact(ctx, tx => createGroup(tx, userId, body.name)),
   );
 
   handle(routes.updateContactGroup, ({ userId, params, body }) =>
-    transact(ctx, work => updateGroup(work, userId, params.id, body)),
+    transact(ctx, tx => updateGroup(tx, userId, params.id, body)),
   );
 
   handle(routes.deleteContactGroup, ({ userId, params }) =>
-    transact(ctx, work => deleteGroup(work, userId, params.id)),
+    transact(ctx, tx => deleteGroup(tx, userId, params.id)),
   );
 
   handle(routes.listBlocks, async ({ userId }) => ({
@@ -36,10 +36,10 @@ export function registerCircle({ ctx, handle }: Api): void {
   }));
 
   handle(routes.block, ({ userId, params }) =>
-    transact(ctx, work => block(work, userId, params.userId)),
+    transact(ctx, tx => block(tx, userId, params.userId)),
   );
 
   handle(routes.unblock, ({ userId, params }) =>
-    transact(ctx, work => unblock(work, userId, params.userId)),
+    transact(ctx, tx => unblock(tx, userId, params.userId)),
   );
 }

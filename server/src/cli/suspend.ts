@@ -11,15 +11,15 @@ export const suspend = dataCommand(
   .option('--lift', 'let the account sign in again')
   .action(function (phone: string, { lift }: { lift?: boolean }) {
     return onData(this, async ctx => {
-      await transact(ctx, async work => {
-        const user = await work.db
+      await transact(ctx, async tx => {
+        const user = await tx.db
           .updateTable('users')
-          .set({ suspended_at: lift ? null : work.now() })
+          .set({ suspended_at: lift ? null : tx.now() })
           .where('phone', '=', phone)
           .returning('id')
           .executeTakeFirst();
         if (!user) throw new SetupError(`${phone} has no account`);
-        if (!lift) await endSessions(work, user.id);
+        if (!lift) await endSessions(tx, user.id);
       });
       console.log(`${phone} ${lift ? 'can sign in again' : 'is suspended'}.`);
     });

@@ -11,47 +11,47 @@ import { touchUsers } from '../platform/announce';
 import { flag } from '../platform/database/tables/define';
 import { lockLists, placeInList } from '../platform/ownLists';
 import { found, parseInput, Refusal } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { type GoalRow, goalView, requireGoal } from './views';
 
 export async function lockGoal(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
 ): Promise<GoalRow> {
-  await lockLists(work, ownerId);
-  return requireGoal(work.db, ownerId, id);
+  await lockLists(tx, ownerId);
+  return requireGoal(tx.db, ownerId, id);
 }
 
 /** Stores a new or changed goal. It is completed for just as long as its total reaches its target. */
-export async function saveGoal(work: Work, goal: GoalRow): Promise<Goal> {
+export async function saveGoal(tx: Transaction, goal: GoalRow): Promise<Goal> {
   parseInput(v.object({ deadline: deadlineFrom(goal.created_on) }), goal);
   const row = reaches(goal.total, goal.target)
     ? {
         ...goal,
         abandoned: flag(false),
-        completed_at: goal.completed_at ?? work.now(),
+        completed_at: goal.completed_at ?? tx.now(),
       }
     : { ...goal, completed_at: null };
-  await work.db
+  await tx.db
     .insertInto('goals')
     .values(row)
     .onConflict(conflict => conflict.column('id').doUpdateSet(row))
     .execute();
-  await touchUsers(work, [row.owner_id], ['goals']);
-  return goalView(row, work.now());
+  await touchUsers(tx, [row.owner_id], ['goals']);
+  return goalView(row, tx.now());
 }
 
 export async function updateGoal(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
   change: Partial<GoalFields> & { abandoned?: boolean },
 ): Promise<Goal> {
-  const goal = await lockGoal(work, ownerId, id);
+  const goal = await lockGoal(tx, ownerId, id);
   const { timeZone, steps, abandoned } = change;
   if (abandoned && goal.completed_at) throw new Refusal('goal_completed');
-  return saveGoal(work, {
+  return saveGoal(tx, {
     ...goal,
     title: change.title ?? goal.title,
     target: change.target ?? goal.target,
@@ -64,16 +64,16 @@ export async function updateGoal(
 }
 
 export async function createGoal(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   fields: GoalFields & { clientId?: string },
 ): Promise<Goal> {
-  const place = await placeInList(work, 'goals', ownerId, fields.clientId);
+  const place = await placeInList(tx, 'goals', ownerId, fields.clientId);
   if (typeof place === 'string') {
-    return updateGoal(work, ownerId, place, fields);
+    return updateGoal(tx, ownerId, place, fields);
   }
   const { title, target, unit, deadline, timeZone = 'UTC' } = fields;
-  return saveGoal(work, {
+  return saveGoal(tx, {
     ...place,
     title,
     target,
@@ -89,27 +89,30 @@ export async function createGoal(
 }
 
 export async function markStep(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   { id, index }: { id: string; index: number },
   done: boolean,
 ): Promise<Goal> {
-  const goal = await lockGoal(work, ownerId, id);
+  const goal = await lockGoal(tx, ownerId, id);
   const steps: GoalStep[] = JSON.parse(goal.steps);
   found(steps[index]).done = done;
-  return saveGoal(work, { ...goal, steps: JSON.stringify(steps) });
+  return saveGoal(tx, { ...goal, steps: JSON.stringify(steps) });
 }
 
 export async function deleteGoal(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
 ): Promise<void> {
-  await lockGoal(work, ownerId, id);
-  await work.db.deleteFrom('goals').where('id', '=', id).execute();
-  await touchUsers(work, [ownerId], ['goals']);
+  await lockGoal(tx, ownerId, id);
+  await tx.db.deleteFrom('goals').where('id', '=', id).execute();
+  await touchUsers(tx, [ownerId], ['goals']);
 }
 
-export async function eraseGoals(work: Work, userId: string): Promise<void> {
-  await work.db.deleteFrom('goals').where('owner_id', '=', userId).execute();
+export async function eraseGoals(
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  await tx.db.deleteFrom('goals').where('owner_id', '=', userId).execute();
 }

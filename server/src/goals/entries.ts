@@ -1,7 +1,7 @@
 import { type EntryFields, type Goal, sumOf } from '@kith/protocol';
 import { placeInList } from '../platform/ownLists';
 import { found, Refusal } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { lockGoal, saveGoal } from './changes';
 
 interface EntryKey {
@@ -11,30 +11,30 @@ interface EntryKey {
 
 /** Runs a change to a goal's entries, and sums them again. */
 async function changeEntries(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   goalId: string,
   change: () => Promise<unknown>,
 ): Promise<Goal> {
-  const goal = await lockGoal(work, ownerId, goalId);
+  const goal = await lockGoal(tx, ownerId, goalId);
   if (goal.abandoned) throw new Refusal('goal_abandoned');
   await change();
-  const entries = await work.db
+  const entries = await tx.db
     .selectFrom('goal_entries')
     .select('amount')
     .where('goal_id', '=', goalId)
     .execute();
   const total = sumOf(entries.map(entry => entry.amount));
-  return saveGoal(work, { ...goal, total });
+  return saveGoal(tx, { ...goal, total });
 }
 
 const rewrite = async (
-  work: Work,
+  tx: Transaction,
   { id, entryId }: EntryKey,
   { amount, note }: Partial<EntryFields>,
 ): Promise<unknown> =>
   found(
-    await work.db
+    await tx.db
       .updateTable('goal_entries')
       .set(eb => ({ amount: amount ?? eb.ref('amount'), note }))
       .where('id', '=', entryId)
@@ -44,36 +44,36 @@ const rewrite = async (
   );
 
 export const addEntry = (
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
   { clientId, ...fields }: EntryFields & { clientId?: string },
 ): Promise<Goal> =>
-  changeEntries(work, ownerId, id, async () => {
-    const place = await placeInList(work, 'goal_entries', ownerId, clientId);
+  changeEntries(tx, ownerId, id, async () => {
+    const place = await placeInList(tx, 'goal_entries', ownerId, clientId);
     return typeof place === 'string'
-      ? rewrite(work, { id, entryId: place }, fields)
-      : work.db
+      ? rewrite(tx, { id, entryId: place }, fields)
+      : tx.db
           .insertInto('goal_entries')
           .values({ ...place, ...fields, goal_id: id })
           .execute();
   });
 
 export const updateEntry = (
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   key: EntryKey,
   change: Partial<EntryFields>,
 ): Promise<Goal> =>
-  changeEntries(work, ownerId, key.id, () => rewrite(work, key, change));
+  changeEntries(tx, ownerId, key.id, () => rewrite(tx, key, change));
 
 export const deleteEntry = (
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   { id, entryId }: EntryKey,
 ): Promise<Goal> =>
-  changeEntries(work, ownerId, id, () =>
-    work.db
+  changeEntries(tx, ownerId, id, () =>
+    tx.db
       .deleteFrom('goal_entries')
       .where('id', '=', entryId)
       .where('goal_id', '=', id)

@@ -7,7 +7,7 @@ import { getGoal, listAchievements, listGoals } from './views';
 
 export function registerGoals({ ctx, handle }: Api): void {
   handle(routes.createGoal, ({ userId, body }) =>
-    transact(ctx, work => createGoal(work, userId, body)),
+    transact(ctx, tx => createGoal(tx, userId, body)),
   );
 
   handle(routes.listGoals, async ({ userId }) => ({
@@ -23,26 +23,26 @@ export function registerGoals({ ctx, handle }: Api): void {
   );
 
   handle(routes.updateGoal, ({ userId, params, body }) =>
-    transact(ctx, work => updateGoal(work, userId, params.id, body)),
+    transact(ctx, tx => updateGoal(tx, userId, params.id, body)),
   );
 
   handle(routes.deleteGoal, ({ userId, params }) =>
-    transact(ctx, work => deleteGoal(work, userId, params.id)),
+    transact(ctx, tx => deleteGoal(tx, userId, params.id)),
   );
 
   handle(routes.markGoalStep, ({ userId, params, body }) =>
-    transact(ctx, work => markStep(work, userId, params, body.done)),
+    transact(ctx, tx => markStep(tx, userId, params, body.done)),
   );
 
   handle(routes.addGoalEntry, ({ userId, params, body }) =>
-    transact(ctx, work => addEntry(work, userId, params.id, body)),
+    transact(ctx, tx => addEntry(tx, userId, params.id, body)),
   );
 
   handle(routes.updateGoalEntry, ({ userId, params, body }) =>
-    transact(ctx, work => updateEntry(work, userId, params, body)),
+    transact(ctx, tx => updateEntry(tx, userId, params, body)),
   );
 
   handle(routes.deleteGoalEntry, ({ userId, params }) =>
-    transact(ctx, work => deleteEntry(work, userId, params)),
+    transact(ctx, tx => deleteEntry(tx, userId, params)),
   );
 }

@@ -1,14 +1,17 @@
 import { endSessions } from '../accounts/sessions';
 import { announceProfile } from '../accounts/users';
 import { leaveAllChats } from '../chats/departure';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 
 /** What happens at once. The number is free again; the purge erases the rest. */
-export async function deleteAccount(work: Work, userId: string): Promise<void> {
-  const { numUpdatedRows } = await work.db
+export async function deleteAccount(
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  const { numUpdatedRows } = await tx.db
     .updateTable('users')
     .set({
-      deletion_requested_at: work.now(),
+      deletion_requested_at: tx.now(),
       phone: null,
       phone_hash: null,
       display_name: null,
@@ -18,7 +21,7 @@ export async function deleteAccount(work: Work, userId: string): Promise<void> {
     .where('deletion_requested_at', 'is', null)
     .executeTakeFirst();
   if (numUpdatedRows === 0n) return;
-  await announceProfile(work, userId);
-  await leaveAllChats(work, userId);
-  await endSessions(work, userId);
+  await announceProfile(tx, userId);
+  await leaveAllChats(tx, userId);
+  await endSessions(tx, userId);
 }

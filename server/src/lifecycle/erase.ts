@@ -4,18 +4,18 @@ import { eraseGoals } from '../goals/changes';
 import type { Context } from '../platform/context';
 import { writeMeta } from '../platform/database/meta';
 import { invalidateChats } from '../platform/invalidate';
-import { lockKey, transact, type Work } from '../platform/transaction';
+import { lockKey, transact, type Transaction } from '../platform/transaction';
 import { eraseCards } from '../wallet/cards';
 import { eraseWishes } from '../wishes/erase';
 
 /** Their messages stay as empty places, so that a chat's numbers have no gaps. */
 async function eraseFromChat(
-  work: Work,
+  tx: Transaction,
   chatId: string,
   userId: string,
 ): Promise<void> {
-  const { db } = work;
-  await lockChats(work, [chatId]);
+  const { db } = tx;
+  await lockChats(tx, [chatId]);
   const theirs = db
     .selectFrom('messages')
     .select('seq')
@@ -40,16 +40,16 @@ async function eraseFromChat(
     .where(eb => eb('notice', 'is', null).or('notice', 'like', '%"title"%'))
     .executeTakeFirst();
   if (reactions.numDeletedRows + messages.numUpdatedRows > 0) {
-    await invalidateChats(work, [chatId]);
+    await invalidateChats(tx, [chatId]);
   }
 }
 
-async function eraseRest(work: Work, userId: string): Promise<void> {
-  const { db } = work;
-  await lockKey(work, `purge:${userId}`);
-  await eraseWishes(work, userId);
-  await eraseGoals(work, userId);
-  await eraseCards(work, userId);
+async function eraseRest(tx: Transaction, userId: string): Promise<void> {
+  const { db } = tx;
+  await lockKey(tx, `purge:${userId}`);
+  await eraseWishes(tx, userId);
+  await eraseGoals(tx, userId);
+  await eraseCards(tx, userId);
   // Others' blocks of this person stay: they must outlast registering again.
   for (const table of ['contacts', 'contact_groups', 'blocks'] as const) {
     await db.deleteFrom(table).where('owner_id', '=', userId).execute();
@@ -70,7 +70,7 @@ async function eraseRest(work: Work, userId: string): Promise<void> {
     .execute();
   await db
     .updateTable('users')
-    .set({ phone_key: null, suspended_at: null, purged_at: work.now() })
+    .set({ phone_key: null, suspended_at: null, purged_at: tx.now() })
     .where('id', '=', userId)
     .execute();
   await writeMeta(db, 'scrub', userId);
@@ -90,9 +90,9 @@ export async function eraseAccount(
     .where('user_id', '=', userId)
     .execute();
   for (const { chat_id } of chats) {
-    await transact(ctx, work => eraseFromChat(work, chat_id, userId));
+    await transact(ctx, tx => eraseFromChat(tx, chat_id, userId));
   }
-  await transact(ctx, work => eraseRest(work, userId));
+  await transact(ctx, tx => eraseRest(tx, userId));
 }
 
 /** A chat that everyone has left can never be read again. */
@@ -112,8 +112,8 @@ export async function eraseAbandonedChats(ctx: Context): Promise<void> {
     )
     .execute();
   for (const { id } of abandoned) {
-    await transact(ctx, async work => {
-      await lockChats(work, [id]);
+    await transact(ctx, async tx => {
+      await lockChats(tx, [id]);
       for (const table of [
         'message_attachments',
         'reactions',
@@ -122,9 +122,9 @@ export async function eraseAbandonedChats(ctx: Context): Promise<void> {
         'applicants',
         'members',
       ] as const) {
-        await work.db.deleteFrom(table).where('chat_id', '=', id).execute();
+        await tx.db.deleteFrom(table).where('chat_id', '=', id).execute();
       }
-      await work.db.deleteFrom('chats').where('id', '=', id).execute();
+      await tx.db.deleteFrom('chats').where('id', '=', id).execute();
     });
   }
 }

@@ -51,15 +51,15 @@ async function repeatDeletions(staged: Context, old: Db): Promise<void> {
     .select(['id', 'created_at'])
     .where('deletion_requested_at', 'is not', null)
     .execute();
-  await transact(staged, async work => {
+  await transact(staged, async tx => {
     for (const user of deleted) {
       // One who joined after this backup is noted too, for a later restore of a newer one.
-      await work.db
+      await tx.db
         .insertInto('users')
         .values(user)
         .onConflict(conflict => conflict.doNothing())
         .execute();
-      await deleteAccount(work, user.id);
+      await deleteAccount(tx, user.id);
     }
   });
 }

@@ -12,12 +12,12 @@ import { purge } from './purge';
 
 export function registerLifecycle({ ctx, handle }: Api): void {
   handle(routes.deleteMe, async ({ userId, reply }) => {
-    await transact(ctx, work => deleteAccount(work, userId));
+    await transact(ctx, tx => deleteAccount(tx, userId));
     clearCookies(reply);
   });
 
   handle(routes.exportMe, async ({ userId, query, reply }) => {
-    await transact(ctx, work => spend(work, { limit: 'exports', key: userId }));
+    await transact(ctx, tx => spend(tx, { limit: 'exports', key: userId }));
     const name = `kith-${isoTime(ctx.now()).slice(0, 10)}.zip`;
     reply.type('application/zip');
     reply.header('content-disposition', `attachment; filename="${name}"`);

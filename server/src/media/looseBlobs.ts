@@ -1,6 +1,6 @@
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/tables';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 
 const BATCH = 500;
 
@@ -28,14 +28,15 @@ export async function keepBlobs(db: Db, keys: string[]): Promise<void> {
 }
 
 /** Removes blobs once their owner's deletion is stored. What that misses is left to the sweep. */
-export async function discardBlobs(work: Work, keys: string[]): Promise<void> {
-  await loosenBlobs(work.db, keys, 0);
-  work.afterCommit(() => {
+export async function discardBlobs(
+  tx: Transaction,
+  keys: string[],
+): Promise<void> {
+  await loosenBlobs(tx.db, keys, 0);
+  tx.afterCommit(() => {
     void (async () => {
-      for (const key of keys) await work.blobs.remove(key);
-    })().catch((err: unknown) =>
-      work.log.warn({ err }, 'A blob stays for now'),
-    );
+      for (const key of keys) await tx.blobs.remove(key);
+    })().catch((err: unknown) => tx.log.warn({ err }, 'A blob stays for now'));
   });
 }
 

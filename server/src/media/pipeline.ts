@@ -6,7 +6,7 @@ import type { Context } from '../platform/context';
 import type { AttachmentRow } from '../platform/database/tables/media';
 import { found, Refusal } from '../platform/refusal';
 import { HOUR_MS } from '../platform/time';
-import { transact, type Work } from '../platform/transaction';
+import { transact, type Transaction } from '../platform/transaction';
 import { attachmentView, thumbnailKey } from './attachments';
 import type { Decoder } from './decoding/decoder';
 import type { DecodeTask, Sources } from './decoding/task';
@@ -50,7 +50,7 @@ export class Pipeline {
   store(
     offer: Offer,
     arrival: Arrival,
-    alongside?: (work: Work, attachmentId: string) => Promise<void>,
+    alongside?: (tx: Transaction, attachmentId: string) => Promise<void>,
   ): Promise<Attachment> {
     const { ctx } = this;
     return this.receive(offer.kind, arrival, async paths => {
@@ -70,11 +70,11 @@ export class Pipeline {
       if (row.placeholder) {
         await ctx.blobs.put(thumbnailKey(row.id), paths.thumbnail);
       }
-      await transact(ctx, async work => {
-        await alongside?.(work, row.id);
-        await takeFromQuota(work, row.owner_id, row.size_bytes);
-        await work.db.insertInto('attachments').values(row).execute();
-        await keepBlobs(work.db, keys);
+      await transact(ctx, async tx => {
+        await alongside?.(tx, row.id);
+        await takeFromQuota(tx, row.owner_id, row.size_bytes);
+        await tx.db.insertInto('attachments').values(row).execute();
+        await keepBlobs(tx.db, keys);
       });
       return attachmentView(row);
     });

@@ -41,15 +41,15 @@ async function finish(
     return await pipeline.store(
       { ownerId, kind, fileName },
       await arrivalOf(ctx, upload),
-      async (work, attachmentId) => {
-        const { numUpdatedRows } = await work.db
+      async (tx, attachmentId) => {
+        const { numUpdatedRows } = await tx.db
           .updateTable('resumables')
           .set({ attachment_id: attachmentId })
           .where('id', '=', id)
           .where('attachment_id', 'is', null)
           .executeTakeFirst();
         if (numUpdatedRows === 0n) throw new Refusal('not_found');
-        await dropParts(work, id);
+        await dropParts(tx, id);
       },
     );
   } catch (error) {

@@ -6,7 +6,7 @@ import type { Context } from '../platform/context';
 import type { ResumableRow } from '../platform/database/tables/media';
 import { found, Refusal } from '../platform/refusal';
 import { DAY_MS } from '../platform/time';
-import { transact, type Work } from '../platform/transaction';
+import { transact, type Transaction } from '../platform/transaction';
 import type { Sources } from './decoding/task';
 import { discardBlobs, loosenBlobs } from './looseBlobs';
 import type { Offer } from './offer';
@@ -27,9 +27,9 @@ export async function createResumable(
 ): Promise<void> {
   if (sizeBytes > UPLOAD_BYTES[kind]) throw new Refusal('upload_too_large');
   await requireDiskRoom(ctx, sizeBytes);
-  await transact(ctx, async work => {
-    await takeFromQuota(work, ownerId, sizeBytes);
-    await work.db
+  await transact(ctx, async tx => {
+    await takeFromQuota(tx, ownerId, sizeBytes);
+    await tx.db
       .insertInto('resumables')
       .values({
         id,
@@ -39,7 +39,7 @@ export async function createResumable(
         size_bytes: sizeBytes,
         received_bytes: 0,
         attachment_id: null,
-        expires_at: work.now() + DAY_MS,
+        expires_at: tx.now() + DAY_MS,
       })
       .execute();
   });
@@ -140,18 +140,18 @@ export async function arrivalOf(
   };
 }
 
-export async function dropParts(work: Work, id: string): Promise<void> {
-  const parts = await work.db
+export async function dropParts(tx: Transaction, id: string): Promise<void> {
+  const parts = await tx.db
     .deleteFrom('resumable_parts')
     .where('resumable_id', '=', id)
     .returning('blob_key')
     .execute();
   const keys = parts.map(part => part.blob_key);
-  await discardBlobs(work, keys);
+  await discardBlobs(tx, keys);
 }
 
 export const dropResumable = (ctx: Context, id: string): Promise<void> =>
-  transact(ctx, async work => {
-    await dropParts(work, id);
-    await work.db.deleteFrom('resumables').where('id', '=', id).execute();
+  transact(ctx, async tx => {
+    await dropParts(tx, id);
+    await tx.db.deleteFrom('resumables').where('id', '=', id).execute();
   });

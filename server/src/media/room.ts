@@ -1,7 +1,7 @@
 import { statfs } from 'node:fs/promises';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
-import { lockKey, type Work } from '../platform/transaction';
+import { lockKey, type Transaction } from '../platform/transaction';
 
 const DISK_CHECK_BYTES = 8 * 1024 * 1024;
 
@@ -27,12 +27,12 @@ export async function quotaLeft(ctx: Context, userId: string): Promise<number> {
 
 /** Call it in the transaction that stores the bytes' row, so that two uploads cannot share the last room. */
 export async function takeFromQuota(
-  work: Work,
+  tx: Transaction,
   userId: string,
   bytes: number,
 ): Promise<void> {
-  await lockKey(work, `quota:${userId}`);
-  if (bytes > (await quotaLeft(work, userId))) {
+  await lockKey(tx, `quota:${userId}`);
+  if (bytes > (await quotaLeft(tx, userId))) {
     throw new Refusal('quota_exceeded');
   }
 }

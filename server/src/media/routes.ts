@@ -64,7 +64,7 @@ export async function registerMedia(api: Api): Promise<void> {
 
   handle(routes.discardUpload, async ({ userId, params }) => {
     await requireOwn(ctx, userId, params.id);
-    await transact(ctx, work => releaseAttachments(work, [params.id]));
+    await transact(ctx, tx => releaseAttachments(tx, [params.id]));
   });
 
   registerResumables(api, pipeline);

@@ -2,7 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import { clearScratch } from '../platform/blobs/scratch';
 import type { Context } from '../platform/context';
 import { DAY_MS } from '../platform/time';
-import { transact, type Work } from '../platform/transaction';
+import { transact, type Transaction } from '../platform/transaction';
 import { thumbnailKey } from './attachments';
 import { discardBlobs, removeLooseBlobs } from './looseBlobs';
 import { dropResumable } from './resumables';
@@ -25,18 +25,18 @@ const isCarried = sql<SqlBool>`(
 
 /** Deletes those of these attachments that nothing carries. Their bytes go right after the commit. */
 export async function releaseAttachments(
-  work: Work,
+  tx: Transaction,
   ids: string[],
   onlyIf = sql<SqlBool>`true`,
 ): Promise<void> {
-  const gone = await work.db
+  const gone = await tx.db
     .deleteFrom('attachments')
     .where('id', 'in', ids)
     .where(sql<SqlBool>`(${onlyIf}) and not ${isCarried}`)
     .returning('id')
     .execute();
   const keys = gone.flatMap(({ id }) => [id, thumbnailKey(id)]);
-  await discardBlobs(work, keys);
+  await discardBlobs(tx, keys);
 }
 
 async function dropAttachments(ctx: Context): Promise<void> {
@@ -53,7 +53,7 @@ async function dropAttachments(ctx: Context): Promise<void> {
     .execute();
   while (due.length > 0) {
     const ids = due.splice(0, BATCH).map(row => row.id);
-    await transact(ctx, work => releaseAttachments(work, ids, isDue));
+    await transact(ctx, tx => releaseAttachments(tx, ids, isDue));
   }
 }
 

@@ -18,7 +18,7 @@ import {
 import { keyOf, oneMessageView } from '../chats/messageView';
 import type { MessageRow } from '../platform/database/tables/chats';
 import { found, Refusal } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { validMentions, writeProblem } from './rules';
 
 interface Target {
@@ -29,14 +29,14 @@ interface Target {
 }
 
 async function lockTarget(
-  work: Work,
+  tx: Transaction,
   userId: string,
   messageId: string,
 ): Promise<Target> {
   const key = parseMessageId(messageId);
-  const { chat, member } = await lockAsMember(work, key.chatId, userId);
-  const row = found(await findVisible(work.db, userId, key));
-  return { chat, member, row, message: await oneMessageView(work.db, row) };
+  const { chat, member } = await lockAsMember(tx, key.chatId, userId);
+  const row = found(await findVisible(tx.db, userId, key));
+  return { chat, member, row, message: await oneMessageView(tx.db, row) };
 }
 
 /** An edit or a reaction is new writing, and must not get round a block. */
@@ -50,31 +50,31 @@ function rewriteProblem({ chat, member, row }: Target): ErrorCode | null {
 
 /** Gives the message the chat's next rev, and tells the members. */
 async function revise(
-  work: Work,
+  tx: Transaction,
   { chat, row }: Target,
   columns: Partial<MessageRow>,
 ): Promise<Message> {
   const rev = chat.rev + 1;
-  await work.db
+  await tx.db
     .updateTable('chats')
     .set({ rev })
     .where('id', '=', chat.id)
     .execute();
-  const revised = await work.db
+  const revised = await tx.db
     .updateTable('messages')
     .set({ ...columns, rev, changed: 1 })
     .where('chat_id', '=', chat.id)
     .where('seq', '=', row.seq)
     .returningAll()
     .executeTakeFirstOrThrow();
-  const message = await oneMessageView(work.db, revised);
-  const viewers = await viewersOf(work.db, keyOf(row));
+  const message = await oneMessageView(tx.db, revised);
+  const viewers = await viewersOf(tx.db, keyOf(row));
   const others = chat.members
     .filter(member => !member.blocks && !viewers.includes(member.user_id))
     .map(member => member.user_id);
   const span = { chatId: chat.id, fromRev: chat.rev, rev };
-  work.afterCommit(() => {
-    const { realtime } = work;
+  tx.afterCommit(() => {
+    const { realtime } = tx;
     realtime.emit(viewers, 'message.changed', { ...span, messages: [message] });
     realtime.emit(others, 'message.changed', { ...span, messages: [] });
   });
@@ -82,12 +82,12 @@ async function revise(
 }
 
 export async function editMessage(
-  work: Work,
+  tx: Transaction,
   userId: string,
   messageId: string,
   { text, mentions }: { text: string; mentions?: Mention[] },
 ): Promise<Message> {
-  const target = await lockTarget(work, userId, messageId);
+  const target = await lockTarget(tx, userId, messageId);
   const { message, chat } = target;
   const { attachments, wishId } = message;
   const columns = contentColumns({
@@ -99,20 +99,20 @@ export async function editMessage(
   const repeat = message.senderId === userId && message.text === text;
   if (repeat && columns.mentions === target.row.mentions) return message;
   const problem =
-    editProblem(message, userId, work.now()) ??
+    editProblem(message, userId, tx.now()) ??
     rewriteProblem(target) ??
     textProblem(text, attachments.length > 0 || wishId !== null);
   if (problem) throw new Refusal(problem);
-  return revise(work, target, { ...columns, edited_at: work.now() });
+  return revise(tx, target, { ...columns, edited_at: tx.now() });
 }
 
 export async function react(
-  work: Work,
+  tx: Transaction,
   userId: string,
   messageId: string,
   emoji: string | null,
 ): Promise<Message> {
-  const target = await lockTarget(work, userId, messageId);
+  const target = await lockTarget(tx, userId, messageId);
   const { message, row } = target;
   const current = message.reactions.find(one => one.userId === userId);
   if ((current?.emoji ?? null) === emoji) return message;
@@ -120,36 +120,36 @@ export async function react(
   if (problem) throw new Refusal(problem);
 
   const key = { chat_id: row.chat_id, seq: row.seq, user_id: userId };
-  await work.db
+  await tx.db
     .deleteFrom('reactions')
     .where(eb => eb.and(key))
     .execute();
   if (emoji) {
-    await work.db
+    await tx.db
       .insertInto('reactions')
-      .values({ ...key, emoji, created_at: work.now() })
+      .values({ ...key, emoji, created_at: tx.now() })
       .execute();
   }
-  return revise(work, target, {});
+  return revise(tx, target, {});
 }
 
 export async function deleteForEveryone(
-  work: Work,
+  tx: Transaction,
   userId: string,
   messageId: string,
 ): Promise<void> {
-  const target = await lockTarget(work, userId, messageId);
+  const target = await lockTarget(tx, userId, messageId);
   const { message, chat, member, row } = target;
   if (!mayDeleteForEveryone(message, userId, { ...chat, role: member.role })) {
     throw new Refusal(message.notice ? 'cannot_change' : 'not_your_message');
   }
   if (message.deleted) return;
   for (const table of ['reactions', 'message_attachments'] as const) {
-    await work.db
+    await tx.db
       .deleteFrom(table)
       .where('chat_id', '=', chat.id)
       .where('seq', '=', row.seq)
       .execute();
   }
-  await revise(work, target, erasedColumns('message'));
+  await revise(tx, target, erasedColumns('message'));
 }

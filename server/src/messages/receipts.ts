@@ -1,7 +1,7 @@
 import { parseMessageId, type Tick, tickOf } from '@kith/protocol';
 import { setTimeout as pause } from 'node:timers/promises';
 import { findVisible } from '../access/chats';
-import { type Claim, settleMarks } from '../chats/marks';
+import { type Claim, advanceMarks } from '../chats/marks';
 import { messageView } from '../chats/messageView';
 import { Batcher } from '../platform/batcher';
 import type { Context } from '../platform/context';
@@ -19,7 +19,7 @@ export function acceptReceipts(ctx: Context): void {
     async claims => {
       const chatIds = [...new Set(claims.map(claim => claim.chatId))];
       // Devices send their marks again until the server shows them.
-      await transact(ctx, work => settleMarks(work, chatIds, claims)).catch(
+      await transact(ctx, tx => advanceMarks(tx, chatIds, claims)).catch(
         (err: unknown) =>
           ctx.log.error({ err }, 'Receipts could not be stored'),
       );

@@ -38,15 +38,15 @@ export async function registerMessages({ ctx, handle }: Api): Promise<void> {
   }));
 
   handle(routes.editMessage, ({ userId, params, body }) =>
-    transact(ctx, work => editMessage(work, userId, params.id, body)),
+    transact(ctx, tx => editMessage(tx, userId, params.id, body)),
   );
 
   handle(routes.react, ({ userId, params, body }) =>
-    transact(ctx, work => react(work, userId, params.id, body.emoji)),
+    transact(ctx, tx => react(tx, userId, params.id, body.emoji)),
   );
 
   handle(routes.deleteMessage, ({ userId, params, query }) => {
     const remove = query.for === 'everyone' ? deleteForEveryone : hideMessage;
-    return transact(ctx, work => remove(work, userId, params.id));
+    return transact(ctx, tx => remove(tx, userId, params.id));
   });
 }

@@ -9,7 +9,7 @@ import {
   refusalFor,
 } from '../platform/refusal';
 import { batchSizeFor, isCrowd } from './crowd';
-import { ackOf } from './settle';
+import { ackOf } from './commit';
 import type { Send } from './store';
 import { openWriter, type Writer } from './writer';
 

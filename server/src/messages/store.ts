@@ -6,7 +6,7 @@ import { messageViews } from '../chats/messageView';
 import { Timeline } from '../chats/timeline';
 import { listQuery } from '../platform/database/builtOnce';
 import { Refusal } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { draftOf } from './draft';
 import { requestProblem, writeProblem } from './rules';
 
@@ -22,42 +22,42 @@ const sentUnder = listQuery((db, clientIds) =>
 
 /** What was stored before under these clientIds, by sender and clientId. */
 async function findRepeats(
-  work: Work,
+  tx: Transaction,
   sends: Send[],
 ): Promise<Map<string, Message>> {
   const clientIds = sends.map(send => send.payload.clientId);
-  const rows = await sentUnder(work.db, clientIds);
-  const messages = await messageViews(work.db, rows);
+  const rows = await sentUnder(tx.db, clientIds);
+  const messages = await messageViews(tx.db, rows);
   return new Map(messages.map(one => [one.senderId + one.clientId, one]));
 }
 
 /** A first message brings a direct chat into view, and posting in a group accepts it. */
 async function followUp(
-  work: Work,
+  tx: Transaction,
   chat: LockedChat,
   senderId: string,
 ): Promise<void> {
   for (const member of chat.members) {
     if (!member.listed && !member.blocks) {
       member.listed = 1;
-      await listChat(work, chat.id, [member.user_id]);
+      await listChat(tx, chat.id, [member.user_id]);
     }
     if (member.request && member.user_id === senderId) {
       member.request = 0;
-      await updateMembership(work, chat.id, senderId, { request: 0 });
+      await updateMembership(tx, chat.id, senderId, { request: 0 });
     }
   }
 }
 
 /** Stores a batch with a few bulk statements. Answers, for each send, its message or why not. */
 export async function storeSends(
-  work: Work,
+  tx: Transaction,
   sends: Send[],
 ): Promise<(Message | Refusal)[]> {
   const chatIds = new Set(sends.map(send => send.payload.chatId));
-  const chats = await lockChats(work, [...chatIds]);
-  const stored = await findRepeats(work, sends);
-  const timeline = new Timeline(work);
+  const chats = await lockChats(tx, [...chatIds]);
+  const stored = await findRepeats(tx, sends);
+  const timeline = new Timeline(tx);
 
   async function accept({
     senderId,
@@ -69,8 +69,8 @@ export async function storeSends(
     const problem =
       writeProblem(chat, senderId) ?? requestProblem(chat, senderId);
     if (problem) throw new Refusal(problem);
-    const draft = await draftOf(work.db, chat, senderId, payload);
-    await followUp(work, chat, senderId);
+    const draft = await draftOf(tx.db, chat, senderId, payload);
+    await followUp(tx, chat, senderId);
     return timeline.add(chat, draft, socketId);
   }
 

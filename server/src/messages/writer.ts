@@ -2,14 +2,14 @@ import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/tables';
 import { Refusal } from '../platform/refusal';
 import { openWorkers } from '../platform/workers';
-import { ackOf, type Settled, settleSends } from './settle';
-import type { Task } from './settle.worker';
+import { ackOf, type Committed, commitSends } from './commit';
+import type { Task } from './commit.worker';
 import type { Send } from './store';
 
 /** Stores batches, and tells of each, in the order given. Resolves when it can take the next. */
 export type Writer = (
   sends: Send[],
-  tell: (settled: Settled) => void,
+  tell: (committed: Committed) => void,
 ) => Promise<void>;
 
 /** Fewer sends than this mean that the sockets are quiet, and the trip to a thread only adds to the wait. */
@@ -33,10 +33,10 @@ export async function openWriter(
   isCrowded: () => boolean,
 ): Promise<Writer> {
   const here: Writer = async (sends, tell) =>
-    tell(await settleSends(ctx, sends));
+    tell(await commitSends(ctx, sends));
   if (ctx.dialect !== 'sqlite' || ctx.config.standIn) return here;
 
-  const thread = openWorkers<Task, Settled>('settle', 1, {
+  const thread = openWorkers<Task, Committed>('commit', 1, {
     workerData: ctx.config,
     idleTimeout: Infinity,
     concurrentTasksPerWorker: 2,
@@ -44,7 +44,7 @@ export async function openWriter(
   });
   // The server is not up until the thread has loaded and opened the data.
   await thread.run({ sends: [], now: ctx.now() });
-  const settleApart = (sends: Send[]): Promise<Settled> =>
+  const commitOnThread = (sends: Send[]): Promise<Committed> =>
     thread.run({ sends, now: ctx.now() }).catch((err: unknown) => {
       ctx.log.error({ err }, 'The writing thread failed');
       const refusal = new Refusal('unavailable');
@@ -63,13 +63,13 @@ export async function openWriter(
     const before = busy;
     if (!before && sends.length < THREAD_FROM) return here(sends, tell);
     const letGo = before?.letGo ?? (await holdConnection(ctx.db));
-    const inOrder = Promise.all([settleApart(sends), before?.told]);
-    const told = inOrder.then(([settled]) => {
+    const inOrder = Promise.all([commitOnThread(sends), before?.told]);
+    const told = inOrder.then(([committed]) => {
       if (busy?.told === told) {
         busy = undefined;
         letGo();
       }
-      tell(settled);
+      tell(committed);
     });
     busy = { told, letGo };
     await before?.told;

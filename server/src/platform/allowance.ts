@@ -1,7 +1,7 @@
 import type { RateName } from '@kith/protocol';
 import type { Context } from './context';
 import { rateRefusal } from './refusal';
-import { lockKey, type Work } from './transaction';
+import { lockKey, type Transaction } from './transaction';
 
 /**
  * A limit by the minute, hour or day. What was spent is a log in the database,
@@ -18,13 +18,13 @@ export interface Spending {
 
 /** Refuses, with the time to wait, unless there is room. False if it is already paid for. */
 export async function checkAllowance(
-  work: Work,
+  tx: Transaction,
   { limit, key, points = 1, tag }: Spending,
 ): Promise<boolean> {
-  await lockKey(work, `${limit}:${key}`);
-  const now = work.now();
-  const rate = work.config.rates[limit];
-  const log = await work.db
+  await lockKey(tx, `${limit}:${key}`);
+  const now = tx.now();
+  const rate = tx.config.rates[limit];
+  const log = await tx.db
     .selectFrom('spending')
     .select(['points', 'tag', 'expires_at'])
     .where('name', '=', limit)
@@ -44,11 +44,14 @@ export async function checkAllowance(
   return true;
 }
 
-export async function spend(work: Work, spending: Spending): Promise<void> {
+export async function spend(
+  tx: Transaction,
+  spending: Spending,
+): Promise<void> {
   const { limit, key, points = 1, tag = null } = spending;
-  if (points === 0 || !(await checkAllowance(work, spending))) return;
-  const expires_at = work.now() + work.config.rates[limit].seconds * 1000;
-  await work.db
+  if (points === 0 || !(await checkAllowance(tx, spending))) return;
+  const expires_at = tx.now() + tx.config.rates[limit].seconds * 1000;
+  await tx.db
     .insertInto('spending')
     .values({ name: limit, key, points, tag, expires_at })
     .execute();

@@ -2,35 +2,35 @@ import type { Topic } from '@kith/protocol';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { groupBy } from './collections';
 import type { Tables } from './database/tables';
-import type { Work } from './transaction';
+import type { Transaction } from './transaction';
 
 /** Raises each user's rev, and tells their devices what to fetch again. */
 export async function touchUsers(
-  work: Work,
+  tx: Transaction,
   userIds: string[],
   topics: Topic[],
 ): Promise<void> {
   if (userIds.length === 0) return;
-  const users = await work.db
+  const users = await tx.db
     .updateTable('users')
     .set(eb => ({ rev: eb('rev', '+', 1) }))
     .where('id', 'in', userIds)
     .returning(['id', 'rev'])
     .execute();
-  work.afterCommit(() => {
+  tx.afterCommit(() => {
     for (const [userRev, alike] of groupBy(users, user => user.rev)) {
       const ids = alike.map(user => user.id);
-      work.realtime.emit(ids, 'account.changed', { userRev, topics });
+      tx.realtime.emit(ids, 'account.changed', { userRev, topics });
     }
   });
 }
 
 /** Raises the rev of the matching memberships, and tells their devices to sync. */
 export async function touchMemberships(
-  work: Work,
+  tx: Transaction,
   which: (eb: ExpressionBuilder<Tables, 'members'>) => Expression<SqlBool>,
 ): Promise<void> {
-  const members = await work.db
+  const members = await tx.db
     .updateTable('members')
     .set(eb => ({ rev: eb('rev', '+', 1) }))
     .where('departure', 'is', null)
@@ -38,10 +38,10 @@ export async function touchMemberships(
     .returning(['chat_id', 'user_id', 'listed'])
     .execute();
   const listed = members.filter(member => member.listed);
-  work.afterCommit(() => {
+  tx.afterCommit(() => {
     for (const [chatId, rows] of groupBy(listed, row => row.chat_id)) {
       const userIds = rows.map(row => row.user_id);
-      work.realtime.emit(userIds, 'member.changed', { chatId });
+      tx.realtime.emit(userIds, 'member.changed', { chatId });
     }
   });
 }

@@ -2,7 +2,7 @@ import { type ErrorCode, LIST_LIMITS } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
 import type { OwnedRow } from './database/tables/personal';
 import { Refusal } from './refusal';
-import { lockKey, type Work } from './transaction';
+import { lockKey, type Transaction } from './transaction';
 
 const LISTS = {
   wishes: [LIST_LIMITS.wishes, 'too_many_wishes'],
@@ -12,21 +12,21 @@ const LISTS = {
 } satisfies Record<string, [number, ErrorCode]>;
 
 /** Makes other changes to this user's wishes, goals and cards wait. */
-export const lockLists = (work: Work, ownerId: string): Promise<void> =>
-  lockKey(work, `lists:${ownerId}`);
+export const lockLists = (tx: Transaction, ownerId: string): Promise<void> =>
+  lockKey(tx, `lists:${ownerId}`);
 
 /**
  * The first columns of a new row in one of a user's lists, or, when the call
  * is a retry, the id of the row that it made before.
  */
 export async function placeInList(
-  work: Work,
+  tx: Transaction,
   table: keyof typeof LISTS,
   ownerId: string,
   clientId: string | undefined,
 ): Promise<OwnedRow | string> {
-  await lockLists(work, ownerId);
-  const owned = work.db.selectFrom(table).where('owner_id', '=', ownerId);
+  await lockLists(tx, ownerId);
+  const owned = tx.db.selectFrom(table).where('owner_id', '=', ownerId);
   const earlier =
     clientId &&
     (await owned
@@ -48,6 +48,6 @@ export async function placeInList(
     owner_id: ownerId,
     client_id: clientId ?? null,
     sort_order: (last ?? -1) + 1,
-    created_at: work.now(),
+    created_at: tx.now(),
   };
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from './context';
 
 /** A context whose `db` is an open transaction. */
-export interface Work extends Context {
+export interface Transaction extends Context {
   /** Events go out only for what was really stored. */
   afterCommit(announce: () => void): void;
 }
@@ -12,12 +12,12 @@ const TRIES = 4;
 
 /**
  * Runs `job` in a transaction, again if PostgreSQL picks it to end a deadlock.
- * SQLite has one connection, so inside `job` use only `work`, never the outer
+ * SQLite has one connection, so inside `job` use only `tx`, never the outer
  * context, and wait for nothing but the database.
  */
 export async function transact<T>(
   ctx: Context,
-  job: (work: Work) => Promise<T>,
+  job: (tx: Transaction) => Promise<T>,
 ): Promise<T> {
   for (let tries = 1; ; tries++) {
     const announcements: (() => void)[] = [];
@@ -38,9 +38,9 @@ export async function transact<T>(
 }
 
 /** Makes other transactions that lock this key wait. SQLite's writers wait anyway. */
-export async function lockKey(work: Work, key: string): Promise<void> {
-  if (work.dialect !== 'postgres') return;
+export async function lockKey(tx: Transaction, key: string): Promise<void> {
+  if (tx.dialect !== 'postgres') return;
   await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(
-    work.db,
+    tx.db,
   );
 }

@@ -15,7 +15,7 @@ import { flag } from '../platform/database/tables/define';
 import type { OwnedRow } from '../platform/database/tables/personal';
 import { lockLists, placeInList } from '../platform/ownLists';
 import { found, parseInput, Refusal } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 
 type CardRow = Tables['cards'];
 
@@ -47,22 +47,22 @@ export async function listCards(db: Db, ownerId: string): Promise<Card[]> {
 }
 
 async function lockCard(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
 ): Promise<CardRow> {
-  await lockLists(work, ownerId);
+  await lockLists(tx, ownerId);
   return found(
-    await cardsOf(work.db, ownerId).where('id', '=', id).executeTakeFirst(),
+    await cardsOf(tx.db, ownerId).where('id', '=', id).executeTakeFirst(),
   );
 }
 
 async function saveCard(
-  work: Work,
+  tx: Transaction,
   place: OwnedRow,
   card: CardDraft,
 ): Promise<Card> {
-  await requireOwnPhoto(work.db, place.owner_id, card.photoId);
+  await requireOwnPhoto(tx.db, place.owner_id, card.photoId);
   const row: CardRow = {
     ...place,
     name: card.name,
@@ -75,53 +75,53 @@ async function saveCard(
     photo_id: card.photoId ?? null,
     favourite: flag(card.favourite),
   };
-  await work.db
+  await tx.db
     .insertInto('cards')
     .values(row)
     .onConflict(conflict => conflict.column('id').doUpdateSet(row))
     .execute();
-  await touchUsers(work, [place.owner_id], ['cards']);
+  await touchUsers(tx, [place.owner_id], ['cards']);
   return cardView(row);
 }
 
 /** Deletes the photo that a card had, if it has it no more, without waiting for the sweep. */
-async function releasePhoto(work: Work, before: CardRow): Promise<void> {
-  if (before.photo_id) await releaseAttachments(work, [before.photo_id]);
+async function releasePhoto(tx: Transaction, before: CardRow): Promise<void> {
+  if (before.photo_id) await releaseAttachments(tx, [before.photo_id]);
 }
 
 /** The card that a change leaves must pass the same rules as a new one. */
 export async function updateCard(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
   change: Partial<CardDraft>,
 ): Promise<Card> {
-  const row = await lockCard(work, ownerId, id);
+  const row = await lockCard(tx, ownerId, id);
   const kept = { ...cardView(row), ...erasedBy(change.type ?? row.type) };
   const draft = parseInput(CardDraft, { ...kept, ...change });
-  const card = await saveCard(work, row, draft);
-  await releasePhoto(work, row);
+  const card = await saveCard(tx, row, draft);
+  await releasePhoto(tx, row);
   return card;
 }
 
 export async function createCard(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   card: CardDraft,
 ): Promise<Card> {
-  const place = await placeInList(work, 'cards', ownerId, card.clientId);
+  const place = await placeInList(tx, 'cards', ownerId, card.clientId);
   return typeof place === 'string'
-    ? updateCard(work, ownerId, place, card)
-    : saveCard(work, place, card);
+    ? updateCard(tx, ownerId, place, card)
+    : saveCard(tx, place, card);
 }
 
 export async function orderCards(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   ids: string[],
 ): Promise<void> {
-  await lockLists(work, ownerId);
-  const held = await cardsOf(work.db, ownerId)
+  await lockLists(tx, ownerId);
+  const held = await cardsOf(tx.db, ownerId)
     .where('id', 'in', ids)
     .orderBy('sort_order')
     .execute();
@@ -131,21 +131,24 @@ export async function orderCards(
     update cards set sort_order = places.at
     from ${rowsOf(places, { id: 'text', at: 'integer' })} as places
     where cards.id = places.id
-  `.execute(work.db);
-  await touchUsers(work, [ownerId], ['cards']);
+  `.execute(tx.db);
+  await touchUsers(tx, [ownerId], ['cards']);
 }
 
 export async function deleteCard(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
 ): Promise<void> {
-  const row = await lockCard(work, ownerId, id);
-  await work.db.deleteFrom('cards').where('id', '=', id).execute();
-  await releasePhoto(work, row);
-  await touchUsers(work, [ownerId], ['cards']);
+  const row = await lockCard(tx, ownerId, id);
+  await tx.db.deleteFrom('cards').where('id', '=', id).execute();
+  await releasePhoto(tx, row);
+  await touchUsers(tx, [ownerId], ['cards']);
 }
 
-export async function eraseCards(work: Work, userId: string): Promise<void> {
-  await work.db.deleteFrom('cards').where('owner_id', '=', userId).execute();
+export async function eraseCards(
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  await tx.db.deleteFrom('cards').where('owner_id', '=', userId).execute();
 }

@@ -11,7 +11,7 @@ import {
 
 export function registerWallet({ ctx, handle }: Api): void {
   handle(routes.createCard, ({ userId, body }) =>
-    transact(ctx, work => createCard(work, userId, body)),
+    transact(ctx, tx => createCard(tx, userId, body)),
   );
 
   handle(routes.listCards, async ({ userId }) => ({
@@ -19,14 +19,14 @@ export function registerWallet({ ctx, handle }: Api): void {
   }));
 
   handle(routes.orderCards, ({ userId, body }) =>
-    transact(ctx, work => orderCards(work, userId, body.ids)),
+    transact(ctx, tx => orderCards(tx, userId, body.ids)),
   );
 
   handle(routes.updateCard, ({ userId, params, body }) =>
-    transact(ctx, work => updateCard(work, userId, params.id, body)),
+    transact(ctx, tx => updateCard(tx, userId, params.id, body)),
   );
 
   handle(routes.deleteCard, ({ userId, params }) =>
-    transact(ctx, work => deleteCard(work, userId, params.id)),
+    transact(ctx, tx => deleteCard(tx, userId, params.id)),
   );
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { isSharedWith } from '../access/wishes';
 import { touchUsers } from '../platform/announce';
 import type { Db } from '../platform/database/tables';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 
 /** The owner of a wish, and all who may see it now. */
 export async function audienceOf(db: Db, wishId: string): Promise<string[]> {
@@ -17,10 +17,10 @@ export async function audienceOf(db: Db, wishId: string): Promise<string[]> {
 
 /** Tells a wish's audience that it changed, and `others` who no longer see it. */
 export async function announceWish(
-  work: Work,
+  tx: Transaction,
   wishId: string,
   others: string[] = [],
 ): Promise<void> {
-  const audience = await audienceOf(work.db, wishId);
-  await touchUsers(work, [...others, ...audience], ['wishes']);
+  const audience = await audienceOf(tx.db, wishId);
+  await touchUsers(tx, [...others, ...audience], ['wishes']);
 }

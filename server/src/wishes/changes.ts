@@ -2,7 +2,7 @@ import type { Wish, WishFields } from '@kith/protocol';
 import { requireOwnPhoto } from '../media/attachments';
 import { placeInList } from '../platform/ownLists';
 import { found, Refusal } from '../platform/refusal';
-import type { Work } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { announceWish, audienceOf } from './audience';
 import { requireWish } from './views';
 
@@ -16,13 +16,13 @@ const columnsOf = <Fields extends Partial<WishFields>>(fields: Fields) => ({
 });
 
 async function setViewers(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
   userIds: string[],
 ): Promise<void> {
-  await work.db.deleteFrom('wish_viewers').where('wish_id', '=', id).execute();
-  const added = await work.db
+  await tx.db.deleteFrom('wish_viewers').where('wish_id', '=', id).execute();
+  const added = await tx.db
     .insertInto('wish_viewers')
     .columns(['wish_id', 'user_id'])
     .expression(eb =>
@@ -38,12 +38,12 @@ async function setViewers(
 }
 
 const lockOwnWish = async (
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
 ): Promise<Pick<Wish, 'visibility'>> =>
   found(
-    await work.db
+    await tx.db
       .selectFrom('wishes')
       .select('visibility')
       .where('id', '=', id)
@@ -57,54 +57,54 @@ const lockOwnWish = async (
  * owner could find the reserver by hiding it from one person at a time.
  */
 export async function updateWish(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
   change: Partial<WishFields>,
 ): Promise<Wish> {
-  const stored = await lockOwnWish(work, ownerId, id);
-  await requireOwnPhoto(work.db, ownerId, change.photoId);
-  const before = await audienceOf(work.db, id);
+  const stored = await lockOwnWish(tx, ownerId, id);
+  await requireOwnPhoto(tx.db, ownerId, change.photoId);
+  const before = await audienceOf(tx.db, id);
   const visibility = change.visibility ?? stored.visibility;
-  await work.db
+  await tx.db
     .updateTable('wishes')
     .set({ ...columnsOf(change), visibility })
     .where('id', '=', id)
     .execute();
   const viewers = visibility === 'circle' ? [] : change.visibleTo;
-  if (viewers !== undefined) await setViewers(work, ownerId, id, viewers ?? []);
-  await announceWish(work, id, before);
-  return requireWish(work.db, ownerId, id);
+  if (viewers !== undefined) await setViewers(tx, ownerId, id, viewers ?? []);
+  await announceWish(tx, id, before);
+  return requireWish(tx.db, ownerId, id);
 }
 
 export async function createWish(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   fields: WishFields & { clientId?: string },
 ): Promise<Wish> {
-  const place = await placeInList(work, 'wishes', ownerId, fields.clientId);
+  const place = await placeInList(tx, 'wishes', ownerId, fields.clientId);
   if (typeof place === 'string') {
-    return updateWish(work, ownerId, place, fields);
+    return updateWish(tx, ownerId, place, fields);
   }
-  await requireOwnPhoto(work.db, ownerId, fields.photoId);
+  await requireOwnPhoto(tx.db, ownerId, fields.photoId);
   const { visibility, visibleTo } = fields;
-  await work.db
+  await tx.db
     .insertInto('wishes')
     .values({ ...place, ...columnsOf(fields), visibility })
     .execute();
   if (visibility === 'selected') {
-    await setViewers(work, ownerId, place.id, visibleTo ?? []);
+    await setViewers(tx, ownerId, place.id, visibleTo ?? []);
   }
-  await announceWish(work, place.id);
-  return requireWish(work.db, ownerId, place.id);
+  await announceWish(tx, place.id);
+  return requireWish(tx.db, ownerId, place.id);
 }
 
 export async function deleteWish(
-  work: Work,
+  tx: Transaction,
   ownerId: string,
   id: string,
 ): Promise<void> {
-  await lockOwnWish(work, ownerId, id);
-  await announceWish(work, id);
-  await work.db.deleteFrom('wishes').where('id', '=', id).execute();
+  await lockOwnWish(tx, ownerId, id);
+  await announceWish(tx, id);
+  await tx.db.deleteFrom('wishes').where('id', '=', id).execute();
 }

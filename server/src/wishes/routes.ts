@@ -12,7 +12,7 @@ import {
 
 export function registerWishes({ ctx, handle }: Api): void {
   handle(routes.createWish, ({ userId, body }) =>
-    transact(ctx, work => createWish(work, userId, body)),
+    transact(ctx, tx => createWish(tx, userId, body)),
   );
 
   handle(routes.listMyWishes, async ({ userId }) => ({
@@ -29,22 +29,22 @@ export function registerWishes({ ctx, handle }: Api): void {
   );
 
   handle(routes.updateWish, ({ userId, params, body }) =>
-    transact(ctx, work => updateWish(work, userId, params.id, body)),
+    transact(ctx, tx => updateWish(tx, userId, params.id, body)),
   );
 
   handle(routes.deleteWish, ({ userId, params }) =>
-    transact(ctx, work => deleteWish(work, userId, params.id)),
+    transact(ctx, tx => deleteWish(tx, userId, params.id)),
   );
 
   handle(routes.reserveWish, ({ userId, params }) =>
-    transact(ctx, work => reserveWish(work, userId, params.id)),
+    transact(ctx, tx => reserveWish(tx, userId, params.id)),
   );
 
   handle(routes.cancelReservation, ({ userId, params }) =>
-    transact(ctx, work => cancelReservation(work, userId, params.id)),
+    transact(ctx, tx => cancelReservation(tx, userId, params.id)),
   );
 
   handle(routes.fulfilWish, ({ userId, params }) =>
-    transact(ctx, work => fulfilWish(work, userId, params.id)),
+    transact(ctx, tx => fulfilWish(tx, userId, params.id)),
   );
 }

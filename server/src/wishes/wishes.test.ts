@@ -189,7 +189,7 @@ test("erasing a user takes their wishes, and frees what they held of others'", a
   ];
   await on(ben, 'reserveWish', hers);
   await on(ana, 'reserveWish', his);
-  await transact(server.ctx, work => eraseWishes(work, ben.id));
+  await transact(server.ctx, tx => eraseWishes(tx, ben.id));
   expect((await ana.call('listMyWishes')).wishes).toMatchObject([
     { state: 'open', visibleTo: [] },
   ]);

@@ -27,16 +27,16 @@ export async function formatOf(
 
 /** Runs those of the migrations that the data has not had. Call it in a transaction. */
 export async function applyMigrations(
-  work: AnyDb,
+  tx: AnyDb,
   migrations: Migration[],
 ): Promise<void> {
-  const format = await formatOf(work, migrations);
-  for (const step of migrations.slice(format)) await step(work);
+  const format = await formatOf(tx, migrations);
+  for (const step of migrations.slice(format)) await step(tx);
   await sql`create table if not exists format (version integer not null)`.execute(
-    work,
+    tx,
   );
-  await work.deleteFrom('format').execute();
-  await work
+  await tx.deleteFrom('format').execute();
+  await tx
     .insertInto('format')
     .values({ version: migrations.length })
     .execute();

@@ -45,10 +45,10 @@ export async function snapshot(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(source =>
-      copy.db.transaction().execute(async work => {
+      copy.db.transaction().execute(async tx => {
         const format = await formatOf(source, migrations);
-        await applyMigrations(work, migrations.slice(0, format));
-        await copyTables({ db: source, dialect }, { ...copy, db: work });
+        await applyMigrations(tx, migrations.slice(0, format));
+        await copyTables({ db: source, dialect }, { ...copy, db: tx });
       }),
     )
     .finally(() => copy.close());

@@ -35,8 +35,8 @@ test("with the host's certificate it speaks HTTPS and WSS, and nothing plain", a
     fetch(`${url.replace('https', 'http')}/health`),
   ).rejects.toThrow();
 
-  const { sessionId } = await transact(ctx, async work =>
-    startSession(work, await findOrRegister(work, freshPhone()), 'Phone'),
+  const { sessionId } = await transact(ctx, async tx =>
+    startSession(tx, await findOrRegister(tx, freshPhone()), 'Phone'),
   );
   const auth = { token: await accessToken(ctx, sessionId) };
   const socket = io(url, { transports: ['websocket'], auth, ca });

@@ -7,7 +7,7 @@ import { type Send, storeSends } from './store';
 
 const FAULT_RETRY_SECONDS = 2;
 
-export interface Settled {
+export interface Committed {
   acks: MessageAck[];
   /** Held back, so that those of all batches go out in order, whichever thread stored them. */
   events: Parameters<Realtime['emit']>[];
@@ -29,7 +29,7 @@ export function ackOf(send: Send, outcome: Message | Refusal): MessageAck {
 async function commit(ctx: Context, sends: Send[]): Promise<MessageAck[]> {
   if (sends.length === 0) return [];
   try {
-    const outcomes = await transact(ctx, work => storeSends(work, sends));
+    const outcomes = await transact(ctx, tx => storeSends(tx, sends));
     return outcomes.map((outcome, at) => ackOf(sends[at] as Send, outcome));
   } catch (err) {
     const refusal = refusalFor(err);
@@ -45,11 +45,11 @@ async function commit(ctx: Context, sends: Send[]): Promise<MessageAck[]> {
 }
 
 /** Commits a batch, and answers an ack for each send, whatever went wrong. */
-export async function settleSends(
+export async function commitSends(
   ctx: Context,
   sends: Send[],
-): Promise<Settled> {
-  const events: Settled['events'] = [];
+): Promise<Committed> {
+  const events: Committed['events'] = [];
   const realtime = Object.create(ctx.realtime) as Realtime;
   realtime.emit = (...event) => void events.push(event);
   return { acks: await commit({ ...ctx, realtime }, sends), events };
