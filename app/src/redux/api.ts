@@ -12,7 +12,7 @@ import {
   type MutationDefinition,
   type QueryDefinition,
 } from '@reduxjs/toolkit/query/react';
-import { isPassing, toFailure, type Failure } from '../services/failure';
+import { isRetryable, toFailure, type Failure } from '../services/failure';
 import type { CallInput } from '../services/http';
 import { keptValue } from './features/kept/keptSlice';
 
@@ -72,7 +72,7 @@ async function keptOutcomeOf<R extends Route>(
   }
   const outcome = await outcomeOf(route, input, context);
   if ('data' in outcome) context.dispatch(kept.set(outcome.data));
-  else if (!isPassing(outcome.error)) context.dispatch(kept.set(null));
+  else if (!isRetryable(outcome.error)) context.dispatch(kept.set(null));
   else if (copy) return { data: copy };
   return outcome;
 }

@@ -11,7 +11,7 @@ import { api, type Caller } from './api';
 import type { StoreAccess, SyncContext } from './context';
 import { accountCleared } from './events';
 import { uploadProgressed } from './features/outbox/outboxSlice';
-import { farewell } from './features/session/farewell';
+import { pendingSignOut } from './features/session/pendingSignOut';
 import {
   addressSet,
   signedIn,
@@ -100,7 +100,7 @@ export class Engine implements Caller {
       const body = { ...proof, deviceName, cookie: !platform.keychain };
       const answer = await request(routes.verifyCode, { body }, { address });
       const { user } = answer;
-      farewell.forget(platform);
+      pendingSignOut.clear(platform);
       if (this.unread) await this.load().catch(() => {});
       const { owner } = this.session.saved;
       const anothers =
@@ -117,9 +117,11 @@ export class Engine implements Caller {
     if (tokens) {
       // The server cuts the socket, which must not look like an expiry.
       tokens.onExpired = () => {};
-      farewell.owe(platform);
+      pendingSignOut.save(platform);
       await Promise.race([
-        this.http.call(routes.signOut).then(() => farewell.forget(platform)),
+        this.http
+          .call(routes.signOut)
+          .then(() => pendingSignOut.clear(platform)),
         pause(SIGN_OUT_MS, tokens.signal),
       ]).catch(() => {});
     }
@@ -176,7 +178,7 @@ export class Engine implements Caller {
     const { user } = this.session.saved;
     if (tokens && user) return this.run(tokens, user);
     await this.wipe({ keepUnsent: true });
-    inBackground(farewell.pay(this.platform, address));
+    inBackground(pendingSignOut.send(this.platform, address));
   }
 
   private run(tokens: Tokens, user: User) {

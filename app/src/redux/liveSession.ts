@@ -37,7 +37,7 @@ export function startLiveSession(
   const { dispatch, getState, platform, userId } = context;
 
   /** However one's own message arrives, it has left the outbox. */
-  function settle(messages: Message[]) {
+  function removeEchoed(messages: Message[]) {
     const own = messages.filter(({ senderId }) => senderId === userId);
     removeItems(
       context,
@@ -48,7 +48,7 @@ export function startLiveSession(
 
   const link = new Link(context, tokens);
   const recent = new RecentBatches();
-  const histories = new HistorySync(context, recent, settle);
+  const histories = new HistorySync(context, recent, removeEchoed);
   const summaries = new SummarySync(context, recent, histories);
   const outbox = new OutboxSender(context, link, summaries);
   const marks = new Marks(context, link);
@@ -75,7 +75,7 @@ export function startLiveSession(
         dispatch(historyChanged({ chatId, messages, insert: true }));
       }
     }
-    settle(messages);
+    removeEchoed(messages);
   }
 
   link.on('opened', () => {
@@ -87,7 +87,7 @@ export function startLiveSession(
   );
   link.on('message.new', batch => {
     receiveBatch({ ...batch, kind: 'new' });
-    settle(batch.messages);
+    removeEchoed(batch.messages);
     for (const { chatId, senderId } of batch.messages) {
       typing.stop({ chatId, userId: senderId });
     }

@@ -58,7 +58,7 @@ export function toFailure(error: unknown): Failure {
   return failureOf(error.response.status === 413 ? 'too_large' : 'unavailable');
 }
 
-const PASSING: readonly FailureCode[] = [
+const RETRYABLE: readonly FailureCode[] = [
   'offline',
   'timeout',
   'unauthorized',
@@ -69,4 +69,5 @@ const PASSING: readonly FailureCode[] = [
 ];
 
 /** Whether the same request may succeed later. */
-export const isPassing = ({ code }: Failure): boolean => PASSING.includes(code);
+export const isRetryable = ({ code }: Failure): boolean =>
+  RETRYABLE.includes(code);

@@ -2,7 +2,7 @@ import type { Contact, ContactGroup } from '@kith/protocol';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTicks } from '../../hooks/circle/useTicks';
+import { useSelection } from '../../hooks/circle/useSelection';
 import { useUpdateContactMutation } from '../../redux/features/circle/circleApi';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Row } from '../ui/Row';
@@ -23,7 +23,7 @@ export function AssignGroupsSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [update] = useUpdateContactMutation();
-  const [groupIds, toggle] = useTicks(contact.groupIds);
+  const [groupIds, toggle] = useSelection(contact.groupIds);
   const [creating, setCreating] = useState(false);
   const params = { userId: contact.userId };
 

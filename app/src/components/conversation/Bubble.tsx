@@ -5,7 +5,10 @@ import { useT } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { type ColorName, radius, space } from '../../theme';
-import { isStored, type Said } from '../../redux/features/conversation/rows';
+import {
+  isStored,
+  type ThreadMessage,
+} from '../../redux/features/conversation/rows';
 import { isFewEmoji } from '../../utils/conversation/textSpans';
 import { MessageAttachments } from '../media/MessageAttachments';
 import { PendingAttachments } from '../media/PendingAttachments';
@@ -37,21 +40,21 @@ function Remark({
 }
 
 export function Bubble({
-  said,
+  item,
   own,
 }: {
-  said: Said;
+  item: ThreadMessage;
   own: boolean;
 }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const scope = useThreadScope();
-  const { text, wishId, quotedMessageId } = said;
+  const { text, wishId, quotedMessageId } = item;
   const shape = [styles.bubble, own ? styles.ownCorner : styles.incomingCorner];
 
-  if (isStored(said) && said.deleted) {
+  if (isStored(item) && item.deleted) {
     const gone =
-      said.deleted === 'account'
+      item.deleted === 'account'
         ? 'common.deletedAccount'
         : 'chats.content.deleted';
     return (
@@ -61,14 +64,14 @@ export function Bubble({
     );
   }
 
-  const forwarded = isStored(said)
-    ? said.forwarded
-    : said.forwardedFromId !== null;
+  const forwarded = isStored(item)
+    ? item.forwarded
+    : item.forwardedFromId !== null;
   const hasMedia =
-    said.attachments.length > 0 ||
-    (!isStored(said) && said.forwardedAttachments.length > 0);
+    item.attachments.length > 0 ||
+    (!isStored(item) && item.forwardedAttachments.length > 0);
   const framed = forwarded || quotedMessageId !== null;
-  const openMenu = (): void => scope.openMenu(said);
+  const openMenu = (): void => scope.openMenu(item);
   const wish = wishId && (
     <WishMessageCard wishId={wishId} onLongPress={openMenu} />
   );
@@ -99,23 +102,23 @@ export function Bubble({
         <Quote messageId={quotedMessageId} own={own} onLongPress={openMenu} />
       )}
       {hasMedia &&
-        (isStored(said) ? (
+        (isStored(item) ? (
           <MessageAttachments
-            attachments={said.attachments}
+            attachments={item.attachments}
             own={own}
             autoLoad={!scope.request}
-            chatId={said.chatId}
-            messageId={said.id}
+            chatId={item.chatId}
+            messageId={item.id}
             onLongPress={openMenu}
           />
         ) : (
-          <PendingAttachments entry={said} onLongPress={openMenu} />
+          <PendingAttachments entry={item} onLongPress={openMenu} />
         ))}
       {wish}
       {text ? (
         <MessageText
           text={text}
-          mentions={said.mentions}
+          mentions={item.mentions}
           own={own}
           onLongPress={openMenu}
         />

@@ -66,8 +66,8 @@ export function Conversation({
       request,
       canWrite,
       swipes,
-      openMenu: said =>
-        setSheet({ kind: isStored(said) ? 'menu' : 'pending', id: said.id }),
+      openMenu: item =>
+        setSheet({ kind: isStored(item) ? 'menu' : 'pending', id: item.id }),
       showReactors: ({ id }) => setSheet({ kind: 'reactors', id }),
       quote: message => composer.current?.quote(message),
       jumpTo: goTo,

@@ -12,7 +12,10 @@ import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { radius, space } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { countReactions, reactionOf } from '../../utils/conversation/reactions';
-import { isStored, type Said } from '../../redux/features/conversation/rows';
+import {
+  isStored,
+  type ThreadMessage,
+} from '../../redux/features/conversation/rows';
 import { StatusMark } from '../chats/StatusMark';
 import { Button } from '../ui/Button';
 import { PlainView } from '../ui/plain';
@@ -56,12 +59,12 @@ function Reactions({ message }: { message: Message }): ReactElement {
 }
 
 /** It alone hears of receipts, so that they render no bubble. */
-function Status({ said }: { said: Said }): ReactElement {
+function Status({ item }: { item: ThreadMessage }): ReactElement {
   const t = useT();
   const status = useAppSelector(state => {
-    if (!isStored(said)) return said.error ? 'failed' : 'queued';
-    const chat = selectChat(state, said.chatId);
-    return chat ? tickOf(said, chat) : 'sent';
+    if (!isStored(item)) return item.error ? 'failed' : 'queued';
+    const chat = selectChat(state, item.chatId);
+    return chat ? tickOf(item, chat) : 'sent';
   });
   return (
     <PlainView accessible role="img" aria-label={t(`chats.status.${status}`)}>
@@ -93,28 +96,28 @@ function Failure({ send }: { send: PendingSend }): ReactElement {
 }
 
 interface Props {
-  said: Said;
+  item: ThreadMessage;
   own: boolean;
 }
 
 /** Below a bubble: reactions, the time, and how far one's own message has come. */
-export function MessageFooter({ said, own }: Props): ReactElement {
+export function MessageFooter({ item, own }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const stored = isStored(said);
-  const time = formatTime(said.createdAt);
+  const stored = isStored(item);
+  const time = formatTime(item.createdAt);
   return (
     <>
       <PlainView style={[styles.footer, own && styles.own]}>
-        {stored && said.reactions.length > 0 && <Reactions message={said} />}
+        {stored && item.reactions.length > 0 && <Reactions message={item} />}
         <RowText variant="time" color="quiet">
-          {stored && said.editedAt && !said.deleted
+          {stored && item.editedAt && !item.deleted
             ? `${t('conversation.edited')} · ${time}`
             : time}
         </RowText>
-        {own && !(stored && said.deleted) && <Status said={said} />}
+        {own && !(stored && item.deleted) && <Status item={item} />}
       </PlainView>
-      {!stored && said.error && <Failure send={said} />}
+      {!stored && item.error && <Failure send={item} />}
     </>
   );
 }

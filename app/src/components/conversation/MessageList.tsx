@@ -60,9 +60,9 @@ const keyOf = (row: Row): string => row.key;
 
 /** A row is reused for one of the same build, so that little of it is made anew. */
 function typeOf(row: Row): string {
-  if (!('said' in row)) return row.type;
-  if (row.said.attachments.length > 0) return `${row.type} media`;
-  return row.said.quotedMessageId ? `${row.type} quote` : row.type;
+  if (!('item' in row)) return row.type;
+  if (row.item.attachments.length > 0) return `${row.type} media`;
+  return row.item.quotedMessageId ? `${row.type} quote` : row.type;
 }
 
 interface Props {
@@ -159,7 +159,7 @@ function Messages({
         default:
           return (
             <MessageRow
-              said={row.said}
+              item={row.item}
               own={row.type === 'own'}
               startsRun={row.startsRun}
               flashing={row.key === flashingKey}

@@ -13,7 +13,10 @@ import { FLASH_MS } from '../../hooks/conversation/useJumps';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { usePerson } from '../../hooks/usePerson';
 import { space, TOUCH } from '../../theme';
-import { isStored, type Said } from '../../redux/features/conversation/rows';
+import {
+  isStored,
+  type ThreadMessage,
+} from '../../redux/features/conversation/rows';
 import { Avatar } from '../ui/Avatar';
 import { PlainButton, PlainView } from '../ui/plain';
 import { RowText } from '../ui/Text';
@@ -66,7 +69,7 @@ function Flash(): ReactElement {
 const MENU_MARK = { 'data-menu': '' };
 
 interface Props {
-  said: Said;
+  item: ThreadMessage;
   own: boolean;
   startsRun: boolean;
   flashing: boolean;
@@ -74,7 +77,7 @@ interface Props {
 
 /** One message: its sender, bubble and footer, and the ways to its menu. */
 export const MessageRow = memo(function MessageRow({
-  said,
+  item,
   own,
   startsRun,
   flashing,
@@ -82,9 +85,9 @@ export const MessageRow = memo(function MessageRow({
   const t = useT();
   const styles = useStyles();
   const scope = useThreadScope();
-  const stored = isStored(said) ? said : null;
+  const stored = isStored(item) ? item : null;
   const quotable = scope.canWrite && stored && !stored.deleted;
-  const openMenu = (): void => scope.openMenu(said);
+  const openMenu = (): void => scope.openMenu(item);
   const inBrowsers = {
     onContextMenu(event: MouseEvent) {
       event.preventDefault();
@@ -111,9 +114,9 @@ export const MessageRow = memo(function MessageRow({
           tabIndex={-1}
           delayLongPress={350}
           onLongPress={openMenu}
-          style={[styles.hold, said.quotedMessageId ? styles.withQuote : null]}
+          style={[styles.hold, item.quotedMessageId ? styles.withQuote : null]}
         >
-          <Bubble said={said} own={own} />
+          <Bubble item={item} own={own} />
         </Pressable>
         {/* The way in for a mouse, a keyboard and a screen reader. */}
         <PlainButton
@@ -123,7 +126,7 @@ export const MessageRow = memo(function MessageRow({
           style={styles.more}
         />
       </SwipeLine>
-      <MessageFooter said={said} own={own} />
+      <MessageFooter item={item} own={own} />
     </PlainView>
   );
 });

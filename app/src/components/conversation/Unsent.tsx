@@ -15,7 +15,7 @@ export function Unsent({ chatId }: { chatId: string }): ReactElement | null {
         <MessageRow
           key={send.id}
           own
-          said={send}
+          item={send}
           startsRun={false}
           flashing={false}
         />

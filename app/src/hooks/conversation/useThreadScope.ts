@@ -1,6 +1,6 @@
 import type { Message } from '@kith/protocol';
 import { createContext, useContext } from 'react';
-import type { Said } from '../../redux/features/conversation/rows';
+import type { ThreadMessage } from '../../redux/features/conversation/rows';
 
 /** What every bubble of a chat shares. It seldom changes, so bubbles seldom render again. */
 export interface ThreadScope {
@@ -10,7 +10,7 @@ export interface ThreadScope {
   request: boolean;
   canWrite: boolean;
   swipes: boolean;
-  openMenu(said: Said): void;
+  openMenu(item: ThreadMessage): void;
   showReactors(message: Message): void;
   quote(message: Message): void;
   jumpTo(seq: number): void;

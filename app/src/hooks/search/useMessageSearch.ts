@@ -22,21 +22,21 @@ export function useMessageSearch(
 ): MessageSearch {
   const wanted =
     characterCount(typed.trim()) >= LIMITS.searchMinimum ? typed.trim() : '';
-  const [settled, setSettled] = useState(wanted);
+  const [debounced, setDebounced] = useState(wanted);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(wanted), DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebounced(wanted), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [wanted]);
 
   const search = searchApi.useSearchInfiniteQuery(
-    settled ? { q: settled, chatId } : skipToken,
+    debounced ? { q: debounced, chatId } : skipToken,
   );
   const chats = useAppSelector(state => state.chats.byId);
   const found = search.currentData?.pages.flatMap(page => page.results) ?? [];
-  const loading = search.isFetching || settled !== wanted;
+  const loading = search.isFetching || debounced !== wanted;
   const next = (): void => void search.fetchNextPage();
   return {
-    query: wanted && (settled || wanted),
+    query: wanted && (debounced || wanted),
     messages: found.filter(message => message.chatId in chats),
     loading,
     error: loading ? undefined : search.error,

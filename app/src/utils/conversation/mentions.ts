@@ -59,8 +59,8 @@ export function mentionQueryAt(
   const query = OPEN_MENTION.exec(text.slice(0, end))?.[1];
   if (query === undefined) return null;
   const start = end - query.length - 1;
-  const settled = mentions.some(each => each.start === start);
-  return settled ? null : { start, end, query };
+  const chosen = mentions.some(each => each.start === start);
+  return chosen ? null : { start, end, query };
 }
 
 /** Whether any word of the name begins as the query does. */

@@ -3,9 +3,9 @@ import { shallowEqual } from 'react-redux';
 import type { PendingSend } from '../outbox/outboxItem';
 
 /** What a bubble shows: a stored message, or one still in the outbox. */
-export type Said = Message | PendingSend;
+export type ThreadMessage = Message | PendingSend;
 
-export const isStored = (said: Said): said is Message => 'seq' in said;
+export const isStored = (item: ThreadMessage): item is Message => 'seq' in item;
 
 export type Row = { key: string } & (
   | { type: 'intro' }
@@ -13,8 +13,8 @@ export type Row = { key: string } & (
   | { type: 'unread' }
   | { type: 'notice'; seq: number; message: Message }
   | { type: 'folded'; seq: number; messageIds: string[] }
-  | { type: 'own'; seq: number | null; said: Said; startsRun: boolean }
-  | { type: 'incoming'; seq: number; said: Message; startsRun: boolean }
+  | { type: 'own'; seq: number | null; item: ThreadMessage; startsRun: boolean }
+  | { type: 'incoming'; seq: number; item: Message; startsRun: boolean }
 );
 
 export interface RowSource {
@@ -31,25 +31,25 @@ export interface RowSource {
 }
 
 // Rows are rebuilt for each arrival, and parsing dates would be most of that work.
-const days = new WeakMap<Said, number>();
+const days = new WeakMap<ThreadMessage, number>();
 
-function dayOf(said: Said): number {
-  let day = days.get(said);
+function dayOf(item: ThreadMessage): number {
+  let day = days.get(item);
   if (day === undefined) {
-    day = new Date(said.createdAt).setHours(0, 0, 0, 0);
-    days.set(said, day);
+    day = new Date(item.createdAt).setHours(0, 0, 0, 0);
+    days.set(item, day);
   }
   return day;
 }
 
-const built = new WeakMap<Said, Row>();
+const built = new WeakMap<ThreadMessage, Row>();
 
 /** The list skips a row that keeps its identity. */
 function reused(row: Row): Row {
-  if (!('said' in row)) return row;
-  const before = built.get(row.said);
+  if (!('item' in row)) return row;
+  const before = built.get(row.item);
   if (before && shallowEqual(before, row)) return before;
-  built.set(row.said, row);
+  built.set(row.item, row);
   return row;
 }
 
@@ -61,15 +61,19 @@ export function buildRows(source: RowSource): Row[] {
   let day = hasOlder && messages[0] ? dayOf(messages[0]) : -Infinity;
   let { unreadAfter } = source;
 
-  const addDayLine = (said: Said): void => {
+  const addDayLine = (item: ThreadMessage): void => {
     // A slow device clock must not date a queued message before the last one.
-    if (dayOf(said) <= day) return;
-    day = dayOf(said);
-    rows.push({ type: 'day', key: `day ${day}`, at: said.createdAt });
+    if (dayOf(item) <= day) return;
+    day = dayOf(item);
+    rows.push({ type: 'day', key: `day ${day}`, at: item.createdAt });
   };
-  const addOwn = (said: Said, key: string, seq: number | null): void => {
+  const addOwn = (
+    item: ThreadMessage,
+    key: string,
+    seq: number | null,
+  ): void => {
     const startsRun = rows.at(-1)?.type !== 'own';
-    rows.push({ type: 'own', key, seq, said, startsRun });
+    rows.push({ type: 'own', key, seq, item, startsRun });
   };
 
   for (const message of messages) {
@@ -110,8 +114,8 @@ export function buildRows(source: RowSource): Row[] {
       }
     } else {
       const startsRun =
-        last?.type !== 'incoming' || last.said.senderId !== senderId;
-      rows.push({ type: 'incoming', key, seq, said: message, startsRun });
+        last?.type !== 'incoming' || last.item.senderId !== senderId;
+      rows.push({ type: 'incoming', key, seq, item: message, startsRun });
     }
   }
 

@@ -15,7 +15,7 @@ import {
   historyChanged,
   historyDropped,
   historyLoaded,
-  loadSettled,
+  loadEnded,
   pageLoaded,
   quotesLookedUp,
 } from './messagesSlice';
@@ -155,14 +155,14 @@ export class HistorySync {
 
   private async loadLatest(chatId: string) {
     const { dispatch } = this.context;
-    dispatch(loadSettled({ chatId, failed: false }));
+    dispatch(loadEnded({ chatId, failed: false }));
     try {
       const page = await this.fetchPage(chatId, {});
       const { visibleAfter } = this.chat(chatId)!;
       dispatch(historyLoaded({ chatId, page, visibleAfter }));
       this.onMessages(page.messages);
     } catch (error) {
-      dispatch(loadSettled({ chatId, failed: true }));
+      dispatch(loadEnded({ chatId, failed: true }));
       throw error;
     }
     this.replay(chatId);

@@ -6,7 +6,7 @@ import { selectThread } from './messageSelectors';
 import {
   chatClosed,
   chatOpened,
-  loadSettled,
+  loadEnded,
   viewReturned,
   viewTrimmed,
 } from './messagesSlice';
@@ -22,7 +22,7 @@ const ensureChat =
     try {
       await live?.account.sync();
     } finally {
-      if (!isKnown()) dispatch(loadSettled({ chatId, failed: true }));
+      if (!isKnown()) dispatch(loadEnded({ chatId, failed: true }));
     }
   };
 

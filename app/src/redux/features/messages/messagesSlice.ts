@@ -65,7 +65,7 @@ export const messagesSlice = createSlice({
         update(state, chatId, withoutView);
       }
     },
-    loadSettled(state, { payload }: InChat<{ failed: boolean }>) {
+    loadEnded(state, { payload }: InChat<{ failed: boolean }>) {
       if (payload.failed) state.failed[payload.chatId] = true;
       else delete state.failed[payload.chatId];
     },
@@ -145,7 +145,7 @@ export const {
   historyChanged,
   historyDropped,
   historyLoaded,
-  loadSettled,
+  loadEnded,
   pageLoaded,
   quotesLookedUp,
   viewReturned,

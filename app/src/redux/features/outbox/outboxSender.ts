@@ -7,7 +7,7 @@ import {
 } from '@kith/protocol';
 import {
   failureOf,
-  isPassing,
+  isRetryable,
   toFailure,
   type Failure,
 } from '../../../services/failure';
@@ -71,8 +71,8 @@ export class OutboxSender {
   pump(): void {
     const state = this.context.getState();
     // An item can leave without an ack: discarded, or seen in a catch-up.
-    for (const [id, settle] of this.awaited) {
-      if (!state.outbox.items[id]) settle();
+    for (const [id, resolve] of this.awaited) {
+      if (!state.outbox.items[id]) resolve();
     }
     if (!this.leading || !this.link.isOpen) return;
     for (const { chatId, error } of selectOutbox(state)) {
@@ -128,7 +128,7 @@ export class OutboxSender {
       const passing =
         item.kind === 'send'
           ? !this.context.platform.online.now()
-          : isPassing(failure);
+          : isRetryable(failure);
       if (passing) return failure;
       this.fail(item.id, failure);
     }

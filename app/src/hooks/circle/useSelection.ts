@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
 /** The ids that are ticked in a list, and a way to tick or untick one. */
-export function useTicks(initial: string[]): [string[], (id: string) => void] {
+export function useSelection(
+  initial: string[],
+): [string[], (id: string) => void] {
   const [ids, setIds] = useState(initial);
   const toggle = (id: string) =>
     setIds(now =>

@@ -4,28 +4,29 @@ import { createHttp } from '../../../services/http';
 import type { Platform } from '../../../services/platform';
 import { Tokens } from '../../../services/tokens';
 
-const OWED = 'signOutOwed';
+const KEY = 'signOutOwed';
 
 /**
  * Only the server can clear a browser's cookie. If it could not be told of a
  * sign-out, it is told at the next start.
  */
-export const farewell = {
-  owe(platform: Platform): void {
-    if (!platform.keychain) platform.preferences.set(OWED, 'yes');
+export const pendingSignOut = {
+  save(platform: Platform): void {
+    if (!platform.keychain) platform.preferences.set(KEY, 'yes');
   },
 
-  forget: (platform: Platform): void => platform.preferences.remove(OWED),
+  clear: (platform: Platform): void => platform.preferences.remove(KEY),
 
-  async pay(platform: Platform, address: string): Promise<void> {
-    if (!platform.preferences.get(OWED)) return;
+  async send(platform: Platform, address: string): Promise<void> {
+    if (!platform.preferences.get(KEY)) return;
     const tokens = await Tokens.restore(platform, address);
     try {
       const source = { address: () => address, tokens: () => tokens };
       await createHttp(source).call(routes.signOut);
-      farewell.forget(platform);
+      pendingSignOut.clear(platform);
     } catch (error) {
-      if (toFailure(error).code === 'unauthorized') farewell.forget(platform);
+      if (toFailure(error).code === 'unauthorized')
+        pendingSignOut.clear(platform);
     } finally {
       tokens?.end();
     }
