@@ -12,7 +12,7 @@ import {
   deleteMessage,
   editMessage,
   forwardMessage,
-  reactToMessage,
+  queueReaction,
 } from '../../app/src/redux/features/outbox/outboxThunks';
 import { assertAgrees, eventually } from './testing/agreement';
 import { useWorld } from './testing/world';
@@ -51,7 +51,7 @@ const STEPS = {
   react: ({ phone, message, pick }) =>
     message &&
     phone.dispatch(
-      reactToMessage(message.id, pickFrom(['👍', '❤️', null], pick)),
+      queueReaction(message.id, pickFrom(['👍', '❤️', null], pick)),
     ),
   edit: ({ phone, message, pick }) =>
     message && phone.dispatch(editMessage(message.id, `edit ${pick}`)),

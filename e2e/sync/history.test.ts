@@ -13,7 +13,7 @@ import { selectRefusals } from '../../app/src/redux/features/outbox/outboxSelect
 import {
   deleteMessage,
   editMessage,
-  reactToMessage,
+  queueReaction,
 } from '../../app/src/redux/features/outbox/outboxThunks';
 import { addAppListener } from '../../app/src/redux/listeners';
 import { assertAgrees, eventually } from './testing/agreement';
@@ -107,7 +107,7 @@ test('changes show at once offline, and a refused one is undone with its reason'
   await phone.open(chat);
   phone.setAirplaneMode(true);
   await phone.dispatch(editMessage(old.id, 'new'));
-  await phone.dispatch(reactToMessage(old.id, '👍'));
+  await phone.dispatch(queueReaction(old.id, '👍'));
   await phone.dispatch(deleteMessage(other.id, 'me'));
   const reactions = [{ userId: ana.id, emoji: '👍' }];
   expect(phone.thread(chat).messages).toMatchObject([

@@ -69,6 +69,6 @@ export function LanguageProvider({
 }
 
 /** The `t` of one shared useTranslation, which is too slow to call in each row of a list. */
-export const useT = (): TFunction => useContext(Translate);
+export const useTranslate = (): TFunction => useContext(Translate);
 
 export const useLanguage = (): ChosenLanguage => useContext(LanguageContext);

@@ -49,7 +49,7 @@ export const formatDay = (at: Moment): string =>
   recentDay(at, i18n.t('common.today'), 'date');
 
 /** For a list: the time today, else the day in short. */
-export const formatWhen = (at: Moment): string =>
+export const formatListTime = (at: Moment): string =>
   recentDay(at, formatTime(at), 'shortDate');
 
 export const formatNumber = (

@@ -7,7 +7,7 @@ import {
   selectSessionStatus,
   selectUser,
 } from '../redux/features/session/sessionSelectors';
-import { hideSplash } from '../services/device/splash';
+import { dismissSplash } from '../services/device/splash';
 import { SystemBars } from '../services/device/SystemBars';
 import { GuestNavigator } from './GuestNavigator';
 import { linkingFor } from './linking';
@@ -47,7 +47,7 @@ export function RootNavigator(): ReactElement | null {
       theme={theme}
       linking={linking}
       documentTitle={TITLE}
-      onReady={hideSplash}
+      onReady={dismissSplash}
     >
       <SystemBars content={content} navigationContent={content} />
       {member ? (

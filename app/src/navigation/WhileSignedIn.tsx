@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenChat } from '../hooks/chats/useOpenChat';
+import { useGoToChat } from '../hooks/chats/useGoToChat';
 import { useBookSync } from '../hooks/circle/useBookSync';
 import { toast } from '../hooks/prompts';
 import { useAppDispatch } from '../hooks/redux';
@@ -15,7 +15,7 @@ export function WhileSignedIn(): null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const openChat = useOpenChat();
+  const openChat = useGoToChat();
   useBookSync();
   usePreloading();
 

@@ -1,11 +1,11 @@
 export type ChatsRoutes = {
   Requests: undefined;
-  NewChat: undefined;
-  NewGroup: undefined;
-  GroupInfo: { chatId: string };
-  GroupInvite: { chatId: string };
+  StartChat: undefined;
+  CreateGroup: undefined;
+  GroupDetails: { chatId: string };
+  InviteLink: { chatId: string };
   AddMembers: { chatId: string };
-  Profile: { userId: string };
-  Search: { chatId?: string } | undefined;
-  JoinGroup: { code: string };
+  Person: { userId: string };
+  FindMessages: { chatId?: string } | undefined;
+  InviteLanding: { code: string };
 };

@@ -2,5 +2,5 @@ export type SettingsRoutes = {
   Settings: undefined;
   EditProfile: undefined;
   Blocked: undefined;
-  Devices: undefined;
+  Sessions: undefined;
 };

@@ -10,7 +10,7 @@ export const PERSON_COLUMNS = [
   'users.deletion_requested_at',
 ] as const;
 
-type PersonRow = Pick<
+type PersonColumns = Pick<
   Selectable<Tables['users']>,
   'id' | 'display_name' | 'avatar_id' | 'deletion_requested_at'
 >;
@@ -18,7 +18,7 @@ type PersonRow = Pick<
 export const photoUrl = (id: string | null): string | null =>
   id && thumbnailUrl(id);
 
-export function personView(row: PersonRow): Person {
+export function personView(row: PersonColumns): Person {
   const deleted = row.deletion_requested_at !== null;
   return {
     id: row.id,

@@ -13,7 +13,7 @@ import { removeMember } from './departure';
 import { lockAsAdmin, lockChat, type LockedChat, memberOf } from './lock';
 import { postNotice } from './notices';
 
-interface NewGroup {
+interface GroupDraft {
   title: string;
   memberIds: string[];
   photoId?: string | null;
@@ -25,7 +25,7 @@ async function amendNewGroup(
   tx: Transaction,
   made: { id: string; photo_id: string | null },
   userId: string,
-  { title, memberIds, photoId = null }: NewGroup,
+  { title, memberIds, photoId = null }: GroupDraft,
 ): Promise<void> {
   const { id, last_seq, members } = await lockChat(tx, made.id);
   if (last_seq > 1) return;
@@ -41,7 +41,7 @@ async function amendNewGroup(
 export async function createGroup(
   tx: Transaction,
   userId: string,
-  { title, memberIds, photoId, clientId = randomUUID() }: NewGroup,
+  { title, memberIds, photoId, clientId = randomUUID() }: GroupDraft,
 ): Promise<string> {
   const unique_key = `group ${userId} ${clientId}`;
   await lockKey(tx, unique_key);

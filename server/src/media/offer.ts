@@ -16,7 +16,7 @@ const EXTENSION_LENGTH = 16;
 const UNFIT = /[\p{Cc}\p{Cs}\u202d\u202e]/gu;
 
 /** The name as it was given, unless it is a path, too long, or holds what no name can. */
-export function cleanName(given: string): string {
+export function safeFileName(given: string): string {
   const name = given.replace(UNFIT, '').split(/[/\\]/).at(-1) ?? '';
   if (/^[.\s]*$/.test(name)) return 'file';
   const characters = [...name];
@@ -31,12 +31,14 @@ export function withExtension(name: string, extension: string): string {
   const old = /\.[a-z][a-z0-9]{1,4}$|\.3gp$/i.exec(name)?.[0] ?? '';
   const same = old.toLowerCase().replace('jpeg', 'jpg') === `.${extension}`;
   if (same) return name;
-  return cleanName(`${name.slice(0, name.length - old.length)}.${extension}`);
+  return safeFileName(
+    `${name.slice(0, name.length - old.length)}.${extension}`,
+  );
 }
 
 const Fields = v.object({
   kind: AttachmentKind,
-  fileName: v.pipe(v.nullish(v.string(), ''), v.transform(cleanName)),
+  fileName: v.pipe(v.nullish(v.string(), ''), v.transform(safeFileName)),
 });
 
 export const offerOf = (ownerId: string, fields: object): Offer => ({

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { Person } from '../testing/client';
 import { useServer } from '../testing/server';
-import { cleanName } from './offer';
+import { safeFileName } from './offer';
 import * as made from './testing/fixtures';
 import {
   download,
@@ -194,9 +194,9 @@ describe('a file', () => {
     );
     fc.assert(
       fc.property(fc.array(piece), pieces => {
-        const name = cleanName(pieces.join(''));
+        const name = safeFileName(pieces.join(''));
         expect(name).toMatch(/^[^/\\\p{Cc}\u202e]{1,255}$/u);
-        expect(cleanName(name)).toBe(name);
+        expect(safeFileName(name)).toBe(name);
       }),
       { seed: 1 },
     );

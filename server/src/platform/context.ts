@@ -9,7 +9,7 @@ import { readMeta } from './database/meta';
 import { openLog } from './log';
 import { Realtime } from './realtime';
 import { joinCluster } from './redis';
-import { loadSecrets, type Secrets } from './secrets';
+import { openSecrets, type Secrets } from './secrets';
 import { type CodeCourier, openCourier } from './sms';
 import { Throttle } from './throttle';
 
@@ -40,7 +40,7 @@ export async function openContext(
   const log = overrides.log ?? openLog(config.logLevel);
   const { close, ...database } = openDatabase(config, log);
   await migrate(database, config.dataDir);
-  const secrets = await loadSecrets(config, database.db);
+  const secrets = await openSecrets(config, database.db);
   const realtime = new Realtime();
   const cluster = await joinCluster(config, realtime, log);
   const redis = cluster?.redis ?? null;

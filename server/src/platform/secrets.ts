@@ -34,7 +34,7 @@ export function writeSecret(file: string, secret: string): void {
 }
 
 /** Makes the secret on first run, and afterwards refuses any but the database's own. */
-export async function loadSecrets(config: Config, db: Db): Promise<Secrets> {
+export async function openSecrets(config: Config, db: Db): Promise<Secrets> {
   const file = secretPath(config);
   if (!existsSync(file) && !(await readMeta(db, 'fingerprint'))) {
     writeSecret(file, randomBytes(32).toString('hex'));

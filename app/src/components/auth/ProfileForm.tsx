@@ -10,7 +10,7 @@ import { useUpdateMeMutation } from '../../redux/features/account/accountApi';
 import { selectUser } from '../../redux/features/session/sessionSelectors';
 import { PhotoField } from '../media/PhotoField';
 import { Button } from '../ui/Button';
-import { ErrorLine } from '../ui/Field';
+import { FieldError } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 
 const Profile = v.object({
@@ -67,7 +67,7 @@ export function ProfileForm({
         onSubmitEditing={() => save()}
       />
       {children}
-      <ErrorLine of={error} />
+      <FieldError of={error} />
       <Button title={action} busy={isLoading || uploading} onPress={save} />
     </>
   );

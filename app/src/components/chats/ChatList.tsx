@@ -1,9 +1,9 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { useOpenChat } from '../../hooks/chats/useOpenChat';
+import { useGoToChat } from '../../hooks/chats/useGoToChat';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { toastError } from '../../hooks/prompts';
 import { selectChatIds } from '../../redux/features/chats/chatSelectors';
-import { syncNow } from '../../redux/features/connection/connectionThunks';
+import { requestSync } from '../../redux/features/connection/connectionThunks';
 import { List } from '../ui/List';
 import { ChatRow } from './ChatRow';
 import { type ChatMenu, ChatSheet } from './ChatSheet';
@@ -18,7 +18,7 @@ interface Props {
 export function ChatList({ header, empty }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const ids = useAppSelector(selectChatIds);
-  const openChat = useOpenChat();
+  const openChat = useGoToChat();
   const [refreshing, setRefreshing] = useState(false);
   const [menu, setMenu] = useState<ChatMenu | null>(null);
   const openMenu = useCallback((chatId: string) => setMenu({ chatId }), []);
@@ -33,7 +33,7 @@ export function ChatList({ header, empty }: Props): ReactElement {
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
-    await dispatch(syncNow()).catch(toastError);
+    await dispatch(requestSync()).catch(toastError);
     setRefreshing(false);
   }
 

@@ -3,14 +3,14 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { StyleSheet } from 'react-native';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useChatPreview } from '../../hooks/chats/useChatPreview';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useChatBeside } from '../../hooks/useChatBeside';
-import { formatNumber, formatWhen } from '../../i18n/format';
+import { formatNumber, formatListTime } from '../../i18n/format';
 import { useLargeText } from '../../theme/useLargeText';
 import { Avatar } from '../ui/Avatar';
 import { Badge, Tag } from '../ui/Badge';
@@ -42,7 +42,7 @@ function Summary({
   onOpen,
   onMenu,
 }: Handlers & { chat: Chat }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const { title, avatarUrl } = useChatIdentity(chat);
   const { kind, text, status } = useChatPreview(chat);
   const muted = useIsMuted(chat);
@@ -72,7 +72,7 @@ function Summary({
             </Mark>
           )}
           <RowText variant="time" color={unread && !calm ? 'pink' : 'quiet'}>
-            {formatWhen(lastActiveAt(chat))}
+            {formatListTime(lastActiveAt(chat))}
           </RowText>
         </>
       }

@@ -47,12 +47,12 @@ export function ChatSheet({
       ? {
           title: t('chats.profile'),
           icon: Info,
-          onPress: () => navigation.navigate('Profile', { userId: peer.id }),
+          onPress: () => navigation.navigate('Person', { userId: peer.id }),
         }
       : {
           title: t('groups.info'),
           icon: Info,
-          onPress: () => navigation.navigate('GroupInfo', { chatId }),
+          onPress: () => navigation.navigate('GroupDetails', { chatId }),
         },
     peer && !peer.deleted && block,
     !peer && {

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { selectConnection } from '../../redux/features/connection/connectionSlice';
-import { syncNow } from '../../redux/features/connection/connectionThunks';
+import { requestSync } from '../../redux/features/connection/connectionThunks';
 import { NoticeStrip } from '../ui/NoticeStrip';
 
 /** Most connections are made sooner, and the list should not jump for those. */
@@ -25,7 +25,7 @@ function Outage({ offline }: { offline: boolean }): ReactElement | null {
       // The strip stays if this fails, which says all there is to say.
       action={{
         title: t('common.retry'),
-        onPress: () => void dispatch(syncNow()).catch(() => {}),
+        onPress: () => void dispatch(requestSync()).catch(() => {}),
       }}
     />
   );

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { space } from '../../theme';
-import { RequestActions } from './RequestActions';
+import { RequestAnswers } from './RequestAnswers';
 
 /** Stands in for the composer until a request is accepted. */
 export function RequestBar({ chat }: { chat: Chat }): ReactElement {
   return (
     <View style={useStyles().bar}>
-      <RequestActions chat={chat} />
+      <RequestAnswers chat={chat} />
     </View>
   );
 }

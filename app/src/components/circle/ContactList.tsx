@@ -72,7 +72,7 @@ export function ContactList({
             leading={<Avatar name={name} url={item.avatarUrl} size={52} />}
             actions={button}
             onPress={unlessSwiping(() =>
-              navigation.navigate('Profile', { userId }),
+              navigation.navigate('Person', { userId }),
             )}
             onLongPress={unlessSwiping(() => setMenuFor(item))}
           />

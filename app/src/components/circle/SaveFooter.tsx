@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/useAttempt';
 import { Button } from '../ui/Button';
-import { ErrorLine } from '../ui/Field';
+import { FieldError } from '../ui/Field';
 import { Footer } from '../ui/Footer';
 
 /** The Save button below a list of choices, and why it failed. */
@@ -15,7 +15,7 @@ export function SaveFooter({
   const { run, busy, error } = useAttempt();
   return (
     <Footer>
-      <ErrorLine of={error} />
+      <FieldError of={error} />
       <Button title={t('common.save')} busy={busy} onPress={() => run(save)} />
     </Footer>
   );

@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Forward from 'lucide-react-native/icons/forward';
 import type { ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { type ColorName, radius, space } from '../../theme';
@@ -46,7 +46,7 @@ export function Bubble({
   item: ThreadMessage;
   own: boolean;
 }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const scope = useThreadScope();
   const { text, wishId, quotedMessageId } = item;

@@ -17,7 +17,7 @@ import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Empty } from '../ui/Empty';
-import { ErrorLine } from '../ui/Field';
+import { FieldError } from '../ui/Field';
 import { SearchBox } from '../ui/SearchBox';
 import { List } from '../ui/List';
 import { Sheet } from '../ui/Sheet';
@@ -107,7 +107,7 @@ export function ChatPickerSheet({
         />
       )}
       <View style={styles.block}>
-        <ErrorLine>{error ? errorText(error) : null}</ErrorLine>
+        <FieldError>{error ? errorText(error) : null}</FieldError>
         {full && (
           <Text role="status" variant="caption" color="quiet" center>
             {t('conversation.picker.limit', { count })}

@@ -10,21 +10,21 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { useComposer } from '../../hooks/conversation/useComposer';
-import { useMentionPicker } from '../../hooks/conversation/useMentionPicker';
+import { useMentionSuggestions } from '../../hooks/conversation/useMentionSuggestions';
 import { useSteady } from '../../hooks/useSteady';
 import { errorText } from '../../i18n/errorText';
 import { formatNumber } from '../../i18n/format';
 import { space } from '../../theme';
-import { VoiceRecorder } from '../media/VoiceRecorder';
-import { ErrorLine } from '../ui/Field';
+import { RecordingBar } from '../media/RecordingBar';
+import { FieldError } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
 import { ComposerInput } from './ComposerInput';
 import { ComposerTools } from './ComposerTools';
-import { MentionPicker } from './MentionPicker';
+import { MentionSuggestions } from './MentionSuggestions';
 import { ReplyBar } from './ReplyBar';
 
 export interface ComposerHandle {
@@ -42,7 +42,7 @@ export const Composer = memo(function Composer({
   chatId: string;
   ref: Ref<ComposerHandle>;
 }) {
-  const t = useT();
+  const t = useTranslate();
   const input = useRef<TextInput>(null);
   const composer = useComposer(chatId);
   const { writing, quotedMessageId, edited, tooLong } = composer;
@@ -69,7 +69,7 @@ export const Composer = memo(function Composer({
       }),
   }));
 
-  const picker = useMentionPicker(chatId, writing, caret.at, picked => {
+  const picker = useMentionSuggestions(chatId, writing, caret.at, picked => {
     composer.write(picked);
     setCaret({ at: picked.caret, moved: true });
     focus();
@@ -111,7 +111,7 @@ export const Composer = memo(function Composer({
   const onAttached = useSteady(edited ? dropQuote : composer.clear);
   return (
     <>
-      {picker.offered.length > 0 && <MentionPicker {...picker} />}
+      {picker.offered.length > 0 && <MentionSuggestions {...picker} />}
       {barId && (
         <ReplyBar
           messageId={barId}
@@ -121,14 +121,14 @@ export const Composer = memo(function Composer({
       )}
       {tooLong && (
         <View style={styles.error}>
-          <ErrorLine>
+          <FieldError>
             {t('conversation.composer.tooLong', {
               reason: errorText({ code: 'message_too_long' }),
               excess: formatNumber(
                 characterCount(text.trim()) - LIMITS.messageText,
               ),
             })}
-          </ErrorLine>
+          </FieldError>
         </View>
       )}
       <PlainView style={styles.row}>
@@ -179,7 +179,7 @@ export const Composer = memo(function Composer({
             onPress={submit}
           />
         ) : (
-          <VoiceRecorder
+          <RecordingBar
             {...place}
             onSent={dropQuote}
             onActiveChange={setRecording}

@@ -5,7 +5,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { enterSends } from '../../services/device/enterSends';
@@ -35,7 +35,7 @@ export function ComposerInput({
   onCaret,
   onKey,
 }: Props): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const { colors } = useTheme();
   const [desktop] = useState(enterSends);

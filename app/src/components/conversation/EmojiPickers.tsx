@@ -9,7 +9,7 @@ import { radius, space, TOUCH } from '../../theme';
 import { EMOJI_GROUPS, QUICK_EMOJI } from '../../utils/conversation/emoji';
 import { reactionOf } from '../../utils/conversation/reactions';
 import { IconButton } from '../ui/IconButton';
-import { SectionLabel } from '../ui/SectionLabel';
+import { SectionTitle } from '../ui/SectionTitle';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
@@ -81,7 +81,7 @@ export function EmojiSheet({
     <Sheet title={t('conversation.reactions.more')} onClose={onClose}>
       {EMOJI_GROUPS.map(({ name, emoji }) => (
         <Fragment key={name}>
-          <SectionLabel>{t(`conversation.emoji.${name}`)}</SectionLabel>
+          <SectionTitle>{t(`conversation.emoji.${name}`)}</SectionTitle>
           <View style={styles.grid}>
             <Choices
               {...choosing}

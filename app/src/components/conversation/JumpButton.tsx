@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useChat } from '../../hooks/chats/useChat';
@@ -16,7 +16,7 @@ export function JumpButton({
   chatId: string;
   onPress(): void;
 }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const count = useChat(chatId)?.unreadCount ?? 0;
   return (

@@ -1,6 +1,6 @@
 import { type Message, tickOf } from '@kith/protocol';
 import type { ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
@@ -25,7 +25,7 @@ import { Touch } from '../ui/Touch';
 const EMOJI_SHOWN = 4;
 
 function Reactions({ message }: { message: Message }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const { myId, showReactors } = useThreadScope();
   const counts = countReactions(message.reactions);
@@ -60,7 +60,7 @@ function Reactions({ message }: { message: Message }): ReactElement {
 
 /** It alone hears of receipts, so that they render no bubble. */
 function Status({ item }: { item: ThreadMessage }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const status = useAppSelector(state => {
     if (!isStored(item)) return item.error ? 'failed' : 'queued';
     const chat = selectChat(state, item.chatId);
@@ -74,7 +74,7 @@ function Status({ item }: { item: ThreadMessage }): ReactElement {
 }
 
 function Failure({ send }: { send: PendingSend }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const { retry, discard } = usePendingActions(send);
   return (
@@ -102,7 +102,7 @@ interface Props {
 
 /** Below a bubble: reactions, the time, and how far one's own message has come. */
 export function MessageFooter({ item, own }: Props): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const stored = isStored(item);
   const time = formatTime(item.createdAt);

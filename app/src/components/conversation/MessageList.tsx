@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -81,7 +81,7 @@ function Messages({
   moving,
   goTo,
 }: Props): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const list = useRef<FlashListRef<Row>>(null);
   const watching = useWatching();

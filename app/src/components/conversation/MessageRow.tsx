@@ -5,7 +5,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useShownName } from '../../hooks/circle/useShownName';
@@ -82,7 +82,7 @@ export const MessageRow = memo(function MessageRow({
   startsRun,
   flashing,
 }: Props) {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const scope = useThreadScope();
   const stored = isStored(item) ? item : null;

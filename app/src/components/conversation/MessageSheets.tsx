@@ -14,7 +14,7 @@ import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
 import {
   forwardMessage,
-  reactToMessage,
+  queueReaction,
 } from '../../redux/features/outbox/outboxThunks';
 import { ActionSheet } from '../ui/ActionSheet';
 import { ChatPickerSheet } from './ChatPickerSheet';
@@ -92,7 +92,7 @@ export function MessageSheets({
   const onClose = (): void => onSheet(null);
   function onReact(emoji: string | null): void {
     onClose();
-    dispatch(reactToMessage(id, emoji)).catch(toastError);
+    dispatch(queueReaction(id, emoji)).catch(toastError);
   }
 
   if (send) return <PendingMenu send={send} onClose={onClose} />;

@@ -15,12 +15,12 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Loaded } from '../ui/Loaded';
 import { Row, type RowProps } from '../ui/Row';
-import { SectionLabel } from '../ui/SectionLabel';
+import { SectionTitle } from '../ui/SectionTitle';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import type { ReactingProps } from './EmojiPickers';
 
-function PersonRow({
+function RecipientRow({
   userId,
   ...row
 }: Pick<RowProps, 'trailing' | 'actions'> & { userId: string }): ReactElement {
@@ -65,7 +65,7 @@ export function ReactorsSheet({
       {reactions
         .filter(({ emoji }) => only === null || emoji === only)
         .map(({ userId, emoji }) => (
-          <PersonRow
+          <RecipientRow
             key={userId}
             userId={userId}
             actions={
@@ -119,9 +119,9 @@ export function ReceiptsSheet({
               return (
                 people.length > 0 && (
                   <View key={tick} role="group" aria-label={title}>
-                    <SectionLabel>{`${title} · ${people.length}`}</SectionLabel>
+                    <SectionTitle>{`${title} · ${people.length}`}</SectionTitle>
                     {people.map(({ userId }) => (
-                      <PersonRow
+                      <RecipientRow
                         key={userId}
                         userId={userId}
                         trailing={<StatusMark status={tick} size={18} />}

@@ -1,6 +1,6 @@
 import { parseMessageId } from '@kith/protocol';
 import type { ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useExcerpt } from '../../hooks/conversation/useExcerpt';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
@@ -18,7 +18,7 @@ interface Props {
 
 /** The original inside a reply. Tapping it goes there. */
 export function Quote({ messageId, own, onLongPress }: Props): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const { jumpTo } = useThreadScope();
   const { message, name, text, picture } = useExcerpt(messageId);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { copyAndSay } from '../../hooks/chats/copyAndSay';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { errorText } from '../../i18n/errorText';
@@ -9,7 +9,7 @@ import { NoticeStrip } from '../ui/NoticeStrip';
 
 /** Why a reaction, edit or delete was refused, one at a time. An edit's text is handed back. */
 export function Refusals({ chatId }: { chatId: string }): ReactElement | null {
-  const t = useT();
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const change = useAppSelector(state => selectRefusals(state, chatId)[0]);
   if (!change) return null;

@@ -7,7 +7,7 @@ import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Search from 'lucide-react-native/icons/search';
 import { memo, type ReactElement, useState } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import {
@@ -39,7 +39,7 @@ type Heading = ChatFace &
 
 /** Who is typing, or else a group's size. Here it moves no message. */
 function Subtitle({ chat }: { chat: Heading }): ReactElement | null {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const typists = useAppSelector(state => selectTypists(state, chat.id));
   const nameOf = useNames(typists);
@@ -67,7 +67,7 @@ function Subtitle({ chat }: { chat: Heading }): ReactElement | null {
 }
 
 const Header = memo(function Header(chat: Heading) {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -81,8 +81,8 @@ const Header = memo(function Header(chat: Heading) {
   const { id: chatId, peer } = chat;
   const openInfo = (): void =>
     peer
-      ? navigation.navigate('Profile', { userId: peer.id })
-      : navigation.navigate('GroupInfo', { chatId });
+      ? navigation.navigate('Person', { userId: peer.id })
+      : navigation.navigate('GroupDetails', { chatId });
 
   return (
     <PlainView
@@ -142,7 +142,7 @@ const Header = memo(function Header(chat: Heading) {
             {
               title: t('conversation.searchInChat'),
               icon: Search,
-              onPress: () => navigation.navigate('Search', { chatId }),
+              onPress: () => navigation.navigate('FindMessages', { chatId }),
             },
             !chat.request && {
               title: t('chats.sharedMedia'),

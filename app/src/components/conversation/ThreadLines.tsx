@@ -1,7 +1,7 @@
 // The rows of a thread that are not bubbles.
 import type { Message } from '@kith/protocol';
 import { memo, type ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { ActivityIndicator, View } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { useChat } from '../../hooks/chats/useChat';
@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
 export const Intro = memo(function Intro({ chatId }: { chatId: string }) {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const chat = useChat(chatId);
   const { title, avatarUrl } = useChatIdentity(chat);
@@ -62,7 +62,7 @@ export const NoticeLine = memo(function NoticeLine({
 });
 
 export function UnreadLine({ count }: { count: number }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   return (
     <View style={styles.unread}>
@@ -79,7 +79,7 @@ interface FoldedProps {
 }
 
 export function FoldedLine({ messageIds, onShow }: FoldedProps): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   return (
     <Touch onPress={() => onShow(messageIds)} style={styles.folded}>
@@ -97,7 +97,7 @@ export function PageEdge({
   failed,
   load,
 }: Paging & { more: boolean }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const { colors } = useTheme();
   return (

@@ -10,7 +10,7 @@ import { space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
-import { SectionLabel } from '../ui/SectionLabel';
+import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { GoalProgress, percentText, Spread } from './GoalProgress';
 import { GoalStanding } from './GoalStanding';
@@ -55,7 +55,7 @@ export function GoalSummary({ goal, onLog }: Props): ReactElement {
           />
         )}
       </View>
-      {goal.steps.length > 0 && <SectionLabel>{t('goals.steps')}</SectionLabel>}
+      {goal.steps.length > 0 && <SectionTitle>{t('goals.steps')}</SectionTitle>}
       {goal.steps.map(({ title, done }, index) => (
         <ChoiceRow
           key={index}
@@ -67,7 +67,7 @@ export function GoalSummary({ goal, onLog }: Props): ReactElement {
           }
         />
       ))}
-      <SectionLabel>{t('goals.entries')}</SectionLabel>
+      <SectionTitle>{t('goals.entries')}</SectionTitle>
     </>
   );
 }

@@ -26,7 +26,7 @@ export function AdminRows({
         title={t('groups.invite.title')}
         note={count > 0 && t('chats.row.applicants', { count })}
         trailing={<Badge count={count} />}
-        onPress={() => navigation.navigate('GroupInvite', { chatId })}
+        onPress={() => navigation.navigate('InviteLink', { chatId })}
       />
     </>
   );

@@ -23,7 +23,7 @@ export function GroupOptions({ chat }: { chat: Chat }): ReactElement | null {
       <Row
         icon={Search}
         title={t('chats.searchMessages')}
-        onPress={() => navigation.navigate('Search', params)}
+        onPress={() => navigation.navigate('FindMessages', params)}
       />
       <MuteRow chat={chat} />
     </>

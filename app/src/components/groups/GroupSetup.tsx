@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../hooks/circle/useShownName';
-import type { NewGroup } from '../../hooks/groups/useNewGroup';
+import type { CreateGroup } from '../../hooks/groups/useCreateGroup';
 import { listNames } from '../../utils/wordMessage';
 import { PhotoField } from '../media/PhotoField';
 import { Button } from '../ui/Button';
-import { ErrorLine } from '../ui/Field';
+import { FieldError } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 import { Text } from '../ui/Text';
 
-export function GroupSetup({ group }: { group: NewGroup }): ReactElement {
+export function GroupSetup({ group }: { group: CreateGroup }): ReactElement {
   const { t } = useTranslation();
   const nameOf = useNameOf();
   const [uploading, setUploading] = useState(false);
@@ -38,7 +38,7 @@ export function GroupSetup({ group }: { group: NewGroup }): ReactElement {
       <Text color="quiet" center>
         {names ? t('groups.with', { names }) : t('groups.alone')}
       </Text>
-      <ErrorLine of={error} />
+      <FieldError of={error} />
       <Button
         title={t('groups.create')}
         busy={busy}

@@ -48,7 +48,7 @@ export function MemberRow({
   const profile = {
     title: t('groups.viewProfile'),
     icon: User,
-    onPress: () => navigation.navigate('Profile', { userId }),
+    onPress: () => navigation.navigate('Person', { userId }),
   };
   const labelOf = (action: string): string =>
     t('groups.actionFor', { action, name });

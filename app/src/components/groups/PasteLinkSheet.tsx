@@ -16,7 +16,7 @@ export function PasteLinkSheet({ onClose }: { onClose(): void }): ReactElement {
     const code = inviteCodeIn(text);
     if (!code) return setRefused(text);
     onClose();
-    navigation.navigate('JoinGroup', { code });
+    navigation.navigate('InviteLanding', { code });
   }
 
   return (

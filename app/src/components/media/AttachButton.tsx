@@ -7,12 +7,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { useAttaching } from '../../hooks/media/useAttaching';
 import { confirm } from '../../hooks/prompts';
 import { onFilesOffered } from '../../services/device/pickers';
 import { IconButton } from '../ui/IconButton';
-import { AttachSheet } from './AttachSheet';
+import { AttachmentSheet } from './AttachmentSheet';
 
 interface Props {
   chatId: string;
@@ -29,7 +29,7 @@ export function AttachButton({
   readCaption,
   onSent,
 }: Props): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const attaching = useAttaching();
   const [open, setOpen] = useState(false);
   const [edited, setEdited] = useState<string | null>(null);
@@ -79,7 +79,7 @@ export function AttachButton({
         onPress={() => setOpen(true)}
       />
       {open && (
-        <AttachSheet
+        <AttachmentSheet
           attaching={attaching}
           caption={text}
           onCaptionChange={setEdited}

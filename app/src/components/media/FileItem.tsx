@@ -2,7 +2,7 @@ import type { Attachment } from '@kith/protocol';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { useFileActions } from '../../hooks/media/useFileActions';
 import { IconButton } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
@@ -19,7 +19,7 @@ export function SaveButton({
   own?: boolean;
   onPress(): void;
 }): ReactElement | null {
-  const t = useT();
+  const t = useTranslate();
   if (Platform.OS === 'web') return null;
   return (
     <IconButton

@@ -1,7 +1,7 @@
 import type { Attachment } from '@kith/protocol';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { useAppDispatch } from '../../hooks/redux';
 import { viewed, viewInChat } from '../../redux/features/media/viewerSlice';
 import { isVisual } from '../../utils/media/picks';
@@ -38,7 +38,7 @@ export const MessageAttachments = memo(function MessageAttachments({
   messageId,
   onLongPress,
 }: Props): ReactElement | null {
-  const t = useT();
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   if (attachments.length === 0) return null;
   const pictures = attachments.filter(isVisual);

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useOutboxPreview } from '../../hooks/media/useOutboxPreview';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
@@ -37,7 +37,7 @@ function LocalVoice({ file }: { file: LocalAttachment }): ReactElement {
 
 /** Alone in following the progress, so that the pictures are not drawn again. */
 function Progress({ id }: { id: string }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const fraction = useAppSelector(state => selectUploadProgress(state, id));
@@ -80,7 +80,7 @@ export const PendingAttachments = memo(function PendingAttachments({
   entry,
   onLongPress,
 }: Props): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { id, chatId, attachments, error } = entry;

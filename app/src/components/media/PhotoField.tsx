@@ -14,7 +14,7 @@ import type { PickedFile } from '../../services/device/pickedFile';
 import { hasCamera, pickMedia, takePhoto } from '../../services/device/pickers';
 import { Picture } from '../../services/device/Picture';
 import { radius, space } from '../../theme';
-import { ErrorLine } from '../ui/Field';
+import { FieldError } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { IconDisc } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -84,7 +84,7 @@ export function PhotoField({
           />
         </View>
       </Touch>
-      <ErrorLine>{problem}</ErrorLine>
+      <FieldError>{problem}</FieldError>
       {choosing && (
         <Sheet title={label} onClose={close}>
           <Row

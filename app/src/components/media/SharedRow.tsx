@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { useFileActions } from '../../hooks/media/useFileActions';
 import type { SharedEntry } from '../../hooks/media/useShared';
 import { toastError } from '../../hooks/prompts';
@@ -15,7 +15,7 @@ import { SaveButton } from './FileItem';
 import { fileFacts, FileIcon } from './FileLabel';
 
 function ShowInChat({ message }: { message: Message }): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { chatId, seq } = message;
   function show() {

@@ -3,7 +3,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { useVoiceNote } from '../../hooks/media/useVoiceNote';
 import { toast } from '../../hooks/prompts';
 import { formatDuration, formatNumber } from '../../i18n/format';
@@ -13,7 +13,7 @@ import { IconDisc } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
-import { Scrubber } from './Scrubber';
+import { SeekBar } from './SeekBar';
 
 interface Props {
   uri: string;
@@ -29,7 +29,7 @@ export function VoicePlayer({
   own,
   onLongPress,
 }: Props): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const { playing, positionMs, speed } = useVoiceNote(uri);
   const onFailed = () => toast(t('media.notPlayed'), { failed: true });
   const durationMs = note.durationMs ?? 0;
@@ -55,7 +55,7 @@ export function VoicePlayer({
           color={own ? 'fill' : 'onFill'}
         />
       </Touch>
-      <Scrubber
+      <SeekBar
         positionMs={positionMs}
         durationMs={durationMs}
         color={ink}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Saving } from '../../hooks/personal/useSave';
 import { Button } from '../ui/Button';
-import { ErrorLine } from '../ui/Field';
+import { FieldError } from '../ui/Field';
 
 interface Props extends Saving {
   disabled?: boolean;
@@ -18,9 +18,9 @@ export function SaveButton({
   return (
     <>
       {invalid ? (
-        <ErrorLine>{t('common.checkFields')}</ErrorLine>
+        <FieldError>{t('common.checkFields')}</FieldError>
       ) : (
-        <ErrorLine of={error} />
+        <FieldError of={error} />
       )}
       <Button {...button} title={t('common.save')} onPress={save} />
     </>

@@ -7,7 +7,7 @@ import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { useAppSelector } from '../../hooks/redux';
-import { formatWhen } from '../../i18n/format';
+import { formatListTime } from '../../i18n/format';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { useLargeText } from '../../theme/useLargeText';
 import { excerptOf } from '../../utils/search/excerpt';
@@ -38,7 +38,7 @@ export function MessageResult({
       title={title}
       corner={
         <Text variant="time" color="quiet">
-          {formatWhen(message.createdAt)}
+          {formatListTime(message.createdAt)}
         </Text>
       }
       onPress={() => navigation.navigate('Conversation', { chatId, seq })}

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useOpenChat } from '../../hooks/chats/useOpenChat';
+import { useGoToChat } from '../../hooks/chats/useGoToChat';
 import type { MessageSearch } from '../../hooks/search/useMessageSearch';
 import { errorText } from '../../i18n/errorText';
 import { space } from '../../theme';
@@ -11,7 +11,7 @@ import { Empty } from '../ui/Empty';
 import { List } from '../ui/List';
 import { Failed } from '../ui/Loaded';
 import { NoticeStrip } from '../ui/NoticeStrip';
-import { SectionLabel } from '../ui/SectionLabel';
+import { SectionTitle } from '../ui/SectionTitle';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { MessageResult } from './MessageResult';
@@ -51,7 +51,7 @@ export function SearchResults({
   chatIds: string[];
 }): ReactElement {
   const { t } = useTranslation();
-  const openChat = useOpenChat();
+  const openChat = useGoToChat();
   const { query, messages, loading, error } = search;
   if (messages.length === 0 && chatIds.length === 0) {
     if (loading) return <Skeleton />;
@@ -66,11 +66,11 @@ export function SearchResults({
   }
   const chats = chatIds.length > 0 && (
     <>
-      <SectionLabel>{t('search.chats')}</SectionLabel>
+      <SectionTitle>{t('search.chats')}</SectionTitle>
       {chatIds.map(id => (
         <ChatRow key={id} chatId={id} onOpen={openChat} />
       ))}
-      <SectionLabel>{t('search.messages')}</SectionLabel>
+      <SectionTitle>{t('search.messages')}</SectionTitle>
     </>
   );
   return (

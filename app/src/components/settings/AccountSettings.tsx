@@ -25,7 +25,7 @@ export function AccountSettings(): ReactElement {
         <LinkRow
           icon={MonitorSmartphone}
           title={t('settings.devices.title')}
-          onPress={() => navigate('Devices')}
+          onPress={() => navigate('Sessions')}
         />
         <LinkRow
           icon={Download}

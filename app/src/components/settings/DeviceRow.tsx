@@ -3,7 +3,7 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, toastError } from '../../hooks/prompts';
-import { formatDate, formatWhen } from '../../i18n/format';
+import { formatDate, formatListTime } from '../../i18n/format';
 import { useEndSessionMutation } from '../../redux/features/account/accountApi';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
@@ -31,7 +31,7 @@ export function DeviceRow({ session }: { session: Session }): ReactElement {
     <Row
       icon={MonitorSmartphone}
       title={name}
-      note={`${since}\n${t('settings.devices.lastActive', { when: formatWhen(lastUsedAt) })}`}
+      note={`${since}\n${t('settings.devices.lastActive', { when: formatListTime(lastUsedAt) })}`}
       actions={
         <Button
           small

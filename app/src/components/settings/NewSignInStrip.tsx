@@ -25,7 +25,7 @@ export function NewSignInStrip(): ReactElement | null {
       text={t('settings.devices.newSignIn', { name })}
       action={{
         title: t('settings.devices.review'),
-        onPress: () => navigate('Devices'),
+        onPress: () => navigate('Sessions'),
       }}
     />
   );

@@ -3,10 +3,10 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { i18n } from '../../i18n';
 import { crashReports } from '../../services/device/crashReports';
-import { hideSplash } from '../../services/device/splash';
+import { dismissSplash } from '../../services/device/splash';
 import { makeStyles } from '../../context/ThemeContext';
 import { Empty } from '../ui/Empty';
-import { startOver } from './startOver';
+import { restartApp } from './restartApp';
 
 function Crashed({ onRetry }: { onRetry(): void }): ReactNode {
   return (
@@ -29,7 +29,7 @@ export class ErrorBoundary extends Component<PropsWithChildren> {
   }
 
   componentDidCatch(error: unknown): void {
-    hideSplash();
+    dismissSplash();
     crashReports.capture(error);
   }
 
@@ -37,7 +37,7 @@ export class ErrorBoundary extends Component<PropsWithChildren> {
     if (!this.state.crashed) return this.props.children;
     return (
       <Crashed
-        onRetry={() => startOver(() => this.setState({ crashed: false }))}
+        onRetry={() => restartApp(() => this.setState({ crashed: false }))}
       />
     );
   }

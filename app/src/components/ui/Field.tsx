@@ -19,7 +19,7 @@ interface ErrorProps {
   children?: string | null;
 }
 
-export function ErrorLine({ of, children }: ErrorProps): ReactElement | null {
+export function FieldError({ of, children }: ErrorProps): ReactElement | null {
   const styles = useStyles();
   const text = of ? errorText(of) : children;
   if (!text) return null;
@@ -58,7 +58,7 @@ export function Labelled({
         {label}
       </Text>
       {children}
-      <ErrorLine>{error}</ErrorLine>
+      <FieldError>{error}</FieldError>
       {!error && hint ? (
         <Text variant="caption" color="quiet">
           {hint}

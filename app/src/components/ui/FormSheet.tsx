@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { confirmDiscard } from '../../hooks/useKeepEdits';
 import { Button } from './Button';
-import { ErrorLine } from './Field';
+import { FieldError } from './Field';
 import { Sheet } from './Sheet';
 
 interface Props {
@@ -38,7 +38,7 @@ export function FormSheet({
   return (
     <Sheet title={title} onClose={close} padded>
       {children}
-      <ErrorLine of={attempt?.error} />
+      <FieldError of={attempt?.error} />
       <Button title={action} busy={attempt?.busy} onPress={onSubmit} />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { space } from '../../theme';
-import { SectionLabel } from './SectionLabel';
+import { SectionTitle } from './SectionTitle';
 
 interface Props {
   title?: string;
@@ -15,7 +15,7 @@ export function Section({ title, role, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={!title && styles.apart}>
-      {title && <SectionLabel>{title}</SectionLabel>}
+      {title && <SectionTitle>{title}</SectionTitle>}
       <View role={role} aria-label={role && title} style={styles.group}>
         {Children.toArray(children).flatMap((row, index) =>
           index === 0

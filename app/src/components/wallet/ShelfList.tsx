@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { walletRows } from '../../utils/wallet/shelves';
 import { List } from '../ui/List';
-import { SectionLabel } from '../ui/SectionLabel';
+import { SectionTitle } from '../ui/SectionTitle';
 
 interface Props {
   cards: Card[];
@@ -22,7 +22,7 @@ export function ShelfList({ cards, columns, renderRow }: Props): ReactElement {
       getItemType={row => (row.heading ? 'heading' : 'cards')}
       renderItem={({ item: row }) =>
         row.heading ? (
-          <SectionLabel>{t(`wallet.${row.heading}`)}</SectionLabel>
+          <SectionTitle>{t(`wallet.${row.heading}`)}</SectionTitle>
         ) : (
           renderRow(row.shelf, row.at)
         )

@@ -1,5 +1,5 @@
 import { type Chat, type Tick, tickOf } from '@kith/protocol';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { selectDraft } from '../../redux/features/drafts/draftsSlice';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
@@ -29,7 +29,7 @@ export const wordableOf = (send: PendingSend): Wordable => ({
 
 /** A chat's second line: who is typing, else what is unsent, else the latest message. */
 export function useChatPreview(chat: Chat): Preview {
-  const t = useT();
+  const t = useTranslate();
   const { id, lastMessage: last } = chat;
   const myId = useAppSelector(selectUserId);
   const typists = useAppSelector(state => selectTypists(state, id));

@@ -1,4 +1,4 @@
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { type Wordable, wordMessage } from '../../utils/wordMessage';
 import { useAppSelector } from '../redux';
@@ -9,7 +9,7 @@ import { useNames } from './useNames';
 export function useMessageWording(
   message: Wordable | null | undefined,
 ): string {
-  const t = useT();
+  const t = useTranslate();
   const myId = useAppSelector(selectUserId);
   const { notice, senderId = '' } = message ?? {};
   const nameOf = useNames(notice ? [senderId, ...(notice.userIds ?? [])] : []);

@@ -2,7 +2,7 @@ import type { Chat } from '@kith/protocol';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { useChatSettings } from './useChatSettings';
 import { useIsMuted } from './useIsMuted';
 
@@ -11,7 +11,7 @@ export function useMuteAction(
   chat: Pick<Chat, 'id' | 'mutedUntil'> | undefined,
   askHowLong: () => void,
 ): { title: string; icon: LucideIcon; onPress(): void } {
-  const t = useT();
+  const t = useTranslate();
   const update = useChatSettings(chat?.id ?? '');
   return useIsMuted(chat)
     ? {

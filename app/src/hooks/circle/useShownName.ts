@@ -1,6 +1,6 @@
 import type { Person } from '@kith/protocol';
 import { useCallback } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import {
   selectContactsById,
   shownName,
@@ -14,7 +14,7 @@ export function useShownName(
   userId: string | null | undefined,
   known?: Person | null,
 ): string {
-  const t = useT();
+  const t = useTranslate();
   const person = usePerson(known ? null : userId);
   return useAppSelector(state =>
     shownName(selectContactsById(state).get(userId ?? ''), known ?? person, t),
@@ -23,7 +23,7 @@ export function useShownName(
 
 /** The same for many people. It looks no one up: dispatch needPeople for that. */
 export function useNameOf(): (userId: string, known?: Person | null) => string {
-  const t = useT();
+  const t = useTranslate();
   const contacts = useAppSelector(selectContactsById);
   const people = useAppSelector(selectPeople);
   return useCallback(

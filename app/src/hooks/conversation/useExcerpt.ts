@@ -1,5 +1,5 @@
 import type { Attachment, Message } from '@kith/protocol';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { useMessageWording } from '../chats/useMessageWording';
 import { useNames } from '../chats/useNames';
 import { useQuoted } from '../useQuoted';
@@ -17,7 +17,7 @@ interface Excerpt {
 
 /** Who wrote a message and how it begins, or what stands in for that. */
 export function useExcerpt(messageId: string): Excerpt {
-  const t = useT();
+  const t = useTranslate();
   const { myId, request } = useThreadScope();
   const message = useQuoted(messageId);
   const nameOf = useNames(message ? [message.senderId] : []);

@@ -1,6 +1,6 @@
 import type { Attachment } from '@kith/protocol';
 import { useState } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { downloads } from '../../services/device/downloads';
 import { toast, toastError } from '../prompts';
 
@@ -11,7 +11,7 @@ interface FileActions {
 }
 
 export function useFileActions(): FileActions {
-  const t = useT();
+  const t = useTranslate();
   const [progress, setProgress] = useState<number | null>(null);
   return {
     progress,

@@ -10,38 +10,38 @@ export const chatsScreens: Entries = {
     ),
     path: 'requests',
   },
-  NewChat: {
+  StartChat: {
     component: later(
-      'NewChatScreen',
-      () => import('../../screens/chats/NewChatScreen'),
+      'StartChatScreen',
+      () => import('../../screens/chats/StartChatScreen'),
     ),
     path: 'new-chat',
   },
-  Profile: {
+  Person: {
     component: later(
-      'ProfileScreen',
-      () => import('../../screens/chats/ProfileScreen'),
+      'PersonScreen',
+      () => import('../../screens/chats/PersonScreen'),
     ),
     path: 'person/:userId',
   },
-  Search: {
+  FindMessages: {
     component: later(
-      'SearchScreen',
-      () => import('../../screens/search/SearchScreen'),
+      'FindMessagesScreen',
+      () => import('../../screens/search/FindMessagesScreen'),
     ),
     path: 'search',
   },
-  NewGroup: {
+  CreateGroup: {
     component: later(
-      'NewGroupScreen',
-      () => import('../../screens/groups/NewGroupScreen'),
+      'CreateGroupScreen',
+      () => import('../../screens/groups/CreateGroupScreen'),
     ),
     path: 'new-group',
   },
-  GroupInfo: {
+  GroupDetails: {
     component: later(
-      'GroupInfoScreen',
-      () => import('../../screens/groups/GroupInfoScreen'),
+      'GroupDetailsScreen',
+      () => import('../../screens/groups/GroupDetailsScreen'),
     ),
     path: 'group/:chatId',
   },
@@ -52,17 +52,17 @@ export const chatsScreens: Entries = {
     ),
     path: 'group/:chatId/add',
   },
-  GroupInvite: {
+  InviteLink: {
     component: later(
-      'GroupInviteScreen',
-      () => import('../../screens/groups/GroupInviteScreen'),
+      'InviteLinkScreen',
+      () => import('../../screens/groups/InviteLinkScreen'),
     ),
     path: 'group/:chatId/invite',
   },
-  JoinGroup: {
+  InviteLanding: {
     component: later(
-      'JoinGroupScreen',
-      () => import('../../screens/groups/JoinGroupScreen'),
+      'InviteLandingScreen',
+      () => import('../../screens/groups/InviteLandingScreen'),
     ),
     path: 'join/:code',
   },

@@ -22,10 +22,10 @@ export const settingsScreens: Entries = {
     ),
     path: 'settings/blocked',
   },
-  Devices: {
+  Sessions: {
     component: later(
-      'DevicesScreen',
-      () => import('../../screens/settings/DevicesScreen'),
+      'SessionsScreen',
+      () => import('../../screens/settings/SessionsScreen'),
     ),
     path: 'settings/devices',
   },

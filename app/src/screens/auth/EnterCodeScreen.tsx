@@ -2,7 +2,7 @@ import { LIMITS } from '@kith/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { CodeBoxes } from '../../components/auth/CodeBoxes';
+import { OneTimeCodeField } from '../../components/auth/OneTimeCodeField';
 import { Welcome } from '../../components/auth/Welcome';
 import { Button } from '../../components/ui/Button';
 import { FormScreen } from '../../components/ui/FormScreen';
@@ -56,7 +56,7 @@ export function EnterCodeScreen({
         title={t('auth.codeTitle')}
         text={t(`auth.delivery.${delivery}`, { phone: formatPhone(phone) })}
       />
-      <CodeBoxes
+      <OneTimeCodeField
         label={t('auth.code')}
         value={code}
         wrong={errorCode(error) === 'incorrect_code'}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Welcome } from '../../components/auth/Welcome';
 import { Button } from '../../components/ui/Button';
-import { ErrorLine, Field } from '../../components/ui/Field';
+import { FieldError, Field } from '../../components/ui/Field';
 import { FieldPair } from '../../components/ui/FieldPair';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { NoticeStrip } from '../../components/ui/NoticeStrip';
@@ -91,7 +91,7 @@ export function SignInScreen(): ReactElement {
           onSubmitEditing={submit}
         />
       </FieldPair>
-      <ErrorLine>{errors.none}</ErrorLine>
+      <FieldError>{errors.none}</FieldError>
       <Button
         title={t(
           code === 'timeout' || code === 'offline'

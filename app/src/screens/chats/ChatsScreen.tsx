@@ -25,7 +25,7 @@ export function ChatsScreen(): ReactElement {
   const navigation = useNavigation();
   const hasChats = useAppSelector(state => selectChatIds(state).length > 0);
   const loaded = useAppSelector(selectChatsLoaded);
-  const newChat = (): void => navigation.navigate('NewChat');
+  const newChat = (): void => navigation.navigate('StartChat');
   const empty = loaded ? (
     <Empty
       icon={MessageCircle}
@@ -57,7 +57,7 @@ export function ChatsScreen(): ReactElement {
         </>
       }
     >
-      <SearchPill onPress={() => navigation.navigate('Search', {})} />
+      <SearchPill onPress={() => navigation.navigate('FindMessages', {})} />
       <ConnectionStrip />
       <ChatList
         header={

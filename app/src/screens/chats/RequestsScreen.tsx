@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChatRow } from '../../components/chats/ChatRow';
-import { RequestActions } from '../../components/chats/RequestActions';
+import { RequestAnswers } from '../../components/chats/RequestAnswers';
 import { Empty } from '../../components/ui/Empty';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
@@ -26,7 +26,7 @@ function Request({ id }: { id: string }): ReactElement | null {
         chatId={id}
         onOpen={chatId => navigation.navigate('Conversation', { chatId })}
       />
-      <RequestActions key={id} chat={chat} />
+      <RequestAnswers key={id} chat={chat} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { ContactList } from '../../components/circle/ContactList';
 import { Empty } from '../../components/ui/Empty';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
-import { SectionLabel } from '../../components/ui/SectionLabel';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useContacts } from '../../hooks/circle/useContacts';
 
 export function ArchivedScreen(): ReactElement {
@@ -20,9 +20,9 @@ export function ArchivedScreen(): ReactElement {
             contacts={archived}
             groups={query.groups}
             header={
-              <SectionLabel>
+              <SectionTitle>
                 {t('circle.archivedCount', { count: archived.length })}
-              </SectionLabel>
+              </SectionTitle>
             }
             empty={
               <Empty

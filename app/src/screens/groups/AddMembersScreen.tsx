@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { GroupScreen } from '../../components/groups/GroupScreen';
 import { MemberPicker } from '../../components/groups/MemberPicker';
 import { Button } from '../../components/ui/Button';
-import { ErrorLine } from '../../components/ui/Field';
+import { FieldError } from '../../components/ui/Field';
 import { Loaded } from '../../components/ui/Loaded';
 import { useGoBack } from '../../hooks/useGoBack';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
@@ -40,7 +40,7 @@ export function AddMembersScreen({
               onChange={choose}
               except={data.members.map(member => member.id)}
             >
-              <ErrorLine of={error} />
+              <FieldError of={error} />
               <Button
                 title={t('groups.add', { count: chosen.length })}
                 disabled={chosen.length === 0}

@@ -9,7 +9,7 @@ import { Empty } from '../../components/ui/Empty';
 import { Loaded } from '../../components/ui/Loaded';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
-import { SectionLabel } from '../../components/ui/SectionLabel';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useBlocking } from '../../hooks/circle/useBlocking';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { toast } from '../../hooks/prompts';
@@ -57,9 +57,9 @@ export function BlockedScreen(): ReactElement {
             />
           ) : (
             <Column>
-              <SectionLabel>
+              <SectionTitle>
                 {t('settings.blocked.count', { count: people.length })}
-              </SectionLabel>
+              </SectionTitle>
               {people.map(person => (
                 <BlockedRow key={person.id} person={person} />
               ))}

@@ -1,7 +1,7 @@
 import FastImage from '@d11/react-native-fast-image';
 import type { ComponentProps, ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useMediaSource } from './useMediaSource';
+import { useAuthorizedSource } from './useAuthorizedSource';
 
 interface Props {
   /** A path on our server, or a file:, blob: or data: URI. */
@@ -21,7 +21,7 @@ export function Picture({
   label,
   onLoad,
 }: Props): ReactElement {
-  const { source, failed, fail } = useMediaSource(uri);
+  const { source, failed, fail } = useAuthorizedSource(uri);
   if (failed) return <View style={style} />;
   return (
     <FastImage

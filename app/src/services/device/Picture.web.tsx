@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type * as Phone from './Picture';
-import { useMediaSource } from './useMediaSource';
+import { useAuthorizedSource } from './useAuthorizedSource';
 
 export const Picture: typeof Phone.Picture = function Picture({
   uri,
@@ -9,7 +9,7 @@ export const Picture: typeof Phone.Picture = function Picture({
   label = '',
   onLoad,
 }) {
-  const { source, failed, fail } = useMediaSource(uri);
+  const { source, failed, fail } = useAuthorizedSource(uri);
   return (
     <View style={[styles.frame, style]}>
       {!failed && (

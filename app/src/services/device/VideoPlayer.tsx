@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Video, { type OnVideoErrorData } from 'react-native-video';
-import { useMediaSource } from './useMediaSource';
+import { useAuthorizedSource } from './useAuthorizedSource';
 
 interface Props {
   /** A path on our server. */
@@ -31,7 +31,7 @@ export function VideoPlayer({
   onUnsupported,
   onError,
 }: Props): ReactElement {
-  const { source, failed, fail } = useMediaSource(uri);
+  const { source, failed, fail } = useAuthorizedSource(uri);
   if (failed) return <View style={style} />;
   return (
     <Video

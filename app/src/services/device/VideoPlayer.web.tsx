@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { useMediaSource } from './useMediaSource';
+import { useAuthorizedSource } from './useAuthorizedSource';
 import type * as Phone from './VideoPlayer';
 
 // A browser reports a failed request as an unsupported source too.
@@ -17,7 +17,7 @@ export const VideoPlayer: typeof Phone.VideoPlayer = function VideoPlayer({
   onUnsupported,
   onError,
 }) {
-  const { source, failed, fail } = useMediaSource(uri);
+  const { source, failed, fail } = useAuthorizedSource(uri);
   const video = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {

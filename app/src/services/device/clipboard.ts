@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 
 /** Rejects when a browser refuses. */
-export async function copyText(text: string): Promise<void> {
+export async function writeClipboard(text: string): Promise<void> {
   Clipboard.setString(text);
 }

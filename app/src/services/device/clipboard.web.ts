@@ -1,4 +1,4 @@
 import type * as Phone from './clipboard';
 
-export const copyText: typeof Phone.copyText = async text =>
+export const writeClipboard: typeof Phone.writeClipboard = async text =>
   navigator.clipboard.writeText(text);

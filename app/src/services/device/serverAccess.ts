@@ -4,7 +4,7 @@ interface Access {
   accessToken: string | null;
 }
 
-export interface MediaSource {
+export interface AuthorizedSource {
   uri: string;
   headers?: Record<string, string>;
 }
@@ -30,7 +30,7 @@ export const serverAccess = {
   },
 
   /** A path is on our server and gets the token. A local URI never does. */
-  source(pathOrUri: string): MediaSource {
+  source(pathOrUri: string): AuthorizedSource {
     if (!pathOrUri.startsWith('/')) return { uri: pathOrUri };
     const { address, accessToken } = access;
     return {

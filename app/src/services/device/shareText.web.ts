@@ -1,5 +1,5 @@
 import { openShareSheet } from './browser/shareSheet';
-import { copyText } from './clipboard';
+import { writeClipboard } from './clipboard';
 import type * as Phone from './shareText';
 
 export const shareText: typeof Phone.shareText = async text => {
@@ -7,6 +7,6 @@ export const shareText: typeof Phone.shareText = async text => {
     await openShareSheet({ text });
     return 'shared';
   }
-  await copyText(text);
+  await writeClipboard(text);
   return 'copied';
 };

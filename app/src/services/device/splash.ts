@@ -1,6 +1,6 @@
 import BootSplash from 'react-native-bootsplash';
 
 /** Call it once the first screen is drawn. */
-export function hideSplash(): void {
+export function dismissSplash(): void {
   void BootSplash.hide({ fade: true });
 }

@@ -1,4 +1,4 @@
 import type * as Phone from './splash';
 
-export const hideSplash: typeof Phone.hideSplash = () =>
+export const dismissSplash: typeof Phone.dismissSplash = () =>
   document.getElementById('splash')?.remove();

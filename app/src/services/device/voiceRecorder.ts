@@ -18,7 +18,7 @@ const SPEECH = {
   AudioSamplingRate: 44_100,
   AudioEncodingBitRate: 64_000,
 };
-const SILENCE_DB = -60;
+const QUIETEST_DB = -60;
 
 /** `level` runs from 0 to 1. Rejects with a DeviceError without a microphone. */
 export async function recordVoice(
@@ -34,7 +34,7 @@ export async function recordVoice(
   sound.setSubscriptionDuration(0.1);
   sound.addRecordBackListener(({ currentPosition, currentMetering }) => {
     durationMs = Math.round(currentPosition);
-    const level = 1 - (currentMetering ?? SILENCE_DB) / SILENCE_DB;
+    const level = 1 - (currentMetering ?? QUIETEST_DB) / QUIETEST_DB;
     onProgress(durationMs, Math.min(1, Math.max(0, level)));
   });
   await sound.startRecorder(path, SPEECH, true);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {
-  insertMention,
+  completeMention,
   mentionQueryAt,
   nameMatches,
   rewrite,
@@ -14,7 +14,7 @@ const named = ({ text, mentions }) =>
     text.slice(start, start + length),
   ]);
 const pick = (writing, name, caret = writing.text.length) =>
-  insertMention(writing, mentionQueryAt(writing, caret), { id: name, name });
+  completeMention(writing, mentionQueryAt(writing, caret), { id: name, name });
 
 test.each([
   ['@', ''],

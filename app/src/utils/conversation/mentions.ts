@@ -67,7 +67,7 @@ export function mentionQueryAt(
 export const nameMatches = (name: string, query: string): boolean =>
   ` ${foldText(name)}`.includes(` ${foldText(query)}`);
 
-export function insertMention(
+export function completeMention(
   { text, mentions }: Writing,
   { start, end }: MentionQuery,
   member: { id: string; name: string },

@@ -115,7 +115,7 @@ export const forwardMessage =
 const enqueueChange = (change: Change): Queueing =>
   enqueue([{ ...change, chatId: parseMessageId(change.messageId).chatId }]);
 
-export const reactToMessage = (
+export const queueReaction = (
   messageId: string,
   emoji: string | null,
 ): Queueing => enqueueChange({ kind: 'react', messageId, emoji });

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { ScrollView } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import type { MentionPicking } from '../../hooks/conversation/useMentionPicker';
+import type { MentionPicking } from '../../hooks/conversation/useMentionSuggestions';
 import { Avatar } from '../ui/Avatar';
 import { Row } from '../ui/Row';
 
-export function MentionPicker({
+export function MentionSuggestions({
   offered,
   active,
   pick,
 }: MentionPicking): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   return (
     <ScrollView

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { useTheme } from '../../context/ThemeContext';
 import { formatDuration } from '../../i18n/format';
 import { type ColorName, TOUCH } from '../../theme';
@@ -23,13 +23,13 @@ interface Props {
 }
 
 /** Moves by a tap, a drag, the arrow keys or a screen reader's swipe. */
-export function Scrubber({
+export function SeekBar({
   positionMs,
   durationMs,
   color,
   onSeek,
 }: Props): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const backgroundColor = useTheme().colors[color];
   const track = useRef({ left: 0, width: 1 });
   const seek = (ms: number) => onSeek(Math.max(0, Math.min(ms, durationMs)));

@@ -2,11 +2,11 @@ import type { Attachment } from '@kith/protocol';
 import { useState } from 'react';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { uuid } from '../../services/device/random';
-import { useOpenChat } from '../chats/useOpenChat';
+import { useGoToChat } from '../chats/useGoToChat';
 import { useKeepEdits } from '../useKeepEdits';
 import { type TitleForm, useTitleForm } from './useTitleForm';
 
-export interface NewGroup {
+export interface CreateGroup {
   form: TitleForm;
   memberIds: string[];
   setMemberIds(ids: string[]): void;
@@ -18,8 +18,8 @@ export interface NewGroup {
 }
 
 /** What both steps fill in, so that going back loses nothing. */
-export function useNewGroup(): NewGroup {
-  const openChat = useOpenChat();
+export function useCreateGroup(): CreateGroup {
+  const openChat = useGoToChat();
   const form = useTitleForm();
   // A retry after a lost answer then makes no second group.
   const [clientId] = useState(() => uuid());

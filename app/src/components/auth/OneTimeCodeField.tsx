@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Six boxes drawn under one real input, so that paste and autofill work. */
-export function CodeBoxes({
+export function OneTimeCodeField({
   label,
   value,
   wrong,

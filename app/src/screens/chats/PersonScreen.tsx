@@ -15,7 +15,7 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useBlockAction } from '../../hooks/chats/useBlockAction';
-import { useOpenDirectChat } from '../../hooks/chats/useOpenChat';
+import { useOpenDirectChat } from '../../hooks/chats/useGoToChat';
 import { useProfile } from '../../hooks/chats/useProfile';
 import type { ScreenProps } from '../../types/routes';
 
@@ -54,7 +54,8 @@ function Profile({ userId }: { userId: string }): ReactElement {
     accepted && {
       title: t('common.search'),
       icon: Search,
-      onPress: () => navigation.navigate('Search', { chatId: accepted.id }),
+      onPress: () =>
+        navigation.navigate('FindMessages', { chatId: accepted.id }),
     },
     accepted && {
       title: t('chats.person.media'),
@@ -80,7 +81,7 @@ function Profile({ userId }: { userId: string }): ReactElement {
   );
 }
 
-export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
+export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('chats.profile')}>

@@ -1,7 +1,7 @@
 import type { Member } from '@kith/protocol';
 import { useState } from 'react';
 import {
-  insertMention,
+  completeMention,
   mentionQueryAt,
   nameMatches,
   type Writing,
@@ -21,7 +21,7 @@ export interface MentionPicking {
   press(key: string): boolean;
 }
 
-export function useMentionPicker(
+export function useMentionSuggestions(
   chatId: string,
   writing: Writing,
   caret: number,
@@ -54,7 +54,9 @@ export function useMentionPicker(
   // The text gets their own name, as the one in an address book is private.
   function pick({ id, displayName }: Member): void {
     if (query) {
-      onPicked(insertMention(writing, query, { id, name: displayName ?? '' }));
+      onPicked(
+        completeMention(writing, query, { id, name: displayName ?? '' }),
+      );
     }
   }
 

@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 /** Who is asking, what accepting means, and the three answers. */
-export function RequestActions({ chat }: { chat: Chat }): ReactElement {
+export function RequestAnswers({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
   const { name, accepting, accept, remove, block } = useRequest(chat);
   const { peer } = chat;

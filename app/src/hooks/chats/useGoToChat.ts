@@ -10,7 +10,7 @@ import { toastError } from '../prompts';
 import { useAppStore } from '../redux';
 
 /** Opens a chat straight over the tabs, so that Back leads to the list and not to a picker. */
-export function useOpenChat(): (chatId: string) => void {
+export function useGoToChat(): (chatId: string) => void {
   // Not useNavigation: beside a wide window's screens, the list belongs to no navigator.
   const root = useContext(NavigationContainerRefContext);
   return useCallback(
@@ -38,7 +38,7 @@ export function useOpenChat(): (chatId: string) => void {
 /** Opens the chat with a person, and starts it if there is none. */
 export function useOpenDirectChat(): (userId: string) => Promise<void> {
   const store = useAppStore();
-  const openChat = useOpenChat();
+  const openChat = useGoToChat();
   const [create] = groupsApi.useCreateChatMutation();
   return async userId => {
     const known = selectDirectChatId(store.getState(), userId);

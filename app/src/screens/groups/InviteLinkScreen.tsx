@@ -7,14 +7,14 @@ import { InviteLink } from '../../components/groups/InviteLink';
 import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
 import { Loaded } from '../../components/ui/Loaded';
-import { SectionLabel } from '../../components/ui/SectionLabel';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import type { ScreenProps } from '../../types/routes';
 
-export function GroupInviteScreen({
+export function InviteLinkScreen({
   route,
-}: ScreenProps<'GroupInvite'>): ReactElement {
+}: ScreenProps<'InviteLink'>): ReactElement {
   const { t } = useTranslation();
   const { chatId } = route.params;
   const call = { params: { id: chatId } };
@@ -30,7 +30,7 @@ export function GroupInviteScreen({
             code ? (
               <Column>
                 {applicants.length > 0 && (
-                  <SectionLabel>{t('groups.invite.waiting')}</SectionLabel>
+                  <SectionTitle>{t('groups.invite.waiting')}</SectionTitle>
                 )}
                 {applicants.map(person => (
                   <ApplicantRow

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { serverAccess, type MediaSource } from './serverAccess';
+import { serverAccess, type AuthorizedSource } from './serverAccess';
 
 interface Attempt {
   pathOrUri: string;
-  source: MediaSource;
+  source: AuthorizedSource;
   version: number;
   failed: boolean;
 }
@@ -19,7 +19,9 @@ const attemptAt = (pathOrUri: string): Attempt => ({
  * A source that holds still while tokens rotate, since a new one would reload
  * the picture. After a failure it is renewed with the next token or connection.
  */
-export function useMediaSource(pathOrUri: string): Attempt & { fail(): void } {
+export function useAuthorizedSource(
+  pathOrUri: string,
+): Attempt & { fail(): void } {
   const [attempt, setAttempt] = useState(() => attemptAt(pathOrUri));
   if (attempt.pathOrUri !== pathOrUri) setAttempt(attemptAt(pathOrUri));
 

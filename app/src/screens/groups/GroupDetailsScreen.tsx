@@ -11,7 +11,7 @@ import { MemberRow } from '../../components/groups/MemberRow';
 import { List } from '../../components/ui/List';
 import { Loaded } from '../../components/ui/Loaded';
 import { Row } from '../../components/ui/Row';
-import { SectionLabel } from '../../components/ui/SectionLabel';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useLeaveGroup } from '../../hooks/groups/useLeaveGroup';
 import { useAppSelector } from '../../hooks/redux';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
@@ -19,7 +19,7 @@ import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import type { ScreenProps } from '../../types/routes';
 import { inListOrder } from '../../utils/chats/memberOrder';
 
-function GroupInfo({ chat }: { chat: Chat }): ReactElement {
+function GroupDetails({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const myId = useAppSelector(selectUserId);
@@ -39,7 +39,7 @@ function GroupInfo({ chat }: { chat: Chat }): ReactElement {
         <>
           <GroupHeading chat={chat} />
           <GroupOptions chat={chat} />
-          <SectionLabel>{t('groups.members')}</SectionLabel>
+          <SectionTitle>{t('groups.members')}</SectionTitle>
           {chat.role === 'admin' && <AdminRows chat={chat} />}
           <Loaded query={members}>{() => null}</Loaded>
         </>
@@ -56,13 +56,13 @@ function GroupInfo({ chat }: { chat: Chat }): ReactElement {
   );
 }
 
-export function GroupInfoScreen({
+export function GroupDetailsScreen({
   route,
-}: ScreenProps<'GroupInfo'>): ReactElement {
+}: ScreenProps<'GroupDetails'>): ReactElement {
   const { t } = useTranslation();
   return (
     <GroupScreen chatId={route.params.chatId} title={t('groups.info')}>
-      {chat => <GroupInfo key={chat.id} chat={chat} />}
+      {chat => <GroupDetails key={chat.id} chat={chat} />}
     </GroupScreen>
   );
 }

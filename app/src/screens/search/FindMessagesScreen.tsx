@@ -11,7 +11,9 @@ import { useMatchingChats } from '../../hooks/search/useMatchingChats';
 import { useMessageSearch } from '../../hooks/search/useMessageSearch';
 import type { ScreenProps } from '../../types/routes';
 
-export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
+export function FindMessagesScreen({
+  route,
+}: ScreenProps<'FindMessages'>): ReactElement {
   const { t } = useTranslation();
   const chatId = route.params?.chatId;
   const { title } = useChatIdentity(useChat(chatId));

@@ -9,10 +9,10 @@ import { AddNumberSheet } from '../../components/circle/AddNumberSheet';
 import { ContactPicker } from '../../components/circle/ContactPicker';
 import { PasteLinkSheet } from '../../components/groups/PasteLinkSheet';
 import { Screen } from '../../components/ui/Screen';
-import { SectionLabel } from '../../components/ui/SectionLabel';
-import { useOpenDirectChat } from '../../hooks/chats/useOpenChat';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useOpenDirectChat } from '../../hooks/chats/useGoToChat';
 
-export function NewChatScreen(): ReactElement {
+export function StartChatScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openDirectChat = useOpenDirectChat();
@@ -28,7 +28,7 @@ export function NewChatScreen(): ReactElement {
               size={48}
               icon={Users}
               title={t('groups.newGroup')}
-              onPress={() => navigation.navigate('NewGroup')}
+              onPress={() => navigation.navigate('CreateGroup')}
             />
             <DiscRow
               size={48}
@@ -42,7 +42,7 @@ export function NewChatScreen(): ReactElement {
               title={t('groups.join.byLink')}
               onPress={() => setSheet('link')}
             />
-            <SectionLabel>{t('common.tabs.Circle')}</SectionLabel>
+            <SectionTitle>{t('common.tabs.Circle')}</SectionTitle>
           </>
         }
       />

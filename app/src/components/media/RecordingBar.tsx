@@ -4,7 +4,7 @@ import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
-import { useT } from '../../context/LanguageContext';
+import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useVoiceRecording } from '../../hooks/media/useVoiceRecording';
 import { formatDuration } from '../../i18n/format';
@@ -21,13 +21,13 @@ interface Props {
   onActiveChange(active: boolean): void;
 }
 
-export function VoiceRecorder({
+export function RecordingBar({
   chatId,
   quotedMessageId,
   onSent,
   onActiveChange,
 }: Props): ReactElement {
-  const t = useT();
+  const t = useTranslate();
   const styles = useStyles();
   const { stage, busy, start, stop, discard, send } = useVoiceRecording();
   const active = stage.name !== 'idle';

@@ -35,7 +35,7 @@ function Devices({ sessions }: { sessions: Session[] }): ReactElement {
   );
 }
 
-export function DevicesScreen(): ReactElement {
+export function SessionsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useListSessionsQuery(undefined, {
     refetchOnMountOrArgChange: true,

@@ -14,7 +14,7 @@ import { errorText } from '../../i18n/errorText';
 import { hasCamera } from '../../services/device/pickers';
 import { space } from '../../theme';
 import { Button } from '../ui/Button';
-import { ErrorLine, Field } from '../ui/Field';
+import { FieldError, Field } from '../ui/Field';
 import type { Glyph } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -37,7 +37,7 @@ interface Props {
 }
 
 /** Where to pick from, then what was picked. It is one sheet, as iOS opens no picker over one that is closing. */
-export function AttachSheet({
+export function AttachmentSheet({
   attaching,
   caption,
   onCaptionChange,
@@ -69,7 +69,7 @@ export function AttachSheet({
         )}
         {problem ? (
           <View style={styles.problem}>
-            <ErrorLine>{problem}</ErrorLine>
+            <FieldError>{problem}</FieldError>
           </View>
         ) : null}
       </Sheet>
@@ -94,7 +94,7 @@ export function AttachSheet({
       <ScrollView nestedScrollEnabled style={styles.picks}>
         <PickList picks={picks} onRemove={remove} />
       </ScrollView>
-      <ErrorLine>{problem}</ErrorLine>
+      <FieldError>{problem}</FieldError>
       <Field
         label={t('media.caption')}
         value={caption}

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { GroupSetup } from '../../components/groups/GroupSetup';
 import { MemberPicker } from '../../components/groups/MemberPicker';
 import { Button } from '../../components/ui/Button';
-import { ErrorLine } from '../../components/ui/Field';
+import { FieldError } from '../../components/ui/Field';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { Screen } from '../../components/ui/Screen';
-import { useNewGroup } from '../../hooks/groups/useNewGroup';
+import { useCreateGroup } from '../../hooks/groups/useCreateGroup';
 
-export function NewGroupScreen(): ReactElement {
+export function CreateGroupScreen(): ReactElement {
   const { t } = useTranslation();
-  const group = useNewGroup();
+  const group = useCreateGroup();
   const [naming, setNaming] = useState(false);
   const count = group.memberIds.length;
   const tooMany = count + 1 > LIMITS.groupMembers;
@@ -25,7 +25,7 @@ export function NewGroupScreen(): ReactElement {
   return (
     <Screen title={t('groups.newGroup')}>
       <MemberPicker chosen={group.memberIds} onChange={group.setMemberIds}>
-        <ErrorLine of={tooMany && { code: 'group_full' }} />
+        <FieldError of={tooMany && { code: 'group_full' }} />
         <Button
           kind={count > 0 ? 'fill' : 'outline'}
           title={count > 0 ? t('groups.next', { count }) : t('groups.skip')}

@@ -7,21 +7,21 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
-import { ErrorLine } from '../../components/ui/Field';
+import { FieldError } from '../../components/ui/Field';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { useOpenChat } from '../../hooks/chats/useOpenChat';
+import { useGoToChat } from '../../hooks/chats/useGoToChat';
 import { errorCode } from '../../i18n/errorText';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 
-export function JoinGroupScreen({
+export function InviteLandingScreen({
   route,
-}: ScreenProps<'JoinGroup'>): ReactElement {
+}: ScreenProps<'InviteLanding'>): ReactElement {
   const { t } = useTranslation();
-  const openChat = useOpenChat();
+  const openChat = useGoToChat();
   const call = { params: { code: route.params.code } };
   const preview = groupsApi.usePreviewInviteQuery(call, {
     refetchOnMountOrArgChange: true,
@@ -71,7 +71,7 @@ export function JoinGroupScreen({
                   onPress={() => openChat(chatId)}
                 />
               )}
-              <ErrorLine of={error} />
+              <FieldError of={error} />
             </Column>
           )}
         </Loaded>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { Text } from './Text';
 
-export function SectionLabel({ children }: { children: string }): ReactElement {
+export function SectionTitle({ children }: { children: string }): ReactElement {
   return (
     <Text
       role="heading"

@@ -1,0 +1,2 @@
+/** The way on after a crash. */
+export const restartApp = (drawAgain: () => void): void => drawAgain();
