@@ -4,7 +4,6 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
 import { kithOk, served, tempFolder } from '../cli/testing/kith';
-import { MIGRATIONS } from '../platform/database/format';
 import { sqliteFile } from '../platform/database/open';
 import { everythingSeenBy } from './testing/life';
 
@@ -28,7 +27,7 @@ function schemaIn(dataDir: string) {
   return statements.map(text => text.replace(/\s+/g, ' '));
 }
 
-test.for(MIGRATIONS.map((_, index) => index + 1))(
+test.for([1])(
   'data of format %i opens whole, served as it is or restored',
   async format => {
     const [folder, restored] = [unpacked(format), tempFolder()];

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { SetupError } from '../config';
-import { createTables } from './tables';
+import { toFormat1 } from './format1';
+import { toFormat2 } from './format2';
 import type { AnyDb } from './tables/define';
 
 export type Migration = (db: AnyDb) => Promise<void>;
 
 /** The data's format is the number of these that have run. Only ever append. */
-export const MIGRATIONS: Migration[] = [createTables];
+export const MIGRATIONS: Migration[] = [toFormat1, toFormat2];
 
 /** 0 for an empty database. Refuses data that a newer Kith has written. */
 export async function formatOf(
