@@ -9,6 +9,7 @@ import { createRequire } from 'node:module';
 import { Person } from '../../server/src/testing/client';
 import { type Reachable, startKith } from '../cluster/services';
 import { controlFaults } from './layout';
+import { Link } from './link';
 
 export { expect };
 
@@ -36,6 +37,10 @@ interface Kith {
     path?: string,
     options?: BrowserContextOptions,
   ): Promise<Page>;
+  /** The same, behind a link of its own that the test can slow, stall and cut. */
+  openLinked(
+    ...how: Parameters<Kith['open']>
+  ): Promise<{ page: Page; link: Link }>;
 }
 
 /** Each test gets the real built server, and fails on an uncaught error or a breach of its content policy. */
@@ -85,6 +90,13 @@ export const test = base.extend<{ kith: Kith }, { server: Reachable }>({
         await page.getByRole('tablist').waitFor();
         if (path) await page.goto(`./${path}`);
         return page;
+      },
+      async openLinked(person, path, options) {
+        const link = await Link.to(url);
+        closing.push(link);
+        const baseURL = `${link.url}/app/`;
+        const page = await kith.open(person, path, { baseURL, ...options });
+        return { page, link };
       },
     };
     await use(kith);
