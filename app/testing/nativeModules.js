@@ -60,6 +60,7 @@ jest.mock('react-native-create-thumbnail', () => ({
   createThumbnail: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-nitro-sound', () => ({ createSound: jest.fn() }));
 jest.mock('react-native-video', () => 'Video');
 jest.mock('react-native-date-picker', () => 'DatePicker');

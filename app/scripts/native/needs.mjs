@@ -34,6 +34,7 @@ export const NEEDS = {
   'react-native-edge-to-edge': {},
   'react-native-gesture-handler': {},
   'react-native-get-random-values': {},
+  'react-native-haptic-feedback': { android: ['VIBRATE'] },
   'react-native-image-picker': {
     ios: ['PhotoLibrary', 'Camera', 'Microphone'],
   },

@@ -4,11 +4,14 @@ import { StyleSheet } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { Picture } from '../../services/device/Picture';
 import { radius } from '../../theme';
+import { avatarColor } from '../../theme/people';
 import { Icon } from './Icon';
 import { PlainView } from './plain';
 import { RowText } from './Text';
 
 interface Props {
+  /** The person's or the group's, which picks the colour. Without one, the name does. */
+  id?: string | null;
   name: string | null | undefined;
   url?: string | null;
   size: number;
@@ -17,7 +20,7 @@ interface Props {
 }
 
 /** The initial stays underneath, for while the picture loads or if it cannot. */
-export function Avatar({ name, url, size, ringed }: Props): ReactElement {
+export function Avatar({ id, name, url, size, ringed }: Props): ReactElement {
   const styles = useStyles();
   const initial = /[\p{L}\p{Extended_Pictographic}]/u.exec(name ?? '')?.[0];
   return (
@@ -28,6 +31,7 @@ export function Avatar({ name, url, size, ringed }: Props): ReactElement {
         ringed && styles.ring,
         url ? styles.framing : null,
         { width: size, height: size },
+        { backgroundColor: avatarColor(id ?? name ?? '') },
       ]}
     >
       {initial ? (
@@ -35,7 +39,7 @@ export function Avatar({ name, url, size, ringed }: Props): ReactElement {
           color="onFill"
           variant="header"
           allowFontScaling={false}
-          style={{ fontSize: Math.max(10, size * 0.38) }}
+          style={{ fontSize: Math.max(10, size * 0.4) }}
         >
           {initial.toUpperCase()}
         </RowText>
@@ -52,7 +56,6 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: colors.fill,
   },
   framing: { position: 'relative', overflow: 'hidden' },
   ring: { borderWidth: 2, borderColor: colors.onFill },

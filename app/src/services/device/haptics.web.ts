@@ -1,0 +1,3 @@
+import type * as Phone from './haptics';
+
+export const haptic: typeof Phone.haptic = () => {};
