@@ -2,13 +2,9 @@
 import { clientEvents, routes } from '@kith/protocol';
 import { unzipSync } from 'fflate';
 import { beforeAll, expect, test } from 'vitest';
-import {
-  everyEvent,
-  everyRoute,
-  furnish,
-  SECRET,
-  type World,
-} from './testing/everyCall';
+import { everyEvent } from './testing/calls/events';
+import { everyRoute } from './testing/everyCall';
+import { furnish, SECRET, type World } from './testing/world';
 import { useServer } from './testing/server';
 
 const server = useServer();

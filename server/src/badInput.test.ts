@@ -4,7 +4,9 @@ import fc from 'fast-check';
 import { onTestFinished, expect, test } from 'vitest';
 import { startKith } from '../../e2e/cluster/services';
 import { Person } from './testing/client';
-import { everyEvent, everyRoute, furnish } from './testing/everyCall';
+import { everyEvent } from './testing/calls/events';
+import { everyRoute } from './testing/everyCall';
+import { furnish } from './testing/world';
 import { useServer } from './testing/server';
 
 const ROOMY = { points: 1e6, seconds: 1 };

@@ -47,9 +47,7 @@ export async function startSession(
     })
     .execute();
   await touchUsers(tx, [userId], ['sessions']);
-  tx.afterCommit(() =>
-    tx.realtime.emit([userId], 'session.started', { id, deviceName }),
-  );
+  tx.emit([userId], 'session.started', { id, deviceName });
   return grantOf(tx, id, 0);
 }
 
@@ -66,7 +64,8 @@ export async function endSessions(
     .where('ended_at', 'is', null)
     .returning('id')
     .execute();
-  tx.afterCommit(() => tx.realtime.disconnect(ended.map(row => row.id)));
+  const sessionIds = ended.map(row => row.id);
+  tx.afterCommit({ kind: 'sessionsEnded', sessionIds });
   await touchUsers(tx, [userId], ['sessions']);
   return ended.length;
 }

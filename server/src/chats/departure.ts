@@ -42,9 +42,7 @@ async function depart(
     .where('chat_id', '=', chatId)
     .where('user_id', '=', userId)
     .execute();
-  tx.afterCommit(() =>
-    tx.realtime.emit([userId], 'member.changed', { chatId }),
-  );
+  tx.emit([userId], 'member.changed', { chatId });
   await touchUsers(tx, [userId], ['chats']);
   if (chat.type === 'direct') {
     return touchMemberships(tx, eb => eb('chat_id', '=', chatId));

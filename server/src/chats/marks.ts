@@ -53,7 +53,7 @@ function announceTicks(tx: Transaction, chatId: string, risen: Marks[]): void {
   );
   for (const members of alike.values()) {
     const { others_read_seq, others_delivered_seq } = members[0] as Marks;
-    tx.realtime.emit(
+    tx.emit(
       members.map(member => member.user_id),
       'read.update',
       { chatId, readSeq: others_read_seq, deliveredSeq: others_delivered_seq },
@@ -126,14 +126,12 @@ export async function advanceMarks(
       if (lastReadSeq > member.read_seq) {
         member.read_seq = lastReadSeq;
         changed.add(member);
-        tx.afterCommit(() =>
-          tx.realtime.emit([userId], 'read.own', { chatId, lastReadSeq }),
-        );
+        tx.emit([userId], 'read.own', { chatId, lastReadSeq });
       }
     }
     const risen = raiseTicks(members);
     for (const member of risen) changed.add(member);
-    tx.afterCommit(() => announceTicks(tx, chatId, risen));
+    announceTicks(tx, chatId, risen);
   }
   await storeMarks(tx, [...changed]);
 }

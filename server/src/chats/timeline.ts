@@ -99,15 +99,13 @@ export class Timeline {
       tx.db,
       [...byChat.keys()].map(chat => chat.id),
     );
-    tx.afterCommit(() => {
-      for (const [chat, own] of byChat) this.announce(chat, own);
-    });
+    for (const [chat, own] of byChat) this.announce(chat, own);
   }
 
   private announce(chat: LockedChat, entries: Entry[]): void {
     const socketId = entries[0]?.socketId;
     const fromOneSocket = entries.every(entry => entry.socketId === socketId);
-    this.tx.realtime.emit(
+    this.tx.emit(
       // A member who blocks the other can have sent none of these.
       chat.members.filter(one => !one.blocks).map(one => one.user_id),
       'message.new',

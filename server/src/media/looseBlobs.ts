@@ -33,11 +33,7 @@ export async function discardBlobs(
   keys: string[],
 ): Promise<void> {
   await loosenBlobs(tx.db, keys, 0);
-  tx.afterCommit(() => {
-    void (async () => {
-      for (const key of keys) await tx.blobs.remove(key);
-    })().catch((err: unknown) => tx.log.warn({ err }, 'A blob stays for now'));
-  });
+  tx.afterCommit({ kind: 'blobsDiscarded', keys });
 }
 
 export async function removeLooseBlobs(ctx: Context): Promise<void> {

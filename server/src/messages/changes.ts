@@ -73,11 +73,8 @@ async function revise(
     .filter(member => !member.blocks && !viewers.includes(member.user_id))
     .map(member => member.user_id);
   const span = { chatId: chat.id, fromRev: chat.rev, rev };
-  tx.afterCommit(() => {
-    const { realtime } = tx;
-    realtime.emit(viewers, 'message.changed', { ...span, messages: [message] });
-    realtime.emit(others, 'message.changed', { ...span, messages: [] });
-  });
+  tx.emit(viewers, 'message.changed', { ...span, messages: [message] });
+  tx.emit(others, 'message.changed', { ...span, messages: [] });
   return message;
 }
 

@@ -1,17 +1,13 @@
 import type { Message, MessageAck } from '@kith/protocol';
 import type { Context } from '../platform/context';
-import type { Realtime } from '../platform/realtime';
 import { Refusal, refusalFor } from '../platform/refusal';
-import { transact } from '../platform/transaction';
+import { commit, type Committed } from '../platform/transaction';
 import { type Send, storeSends } from './store';
 
 const FAULT_RETRY_SECONDS = 2;
 
-export interface Committed {
-  acks: MessageAck[];
-  /** Held back, so that those of all batches go out in order, whichever thread stored them. */
-  events: Parameters<Realtime['emit']>[];
-}
+/** An ack for each send of a batch, with the effects that are still to be carried out. */
+export type Acked = Committed<MessageAck[]>;
 
 export function ackOf(send: Send, outcome: Message | Refusal): MessageAck {
   const { clientId } = send.payload;
@@ -26,31 +22,31 @@ export function ackOf(send: Send, outcome: Message | Refusal): MessageAck {
   return { clientId, status: 'retry', retryAfter, error };
 }
 
-async function commit(ctx: Context, sends: Send[]): Promise<MessageAck[]> {
-  if (sends.length === 0) return [];
+/** Commits a batch, and answers an ack for each send, whatever went wrong. */
+export async function commitSends(ctx: Context, sends: Send[]): Promise<Acked> {
+  if (sends.length === 0) return { result: [], effects: [] };
   try {
-    const outcomes = await transact(ctx, tx => storeSends(tx, sends));
-    return outcomes.map((outcome, at) => ackOf(sends[at] as Send, outcome));
+    return await commit(ctx, async tx => {
+      const outcomes = await storeSends(tx, sends);
+      return outcomes.map((outcome, at) => ackOf(sends[at] as Send, outcome));
+    });
   } catch (err) {
     const refusal = refusalFor(err);
-    if (sends.length > 1 && refusal.body.code === 'internal') {
-      // One bad message must fail no other.
-      const acks = [];
-      for (const send of sends) acks.push(...(await commit(ctx, [send])));
-      return acks;
+    if (sends.length === 1 || refusal.body.code !== 'internal') {
+      ctx.log.error({ err }, 'Messages could not be stored');
+      return refuseAll(sends, refusal);
     }
-    ctx.log.error({ err }, 'Messages could not be stored');
-    return sends.map(send => ackOf(send, refusal));
+    // One bad message must fail no other.
+    const singly = [];
+    for (const send of sends) singly.push(await commitSends(ctx, [send]));
+    return {
+      result: singly.flatMap(one => one.result),
+      effects: singly.flatMap(one => one.effects),
+    };
   }
 }
 
-/** Commits a batch, and answers an ack for each send, whatever went wrong. */
-export async function commitSends(
-  ctx: Context,
-  sends: Send[],
-): Promise<Committed> {
-  const events: Committed['events'] = [];
-  const realtime = Object.create(ctx.realtime) as Realtime;
-  realtime.emit = (...event) => void events.push(event);
-  return { acks: await commit({ ...ctx, realtime }, sends), events };
-}
+export const refuseAll = (sends: Send[], refusal: Refusal): Acked => ({
+  result: sends.map(send => ackOf(send, refusal)),
+  effects: [],
+});

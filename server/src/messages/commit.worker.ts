@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { workerData } from 'piscina';
 import type { Config } from '../platform/config';
 import { openContext } from '../platform/context';
-import { type Committed, commitSends } from './commit';
+import { type Acked, commitSends } from './commit';
 import type { Send } from './store';
 
 export interface Task {
@@ -14,11 +14,11 @@ const ctx = await openContext(workerData as Config);
 // Else each bulk update writes its undo log to a temporary file.
 await sql`pragma temp_store = memory`.execute(ctx.db);
 
-let latest: Promise<Committed> | undefined;
+let latest: Promise<Acked> | undefined;
 
 /** A batch may arrive before the last one is done, and must not overtake it. */
-export default function commitInTurn({ sends, now }: Task): Promise<Committed> {
-  const commit = (): Promise<Committed> =>
+export default function commitInTurn({ sends, now }: Task): Promise<Acked> {
+  const commit = (): Promise<Acked> =>
     commitSends({ ...ctx, now: () => now }, sends);
   return (latest = Promise.resolve(latest).then(commit, commit));
 }

@@ -42,9 +42,9 @@ async function runBatch(
   if (allowed.length === 0) return;
   await write(
     allowed.map(({ send }) => send),
-    ({ acks, events }) =>
+    ({ result: acks, effects }) =>
       inTurn(() => {
-        for (const event of events) ctx.realtime.emit(...event);
+        ctx.effects.carryOut(effects);
         acks.forEach((ack, at) => allowed[at]?.socket.emit('message.ack', ack));
       }),
   );

@@ -18,7 +18,7 @@ async function writing(isCrowded: () => boolean) {
         socketId: 'socket',
         payload: { chatId, clientId: randomUUID(), text: String(++sent) },
       })),
-      ({ acks }) => told.push(...acks.map(ack => ack.message)),
+      ({ result: acks }) => told.push(...acks.map(ack => ack.message)),
     );
   return { server, write, told };
 }

@@ -2,14 +2,14 @@ import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/tables';
 import { Refusal } from '../platform/refusal';
 import { openWorkers } from '../platform/workers';
-import { ackOf, type Committed, commitSends } from './commit';
+import { type Acked, commitSends, refuseAll } from './commit';
 import type { Task } from './commit.worker';
 import type { Send } from './store';
 
 /** Stores batches, and tells of each, in the order given. Resolves when it can take the next. */
 export type Writer = (
   sends: Send[],
-  tell: (committed: Committed) => void,
+  tell: (committed: Acked) => void,
 ) => Promise<void>;
 
 /** Fewer sends than this mean that the sockets are quiet, and the trip to a thread only adds to the wait. */
@@ -36,7 +36,7 @@ export async function openWriter(
     tell(await commitSends(ctx, sends));
   if (ctx.dialect !== 'sqlite' || ctx.config.standIn) return here;
 
-  const thread = openWorkers<Task, Committed>('commit', 1, {
+  const thread = openWorkers<Task, Acked>('commit', 1, {
     workerData: ctx.config,
     idleTimeout: Infinity,
     concurrentTasksPerWorker: 2,
@@ -44,11 +44,10 @@ export async function openWriter(
   });
   // The server is not up until the thread has loaded and opened the data.
   await thread.run({ sends: [], now: ctx.now() });
-  const commitOnThread = (sends: Send[]): Promise<Committed> =>
+  const commitOnThread = (sends: Send[]): Promise<Acked> =>
     thread.run({ sends, now: ctx.now() }).catch((err: unknown) => {
       ctx.log.error({ err }, 'The writing thread failed');
-      const refusal = new Refusal('unavailable');
-      return { acks: sends.map(send => ackOf(send, refusal)), events: [] };
+      return refuseAll(sends, new Refusal('unavailable'));
     });
 
   /** While the thread has work we hold our own connection, which keeps the two from meeting at SQLite's lock. */

@@ -17,12 +17,10 @@ export async function touchUsers(
     .where('id', 'in', userIds)
     .returning(['id', 'rev'])
     .execute();
-  tx.afterCommit(() => {
-    for (const [userRev, alike] of groupBy(users, user => user.rev)) {
-      const ids = alike.map(user => user.id);
-      tx.realtime.emit(ids, 'account.changed', { userRev, topics });
-    }
-  });
+  for (const [userRev, alike] of groupBy(users, user => user.rev)) {
+    const ids = alike.map(user => user.id);
+    tx.emit(ids, 'account.changed', { userRev, topics });
+  }
 }
 
 /** Raises the rev of the matching memberships, and tells their devices to sync. */
@@ -38,10 +36,8 @@ export async function touchMemberships(
     .returning(['chat_id', 'user_id', 'listed'])
     .execute();
   const listed = members.filter(member => member.listed);
-  tx.afterCommit(() => {
-    for (const [chatId, rows] of groupBy(listed, row => row.chat_id)) {
-      const userIds = rows.map(row => row.user_id);
-      tx.realtime.emit(userIds, 'member.changed', { chatId });
-    }
-  });
+  for (const [chatId, rows] of groupBy(listed, row => row.chat_id)) {
+    const userIds = rows.map(row => row.user_id);
+    tx.emit(userIds, 'member.changed', { chatId });
+  }
 }

@@ -6,6 +6,7 @@ import type { Config } from './config';
 import { migrate } from './database/migrate';
 import { type Database, openDatabase } from './database/open';
 import { readMeta } from './database/meta';
+import { Effects } from './effects';
 import { openLog } from './log';
 import { Realtime } from './realtime';
 import { joinCluster } from './redis';
@@ -26,6 +27,7 @@ export interface Context extends Omit<Database, 'close'> {
   courier: CodeCourier;
   redis: Redis | null;
   realtime: Realtime;
+  effects: Effects;
   throttle: Throttle;
   /** Registers a step of the shutdown. The last one registered runs first. */
   onClose(step: () => unknown): void;
@@ -45,6 +47,16 @@ export async function openContext(
   const cluster = await joinCluster(config, realtime, log);
   const redis = cluster?.redis ?? null;
   const blobs = openBlobs(config);
+  const effects = new Effects(log);
+  effects.on('emit', ({ userIds, event, payload, except }) =>
+    realtime.emit(userIds, event, payload as never, except),
+  );
+  effects.on('sessionsEnded', ({ sessionIds }) =>
+    realtime.disconnect(sessionIds),
+  );
+  effects.on('blobsDiscarded', async ({ keys }) => {
+    for (const key of keys) await blobs.remove(key);
+  });
   const steps: (() => unknown)[] = [close, blobs.close, () => cluster?.leave()];
   return {
     ...database,
@@ -57,6 +69,7 @@ export async function openContext(
     courier: openCourier(config, log),
     redis,
     realtime,
+    effects,
     throttle: new Throttle(config.rates, redis),
     onClose: step => void steps.push(step),
     async close() {

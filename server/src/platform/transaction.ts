@@ -1,10 +1,18 @@
 import { sql } from 'kysely';
 import type { Context } from './context';
+import type { Effect } from './effects';
+import type { Realtime } from './realtime';
 
-/** A context whose `db` is an open transaction. */
+/** A context whose `db` is an open transaction. Only what is really stored has effects. */
 export interface Transaction extends Context {
-  /** Events go out only for what was really stored. */
-  afterCommit(announce: () => void): void;
+  afterCommit(effect: Effect): void;
+  /** Sends an event after the commit. */
+  emit: Realtime['emit'];
+}
+
+export interface Committed<T> {
+  result: T;
+  effects: Effect[];
 }
 
 const DEADLOCK = '40P01';
@@ -15,26 +23,35 @@ const TRIES = 4;
  * SQLite has one connection, so inside `job` use only `tx`, never the outer
  * context, and wait for nothing but the database.
  */
-export async function transact<T>(
+export async function commit<T>(
   ctx: Context,
   job: (tx: Transaction) => Promise<T>,
-): Promise<T> {
+): Promise<Committed<T>> {
   for (let tries = 1; ; tries++) {
-    const announcements: (() => void)[] = [];
-    const afterCommit = (announce: () => void): void => {
-      announcements.push(announce);
-    };
+    const effects: Effect[] = [];
+    const afterCommit = (effect: Effect): void => void effects.push(effect);
+    const emit: Realtime['emit'] = (userIds, event, payload, except) =>
+      afterCommit({ kind: 'emit', userIds, event, payload, except });
     try {
       const result = await ctx.db
         .transaction()
-        .execute(db => job({ ...ctx, db, afterCommit }));
-      for (const announce of announcements) announce();
-      return result;
+        .execute(db => job({ ...ctx, db, afterCommit, emit }));
+      return { result, effects };
     } catch (error) {
       const { code } = error as NodeJS.ErrnoException;
       if (code !== DEADLOCK || tries === TRIES) throw error;
     }
   }
+}
+
+/** Commits `job`, and has its effects carried out. */
+export async function transact<T>(
+  ctx: Context,
+  job: (tx: Transaction) => Promise<T>,
+): Promise<T> {
+  const { result, effects } = await commit(ctx, job);
+  ctx.effects.carryOut(effects);
+  return result;
 }
 
 /** Makes other transactions that lock this key wait. SQLite's writers wait anyway. */

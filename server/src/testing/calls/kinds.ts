@@ -1,0 +1,13 @@
+// What someone other than Ana gets from a call.
+
+/** Anyone may call it, signed in or not. */
+export const open = (body?) => ({ kind: 'open', input: { body } });
+
+/** It works, on the caller's own data only. */
+export const own = (input = {}) => ({ kind: 'own', input });
+
+/** It is aimed at a thing of Ana's, which for the caller does not exist. */
+export const hidden = (of, rest = {}, params = {}) => ({
+  kind: 'hidden',
+  input: { params: { id: of.id, ...params }, ...rest },
+});
