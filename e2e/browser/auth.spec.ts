@@ -90,3 +90,60 @@ test('with no SMS gateway, the screen says to ask the host', async ({
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByText('Ask its host for the code')).toBeVisible();
 });
+
+test('someone who has a code reaches the field when no more are sent', async ({
+  kith,
+}) => {
+  const page = await kith.open(null);
+  const error = { code: 'rate_limited', message: '', limit: 'smsPerDay' };
+  await page.route('**/auth/code', route =>
+    route.fulfill({ status: 429, json: { error } }),
+  );
+  await page.getByLabel('Phone number').fill(freshPhone());
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByRole('alert')).toContainText('all its codes');
+  await page.getByRole('button', { name: 'I have a code' }).click();
+  await page.getByLabel('Six-digit code').fill('123456');
+  await expect(page.getByLabel('Your name')).toBeVisible();
+});
+
+test('profile setup can be left, and a code asked for too soon is not said to be sent', async ({
+  kith,
+}) => {
+  const page = await kith.open(null);
+  const phone = freshPhone();
+  await signIn(page, phone);
+  await page.getByRole('button', { name: /Sign out/ }).click();
+  await expect(page.getByLabel('Phone number')).toBeVisible();
+  await expect(page.getByText('You were signed out')).toBeHidden();
+
+  const error = {
+    code: 'rate_limited',
+    message: '',
+    limit: 'codeResend',
+    retryAfter: 50,
+  };
+  await page.route('**/auth/code', route =>
+    route.fulfill({ status: 429, json: { error } }),
+  );
+  await page.route(`${kith.url}/settings`, route =>
+    route.fulfill({ json: { codeDelivery: 'sms', sentryDsn: null } }),
+  );
+  await page.getByLabel('Phone number').fill(phone);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByText('No new SMS was sent')).toBeVisible();
+});
+
+test('the right code after five wrong ones is not called incorrect', async ({
+  kith,
+}) => {
+  const page = await kith.open(null);
+  await signIn(page, freshPhone(), '000000');
+  const field = page.getByLabel('Six-digit code');
+  for (const code of ['000001', '000002', '000003', '000004', '123456']) {
+    await expect(field).toHaveValue('');
+    await field.fill(code);
+  }
+  await expect(page.getByRole('alert')).toContainText('tried too often');
+  await expect(page.getByText('ask for a new one')).toBeVisible();
+});

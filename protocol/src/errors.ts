@@ -17,6 +17,7 @@ export const ERRORS = {
   storage_full: [507, 'The server has run out of disk space'],
 
   incorrect_code: [401, 'Incorrect code'],
+  code_expired: [401, 'This code has expired, or was tried too often'],
   registration_closed: [403, 'This server is by invitation. Ask its host'],
   suspended: [403, 'The host has suspended this account'],
   country_not_allowed: [400, 'This server sends no codes to that country'],

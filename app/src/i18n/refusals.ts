@@ -13,6 +13,7 @@ export const refusalsInSpanish: Partial<
   unavailable: 'El servidor está ocupado. Inténtalo en un momento',
   storage_full: 'El servidor se quedó sin espacio',
   incorrect_code: 'Código incorrecto',
+  code_expired: 'Este código caducó o se probó demasiadas veces',
   registration_closed:
     'Este servidor es por invitación. Pregunta a quien lo aloja',
   suspended: 'Esta cuenta está suspendida',

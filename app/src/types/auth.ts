@@ -1,5 +1,13 @@
+export interface CodeRequest {
+  /** `tooSoon`: the last one was asked for within a minute, so none went out. */
+  outcome: 'taken' | 'tooSoon';
+  /** When another may be asked for. */
+  resendAt: number;
+}
+
 export type AuthRoutes = {
   SignIn: undefined;
-  EnterCode: { phone: string; resendAt: number };
+  /** With no request, the person already has a code. */
+  EnterCode: { phone: string; request?: CodeRequest };
   ProfileSetup: undefined;
 };

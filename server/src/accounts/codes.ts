@@ -8,9 +8,12 @@ import {
   type Spending,
 } from '../platform/allowance';
 import type { Context } from '../platform/context';
+import { Refusal } from '../platform/refusal';
 import { requireAllowedCountry, STAND_IN_CODE } from '../platform/sms';
 import { transact, type Transaction } from '../platform/transaction';
 import { admissionProblem } from './admission';
+
+type Origin = 'asked' | 'host';
 
 export const phoneKey = (ctx: Context, phone: string): string =>
   ctx.secrets.sign('phone', phone);
@@ -36,8 +39,17 @@ function newCode(ctx: Context): string {
   return String(randomInt(10 ** codeDigits)).padStart(codeDigits, '0');
 }
 
+/**
+ * A number has one code that was asked for and one that its host handed out,
+ * so that asking, which anyone can do, never spoils the host's.
+ */
+function codeKeys(ctx: Context, phone: string): Record<Origin, string> {
+  return { asked: phoneKey(ctx, phone), host: phoneKey(ctx, `host ${phone}`) };
+}
+
 async function storeCode(
   ctx: Context,
+  origin: Origin,
   phone: string,
   code: string,
 ): Promise<void> {
@@ -48,7 +60,7 @@ async function storeCode(
   };
   await ctx.db
     .insertInto('codes')
-    .values({ phone_key: phoneKey(ctx, phone), ...fresh })
+    .values({ phone_key: codeKeys(ctx, phone)[origin], ...fresh })
     .onConflict(conflict => conflict.column('phone_key').doUpdateSet(fresh))
     .execute();
 }
@@ -56,7 +68,7 @@ async function storeCode(
 /** For the host to hand out. It also frees a number that someone's guesses have locked. */
 export async function issueCode(ctx: Context, phone: string): Promise<string> {
   const code = newCode(ctx);
-  await storeCode(ctx, phone, code);
+  await storeCode(ctx, 'host', phone, code);
   const key = phoneKey(ctx, phone);
   await refund(ctx, { limit: 'wrongCodesPerNumber', key });
   return code;
@@ -92,17 +104,19 @@ export async function sendCode(
     for (const cost of costs) await refund(ctx, { ...cost, tag });
     throw error;
   }
-  await storeCode(ctx, phone, code);
+  await storeCode(ctx, 'asked', phone, code);
 }
 
 /**
- * Uses the code up if it is right, and counts the try if not. Wrong tries count
- * by number across codes, so that asking for new ones buys no more guesses.
+ * Uses the code up if it is good. If not, it counts the try and answers the
+ * refusal, to be thrown once that is committed. Wrong tries count by number
+ * across codes, so that asking for new ones buys no more guesses. Only the
+ * right digits hear that a code has expired, so a guess learns nothing of the number.
  */
 export async function redeemCode(
   tx: Transaction,
   attempt: { phone: string; code: string; address: string },
-): Promise<boolean> {
+): Promise<Refusal | null> {
   const { phone, code, address } = attempt;
   const key = phoneKey(tx, phone);
   const penalties: Spending[] = [
@@ -110,21 +124,26 @@ export async function redeemCode(
     ...byAddress(tx, 'wrongCodesPerAddress', address),
   ];
   for (const penalty of penalties) await checkAllowance(tx, penalty);
+  const keys = Object.values(codeKeys(tx, phone));
   const stored = await tx.db
     .updateTable('codes')
     .set(eb => ({ tries: eb('tries', '+', 1) }))
-    .where('phone_key', '=', key)
+    .where('phone_key', 'in', keys)
     .returningAll()
-    .executeTakeFirst();
-  const right = stored
-    ? stored.tries <= LIMITS.codeTries &&
-      stored.expires_at > tx.now() &&
-      tx.secrets.verify('code', phone + code, stored.hash)
-    : tx.config.standIn && code === STAND_IN_CODE;
-  if (right) {
-    await tx.db.deleteFrom('codes').where('phone_key', '=', key).execute();
-  } else {
-    for (const penalty of penalties) await spend(tx, penalty);
+    .execute();
+  const matches = stored.filter(({ hash }) =>
+    tx.secrets.verify('code', phone + code, hash),
+  );
+  const good =
+    stored.length > 0
+      ? matches.some(
+          one => one.tries <= LIMITS.codeTries && one.expires_at > tx.now(),
+        )
+      : tx.config.standIn && code === STAND_IN_CODE;
+  if (good) {
+    await tx.db.deleteFrom('codes').where('phone_key', 'in', keys).execute();
+    return null;
   }
-  return right;
+  for (const penalty of penalties) await spend(tx, penalty);
+  return new Refusal(matches.length > 0 ? 'code_expired' : 'incorrect_code');
 }

@@ -44,15 +44,15 @@ export function registerAccounts({ ctx, handle }: Api): void {
 
   handle(routes.verifyCode, async ({ body, request, reply }) => {
     const signedIn = await transact(ctx, async tx => {
-      // A wrong try must be committed, so it is refused only afterwards.
-      if (!(await redeemCode(tx, { ...body, address: request.ip }))) return;
+      const refusal = await redeemCode(tx, { ...body, address: request.ip });
+      if (refusal) return refusal;
       const problem = await admissionProblem(tx, body.phone);
       if (problem) throw problem;
       const userId = await findOrRegister(tx, body.phone);
       const grant = await startSession(tx, userId, body.deviceName ?? '');
       return { grant, user: await loadUser(tx.db, userId) };
     });
-    if (!signedIn) throw new Refusal('incorrect_code');
+    if (signedIn instanceof Refusal) throw signedIn;
     const { grant, user } = signedIn;
     const tokens = await tokensFor(ctx, grant, body.cookie ? reply : null);
     return { ...tokens, user };

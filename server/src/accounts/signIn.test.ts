@@ -58,9 +58,27 @@ describe('codes', () => {
     const [late, guessed] = [freshPhone(), freshPhone()];
     await Promise.all([ask(late), ask(guessed)]);
     for (let n = 0; n < 5; n++) await verify(guessed, wrongFor(guessed));
-    expect((await verify(guessed, server.codes.get(guessed))).status).toBe(401);
+    const refusalOf = async (phone, code = server.codes.get(phone)) => {
+      const { status, body } = await verify(phone, code);
+      return [status, body.error.code];
+    };
+    expect(await refusalOf(guessed)).toEqual([401, 'code_expired']);
     server.advance(10 * 60_000);
-    expect((await verify(late, server.codes.get(late))).status).toBe(401);
+    expect(await refusalOf(late)).toEqual([401, 'code_expired']);
+
+    // A guess cannot tell these from a number that was never sent a code.
+    for (const phone of [late, guessed, freshPhone()]) {
+      const refusal = await refusalOf(phone, wrongFor(phone));
+      expect(refusal).toEqual([401, 'incorrect_code']);
+    }
+  });
+
+  test("asking for a code leaves the host's good, and one sign-in spends both", async () => {
+    const phone = freshPhone();
+    const fromHost = await issueCode(server.ctx, phone);
+    await ask(phone);
+    expect((await verify(phone, fromHost)).status).toBe(200);
+    expect((await verify(phone, server.codes.get(phone))).status).toBe(401);
   });
 
   test('new codes buy no more guesses, until the host issues one', async () => {

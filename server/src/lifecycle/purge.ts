@@ -22,9 +22,12 @@ async function eraseDeletedAccounts(ctx: Context): Promise<void> {
 }
 
 async function eraseExpired({ db, now }: Context): Promise<void> {
-  for (const table of ['codes', 'spending'] as const) {
-    await db.deleteFrom(table).where('expires_at', '<', now()).execute();
-  }
+  await db.deleteFrom('spending').where('expires_at', '<', now()).execute();
+  await db
+    .deleteFrom('codes')
+    // Whoever types theirs late is told that it has expired.
+    .where('expires_at', '<', now() - DAY_MS)
+    .execute();
   await db
     .deleteFrom('sessions')
     // Other servers learn from a lately ended one to cut its sockets.

@@ -1,21 +1,17 @@
 import { useRequestCodeMutation } from '../../redux/features/account/accountApi';
 import { toFailure } from '../../services/failure';
+import type { CodeRequest } from '../../types/auth';
 
-/** Asks for a code, and answers when another may be asked for. */
-export function useCodeRequest(): (phone: string) => Promise<number> {
+const inSeconds = (seconds: number): number => Date.now() + seconds * 1000;
+
+export function useCodeRequest(): (phone: string) => Promise<CodeRequest> {
   const [requestCode] = useRequestCodeMutation();
   return async phone => {
-    const seconds = await requestCode({ body: { phone } })
-      .unwrap()
-      .then(
-        answer => answer.resendAfter,
-        (error: unknown) => {
-          const { limit, retryAfter = 0 } = toFailure(error);
-          // One went out less than a minute ago, and is still good.
-          if (limit === 'codeResend') return retryAfter;
-          throw error;
-        },
-      );
-    return Date.now() + seconds * 1000;
+    const { data, error } = await requestCode({ body: { phone } });
+    if (data)
+      {return { outcome: 'taken', resendAt: inSeconds(data.resendAfter) };}
+    const { limit, retryAfter = 0 } = toFailure(error);
+    if (limit !== 'codeResend') throw error;
+    return { outcome: 'tooSoon', resendAt: inSeconds(retryAfter) };
   };
 }

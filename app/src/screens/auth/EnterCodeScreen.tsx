@@ -18,6 +18,9 @@ import { signIn } from '../../redux/features/session/sessionThunks';
 import type { ScreenProps } from '../../types/routes';
 import { formatPhone } from '../../utils/formatPhone';
 
+const isBadCode = (error: unknown): boolean =>
+  errorCode(error) === 'incorrect_code' || errorCode(error) === 'code_expired';
+
 export function EnterCodeScreen({
   route,
 }: ScreenProps<'EnterCode'>): ReactElement {
@@ -29,14 +32,14 @@ export function EnterCodeScreen({
     refetchOnMountOrArgChange: true,
   });
   const [code, setCode] = useState('');
-  const [resendAt, setResendAt] = useState(route.params.resendAt);
-  const seconds = useSecondsUntil(resendAt);
+  const [request, setRequest] = useState(route.params.request);
+  const seconds = useSecondsUntil(request?.resendAt ?? 0);
   const { run, busy, error } = useAttempt();
 
   const verify = (digits: string): unknown =>
     run(() =>
       dispatch(signIn({ phone, code: digits })).catch((failure: unknown) => {
-        if (errorCode(failure) === 'incorrect_code') setCode('');
+        if (isBadCode(failure)) setCode('');
         throw failure;
       }),
     );
@@ -47,19 +50,23 @@ export function EnterCodeScreen({
   }
 
   const resend = (): unknown =>
-    run(async () => setResendAt(await requestCode(phone)));
+    run(async () => setRequest(await requestCode(phone)));
 
   const delivery = settings.data?.codeDelivery ?? 'unknown';
+  const whence =
+    delivery === 'sms' && request?.outcome !== 'taken'
+      ? (request?.outcome ?? 'unknown')
+      : delivery;
   return (
     <FormScreen title={t('auth.signIn')}>
       <Welcome
         title={t('auth.codeTitle')}
-        text={t(`auth.delivery.${delivery}`, { phone: formatPhone(phone) })}
+        text={t(`auth.delivery.${whence}`, { phone: formatPhone(phone) })}
       />
       <OneTimeCodeField
         label={t('auth.code')}
         value={code}
-        wrong={errorCode(error) === 'incorrect_code'}
+        wrong={isBadCode(error)}
         onChange={type}
       />
       {busy && <ActivityIndicator aria-label={t('common.loading')} />}
@@ -68,6 +75,11 @@ export function EnterCodeScreen({
           {errorText(error)}
         </Text>
       ) : null}
+      {isBadCode(error) && (
+        <Text color="quiet" center>
+          {t(delivery === 'host' ? 'auth.newCode.host' : 'auth.newCode.here')}
+        </Text>
+      )}
       {error && code.length === LIMITS.codeDigits ? (
         <Button title={t('common.retry')} onPress={() => verify(code)} />
       ) : null}
@@ -76,7 +88,11 @@ export function EnterCodeScreen({
           {t('auth.resendIn', { time: formatDuration(seconds * 1000) })}
         </Text>
       ) : (
-        <Button kind="link" title={t('auth.resend')} onPress={resend} />
+        <Button
+          kind="link"
+          title={t(request ? 'auth.resend' : 'auth.sendCode')}
+          onPress={resend}
+        />
       )}
     </FormScreen>
   );

@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { useAttempt } from '../../hooks/useAttempt';
 import { currentLocale } from '../../i18n';
 import { errorCode, errorText } from '../../i18n/errorText';
+import { selectUnsentCount } from '../../redux/features/outbox/outboxSelectors';
 import {
   selectServerAddress,
   selectSessionExpired,
@@ -30,6 +31,7 @@ export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const requestCode = useCodeRequest();
   const expired = useAppSelector(selectSessionExpired);
+  const unsent = useAppSelector(selectUnsentCount);
   const [address, setAddress] = useState(useAppSelector(selectServerAddress));
   const [callingCode, setCallingCode] = useState(() =>
     callingCodeOf(currentLocale()),
@@ -37,16 +39,17 @@ export function SignInScreen(): ReactElement {
   const [number, setNumber] = useState('');
   const { run, busy, error } = useAttempt();
 
-  const submit = (): unknown =>
+  const goOn = ({ ask }: { ask: boolean }): unknown =>
     run(async () => {
       const phone = typedPhone(callingCode, number);
       if (!phone) throw NOT_A_PHONE;
       if (ASKS_FOR_SERVER) await dispatch(setServerAddress(address));
       navigation.navigate('EnterCode', {
         phone,
-        resendAt: await requestCode(phone),
+        request: ask ? await requestCode(phone) : undefined,
       });
     });
+  const submit = (): unknown => goOn({ ask: true });
 
   const code = errorCode(error);
   const field =
@@ -59,7 +62,15 @@ export function SignInScreen(): ReactElement {
   return (
     <FormScreen>
       <Welcome logo title={t('auth.welcome')} text={t('auth.welcomeText')} />
-      {expired && <NoticeStrip text={t('auth.expired')} />}
+      {expired && (
+        <NoticeStrip
+          text={
+            unsent > 0
+              ? t('auth.expiredWithUnsent', { count: unsent })
+              : t('auth.expired')
+          }
+        />
+      )}
       {ASKS_FOR_SERVER && (
         <Field
           label={t('auth.server')}
@@ -100,6 +111,11 @@ export function SignInScreen(): ReactElement {
         )}
         busy={busy}
         onPress={submit}
+      />
+      <Button
+        kind="link"
+        title={t('auth.haveCode')}
+        onPress={() => goOn({ ask: false })}
       />
     </FormScreen>
   );
