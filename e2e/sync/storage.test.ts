@@ -23,16 +23,41 @@ test('older records go through each later migration, once', async () => {
   expect(await openRecords(store, MIGRATIONS)).toEqual(migrated);
 });
 
-test("a newer app's caches are dropped, and what was not sent stays", async () => {
-  const unsent = { 'session/owner': {}, 'outbox/1': {}, 'drafts/a': {} };
+test("a newer app's caches are dropped, and the user's own work stays", async () => {
+  const unsent = {
+    'session/owner': {},
+    'outbox/1': {},
+    'drafts/a': {},
+    'kept/ownBook': {},
+  };
   const store = await storeWith({
     'meta/version': 9,
     'chats/a': {},
+    'cache/a': {},
     'unknown/a': {},
     ...unsent,
   });
   expect(await openRecords(store, MIGRATIONS)).toEqual({
     'meta/version': 3,
     ...unsent,
+  });
+});
+
+test("version 1's lists stay at hand, apart from what the user keeps", async () => {
+  const choices = { 'kept/notifications': { previews: false } };
+  const store = await storeWith({
+    'meta/version': 1,
+    'kept/query listCards(undefined)': { cards: [] },
+    'kept/query getWish({"params":{"id":"a"}})': { title: 'A kite' },
+    ...choices,
+  });
+  expect(await openRecords(store)).toEqual({
+    'meta/version': 2,
+    'cache/listCards(undefined)': expect.objectContaining({
+      routeName: 'listCards',
+      data: { cards: [] },
+      missed: 1,
+    }),
+    ...choices,
   });
 });

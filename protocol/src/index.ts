@@ -10,6 +10,7 @@ export * from './api/wishes';
 export * from './errors';
 export * from './events';
 export * from './fields';
+export * from './level';
 export * from './limits';
 export * from './plain';
 export * from './route';

@@ -1,6 +1,8 @@
 import {
+  routes,
   TOPICS,
   type Route,
+  type RouteName,
   type RouteResponse,
   type Topic,
 } from '@kith/protocol';
@@ -14,7 +16,11 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { isRetryable, toFailure, type Failure } from '../services/failure';
 import type { CallInput } from '../services/http';
-import { keptValue } from './features/kept/keptSlice';
+import {
+  answerCached,
+  answerDropped,
+  selectCachedAnswer,
+} from './features/cache/cacheSlice';
 
 /** What endpoints need of the thunks' extra argument. */
 export interface Caller {
@@ -57,23 +63,32 @@ function refetchSoon(input: unknown, { dispatch, endpoint }: BaseQueryApi) {
   setTimeout(() => dispatch(initiate(input, options)), 0);
 }
 
+const nameOf = (route: Route) =>
+  (Object.keys(routes) as RouteName[]).find(name => routes[name] === route);
+
 /** Answers from the device first, and whenever the server is out of reach. */
-async function keptOutcomeOf<R extends Route>(
+async function cachedOutcomeOf<R extends Route>(
   route: R,
   input: unknown,
   context: BaseQueryApi,
+  topics: Topic[],
 ): Promise<Outcome<R>> {
-  const name = `query ${context.queryCacheKey}`;
-  const kept = keptValue<RouteResponse<R> | null>(name, null);
-  const copy = kept.select(context.getState() as never);
+  const key = context.queryCacheKey as string;
+  const held = () => selectCachedAnswer(context.getState() as never, key);
+  const before = held();
+  const copy = before && { data: before.data as RouteResponse<R> };
   if (copy && !context.forced) {
     refetchSoon(input, context);
-    return { data: copy };
+    return copy;
   }
   const outcome = await outcomeOf(route, input, context);
-  if ('data' in outcome) context.dispatch(kept.set(outcome.data));
-  else if (!isRetryable(outcome.error)) context.dispatch(kept.set(null));
-  else if (copy) return { data: copy };
+  if ('data' in outcome) {
+    const routeName = (input === undefined && nameOf(route)) || null;
+    const missed = Math.max(0, (held()?.missed ?? 0) - (before?.missed ?? 0));
+    const answer = { ...outcome, routeName, topics, missed };
+    context.dispatch(answerCached({ key, answer }));
+  } else if (!isRetryable(outcome.error)) context.dispatch(answerDropped(key));
+  else if (copy) return copy;
   return outcome;
 }
 
@@ -86,7 +101,9 @@ export const query = <R extends Route>(
 ): QueryDefinition<CallInput<R>, Base, Topic, RouteResponse<R>, 'api'> =>
   build.query<RouteResponse<R>, CallInput<R>>({
     queryFn: (input: unknown, context: BaseQueryApi) =>
-      (keep ? keptOutcomeOf : outcomeOf)(route, input, context),
+      keep
+        ? cachedOutcomeOf(route, input, context, topics)
+        : outcomeOf(route, input, context),
     providesTags: topics,
   } as never);
 

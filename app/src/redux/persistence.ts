@@ -19,8 +19,8 @@ type Rows = Record<string, unknown>;
 
 interface Table {
   rows(state: RootState): Rows;
-  /** The user's own work: saved at once, and passed on to other tabs. */
-  own?: true;
+  /** Saved at once and passed on to other tabs, which cannot fetch it by themselves. */
+  shared?: true;
   encode?(row: never): unknown;
 }
 
@@ -28,9 +28,10 @@ interface Table {
 // that no outbox lacks an owner, and `account` after the chats that it vouches for.
 const TABLES: Record<string, Table> = {
   session: { rows: state => state.session.saved },
-  outbox: { rows: state => state.outbox.items, own: true },
-  drafts: { rows: state => state.drafts, own: true },
-  kept: { rows: state => state.kept, own: true },
+  outbox: { rows: state => state.outbox.items, shared: true },
+  drafts: { rows: state => state.drafts, shared: true },
+  kept: { rows: state => state.kept, shared: true },
+  cache: { rows: state => state.cache, shared: true },
   history: { rows: state => state.messages.byChat, encode: withoutView },
   chats: { rows: state => state.chats.byId },
   reading: { rows: state => state.chats.reading },
@@ -38,10 +39,10 @@ const TABLES: Record<string, Table> = {
   people: { rows: state => state.people },
 };
 
-/** Caches can be fetched again, so a burst of messages is saved as one write. */
+/** The rest can be fetched again, so a burst of messages is saved as one write. */
 const CACHE_DELAY_MS = 500;
 
-const isOwn = (key: string) => TABLES[parseRecordKey(key).table]?.own;
+const isShared = (key: string) => TABLES[parseRecordKey(key).table]?.shared;
 
 /** Mirrors the store to the device, a record for each row that changed. */
 export class Persistence {
@@ -95,9 +96,9 @@ export class Persistence {
   private schedule() {
     const state = this.store.getState();
     if (this.muted) return;
-    for (const { rows, own } of Object.values(TABLES)) {
+    for (const { rows, shared } of Object.values(TABLES)) {
       if (rows(state) === rows(this.seen)) continue;
-      if (own) inBackground(this.flush());
+      if (shared) inBackground(this.flush());
       else {
         this.timer ??= setTimeout(
           () => inBackground(this.flush()),
@@ -143,9 +144,9 @@ export class Persistence {
       keys.forEach(key => this.unsaved.add(key));
       throw error;
     }
-    const own = changes.filter(([key]) => isOwn(key));
-    if (own.length > 0) {
-      this.platform.tabs.post({ records: Object.fromEntries(own) });
+    const shared = changes.filter(([key]) => isShared(key));
+    if (shared.length > 0) {
+      this.platform.tabs.post({ records: Object.fromEntries(shared) });
     }
   }
 }

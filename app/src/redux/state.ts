@@ -1,6 +1,7 @@
 import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api';
 import { accountCleared } from './events';
+import { answerCached, cacheSlice } from './features/cache/cacheSlice';
 import { chatsSlice } from './features/chats/chatsSlice';
 import { connectionSlice } from './features/connection/connectionSlice';
 import { draftChanged, draftsSlice } from './features/drafts/draftsSlice';
@@ -14,6 +15,7 @@ import { typingSlice } from './features/typing/typingSlice';
 /** A feature adds its own slice with `slice.injectInto(rootReducer)`. */
 export const rootReducer = combineSlices(
   api,
+  cacheSlice,
   chatsSlice,
   connectionSlice,
   draftsSlice,
@@ -45,7 +47,7 @@ function survivors(state: RootState, keepUnsent: boolean): Partial<RootState> {
 function comesTooLate({ session }: RootState, action: UnknownAction): boolean {
   if (session.status !== 'signedOut') return false;
   return (
-    keptSlice.actions.valueKept.match(action) ||
+    isAnyOf(keptSlice.actions.valueKept, answerCached)(action) ||
     (!session.saved.owner && isAnyOf(draftChanged, itemsQueued)(action))
   );
 }

@@ -66,6 +66,10 @@ export const accountRoutes = {
     summary: 'What the app needs to know of this server before sign-in',
     auth: 'public',
     response: v.object({
+      /** The release's name. Like `level`, it is missing from release 0.1. */
+      version: v.optional(v.string()),
+      /** Rises with each release that adds to the API. */
+      level: v.optional(v.number()),
       /** How a code reaches its user: by SMS, from the host, or it is the stand-in's. */
       codeDelivery: v.picklist(['sms', 'host', 'fixed']),
       sentryDsn: v.nullable(v.string()),

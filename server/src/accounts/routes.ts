@@ -1,4 +1,5 @@
-import { routes } from '@kith/protocol';
+import { LEVEL, routes } from '@kith/protocol';
+import { version } from '../../../package.json';
 import type { FastifyReply } from 'fastify';
 import { isKnownTo, PERSON_COLUMNS, personView } from '../access/people';
 import type { Context } from '../platform/context';
@@ -33,6 +34,8 @@ async function tokensFor(
 
 export function registerAccounts({ ctx, handle }: Api): void {
   handle(routes.getSettings, async () => ({
+    version,
+    level: LEVEL,
     codeDelivery: ctx.courier.delivery,
     sentryDsn: ctx.config.sentryDsn,
   }));

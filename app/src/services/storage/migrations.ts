@@ -1,16 +1,17 @@
 import { parseRecordKey, type Records, type RecordStore } from './records';
+import { toVersion2 } from './version2';
 
 /** Answers the changes that take the records one version on. It may run twice. */
 type Migration = (records: Records) => Records;
 
-/** Add one whenever a stored shape changes. The first takes version 1 to 2. */
-const MIGRATIONS: readonly Migration[] = [];
+/** One for each release that changes a stored shape. The first takes version 1 to 2. */
+const MIGRATIONS: readonly Migration[] = [toVersion2];
 
 export const VERSION_KEY = 'meta/version';
 export const STORAGE_VERSION = MIGRATIONS.length + 1;
 
 /** What no server can give back. */
-const IRREPLACEABLE = ['session', 'outbox', 'drafts'];
+const IRREPLACEABLE = ['session', 'outbox', 'drafts', 'kept'];
 
 const withoutCaches: Migration = records =>
   Object.fromEntries(

@@ -1,18 +1,20 @@
 import { routes } from '@kith/protocol';
 import { api, mutation, query } from '../../api';
 
-export const {
-  useGetSettingsQuery,
-  useRequestCodeMutation,
-  useUpdateMeMutation,
-  useListSessionsQuery,
-  useEndSessionMutation,
-} = api.injectEndpoints({
+export const accountApi = api.injectEndpoints({
   endpoints: build => ({
-    getSettings: query(build, routes.getSettings),
+    getSettings: query(build, routes.getSettings, [], { keep: true }),
     requestCode: mutation(build, routes.requestCode),
     updateMe: mutation(build, routes.updateMe),
     listSessions: query(build, routes.listSessions, ['sessions']),
     endSession: mutation(build, routes.endSession, ['sessions']),
   }),
 });
+
+export const {
+  useGetSettingsQuery,
+  useRequestCodeMutation,
+  useUpdateMeMutation,
+  useListSessionsQuery,
+  useEndSessionMutation,
+} = accountApi;

@@ -11,6 +11,8 @@ import { inBackground, JobQueue } from '../../../services/scheduling';
 import { api } from '../../api';
 import type { SyncContext } from '../../context';
 import { epochChanged } from '../../events';
+import { topicsChanged } from '../cache/cacheSlice';
+import { refreshCache } from '../cache/refreshCache';
 import { accountSynced } from '../chats/chatsSlice';
 import type { Marks } from '../chats/marks';
 import type { SummarySync } from '../chats/summarySync';
@@ -108,7 +110,9 @@ export class AccountSync {
   }
 
   private refetch(topics: readonly Topic[]) {
+    this.context.dispatch(topicsChanged(topics));
     this.context.dispatch(api.util.invalidateTags([...topics]));
+    this.refreshCache();
     if (topics.includes('people')) this.parts.people.refresh();
     if (topics.includes('me')) {
       this.userIsStale = true;
@@ -122,6 +126,12 @@ export class AccountSync {
     this.parts.marks.resend();
     this.parts.people.resume();
     this.refreshUser();
+    this.refreshCache();
+  }
+
+  private refreshCache() {
+    const refresh = () => refreshCache(this.context);
+    inBackground(this.jobs.run('cache', 'refresh', refresh));
   }
 
   private refreshUser() {

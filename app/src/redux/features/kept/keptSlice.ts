@@ -25,7 +25,10 @@ interface KeptValue<T> {
   set(value: T): PayloadAction<unknown>;
 }
 
-/** A JSON value that stays on the device until the user signs out. */
+/**
+ * The user's own work or choice, as JSON. It stays on the device until they
+ * sign out, through any upgrade, so it is no place for what the server said.
+ */
 export const keptValue = <T>(name: string, fallback: T): KeptValue<T> => ({
   select: state => (state.kept[name] as T | undefined) ?? fallback,
   set: value => keptSlice.actions.valueKept({ name, value }),
