@@ -4,6 +4,7 @@ import { unzipSync } from 'fflate';
 import { beforeAll, expect, test } from 'vitest';
 import { everyEvent } from './testing/calls/events';
 import { everyRoute } from './testing/everyCall';
+import { callWithBodyHeld } from './testing/heldCall';
 import { furnish, SECRET, type World } from './testing/world';
 import { useServer } from './testing/server';
 
@@ -94,3 +95,18 @@ test.each(['stranger', 'removed', 'blocked'])(
     expect(await allThatAnaHas()).toEqual(before);
   },
 );
+
+test("a call of Ana's own does nothing if she signs out while its body is held back", async () => {
+  const before = await allThatAnaHas();
+  for (const [name, { kind, input }] of Object.entries(everyRoute(world))) {
+    // A GET has no body to hold back.
+    if (kind === 'open' || routes[name].method === 'GET') continue;
+    const device = await server.person('', world.ana.phone);
+    const { status, early } = await callWithBodyHeld(device, name, input, () =>
+      device.call('signOut'),
+    );
+    if (early) expect(status, name).toBeGreaterThanOrEqual(400);
+    else expect([name, status]).toEqual([name, 401]);
+  }
+  expect(await allThatAnaHas()).toEqual(before);
+});

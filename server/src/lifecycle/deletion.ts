@@ -8,6 +8,8 @@ export async function deleteAccount(
   tx: Transaction,
   userId: string,
 ): Promise<void> {
+  // First, as it waits for their calls under way, whose work the rest must see.
+  await endSessions(tx, userId);
   const { numUpdatedRows } = await tx.db
     .updateTable('users')
     .set({
@@ -23,5 +25,4 @@ export async function deleteAccount(
   if (numUpdatedRows === 0n) return;
   await announceProfile(tx, userId);
   await leaveAllChats(tx, userId);
-  await endSessions(tx, userId);
 }

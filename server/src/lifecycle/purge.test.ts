@@ -145,7 +145,7 @@ describe('the purge', () => {
       (await dump(server.ctx)).users.filter(
         user => user.deletion_requested_at && !user.purged_at,
       );
-    vi.spyOn(server.ctx.realtime, 'emit').mockImplementationOnce(() => {
+    vi.spyOn(server.ctx.effects, 'carryOut').mockImplementationOnce(() => {
       throw new Error('Broken');
     });
     await purge(server.ctx);

@@ -2,6 +2,7 @@ import { routes } from '@kith/protocol';
 import { clearCookies } from '../accounts/cookies';
 import { spend } from '../platform/allowance';
 import type { Api } from '../platform/http/handle';
+import { whileSignedIn } from '../platform/signedIn';
 import { every, HOUR_MS, isoTime } from '../platform/time';
 import { transact } from '../platform/transaction';
 import { deleteAccount } from './deletion';
@@ -16,12 +17,13 @@ export function registerLifecycle({ ctx, handle }: Api): void {
     clearCookies(reply);
   });
 
-  handle(routes.exportMe, async ({ userId, query, reply }) => {
+  handle(routes.exportMe, async ({ userId, sessionId, query, reply }) => {
     await transact(ctx, tx => spend(tx, { limit: 'exports', key: userId }));
     const name = `kith-${isoTime(ctx.now()).slice(0, 10)}.zip`;
     reply.type('application/zip');
     reply.header('content-disposition', `attachment; filename="${name}"`);
-    return zipOf(exportEntries(ctx, userId, wordingFor(query)));
+    const zip = zipOf(exportEntries(ctx, userId, wordingFor(query)));
+    return whileSignedIn(ctx.db, sessionId, zip);
   });
 
   // At start too, for a server that never stays up for an hour.

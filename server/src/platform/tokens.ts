@@ -2,6 +2,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { Context } from './context';
 import type { Caller } from './realtime';
 import { Refusal } from './refusal';
+import { requireSignIn } from './signedIn';
 
 const ACCESS_SECONDS = 15 * 60;
 
@@ -21,18 +22,6 @@ export const accessToken = (ctx: Context, sessionId: string): Promise<string> =>
 export const downloadToken = (ctx: Context, sessionId: string): string =>
   `${sessionId}.${ctx.secrets.sign('download', sessionId)}`;
 
-/** A token is checked against its sign-in each time, so that signing out ends it at once. */
-async function callerOf(ctx: Context, sessionId: string): Promise<Caller> {
-  const session = await ctx.db
-    .selectFrom('sessions')
-    .select('user_id')
-    .where('id', '=', sessionId)
-    .where('ended_at', 'is', null)
-    .executeTakeFirst();
-  if (!session) throw new Refusal('unauthorized');
-  return { userId: session.user_id, sessionId };
-}
-
 export async function callerOfAccessToken(
   ctx: Context,
   token: string,
@@ -43,7 +32,7 @@ export async function callerOfAccessToken(
   }).catch(() => {
     throw new Refusal('unauthorized');
   });
-  return callerOf(ctx, payload.sid);
+  return requireSignIn(ctx.db, payload.sid);
 }
 
 export function callerOfDownloadToken(
@@ -54,5 +43,5 @@ export function callerOfDownloadToken(
   if (!ctx.secrets.verify('download', sessionId, signature)) {
     throw new Refusal('unauthorized');
   }
-  return callerOf(ctx, sessionId);
+  return requireSignIn(ctx.db, sessionId);
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from './context';
 import type { Effect } from './effects';
 import type { Realtime } from './realtime';
+import { actForNoOne, holdSignIn } from './signedIn';
 
 /** A context whose `db` is an open transaction. Only what is really stored has effects. */
 export interface Transaction extends Context {
@@ -33,9 +34,10 @@ export async function commit<T>(
     const emit: Realtime['emit'] = (userIds, event, payload, except) =>
       afterCommit({ kind: 'emit', userIds, event, payload, except });
     try {
-      const result = await ctx.db
-        .transaction()
-        .execute(db => job({ ...ctx, db, afterCommit, emit }));
+      const result = await ctx.db.transaction().execute(async db => {
+        await holdSignIn(db);
+        return job({ ...ctx, db, afterCommit, emit });
+      });
       return { result, effects };
     } catch (error) {
       const { code } = error as NodeJS.ErrnoException;
@@ -50,7 +52,7 @@ export async function transact<T>(
   job: (tx: Transaction) => Promise<T>,
 ): Promise<T> {
   const { result, effects } = await commit(ctx, job);
-  ctx.effects.carryOut(effects);
+  actForNoOne(() => ctx.effects.carryOut(effects));
   return result;
 }
 

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import type { Context } from '../context';
 import type { Caller } from '../realtime';
 import { parseInput, Refusal } from '../refusal';
+import { actFor } from '../signedIn';
 import {
   callerOfAccessToken,
   callerOfDownloadToken,
@@ -68,14 +69,17 @@ export function createApi(ctx: Context, http: FastifyInstance): Api {
           callers.set(request, await authenticate(ctx, request, route.auth));
         },
         async handler(request, reply) {
-          const answer = await handler({
-            ...callers.get(request),
-            params: route.params && parseParams(route.params, request.params),
-            query: route.query && parseInput(route.query, request.query),
-            body: route.body && parseInput(route.body, request.body ?? {}),
-            request,
-            reply,
-          } as never);
+          const caller = callers.get(request);
+          const answer = await actFor(ctx.db, caller, () =>
+            handler({
+              ...caller,
+              params: route.params && parseParams(route.params, request.params),
+              query: route.query && parseInput(route.query, request.query),
+              body: route.body && parseInput(route.body, request.body ?? {}),
+              request,
+              reply,
+            } as never),
+          );
           return answer === undefined && !reply.sent
             ? reply.status(204).send()
             : answer;
