@@ -80,3 +80,34 @@ test('results come newest first, in pages, from all chats or one', async () => {
   const one = await search({ q: 'paging', chatId: chats[1].id });
   expect(one.results).toHaveLength(8);
 });
+
+test('pages hold each hit once, however the clock has stepped', async () => {
+  const step = fc.tuple(fc.nat(1), fc.constantFrom(-3_600_000, -1000, 0, 1000));
+  let round = 0;
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(step, { minLength: 8, maxLength: 8 }),
+      fc.integer({ min: 1, max: 4 }),
+      async (steps, limit) => {
+        const q = `stepped${round++}x`;
+        const sent = [];
+        for (const [chat, ms] of steps) {
+          server.advance(ms);
+          sent.unshift(await ana.say(chats[chat], q));
+        }
+        const seen = [];
+        let cursor;
+        do {
+          const page = await search({ q, limit, cursor });
+          seen.push(...page.results);
+          cursor = page.nextCursor;
+        } while (cursor);
+        for (const { id } of chats) {
+          const inChat = message => message.chatId === id;
+          expect(seen.filter(inChat)).toEqual(sent.filter(inChat));
+        }
+      },
+    ),
+    { seed: 1, numRuns: 15 },
+  );
+});

@@ -20,24 +20,44 @@ interface Hit extends MessageKey {
 }
 
 const newestFirst = (a: Hit, b: Hit): number =>
-  b.at - a.at || b.seq - a.seq || (a.chatId < b.chatId ? 1 : -1);
+  b.at - a.at ||
+  (a.chatId === b.chatId ? b.seq - a.seq : a.chatId < b.chatId ? 1 : -1);
 
 const cursorOf = ({ at, chatId, seq }: Hit): string => `${at}_${chatId}_${seq}`;
 
-const unpack = (
+function parseCursor(cursor: string): Hit {
+  const [at, chatId = '', seq] = cursor.split('_');
+  return { at: Number(at), chatId, seq: Number(seq) };
+}
+
+/**
+ * The server's clock can step back, so a hit's `at` is never later than that
+ * of the hit before it. That keeps a chat's hits in the chat's own order.
+ */
+function unpack(
   chat: { chat_id: string; hits: string | null },
+  after: Hit | null,
   most?: number,
-): Hit[] =>
-  (chat.hits?.split(',', most) ?? []).map(packed => {
-    const [at = 0, seq = 0] = packed.split(' ').map(Number);
+): Hit[] {
+  let at = after?.at ?? Infinity;
+  return (chat.hits?.split(',', most) ?? []).map(packed => {
+    const [sentAt = 0, seq = 0] = packed.split(' ').map(Number);
+    at = Math.min(at, sentAt);
     return { chatId: chat.chat_id, at, seq };
   });
+}
 
-/** What follows a cursor in the order of `newestFirst`. */
-function pastCursor(cursor: string | undefined): RawBuilder<SqlBool> {
-  if (!cursor) return sql`true`;
-  const [at, chatId, seq] = cursor.split('_');
-  return sql`(m.created_at, m.seq, m.chat_id) < (${Number(at)}, ${Number(seq)}, ${chatId})`;
+/** Each chat goes on from its first hit that follows the cursor in the order of `newestFirst`. */
+function pastCursor(
+  after: Hit | null,
+  isHit: RawBuilder<SqlBool>,
+): RawBuilder<SqlBool> {
+  if (!after) return sql`true`;
+  return sql`m.seq <= case when me.chat_id = ${after.chatId} then ${after.seq - 1} else (
+    select m.seq from messages m
+    where ${isHit} and (m.created_at, m.chat_id) < (${after.at}, ${after.chatId})
+    order by m.seq desc limit 1
+  ) end`;
 }
 
 /**
@@ -54,13 +74,14 @@ export async function search(
   const needle = foldText(q);
   if (!needle) return { results: [], nextCursor: null };
   const pattern = `%${needle.replace(/[!%_]/g, '!$&')}%`;
+  const isHit = sql<SqlBool>`m.chat_id = me.chat_id and m.folded like ${pattern} escape '!' and ${isVisible}`;
+  const after = cursor ? parseCursor(cursor) : null;
 
   // Packed into one text a chat, as SQLite has no lateral join.
   const packedHits = sql<string | null>`(
     select string_agg(hit.created_at || ' ' || hit.seq, ',' order by hit.seq desc) from (
       select m.created_at, m.seq from messages m
-      where m.chat_id = me.chat_id and m.folded like ${pattern} escape '!'
-        and ${pastCursor(cursor)} and ${isVisible}
+      where ${isHit} and ${pastCursor(after, isHit)}
       order by m.seq desc limit ${limit + 1}
     ) hit
   )`;
@@ -70,10 +91,10 @@ export async function search(
     .execute();
   // A page can only hold hits of the chats whose own newest hits are newest.
   const hits = chats
-    .flatMap(chat => unpack(chat, 1).map(newest => ({ chat, newest })))
+    .flatMap(chat => unpack(chat, after, 1).map(newest => ({ chat, newest })))
     .sort((a, b) => newestFirst(a.newest, b.newest))
     .slice(0, limit + 1)
-    .flatMap(({ chat }) => unpack(chat))
+    .flatMap(({ chat }) => unpack(chat, after))
     .sort(newestFirst);
 
   const page = hits.slice(0, limit);
