@@ -34,6 +34,26 @@ export function requireProtectedLinks(config: Config): void {
   }
 }
 
+function requireWholeGateway(config: Config): void {
+  const { smsUrl, smsBody } = config;
+  if (!smsUrl) {
+    const part = (['smsBody', 'smsHeader', 'smsSuccess'] as const).find(
+      name => config[name],
+    );
+    if (part) {
+      throw new SetupError(`${labelOf(part)} needs ${labelOf('smsUrl')}`);
+    }
+    return;
+  }
+  for (const blank of ['{to}', '{text}']) {
+    if (!smsUrl.includes(blank) && !smsBody?.includes(blank)) {
+      throw new SetupError(
+        `${labelOf('smsUrl')} must hold ${blank}, unless ${labelOf('smsBody')} does`,
+      );
+    }
+  }
+}
+
 const NOT_FOR_STAND_IN: SettingName[] = [
   'dataDir',
   'secretFile',
@@ -70,5 +90,6 @@ export function requireSafeToServe(
       `${labelOf('redisUrl')} joins several servers, which also need ${labelOf('databaseUrl')}`,
     );
   }
+  requireWholeGateway(config);
   requireProtectedLinks(config);
 }

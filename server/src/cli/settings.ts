@@ -5,8 +5,10 @@ import * as v from 'valibot';
 import { type Config, defaultConfig, SetupError } from '../platform/config';
 import {
   File,
+  Header,
   List,
   Megabytes,
+  Pattern,
   Port,
   Rates,
   Switch,
@@ -33,8 +35,11 @@ const SETTINGS: { [K in keyof Config]: Setting<Config[K]> } = {
   },
   s3Url: {
     flag: '--s3-url <url>',
-    help: 'media in S3, in place of the folder: https://KEY:SECRET@HOST/BUCKET?region=REGION',
-    schema: url('https', 'http'),
+    help: 'media in S3, in place of the folder: https://KEY:SECRET@HOST/BUCKET/PREFIX?region=REGION',
+    schema: v.pipe(
+      url('https', 'http'),
+      v.regex(/\/\/[^/?]+\/[^/?]/, 'must name a bucket'),
+    ),
   },
   secretFile: {
     flag: '--secret-file <file>',
@@ -89,12 +94,23 @@ const SETTINGS: { [K in keyof Config]: Setting<Config[K]> } = {
   },
   smsUrl: {
     flag: '--sms-url <template>',
-    help: "the SMS gateway's URL, with {to} and {text} in it",
-    schema: v.pipe(
-      url('https', 'http'),
-      v.includes('{to}', 'must hold {to}'),
-      v.includes('{text}', 'must hold {text}'),
-    ),
+    help: "the SMS gateway's URL; {to} and {text} are filled in, here and in the body",
+    schema: url('https', 'http'),
+  },
+  smsBody: {
+    flag: '--sms-body <template>',
+    help: 'POST this JSON, XML or form to the gateway, in place of a GET',
+    schema: Text,
+  },
+  smsHeader: {
+    flag: '--sms-header <line>',
+    help: 'a header for the gateway, such as "Authorization: Bearer KEY"',
+    schema: Header,
+  },
+  smsSuccess: {
+    flag: '--sms-success <pattern>',
+    help: "a regular expression that the gateway's answer matches when a code went out",
+    schema: Pattern,
   },
   smsCountries: {
     flag: '--sms-countries <codes>',

@@ -34,6 +34,25 @@ export const Switch = v.pipe(
   v.transform(text => text === 'true' || text === '1'),
 );
 
+const HEADER_LINE = /^([\w-]+):\s*([ -~]+)$/;
+
+export const Header = v.pipe(
+  Text,
+  v.regex(HEADER_LINE, 'must be one line, as "Name: value"'),
+  v.transform(line => HEADER_LINE.exec(line)?.slice(1) as [string, string]),
+);
+export const Pattern = v.pipe(
+  Text,
+  v.rawTransform(({ dataset, addIssue, NEVER }) => {
+    try {
+      return new RegExp(dataset.value);
+    } catch {
+      addIssue({ message: 'must be a regular expression' });
+      return NEVER;
+    }
+  }),
+);
+
 export const url = (...schemes: string[]): v.GenericSchema<string> =>
   v.pipe(
     Text,

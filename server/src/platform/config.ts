@@ -15,6 +15,9 @@ export interface Config {
   s3Url: string | null;
   secretFile: string | null;
   smsUrl: string | null;
+  smsBody: string | null;
+  smsHeader: [name: string, value: string] | null;
+  smsSuccess: RegExp | null;
   smsCountries: string[];
   allowedNumbers: string | null;
   quotaBytes: number;
@@ -39,6 +42,9 @@ export const defaultConfig: Config = {
   s3Url: null,
   secretFile: null,
   smsUrl: null,
+  smsBody: null,
+  smsHeader: null,
+  smsSuccess: null,
   smsCountries: [],
   allowedNumbers: null,
   quotaBytes: 10 * 1024 ** 3,

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { served, tempFolder } from '../cli/testing/kith';
 import { Client } from '../testing/client';
@@ -45,6 +46,60 @@ test('a gateway that is down says so and costs no resend; once up, its code sign
   ).toBe(200);
   expect(server.output).not.toContain(`${code} is`);
 });
+
+test.each([
+  [
+    'application/json',
+    '{"to": ["{to}"], "body": "{text}"}',
+    body => JSON.parse(body).to[0],
+  ],
+  [
+    'application/x-www-form-urlencoded',
+    'To={to}&Body={text}',
+    body => new URLSearchParams(body).get('To'),
+  ],
+  [
+    'application/xml',
+    '<sms to="{to}">{text}</sms>',
+    body => body.split('"')[1],
+  ],
+])(
+  'a gateway can take %s by POST, and report failure in a 200',
+  async (type, template, numberIn) => {
+    let answer = '{"status": "no credit"}';
+    const heard = [];
+    const listener = createServer(async (request, response) => {
+      const { method, headers } = request;
+      heard.push({ method, ...headers, to: numberIn(await text(request)) });
+      response.end(answer);
+    }).listen(0, '127.0.0.1');
+    await once(listener, 'listening');
+    onTestFinished(() => void listener.close());
+    const server = await served(
+      ['--data', tempFolder()],
+      [
+        `--sms-url=http://127.0.0.1:${listener.address().port}/send`,
+        `--sms-body=${template}`,
+        '--sms-header=X-Api-Key: sesame',
+        '--sms-success="status":\\s*"sent"',
+      ],
+    );
+    const body = { phone: freshPhone() };
+    const ask = () => new Client(server.url).try('requestCode', { body });
+
+    expect((await ask()).code).toBe('sms_unavailable');
+    answer = '{"status": "sent"}';
+    expect((await ask()).status).toBe(200);
+    expect(heard[1]).toMatchObject({
+      method: 'POST',
+      'content-type': type,
+      'x-api-key': 'sesame',
+      to: body.phone,
+    });
+    expect(server.output).toContain('does not match --sms-success');
+    expect(server.output).not.toContain('sesame');
+  },
+);
 
 test("allowed countries and a daily cap guard the host's bill", async () => {
   const { gateway, ask } = await withGateway(
