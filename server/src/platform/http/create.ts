@@ -7,9 +7,10 @@ import fastify, {
   type FastifyReply,
   LogController,
 } from 'fastify';
-import { readFileSync } from 'node:fs';
+import type { Server } from 'node:https';
 import type { Context } from '../context';
 import { Refusal, refusalFor } from '../refusal';
+import { followRenewals, readCertificate } from './certificate';
 import { setSecurityHeaders } from './headers';
 
 /** Fastify's own refusals, such as broken JSON, take the same shape as ours. */
@@ -31,19 +32,17 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
     reply.status(status).type('application/json').send({ error: body });
   }
 
-  const { tlsCert, tlsKey, proxy } = ctx.config;
-  const tls =
-    tlsCert && tlsKey
-      ? { https: { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) } }
-      : undefined;
+  const { proxy } = ctx.config;
+  const https = readCertificate(ctx);
   const http = fastify({
-    ...(tls as object),
+    ...({ https } as object),
     trustProxy: proxy.length > 0 && proxy,
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,
     frameworkErrors: refuse,
   });
+  if (https) followRenewals(ctx, http.server as Server);
   http.setErrorHandler(refuse);
   http.setNotFoundHandler(() => {
     throw new Refusal('not_found');

@@ -4,7 +4,7 @@ import type { IncomingMessage } from 'node:http';
 import { get } from 'node:https';
 import { join } from 'node:path';
 import { io } from 'socket.io-client';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startSession } from '../../accounts/sessions';
 import { findOrRegister } from '../../accounts/users';
 import { tempFolder } from '../../cli/testing/kith';
@@ -13,8 +13,8 @@ import { serverForTest } from '../../testing/serverForTest';
 import { accessToken } from '../tokens';
 import { transact } from '../transaction';
 
-test("with the host's certificate it speaks HTTPS and WSS, and nothing plain", async () => {
-  const cwd = tempFolder();
+/** Makes or replaces the certificate in a folder. */
+function certify(cwd: string) {
   execFileSync(
     'openssl',
     'req -x509 -newkey ed25519 -nodes -keyout key.pem -out cert.pem -subj /CN=kith -addext subjectAltName=IP:127.0.0.1'.split(
@@ -23,12 +23,33 @@ test("with the host's certificate it speaks HTTPS and WSS, and nothing plain", a
     { cwd, stdio: 'ignore' },
   );
   const [tlsCert, tlsKey] = [join(cwd, 'cert.pem'), join(cwd, 'key.pem')];
-  const { url, ctx } = await serverForTest({ tlsCert, tlsKey });
-  const ca = readFileSync(tlsCert, 'utf8');
+  return { files: { tlsCert, tlsKey }, ca: readFileSync(tlsCert, 'utf8') };
+}
 
-  const health = await new Promise<IncomingMessage>(resolve =>
-    get(`${url}/health`, { ca }, resolve),
+const healthOf = (url: string, ca: string) =>
+  new Promise<IncomingMessage>((resolve, reject) =>
+    get(`${url}/health`, { ca, agent: false }, resolve).on('error', reject),
   );
+
+test('a renewed certificate is served with no restart', async () => {
+  const folder = tempFolder();
+  const { url } = await serverForTest({
+    ...certify(folder).files,
+    logLevel: 'silent',
+  });
+  const { ca } = certify(folder);
+  const health = await vi.waitFor(() => healthOf(url, ca), {
+    timeout: 20_000,
+    interval: 300,
+  });
+  expect(health.resume().statusCode).toBe(200);
+});
+
+test("with the host's certificate it speaks HTTPS and WSS, and nothing plain", async () => {
+  const { files, ca } = certify(tempFolder());
+  const { url, ctx } = await serverForTest(files);
+
+  const health = await healthOf(url, ca);
   expect(health.resume().statusCode).toBe(200);
   expect(health.headers['strict-transport-security']).toContain('max-age');
   await expect(
