@@ -42,6 +42,8 @@ test.runIf(canMount)(
     });
     const file = randomBytes(100_000);
     expect((await tryUpload(ana, 'file', file)).code).toBe('storage_full');
+    const body = { refreshToken: ana.refreshToken };
+    expect((await new Client(url).try('refresh', { body })).status).toBe(200);
     expect(await ana.texts(chat)).toEqual(['Before']);
 
     rmSync(filler);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { touchUsers } from '../platform/announce';
 import type { Context } from '../platform/context';
 import type { Caller } from '../platform/realtime';
-import { Refusal } from '../platform/refusal';
+import { Refusal, refusalFor } from '../platform/refusal';
 import { DAY_MS, isoTime } from '../platform/time';
 import { transact, type Transaction } from '../platform/transaction';
 
@@ -85,6 +85,7 @@ export async function rotate(
     throw new Refusal('unauthorized');
   }
   const next = Number(generation) + 1;
+  let current: Grant | undefined;
   const grant = await transact(ctx, async tx => {
     const session = await tx.db
       .selectFrom('sessions')
@@ -99,15 +100,20 @@ export async function rotate(
       await endSessions(tx, session.user_id, id);
       return null;
     }
-    if (inCookie && idleMs < COOKIE_UNSAVED_MS) {
-      return grantOf(tx, id, session.generation);
-    }
+    current = grantOf(tx, id, session.generation);
+    if (inCookie && idleMs < COOKIE_UNSAVED_MS) return current;
     await tx.db
       .updateTable('sessions')
       .set({ generation: next, last_used_at: tx.now() })
       .where('id', '=', id)
       .execute();
     return grantOf(tx, id, next);
+  }).catch((error: unknown) => {
+    // People go on reading while the disk is full, with the token that they have.
+    if (current && refusalFor(error).body.code === 'storage_full') {
+      return current;
+    }
+    throw error;
   });
   if (!grant) throw new Refusal('unauthorized');
   return grant;
