@@ -25,7 +25,7 @@ export function useBacking() {
     ],
 
     /** Two servers that start at the same moment, and share no folder. */
-    async twoServers() {
+    async twoServers(redisUrl = backing.redis.url) {
       const secret = join(tempFolder(), 'secret');
       writeFileSync(secret, randomBytes(32).toString('hex'));
       const shared = [
@@ -35,7 +35,7 @@ export function useBacking() {
       const start = () =>
         served(
           [...shared, `--data=${tempFolder()}`],
-          [`--redis-url=${backing.redis.url}`],
+          [`--redis-url=${redisUrl}`],
         );
       const [east, west] = await Promise.all([start(), start()]);
       const [ana, ben, cy, dee] = await Promise.all([

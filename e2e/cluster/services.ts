@@ -1,7 +1,7 @@
 // Throwaway servers on free loopback ports.
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chownSync, existsSync, readdirSync } from 'node:fs';
+import { chownSync, existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 import { freePort, scratchFolder, Service } from './processes';
@@ -29,19 +29,24 @@ function postgresProgram(name: string): string {
   return installed ?? name;
 }
 
+/** Neither PostgreSQL nor PgBouncer will run as root. */
+function unprivilegedIn(name: string): { cwd: string } {
+  const cwd = scratchFolder(name);
+  const id = (flag: string): number =>
+    Number(execFileSync('id', [flag, 'postgres']));
+  const user =
+    process.getuid?.() === 0 ? { uid: id('-u'), gid: id('-g') } : null;
+  if (user) chownSync(cwd, user.uid, user.gid);
+  return { ...user, cwd };
+}
+
 export type Postgres = Reachable & { freshDatabase(): Promise<string> };
 
 export async function startPostgres(
   settings: string[] = [],
 ): Promise<Postgres> {
-  const folder = scratchFolder('postgres');
-  // PostgreSQL will not run as root.
-  const id = (flag: string): number =>
-    Number(execFileSync('id', [flag, 'postgres']));
-  const user =
-    process.getuid?.() === 0 ? { uid: id('-u'), gid: id('-g') } : null;
-  if (user) chownSync(folder, user.uid, user.gid);
-  const options = { ...user, cwd: folder };
+  const options = unprivilegedIn('postgres');
+  const folder = options.cwd;
   execFileSync(
     postgresProgram('initdb'),
     [
@@ -84,10 +89,44 @@ export async function startPostgres(
   });
 }
 
-export async function startRedis(): Promise<Reachable> {
+/** PgBouncer before one database, giving each transaction any of its links. */
+export async function startPgBouncer(databaseUrl: string): Promise<Reachable> {
+  const options = unprivilegedIn('pgbouncer');
+  const url = new URL(databaseUrl);
+  const port = await freePort();
+  const settings = [
+    '[databases]',
+    `* = host=127.0.0.1 port=${url.port} user=postgres`,
+    '[pgbouncer]',
+    'listen_addr = 127.0.0.1',
+    `listen_port = ${port}`,
+    'unix_socket_dir =',
+    'auth_type = any',
+    'pool_mode = transaction',
+  ];
+  writeFileSync(`${options.cwd}/pgbouncer.ini`, settings.join('\n'));
+  const service = await new Service(
+    ['pgbouncer', 'pgbouncer.ini'],
+    /process up/,
+    options,
+  ).start();
+  url.port = String(port);
+  return Object.assign(service, { url: url.href });
+}
+
+export async function startRedis(...flags: string[]): Promise<Reachable> {
   const port = await freePort();
   const service = await new Service(
-    ['redis-server', '--bind', '127.0.0.1', '--port', `${port}`, '--save', ''],
+    [
+      'redis-server',
+      '--bind',
+      '127.0.0.1',
+      '--port',
+      `${port}`,
+      '--save',
+      '',
+      ...flags,
+    ],
     /Ready to accept connections/,
   ).start();
   return Object.assign(service, { url: `redis://127.0.0.1:${port}` });

@@ -56,6 +56,15 @@ export class Link {
     }
   }
 
+  /** As a router that forgets them: they stay open and lose all bytes, while new ones work. */
+  silenceOpenConnections() {
+    for (const socket of this.sockets) {
+      for (const event of ['data', 'end', 'close']) {
+        socket.removeAllListeners(event);
+      }
+    }
+  }
+
   /** Breaks every connection, loses what was under way, and refuses new ones. */
   cut() {
     this.isCut = true;

@@ -13,6 +13,7 @@ import { offerOf } from './offer';
 import { Pipeline } from './pipeline';
 import { registerResumables } from './resumableRoutes';
 import { metered, quotaLeft } from './room';
+import { checkMediaStore } from './storeCheck';
 import { releaseAttachments, sweepMedia } from './sweep';
 
 const POSTER_BYTES = 5 * 1024 * 1024;
@@ -34,6 +35,7 @@ const requireOwn = async (
 
 export async function registerMedia(api: Api): Promise<void> {
   const { ctx, http, handle } = api;
+  await checkMediaStore(ctx);
   const pipeline = new Pipeline(ctx, openDecoder(ctx));
   await http.register(multipart);
 

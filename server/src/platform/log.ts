@@ -1,12 +1,12 @@
 import { type Logger, pino } from 'pino';
 
 // A database error's other fields can quote a row, and with it a user's text.
-const safeError = ({
-  name,
-  message,
-  code,
-  stack,
-}: NodeJS.ErrnoException): object => ({ name, message, code, stack });
+function safeError(error: NodeJS.ErrnoException): object {
+  const { name, message, code, stack } = error;
+  const cause =
+    error.cause instanceof Error ? safeError(error.cause) : undefined;
+  return { name, message, code, stack, cause };
+}
 
 export const openLog = (level: string): Logger =>
   pino({

@@ -1,7 +1,65 @@
 import type { Redis } from 'ioredis';
 import type { Logger } from 'pino';
-import type { Config } from './config';
+import { type Config, SetupError } from './config';
 import type { Realtime } from './realtime';
+
+/** A link is pinged this often, and opened again when it is silent for as long. */
+const PING_MS = 3000;
+
+const WRONG_LOGIN = /^(WRONGPASS|NOAUTH)/;
+
+/**
+ * The adapter waits for none of its commands, so one that failed would end
+ * the process, with the password in its error. These two guard it.
+ */
+const publisherOn = (redis: Redis): Redis =>
+  Object.assign(Object.create(redis) as Redis, {
+    // The link's own error says why.
+    publish: (channel: string, message: Buffer) =>
+      redis.publish(channel, message).catch(() => 0),
+  });
+
+function subscriberOn(redis: Redis, log: Logger): Redis {
+  const whenReady =
+    (command: 'subscribe' | 'psubscribe') =>
+    (channels: string | string[]): void => {
+      const send = (): void =>
+        void redis[command](...[channels].flat()).catch((err: unknown) =>
+          log.warn({ err }, 'Could not subscribe to Redis'),
+        );
+      redis.on('ready', send);
+      if (redis.status === 'ready') send();
+    };
+  return Object.assign(Object.create(redis) as Redis, {
+    subscribe: whenReady('subscribe'),
+    psubscribe: whenReady('psubscribe'),
+    on: redis.on.bind(redis),
+  });
+}
+
+/** A Redis that is away does not stop the start, but one that refuses our password does. */
+async function openLink(url: string, log: Logger): Promise<Redis> {
+  const { Redis: Client } = await import('ioredis');
+  const redis = new Client(url, {
+    lazyConnect: true,
+    enableOfflineQueue: false,
+    autoResubscribe: false,
+    autoResendUnfulfilledCommands: false,
+    commandTimeout: 1000,
+    socketTimeout: PING_MS,
+  });
+  let refused = false;
+  redis.on('error', (err: Error) => {
+    refused = WRONG_LOGIN.test(err.message);
+    log.warn({ err }, 'Redis is unreachable');
+  });
+  await redis.connect().catch(() => {
+    if (!refused) return;
+    redis.disconnect();
+    throw new SetupError('Redis refuses the user or password in --redis-url');
+  });
+  return redis;
+}
 
 /**
  * Joins this server to the others. While Redis is away each serves its own
@@ -13,31 +71,23 @@ export async function joinCluster(
   log: Logger,
 ): Promise<{ redis: Redis; leave(): void } | null> {
   if (!config.redisUrl) return null;
-  const { Redis: Client } = await import('ioredis');
   const { createAdapter } = await import('@socket.io/redis-adapter');
-  const redis = new Client(config.redisUrl, {
-    lazyConnect: true,
-    enableOfflineQueue: false,
-    commandTimeout: 1000,
-  });
-  const subscriber = new Client(config.redisUrl, {
-    maxRetriesPerRequest: null,
-  });
-  for (const client of [redis, subscriber]) {
-    client.on('error', err => log.warn({ err }, 'Redis is unreachable'));
-  }
-  await redis.connect().catch(() => {});
-  // The adapter does not wait for what it publishes, so a failure would go unhandled.
-  const publisher = Object.assign(Object.create(redis) as Redis, {
-    publish: (channel: string, message: Buffer) =>
-      redis.publish(channel, message).catch(() => 0),
-  });
-  realtime.io.adapter(createAdapter(publisher, subscriber));
+  const redis = await openLink(config.redisUrl, log);
+  const listener = await openLink(config.redisUrl, log);
+  realtime.io.adapter(
+    createAdapter(publisherOn(redis), subscriberOn(listener, log)),
+  );
+  // A ping that gets no answer is the link's error, which is logged above.
+  const pings = setInterval(
+    () => void Promise.allSettled([redis.ping(), listener.ping()]),
+    PING_MS,
+  );
   return {
     redis,
     leave() {
+      clearInterval(pings);
       redis.disconnect();
-      subscriber.disconnect();
+      listener.disconnect();
     },
   };
 }

@@ -26,5 +26,7 @@ export interface Blobs {
   /** A blob that is already gone is fine. */
   remove(key: string): Promise<void>;
   keys(): AsyncIterable<string>;
+  /** Throws a SetupError if the store is named wrongly. `knownKey` is a blob that it should hold. */
+  checkSetup?(knownKey?: string): Promise<void>;
   close(): Promise<void>;
 }

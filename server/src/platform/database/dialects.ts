@@ -15,6 +15,7 @@ import {
   SqliteDriver,
   SqliteQueryCompiler,
 } from 'kysely';
+import type { WatchedPostgresDriver } from './postgres';
 
 // These let one query serve both databases. `where(column, 'in', list)` binds
 // the list as one parameter, so that it may be empty or huge and the statement
@@ -99,6 +100,14 @@ export class KithSqliteDialect extends SqliteDialect {
 }
 
 export class KithPostgresDialect extends PostgresDialect {
+  constructor(private readonly driver: WatchedPostgresDriver) {
+    super({ pool: driver.pool });
+  }
+
+  override createDriver(): Driver {
+    return this.driver;
+  }
+
   override createQueryCompiler(): QueryCompiler {
     return new PostgresCompiler();
   }

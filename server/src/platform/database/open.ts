@@ -1,6 +1,5 @@
 import { Kysely } from 'kysely';
 import { join } from 'node:path';
-import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 import {
@@ -8,6 +7,7 @@ import {
   KithPostgresDialect,
   KithSqliteDialect,
 } from './dialects';
+import { WatchedPostgresDriver } from './postgres';
 import { ReaderDriver } from './readerDriver';
 import { connectSqlite } from './sqlite';
 import type { Db } from './tables';
@@ -26,27 +26,13 @@ export const sqliteFile = (dataDir: string): string =>
   join(dataDir, 'kith.sqlite');
 
 function openPostgres(url: string, log: Logger): Database {
-  // Times and counts are 64-bit there, and all fit a number.
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({
-    connectionString: url,
-    types,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-    // Compiling a plan takes longer than any of our queries.
-    options: '-c jit=off',
-  });
-  // Unheard, a lost link would end the process. Its query fails by itself.
-  pool.on('error', err => log.warn({ err }, 'Lost a link to PostgreSQL'));
-  pool.on('connect', client => client.on('error', () => {}));
-  const db: Db = new Kysely({ dialect: new KithPostgresDialect({ pool }) });
+  const driver = new WatchedPostgresDriver(url, log);
+  const db: Db = new Kysely({ dialect: new KithPostgresDialect(driver) });
   return {
     dialect: 'postgres',
     db,
     slowReads: db,
-    queriesWaiting: () => pool.waitingCount,
+    queriesWaiting: () => driver.pool.waitingCount,
     close: () => db.destroy(),
   };
 }

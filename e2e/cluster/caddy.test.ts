@@ -1,0 +1,40 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { served, tempFolder } from '../../server/src/cli/testing/kith';
+import { freePort, Service } from './processes';
+
+test('the shipped Caddyfile passes calls, and its errors quote no URL', async () => {
+  const folder = tempFolder();
+  const kith = await served(['--data', tempFolder()], ['--proxy=127.0.0.1']);
+  const url = `http://127.0.0.1:${await freePort()}`;
+  const shipped = readFileSync(
+    new URL('../../docs/deploy/Caddyfile', import.meta.url),
+    'utf8',
+  );
+  writeFileSync(
+    join(folder, 'Caddyfile'),
+    shipped
+      .replace('\n{\n', '\n{\n\tadmin off\n')
+      .replace('kith.example.org {', `${url} {\n\tbind 127.0.0.1`)
+      .replace('127.0.0.1:4400', new URL(kith.url).host)
+      .replace('lb_try_duration 10s', 'lb_try_duration 100ms'),
+  );
+  const caddy = await new Service(
+    ['caddy', 'run'],
+    /serving initial configuration/,
+    {
+      cwd: folder,
+      env: { PATH: process.env.PATH, HOME: folder },
+    },
+  ).start();
+  onTestFinished(() => caddy.stop('SIGKILL'));
+  expect((await fetch(`${url}/health`)).status).toBe(200);
+
+  await kith.stop();
+  const headers = { referer: `${url}/app/join/zanzibar` };
+  const { status } = await fetch(`${url}/search?q=zanzibar`, { headers });
+  expect(status).toBeGreaterThanOrEqual(502);
+  await vi.waitFor(() => expect(caddy.output).toContain('http.log.error'));
+  expect(caddy.output).not.toContain('zanzibar');
+});
