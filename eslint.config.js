@@ -48,5 +48,15 @@ export default ts.config(
       'react-hooks/exhaustive-deps': 'error',
     },
   },
+  {
+    // The import floors leave tests out, so this holds for them too.
+    files: ['{protocol,server}/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['**/e2e/**', '**/bench/**'] },
+      ],
+    },
+  },
   phoneRules,
 );

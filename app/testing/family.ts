@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { freePort, Service } from '../../e2e/cluster/processes';
+import { freePort, Service } from '../../server/src/testing/processes';
 import { Person } from '../../server/src/testing/client';
 
 export const CODE = '123456';

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { startKith } from '../cluster/services';
+import { startKith } from '../../server/src/testing/command';
 import { test as base, expect } from '../support/fixtures';
 
 /** Stands in for Sentry, and keeps each report with its headers. */

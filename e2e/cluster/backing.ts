@@ -4,12 +4,8 @@ import { join } from 'node:path';
 import { afterAll, beforeAll } from 'vitest';
 import { served, tempFolder } from '../../server/src/cli/testing/kith';
 import { type S3, startS3 } from './s3';
-import {
-  type Postgres,
-  type Reachable,
-  startPostgres,
-  startRedis,
-} from './services';
+import { type Reachable } from '../../server/src/testing/command';
+import { type Postgres, startPostgres, startRedis } from './services';
 
 /** PostgreSQL, Redis and S3 for all the tests of a file. */
 export function useBacking() {

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { served, tempFolder } from '../../server/src/cli/testing/kith';
-import { freePort, Service } from './processes';
+import { freePort, Service } from '../../server/src/testing/processes';
 
 test('the shipped Caddyfile passes calls, and its errors quote no URL', async () => {
   const folder = tempFolder();

@@ -5,8 +5,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { tempFolder } from '../../server/src/cli/testing/kith';
 import { tryUpload } from '../../server/src/media/testing/uploads';
 import { Client, Person } from '../../server/src/testing/client';
-import { Service } from './processes';
-import { KITH } from './services';
+import { Service } from '../../server/src/testing/processes';
+import { KITH } from '../../server/src/testing/command';
 
 const canMount = spawnSync('unshare', ['-rm', 'true']).status === 0;
 

@@ -2,7 +2,11 @@ import { S3 as Client } from '@aws-sdk/client-s3';
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { freePort, scratchFolder, Service } from './processes';
+import {
+  freePort,
+  scratchFolder,
+  Service,
+} from '../../server/src/testing/processes';
 
 export type S3 = Service & {
   /** Answers the `--s3-url` of a new, empty bucket. */

@@ -2,23 +2,13 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { chownSync, existsSync, readdirSync, writeFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import pg from 'pg';
-import { freePort, scratchFolder, Service } from './processes';
-
-export type Reachable = Service & { url: string };
-
-export const KITH = fileURLToPath(
-  new URL('../../dist/kith.js', import.meta.url),
-);
-
-/** `kith serve` from the build, with these flags. */
-export async function startKith(flags: string[]): Promise<Reachable> {
-  const port = await freePort();
-  const command = [process.execPath, KITH, 'serve', `--port=${port}`, ...flags];
-  const service = await new Service(command, /Kith is running/).start();
-  return Object.assign(service, { url: `http://127.0.0.1:${port}` });
-}
+import type { Reachable } from '../../server/src/testing/command';
+import {
+  freePort,
+  scratchFolder,
+  Service,
+} from '../../server/src/testing/processes';
 
 /** Debian keeps PostgreSQL's programs off the PATH. */
 function postgresProgram(name: string): string {

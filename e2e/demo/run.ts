@@ -1,7 +1,7 @@
 // The stand-in with a sample family. Flags go on to `kith serve`.
 import { STAND_IN_CODE } from '../../server/src/platform/sms';
-import { Service } from '../cluster/processes';
-import { KITH } from '../cluster/services';
+import { Service } from '../../server/src/testing/processes';
+import { KITH } from '../../server/src/testing/command';
 import { addFamily, FAMILY } from './family';
 
 const RUNNING = /running at (\S+)\/app\/\n/;

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { markSeen } from '../../app/src/redux/features/messages/messageThunks';
 import { Client, Person } from '../../server/src/testing/client';
-import type { Reachable } from '../cluster/services';
+import type { Reachable } from '../../server/src/testing/command';
 import { eventually } from '../sync/testing/agreement';
 import { Device } from '../sync/testing/device';
 import { Wire } from '../sync/testing/wire';

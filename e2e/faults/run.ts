@@ -2,13 +2,12 @@
 // FAULTS_SCALE=0.1 runs a tenth of the messages and faults.
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { scratchFolder, type Service } from '../cluster/processes';
 import {
-  type Reachable,
-  startKith,
-  startPostgres,
-  startRedis,
-} from '../cluster/services';
+  scratchFolder,
+  type Service,
+} from '../../server/src/testing/processes';
+import { type Reachable, startKith } from '../../server/src/testing/command';
+import { startPostgres, startRedis } from '../cluster/services';
 import { type Member, signUp } from './clients';
 import { tally } from './tally';
 

@@ -9,7 +9,7 @@ import { tempFolder } from '../../server/src/cli/testing/kith';
 import { photo } from '../../server/src/media/testing/fixtures';
 import { download, upload } from '../../server/src/media/testing/uploads';
 import { Person } from '../../server/src/testing/client';
-import { Service } from '../cluster/processes';
+import { Service } from '../../server/src/testing/processes';
 
 const checkout = process.cwd();
 

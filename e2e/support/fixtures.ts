@@ -7,7 +7,7 @@ import {
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { Person } from '../../server/src/testing/client';
-import { type Reachable, startKith } from '../cluster/services';
+import { type Reachable, startKith } from '../../server/src/testing/command';
 import { controlFaults } from './layout';
 import { Link } from './link';
 

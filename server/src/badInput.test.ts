@@ -2,7 +2,7 @@
 import { RATES, routes } from '@kith/protocol';
 import fc from 'fast-check';
 import { onTestFinished, expect, test } from 'vitest';
-import { startKith } from '../../e2e/cluster/services';
+import { startKith } from './testing/command';
 import { Person } from './testing/client';
 import { everyEvent } from './testing/calls/events';
 import { everyRoute } from './testing/everyCall';

@@ -1,8 +1,8 @@
 import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { freePort, Service } from '../../../e2e/cluster/processes';
-import { KITH } from '../../../e2e/cluster/services';
+import { freePort, Service } from '../testing/processes';
+import { KITH } from '../testing/command';
 import { Resumable } from '../media/testing/uploads';
 import { Client, Person } from '../testing/client';
 import { freshPhone } from '../testing/server';

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { KITH, startKith } from '../../../../e2e/cluster/services';
+import { KITH, startKith } from '../../testing/command';
 import { Person } from '../../testing/client';
 import { freshPhone } from '../../testing/server';
 

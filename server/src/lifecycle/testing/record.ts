@@ -4,7 +4,7 @@
 import { zipSync } from 'fflate';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { relative } from 'node:path';
-import { scratchFolder } from '../../../../e2e/cluster/processes';
+import { scratchFolder } from '../../testing/processes';
 import { MIGRATIONS } from '../../platform/database/format';
 import { TestServer } from '../../testing/server';
 import { backUp } from '../backup';
