@@ -87,8 +87,67 @@ test('a typed number joins now, or when its owner signs up', async ({
   await add(later, 'Cousin Cy');
   await expect(page.getByText('is not on Kith yet')).toBeVisible();
   await kith.person('Cy', later);
-  await page.reload();
   await expect(rows(page)).toContainText(['Benny', 'Cousin Cy']);
+
+  await importFile(page, 'book.vcf', card('Cyrus', later));
+  await press(page, 'Done');
+  for (const device of [page, await kith.open(ana, 'circle')]) {
+    await expect(rows(device)).toContainText(['Benny', 'Cousin Cy']);
+  }
+});
+
+test('someone from an imported file who joins and writes is no request, and sign-out warns of the file', async ({
+  kith,
+}) => {
+  const ana = await kith.person('Ana');
+  const later = freshPhone();
+  const page = await kith.open(ana, 'circle');
+  await importFile(page, 'book.csv', `Wer;Handy\nCy;${later}`);
+  await expect(page.getByText('Numbers with no name: 1')).toBeVisible();
+  await press(page, 'Done');
+
+  const cy = await kith.person('Cy', later);
+  await cy.save(ana);
+  await importFile(page, 'other.vcf', card('Dentist', freshPhone()));
+  await press(page, 'Done');
+  await cy.say(await cy.direct(ana), { text: 'Hello' });
+  await expect(rows(page)).toContainText(['Cy']);
+  expect((await ana.call('listChats')).chats).toMatchObject([
+    { request: false },
+  ]);
+
+  await page.goto('./settings');
+  await press(page, 'Sign out');
+  await expect(page.getByText(/imported files .* will be lost/)).toBeVisible();
+});
+
+test('Assign to groups follows what another device does meanwhile', async ({
+  kith,
+}) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben');
+  const create = name => ana.call('createContactGroup', { body: { name } });
+  const [old, club, work] = [
+    await create('Old'),
+    await create('Club'),
+    await create('Work'),
+  ];
+  const page = await kith.open(ana, 'circle');
+  await press(page, 'Options for Ben');
+  await press(page, 'Assign to groups');
+  await page.getByRole('checkbox', { name: 'Old' }).click();
+  await page.getByRole('checkbox', { name: 'Work' }).click();
+  await ana.call('deleteContactGroup', { params: old });
+  await ana.call('updateContactGroup', {
+    params: club,
+    body: { userIds: [ben.id] },
+  });
+  await expect(page.getByRole('checkbox', { name: 'Club' })).toBeChecked();
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await ana.call('getCircle')).contacts[0].groupIds).toEqual([
+    club.id,
+    work.id,
+  ]);
 });
 
 test('groups are made, filled, renamed and deleted', async ({ kith }) => {

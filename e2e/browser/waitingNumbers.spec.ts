@@ -32,8 +32,6 @@ test('a mistyped number can be removed, and its owner then stays a stranger', as
 
   await kith.person('Stranger', wrong);
   const cy = await kith.person('Cy', right);
-  await addPeople();
-  await answer(page, 'Look for people who joined');
   await expect(seen(page, 'Cy')).toBeVisible();
   expect((await ana.call('getCircle')).contacts).toMatchObject([
     { userId: cy.id },

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { cardErrors, cardIssueTexts } from './api/cards';
+import { circleErrors, circleIssueTexts } from './api/circle';
 import { goalErrors, goalIssueTexts } from './api/goals';
 import { mediaErrors } from './api/media';
 import { wishErrors, wishIssueTexts } from './api/wishes';
@@ -47,6 +48,7 @@ export const ERRORS = {
   edit_too_late: [403, 'A message can be edited for 24 hours'],
   cannot_change: [403, 'This message cannot be changed'],
 
+  ...circleErrors,
   ...mediaErrors,
   ...wishErrors,
   ...goalErrors,
@@ -57,6 +59,7 @@ export type ErrorCode = keyof typeof ERRORS;
 
 export const issueTexts = {
   ...commonIssueTexts,
+  ...circleIssueTexts,
   ...wishIssueTexts,
   ...goalIssueTexts,
   ...cardIssueTexts,

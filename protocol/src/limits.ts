@@ -9,6 +9,7 @@ export const LIMITS = {
   groupMembers: 100,
   contactGroupName: 30,
   contactGroups: 100,
+  waitingNumbers: 1000,
   messageText: 4000,
   mentions: 100,
   attachmentsPerMessage: 10,

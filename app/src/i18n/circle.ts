@@ -21,7 +21,6 @@ export const circle = words(
     phone: 'Phone number',
     phoneHint: 'For another country, start with + and its code.',
     optionalName: 'Name (optional)',
-    ownNumber: 'That is your own number',
     added: 'Added to your Circle',
     notJoined:
       '{{phone}} is not on Kith yet. They will appear here when they join.',
@@ -30,6 +29,7 @@ export const circle = words(
       text: 'Whoever signs up with one of these numbers joins your Circle. Remove any that are wrong.',
       imported_one: '{{count}} number from a file',
       imported_other: '{{count}} numbers from files',
+      here: 'On this device only',
       remove: 'Remove {{name}}',
     },
     import: 'Import a contacts file',
@@ -42,6 +42,10 @@ export const circle = words(
     matched: 'Found on Kith: {{total}}',
     skipped: 'Skipped, with no valid number: {{total}}',
     importedText: 'The others will appear in your Circle when they join.',
+    unnamed:
+      'Numbers with no name: {{total}}. If the file has names, head their column “Name” and import it again.',
+    importsLost:
+      'Names and waiting numbers from imported files are only on this device, and will be lost. Those that you typed stay.',
     garbled:
       'Some names were left out because the file is not in UTF-8. Save it as “CSV UTF-8” and import it again to get them.',
     file: {
@@ -113,7 +117,6 @@ export const circle = words(
     phone: 'Número de teléfono',
     phoneHint: 'Para otro país, empieza con + y su prefijo.',
     optionalName: 'Nombre (opcional)',
-    ownNumber: 'Ese es tu propio número',
     added: 'Se añadió a tu Círculo',
     notJoined: '{{phone}} aún no está en Kith. Aparecerá aquí cuando se una.',
     waiting: {
@@ -121,6 +124,7 @@ export const circle = words(
       text: 'Quien se registre con uno de estos números entrará en tu Círculo. Quita los que estén mal.',
       imported_one: '{{count}} número de un archivo',
       imported_other: '{{count}} números de archivos',
+      here: 'Solo en este dispositivo',
       remove: 'Quitar {{name}}',
     },
     import: 'Importar un archivo de contactos',
@@ -133,6 +137,10 @@ export const circle = words(
     matched: 'Encontradas en Kith: {{total}}',
     skipped: 'Omitidas, sin número válido: {{total}}',
     importedText: 'Las demás aparecerán en tu Círculo cuando se unan.',
+    unnamed:
+      'Números sin nombre: {{total}}. Si el archivo tiene nombres, titula su columna «Nombre» e impórtalo de nuevo.',
+    importsLost:
+      'Los nombres y los números en espera de archivos importados solo están en este dispositivo, y se perderán. Los que escribiste se conservan.',
     garbled:
       'Se omitieron algunos nombres porque el archivo no está en UTF-8. Guárdalo como «CSV UTF-8» e impórtalo de nuevo para tenerlos.',
     file: {

@@ -2,7 +2,17 @@ import * as v from 'valibot';
 import { ById, ByUserId, Count, Id, idList, nameText } from '../fields';
 import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
-import { DisplayName, Person } from './accounts';
+import { DisplayName, Person, Phone } from './accounts';
+
+export const circleErrors = {
+  own_number: [400, 'That is your own number'],
+  too_many_waiting: [409, 'Up to 1,000 numbers can wait for their owners'],
+  contact_group_exists: [409, 'You have a group of that name'],
+} as const;
+
+export const circleIssueTexts = {
+  'invalid.everyone': 'That name stands for your whole Circle. Choose another',
+} as const;
 
 export const Contact = v.object({
   userId: Id,
@@ -24,7 +34,21 @@ export const ContactGroup = v.object({
 });
 export type ContactGroup = v.InferOutput<typeof ContactGroup>;
 
-export const ContactGroupName = nameText(LIMITS.contactGroupName);
+/** What the app's languages call the filter that shows everyone. */
+const EVERYONE = /^(all|todos)$/i;
+
+export const ContactGroupName = v.pipe(
+  nameText(LIMITS.contactGroupName),
+  v.check(name => !EVERYONE.test(name), 'invalid.everyone'),
+);
+
+/** A typed number that has no account. Whoever signs up with it joins the Circle. */
+export const WaitingNumber = v.object({
+  id: Id,
+  phone: v.string(),
+  localName: v.nullable(v.string()),
+});
+export type WaitingNumber = v.InferOutput<typeof WaitingNumber>;
 
 const Hash = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/));
 
@@ -50,11 +74,26 @@ export const circleRoutes = {
   getCircle: {
     method: 'GET',
     path: '/contacts',
-    summary: 'The Circle and its groups',
+    summary: 'The Circle, its groups, and the numbers that wait to join it',
     response: v.object({
       contacts: v.array(Contact),
       groups: v.array(ContactGroup),
+      waiting: v.array(WaitingNumber),
     }),
+  },
+  addNumber: {
+    method: 'POST',
+    path: '/contacts',
+    summary:
+      'Add a number to the Circle, or bring it back from the archive. One with no account waits, and answers no contact',
+    body: v.object({ phone: Phone, localName: v.optional(DisplayName) }),
+    response: v.object({ contact: v.nullable(Contact) }),
+  },
+  removeWaitingNumber: {
+    method: 'DELETE',
+    path: '/waiting-numbers/:id',
+    summary: 'Stop waiting for a number',
+    params: ById,
   },
   updateContact: {
     method: 'PATCH',
@@ -71,7 +110,7 @@ export const circleRoutes = {
   createContactGroup: {
     method: 'POST',
     path: '/contact-groups',
-    summary: 'Create a contact group',
+    summary: 'Create a contact group, with a name that no other has',
     body: v.object({ name: ContactGroupName }),
     response: ContactGroup,
   },

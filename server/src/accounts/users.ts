@@ -1,6 +1,7 @@
 import type { User } from '@kith/protocol';
 import { createHash, randomUUID } from 'node:crypto';
 import { acquaintancesOf, photoUrl } from '../access/people';
+import { joinWaitingCircles } from '../circle/numbers';
 import { requireOwnPhoto } from '../media/attachments';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import type { Db } from '../platform/database/tables';
@@ -70,6 +71,7 @@ export async function findOrRegister(
     .execute();
   const blockers = inherited.map(block => block.owner_id);
   await touchUsers(tx, blockers, ['blocks']);
+  await joinWaitingCircles(tx, id, phone);
   return id;
 }
 

@@ -39,7 +39,7 @@ test('a book of 10,000 passes again and again; a sweep does not, even after a re
 test('groups, names and archiving outlast a sync', async () => {
   const [ana, ben, cy] = await server.family('Ana', 'Ben', 'Cy');
   const { id } = await ana.call('createContactGroup', {
-    body: { name: 'Transaction' },
+    body: { name: 'Work' },
   });
   const kept = { localName: 'Benny', archived: true, groupIds: [id] };
   await ana.call('updateContact', { params: { userId: ben.id }, body: kept });
@@ -60,4 +60,59 @@ test('groups, names and archiving outlast a sync', async () => {
 
   await ana.call('deleteContactGroup', { params: { id } });
   expect((await contactOf(cy)).groupIds).toEqual([]);
+});
+
+test('a typed number waits with its name, and its owner joins the Circle at sign-up', async () => {
+  const ana = await server.person('Ana');
+  const [phone, wrong] = [freshPhone(), freshPhone()];
+  const add = body => ana.call('addNumber', { body });
+  expect(await add({ phone, localName: 'Gran' })).toEqual({ contact: null });
+  await add({ phone });
+  await add({ phone: wrong });
+  const { waiting } = await ana.call('getCircle');
+  expect(waiting).toMatchObject([
+    { phone, localName: 'Gran' },
+    { phone: wrong, localName: null },
+  ]);
+  await ana.call('removeWaitingNumber', { params: { id: waiting[1].id } });
+
+  await server.person('Stranger', wrong);
+  const gran = await server.person('Rosa', phone);
+  await gran.save(ana);
+  await gran.say(await gran.direct(ana), { text: 'Hello' });
+  expect(await ana.call('getCircle')).toMatchObject({
+    contacts: [{ userId: gran.id, localName: 'Gran' }],
+    waiting: [],
+  });
+  expect((await ana.call('listChats')).chats).toMatchObject([
+    { request: false },
+  ]);
+});
+
+test("adding an archived person's number brings them back, with their name", async () => {
+  const [ana, ben] = await server.family('Ana', 'Ben');
+  await ana.call('updateContact', {
+    params: { userId: ben.id },
+    body: { archived: true, localName: 'Benny' },
+  });
+  const add = ({ phone }) => ana.try('addNumber', { body: { phone } });
+  expect((await add(ben)).body.contact).toMatchObject({
+    archived: false,
+    localName: 'Benny',
+  });
+  expect((await add(ana)).body.error.code).toBe('own_number');
+});
+
+test('no two groups share a name, and none is called All', async () => {
+  const ana = await server.person('Ana');
+  const create = name => ana.try('createContactGroup', { body: { name } });
+  await create('Work');
+  const { id } = (await create('Club')).body;
+  const rename = name =>
+    ana.try('updateContactGroup', { params: { id }, body: { name } });
+  for (const send of [create, rename]) {
+    expect((await send(' work')).body.error.code).toBe('contact_group_exists');
+    expect((await send('ALL')).body.error.issue).toBe('invalid.everyone');
+  }
+  expect((await rename('CLUB')).body.name).toBe('CLUB');
 });

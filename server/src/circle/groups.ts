@@ -13,13 +13,22 @@ export const listGroups = (db: Db, ownerId: string): Promise<ContactGroup[]> =>
     .orderBy('sort_order')
     .execute();
 
-async function requireGroup(
+async function lockGroups(
   tx: Transaction,
   ownerId: string,
-  id: string,
-): Promise<ContactGroup> {
-  const groups = await listGroups(tx.db, ownerId);
-  return found(groups.find(group => group.id === id));
+): Promise<ContactGroup[]> {
+  await lockKey(tx, `contact-groups:${ownerId}`);
+  return listGroups(tx.db, ownerId);
+}
+
+const groupAmong = (groups: ContactGroup[], id: string): ContactGroup =>
+  found(groups.find(group => group.id === id));
+
+function requireFreeName(others: ContactGroup[], name: string): void {
+  const caseless = (text: string) => text.normalize().toLowerCase();
+  if (others.some(other => caseless(other.name) === caseless(name))) {
+    throw new Refusal('contact_group_exists');
+  }
 }
 
 /** Pairs each of these groups with each of these people, as far as both are the owner's. */
@@ -66,8 +75,8 @@ export async function createGroup(
   ownerId: string,
   name: string,
 ): Promise<ContactGroup> {
-  await lockKey(tx, `contact-groups:${ownerId}`);
-  const groups = await listGroups(tx.db, ownerId);
+  const groups = await lockGroups(tx, ownerId);
+  requireFreeName(groups, name);
   if (groups.length >= LIMITS.contactGroups) {
     throw new Refusal('too_many_contact_groups');
   }
@@ -87,8 +96,15 @@ export async function updateGroup(
   id: string,
   change: { name?: string; userIds?: string[] },
 ): Promise<ContactGroup> {
-  const group = await requireGroup(tx, ownerId, id);
+  const groups = await lockGroups(tx, ownerId);
+  const group = groupAmong(groups, id);
   const name = change.name ?? group.name;
+  if (name !== group.name) {
+    requireFreeName(
+      groups.filter(other => other !== group),
+      name,
+    );
+  }
   await tx.db
     .updateTable('contact_groups')
     .set({ name })
@@ -110,7 +126,7 @@ export async function deleteGroup(
   ownerId: string,
   id: string,
 ): Promise<void> {
-  await requireGroup(tx, ownerId, id);
+  groupAmong(await lockGroups(tx, ownerId), id);
   await tx.db.deleteFrom('contact_groups').where('id', '=', id).execute();
   await touchUsers(tx, [ownerId], ['circle']);
 }

@@ -4,6 +4,7 @@ import { transact } from '../platform/transaction';
 import { block, listBlocked, unblock } from './blocks';
 import { listContacts, matchContacts, updateContact } from './contacts';
 import { createGroup, deleteGroup, listGroups, updateGroup } from './groups';
+import { addNumber, listWaitingNumbers, removeWaitingNumber } from './numbers';
 
 export function registerCircle({ ctx, handle }: Api): void {
   handle(routes.matchContacts, ({ userId, body }) =>
@@ -13,7 +14,16 @@ export function registerCircle({ ctx, handle }: Api): void {
   handle(routes.getCircle, async ({ userId }) => ({
     contacts: await listContacts(ctx.db, userId),
     groups: await listGroups(ctx.db, userId),
+    waiting: await listWaitingNumbers(ctx.db, userId),
   }));
+
+  handle(routes.addNumber, async ({ userId, body }) => ({
+    contact: await transact(ctx, tx => addNumber(tx, userId, body)),
+  }));
+
+  handle(routes.removeWaitingNumber, ({ userId, params }) =>
+    transact(ctx, tx => removeWaitingNumber(tx, userId, params.id)),
+  );
 
   handle(routes.updateContact, ({ userId, params, body }) =>
     transact(ctx, tx => updateContact(tx, userId, params.userId, body)),

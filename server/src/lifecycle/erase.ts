@@ -51,7 +51,12 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
   await eraseGoals(tx, userId);
   await eraseCards(tx, userId);
   // Others' blocks of this person stay: they must outlast registering again.
-  for (const table of ['contacts', 'contact_groups', 'blocks'] as const) {
+  for (const table of [
+    'contacts',
+    'waiting_numbers',
+    'contact_groups',
+    'blocks',
+  ] as const) {
     await db.deleteFrom(table).where('owner_id', '=', userId).execute();
   }
   for (const table of [

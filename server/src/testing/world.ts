@@ -57,6 +57,7 @@ export async function furnish(server: TestServer) {
     visibility: 'selected',
     visibleTo: [ben.id, blocked.id],
   });
+  await create('addNumber', { phone: '+13035550100', localName: SECRET });
   const resumable = await Resumable.start(ana, 'file', 10);
   return {
     ana,
@@ -72,6 +73,7 @@ export async function furnish(server: TestServer) {
     entry: (await ana.call('getGoal', { params: goal })).entries[0],
     card: await create('createCard', bodies.card),
     contactGroup: await create('createContactGroup', { name: SECRET }),
+    waitingNumber: (await ana.call('getCircle')).waiting[0],
     session: (await ana.call('listSessions')).sessions[0],
     resumable: { id: resumable.path.split('/').at(-1) },
     invite: await ben

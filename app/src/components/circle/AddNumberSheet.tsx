@@ -35,15 +35,12 @@ export function AddNumberSheet({ onClose, onAdded }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const ownPhone = useAppSelector(selectUser)?.phone ?? '';
   const attempt = useAttempt();
-  const { control, handleSubmit, formState, setError } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(formFor(ownPhone)),
     defaultValues: { phone: '', name: '' },
   });
 
-  const own = formState.errors.phone?.type === 'own';
-
   async function add(phone: string, name: string) {
-    if (phone === ownPhone) return setError('phone', { type: 'own' });
     const userId = await dispatch(addNumber(phone, name));
     onClose();
     toast(
@@ -71,7 +68,6 @@ export function AddNumberSheet({ onClose, onAdded }: Props): ReactElement {
         name="phone"
         label={t('circle.phone')}
         hint={t('circle.phoneHint')}
-        error={own ? t('circle.ownNumber') : undefined}
         inputMode="tel"
         autoComplete="off"
         autoFocus

@@ -5,10 +5,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactImport } from '../../hooks/circle/useContactImport';
+import { useWaitingNumbers } from '../../hooks/circle/useWaitingNumbers';
 import { toast, toastError } from '../../hooks/prompts';
-import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import { useAppDispatch } from '../../hooks/redux';
 import { syncBooks } from '../../redux/features/circle/bookThunks';
-import { selectWaiting } from '../../redux/features/circle/ownBook';
 import { addressBook } from '../../services/device/addressBook';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
@@ -21,8 +21,8 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<'typing' | 'waiting'>();
-  const { typed, imported } = useAppSelector(selectWaiting);
-  const waiting = typed.length + imported.length > 0;
+  const { typed, imported } = useWaitingNumbers();
+  const waiting = typed.length + imported.count > 0;
   const importing = useContactImport();
 
   function refresh() {

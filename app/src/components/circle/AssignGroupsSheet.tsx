@@ -23,7 +23,13 @@ export function AssignGroupsSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [update] = useUpdateContactMutation();
-  const [groupIds, toggle] = useSelection(contact.groupIds);
+  const [ticked, setTicked] = useSelection(contact.groupIds);
+  // One may be deleted on another device while this is open.
+  const groupIds = groups.map(({ id }) => id).filter(id => ticked.includes(id));
+  const toggle = (id: string) =>
+    setTicked(
+      ticked.includes(id) ? ticked.filter(one => one !== id) : [...ticked, id],
+    );
   const [creating, setCreating] = useState(false);
   const params = { userId: contact.userId };
 

@@ -6,7 +6,11 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArchiving } from '../../hooks/circle/useArchiving';
-import type { NamedContact } from '../../redux/features/circle/circleSelectors';
+import { useAppSelector } from '../../hooks/redux';
+import {
+  type NamedContact,
+  selectContactsById,
+} from '../../redux/features/circle/circleSelectors';
 import { formatPhone } from '../../utils/formatPhone';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -32,7 +36,8 @@ export function ContactList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toggleArchived = useArchiving();
-  const [menuFor, setMenuFor] = useState<NamedContact | null>(null);
+  const [menuId, setMenuId] = useState<string | null>(null);
+  const menuFor = useAppSelector(selectContactsById).get(menuId ?? '');
 
   function noteOf({ blocked, groupIds, phone }: NamedContact) {
     if (blocked) return t('circle.blocked');
@@ -55,7 +60,7 @@ export function ContactList({
         icon={Ellipsis}
         color="quiet"
         label={t('circle.options', { name })}
-        onPress={() => setMenuFor(item)}
+        onPress={() => setMenuId(userId)}
       />
     );
     return (
@@ -74,7 +79,7 @@ export function ContactList({
             onPress={unlessSwiping(() =>
               navigation.navigate('Person', { userId }),
             )}
-            onLongPress={unlessSwiping(() => setMenuFor(item))}
+            onLongPress={unlessSwiping(() => setMenuId(userId))}
           />
         )}
       </SwipeAction>
@@ -97,7 +102,7 @@ export function ContactList({
         <ContactMenu
           contact={menuFor}
           groups={groups}
-          onClose={() => setMenuFor(null)}
+          onClose={() => setMenuId(null)}
         />
       )}
     </>

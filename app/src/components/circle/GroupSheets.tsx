@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelection } from '../../hooks/circle/useSelection';
 import { confirm, toastError } from '../../hooks/prompts';
 import {
   useDeleteContactGroupMutation,
@@ -31,7 +32,9 @@ export function GroupPeopleSheet({
   const members = contacts.filter(({ groupIds }) =>
     groupIds.includes(group.id),
   );
-  const [userIds, setUserIds] = useState(members.map(({ userId }) => userId));
+  const [userIds, setUserIds] = useSelection(
+    members.map(({ userId }) => userId),
+  );
   const params = { id: group.id };
   return (
     <Sheet title={group.name} onClose={onClose} tall>

@@ -37,6 +37,13 @@ export function ImportSheet({
             </Text>
           ))}
           <Text color="quiet">{t('circle.importedText')}</Text>
+          {state.report.unnamed > 0 && (
+            <Text>
+              {t('circle.unnamed', {
+                total: formatNumber(state.report.unnamed),
+              })}
+            </Text>
+          )}
           {state.report.garbledNames > 0 && (
             <Text color="quiet">{t('circle.garbled')}</Text>
           )}

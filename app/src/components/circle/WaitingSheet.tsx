@@ -2,11 +2,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAppDispatch, useAppSelector } from '../../hooks/redux';
-import {
-  forgetWaiting,
-  selectWaiting,
-} from '../../redux/features/circle/ownBook';
+import { useWaitingNumbers } from '../../hooks/circle/useWaitingNumbers';
 import { space } from '../../theme';
 import { formatPhone } from '../../utils/formatPhone';
 import { IconButton } from '../ui/IconButton';
@@ -14,22 +10,21 @@ import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-/** Numbers that this device keeps looking for. */
+/** Numbers whose owners will join the Circle when they sign up. */
 export function WaitingSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { typed, imported } = useAppSelector(selectWaiting);
+  const { typed, imported } = useWaitingNumbers();
 
-  const row = (hashes: string[], title: string, note?: string) => (
+  const row = (title: string, note: string | null, remove: () => unknown) => (
     <Row
-      key={hashes[0]}
+      key={title}
       title={title}
       note={note}
       actions={
         <IconButton
           icon={Trash}
           label={t('circle.waiting.remove', { name: title })}
-          onPress={() => dispatch(forgetWaiting(hashes))}
+          onPress={remove}
         />
       }
     />
@@ -40,11 +35,15 @@ export function WaitingSheet({ onClose }: { onClose(): void }): ReactElement {
       <Text color="quiet" style={styles.lead}>
         {t('circle.waiting.text')}
       </Text>
-      {typed.map(({ hash, phone, name }) =>
-        row([hash], formatPhone(phone), name),
+      {typed.map(({ phone, name, remove }) =>
+        row(formatPhone(phone), name, remove),
       )}
-      {imported.length > 0 &&
-        row(imported, t('circle.waiting.imported', { count: imported.length }))}
+      {imported.count > 0 &&
+        row(
+          t('circle.waiting.imported', { count: imported.count }),
+          t('circle.waiting.here'),
+          imported.remove,
+        )}
     </Sheet>
   );
 }

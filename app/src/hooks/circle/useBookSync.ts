@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { selectRequestIds } from '../../redux/features/chats/chatSelectors';
 import { syncBooks } from '../../redux/features/circle/bookThunks';
 import { useGetCircleQuery } from '../../redux/features/circle/circleApi';
 import {
@@ -6,8 +7,12 @@ import {
   selectIsForeground,
 } from '../../redux/features/connection/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../redux';
+import { useServerHasLevel } from '../useServerHasLevel';
 
-/** Mounted once while signed in: it keeps names at hand, and matches the book on each return. */
+/**
+ * Mounted once while signed in: it keeps names at hand, and matches the book on
+ * each return, and at each request, which may come from someone in it who has just joined.
+ */
 export function useBookSync(): void {
   const dispatch = useAppDispatch();
   const [known] = useState(() => new Map<string, string | null>());
@@ -16,10 +21,15 @@ export function useBookSync(): void {
       selectIsForeground(state) &&
       ['syncing', 'online'].includes(selectConnection(state)),
   );
+  const requests = useAppSelector(state =>
+    [...selectRequestIds(state)].sort().join(),
+  );
+  // Once the server is known to keep typed numbers, they are handed over.
+  const keepsTyped = useServerHasLevel(2);
   useGetCircleQuery();
 
   useEffect(() => {
     // The next return tries again, and the Circle's Refresh shows the cause.
     if (present) dispatch(syncBooks(known)).catch(() => {});
-  }, [dispatch, known, present]);
+  }, [dispatch, known, present, requests, keepsTyped]);
 }

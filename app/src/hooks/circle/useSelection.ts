@@ -1,13 +1,14 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { withEdits } from '../../utils/withEdits';
 
-/** The ids that are ticked in a list, and a way to tick or untick one. */
+/**
+ * The ids that are ticked in a list, and a way to set them. It holds only what
+ * the person changed, so the rest follows `stored` when another device changes that.
+ */
 export function useSelection(
-  initial: string[],
-): [string[], (id: string) => void] {
-  const [ids, setIds] = useState(initial);
-  const toggle = (id: string) =>
-    setIds(now =>
-      now.includes(id) ? now.filter(other => other !== id) : [...now, id],
-    );
-  return [ids, toggle];
+  stored: string[],
+): [string[], (ids: string[]) => void] {
+  const [edits, setEdits] = useState({ from: stored, to: stored });
+  const ids = useMemo(() => withEdits(stored, edits), [stored, edits]);
+  return [ids, to => setEdits({ from: stored, to })];
 }

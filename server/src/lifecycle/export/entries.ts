@@ -14,6 +14,7 @@ import { messageViews } from '../../chats/messageView';
 import { listBlocked } from '../../circle/blocks';
 import { listContacts } from '../../circle/contacts';
 import { listGroups } from '../../circle/groups';
+import { listWaitingNumbers } from '../../circle/numbers';
 import { listGoalHistories } from '../../goals/views';
 import { attachmentView } from '../../media/attachments';
 import type { Context } from '../../platform/context';
@@ -139,6 +140,7 @@ export async function* exportEntries(
   const user = await loadUser(db, userId);
   const contacts = await listContacts(db, userId);
   const groups = await listGroups(db, userId);
+  const waiting = await listWaitingNumbers(db, userId);
   const blocked = await listBlocked(db, userId);
   const wishes = await listOwnWishes(db, userId);
   const goals = await listGoalHistories(ctx, userId);
@@ -153,11 +155,11 @@ export async function* exportEntries(
   });
 
   const paths = new Map(photos.map(one => [one.id, mediaPath(one)]));
-  const lists = { chats, contacts, blocked, wishes, goals, cards };
+  const lists = { chats, contacts, waiting, blocked, wishes, goals, cards };
   const index = indexPage({ user, photos: paths, ...lists }, words);
   yield textEntry('index.html', index.markup);
   yield jsonEntry('account.json', user);
-  yield jsonEntry('contacts.json', { contacts, groups, blocked });
+  yield jsonEntry('contacts.json', { contacts, groups, waiting, blocked });
   yield jsonEntry('wishes.json', { wishes });
   yield jsonEntry('goals.json', { goals });
   yield jsonEntry('cards.json', { cards });

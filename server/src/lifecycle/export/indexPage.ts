@@ -4,6 +4,7 @@ import type {
   GoalHistory,
   Person,
   User,
+  WaitingNumber,
   Wish,
 } from '@kith/protocol';
 import { href, type Html, pageStart, paragraph, tags, time } from './html';
@@ -13,6 +14,7 @@ interface Contents {
   user: User;
   chats: { title: string; path: string }[];
   contacts: Contact[];
+  waiting: WaitingNumber[];
   blocked: Person[];
   wishes: Wish[];
   goals: GoalHistory[];
@@ -64,6 +66,9 @@ export function indexPage(
       joined(one.phone, one.archived && words.archived),
     ),
   );
+  const waiting = lists.waiting.map(one =>
+    item(one.localName, joined(one.phone, words.notJoined)),
+  );
   const wishes = lists.wishes.map(one =>
     item(
       one.title,
@@ -87,7 +92,7 @@ ${joined(user.displayName, user.phone)}
 ${section(words.chats, chats)}
 ${section(words.wishes, wishes)}
 ${section(words.goals, goals)}
-${section(words.circle, contacts)}
+${section(words.circle, [...contacts, ...waiting])}
 ${section(words.blocked, blocked)}
 ${section(words.wallet, cards)}`;
 }

@@ -49,6 +49,9 @@ export async function useEverything(
     [friend, me],
   ]) {
     const name = owner === me ? `${mark} set` : `Set ${club.id.slice(0, 8)}`;
+    await owner.call('addNumber', {
+      body: { phone: '+13035550100', localName: name },
+    });
     const { id } = await owner.call('createContactGroup', { body: { name } });
     await owner.call('updateContact', {
       params: { userId: contact.id },

@@ -8,6 +8,8 @@ export function circleCalls(world: World) {
   return {
     matchContacts: own({ body: { hashes: [hashOf(ana.phone)] } }),
     getCircle: own(),
+    addNumber: own({ body: { phone: ben.phone, localName: 'Mine' } }),
+    removeWaitingNumber: hidden(world.waitingNumber),
     updateContact: {
       kind: 'hidden',
       input: {

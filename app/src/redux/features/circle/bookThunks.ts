@@ -7,6 +7,7 @@ import {
 import { api } from '../../api';
 import type { RootState } from '../../state';
 import type { AppThunk } from '../../thunk';
+import { selectServerHasLevel } from '../account/serverLevel';
 import { selectUser, selectUserId } from '../session/sessionSelectors';
 import { circleApi } from './circleApi';
 import { bookNames, selectContactsById } from './circleSelectors';
@@ -49,11 +50,26 @@ const matchBook =
     return found;
   };
 
+/** Numbers that were typed belong to the account, so any that only this device holds go there. */
+const handOverTyped =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { http }) => {
+    if (!selectServerHasLevel(getState(), 2)) return;
+    const entries = Object.entries(ownBook.select(getState()));
+    for (const [hash, { phone, name }] of entries) {
+      if (!phone) continue;
+      const body = { phone, localName: name || undefined };
+      await http.call(routes.addNumber, { body });
+      dispatch(forgetWaiting([hash]));
+    }
+  };
+
 /** Matches both books again, so that people who have joined since appear. */
 export const syncBooks =
   (known?: Map<string, string | null>): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const user = selectUser(getState());
+    await dispatch(handOverTyped());
     const entries = await addressBook.read();
     const { book } = await hashBook(entries, selectRegion(getState()), known);
     if (!user || selectUserId(getState()) !== user.id) return;
@@ -63,20 +79,29 @@ export const syncBooks =
     await dispatch(matchBook(book));
   };
 
-/** Answers the user's id, or null if the number has no account yet. */
+/** Answers the user's id, or null if the number has no account yet, and so waits. */
 export const addNumber =
   (phone: string, name: string): AppThunk<Promise<string | null>> =>
-  async dispatch => {
-    const hash = hashPhone(phone);
-    const userId = (await dispatch(matchBook({ [hash]: '' }))).get(hash);
-    if (!userId) dispatch(awaitNumbers({ [hash]: { name, phone } }));
-    else if (name) {
-      const change = { params: { userId }, body: { localName: name } };
-      const { initiate } = circleApi.endpoints.updateContact;
-      await dispatch(initiate(change, { track: false })).unwrap();
+  async (dispatch, getState) => {
+    if (selectServerHasLevel(getState(), 2)) {
+      const body = { phone, localName: name || undefined };
+      const { initiate } = circleApi.endpoints.addNumber;
+      const added = await dispatch(
+        initiate({ body }, { track: false }),
+      ).unwrap();
+      return added.contact?.userId ?? null;
     }
+    // A server of level 1 keeps no waiting numbers, so this device does.
+    const hash = hashPhone(phone);
+    const userId = (await dispatch(matchBook({ [hash]: name }))).get(hash);
+    if (!userId) dispatch(awaitNumbers({ [hash]: { name, phone } }));
     return userId ?? null;
   };
+
+/** Whether files were imported here, whose names and numbers no other device has. */
+export const selectHoldsImports = (state: RootState): boolean =>
+  addressBook.canImport &&
+  [bookNames, ownBook].some(book => Object.keys(book.select(state)).length > 0);
 
 export interface ImportReport {
   read: number;
@@ -85,6 +110,8 @@ export interface ImportReport {
   /** Entries with no valid number. */
   skipped: number;
   garbledNames: number;
+  /** Entries with a number and no name. */
+  unnamed: number;
 }
 
 export const importEntries =
@@ -101,5 +128,7 @@ export const importEntries =
       matched: found.size,
       skipped: entries.filter(hashes => hashes.length === 0).length,
       garbledNames: source.filter(({ name }) => isGarbled(name)).length,
+      unnamed: source.filter(({ name }, at) => !name && entries[at]?.length)
+        .length,
     };
   };

@@ -4,6 +4,10 @@ import { api, mutation, query } from '../../api';
 export const circleApi = api.injectEndpoints({
   endpoints: build => ({
     getCircle: query(build, routes.getCircle, ['circle'], { keep: true }),
+    addNumber: mutation(build, routes.addNumber, ['circle']),
+    removeWaitingNumber: mutation(build, routes.removeWaitingNumber, [
+      'circle',
+    ]),
     updateContact: mutation(build, routes.updateContact, ['circle']),
     createContactGroup: mutation(build, routes.createContactGroup, ['circle']),
     updateContactGroup: mutation(build, routes.updateContactGroup, ['circle']),

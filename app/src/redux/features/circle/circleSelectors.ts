@@ -1,4 +1,9 @@
-import { foldText, type Contact, type Person } from '@kith/protocol';
+import {
+  foldText,
+  normaliseDigits,
+  type Contact,
+  type Person,
+} from '@kith/protocol';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../../state';
 import { keptValue } from '../kept/keptSlice';
@@ -39,15 +44,30 @@ export const selectContactsById = createSelector(
   contacts => new Map(contacts.map(contact => [contact.userId, contact])),
 );
 
+const NUMBER = /^[\p{Nd}\p{Cf}\s()+.-]+$/u;
+/** So many last digits are the same however a country dials its numbers. */
+const SUBSCRIBER_DIGITS = 8;
+
+/** A number is kept in its international form, and typed with spaces and what is dialled before it. */
+function isNumberOf({ phone }: Contact, typed: string): boolean {
+  const digits = normaliseDigits(typed);
+  return (
+    phone.includes(digits.replace(/^0+(?=\d)/, '')) ||
+    (digits.length > SUBSCRIBER_DIGITS &&
+      phone.endsWith(digits.slice(-SUBSCRIBER_DIGITS)))
+  );
+}
+
 export function searchContacts(
   contacts: NamedContact[],
   text: string,
 ): NamedContact[] {
-  // A number is typed with spaces and dashes, and kept without.
-  const isNumber = /^[\d\s()+.-]+$/.test(text);
-  const words = foldText(text).split(isNumber ? /\D/ : ' ');
-  return contacts.filter(({ searchText }) =>
-    words.every(word => searchText.includes(word)),
+  const words = foldText(text).split(' ');
+  const number = NUMBER.test(text);
+  return contacts.filter(
+    contact =>
+      words.every(word => contact.searchText.includes(word)) ||
+      (number && isNumberOf(contact, text)),
   );
 }
 

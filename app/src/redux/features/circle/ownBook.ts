@@ -1,17 +1,21 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { AppThunk } from '../../thunk';
 import { keptValue } from '../kept/keptSlice';
 
-/** By the hash of a number. Only a number that was typed is kept itself. */
+/** By the hash of a number. One that is kept itself was typed, and is yet to be handed to the account. */
 type OwnBook = Record<string, { name: string; phone?: string }>;
 
-/** Numbers that were typed in or imported, until their owners join. */
+/** Numbers that were imported, until their owners join. */
 export const ownBook = keptValue<OwnBook>('ownBook', {});
 
 export const awaitNumbers =
   (numbers: OwnBook): AppThunk =>
-  (dispatch, getState) =>
-    void dispatch(ownBook.set({ ...ownBook.select(getState()), ...numbers }));
+  (dispatch, getState) => {
+    const book = { ...ownBook.select(getState()) };
+    for (const [hash, entry] of Object.entries(numbers)) {
+      if (entry.phone || !book[hash]?.phone) book[hash] = entry;
+    }
+    dispatch(ownBook.set(book));
+  };
 
 export const forgetWaiting =
   (hashes: string[]): AppThunk =>
@@ -21,13 +25,3 @@ export const forgetWaiting =
     for (const hash of hashes) delete book[hash];
     dispatch(ownBook.set(book));
   };
-
-export const selectWaiting = createSelector([ownBook.select], book => {
-  const all = Object.entries(book);
-  return {
-    typed: all.flatMap(([hash, { name, phone }]) =>
-      phone ? { hash, phone, name } : [],
-    ),
-    imported: all.flatMap(([hash, { phone }]) => (phone ? [] : hash)),
-  };
-});

@@ -1,7 +1,8 @@
 import type { AnyDb } from '../tables/define';
+import { addWaitingNumbers } from './waitingNumbers';
 
 /** In order, a file each. A step names its tables itself, and imports no feature. */
-const STEPS: ((db: AnyDb) => Promise<void>)[] = [];
+const STEPS: ((db: AnyDb) => Promise<void>)[] = [addWaitingNumbers];
 
 export async function toFormat2(db: AnyDb): Promise<void> {
   for (const step of STEPS) await step(db);

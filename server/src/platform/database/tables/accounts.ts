@@ -43,6 +43,14 @@ export interface AccountTables {
     local_name: string | null;
     archived: Generated<Flag>;
   };
+  /** Typed numbers that have no account. */
+  waiting_numbers: {
+    id: string;
+    owner_id: string;
+    phone: string;
+    local_name: string | null;
+    created_at: number;
+  };
   contact_groups: {
     id: string;
     owner_id: string;

@@ -3,18 +3,42 @@ import Papa from 'papaparse';
 import type { BookEntry } from '../../addressBook';
 import { ContactFileError } from '../../contactFileError';
 
-// Google's and Outlook's column names, in English and Spanish.
-const PHONE = /phone|mobile|\bcell|\btel\b|telefono|movil|celular|^number$/;
-const ABOUT_A_PHONE = /label|type|phonetic|assistant|asistente|ayudante/;
-const NAME_COLUMNS = [
-  [/^(full |display |contact )?name$|^nombre completo$/],
-  [
-    /^(first|given) ?name$|^nombre$/,
-    /^(middle|additional) ?name$|^segundo nombre$/,
-    /^(last|family) ?name$|^surname$|^apellidos?$/,
-  ],
-  [/^(company|organi[sz]ation( 1 -)?( name)?|organizacion|empresa)$/],
-];
+// Google's and Outlook's column names, folded, in English, Spanish, German,
+// French, Italian, Portuguese and Dutch.
+const PHONE =
+  /phone|mobi(l|el)|\bcell|\btel\b|telefo|movil|celular|telemovel|handy|portable|\bgsm\b|^(number|numero|(ruf)?nummer)$/;
+const ABOUT_A_PHONE = /label|type|phonetic|assist|asistente|ayudante/;
+const FULL_NAME =
+  /^(full|display|contact) name$|^nom(bre|e)? complet[oa]?$|^anzeigename$/;
+const GIVEN_NAME = /^(first|given) ?name$|^(vorname|prenom|voornaam)$/;
+const MIDDLE_NAME =
+  /^(middle|additional) ?name$|^(segundo nombre|weitere vornamen|deuxieme prenom|tussenvoegsel)$/;
+const FAMILY_NAME =
+  /^(last|family) ?name$|^(surname|apellidos?|nachname|familienname|nom de famille|cognome|sobrenome|apelido|achternaam)$/;
+/** The whole name, or whichever part of it has no column of its own. */
+const BARE_NAME = /^(name|nombre|nom|nome|naam)$/;
+const COMPANY =
+  /^(company|organi[sz]ation( 1 -)?( name)?|organizacion|empresa|firma|societe|societa|bedrijf)$/;
+
+/** Sets of columns that may hold a row's name, the best first. */
+function nameColumnsOf(titles: string[]): number[][] {
+  const column = (name: RegExp) => titles.findIndex(title => name.test(title));
+  const bare = column(BARE_NAME);
+  const [given, family] = [column(GIVEN_NAME), column(FAMILY_NAME)];
+  const parts = [
+    given < 0 ? bare : given,
+    column(MIDDLE_NAME),
+    family < 0 && given >= 0 ? bare : family,
+  ];
+  const whole = given >= 0 && family >= 0 ? [bare] : [];
+  return [[column(FULL_NAME)], whole, parts, [column(COMPANY)]];
+}
+
+/** One part may repeat another, as a whole name does beside a family name. */
+const joinParts = (parts: string[]) =>
+  parts.find(whole =>
+    parts.every(part => ` ${whole} `.includes(` ${part} `)),
+  ) ?? parts.join(' ');
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A title may stand above the header. */
@@ -63,9 +87,7 @@ export function readCsv(source: string): BookEntry[] {
   }
 
   const phoneColumns = [...titles.keys()].filter(i => isPhoneTitle(titles[i]!));
-  const nameColumns = NAME_COLUMNS.map(parts =>
-    parts.map(part => titles.findIndex(title => part.test(title))),
-  );
+  const nameColumns = nameColumnsOf(titles);
 
   return data.flatMap((row, at) => {
     if (at <= index || row.every(cell => !cell.trim())) return [];
@@ -76,7 +98,9 @@ export function readCsv(source: string): BookEntry[] {
     if (numbers.some(number => ROUNDED.test(number))) {
       throw new ContactFileError('roundedNumber', at + 1);
     }
-    const name = nameColumns.map(parts => cells(parts).join(' ')).find(Boolean);
+    const name = nameColumns
+      .map(parts => joinParts(cells(parts)))
+      .find(Boolean);
     return { name: name ?? '', numbers };
   });
 }

@@ -53,6 +53,17 @@ test.each([
     'Spanish Outlook',
     'Nombre;Apellidos;Particular: teléfono;Teléfono móvil\nAna;Ruiz;1;2',
   ],
+  [
+    'German Outlook',
+    'Vorname;Nachname;Mobiltelefon;Telefon (privat)\nAna;Ruiz;1;2',
+  ],
+  ['a German sheet', 'Name;Vorname;Handy;Telefon\nRuiz;Ana;1;2'],
+  [
+    'French Outlook',
+    'Prénom,Nom,Tél. mobile,Téléphone (domicile)\nAna,Ruiz,1,2',
+  ],
+  ['an Italian sheet', 'Cognome;Nome;Cellulare;Telefono\nRuiz;Ana;1;2'],
+  ['a sheet with both', 'Name,Surname,Mobile,Phone\nAna Ruiz,Ruiz,1,2'],
   ['a titled sheet', 'Phone list,,\n\nName,Phone,Cell\n,,\nAna Ruiz,1,2\n'],
 ])('CSV from %s', (_, text) => {
   expect(parseContacts(text)).toEqual([
