@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ErrorBoundary } from './src/components/shell/ErrorBoundary';
 import { ConfirmHost } from './src/components/ui/ConfirmHost';
+import { OverlayHost } from './src/components/ui/Overlay';
 import { ToastHost } from './src/components/ui/ToastHost';
 import { LanguageProvider } from './src/context/LanguageContext';
 import { ThemeProvider } from './src/context/ThemeContext';
@@ -22,11 +23,13 @@ export function App(): ReactElement {
         <Provider store={store}>
           <ThemeProvider>
             <LanguageProvider>
-              <ErrorBoundary>
-                <RootNavigator />
-              </ErrorBoundary>
-              <ConfirmHost />
-              <ToastHost />
+              <OverlayHost>
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
+                <ConfirmHost />
+                <ToastHost />
+              </OverlayHost>
             </LanguageProvider>
           </ThemeProvider>
         </Provider>

@@ -71,6 +71,7 @@ const NATIVE_LIBRARIES = [
     'date-picker',
     'device-info',
     'edge-to-edge',
+    'haptic-feedback',
     'image-picker',
     'keychain',
     'mmkv',

@@ -12,6 +12,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    // A click would wait for each entrance to end. Tests of motion ask for it.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     // Caching the whole app in each test is slow; those that open it offline allow it.
     serviceWorkers: 'block',

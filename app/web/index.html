@@ -6,7 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <meta name="theme-color" content="#CC3E70" />
+    <meta name="theme-color" content="#D62A68" />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-512.png" />
     <title>Kith</title>
@@ -28,7 +28,7 @@
       }
       @media (prefers-color-scheme: dark) {
         #splash {
-          background-color: #0a0a0a;
+          background-color: #0b0b0f;
         }
       }
       div:has(> [data-cell]) {
@@ -49,7 +49,7 @@
           content-box center / 6px 6px repeat-x;
       }
       :focus-visible {
-        outline: auto 2px #d7004b;
+        outline: auto 2px #d62a68;
         outline-offset: -3px;
       }
       input:focus-visible,

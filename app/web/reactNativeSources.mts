@@ -5,7 +5,7 @@ import { readFile, rename, writeFile } from 'node:fs/promises';
 import { type Plugin, transformWithOxc } from 'vite';
 
 const JSX_IN_JS =
-  /node_modules\/react-native-(barcode-svg|qrcode-svg|raw-bottom-sheet|reanimated)\/.*\.js$/;
+  /node_modules\/react-native-(barcode-svg|qrcode-svg|reanimated)\/.*\.js$/;
 const WORKLET_HOMES =
   /(app\/src|node_modules\/react-native-(reanimated|worklets|gesture-handler|zoom-toolkit))\/.*\.[jt]sx?$/;
 const WORKLETS = /['"]worklet['"]|useAnimated[A-Z]|useDerivedValue|Gesture\./;

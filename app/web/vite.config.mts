@@ -38,7 +38,7 @@ export default defineConfig(({ mode }) => ({
         name: 'Kith',
         short_name: 'Kith',
         description: 'A private messenger for friends and family',
-        theme_color: '#CC3E70',
+        theme_color: '#D62A68',
         background_color: '#FFFFFF',
         icons: [
           { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },

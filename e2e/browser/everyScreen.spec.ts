@@ -63,5 +63,5 @@ for (const options of [
 test('text follows the browser’s font size', async ({ kith }) => {
   const page = await kith.open(null);
   await setTextScale(page, 2);
-  await expect(page.getByRole('heading')).toHaveCSS('font-size', '52px');
+  await expect(page.getByRole('heading')).toHaveCSS('font-size', '60px');
 });

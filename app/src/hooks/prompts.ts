@@ -1,30 +1,19 @@
 // Toasts and questions that any code can raise; the hosts in components/ui show them.
+import type { LucideIcon } from 'lucide-react-native';
 import { useSyncExternalStore } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { errorText } from '../i18n/errorText';
+import { observable } from '../utils/observable';
 
-function shared<T>(value: T): { set(next: (now: T) => T): void; use(): T } {
-  const listeners = new Set<() => void>();
-  const subscribe = (listener: () => void): (() => void) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
-  return {
-    set(next) {
-      value = next(value);
-      listeners.forEach(listener => listener());
-    },
-    use: function useShared() {
-      return useSyncExternalStore(subscribe, () => value);
-    },
-  };
-}
-
-const toasts = shared<{ text: string; failed: boolean }[]>([]);
-export const useToasts = toasts.use;
+const toasts = observable<{ text: string; failed: boolean }[]>([]);
+export const useToasts = () =>
+  useSyncExternalStore(toasts.subscribe, toasts.get);
 
 export function toast(text: string, { failed = false } = {}): void {
   const shown = { text, failed };
   toasts.set(all => [...all.filter(one => one.text !== text), shown].slice(-3));
+  // Elsewhere the toasts stand in a live region, which iOS lacks.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   // Longer texts take longer to read.
   const duration = Math.max(2800, text.length * 70);
   setTimeout(
@@ -42,12 +31,14 @@ export interface Question {
   /** The button that says yes. */
   action: string;
   destructive?: boolean;
+  icon?: LucideIcon;
 }
 
-const question = shared<(Question & { answer(yes: boolean): void }) | null>(
+const question = observable<(Question & { answer(yes: boolean): void }) | null>(
   null,
 );
-export const useQuestion = question.use;
+export const useQuestion = () =>
+  useSyncExternalStore(question.subscribe, question.get);
 
 export const confirm = (asked: Question): Promise<boolean> =>
   new Promise(resolve => {

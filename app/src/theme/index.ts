@@ -28,6 +28,9 @@ const light = {
   chip: '#E9E9EE',
   line: 'rgba(14, 15, 20, 0.08)',
   blush: '#FFECF2',
+  mint: '#E4F6EF',
+  /** A switch that is off. */
+  track: '#8F93A1',
   wash: 'rgba(14, 15, 20, 0.06)',
   ink: '#0E0F14',
   quiet: '#5D6170',
@@ -53,6 +56,8 @@ const dark: Colors = {
   chip: '#202028',
   line: 'rgba(255, 255, 255, 0.09)',
   blush: '#321623',
+  mint: '#0E2620',
+  track: '#6C7080',
   wash: 'rgba(255, 255, 255, 0.07)',
   ink: '#F4F4F6',
   quiet: '#A3A6B2',
@@ -88,32 +93,40 @@ export const themes = {
   dark: { dark: true, colors: dark },
 } satisfies Record<string, Theme>;
 
-export const typeScale = {
-  tabTitle: { fontSize: textSize(32), fontWeight: '900', letterSpacing: -1.2 },
-  hero: { fontSize: textSize(30), fontWeight: '800', letterSpacing: -0.8 },
-  name: { fontSize: textSize(22), fontWeight: '800', letterSpacing: -0.4 },
-  sheetTitle: {
-    fontSize: textSize(18),
-    fontWeight: '800',
-    letterSpacing: -0.2,
-  },
-  header: { fontSize: textSize(17), fontWeight: '700' },
-  chatName: { fontSize: textSize(16.5), fontWeight: '700' },
-  button: { fontSize: textSize(16), fontWeight: '700' },
-  action: { fontSize: textSize(16), fontWeight: '500' },
-  rowTitle: { fontSize: textSize(16), fontWeight: '600' },
-  label: { fontSize: textSize(15.5), fontWeight: '500' },
-  message: { fontSize: textSize(15.5), lineHeight: textSize(22) },
-  body: { fontSize: textSize(15.5), lineHeight: textSize(22) },
-  pill: { fontSize: textSize(14), fontWeight: '600' },
-  preview: { fontSize: textSize(14) },
-  section: { fontSize: textSize(13), fontWeight: '600' },
-  note: { fontSize: textSize(13) },
-  caption: { fontSize: textSize(12.5) },
-  tag: { fontSize: textSize(12), fontWeight: '700' },
-  time: { fontSize: textSize(11) },
-  badge: { fontSize: textSize(12), fontWeight: '700' },
-} satisfies Record<string, TextStyle>;
+/** A tab's title is large already, and grows by no more than this. */
+export const TITLE_GROWTH = 1.25;
+
+export const typeScale = () =>
+  ({
+    tabTitle: {
+      fontSize: textSize(32, TITLE_GROWTH),
+      fontWeight: '900',
+      letterSpacing: -1.2,
+    },
+    hero: { fontSize: textSize(30), fontWeight: '800', letterSpacing: -0.8 },
+    name: { fontSize: textSize(22), fontWeight: '800', letterSpacing: -0.4 },
+    sheetTitle: {
+      fontSize: textSize(18),
+      fontWeight: '800',
+      letterSpacing: -0.2,
+    },
+    header: { fontSize: textSize(17), fontWeight: '700' },
+    chatName: { fontSize: textSize(16.5), fontWeight: '700' },
+    button: { fontSize: textSize(16), fontWeight: '700' },
+    action: { fontSize: textSize(16), fontWeight: '500' },
+    rowTitle: { fontSize: textSize(16), fontWeight: '600' },
+    label: { fontSize: textSize(15.5), fontWeight: '500' },
+    message: { fontSize: textSize(15.5), lineHeight: textSize(22) },
+    body: { fontSize: textSize(15.5), lineHeight: textSize(22) },
+    pill: { fontSize: textSize(14), fontWeight: '600' },
+    preview: { fontSize: textSize(14) },
+    section: { fontSize: textSize(13), fontWeight: '600' },
+    note: { fontSize: textSize(13) },
+    caption: { fontSize: textSize(12.5) },
+    tag: { fontSize: textSize(12), fontWeight: '700' },
+    time: { fontSize: textSize(11) },
+    badge: { fontSize: textSize(12), fontWeight: '700' },
+  }) satisfies Record<string, TextStyle>;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 

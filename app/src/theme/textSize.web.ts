@@ -3,6 +3,10 @@ import type * as Phone from './textSize';
 
 const USUAL_REM = 16;
 
+export const enlargeText: typeof Phone.enlargeText = times => {
+  document.documentElement.style.fontSize = `${times * 100}%`;
+};
+
 // A browser's setting changes only sizes in rem.
 export const textSize: typeof Phone.textSize = (size, maxScale) => {
   const rem = `${size / USUAL_REM}rem`;

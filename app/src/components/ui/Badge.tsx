@@ -6,21 +6,31 @@ import { PlainView } from './plain';
 import { RowText } from './Text';
 
 export const badgeText = (count: number): string =>
-  count > 9 ? '9+' : String(count);
+  count > 999 ? '999+' : String(count);
 
 /** A count, or nothing at zero. Whatever holds it says what it counts. */
 export function Badge({
   count,
   muted,
+  small,
 }: {
   count: number;
   muted?: boolean;
+  /** On an icon, where it has no room to grow with the text. */
+  small?: boolean;
 }): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <PlainView style={[styles.badge, muted && styles.muted]}>
-      <RowText variant="badge" color={muted ? 'ink' : 'onFill'}>
+    <PlainView
+      style={[styles.badge, muted && styles.muted, small && styles.small]}
+    >
+      <RowText
+        variant="badge"
+        color={muted ? 'ink' : 'onFill'}
+        allowFontScaling={!small}
+        style={small && styles.smallText}
+      >
         {badgeText(count)}
       </RowText>
     </PlainView>
@@ -29,7 +39,7 @@ export function Badge({
 
 interface TagProps {
   title: string;
-  color?: 'pink' | 'green' | 'quiet';
+  color?: 'pink' | 'green' | 'amber' | 'red' | 'quiet';
   icon?: Glyph;
 }
 
@@ -37,7 +47,7 @@ interface TagProps {
 export function Tag({ title, color = 'pink', icon }: TagProps): ReactElement {
   const styles = useStyles();
   return (
-    <PlainView style={[styles.tag, color !== 'pink' && styles.plainTag]}>
+    <PlainView style={[styles.tag, styles[color]]}>
       {icon && <Icon of={icon} size={12} color={color} />}
       <RowText variant="tag" color={color}>
         {title}
@@ -48,23 +58,29 @@ export function Tag({ title, color = 'pink', icon }: TagProps): ReactElement {
 
 const useStyles = makeStyles(colors => ({
   badge: {
-    minWidth: 20,
-    minHeight: 20,
-    paddingHorizontal: 5,
+    minWidth: 22,
+    minHeight: 22,
+    paddingHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.fill,
   },
   muted: { backgroundColor: colors.chip },
+  small: { minWidth: 18, minHeight: 18, paddingHorizontal: 5 },
+  smallText: { fontSize: 11 },
   tag: {
+    minHeight: 22,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: radius.round,
-    backgroundColor: colors.blush,
   },
-  plainTag: { backgroundColor: colors.bubble },
+  pink: { backgroundColor: colors.blush },
+  red: { backgroundColor: colors.blush },
+  green: { backgroundColor: colors.mint },
+  amber: { backgroundColor: colors.notice },
+  quiet: { backgroundColor: colors.chip },
 }));

@@ -1,28 +1,32 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { radius, space } from '../../theme';
 import { type Glyph, Icon } from './Icon';
+import { useSurface } from './Surface';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
+
+/** Each kind's text, and its ground. An `inset` one stands out from whatever it is on. */
+const KINDS = {
+  fill: ['onFill', 'fill'],
+  outline: ['pink', 'blush'],
+  quiet: ['ink', 'inset'],
+  link: ['pink', null],
+  danger: ['red', 'inset'],
+  /** The yes to a destructive question. */
+  destroy: ['onFill', 'redFill'],
+} as const;
 
 interface Props extends Pick<TouchProps, 'label' | 'disabled' | 'style'> {
   title: string;
   onPress(): void;
-  kind?: 'fill' | 'outline' | 'danger' | 'link' | 'quiet';
+  kind?: keyof typeof KINDS;
   /** A pill for a row or a card, in place of the full-width button. */
   small?: boolean;
   icon?: Glyph;
   busy?: boolean;
 }
-
-const TEXT = {
-  fill: 'onFill',
-  outline: 'pink',
-  danger: 'red',
-  link: 'pink',
-  quiet: 'ink',
-} as const;
 
 export function Button({
   title,
@@ -33,17 +37,21 @@ export function Button({
   disabled,
   ...touch
 }: Props): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
-  const color = TEXT[kind];
+  const { inset } = useSurface();
+  const [color, ground] = KINDS[kind];
+  const fill = ground && {
+    backgroundColor: colors[ground === 'inset' ? inset : ground],
+  };
   return (
     <Touch
       {...touch}
+      press="button"
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.touch, touch.style]}
+      style={[styles.touch, touch.style, busy && styles.busy]}
     >
-      <View style={[styles.shape, styles[kind], small && styles.small]}>
+      <View style={[styles.shape, fill, small && styles.small]}>
         {busy ? (
           <ActivityIndicator aria-hidden size="small" color={colors[color]} />
         ) : (
@@ -62,27 +70,25 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   touch: { maxWidth: '100%', borderRadius: radius.round },
+  busy: { opacity: 0.8 },
   shape: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    minHeight: 50,
     paddingHorizontal: space.xl,
-    paddingVertical: 15,
-    borderRadius: radius.round,
-    borderWidth: 1,
+    paddingVertical: space.md,
+    borderRadius: 28,
   },
   small: {
+    gap: 6,
+    minHeight: 34,
     marginVertical: space.xs,
     paddingHorizontal: 14,
-    paddingVertical: 7,
+    paddingVertical: 6,
   },
   title: { flexShrink: 1, minWidth: 0 },
-  fill: { backgroundColor: colors.fill, borderColor: colors.fill },
-  outline: { borderColor: colors.pink },
-  danger: { borderColor: colors.red },
-  quiet: { backgroundColor: colors.chip, borderColor: colors.chip },
-  link: { borderColor: 'transparent' },
-}));
+});

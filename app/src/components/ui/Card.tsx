@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
-import { radius, space } from '../../theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { GUTTER, radius, space } from '../../theme';
+import { Surface, useSurface } from './Surface';
 
-export function Card({ style, ...rest }: ViewProps): ReactElement {
-  return <View {...rest} style={[useStyles().card, style]} />;
+/** Page-coloured on the canvas, and canvas-coloured on a page. */
+export function Card({ style, children, ...rest }: ViewProps): ReactElement {
+  const { inset } = useSurface();
+  const backgroundColor = useTheme().colors[inset];
+  return (
+    <View {...rest} style={[styles.card, { backgroundColor }, style]}>
+      <Surface of={inset}>{children}</Surface>
+    </View>
+  );
 }
 
-const useStyles = makeStyles(colors => ({
-  card: {
-    gap: space.sm,
-    padding: space.lg,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
-  },
-}));
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: GUTTER, borderRadius: radius.card },
+});

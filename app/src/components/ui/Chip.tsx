@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { haptic } from '../../services/device/haptics';
 import { radius, space } from '../../theme';
 import { useFontScale } from '../../theme/textSize';
+import { badgeText } from './Badge';
 import { type Glyph, Icon } from './Icon';
+import { useSurface } from './Surface';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 
@@ -12,15 +15,30 @@ interface Props extends Pick<TouchProps, 'label' | 'onPress' | 'onLongPress'> {
   /** Given, it makes the chip one choice among several. */
   active?: boolean;
   icon?: Glyph;
+  /** Stands after the title, unless it is zero. */
+  count?: number;
 }
 
-export function Chip({ title, active, icon, ...touch }: Props): ReactElement {
+export function Chip({
+  title,
+  active,
+  icon,
+  count,
+  onPress,
+  ...touch
+}: Props): ReactElement {
   const styles = useStyles();
+  const { inset } = useSurface();
   const scale = useFontScale();
-  const color = active ? 'onFill' : 'ink';
+  const color = active ? 'page' : 'ink';
   return (
     <Touch
       {...touch}
+      press="button"
+      onPress={() => {
+        haptic('choose');
+        onPress?.();
+      }}
       role={active === undefined ? 'button' : 'radio'}
       aria-checked={active}
       style={styles.touch}
@@ -28,18 +46,23 @@ export function Chip({ title, active, icon, ...touch }: Props): ReactElement {
       <View
         style={[
           styles.chip,
-          active && styles.active,
+          styles[active ? 'active' : inset],
           { maxWidth: 220 * scale },
         ]}
       >
         <Text
-          variant="section"
+          variant="pill"
           color={color}
           numberOfLines={scale > 1 ? 2 : 1}
           style={styles.title}
         >
           {title}
         </Text>
+        {count ? (
+          <Text variant="tag" color={active ? 'page' : 'quiet'}>
+            {badgeText(count)}
+          </Text>
+        ) : null}
         {icon && <Icon of={icon} size={14} color={color} />}
       </View>
     </Touch>
@@ -55,10 +78,12 @@ const useStyles = makeStyles(colors => ({
     gap: 6,
     marginVertical: space.xs,
     paddingHorizontal: 14,
-    paddingVertical: space.sm,
+    minHeight: 34,
+    paddingVertical: 6,
     borderRadius: radius.round,
-    backgroundColor: colors.chip,
   },
-  active: { backgroundColor: colors.fill },
+  page: { backgroundColor: colors.page },
+  canvas: { backgroundColor: colors.canvas },
+  active: { backgroundColor: colors.ink },
   title: { flexShrink: 1, minWidth: 0 },
 }));

@@ -2,7 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { radius } from '../../theme';
+import { haptic } from '../../services/device/haptics';
+import { radius, tints } from '../../theme';
+import { Glide } from './Glide';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 
@@ -13,7 +15,12 @@ interface Props extends Omit<RowProps, 'role' | 'trailing'> {
 }
 
 /** A row that is, as a whole, a check circle, a radio or a switch. */
-export function ChoiceRow({ role, checked, ...row }: Props): ReactElement {
+export function ChoiceRow({
+  role,
+  checked,
+  onPress,
+  ...row
+}: Props): ReactElement {
   const styles = useStyles();
   const marks = {
     checkbox: (
@@ -28,7 +35,7 @@ export function ChoiceRow({ role, checked, ...row }: Props): ReactElement {
     ),
     switch: (
       <View style={[styles.track, checked && styles.trackOn]}>
-        <View style={styles.thumb} />
+        <Glide x={checked ? 20 : 0} style={styles.thumb} />
       </View>
     ),
   };
@@ -37,7 +44,10 @@ export function ChoiceRow({ role, checked, ...row }: Props): ReactElement {
       {...row}
       role={role}
       aria-checked={checked}
-      highlighted={checked && role === 'checkbox'}
+      onPress={() => {
+        haptic('choose');
+        onPress();
+      }}
       trailing={marks[role]}
     />
   );
@@ -45,28 +55,28 @@ export function ChoiceRow({ role, checked, ...row }: Props): ReactElement {
 
 const useStyles = makeStyles(colors => ({
   ring: {
-    width: 24,
-    height: 24,
+    width: 22,
+    height: 22,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    borderWidth: 2,
+    borderWidth: 1.5,
     borderColor: colors.prompt,
   },
   filled: { backgroundColor: colors.fill, borderColor: colors.fill },
   chosenRing: { borderColor: colors.fill },
   dot: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.fill },
   track: {
-    width: 46,
-    padding: 3,
+    width: 50,
+    padding: 2,
     borderRadius: radius.round,
-    backgroundColor: colors.prompt,
+    backgroundColor: colors.track,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.fill },
+  trackOn: { backgroundColor: tints.green },
   thumb: {
-    width: 22,
-    height: 22,
-    borderRadius: 11,
+    width: 26,
+    height: 26,
+    borderRadius: 13,
     backgroundColor: colors.onFill,
   },
 }));

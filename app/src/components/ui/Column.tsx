@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../theme';
+import { useTabBarInset } from './tabBarInset';
 
 /** What scrolls keeps to a readable width on a wide window. */
 export const columns = StyleSheet.create({
@@ -15,7 +16,7 @@ export const columns = StyleSheet.create({
     maxWidth: 520,
     alignSelf: 'center',
     gap: space.lg,
-    padding: space.xxl,
+    padding: space.xl,
   },
 });
 
@@ -24,10 +25,14 @@ export function Column({
   padded,
   children,
 }: PropsWithChildren<{ padded?: boolean }>): ReactElement {
+  const paddingBottom = useTabBarInset() + space.xxl;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={padded ? columns.padded : columns.rows}
+      contentContainerStyle={[
+        padded ? columns.padded : columns.rows,
+        { paddingBottom },
+      ]}
     >
       {children}
     </ScrollView>

@@ -1,7 +1,12 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useQuestion } from '../../hooks/prompts';
+import { space } from '../../theme';
 import { Button } from './Button';
+import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -10,20 +15,38 @@ export function ConfirmHost(): ReactElement | null {
   const { t } = useTranslation();
   const question = useQuestion();
   if (!question) return null;
-  const { title, text, action, destructive, answer } = question;
+  const { title, text, action, icon, destructive, answer } = question;
+  const emblem = (
+    <IconTile
+      glow
+      size={64}
+      icon={icon ?? (destructive ? TriangleAlert : CircleQuestionMark)}
+      tint={destructive ? 'red' : 'pink'}
+    />
+  );
   return (
-    <Sheet padded title={title} onClose={() => answer(false)}>
-      {text ? <Text color="quiet">{text}</Text> : null}
-      <Button
-        title={action}
-        kind={destructive ? 'danger' : 'fill'}
-        onPress={() => answer(true)}
-      />
-      <Button
-        title={t('common.cancel')}
-        kind="quiet"
-        onPress={() => answer(false)}
-      />
+    <Sheet padded title={title} emblem={emblem} onClose={() => answer(false)}>
+      {text ? (
+        <Text color="quiet" center>
+          {text}
+        </Text>
+      ) : null}
+      <View style={styles.buttons}>
+        <Button
+          title={action}
+          kind={destructive ? 'destroy' : 'fill'}
+          onPress={() => answer(true)}
+        />
+        <Button
+          title={t('common.cancel')}
+          kind="quiet"
+          onPress={() => answer(false)}
+        />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: space.sm, marginTop: space.sm },
+});

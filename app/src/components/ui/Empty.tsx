@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { Button } from './Button';
-import { type Glyph, Icon } from './Icon';
+import type { Glyph } from './Icon';
+import { IconDisc } from './IconButton';
+import { useTabBarInset } from './tabBarInset';
 import { Text } from './Text';
 
 interface Props {
@@ -21,12 +23,13 @@ export function Empty({
   action,
   children,
 }: Props): ReactElement {
+  const paddingBottom = useTabBarInset() + space.xxl;
   return (
     <ScrollView
-      contentContainerStyle={styles.empty}
+      contentContainerStyle={[styles.empty, { paddingBottom }]}
       keyboardShouldPersistTaps="handled"
     >
-      <Icon of={icon} size={48} color="accent" />
+      <IconDisc icon={icon} disc="blush" color="pink" discSize={88} size={36} />
       <Text variant="header" center style={styles.title}>
         {title}
       </Text>

@@ -1,16 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
-  TextInput,
+  type TextInput,
   type TextInputProps,
   View,
   type ViewStyle,
 } from 'react-native';
-import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { makeStyles } from '../../context/ThemeContext';
 import { errorText } from '../../i18n/errorText';
 import { radius, space } from '../../theme';
-import { textSize } from '../../theme/textSize';
 import { Icon } from './Icon';
+import { Input } from './Input';
+import { useSurface } from './Surface';
 import { Text } from './Text';
 
 interface ErrorProps {
@@ -25,11 +26,11 @@ export function FieldError({ of, children }: ErrorProps): ReactElement | null {
   if (!text) return null;
   return (
     <View style={styles.error}>
-      <Icon of={CircleAlert} size={14} color="red" />
+      <Icon of={CircleAlert} size={16} color="red" />
       <Text
         role="alert"
         aria-live="polite"
-        variant="caption"
+        variant="preview"
         color="red"
         style={styles.grow}
       >
@@ -52,15 +53,16 @@ export function Labelled({
   hint,
   children,
 }: Labelling & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return (
-    <View style={useStyles().labelled}>
-      <Text aria-hidden variant="section" color="quiet">
+    <View style={styles.labelled}>
+      <Text aria-hidden variant="section" color="quiet" style={styles.aside}>
         {label}
       </Text>
       {children}
       <FieldError>{error}</FieldError>
       {!error && hint ? (
-        <Text variant="caption" color="quiet">
+        <Text variant="note" color="quiet" style={styles.aside}>
           {hint}
         </Text>
       ) : null}
@@ -68,11 +70,12 @@ export function Labelled({
   );
 }
 
-/** A field's outline. A wrong one is thicker too, as red is close to pink. */
+/** A field's ground. It has an outline only in focus or when wrong. */
 export function useFieldBox(focused: boolean, wrong: boolean): ViewStyle[] {
   const styles = useStyles();
-  const stressed = wrong ? styles.wrong : styles.focused;
-  return focused || wrong ? [styles.box, styles.thick, stressed] : [styles.box];
+  const { inset } = useSurface();
+  const outline = wrong ? 'wrong' : focused ? 'focused' : 'idle';
+  return [styles.box, styles[inset], styles[outline]];
 }
 
 export interface FieldProps extends Labelling, Omit<TextInputProps, 'style'> {
@@ -89,18 +92,16 @@ export function Field({
   ...input
 }: FieldProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox(focused, Boolean(error));
   return (
     <Labelled label={label} error={error} hint={hint}>
       <View style={styles.line}>
         <View style={[box, styles.grow]}>
-          <TextInput
+          <Input
             {...input}
             aria-label={label}
             aria-invalid={Boolean(error)}
-            placeholderTextColor={colors.prompt}
             onFocus={() => setFocused(true)}
             onBlur={event => {
               setFocused(false);
@@ -116,20 +117,22 @@ export function Field({
 }
 
 const useStyles = makeStyles(colors => ({
-  error: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  error: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.xs,
+  },
+  aside: { paddingHorizontal: space.xs },
   labelled: { gap: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1, minWidth: 0 },
-  box: {
-    padding: 1,
-    borderRadius: radius.field,
-    borderWidth: 1,
-    borderColor: colors.accent,
-    backgroundColor: colors.canvas,
-  },
-  thick: { borderWidth: 2, padding: 0 },
-  focused: { borderColor: colors.fill },
+  box: { borderRadius: radius.field, borderWidth: 2 },
+  page: { backgroundColor: colors.page },
+  canvas: { backgroundColor: colors.canvas },
+  idle: { borderColor: 'transparent' },
+  focused: { borderColor: colors.ink },
   wrong: { borderColor: colors.red },
-  input: { padding: space.lg - 1, fontSize: textSize(16), color: colors.ink },
+  input: { minHeight: 52, padding: 14 },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 }));

@@ -1,19 +1,21 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
+import { useTabBarInset } from './tabBarInset';
 
 /** Below a list of choices: the button that goes on, and why it failed. */
 export function Footer({ children }: PropsWithChildren): ReactElement {
-  return <View style={useStyles().footer}>{children}</View>;
+  const marginBottom = useTabBarInset();
+  return <View style={[styles.footer, { marginBottom }]}>{children}</View>;
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   footer: {
     gap: space.sm,
     paddingHorizontal: space.xl,
     paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderColor: colors.line,
+    width: '100%',
+    maxWidth: 680,
+    alignSelf: 'center',
   },
-}));
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { confirmDiscard } from '../../hooks/useKeepEdits';
 import { Button } from './Button';
 import { FieldError } from './Field';
@@ -23,18 +23,11 @@ export function FormSheet({
   onSubmit,
   onClose,
   children,
-}: Props): ReactElement | null {
-  // iOS shows one sheet at a time, so this one steps aside for the question.
-  const [asking, setAsking] = useState(false);
-
-  async function close() {
-    if (!edited) return onClose();
-    setAsking(true);
-    if (await confirmDiscard()) onClose();
-    else setAsking(false);
+}: Props): ReactElement {
+  async function close(): Promise<void> {
+    if (!edited || (await confirmDiscard())) onClose();
   }
 
-  if (asking) return null;
   return (
     <Sheet title={title} onClose={close} padded>
       {children}

@@ -45,6 +45,7 @@ export const IconButton = memo(function IconButton({
   return (
     <Touch
       label={label}
+      press="icon"
       disabled={disabled}
       onPress={onPress}
       style={styles.button}
@@ -55,7 +56,7 @@ export const IconButton = memo(function IconButton({
 });
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center' },
+  button: { alignItems: 'center', borderRadius: radius.round },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { space } from '../../theme';
+import { GUTTER, radius, space } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -41,7 +41,10 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: space.md,
-    paddingHorizontal: space.xl,
+    marginHorizontal: GUTTER,
+    marginVertical: space.xs,
+    paddingHorizontal: GUTTER,
+    borderRadius: radius.media,
     backgroundColor: colors.notice,
   },
   text: { flex: 1, minWidth: 0, paddingVertical: space.sm },

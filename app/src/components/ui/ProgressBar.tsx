@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { tints } from '../../theme';
 
 export function ProgressBar({
   percent,
@@ -32,11 +33,11 @@ export function ProgressBar({
 
 const useStyles = makeStyles(colors => ({
   track: {
-    height: 8,
-    borderRadius: 4,
+    height: 12,
+    borderRadius: 6,
     overflow: 'hidden',
-    backgroundColor: colors.line,
+    backgroundColor: colors.chip,
   },
-  bar: { height: 8, borderRadius: 4, backgroundColor: colors.fill },
-  done: { backgroundColor: colors.green },
+  bar: { height: 12, borderRadius: 6, backgroundColor: colors.accent },
+  done: { backgroundColor: tints.green },
 }));

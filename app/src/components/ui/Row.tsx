@@ -1,9 +1,12 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { type ColorName, space } from '../../theme';
+import { type ColorName, GUTTER, space, type Tint } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { type Glyph, Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { useSurface } from './Surface';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 
@@ -11,6 +14,10 @@ export interface RowProps extends Omit<TouchProps, 'children'> {
   title: string;
   note?: ReactNode;
   icon?: Glyph;
+  /** Puts the icon on a tile of this colour. */
+  tint?: Tint;
+  /** For a row that leads to another screen. */
+  chevron?: boolean;
   /** In place of the icon, such as an avatar. */
   leading?: ReactNode;
   /** Part of the row: a value, a chevron, a mark. */
@@ -26,6 +33,8 @@ export function Row({
   title,
   note,
   icon,
+  tint,
+  chevron,
   leading,
   trailing,
   actions,
@@ -35,13 +44,23 @@ export function Row({
 }: RowProps): ReactElement {
   const styles = useStyles();
   const large = useLargeText();
+  const { ground, grouped } = useSurface();
+  const symbol =
+    icon &&
+    (tint ? (
+      <IconTile icon={icon} tint={tint} />
+    ) : (
+      <View style={styles.bare}>
+        <Icon of={icon} color={color} />
+      </View>
+    ));
   const lines = leading ? (large ? 6 : 2) : undefined;
   const content = (
     <>
-      {leading ?? (icon && <Icon of={icon} color={color ?? 'pink'} />)}
+      {leading ?? symbol}
       <View style={styles.texts}>
         <Text
-          variant={leading ? 'rowTitle' : 'label'}
+          variant={leading && !grouped ? 'rowTitle' : 'label'}
           color={color}
           numberOfLines={lines}
           style={styles.start}
@@ -50,7 +69,7 @@ export function Row({
         </Text>
         {note ? (
           <Text
-            variant={leading ? 'preview' : 'caption'}
+            variant={leading && !grouped ? 'preview' : 'note'}
             color="quiet"
             numberOfLines={lines}
             style={styles.start}
@@ -60,24 +79,30 @@ export function Row({
         ) : null}
       </View>
       {trailing}
+      {chevron && <Icon of={ChevronRight} size={18} color="prompt" />}
     </>
   );
   const main = [
     styles.main,
-    leading ? styles.withAvatar : null,
+    grouped && styles.inCard,
     actions ? styles.withActions : null,
     large && styles.roomy,
   ];
   return (
-    <View style={[styles.row, highlighted && styles.highlighted]}>
+    <View style={[styles.row, styles[highlighted ? 'highlighted' : ground]]}>
       {touch.onPress ? (
-        <Touch {...touch} style={main}>
+        <Touch shaded {...touch} style={main}>
           {content}
         </Touch>
       ) : (
         <View style={main}>{content}</View>
       )}
       {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {grouped && (
+        <View
+          style={[styles.hairline, leading || icon ? styles.pastSymbol : null]}
+        />
+      )}
     </View>
   );
 }
@@ -87,18 +112,30 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    backgroundColor: colors.page,
   },
+  page: { backgroundColor: colors.page },
+  canvas: { backgroundColor: colors.canvas },
   highlighted: { backgroundColor: colors.blush },
   main: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.lg,
-    paddingHorizontal: space.xl,
-    paddingVertical: 13,
+    gap: space.md,
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
   },
-  withAvatar: { gap: space.md, paddingVertical: space.sm },
+  inCard: { paddingHorizontal: GUTTER, paddingVertical: 10 },
+  bare: { width: 32, alignItems: 'center' },
+  hairline: {
+    position: 'absolute',
+    top: 0,
+    left: GUTTER,
+    right: 0,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.line,
+  },
+  pastSymbol: { left: 58 },
   withActions: { paddingRight: space.sm },
   // Buttons that would squeeze large text go below it.
   roomy: { minWidth: '70%' },
@@ -109,6 +146,6 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'center',
     gap: space.xs,
     marginLeft: 'auto',
-    paddingRight: space.lg,
+    paddingRight: GUTTER,
   },
 }));

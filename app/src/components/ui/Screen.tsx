@@ -1,4 +1,4 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useWide } from '../../hooks/useWide';
-import { space } from '../../theme';
+import { space, TITLE_GROWTH, TOUCH } from '../../theme';
 import { IconButton } from './IconButton';
+import { Surface } from './Surface';
 import { Text } from './Text';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
   actions?: ReactNode;
   /** A tab's first screen: a large title, no back arrow, and the tab bar below. */
   tab?: boolean;
+  /** Grey, for a screen of cards. */
   canvas?: boolean;
   /** In place of going back, as between the steps of one screen. */
   onBack?: () => void;
@@ -43,62 +45,83 @@ export function Screen({
     paddingLeft: left,
     paddingRight: right,
   };
+  const ground = canvas ? 'canvas' : 'page';
+  const centred = !tab && typeof title === 'string';
   return (
-    <View style={[styles.screen, safe]}>
-      {title !== undefined && (
-        <View
-          style={[
-            styles.header,
-            tab ? styles.tabHeader : styles.ruled,
-            wide && styles.level,
-          ]}
-        >
-          {!tab && (
-            <IconButton
-              icon={ArrowLeft}
-              size={24}
-              label={t('common.back')}
-              onPress={onBack ?? goBack}
-            />
-          )}
-          {typeof title === 'string' ? (
-            <Text
-              role="heading"
-              variant={tab ? 'tabTitle' : 'header'}
-              style={styles.grow}
-            >
-              {title}
-            </Text>
-          ) : (
-            <View style={styles.grow}>{title}</View>
-          )}
-          {actions}
-        </View>
-      )}
-      <View style={[styles.grow, canvas && styles.canvas]}>{children}</View>
+    <View style={[styles.screen, styles[ground], safe]}>
+      <Surface of={ground}>
+        {title !== undefined && (
+          <View
+            style={[
+              styles.header,
+              tab && styles.tabHeader,
+              wide && styles.level,
+            ]}
+          >
+            {!tab && (
+              <View style={centred && styles.side}>
+                <IconButton
+                  icon={ChevronLeft}
+                  size={26}
+                  label={t('common.back')}
+                  onPress={onBack ?? goBack}
+                />
+              </View>
+            )}
+            {typeof title !== 'string' ? (
+              <View style={styles.grow}>{title}</View>
+            ) : (
+              title !== '' && (
+                <Text
+                  role="heading"
+                  variant={tab ? 'tabTitle' : 'header'}
+                  maxFontSizeMultiplier={tab ? TITLE_GROWTH : undefined}
+                  style={tab ? styles.grow : styles.title}
+                >
+                  {title}
+                </Text>
+              )
+            )}
+            <View style={[styles.actions, centred && styles.side]}>
+              {actions || (centred && <View style={styles.balance} />)}
+            </View>
+          </View>
+        )}
+        <View style={styles.grow}>{children}</View>
+      </Surface>
     </View>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  screen: { flex: 1, backgroundColor: colors.page },
+  screen: { flex: 1 },
+  page: { backgroundColor: colors.page },
+  canvas: { backgroundColor: colors.canvas },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingLeft: 6,
-    paddingRight: space.md,
+    minHeight: 52,
+    paddingHorizontal: 6,
     paddingVertical: space.xs,
   },
   tabHeader: {
-    paddingLeft: space.xl,
-    paddingRight: 18,
-    paddingVertical: 10,
     minHeight: 64,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingTop: space.md,
   },
   // As tall as the chat list's header beside it.
   level: { minHeight: 64 },
-  ruled: { borderBottomWidth: 1, borderColor: colors.line },
+  // The two sides share what the title leaves, which centres it.
+  side: { flexGrow: 1, flexDirection: 'row' },
+  balance: { width: TOUCH },
+  title: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+  },
   grow: { flex: 1, minWidth: 0 },
-  canvas: { backgroundColor: colors.canvas },
 }));

@@ -2,13 +2,15 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
 import { radius, space, TOUCH } from '../../theme';
 import { textSize } from '../../theme/textSize';
 import { useLargeText } from '../../theme/useLargeText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Input } from './Input';
+import { useSurface } from './Surface';
 
 interface Props {
   label: string;
@@ -20,18 +22,17 @@ interface Props {
 export function SearchBox({ label, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { inset } = useSurface();
   const large = useLargeText();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused]}>
+    <View style={[styles.box, styles[inset], focused && styles.focused]}>
       <Icon of={Search} size={18} color="quiet" />
-      <TextInput
+      <Input
         {...input}
         role="searchbox"
         aria-label={label}
         placeholder={large ? t('common.search') : label}
-        placeholderTextColor={colors.prompt}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -58,17 +59,16 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'center',
     gap: space.sm,
     paddingLeft: space.md,
-    borderRadius: radius.toast,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.canvas,
+    borderRadius: radius.small,
+    outlineOffset: -2,
   },
-  focused: { borderColor: colors.pink },
+  page: { backgroundColor: colors.page },
+  canvas: { backgroundColor: colors.canvas },
+  focused: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.ink },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH,
     fontSize: textSize(16),
-    color: colors.ink,
   },
 }));

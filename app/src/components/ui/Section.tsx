@@ -1,38 +1,59 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
-import { space } from '../../theme';
+import { useTheme } from '../../context/ThemeContext';
+import { GUTTER, radius, space } from '../../theme';
 import { SectionTitle } from './SectionTitle';
+import { Surface, useSurface } from './Surface';
+import { Text } from './Text';
 
 interface Props {
   title?: string;
+  /** A quiet line under the card. */
+  note?: string;
   role?: 'radiogroup';
+  /** Nearer to what is above it, as in a sheet. */
+  close?: boolean;
   children: ReactNode;
 }
 
-/** Rows with icons as one group on the canvas, with a hairline between each two. */
-export function Section({ title, role, children }: Props): ReactElement {
-  const styles = useStyles();
+/** Rows as one rounded card, with a hairline between each two. */
+export function Section({
+  title,
+  note,
+  role,
+  close,
+  children,
+}: Props): ReactElement {
+  const { inset } = useSurface();
+  const backgroundColor = useTheme().colors[inset];
   return (
-    <View style={!title && styles.apart}>
-      {title && <SectionTitle>{title}</SectionTitle>}
-      <View role={role} aria-label={role && title} style={styles.group}>
-        {Children.toArray(children).flatMap((row, index) =>
-          index === 0
-            ? row
-            : [<View key={index} style={styles.divider} />, row],
-        )}
+    <View style={!title && (close ? styles.close : styles.apart)}>
+      {title && <SectionTitle indented>{title}</SectionTitle>}
+      <View style={[styles.card, { backgroundColor }]}>
+        <View role={role} aria-label={role && title} style={styles.rows}>
+          <Surface of={inset} grouped>
+            {children}
+          </Surface>
+        </View>
       </View>
+      {note ? (
+        <Text variant="note" color="quiet" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
-const useStyles = makeStyles(colors => ({
-  apart: { marginTop: space.xl },
-  group: { backgroundColor: colors.page },
-  divider: {
-    height: StyleSheet.hairlineWidth,
-    marginLeft: 58,
-    backgroundColor: colors.line,
+const styles = StyleSheet.create({
+  apart: { marginTop: space.lg },
+  close: { marginTop: space.xs, marginBottom: space.sm },
+  card: {
+    marginHorizontal: GUTTER,
+    borderRadius: radius.card,
+    overflow: 'hidden',
   },
-}));
+  // Each row draws the hairline above it, and the card cuts off the first.
+  rows: { marginTop: -1 },
+  note: { paddingHorizontal: GUTTER * 2, paddingTop: space.sm },
+});

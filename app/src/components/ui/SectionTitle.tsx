@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { GUTTER, space } from '../../theme';
 import { Text } from './Text';
 
-export function SectionTitle({ children }: { children: string }): ReactElement {
+interface Props {
+  /** In line with the rows inside a card. */
+  indented?: boolean;
+  children: string;
+}
+
+export function SectionTitle({ indented, children }: Props): ReactElement {
   return (
     <Text
       role="heading"
       aria-level={2}
       variant="section"
       color="quiet"
-      style={styles.label}
+      style={[styles.label, indented && styles.indented]}
     >
       {children}
     </Text>
@@ -19,9 +25,9 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
 
 const styles = StyleSheet.create({
   label: {
-    paddingHorizontal: space.xl,
-    paddingTop: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xl,
     paddingBottom: space.sm,
-    textTransform: 'uppercase',
   },
+  indented: { paddingHorizontal: GUTTER * 2 },
 });

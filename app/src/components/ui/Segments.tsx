@@ -1,6 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { haptic } from '../../services/device/haptics';
+import { GUTTER, radius, space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
+import { Glide } from './Glide';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -11,6 +15,8 @@ interface Props<T> {
   onChange(option: T): void;
 }
 
+const RIM = 3;
+
 export function Segments<T extends string>({
   options,
   titleOf,
@@ -18,18 +24,38 @@ export function Segments<T extends string>({
   onChange,
 }: Props<T>): ReactElement {
   const styles = useStyles();
+  const stacked = useLargeText();
+  const [width, setWidth] = useState(0);
+  const each = width / options.length;
   return (
-    <View role="tablist" style={styles.bar}>
+    <View
+      role="tablist"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.track, stacked && styles.wrapping]}
+    >
+      {width > 0 && !stacked && (
+        <Glide
+          x={each * options.indexOf(value)}
+          style={[styles.thumb, styles.chosen, { width: each - 2 * RIM }]}
+        />
+      )}
       {options.map(option => (
         <Touch
           key={option}
           role="tab"
+          press="button"
           aria-selected={option === value}
-          onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.active]}
+          onPress={() => {
+            haptic('choose');
+            onChange(option);
+          }}
+          style={[
+            stacked ? styles.whole : styles.share,
+            stacked && option === value && styles.chosen,
+          ]}
         >
           <Text
-            variant="section"
+            variant="pill"
             color={option === value ? 'ink' : 'quiet'}
             center
           >
@@ -42,7 +68,16 @@ export function Segments<T extends string>({
 }
 
 const useStyles = makeStyles(colors => ({
-  bar: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.line },
-  segment: { flex: 1, borderBottomWidth: 2.5, borderColor: 'transparent' },
-  active: { borderColor: colors.ink },
+  track: {
+    flexDirection: 'row',
+    marginHorizontal: GUTTER,
+    marginBottom: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.chip,
+  },
+  wrapping: { flexWrap: 'wrap', padding: RIM },
+  thumb: { position: 'absolute', top: RIM, bottom: RIM, left: RIM },
+  chosen: { borderRadius: radius.card - RIM, backgroundColor: colors.page },
+  share: { flex: 1, paddingHorizontal: space.xs, borderRadius: radius.card },
+  whole: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.md },
 }));

@@ -1,28 +1,34 @@
 import X from 'lucide-react-native/icons/x';
-import {
-  type ComponentRef,
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-} from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type ViewStyle } from 'react-native';
-import RBSheet from 'react-native-raw-bottom-sheet';
+import {
+  Animated,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
-import { useRise } from '../../hooks/useRise';
 import { useWide } from '../../hooks/useWide';
-import { radius, space } from '../../theme';
+import { KeyboardAvoidingView } from '../../services/device/keyboard';
+import { FLOATING, motion, radius, space, TOUCH } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
+import { Appear } from './Appear';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { useReturnFocus } from './useReturnFocus';
+import { Touch } from './Touch';
+import { useDragToClose } from './useDragToClose';
 
 interface Props {
   title: string;
   onClose(): void;
   /** Buttons at the title's right. */
   actions?: ReactNode;
+  /** Stands above the title, and both are centred. */
+  emblem?: ReactNode;
   /** As tall as a sheet gets, for a list that scrolls by itself. */
   tall?: boolean;
   /** Gutters and gaps, for a form. */
@@ -30,14 +36,11 @@ interface Props {
   children: ReactNode;
 }
 
-/**
- * Open for as long as it is mounted. iOS shows one at a time, so close it
- * before the next. On a wide window it stands in the middle.
- */
-export function Sheet({
+function Panel({
   title,
   onClose,
   actions,
+  emblem,
   tall,
   padded,
   children,
@@ -46,98 +49,160 @@ export function Sheet({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const wide = useWide();
+  const { pulled, handlers } = useDragToClose(onClose);
   // A long title in large text would leave no room for the rest.
   const titleScrolls = useLargeText() && !tall;
-  useReturnFocus();
-  // The library animates a fixed height, and ours follows the content.
-  const rise = useRise(160);
-  const open = useCallback(
-    (sheet: ComponentRef<typeof RBSheet> | null) => sheet?.open(),
-    [],
-  );
-  const modal = {
-    'aria-label': title,
-    onRequestClose: onClose,
-    statusBarTranslucent: true,
-    navigationBarTranslucent: true,
-  };
-  const header = (
-    <View style={styles.header}>
-      <Text role="heading" variant="header" style={styles.title}>
+  const close = { label: t('common.close'), onPress: onClose };
+  const heading = (
+    <View
+      style={[
+        emblem ? styles.stacked : styles.heading,
+        wide && !emblem && styles.besideCross,
+      ]}
+    >
+      {emblem}
+      <Text
+        role="heading"
+        variant={emblem ? 'name' : 'sheetTitle'}
+        style={emblem ? styles.centredTitle : styles.title}
+      >
         {title}
       </Text>
       {actions}
-      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
     </View>
   );
   return (
-    <RBSheet
-      ref={open}
-      draggable={!wide}
-      openDuration={0}
-      closeDuration={0}
-      onClose={onClose}
-      customModalProps={modal}
-      customStyles={{
-        wrapper: [styles.scrim, wide && styles.centred],
-        draggableIcon: styles.grip,
-        container: [
-          styles.sheet,
-          wide && styles.dialog,
-          rise as ViewStyle,
-          { height: tall ? '82%' : 'auto', paddingBottom: bottom + space.sm },
-        ],
-      }}
+    <Animated.View
+      style={[
+        styles.panel,
+        wide && styles.dialog,
+        tall && styles.grow,
+        { paddingBottom: (wide ? 0 : bottom) + space.md },
+        { transform: [{ translateY: pulled }] },
+      ]}
     >
-      {!titleScrolls && header}
+      {wide ? (
+        <>
+          <View style={styles.cross}>
+            <IconButton {...close} icon={X} color="quiet" />
+          </View>
+          {!titleScrolls && heading}
+        </>
+      ) : (
+        <View {...handlers} style={styles.handle}>
+          <Touch
+            {...close}
+            style={[styles.gripTarget, !titleScrolls && styles.overTitle]}
+          >
+            <View style={styles.grip} />
+          </Touch>
+          {!titleScrolls && heading}
+        </View>
+      )}
       {tall ? (
         <View style={styles.grow}>{children}</View>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
-          {titleScrolls && header}
+          {titleScrolls && heading}
           <View style={padded && styles.padded}>{children}</View>
         </ScrollView>
       )}
-    </RBSheet>
+    </Animated.View>
+  );
+}
+
+/** Open for as long as it is mounted. On a wide window it stands in the middle. */
+export function Sheet(props: Props): ReactElement {
+  const styles = useStyles();
+  const wide = useWide();
+  return (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <Appear style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.grow}>
+        <View style={[styles.room, wide && styles.middle]}>
+          <Pressable
+            accessible={false}
+            // Without one it is no stop for Tab, nor for a modal's first focus.
+            tabIndex={null as never}
+            onPress={() => props.onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <Appear
+            rise={wide ? 16 : 160}
+            duration={motion.sheet}
+            style={[
+              styles.frame,
+              wide && styles.narrow,
+              props.tall && styles.tall,
+            ]}
+          >
+            <Panel {...props} />
+          </Appear>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 
 const useStyles = makeStyles(colors => ({
   scrim: { backgroundColor: colors.scrim },
-  sheet: {
-    maxHeight: '82%',
-    maxWidth: 560,
-    alignSelf: 'center',
+  grow: { flex: 1 },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  middle: { justifyContent: 'center' },
+  frame: { width: '100%', maxWidth: 560, maxHeight: '88%' },
+  narrow: { maxWidth: 460 },
+  tall: { height: '88%' },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.chip,
+    borderTopWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.page,
   },
-  centred: { justifyContent: 'center' },
   dialog: {
-    maxWidth: 480,
-    paddingTop: space.sm,
-    borderBottomWidth: 1,
+    paddingTop: space.md,
+    borderWidth: 1,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
+    boxShadow: FLOATING,
   },
+  // Or a browser takes the drag for a scroll, or a selection.
+  handle: { touchAction: 'none', userSelect: 'none' } as ViewStyle,
+  gripTarget: {
+    zIndex: 1,
+    width: 72,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingTop: space.sm,
+    borderRadius: radius.small,
+  },
+  overTitle: { marginBottom: -26 },
   grip: {
-    width: 36,
-    height: 4,
-    marginBottom: 0,
+    width: 40,
+    height: 5,
+    borderRadius: radius.round,
     opacity: 0.4,
     backgroundColor: colors.prompt,
   },
-  header: {
+  cross: { position: 'absolute', zIndex: 1, top: space.md, right: space.sm },
+  heading: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingLeft: space.xl,
     paddingRight: space.sm,
   },
+  besideCross: { paddingRight: space.sm + TOUCH },
+  stacked: {
+    alignItems: 'center',
+    gap: space.lg,
+    paddingTop: space.lg,
+    paddingHorizontal: space.xl,
+  },
   title: { flex: 1, minWidth: 0, paddingVertical: 11, textAlign: 'left' },
-  grow: { flex: 1 },
+  centredTitle: { maxWidth: '100%', textAlign: 'center' },
   padded: {
     gap: space.lg,
     paddingHorizontal: space.xl,

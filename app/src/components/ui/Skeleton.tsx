@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { prefersReducedMotion } from '../../services/device/reducedMotion';
 import { space } from '../../theme';
 
 const ROWS = [0, 1, 2, 3, 4, 5];
@@ -9,10 +10,11 @@ const ROWS = [0, 1, 2, 3, 4, 5];
 export function Skeleton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [opacity] = useState(() => new Animated.Value(0.4));
+  const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
+    if (prefersReducedMotion()) return;
     const useNativeDriver = Platform.OS !== 'web';
-    const fades = [1, 0.4].map(toValue =>
+    const fades = [0.4, 1].map(toValue =>
       Animated.timing(opacity, { toValue, duration: 700, useNativeDriver }),
     );
     const pulse = Animated.loop(Animated.sequence(fades));
@@ -44,13 +46,13 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
   disc: {
-    width: 52,
-    height: 52,
-    borderRadius: 26,
+    width: 54,
+    height: 54,
+    borderRadius: 27,
     backgroundColor: colors.chip,
   },
   lines: { flex: 1, gap: space.sm },

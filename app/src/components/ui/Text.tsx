@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as Base, type TextProps } from 'react-native';
+import { Text as Base, type TextProps } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { type ColorName, typeScale } from '../../theme';
 import { PlainText, type PlainTextProps } from './plain';
 
 interface Look {
-  variant?: keyof typeof typeScale;
+  variant?: keyof ReturnType<typeof typeScale>;
   color?: ColorName;
   center?: boolean;
 }
@@ -17,6 +17,7 @@ function useLook<Props extends Look & Pick<TextProps, 'style'>>({
   style,
   ...rest
 }: Props) {
+  const styles = useStyles();
   const colors = useColorStyles();
   return {
     ...rest,
@@ -33,10 +34,10 @@ export const RowText = (props: Look & PlainTextProps): ReactElement => (
   <PlainText {...useLook(props)} />
 );
 
-const styles = StyleSheet.create({
-  ...typeScale,
+const useStyles = makeStyles(() => ({
+  ...typeScale(),
   center: { textAlign: 'center' },
-});
+}));
 
 const useColorStyles = makeStyles(
   colors =>

@@ -1,47 +1,59 @@
+import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
-import { Animated, View } from 'react-native';
+import {
+  type ReactElement,
+  useId,
+  useLayoutEffect,
+  useSyncExternalStore,
+} from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { useToasts } from '../../hooks/prompts';
-import { useRise } from '../../hooks/useRise';
-import { radius, space } from '../../theme';
-import { Icon } from './Icon';
+import { FLOATING, radius, space } from '../../theme';
+import { observable } from '../../utils/observable';
+import { Appear } from './Appear';
+import { IconDisc } from './IconButton';
 import { Text } from './Text';
 
-function Toast({
-  text,
-  failed,
-}: {
-  text: string;
-  failed: boolean;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <Animated.View
-      role={failed ? 'alert' : 'status'}
-      style={[styles.toast, useRise(24)]}
-    >
-      <Icon
-        of={failed ? CircleAlert : CircleCheck}
-        size={18}
-        color={failed ? 'accent' : 'onToast'}
-      />
-      <Text color="onToast" style={styles.text}>
-        {text}
-      </Text>
-    </Animated.View>
-  );
+const hosts = observable<string[]>([]);
+
+/** The app has a host, and so has each overlay. The latest is in front. */
+function useIsInFront(): boolean {
+  const id = useId();
+  useLayoutEffect(() => {
+    hosts.set(all => [...all, id]);
+    return () => hosts.set(all => all.filter(one => one !== id));
+  }, [id]);
+  return useSyncExternalStore(hosts.subscribe, () => hosts.get().at(-1) === id);
 }
 
+/** Toasts drop in at the top, where no keyboard reaches. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + 72;
+  const top = useSafeAreaInsets().top + space.sm;
+  const toasts = useToasts();
+  const shown = useIsInFront() ? toasts : [];
   return (
-    <View aria-live="polite" style={[styles.stack, { bottom }]}>
-      {useToasts().map(toast => (
-        <Toast key={toast.text} {...toast} />
+    <View aria-live="polite" style={[styles.stack, { top }]}>
+      {shown.map(({ text, failed }) => (
+        <Appear
+          key={text}
+          rise={-24}
+          role={failed ? 'alert' : 'status'}
+          style={styles.toast}
+        >
+          <IconDisc
+            icon={failed ? CircleAlert : Check}
+            color={failed ? 'red' : 'green'}
+            disc={failed ? 'blush' : 'mint'}
+            discSize={30}
+            size={17}
+          />
+          <Text variant="preview" style={styles.text}>
+            {text}
+          </Text>
+        </Appear>
       ))}
     </View>
   );
@@ -60,14 +72,12 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    width: '100%',
-    maxWidth: 480,
-    paddingHorizontal: 14,
-    paddingVertical: space.md,
-    borderRadius: radius.toast,
-    borderWidth: 1,
-    borderColor: colors.chip,
-    backgroundColor: colors.toast,
+    maxWidth: '100%',
+    padding: space.sm,
+    paddingRight: 18,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.raised,
+    boxShadow: FLOATING,
   },
-  text: { flex: 1, minWidth: 0, fontWeight: '500' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: 440, fontWeight: '500' },
 }));

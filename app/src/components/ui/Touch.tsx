@@ -1,12 +1,9 @@
 import type { KeyboardEvent, MouseEvent, ReactElement, ReactNode } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { haptic } from '../../services/device/haptics';
 import { TOUCH } from '../../theme';
+import { Springy, type SpringyProps } from './Springy';
 
 export interface TouchProps extends Omit<
   PressableProps,
@@ -17,6 +14,10 @@ export interface TouchProps extends Omit<
   onPress?: () => void;
   /** Also a right click, and the keyboard's menu key. */
   onLongPress?: () => void;
+  /** How far it shrinks under a finger. */
+  press?: SpringyProps['press'];
+  /** While pressed its ground darkens, as a row's does, where others fade. */
+  shaded?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -25,12 +26,15 @@ export interface TouchProps extends Omit<
 export function Touch({
   label,
   role = 'button',
+  press = 'row',
+  shaded,
   style,
   onPress,
   onLongPress,
   disabled,
   ...rest
 }: TouchProps): ReactElement {
+  const styles = useStyles();
   const inBrowsers = {
     onContextMenu:
       onLongPress &&
@@ -46,26 +50,30 @@ export function Touch({
     },
   };
   return (
-    <Pressable
+    <Springy
       {...rest}
       {...inBrowsers}
       role={role}
       aria-label={label}
       disabled={disabled}
       onPress={onPress && (() => onPress())}
-      onLongPress={onLongPress && (() => onLongPress())}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      onLongPress={
+        onLongPress &&
+        (() => {
+          haptic('hold');
+          onLongPress();
+        })
+      }
+      press={press}
+      style={[styles.target, disabled && styles.disabled, style]}
+      pressedStyle={shaded ? styles.shaded : styles.faded}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   target: { minWidth: TOUCH, minHeight: TOUCH, justifyContent: 'center' },
-  pressed: { opacity: 0.7 },
-  disabled: { opacity: 0.65 },
-});
+  faded: { opacity: 0.75 },
+  shaded: { backgroundColor: colors.chip },
+  disabled: { opacity: 0.45 },
+}));

@@ -1,0 +1,22 @@
+import { Modal } from 'react-native';
+import type * as Phone from './Overlay';
+import { OverlayContent } from './OverlayContent';
+import { useReturnFocus } from './useReturnFocus';
+
+// A page can hold any number of modals, and each traps the focus while it is on top.
+export const Overlay: typeof Phone.Overlay = function Overlay({
+  label,
+  onClose,
+  children,
+}) {
+  useReturnFocus();
+  return (
+    <Modal transparent aria-label={label} onRequestClose={() => onClose()}>
+      <OverlayContent>{children}</OverlayContent>
+    </Modal>
+  );
+};
+
+export const OverlayHost: typeof Phone.OverlayHost = ({ children }) => (
+  <>{children}</>
+);
