@@ -195,3 +195,30 @@ test('tabs share one outbox, one of them sends, and they sign out together', asy
   await eventually(() => expect(second.state.session.status).toBe('signedOut'));
   await eventually(() => expect(first.disk.records.size).toBe(0));
 });
+
+test('a deletion whose answer is lost is not called a failure, and no device keeps messages for it', async () => {
+  const { ana, chat } = await pair();
+  const [phone, laptop] = [await phoneOf(ana), await phoneOf(ana)];
+  laptop.losesOutgoing = () => true;
+  await laptop.send(chat, 'unsent');
+  phone.wire.set('deaf');
+  const deleting = phone.dispatch(deleteAccount());
+  await eventually(() => expect(laptop.state.session.deleted).toBe(true));
+  phone.wire.set('up');
+  await deleting;
+
+  for (const device of [phone, laptop]) {
+    expect(device.state.session.deleted).toBe(true);
+    expect(selectSessionExpired(device.state)).toBe(false);
+    expect(device.outbox).toEqual([]);
+  }
+});
+
+test('with no word from the server, a deletion is said to be unknown', async () => {
+  const phone = await phoneOf(await server.person('Ana'));
+  phone.setAirplaneMode(true);
+  await expect(phone.dispatch(deleteAccount())).rejects.toMatchObject({
+    code: 'deletion_unknown',
+  });
+  expect(phone.state.session.status).toBe('signedIn');
+});

@@ -74,5 +74,7 @@ export const ApiError = v.object({
   /** For `rate_limited`: which limit, and the seconds to wait. */
   limit: v.optional(v.string()),
   retryAfter: v.optional(v.number()),
+  /** For `unauthorized` from a refresh: the sign-in ended with its account. */
+  accountDeleted: v.optional(v.literal(true)),
 });
 export type ApiError = v.InferOutput<typeof ApiError>;

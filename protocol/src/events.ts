@@ -12,6 +12,8 @@ export const SendMessage = v.object({
   attachmentIds: v.nullish(idList(LIMITS.attachmentsPerMessage)),
   quotedMessageId: v.nullish(Id),
   forwardedFromId: v.nullish(Id),
+  /** The forwarded text as its sender saw it. Without it, the text as it stands is copied. */
+  forwardedText: v.optional(StorableText),
   wishId: v.nullish(Id),
 });
 export type SendMessage = v.InferOutput<typeof SendMessage>;

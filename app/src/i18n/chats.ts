@@ -9,7 +9,8 @@ export const chats = words(
     emptyText: 'Write to someone in your Circle, or start a group.',
     start: 'Start a chat',
     connection: {
-      offline: 'You are offline. Messages will go when you are back.',
+      offline:
+        'You are offline. Messages with a clock will go when you are back.',
       connecting: 'Connecting…',
     },
     row: {
@@ -48,11 +49,19 @@ export const chats = words(
     goneTitle: 'This chat is no longer available',
     goneText: 'You left it, or were removed.',
     toChats: 'Go to Chats',
+    sourceGone: {
+      forward:
+        'Not forwarded: the original was deleted, or is out of your reach.',
+      quote: 'The quoted message is gone. Retry sends this without the quote.',
+    },
     stranded: {
       title: 'Not sent to {{title}}',
       untitled: 'Not sent',
       discardTitle: 'Discard this message?',
       discardText: 'It was never sent, and cannot be brought back.',
+      discardUnsure:
+        'Kith stops trying to send it. If it has already arrived, it will show in the chat, where you can delete it.',
+      alreadySent: 'It was sent meanwhile. You can delete it in the chat.',
     },
     requests: {
       title: 'Requests',
@@ -135,7 +144,8 @@ export const chats = words(
     emptyText: 'Escribe a alguien de tu Círculo o crea un grupo.',
     start: 'Empezar un chat',
     connection: {
-      offline: 'No tienes conexión. Los mensajes saldrán cuando vuelva.',
+      offline:
+        'No tienes conexión. Los mensajes con reloj saldrán cuando vuelva.',
       connecting: 'Conectando…',
     },
     row: {
@@ -178,11 +188,20 @@ export const chats = words(
     goneTitle: 'Este chat ya no está disponible',
     goneText: 'Saliste de él o te quitaron.',
     toChats: 'Ir a Chats',
+    sourceGone: {
+      forward:
+        'No se reenvió: el original se eliminó o ya no está a tu alcance.',
+      quote:
+        'El mensaje citado ya no está. Al reintentar, este se envía sin la cita.',
+    },
     stranded: {
       title: 'No enviado a {{title}}',
       untitled: 'No enviado',
       discardTitle: '¿Descartar este mensaje?',
       discardText: 'Nunca se envió y no se podrá recuperar.',
+      discardUnsure:
+        'Kith dejará de intentar enviarlo. Si ya llegó, aparecerá en el chat, donde podrás eliminarlo.',
+      alreadySent: 'Se envió mientras tanto. Puedes eliminarlo en el chat.',
     },
     requests: {
       title: 'Solicitudes',

@@ -43,6 +43,10 @@ export function errorCode(error: unknown): string | undefined {
 
 /** What to tell a person of anything that failed. */
 export function errorText(error: unknown): string {
+  const { reason, message } = (error ?? {}) as Record<string, unknown>;
+  if (reason === 'permission' || reason === 'unavailable') {
+    return i18n.t(`errors.${reason}.${message as 'camera'}`);
+  }
   const code = errorCode(error) ?? '';
   const {
     issue,

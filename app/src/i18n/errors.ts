@@ -7,10 +7,21 @@ export const errors = words(
     timeout: 'The server took too long to answer.',
     device_storage: 'This device has no room to store it.',
     damaged: 'It was damaged on this device. Only its text could be kept.',
+    deletion_unknown:
+      'No answer came, so your account may or may not be deleted. If you are still signed in once Kith connects, it was not.',
     invalid_address: 'No Kith server answers at this address.',
     insecure_address: 'The address must start with https://',
-    permission:
-      'Kith is not allowed to do this. You can allow it in the settings.',
+    permission: {
+      camera: 'Kith may not use the camera. You can allow it in the settings.',
+      microphone:
+        'Kith may not use the microphone. You can allow it in the settings.',
+      photos: 'Kith may not use your photos. You can allow it in the settings.',
+    },
+    unavailable: {
+      camera: 'No camera is free on this device.',
+      microphone: 'No microphone is free on this device.',
+      viewer: 'No app on this device opens this kind of file.',
+    },
     unknown: 'Something went wrong. Try again.',
     invalidValue: 'This is not valid',
     limits: {
@@ -31,9 +42,21 @@ export const errors = words(
     timeout: 'El servidor tardó demasiado en responder.',
     device_storage: 'No queda espacio en este dispositivo.',
     damaged: 'Se dañó en este dispositivo. Solo se pudo conservar su texto.',
+    deletion_unknown:
+      'No hubo respuesta, así que no se sabe si tu cuenta se eliminó. Si tu sesión sigue abierta cuando Kith se conecte, no se eliminó.',
     invalid_address: 'Ningún servidor de Kith responde en esta dirección.',
     insecure_address: 'La dirección debe empezar por https://',
-    permission: 'Kith no tiene permiso para esto. Puedes darlo en los ajustes.',
+    permission: {
+      camera: 'Kith no puede usar la cámara. Puedes permitirlo en los ajustes.',
+      microphone:
+        'Kith no puede usar el micrófono. Puedes permitirlo en los ajustes.',
+      photos: 'Kith no puede usar tus fotos. Puedes permitirlo en los ajustes.',
+    },
+    unavailable: {
+      camera: 'No hay ninguna cámara libre en este dispositivo.',
+      microphone: 'No hay ningún micrófono libre en este dispositivo.',
+      viewer: 'Ninguna app de este dispositivo abre este tipo de archivo.',
+    },
     unknown: 'Algo salió mal. Inténtalo de nuevo.',
     invalidValue: 'Esto no es válido',
     limits: {

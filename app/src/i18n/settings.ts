@@ -38,6 +38,8 @@ export const settings = words(
     export: 'Export my data',
     exportNote:
       'Your chats, media, wishes, goals, contacts and cards, as a zip',
+    exporting: 'Your export is on its way to the browser’s downloads',
+    exported: 'Your export was saved',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutText:
@@ -94,6 +96,8 @@ export const settings = words(
     export: 'Exportar mis datos',
     exportNote:
       'Tus chats, archivos, deseos, metas, contactos y tarjetas, en un zip',
+    exporting: 'Tu exportación va camino de las descargas del navegador',
+    exported: 'Tu exportación se guardó',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',
     signOutText:

@@ -9,7 +9,7 @@ import type { Records } from '../services/storage/records';
 import { Tokens } from '../services/tokens';
 import { api, type Caller } from './api';
 import type { StoreAccess, SyncContext } from './context';
-import { accountCleared } from './events';
+import { accountCleared, type Ending } from './events';
 import { uploadProgressed } from './features/outbox/outboxSlice';
 import { pendingSignOut } from './features/session/pendingSignOut';
 import {
@@ -20,8 +20,6 @@ import {
 import { startLiveSession, type LiveSession } from './liveSession';
 import { Persistence } from './persistence';
 
-type Ending = { keepUnsent: boolean };
-
 interface TabMessage {
   records?: Records;
   progress?: Parameters<typeof uploadProgressed>[0];
@@ -29,9 +27,12 @@ interface TabMessage {
   ended?: Ending;
 }
 
+const DELETED: Ending = { keepUnsent: false, accountDeleted: true };
 const ADDRESS_KEY = 'serverAddress';
 /** Signing out does not wait long for a server that is out of reach. */
 const SIGN_OUT_MS = 4000;
+/** A link that has just lost an answer gets this long before the next question. */
+const LINK_RECOVERY_MS = 1500;
 
 /** Starts and ends sign-ins. Thunks get it as their extra argument. */
 export class Engine implements Caller {
@@ -130,11 +131,19 @@ export class Engine implements Caller {
 
   async deleteAccount(): Promise<void> {
     const { tokens, http } = this;
-    // Not tied to the sign-in, whose end can be heard before this answer.
-    await http.authorized(token =>
-      request(routes.deleteMe, {}, { address: tokens!.address, token }),
-    );
-    await this.end({ keepUnsent: false });
+    try {
+      // Not tied to the sign-in, whose end can be heard before this answer.
+      await http.authorized(token =>
+        request(routes.deleteMe, {}, { address: tokens!.address, token }),
+      );
+    } catch (error) {
+      // Only the answer may be lost, so ask whether the account still stands.
+      await pause(LINK_RECOVERY_MS, tokens!.signal);
+      const stands = await http.call(routes.getMe).then(Boolean, () => false);
+      if (stands) throw error;
+      if (!tokens!.accountDeleted) throw new FailureError('deletion_unknown');
+    }
+    await this.end(DELETED);
   }
 
   async call(route: Route, input: unknown, changes: Topic[]): Promise<unknown> {
@@ -197,7 +206,10 @@ export class Engine implements Caller {
         pause(ms * (platform.timeScale ?? 1), until),
       onEnd: cleanUp => signal.addEventListener('abort', () => cleanUp()),
     };
-    tokens.onExpired = () => inBackground(this.end({ keepUnsent: true }));
+    tokens.onExpired = () =>
+      inBackground(
+        this.end(tokens.accountDeleted ? DELETED : { keepUnsent: true }),
+      );
     this.tokens = tokens;
     this.live = startLiveSession(context, tokens);
     store.dispatch(signedIn(user));

@@ -22,10 +22,14 @@ export const chatsChanged = createAction<{
 /** The server was restored from a backup, so no cached chat can be trusted. */
 export const epochChanged = createAction('events/epochChanged');
 
-/** Empties the store. An expired sign-in keeps what its user has yet to send. */
-export const accountCleared = createAction<{ keepUnsent: boolean }>(
-  'events/accountCleared',
-);
+export interface Ending {
+  /** An expired sign-in keeps what its user has yet to send. */
+  keepUnsent: boolean;
+  accountDeleted?: true;
+}
+
+/** Empties the store. */
+export const accountCleared = createAction<Ending>('events/accountCleared');
 
 /** Records read from the device, or written by another tab. */
 export const recordsRead = createAction<Records>('events/recordsRead');

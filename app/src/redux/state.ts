@@ -1,6 +1,6 @@
 import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api';
-import { accountCleared } from './events';
+import { accountCleared, type Ending } from './events';
 import { answerCached, cacheSlice } from './features/cache/cacheSlice';
 import { chatsSlice } from './features/chats/chatsSlice';
 import { connectionSlice } from './features/connection/connectionSlice';
@@ -30,12 +30,17 @@ export const rootReducer = combineSlices(
 export type RootState = ReturnType<typeof rootReducer>;
 
 /** All that outlasts an account on this device. Every other slice starts afresh. */
-function survivors(state: RootState, keepUnsent: boolean): Partial<RootState> {
+function survivors(state: RootState, ending: Ending): Partial<RootState> {
   const { address, saved } = state.session;
-  const owner = keepUnsent ? saved.owner : undefined;
+  const owner = ending.keepUnsent ? saved.owner : undefined;
   return {
     api: state.api,
-    session: { status: 'signedOut', address, saved: owner ? { owner } : {} },
+    session: {
+      status: 'signedOut',
+      address,
+      saved: owner ? { owner } : {},
+      deleted: ending.accountDeleted ?? state.session.deleted,
+    },
     ...(owner && {
       outbox: { items: state.outbox.items, progress: {} },
       drafts: state.drafts,
@@ -59,7 +64,7 @@ export function reducer(
   if (state && comesTooLate(state, action)) return state;
   return rootReducer(
     state && accountCleared.match(action)
-      ? survivors(state, action.payload.keepUnsent)
+      ? survivors(state, action.payload)
       : state,
     action,
   );

@@ -6,6 +6,7 @@ const DEVICE_FAILURES = {
   timeout: 'The server took too long to answer',
   device_storage: 'This device could not save it',
   damaged: 'This message was damaged on this device',
+  deletion_unknown: 'The server did not say whether the account was deleted',
   invalid_address: 'No Kith server answers at this address',
   insecure_address: 'The address must start with https://',
 } as const;

@@ -33,6 +33,8 @@ export class Tokens {
   readonly signal = this.ending.signal;
   /** Called when the server no longer knows this sign-in. */
   onExpired = (): void => {};
+  /** Set before that, if the server says so. */
+  accountDeleted = false;
 
   private constructor(
     private readonly platform: Platform,
@@ -124,7 +126,9 @@ export class Tokens {
       this.share();
       return fresh.accessToken;
     } catch (error) {
-      if (toFailure(error).code === 'unauthorized') this.onExpired();
+      const failure = toFailure(error);
+      if (failure.accountDeleted) this.accountDeleted = true;
+      if (failure.code === 'unauthorized') this.onExpired();
       throw error;
     }
   }

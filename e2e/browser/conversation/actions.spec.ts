@@ -135,9 +135,7 @@ test('a sender sees who has read a message', async ({ kith }) => {
   await expectAccessible(page);
 });
 
-test('choosing another chat asks before an edit is dropped', async ({
-  kith,
-}) => {
+test('an edit waits while another chat is open', async ({ kith }) => {
   const [ana, ben, cy] = await kith.family('Ana', 'Ben', 'Cy');
   await ana.say(await ana.direct(ben), 'Picnic at noon');
   await cy.say(await cy.direct(ana), 'from Cy');
@@ -148,11 +146,12 @@ test('choosing another chat asks before an edit is dropped', async ({
   await choose(page, 'Picnic at noon', 'Edit');
   await composer(page).fill('Picnic at one');
   await chatRow(page, 'Cy').click();
-  await answer(page, 'Cancel');
-  await expect(composer(page)).toHaveValue('Picnic at one');
-  await chatRow(page, 'Cy').click();
-  await answer(page, 'Discard');
   await expect(bubble(page, 'from Cy')).toBeVisible();
+  await expect(composer(page)).toHaveValue('');
+  await chatRow(page, 'Ben').click();
+  await expect(composer(page)).toHaveValue('Picnic at one');
+  await button(page, 'Save edit').click();
+  await expect(bubble(page, 'Picnic at one')).toBeVisible();
 });
 
 test('a refused edit says why, and hands its text back', async ({ kith }) => {

@@ -70,6 +70,18 @@ export async function endSessions(
   return ended.length;
 }
 
+/** Until the purge has run, a device can learn that its account is gone. */
+async function whyEnded(ctx: Context, sessionId: string): Promise<Refusal> {
+  const deleted = await ctx.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .select('users.id')
+    .where('sessions.id', '=', sessionId)
+    .where('users.deletion_requested_at', 'is not', null)
+    .executeTakeFirst();
+  return new Refusal('unauthorized', deleted && { accountDeleted: true });
+}
+
 /**
  * The newest token gets its successor. The one before gets the same answer
  * again, as its reply may have been lost. An older one means that two parties
@@ -115,7 +127,7 @@ export async function rotate(
     }
     throw error;
   });
-  if (!grant) throw new Refusal('unauthorized');
+  if (!grant) throw await whyEnded(ctx, id);
   return grant;
 }
 

@@ -1,6 +1,7 @@
 import { routes } from '@kith/protocol';
+import { Readable } from 'node:stream';
 import { clearCookies } from '../accounts/cookies';
-import { spend } from '../platform/allowance';
+import { checkAllowance, spend } from '../platform/allowance';
 import type { Api } from '../platform/http/handle';
 import { whileSignedIn } from '../platform/signedIn';
 import { every, HOUR_MS, isoTime } from '../platform/time';
@@ -17,8 +18,15 @@ export function registerLifecycle({ ctx, handle }: Api): void {
     clearCookies(reply);
   });
 
-  handle(routes.exportMe, async ({ userId, sessionId, query, reply }) => {
-    await transact(ctx, tx => spend(tx, { limit: 'exports', key: userId }));
+  handle(routes.exportMe, async call => {
+    const { userId, sessionId, query, request, reply } = call;
+    const cost = { limit: 'exports', key: userId } as const;
+    // A HEAD tells, for nothing, whether the download would be refused.
+    if (request.method === 'HEAD') {
+      await transact(ctx, tx => checkAllowance(tx, cost));
+      return Readable.from([]);
+    }
+    await transact(ctx, tx => spend(tx, cost));
     const name = `kith-${isoTime(ctx.now()).slice(0, 10)}.zip`;
     reply.type('application/zip');
     reply.header('content-disposition', `attachment; filename="${name}"`);

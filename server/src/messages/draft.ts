@@ -1,5 +1,6 @@
 import { parseMessageId, type SendMessage, textProblem } from '@kith/protocol';
 import { findVisible } from '../access/chats';
+import { mayQuote } from '../access/quotes';
 import { maySeeWish } from '../access/wishes';
 import type { LockedChat } from '../chats/lock';
 import { oneMessageView } from '../chats/messageView';
@@ -14,12 +15,17 @@ async function forwardOf(
   db: Db,
   senderId: string,
   sourceId: string,
+  textSeen: string | undefined,
 ): Promise<Omit<Draft, 'senderId'>> {
   const row = await findVisible(db, senderId, parseMessageId(sourceId));
   if (!row || row.notice || row.deleted) {
     throw new Refusal('message_unavailable');
   }
-  const { text, attachments, wishId } = await oneMessageView(db, row);
+  const source = await oneMessageView(db, row);
+  const { attachments, wishId } = source;
+  const text = textSeen ?? source.text ?? '';
+  const problem = textProblem(text, Boolean(attachments.length || wishId));
+  if (problem) throw new Refusal(problem);
   return { text, attachments, wishId, forwarded: true };
 }
 
@@ -31,8 +37,9 @@ export async function draftOf(
   send: SendMessage,
 ): Promise<Draft> {
   const { clientId, attachmentIds, quotedMessageId, wishId } = send;
-  if (send.forwardedFromId) {
-    const copy = await forwardOf(db, senderId, send.forwardedFromId);
+  const { forwardedFromId, forwardedText } = send;
+  if (forwardedFromId) {
+    const copy = await forwardOf(db, senderId, forwardedFromId, forwardedText);
     return { ...copy, senderId, clientId };
   }
   const text = send.text ?? '';
@@ -49,7 +56,7 @@ export async function draftOf(
   }
   if (quotedMessageId) {
     const key = parseMessageId(quotedMessageId);
-    if (key.chatId !== chat.id || !(await findVisible(db, senderId, key))) {
+    if (key.chatId !== chat.id || !(await mayQuote(db, senderId, key))) {
       throw new Refusal('message_unavailable');
     }
     draft.quotedSeq = key.seq;

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { copyAndSay } from '../../hooks/chats/copyAndSay';
 import { wordableOf } from '../../hooks/chats/useChatPreview';
 import { useMessageWording } from '../../hooks/chats/useMessageWording';
-import { confirm } from '../../hooks/prompts';
-import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import { usePendingActions } from '../../hooks/conversation/usePendingActions';
+import { useAppSelector } from '../../hooks/redux';
 import { errorText } from '../../i18n/errorText';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { selectStrandedSends } from '../../redux/features/outbox/outboxSelectors';
-import { discardItem } from '../../redux/features/outbox/outboxThunks';
 import { space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -17,18 +16,8 @@ import { Text } from '../ui/Text';
 
 function Stranded({ send }: { send: PendingSend }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { discard } = usePendingActions(send);
   const { chatTitle: title, text } = send;
-
-  async function discard(): Promise<void> {
-    const sure = await confirm({
-      title: t('chats.stranded.discardTitle'),
-      text: t('chats.stranded.discardText'),
-      action: t('common.discard'),
-      destructive: true,
-    });
-    if (sure) dispatch(discardItem(send.id));
-  }
 
   return (
     <Card style={styles.card}>

@@ -102,13 +102,13 @@ export const Composer = memo(function Composer({
     return key === 'Enter';
   }
 
-  const barId = edited?.id ?? quotedMessageId;
+  const barId = edited ?? quotedMessageId;
   const folded = text !== '' && !unfolded;
   const place = { chatId, quotedMessageId };
   const unfold = useSteady(() => setUnfolded(true));
   const dropQuote = useSteady(composer.dropQuote);
   const readCaption = useSteady(() => (edited ? '' : text));
-  const onAttached = useSteady(edited ? dropQuote : composer.clear);
+  const onAttached = useSteady(edited ? dropQuote : composer.caption.clear);
   return (
     <>
       {picker.offered.length > 0 && <MentionSuggestions {...picker} />}

@@ -5,7 +5,6 @@ import { makeStyles } from '../../context/ThemeContext';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { useAppSelector } from '../../hooks/redux';
-import { errorText } from '../../i18n/errorText';
 import { formatTime } from '../../i18n/format';
 import { selectChat } from '../../redux/features/chats/chatSelectors';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
@@ -17,6 +16,7 @@ import {
   type ThreadMessage,
 } from '../../redux/features/conversation/rows';
 import { StatusMark } from '../chats/StatusMark';
+import { UnreadableOffers } from '../media/UnreadableOffers';
 import { Button } from '../ui/Button';
 import { PlainView } from '../ui/plain';
 import { RowText, Text } from '../ui/Text';
@@ -76,13 +76,14 @@ function Status({ item }: { item: ThreadMessage }): ReactElement {
 function Failure({ send }: { send: PendingSend }): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const { retry, discard } = usePendingActions(send);
+  const { reason, retry, discard } = usePendingActions(send);
   return (
     <PlainView style={styles.failure}>
       <Text role="alert" variant="caption" color="red" style={styles.reason}>
-        {errorText(send.error)}
+        {reason}
       </Text>
       <PlainView style={styles.buttons}>
+        <UnreadableOffers send={send} />
         <Button
           small
           kind="link"
@@ -156,6 +157,7 @@ const useStyles = makeStyles(colors => ({
   failure: { alignItems: 'flex-end', paddingTop: 2 },
   reason: { maxWidth: '82%', textAlign: 'right' },
   buttons: {
+    columnGap: space.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

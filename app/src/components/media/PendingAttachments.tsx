@@ -6,18 +6,16 @@ import { makeStyles } from '../../context/ThemeContext';
 import { useOutboxPreview } from '../../hooks/media/useOutboxPreview';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import {
-  sendAsFile,
+  cancelUpload,
   unreadableIn,
 } from '../../redux/features/media/mediaThunks';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { selectUploadProgress } from '../../redux/features/outbox/outboxSelectors';
-import { discardItem } from '../../redux/features/outbox/outboxThunks';
 import type { LocalAttachment } from '../../services/uploadTypes';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 import { isVisual } from '../../utils/media/picks';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
 import { Album, bubbleStyles } from './Album';
 import { FileLabel, formatPercent } from './FileLabel';
 import { MessageAttachments } from './MessageAttachments';
@@ -64,7 +62,7 @@ function Progress({ id }: { id: string }): ReactElement {
         discSize={32}
         color="white"
         label={t('media.cancelUpload')}
-        onPress={() => dispatch(discardItem(id))}
+        onPress={() => dispatch(cancelUpload(id))}
       />
     </View>
   );
@@ -80,9 +78,7 @@ export const PendingAttachments = memo(function PendingAttachments({
   entry,
   onLongPress,
 }: Props): ReactElement {
-  const t = useTranslate();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const { id, chatId, attachments, error } = entry;
   if (attachments.length === 0) {
     return (
@@ -103,11 +99,18 @@ export const PendingAttachments = memo(function PendingAttachments({
 
   return (
     <View style={bubbleStyles.attachments}>
-      <Album items={pictures} cell={file => <LocalTile file={file} />}>
-        <View style={[StyleSheet.absoluteFill, styles.veil]}>
-          {error && <View style={[StyleSheet.absoluteFill, styles.failed]} />}
-          {progress}
-        </View>
+      <Album
+        items={pictures}
+        cell={file => (
+          <>
+            <LocalTile file={file} />
+            {error && (!unreadable || file === unreadable) && (
+              <View style={[StyleSheet.absoluteFill, styles.failed]} />
+            )}
+          </>
+        )}
+      >
+        <View style={[StyleSheet.absoluteFill, styles.veil]}>{progress}</View>
       </Album>
       {attachments.map(file => {
         if (isVisual(file)) return null;
@@ -123,16 +126,6 @@ export const PendingAttachments = memo(function PendingAttachments({
       })}
       {pictures.length === 0 && progress && (
         <View style={bubbleStyles.inset}>{progress}</View>
-      )}
-      {unreadable && (
-        <Touch
-          style={styles.offer}
-          onPress={() => dispatch(sendAsFile(id, unreadable))}
-        >
-          <Text variant="pill" color="onFill" center>
-            {t('media.sendAsFile')}
-          </Text>
-        </Touch>
       )}
     </View>
   );
@@ -155,9 +148,4 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.white,
   },
   bar: { height: 4, backgroundColor: colors.white },
-  offer: {
-    paddingHorizontal: space.md,
-    borderRadius: radius.field,
-    backgroundColor: colors.washOnFill,
-  },
 }));

@@ -1,9 +1,9 @@
 import type { Attachment, Message } from '@kith/protocol';
-import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
+import { useShowMessage } from '../../hooks/chats/useShowMessage';
 import { useFileActions } from '../../hooks/media/useFileActions';
 import type { SharedEntry } from '../../hooks/media/useShared';
 import { toastError } from '../../hooks/prompts';
@@ -16,23 +16,14 @@ import { fileFacts, FileIcon } from './FileLabel';
 
 function ShowInChat({ message }: { message: Message }): ReactElement {
   const t = useTranslate();
-  const navigation = useNavigation();
-  const { chatId, seq } = message;
-  function show() {
-    const under = navigation
-      .getState()
-      ?.routes.findLast(({ name }) => name === 'Conversation');
-    // Going back to another chat's screen would drop what is being written there.
-    const pop = (under?.params as { chatId?: string })?.chatId === chatId;
-    navigation.navigate('Conversation', { chatId, seq }, { pop });
-  }
+  const show = useShowMessage();
   return (
     <IconButton
       icon={MessageCircle}
       size={20}
       color="quiet"
       label={t('media.shared.showInChat')}
-      onPress={show}
+      onPress={() => show(message)}
     />
   );
 }

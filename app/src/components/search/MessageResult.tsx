@@ -1,10 +1,10 @@
 import type { Message } from '@kith/protocol';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
+import { useShowMessage } from '../../hooks/chats/useShowMessage';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { useAppSelector } from '../../hooks/redux';
 import { formatListTime } from '../../i18n/format';
@@ -23,8 +23,8 @@ export function MessageResult({
   query: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { chatId, seq, senderId } = message;
+  const show = useShowMessage();
+  const { chatId, senderId } = message;
   const large = useLargeText();
   const chat = useChat(chatId);
   const { title, avatarUrl } = useChatIdentity(chat);
@@ -41,7 +41,7 @@ export function MessageResult({
           {formatListTime(message.createdAt)}
         </Text>
       }
-      onPress={() => navigation.navigate('Conversation', { chatId, seq })}
+      onPress={() => show(message)}
     >
       <Text
         variant="preview"

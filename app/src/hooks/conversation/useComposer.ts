@@ -1,7 +1,10 @@
 import { isBlank, type Message, textProblem } from '@kith/protocol';
-import { useState } from 'react';
+import { useEffect } from 'react';
+import { type Edit, NO_DRAFT } from '../../redux/features/drafts/draftsSlice';
+import { returnToDraft } from '../../redux/features/drafts/draftThunks';
 import {
   editMessage,
+  type Outgoing,
   sendMessage,
 } from '../../redux/features/outbox/outboxThunks';
 import { notifyTyping } from '../../redux/features/typing/typingThunks';
@@ -12,99 +15,120 @@ import {
 } from '../../utils/conversation/mentions';
 import { toastError } from '../prompts';
 import { useAppDispatch } from '../redux';
-import { confirmDiscard, useKeepEdits } from '../useKeepEdits';
-import { NO_DRAFT, useDraft } from './useDraft';
+import { confirmDiscard } from '../useKeepEdits';
+import { useQuoted } from '../useQuoted';
+import { useSteady } from '../useSteady';
+import { useDraft } from './useDraft';
+
+/** The draft as the words that go with attachments. */
+export interface Caption {
+  text: string;
+  type(text: string): void;
+  message(): Outgoing;
+  clear(): void;
+}
 
 interface ComposerState {
   writing: Writing;
+  caption: Caption;
   quotedMessageId: string | null;
-  /** The message being edited. The draft waits meanwhile. */
-  edited: Message | null;
+  /** The id of the message being edited. The draft waits meanwhile. */
+  edited: string | null;
   tooLong: boolean;
   type(text: string): void;
   write(writing: Writing): void;
   quote(messageId: string): Promise<void>;
   dropQuote(): void;
   edit(message: Message | null): Promise<void>;
-  clear(): void;
+  save(): void;
   submit(): void;
 }
 
 export function useComposer(chatId: string): ComposerState {
   const dispatch = useAppDispatch();
   const { draft, latest, change, save } = useDraft(chatId);
-  const [editing, setEditing] = useState<
-    (Writing & { message: Message }) | null
-  >(null);
-  const writing = editing ?? draft;
-  const unsavedEdit =
-    editing !== null && editing.text !== (editing.message.text ?? '');
-  useKeepEdits(unsavedEdit);
+  const { edit, quotedMessageId } = draft;
+  const writing = edit ?? draft;
   const mayDropEdit = async (): Promise<boolean> =>
-    !unsavedEdit || confirmDiscard();
+    !edit || edit.text === edit.original || confirmDiscard();
 
-  function write({ text, mentions }: Writing): void {
-    if (editing) setEditing({ ...editing, text, mentions });
-    else change({ text, mentions });
-  }
-
-  function clear(): void {
-    change(NO_DRAFT);
+  function commit(part: Partial<typeof draft>): void {
+    change(part);
     save();
   }
 
+  const dropQuote = useSteady(() => commit({ quotedMessageId: null }));
+  const quoted = useQuoted(quotedMessageId);
+  const quoteGone = quoted === null || Boolean(quoted?.deleted);
+  useEffect(() => {
+    if (quoteGone) dropQuote();
+  }, [quoteGone, dropQuote]);
+
+  function write({ text, mentions }: Writing): void {
+    change(edit ? { edit: { ...edit, text, mentions } } : { text, mentions });
+  }
+
+  const message = () => ({
+    chatId,
+    quotedMessageId: latest().quotedMessageId,
+    ...trimWriting(latest()),
+  });
+  const clear = (): void => commit({ ...NO_DRAFT, edit: latest().edit });
+
   function send(): void {
-    const unsent = latest();
-    const message = { ...unsent, ...trimWriting(unsent), chatId };
-    if (textProblem(message.text, false)) return;
-    dispatch(sendMessage(message)).catch(error => {
-      const typedSince = latest().text;
-      change({
-        ...unsent,
-        text: typedSince ? `${unsent.text}\n${typedSince}` : unsent.text,
-      });
+    const outgoing = message();
+    if (textProblem(outgoing.text, false)) return;
+    dispatch(sendMessage(outgoing)).catch(error => {
+      save();
+      dispatch(returnToDraft(chatId, outgoing));
       toastError(error);
     });
     clear();
   }
 
-  function saveEdit(edit: Writing & { message: Message }): void {
-    setEditing(null);
-    const { text, mentions } = trimWriting(edit);
-    if (text === (edit.message.text ?? '')) return;
-    dispatch(editMessage(edit.message.id, text, mentions)).catch(error => {
-      setEditing(edit);
+  function saveEdit(done: Edit): void {
+    commit({ edit: null });
+    const { text, mentions } = trimWriting(done);
+    if (text === done.original) return;
+    dispatch(editMessage(done.messageId, text, mentions)).catch(error => {
+      commit({ edit: done });
       toastError(error);
     });
   }
 
   return {
     writing,
-    quotedMessageId: draft.quotedMessageId,
-    edited: editing?.message ?? null,
+    caption: {
+      text: draft.text,
+      type: text => change(rewrite(latest(), text)),
+      message,
+      clear,
+    },
+    quotedMessageId,
+    edited: edit?.messageId ?? null,
     tooLong: textProblem(writing.text.trim(), true) !== null,
     write,
-    clear,
-    dropQuote: () => change({ quotedMessageId: null }),
+    save,
+    dropQuote,
     type(text) {
-      write(rewrite(editing ?? latest(), text));
-      if (!editing && !isBlank(text)) dispatch(notifyTyping(chatId));
+      write(rewrite(latest().edit ?? latest(), text));
+      if (!edit && !isBlank(text)) dispatch(notifyTyping(chatId));
     },
-    async quote(quotedMessageId) {
-      if (!(await mayDropEdit())) return;
-      setEditing(null);
-      change({ quotedMessageId });
+    async quote(id) {
+      if (await mayDropEdit()) commit({ edit: null, quotedMessageId: id });
     },
-    async edit(message) {
+    async edit(chosen) {
       if (!(await mayDropEdit())) return;
-      setEditing(
-        message && {
-          message,
-          text: message.text ?? '',
-          mentions: message.mentions ?? [],
+      const text = chosen?.text ?? '';
+      commit({
+        edit: chosen && {
+          messageId: chosen.id,
+          original: text,
+          text,
+          mentions: chosen.mentions ?? [],
         },
-      );
+      });
     },
-    submit: () => (editing ? saveEdit(editing) : send()),
+    submit: () => (edit ? saveEdit(edit) : send()),
   };
 }

@@ -4,6 +4,7 @@ import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { uuid } from '../../services/device/random';
 import { useGoToChat } from '../chats/useGoToChat';
 import { useKeepEdits } from '../useKeepEdits';
+import { useReportLeftOut } from './useReportLeftOut';
 import { type TitleForm, useTitleForm } from './useTitleForm';
 
 export interface CreateGroup {
@@ -20,6 +21,7 @@ export interface CreateGroup {
 /** What both steps fill in, so that going back loses nothing. */
 export function useCreateGroup(): CreateGroup {
   const openChat = useGoToChat();
+  const reportLeftOut = useReportLeftOut();
   const form = useTitleForm();
   // A retry after a lost answer then makes no second group.
   const [clientId] = useState(() => uuid());
@@ -36,6 +38,9 @@ export function useCreateGroup(): CreateGroup {
     if (!data) return;
     saved();
     openChat(data.id);
+    if (data.memberCount <= memberIds.length) {
+      await reportLeftOut(data.id, memberIds);
+    }
   });
   return {
     form,

@@ -38,20 +38,23 @@ export function useAccountActions(): Record<
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUnsentCount);
   return {
-    exporting: useAction(() => dispatch(exportData())),
+    exporting: useAction(async () => {
+      const saved = await dispatch(exportData());
+      if (saved === 'cancelled') return;
+      toast(
+        t(saved === 'browser' ? 'settings.exporting' : 'settings.exported'),
+      );
+    }),
     signingOut: useAction(() => dispatch(signOut()), {
       title: t('settings.signOutTitle'),
       text:
         count > 0 ? t('settings.unsent', { count }) : t('settings.signOutText'),
       action: t('settings.signOut'),
     }),
-    deleting: useAction(
-      () => dispatch(deleteAccount()).then(() => toast(t('settings.deleted'))),
-      {
-        title: t('settings.deleteTitle'),
-        text: t('settings.deleteText'),
-        action: t('settings.deleteAction'),
-      },
-    ),
+    deleting: useAction(() => dispatch(deleteAccount()), {
+      title: t('settings.deleteTitle'),
+      text: t('settings.deleteText'),
+      action: t('settings.deleteAction'),
+    }),
   };
 }

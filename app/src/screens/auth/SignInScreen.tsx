@@ -15,6 +15,7 @@ import { currentLocale } from '../../i18n';
 import { errorCode, errorText } from '../../i18n/errorText';
 import { selectUnsentCount } from '../../redux/features/outbox/outboxSelectors';
 import {
+  selectAccountDeleted,
   selectServerAddress,
   selectSessionExpired,
 } from '../../redux/features/session/sessionSelectors';
@@ -31,6 +32,7 @@ export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const requestCode = useCodeRequest();
   const expired = useAppSelector(selectSessionExpired);
+  const deleted = useAppSelector(selectAccountDeleted);
   const unsent = useAppSelector(selectUnsentCount);
   const [address, setAddress] = useState(useAppSelector(selectServerAddress));
   const [callingCode, setCallingCode] = useState(() =>
@@ -62,6 +64,7 @@ export function SignInScreen(): ReactElement {
   return (
     <FormScreen>
       <Welcome logo title={t('auth.welcome')} text={t('auth.welcomeText')} />
+      {deleted && <NoticeStrip text={t('settings.deleted')} />}
       {expired && (
         <NoticeStrip
           text={

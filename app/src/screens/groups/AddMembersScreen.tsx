@@ -5,7 +5,10 @@ import { MemberPicker } from '../../components/groups/MemberPicker';
 import { Button } from '../../components/ui/Button';
 import { FieldError } from '../../components/ui/Field';
 import { Loaded } from '../../components/ui/Loaded';
+import { useNameOf } from '../../hooks/circle/useShownName';
+import { useReportLeftOut } from '../../hooks/groups/useReportLeftOut';
 import { useGoBack } from '../../hooks/useGoBack';
+import { errorCode } from '../../i18n/errorText';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import type { ScreenProps } from '../../types/routes';
 
@@ -14,6 +17,8 @@ export function AddMembersScreen({
 }: ScreenProps<'AddMembers'>): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const reportLeftOut = useReportLeftOut();
+  const nameOf = useNameOf();
   const params = { id: route.params.chatId };
   const members = groupsApi.useListMembersQuery({ params });
   const [addMembers, { isLoading, error, reset }] =
@@ -27,7 +32,9 @@ export function AddMembersScreen({
 
   async function add(): Promise<void> {
     const { data } = await addMembers({ params, body: { userIds: chosen } });
-    if (data) goBack();
+    if (!data) return;
+    goBack();
+    await reportLeftOut(params.id, chosen);
   }
 
   return (
@@ -40,7 +47,15 @@ export function AddMembersScreen({
               onChange={choose}
               except={data.members.map(member => member.id)}
             >
-              <FieldError of={error} />
+              {errorCode(error) === 'cannot_add' ? (
+                <FieldError>
+                  {t('groups.leftOut', {
+                    names: chosen.map(id => nameOf(id)).join(', '),
+                  })}
+                </FieldError>
+              ) : (
+                <FieldError of={error} />
+              )}
               <Button
                 title={t('groups.add', { count: chosen.length })}
                 disabled={chosen.length === 0}

@@ -46,11 +46,11 @@ export function CodeScanner({
   useEffect(() => {
     void askPermission('camera').then(answer => {
       if (answer === 'granted') setAllowed(true);
-      else report(new DeviceError('permission'));
+      else report(new DeviceError('permission', 'camera'));
     });
   }, []);
   useEffect(() => {
-    if (allowed && !device) report(new DeviceError('unavailable'));
+    if (allowed && !device) report(new DeviceError('unavailable', 'camera'));
   }, [allowed, device]);
 
   const codeScanner = useCodeScanner({

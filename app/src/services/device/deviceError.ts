@@ -8,6 +8,10 @@ type Reason =
 export class DeviceError extends Error {
   readonly reason: Reason;
 
+  /** The detail is the error's message. For what is refused or missing it names that, so that the user can be told. */
+  constructor(reason: 'permission', part: 'camera' | 'microphone' | 'photos');
+  constructor(reason: 'unavailable', part: 'camera' | 'microphone' | 'viewer');
+  constructor(reason: 'failed', detail?: string);
   constructor(reason: Reason, detail?: string) {
     super(detail ?? reason);
     this.name = 'DeviceError';

@@ -10,6 +10,9 @@ import Share from 'react-native-share';
 import { cachedDownload, type ServerFile } from './cachedDownload';
 import { DeviceError } from './deviceError';
 
+/** `browser`: it has begun, and the browser shows how it goes. */
+export type Saved = 'gallery' | 'files' | 'browser' | 'cancelled';
+
 const codeOf = (error: unknown) => (isErrorWithCode(error) ? error.code : '');
 
 function galleryKind(mime: string) {
@@ -38,12 +41,12 @@ export const downloads = {
       await viewDocument({ uri, mimeType: file.mime, headerTitle: file.name });
     } catch (error) {
       const noViewer = codeOf(error) === errorCodes.UNABLE_TO_OPEN_FILE_TYPE;
-      throw noViewer ? new DeviceError('unavailable') : error;
+      throw noViewer ? new DeviceError('unavailable', 'viewer') : error;
     }
   },
 
   /** Photos and videos go to the gallery, the rest where the user chooses. */
-  async save(file: ServerFile): Promise<'gallery' | 'files' | 'cancelled'> {
+  async save(file: ServerFile): Promise<Saved> {
     const uri = await cachedDownload(file);
     const type = galleryKind(file.mime);
     try {
@@ -54,7 +57,7 @@ export const downloads = {
       const code = codeOf(error);
       if (code === errorCodes.OPERATION_CANCELED) return 'cancelled';
       const refused = code.startsWith('E_PHOTO_LIBRARY_AUTH');
-      throw refused ? new DeviceError('permission') : error;
+      throw refused ? new DeviceError('permission', 'photos') : error;
     }
   },
 

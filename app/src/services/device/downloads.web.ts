@@ -1,11 +1,13 @@
 import { openShareSheet } from './browser/shareSheet';
 import type { ServerFile } from './cachedDownload';
+import { checkDownload } from './checkDownload';
 import { DeviceError } from './deviceError';
 import type * as Phone from './downloads';
 import { serverAccess } from './serverAccess';
 
 // The browser streams it to disk itself, and sends the cookie.
 async function download({ path, name }: ServerFile) {
+  await checkDownload(path);
   const href = serverAccess.source(path).uri;
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
@@ -15,7 +17,7 @@ export const downloads: typeof Phone.downloads = {
 
   async save(file) {
     await download(file);
-    return 'files';
+    return 'browser';
   },
 
   canShare: 'canShare' in navigator,

@@ -52,10 +52,14 @@ async function fromAsset(asset: Asset): Promise<PickedFile> {
   };
 }
 
-function fromResponse(response: ImagePickerResponse): Promise<PickedFile[]> {
+function fromResponse(
+  part: 'camera' | 'photos',
+  response: ImagePickerResponse,
+): Promise<PickedFile[]> {
   const { errorCode, errorMessage, assets = [] } = response;
-  if (errorCode === 'permission') throw new DeviceError('permission');
-  if (errorCode === 'camera_unavailable') throw new DeviceError('unavailable');
+  if (errorCode === 'permission') throw new DeviceError('permission', part);
+  if (errorCode === 'camera_unavailable')
+    {throw new DeviceError('unavailable', 'camera');}
   if (errorCode) throw new DeviceError('failed', errorMessage);
   return Promise.all(assets.map(fromAsset));
 }
@@ -65,6 +69,7 @@ export async function pickMedia(options: {
   limit: number;
 }): Promise<PickedFile[]> {
   return fromResponse(
+    'photos',
     await launchImageLibrary({
       ...encoding(),
       mediaType: options.kind,
@@ -78,9 +83,12 @@ export const hasCamera: boolean = true;
 
 async function capture(mediaType: 'photo' | 'video') {
   if ((await askPermission('camera')) !== 'granted') {
-    throw new DeviceError('permission');
+    throw new DeviceError('permission', 'camera');
   }
-  return fromResponse(await launchCamera({ ...encoding(), mediaType }));
+  return fromResponse(
+    'camera',
+    await launchCamera({ ...encoding(), mediaType }),
+  );
 }
 
 export const takePhoto = (): Promise<PickedFile[]> => capture('photo');

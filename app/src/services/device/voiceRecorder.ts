@@ -25,7 +25,7 @@ export async function recordVoice(
   onProgress: (elapsedMs: number, level: number) => void,
 ): Promise<Recording> {
   if ((await askPermission('microphone')) !== 'granted') {
-    throw new DeviceError('permission');
+    throw new DeviceError('permission', 'microphone');
   }
   await mkdir(SCRATCH);
   const path = `${SCRATCH}/${uuid()}.m4a`;

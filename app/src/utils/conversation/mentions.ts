@@ -50,6 +50,21 @@ export function trimWriting({ text, mentions }: Writing): Writing {
   };
 }
 
+/** One below the other. */
+export function joinWritings(first: Writing, second: Writing): Writing {
+  const head = first.text && second.text ? `${first.text}\n` : first.text;
+  return {
+    text: head + second.text,
+    mentions: [
+      ...first.mentions,
+      ...second.mentions.map(each => ({
+        ...each,
+        start: each.start + head.length,
+      })),
+    ],
+  };
+}
+
 export function mentionQueryAt(
   { text, mentions }: Writing,
   caret: number,

@@ -146,6 +146,10 @@ test('the zip reads no faster than its reader, and lets go when the reader does'
 
 test('exports are limited by the hour', async () => {
   const ana = await server.person('Ana');
+  const asked = async () =>
+    (await ana.fetch('/me/export', { method: 'HEAD' })).status;
+  expect(await asked()).toBe(200);
   for (let n = 0; n < RATES.exports.points; n++) await ana.call('exportMe');
+  expect(await asked()).toBe(429);
   expect((await ana.try('exportMe')).status).toBe(429);
 });

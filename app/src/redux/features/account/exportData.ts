@@ -1,20 +1,23 @@
 import { routes } from '@kith/protocol';
 import { i18n } from '../../../i18n';
-import { downloads } from '../../../services/device/downloads';
+import { checkDownload } from '../../../services/device/checkDownload';
+import { downloads, type Saved } from '../../../services/device/downloads';
 import { deviceTimeZone } from '../../../utils/timeZone';
 import type { AppThunk } from '../../thunk';
 
 export const exportData =
-  (): AppThunk<Promise<void>> =>
+  (): AppThunk<Promise<Saved>> =>
   async (_dispatch, _getState, { http }) => {
-    // A browser reports no failure of a download, so first see that the server answers.
+    // A download cannot renew an old token, and a call does.
     await http.call(routes.getMe);
     const query = new URLSearchParams({
       language: i18n.language,
       timeZone: deviceTimeZone(),
     });
-    await downloads.save({
-      path: `${routes.exportMe.path}?${query}`,
+    const path = `${routes.exportMe.path}?${query}`;
+    await checkDownload(path);
+    return downloads.save({
+      path,
       name: 'kith-export.zip',
       mime: 'application/zip',
       changes: true,

@@ -1,4 +1,4 @@
-import { type Attachment, routes, UPLOAD_BYTES } from '@kith/protocol';
+import { type Attachment, routes } from '@kith/protocol';
 import {
   type Chosen,
   dropKept,
@@ -6,9 +6,15 @@ import {
 } from '../../../services/media/keepPicks';
 import type { LocalAttachment } from '../../../services/uploadTypes';
 import type { AppThunk } from '../../thunk';
+import { returnToDraft } from '../drafts/draftThunks';
 import type { PendingSend } from '../outbox/outboxItem';
-import { fileUpdated } from '../outbox/outboxSlice';
-import { type Outgoing, retryItem, sendMessage } from '../outbox/outboxThunks';
+import { fileLeftOut, fileUpdated } from '../outbox/outboxSlice';
+import {
+  discardItem,
+  type Outgoing,
+  retryItem,
+  sendMessage,
+} from '../outbox/outboxThunks';
 
 /** Resolves once the files and their message are in the outbox. */
 export const sendPicks =
@@ -26,12 +32,35 @@ export const sendPicks =
 export const isUnreadable = (code: string | undefined): boolean =>
   code === 'unreadable_media' || code === 'too_many_pixels';
 
-/** The item that the server could not read, if it can go as a file instead. */
-export function unreadableIn(entry: PendingSend): LocalAttachment | undefined {
-  if (!isUnreadable(entry.error?.code)) return undefined;
-  const file = entry.attachments.find(one => !one.uploadedId);
-  return file && file.sizeBytes <= UPLOAD_BYTES.file ? file : undefined;
-}
+/** The item that the server could not read. They go up in order, so it is the first that it lacks. */
+export const unreadableIn = (
+  entry: PendingSend,
+): LocalAttachment | undefined =>
+  isUnreadable(entry.error?.code)
+    ? entry.attachments.find(one => !one.uploadedId)
+    : undefined;
+
+/** Sends the rest of a message. */
+export const leaveOut =
+  (id: string, file: LocalAttachment): AppThunk =>
+  dispatch => {
+    dispatch(fileLeftOut({ id, key: file.key }));
+    dispatch(retryItem(id));
+    void dropKept([file]);
+  };
+
+/** What was written with it goes back to the composer. */
+export const cancelUpload =
+  (id: string): AppThunk =>
+  (dispatch, getState) => {
+    const send = getState().outbox.items[id];
+    if (send?.kind !== 'send') return;
+    const { chatId, text, mentions, quotedMessageId } = send;
+    dispatch(discardItem(id));
+    dispatch(
+      returnToDraft(chatId, { text: text ?? '', mentions, quotedMessageId }),
+    );
+  };
 
 export const sendAsFile =
   (id: string, { key }: LocalAttachment): AppThunk =>

@@ -24,8 +24,10 @@ import { uploadAttachments } from './uploads';
 
 function payloadOf(item: PendingSend, attachmentIds: string[]): SendMessage {
   const { id: clientId, chatId, forwardedFromId } = item;
-  if (forwardedFromId) return { clientId, chatId, forwardedFromId };
   const { text, mentions, quotedMessageId, wishId } = item;
+  if (forwardedFromId) {
+    return { clientId, chatId, forwardedFromId, forwardedText: text ?? '' };
+  }
   return {
     clientId,
     chatId,

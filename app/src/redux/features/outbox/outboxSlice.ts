@@ -42,7 +42,17 @@ export const outboxSlice = createSlice({
           delete file.resumeUrl;
         }
       }
+      if (item.kind === 'send' && item.error?.code === 'message_unavailable') {
+        item.quotedMessageId = null;
+      }
       item.error = null;
+    },
+    fileLeftOut(state, { payload }: ForItem<{ key: string }>) {
+      const item = state.items[payload.id];
+      if (item?.kind !== 'send') return;
+      item.attachments = item.attachments.filter(
+        ({ key }) => key !== payload.key,
+      );
     },
     fileUpdated(
       state,
@@ -65,6 +75,7 @@ export const outboxSlice = createSlice({
 });
 
 export const {
+  fileLeftOut,
   fileUpdated,
   itemFailed,
   itemRetried,

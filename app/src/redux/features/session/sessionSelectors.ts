@@ -20,5 +20,8 @@ export const selectServerAddress = (state: RootState): string =>
 export const selectSessionExpired = ({ session }: RootState): boolean =>
   session.status === 'signedOut' && session.saved.owner !== undefined;
 
+export const selectAccountDeleted = (state: RootState): boolean =>
+  state.session.deleted === true;
+
 export const selectBlockedIds = (state: RootState): string[] =>
   state.chats.account.synced?.blockedIds ?? NOBODY;

@@ -15,6 +15,8 @@ interface SessionState {
   address: string;
   /** An owner with no user means that the sign-in expired. */
   saved: { user?: User; owner?: Owner };
+  /** The last sign-in ended with its account. */
+  deleted?: true;
 }
 
 const initialState: SessionState = {
@@ -32,6 +34,7 @@ export const sessionSlice = createSlice({
     },
     signedIn(state, { payload: user }: PayloadAction<User>) {
       state.status = 'signedIn';
+      delete state.deleted;
       state.saved = {
         user,
         owner: { userId: user.id, address: state.address },

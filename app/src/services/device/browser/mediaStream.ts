@@ -7,8 +7,10 @@ export async function openStream(
   try {
     return await navigator.mediaDevices.getUserMedia(constraints);
   } catch (error) {
-    const refused = (error as Error).name === 'NotAllowedError';
-    throw new DeviceError(refused ? 'permission' : 'unavailable');
+    const part = constraints.video ? 'camera' : 'microphone';
+    throw (error as Error).name === 'NotAllowedError'
+      ? new DeviceError('permission', part)
+      : new DeviceError('unavailable', part);
   }
 }
 
