@@ -17,7 +17,11 @@ export const commonIssueTexts = {
 // NUL, which PostgreSQL refuses, and halves of a surrogate pair.
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
-const VISIBLE = /[^\s\p{Cf}\p{Cc}]/u;
+// Marks with no letter, the Hangul fillers, the blank of braille and the null note draw nothing.
+const VISIBLE =
+  /[^\s\p{Cf}\p{Cc}\p{Mn}\u115f\u1160\u3164\uffa0\u2800\u{1d159}]/u;
+// What steers a terminal, or turns the text after it around. Joiners and direction marks are part of writing.
+const CONTROLS = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 
 /** Counts code points, so that an emoji is not two characters. */
 export const characterCount = (text: string): number => [...text].length;
@@ -27,6 +31,16 @@ export const fitsIn = (text: string, maximum: number): boolean =>
   (text.length <= 2 * maximum && characterCount(text) <= maximum);
 
 export const isBlank = (text: string): boolean => !VISIBLE.test(text);
+
+export const withoutControls = (text: string): string =>
+  text.replace(CONTROLS, '');
+
+/** One trimmed line with no controls, and empty unless there is something to see in it. */
+export function plainLine(text: string): string {
+  const spaced = withoutControls(text.replace(/\s+/g, ' '));
+  const line = spaced.replace(/ {2,}/g, ' ').trim();
+  return isBlank(line) ? '' : line;
+}
 
 export const StorableText = v.pipe(
   v.string(),
@@ -41,12 +55,19 @@ export const freeText = (maximum: number): v.GenericSchema<string> =>
     v.check(text => fitsIn(text, maximum), 'invalid.tooLong'),
   );
 
-/** A name or title: one trimmed line with something to see in it. */
+/** A label that may be empty. Controls are dropped, as pasted names often carry them unseen. */
+export const lineText = (maximum: number): v.GenericSchema<string> =>
+  v.pipe(
+    StorableText,
+    v.transform(plainLine),
+    v.check(text => fitsIn(text, maximum), 'invalid.tooLong'),
+  );
+
+/** A name or title. */
 export const nameText = (maximum: number): v.GenericSchema<string> =>
   v.pipe(
-    freeText(maximum),
-    v.transform(text => text.replace(/\s+/g, ' ')),
-    v.check(text => !isBlank(text), 'invalid.required'),
+    lineText(maximum),
+    v.check(text => text !== '', 'invalid.required'),
   );
 
 export const Id = v.pipe(v.string(), v.uuid(), v.toLowerCase());

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ById, freeText, Id, idList, nameText, Timestamp } from '../fields';
+import { ById, Id, idList, lineText, nameText, Timestamp } from '../fields';
 import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
 import { TimeZone } from '../rules/calendar';
@@ -91,7 +91,7 @@ export const accountRoutes = {
     body: v.object({
       phone: Phone,
       code: Code,
-      deviceName: v.optional(freeText(100)),
+      deviceName: v.optional(lineText(100)),
       /** Browsers set this to get the refresh token as an HttpOnly cookie. */
       cookie: v.optional(v.boolean()),
     }),

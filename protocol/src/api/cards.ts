@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { ById, Count, freeText, Id, idList, nameText } from '../fields';
+import {
+  ById,
+  Count,
+  freeText,
+  Id,
+  idList,
+  lineText,
+  nameText,
+} from '../fields';
 import type { RouteTable } from '../route';
 import {
   CODE_FORMATS,
@@ -55,7 +63,7 @@ const cardText = (text: v.GenericSchema<string>): v.GenericSchema<string> =>
 
 const CardFields = v.object({
   name: cardText(nameText(LIST_LIMITS.cardName)),
-  issuer: v.optional(cardText(freeText(LIST_LIMITS.cardName))),
+  issuer: v.optional(cardText(lineText(LIST_LIMITS.cardName))),
   type: Card.entries.type,
   last4: v.nullish(
     v.pipe(

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import {
   ById,
   Count,
-  freeText,
   Id,
+  lineText,
   nameText,
   QueryCount,
   Timestamp,
@@ -74,7 +74,7 @@ export type GoalHistory = v.InferOutput<typeof GoalHistory>;
 const goalFields = (mark: DecimalMark) => ({
   title: nameText(LIST_LIMITS.title),
   target: positiveDecimal(mark),
-  unit: freeText(LIST_LIMITS.unit),
+  unit: lineText(LIST_LIMITS.unit),
   deadline: CalendarDate,
   /** The owner's, by its IANA name. A new goal without one counts days in UTC. */
   timeZone: v.optional(TimeZone),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
-import { nameText } from '../fields';
+import { nameText, plainLine } from '../fields';
 import { isOneEmoji } from './emoji';
 import { foldText, splitAtMatch } from './folding';
 import { findLinks } from './links';
@@ -63,6 +63,34 @@ test('a name is one visible, storable line', () => {
   for (const bad of ['', '\u200b', 'a\0b', 'a\ud83d', 'a'.repeat(11)]) {
     expect(v.is(Name, bad)).toBe(false);
   }
+});
+
+test('a name cannot be blank, or steer what shows it', () => {
+  const Name = nameText(20);
+  for (const blank of [
+    '\u3164',
+    '\u2800 \u2800',
+    '\uffa0\ufe0f',
+    '\u202e\x07',
+  ]) {
+    expect(v.safeParse(Name, blank).issues[0].message).toBe('invalid.required');
+  }
+  expect(v.parse(Name, '\u202aAna\u202c \x1b\x07 \u202eRuiz')).toBe('Ana Ruiz');
+  for (const name of ['👨‍👩‍👧', '❤️', 'علی\u200cرضا', 'דנה\u200f', '민준', 'Zoë']) {
+    expect(v.parse(Name, name)).toBe(name);
+  }
+});
+
+test('a line that is plain stays as it is', () => {
+  const pieces = fc.constantFrom(...' \n\x1b\x85\u202e\u2066\u3164\u200da😀');
+  fc.assert(
+    fc.property(fc.string({ unit: pieces }), text => {
+      const line = plainLine(text);
+      expect(line).not.toMatch(/\p{Cc}|\u202e|\u2066|^ | $| {2}/u);
+      expect(plainLine(line)).toBe(line);
+    }),
+    { seed: 1 },
+  );
 });
 
 test('a reaction is exactly one emoji', () => {

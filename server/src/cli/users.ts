@@ -17,8 +17,7 @@ export const users = dataCommand(
         row.phone,
         isoTime(row.created_at).slice(0, 10),
         row.suspended_at ? 'suspended' : 'active',
-        // A name must not steer the terminal.
-        (row.display_name ?? '').replace(/\p{Cc}/gu, '\ufffd'),
+        row.display_name ?? '',
       ].join('\t'),
     );
     console.log(lines.join('\n') || 'No one has signed up yet.');

@@ -1,4 +1,4 @@
-import { AttachmentKind } from '@kith/protocol';
+import { AttachmentKind, isBlank, withoutControls } from '@kith/protocol';
 import { extname } from 'node:path';
 import * as v from 'valibot';
 import { parseInput } from '../platform/refusal';
@@ -12,13 +12,13 @@ export interface Offer {
 
 const NAME_LENGTH = 255;
 const EXTENSION_LENGTH = 16;
-// Controls, broken surrogates, and the overrides that show "gpj.exe" as "exe.jpg".
-const UNFIT = /[\p{Cc}\p{Cs}\u202d\u202e]/gu;
 
 /** The name as it was given, unless it is a path, too long, or holds what no name can. */
 export function safeFileName(given: string): string {
-  const name = given.replace(UNFIT, '').split(/[/\\]/).at(-1) ?? '';
-  if (/^[.\s]*$/.test(name)) return 'file';
+  // An override would show "gpj.exe" as "exe.jpg".
+  const fit = withoutControls(given.replace(/\p{Cs}/gu, ''));
+  const name = fit.split(/[/\\]/).at(-1) ?? '';
+  if (isBlank(name.replaceAll('.', ''))) return 'file';
   const characters = [...name];
   if (characters.length <= NAME_LENGTH) return name;
   const extension = [...extname(name)].slice(0, EXTENSION_LENGTH);
