@@ -24,32 +24,6 @@ function refuse({ send, socket }: Waiting, refusal: Refusal): void {
   socket.emit('message.ack', ackOf(send, refusal));
 }
 
-/** Hands the telling of what it stored to `inTurn`. */
-async function runBatch(
-  ctx: Context,
-  write: Writer,
-  batch: Waiting[],
-  inTurn: (tell: () => void) => void,
-): Promise<void> {
-  const waits = await Promise.all(
-    batch.map(({ send }) => ctx.throttle.wait('messages', send.senderId)),
-  );
-  const allowed = batch.filter((waiting, at) => {
-    const seconds = waits[at];
-    if (seconds) refuse(waiting, rateRefusal('messages', seconds));
-    return !seconds;
-  });
-  if (allowed.length === 0) return;
-  await write(
-    allowed.map(({ send }) => send),
-    ({ result: acks, effects }) =>
-      inTurn(() => {
-        ctx.effects.carryOut(effects);
-        acks.forEach((ack, at) => allowed[at]?.socket.emit('message.ack', ack));
-      }),
-  );
-}
-
 function clientIdIn(input: unknown): string | null {
   const clientId = (input as { clientId?: unknown } | null)?.clientId;
   return typeof clientId === 'string' ? clientId.slice(0, 100) : null;
@@ -59,7 +33,17 @@ function clientIdIn(input: unknown): string | null {
 export async function acceptSends(ctx: Context): Promise<void> {
   const write: Writer = await openWriter(ctx, () => isCrowd(batcher.backlog));
   const batcher = new Batcher<Waiting>(
-    batch => runBatch(ctx, write, batch, inTurn),
+    batch =>
+      write(
+        batch.map(({ send }) => send),
+        ({ result: acks, effects }) =>
+          inTurn(() => {
+            ctx.effects.carryOut(effects);
+            acks.forEach((ack, at) =>
+              batch[at]?.socket.emit('message.ack', ack),
+            );
+          }),
+      ),
     batchSizeFor,
   );
   ctx.onClose(() => batcher.drain());
@@ -76,13 +60,22 @@ export async function acceptSends(ctx: Context): Promise<void> {
     else tellAll();
   }
 
+  const admitted = new WeakMap<UserSocket, Promise<void>>();
+  /** The sender's limit comes before the queue that all share, and a socket's sends keep their order. */
+  async function admit(waiting: Waiting): Promise<void> {
+    const before = admitted.get(waiting.socket);
+    const seconds = await ctx.throttle.wait('messages', waiting.send.senderId);
+    await before;
+    if (seconds) refuse(waiting, rateRefusal('messages', seconds));
+    else if (batcher.backlog.length < MAX_BACKLOG) batcher.add(waiting);
+    else refuse(waiting, new Refusal('unavailable'));
+  }
+
   function receive(this: UserSocket, input: unknown): void {
     try {
       const payload = parseInput(SendMessage, input);
       const send = { payload, senderId: this.data.userId, socketId: this.id };
-      const waiting = { send, socket: this };
-      if (batcher.backlog.length < MAX_BACKLOG) batcher.add(waiting);
-      else refuse(waiting, new Refusal('unavailable'));
+      admitted.set(this, admit({ send, socket: this }));
     } catch (error) {
       this.emit('message.ack', {
         clientId: clientIdIn(input),

@@ -1,6 +1,7 @@
 import { type ClientEventName, clientEvents } from '@kith/protocol';
 import type * as v from 'valibot';
 import type { Context } from './context';
+import { limitLinks } from './links';
 import type { UserSocket } from './realtime';
 import { parseInput, Refusal, refusalFor } from './refusal';
 import { every } from './time';
@@ -29,6 +30,7 @@ export function guardSockets(ctx: Context): void {
   io.on('connection', socket => {
     void socket.join([socket.data.userId, socket.data.sessionId]);
   });
+  limitLinks(ctx);
 
   // A command, or a server that Redis cannot reach, ends sign-ins too.
   every(ctx, ENDED_POLL_MS, async () => {
