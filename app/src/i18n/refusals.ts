@@ -61,24 +61,33 @@ export const refusalsInSpanish: Partial<
   too_many_entries: 'Tus metas pueden tener hasta 50 000 avances en total',
   too_many_cards: 'Puedes tener hasta 5000 tarjetas',
   'invalid.decimal': 'Escribe un número, como 49,90',
-  'invalid.decimalAmbiguous':
-    'Podrían ser miles o decimales. Escribe 1500 o 1,5',
   'invalid.decimalSize': 'Usa hasta 12 dígitos y hasta 6 decimales',
   'invalid.positive': 'Debe ser mayor que 0',
   'invalid.link': 'Un enlace empieza por http:// o https://',
-  'invalid.currency': 'Una moneda tiene 3 letras, como EUR',
+  'invalid.currency': 'Escribe 3 letras o un símbolo, como EUR o €',
   'invalid.date': 'Escribe una fecha completa',
   'invalid.timeZone': 'No es una zona horaria',
   'invalid.deadline':
     'La fecha límite no puede ser anterior al día en que se fijó la meta',
+  'invalid.futureDate': 'Ese día aún no ha llegado',
   'invalid.tooManySteps': 'Una meta puede tener hasta 50 pasos',
-  'invalid.eanDigits': 'Un código EAN-13 solo tiene dígitos',
+  'invalid.eanDigits': 'Un código EAN solo tiene dígitos',
   'invalid.eanTooShort': 'Demasiado corto: un código EAN-13 tiene 13 dígitos',
   'invalid.eanTooLong': 'Demasiado largo: un código EAN-13 tiene 13 dígitos',
   'invalid.eanCheckDigit':
     'El dígito de control no coincide. Compara el código con la tarjeta',
+  'invalid.ean8Length': 'Un código EAN-8 tiene 8 dígitos',
   'invalid.code128':
-    'Code 128 admite hasta 48 caracteres, sin acentos. Prueba con QR',
+    'Code 128 no admite acentos ni otros alfabetos. Prueba con QR',
+  'invalid.code39':
+    'Code 39 solo admite de la A a la Z, dígitos, espacios y - . $ / + %',
+  'invalid.itf': 'Un código ITF tiene un número par de dígitos',
+  'invalid.codabar':
+    'Codabar admite dígitos y - $ : / . +, con o sin una letra de la A a la D en ambos extremos',
+  'invalid.tooLongToScan':
+    'Demasiado largo para leerse desde un teléfono en este formato. Prueba con QR',
+  'invalid.bankSecret':
+    'Podría ser un número de tarjeta, una caducidad o un código de seguridad, que Kith nunca guarda',
   'invalid.paymentCard':
     'Parece el número completo de una tarjeta de pago, que Kith nunca guarda',
   'invalid.last4': 'Escribe exactamente los últimos 4 dígitos',

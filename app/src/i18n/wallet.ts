@@ -1,5 +1,18 @@
 import { words } from './words';
 
+const KINDS = {
+  ean13: 'EAN-13',
+  ean8: 'EAN-8',
+  code128: 'Code 128',
+  code39: 'Code 39',
+  itf: 'ITF',
+  codabar: 'Codabar',
+  qr: 'QR',
+  aztec: 'Aztec',
+  pdf417: 'PDF417',
+  datamatrix: 'Data Matrix',
+};
+
 export const wallet = words(
   {
     card: 'Card',
@@ -29,7 +42,7 @@ export const wallet = words(
     bankErases: 'Saving this as a bank card erases its code and its photo.',
     code: 'Code number',
     format: 'Show the code as',
-    formats: { ean13: 'EAN-13', code128: 'Code 128', qr: 'QR', text: 'Text' },
+    formats: { ...KINDS, text: 'Text' },
     barcode: 'Barcode',
     qrCode: 'QR code',
     photo: 'Front photo',
@@ -83,7 +96,7 @@ export const wallet = words(
     bankErases: 'Al guardarla como bancaria se borran su código y su foto.',
     code: 'Número del código',
     format: 'Mostrar el código como',
-    formats: { ean13: 'EAN-13', code128: 'Code 128', qr: 'QR', text: 'Texto' },
+    formats: { ...KINDS, text: 'Texto' },
     barcode: 'Código de barras',
     qrCode: 'Código QR',
     photo: 'Foto del frente',

@@ -16,7 +16,7 @@ import {
   tidyCode,
 } from '../rules/barcodes';
 import { withPlainDigits } from '../rules/digits';
-import { holdsPaymentCard } from '../rules/paymentCards';
+import { holdsBankSecret, holdsPaymentCard } from '../rules/paymentCards';
 import { LIST_LIMITS, RetryKey } from './lists';
 
 export const cardErrors = {
@@ -27,6 +27,8 @@ export const cardIssueTexts = {
   ...codeIssueTexts,
   'invalid.paymentCard':
     'This looks like a full payment card number, which Kith never stores',
+  'invalid.bankSecret':
+    'This could be a card number, an expiry date or a security code, which Kith never stores',
   'invalid.last4': 'Enter exactly the last 4 digits',
   'invalid.bankOnly': 'Only a bank card has this',
   'invalid.notForBank': 'A bank card takes no code and no photo',
@@ -71,7 +73,9 @@ const CardFields = v.object({
       v.transform(withPlainDigits),
     ),
   ),
-  code: v.nullish(cardText(freeText(LIST_LIMITS.cardCode))),
+  code: v.nullish(freeText(LIST_LIMITS.cardCode)),
+  /** The owner's word that a code which looks like a payment card's number is none. */
+  notPaymentCard: v.optional(v.boolean()),
   codeFormat: v.nullish(Card.entries.codeFormat),
   colour: v.optional(
     v.pipe(v.string(), v.regex(/^#[0-9A-Fa-f]{6}$/, 'invalid.colour')),
@@ -85,15 +89,26 @@ type Problems = Partial<
   Record<keyof CardFields, keyof typeof cardIssueTexts | null>
 >;
 
+function problemOfCode({ code, codeFormat, notPaymentCard }: CardFields) {
+  if (!code) return null;
+  if (!notPaymentCard && holdsPaymentCard(code)) return 'invalid.paymentCard';
+  return codeProblem(code, codeFormat ?? 'text');
+}
+
+const secretIn = (text = '') =>
+  holdsBankSecret(text) ? 'invalid.bankSecret' : null;
+
 function problemsOf(card: CardFields): Problems {
-  const { last4, code, codeFormat, photoId } = card;
+  const { last4, code, photoId } = card;
   if (card.type !== 'bank') {
     return {
       last4: last4 ? 'invalid.bankOnly' : null,
-      code: code ? codeProblem(code, codeFormat ?? 'text') : null,
+      code: problemOfCode(card),
     };
   }
   return {
+    name: secretIn(card.name),
+    issuer: secretIn(card.issuer),
     last4: /^\d{4}$/.test(last4 ?? '') ? null : 'invalid.last4',
     code: code ? 'invalid.notForBank' : null,
     photoId: photoId ? 'invalid.notForBank' : null,
@@ -130,7 +145,8 @@ export const cardRoutes = {
   createCard: {
     method: 'POST',
     path: '/cards',
-    summary: 'Add a card. A bank card takes last4, and no code or photo',
+    summary:
+      'Add a card. A bank card takes last4, and no code or photo. A code that looks like a payment card needs notPaymentCard',
     body: CardDraft,
     response: Card,
   },

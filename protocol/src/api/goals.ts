@@ -25,13 +25,26 @@ export const goalIssueTexts = {
   'invalid.date': 'Enter a full date',
   'invalid.timeZone': 'This is not a time zone',
   'invalid.deadline': 'The deadline cannot be before the day the goal was set',
+  'invalid.futureDate': 'This day has not come yet',
   'invalid.tooManySteps': 'A goal can have up to 50 steps',
 } as const;
 
-export const GoalStep = v.object({
+const StepId = v.pipe(v.string(), v.regex(/^[\da-f-]{1,36}$/));
+
+const StepFields = v.object({
   title: nameText(LIST_LIMITS.title),
   done: v.optional(v.boolean(), false),
 });
+
+/** Changes the step of this id, or adds it at the end. A null title removes it. */
+const StepChange = v.object({
+  id: StepId,
+  title: v.nullish(StepFields.entries.title),
+  done: v.optional(v.boolean()),
+});
+export type StepChange = v.InferOutput<typeof StepChange>;
+
+export const GoalStep = v.object({ id: StepId, ...StepFields.entries });
 export type GoalStep = v.InferOutput<typeof GoalStep>;
 
 export const Goal = v.object({
@@ -60,6 +73,8 @@ export const GoalEntry = v.object({
   goalId: Id,
   amount: v.string(),
   note: v.nullable(v.string()),
+  /** The day that it counts for. */
+  date: CalendarDate,
   createdAt: Timestamp,
 });
 export type GoalEntry = v.InferOutput<typeof GoalEntry>;
@@ -80,7 +95,7 @@ const goalFields = (mark: DecimalMark) => ({
   timeZone: v.optional(TimeZone),
   steps: v.optional(
     v.pipe(
-      v.array(GoalStep),
+      v.array(StepFields),
       v.maxLength(LIST_LIMITS.steps, 'invalid.tooManySteps'),
     ),
   ),
@@ -97,9 +112,15 @@ export const goalSchema = (mark: DecimalMark): typeof GoalFields =>
 export const deadlineFrom = (createdOn: string): v.GenericSchema<string> =>
   v.pipe(CalendarDate, v.minValue(createdOn, 'invalid.deadline'));
 
+/** The rule for an entry's day. */
+export const dateUpTo = (today: string): v.GenericSchema<string> =>
+  v.pipe(CalendarDate, v.maxValue(today, 'invalid.futureDate'));
+
 const entryFields = (mark: DecimalMark) => ({
   amount: positiveDecimal(mark),
   note: OptionalNote,
+  /** Left out of a new entry, it is today. */
+  date: v.optional(CalendarDate),
 });
 
 const EntryFields = v.object(entryFields('.'));
@@ -140,10 +161,18 @@ export const goalRoutes = {
   updateGoal: {
     method: 'PATCH',
     path: '/goals/:id',
-    summary: 'Change, abandon or resume a goal',
+    summary:
+      'Change, abandon or resume a goal. steps replaces them all, and stepChanges leaves the others as they are',
     params: ById,
     body: v.partial(
-      v.object({ ...GoalFields.entries, abandoned: v.boolean() }),
+      v.object({
+        ...GoalFields.entries,
+        abandoned: v.boolean(),
+        stepChanges: v.pipe(
+          v.array(StepChange),
+          v.maxLength(2 * LIST_LIMITS.steps),
+        ),
+      }),
     ),
     response: Goal,
   },

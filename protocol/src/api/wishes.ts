@@ -6,6 +6,7 @@ import {
   type DecimalMark,
   decimalOrBlank,
 } from '../rules/decimals';
+import { currencyOf } from '../rules/currencies';
 import { LIST_LIMITS, OptionalNote, RetryKey } from './lists';
 
 export const wishErrors = {
@@ -20,7 +21,7 @@ export const wishErrors = {
 export const wishIssueTexts = {
   ...decimalIssueTexts,
   'invalid.link': 'A link starts with http:// or https://',
-  'invalid.currency': 'A currency has 3 letters, such as EUR',
+  'invalid.currency': 'Enter 3 letters or a sign, such as EUR or €',
 } as const;
 
 const Visibility = v.picklist(['circle', 'selected']);
@@ -46,12 +47,13 @@ export const Wish = v.object({
 });
 export type Wish = v.InferOutput<typeof Wish>;
 
-/** The caller reserved this wish, and it has since been deleted or hidden from them. */
+/** The caller reserved this wish, and it has since been deleted, hidden from them, or marked fulfilled by its owner. */
 export const LostReservation = v.object({
   wishId: Id,
   ownerId: Id,
   /** As it was when they reserved it. */
   title: v.string(),
+  fulfilled: v.optional(v.literal(true)),
 });
 export type LostReservation = v.InferOutput<typeof LostReservation>;
 
@@ -67,7 +69,7 @@ const Link = v.pipe(
 
 const Currency = v.pipe(
   v.string(),
-  v.trim(),
+  v.transform(typed => currencyOf(typed)),
   v.regex(/^([A-Za-z]{3})?$/, 'invalid.currency'),
   v.transform(code => code.toUpperCase() || null),
 );
@@ -110,7 +112,7 @@ export const wishRoutes = {
     method: 'GET',
     path: '/wishes/friends',
     summary:
-      "Wishes that people in the caller's Circle share with them, and the caller's reservations of wishes that are gone",
+      "Wishes that people in the caller's Circle share with them, others that the caller has reserved, and the caller's reservations of wishes that are gone",
     response: v.object({ wishes: Wishes, lost: v.array(LostReservation) }),
   },
   getWish: {

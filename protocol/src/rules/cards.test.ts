@@ -1,19 +1,74 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { codeFromScan, codeProblem } from './barcodes';
-import { holdsPaymentCard } from './paymentCards';
+import { codeProblem, tidyCode } from './barcodes';
+import {
+  holdsBankSecret,
+  holdsPaymentCard,
+  withoutBankSecrets,
+} from './paymentCards';
 
 const seeded = { seed: 6, numRuns: 500 };
 const DIGITS = [...'0123456789'];
 const endings = start => DIGITS.map(digit => start + digit);
 const eanOf = start => endings(start).find(code => !codeProblem(code, 'ean13'));
 
-test('a scanned UPC-A code gains its 0; a typed one is never completed', () => {
-  expect(codeFromScan('012345678905', 'ean13')).toBe('0012345678905');
-  expect(codeFromScan('012345678905', 'code128')).toBe('012345678905');
-  expect(codeProblem('0012345678905', 'ean13')).toBeNull();
-  expect(codeProblem('012345678905', 'ean13')).toBe('invalid.eanTooShort');
+test.each([
+  ['ean13', '0 36000 29145 2', '0036000291452'],
+  ['ean8', '9638 5074', '96385074'],
+  ['code128', '012345678905', '012345678905'],
+  ['code128', '1'.repeat(42), '1'.repeat(42)],
+  ['code39', '*lib12345*', 'LIB12345'],
+  ['itf', '12 34 56', '123456'],
+  ['codabar', 'a4 0156b', 'A40156B'],
+])('as %s, %s is %s', (format, typed, code) => {
+  expect([codeProblem(typed, format), tidyCode(typed, format)]).toEqual([
+    null,
+    code,
+  ]);
 });
+
+test.each([
+  ['ean13', '200123456789', 'eanTooShort'],
+  ['ean8', '96385075', 'eanCheckDigit'],
+  ['code128', 'k'.repeat(30), 'tooLongToScan'],
+  ['code39', 'A#1', 'code39'],
+  ['itf', '12345', 'itf'],
+  ['codabar', 'A40156', 'codabar'],
+  ['pdf417', '李'.repeat(101), 'tooLongToScan'],
+])('as %s, %s is refused', (format, typed, problem) => {
+  expect(codeProblem(typed, format)).toBe(`invalid.${problem}`);
+});
+
+test.each([
+  ['6771 7980 2100 0008', ''],
+  ['Visa 4111 1111 1111 1112', 'Visa'],
+  ['Visa 4111x1111x1111x1112', 'Visa'],
+  ['Visa exp 12/28 CVV 123', 'Visa'],
+  ['Débito 3/2029, 123', 'Débito'],
+  ['Visa cvc:١٢٣', 'Visa'],
+  ['Amex vence 1228', 'Amex'],
+  ['123', ''],
+  ['Visa Dec 2028', 'Visa'],
+  ['Visa 2028-12', 'Visa'],
+])('of a bank card named %s, "%s" is left', (text, rest) => {
+  expect(holdsBankSecret(text)).toBe(true);
+  expect(withoutBankSecrets(text)).toBe(rest);
+});
+
+test.each([
+  'N26',
+  'Santander 123',
+  '1|2|3 World',
+  'Visa 0042',
+  'Travel 2027',
+  '24/7 Bank',
+  '7-11 Card',
+  'Capital One 360',
+  'Marks 25',
+  'Express 365',
+])('a bank card may be named %s', text =>
+  expect(withoutBankSecrets(text)).toBe(text),
+);
 
 test('any one wrong digit in an EAN-13 code is caught', () => {
   const slips = [fc.nat(12), fc.integer({ min: 1, max: 9 })];

@@ -20,6 +20,9 @@ test.each([
   ['1.234,50', '.', '1234.50'],
   ['1\u202f234,5', '.', '1234.5'],
   ['1’234.50', '.', '1234.50'],
+  ['10,000', '.', '10000'],
+  ['1,299', '.', '1299'],
+  ['10.000', ',', '10000'],
   ['1,000,000', '.', '1000000'],
   ['۴۹٫۹۰', '.', '49.90'],
 ])('%s, from someone who writes %s, is %s', (text, mark, value) => {
@@ -27,8 +30,6 @@ test.each([
 });
 
 test.each([
-  ['1,500', '.', 'invalid.decimalAmbiguous'],
-  ['1.500', ',', 'invalid.decimalAmbiguous'],
   ['1,23,4', '.', 'invalid.decimal'],
   ['1.234.5', '.', 'invalid.decimal'],
   ['1e3', '.', 'invalid.decimal'],
@@ -46,6 +47,29 @@ test('a number survives being shown in a form and saved again', () => {
     fc.property(stored, fc.constantFrom('.', ','), (value, mark) => {
       expect(readDecimal(value.replace('.', mark), mark)).toEqual({ value });
     }),
+    seeded,
+  );
+});
+
+test('a number is read as it is printed', () => {
+  const locales = fc.constantFrom(
+    ['en', '.'],
+    ['es', ','],
+    ['es-MX', '.'],
+    ['fr', ','],
+  );
+  fc.assert(
+    fc.property(
+      fc.nat(10 ** 9),
+      fc.nat(3),
+      locales,
+      (units, places, [locale, mark]) => {
+        const value = units / 10 ** places;
+        expect(readDecimal(value.toLocaleString(locale), mark)).toEqual({
+          value: String(value),
+        });
+      },
+    ),
     seeded,
   );
 });

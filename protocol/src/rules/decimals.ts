@@ -3,8 +3,6 @@ import { withPlainDigits } from './digits';
 
 export const decimalIssueTexts = {
   'invalid.decimal': 'Enter a number, such as 49.90',
-  'invalid.decimalAmbiguous':
-    'This could mean thousands or decimals. Write 1500 or 1.5',
   'invalid.decimalSize': 'Use up to 12 digits, and up to 6 decimals',
   'invalid.positive': 'This must be more than 0',
 } as const;
@@ -20,7 +18,7 @@ const MAYBE_THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 /**
  * Reads a number as people type it, with either decimal mark, into the form
  * "1234.50". `mark` is the writer's own: the other one, before exactly three
- * digits, could as well separate thousands.
+ * digits, separates thousands, as it does in the numbers that they are shown.
  */
 export function readDecimal(typed: string, mark: DecimalMark = '.'): Reading {
   const text = withPlainDigits(typed)
@@ -28,10 +26,8 @@ export function readDecimal(typed: string, mark: DecimalMark = '.'): Reading {
     .replace('\u066b', mark)
     .replace(/[\u066c’]/g, "'");
   const separator = MAYBE_THOUSANDS.exec(text)?.[1];
-  if (separator && separator !== mark) {
-    return { problem: 'invalid.decimalAmbiguous' };
-  }
-  const parts = UNGROUPED.exec(text) ?? GROUPED.exec(text);
+  const thousands = separator && separator !== mark;
+  const parts = (!thousands && UNGROUPED.exec(text)) || GROUPED.exec(text);
   if (!parts || !/\d/.test(text)) return { problem: 'invalid.decimal' };
   const [, digits = '', , fraction = ''] = parts;
   const whole = digits.replace(/\D/g, '').replace(/^0+/, '') || '0';

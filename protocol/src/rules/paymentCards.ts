@@ -52,3 +52,42 @@ export const holdsPaymentCard = (text: string): boolean =>
       )
     );
   });
+
+const MONTH_NAME =
+  '(?:jan|ene|feb|mar|apr|abr|may|jun|jul|aug|ago|sep|oct|nov|dec|dic)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember|ro|rero|zo|o|io|sto|tiembre|ubre|iembre)?';
+const MONTH = '(?:0?[1-9]|1[0-2])';
+const YEAR = '(?:20)?[2-4]\\d';
+const BETWEEN = '[^\\p{L}\\d]';
+
+/** Whatever on a bank card could be its number, its expiry or its security code. */
+const BANK_SECRETS = new RegExp(
+  [
+    // Twelve digits or more, however they are grouped, and whether or not they add up.
+    `\\d(?:\\D{0,3}\\d){11,}`,
+    // Three digits and nothing else.
+    '^\\d{3}$',
+    // Digits after a word that says what they are.
+    `(?<!\\p{L})(?:cv[vcn]2?|ccv|cid|csc|pin|(?:security )?code|c[oó]digo(?: de seguridad)?|exp(?:iry|ires|iration)?|valid (?:thru|until|to)|vence|vto|cad(?:uca|ucidad)?)${BETWEEN}*\\d(?:${BETWEEN}{0,3}\\d){2,}`,
+    `(?<!\\d)${MONTH} ?[/.\\\\–-] ?${YEAR}(?!\\d)(?:${BETWEEN}+\\d{3,4}(?!\\d))?`,
+    `(?<!\\d)20[2-4]\\d[/.-]${MONTH}(?!\\d)`,
+    `(?<!\\d)(?:0[1-9]|1[0-2]) ${YEAR}(?!\\d)`,
+    `(?<!\\p{L})${MONTH_NAME}${BETWEEN}*${YEAR}(?!\\d)`,
+  ].join('|'),
+  'giu',
+);
+
+export const holdsBankSecret = (text: string): boolean =>
+  withPlainDigits(text).search(BANK_SECRETS) >= 0;
+
+/** What is left of a text without them. One that holds none stays as it is. */
+export function withoutBankSecrets(text: string): string {
+  if (!holdsBankSecret(text)) return text;
+  const rest = withPlainDigits(text).replace(BANK_SECRETS, ' ');
+  // The digits that are left may be a security code with no word before it.
+  return withoutBankSecrets(
+    rest
+      .replace(/\d{3,}/g, ' ')
+      .replace(/\s+/g, ' ')
+      .replace(/^[\s,;:/-]+|[\s,;:/-]+$/g, ''),
+  );
+}

@@ -3,8 +3,8 @@ import {
   deadlineFrom,
   type Goal,
   type GoalFields,
-  type GoalStep,
   reaches,
+  type StepChange,
 } from '@kith/protocol';
 import * as v from 'valibot';
 import { touchUsers } from '../platform/announce';
@@ -12,6 +12,7 @@ import { flag } from '../platform/database/tables/define';
 import { lockLists, placeInList } from '../platform/ownLists';
 import { found, parseInput, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
+import { newSteps, stepsOf, withChanges } from './steps';
 import { type GoalRow, goalView, requireGoal } from './views';
 
 export async function lockGoal(
@@ -46,10 +47,14 @@ export async function updateGoal(
   tx: Transaction,
   ownerId: string,
   id: string,
-  change: Partial<GoalFields> & { abandoned?: boolean },
+  change: Partial<GoalFields> & {
+    abandoned?: boolean;
+    stepChanges?: StepChange[];
+  },
 ): Promise<Goal> {
   const goal = await lockGoal(tx, ownerId, id);
-  const { timeZone, steps, abandoned } = change;
+  const { timeZone, abandoned, stepChanges } = change;
+  const steps = change.steps ? newSteps(change.steps) : stepsOf(goal);
   if (abandoned && goal.completed_at) throw new Refusal('goal_completed');
   return saveGoal(tx, {
     ...goal,
@@ -58,7 +63,7 @@ export async function updateGoal(
     unit: change.unit ?? goal.unit,
     deadline: change.deadline ?? goal.deadline,
     time_zone: timeZone ?? goal.time_zone,
-    steps: steps ? JSON.stringify(steps) : goal.steps,
+    steps: JSON.stringify(withChanges(steps, stepChanges)),
     abandoned: flag(abandoned ?? goal.abandoned),
   });
 }
@@ -82,7 +87,7 @@ export async function createGoal(
     deadline,
     time_zone: timeZone,
     created_on: dateIn(timeZone, place.created_at),
-    steps: JSON.stringify(fields.steps ?? []),
+    steps: JSON.stringify(newSteps(fields.steps)),
     abandoned: 0,
     completed_at: null,
   });
@@ -95,7 +100,7 @@ export async function markStep(
   done: boolean,
 ): Promise<Goal> {
   const goal = await lockGoal(tx, ownerId, id);
-  const steps: GoalStep[] = JSON.parse(goal.steps);
+  const steps = stepsOf(goal);
   found(steps[index]).done = done;
   return saveGoal(tx, { ...goal, steps: JSON.stringify(steps) });
 }

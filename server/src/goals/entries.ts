@@ -1,12 +1,27 @@
-import { type EntryFields, type Goal, sumOf } from '@kith/protocol';
+import {
+  dateIn,
+  dateUpTo,
+  type EntryFields,
+  type Goal,
+  sumOf,
+} from '@kith/protocol';
+import * as v from 'valibot';
 import { placeInList } from '../platform/ownLists';
-import { found, Refusal } from '../platform/refusal';
+import { found, parseInput, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { lockGoal, saveGoal } from './changes';
 
 interface EntryKey {
   id: string;
   entryId: string;
+}
+
+/** Where each day begins first, since its owner may have travelled from the goal's own zone. */
+const EARLIEST_ZONE = 'Pacific/Kiritimati';
+
+function refuseFuture(tx: Transaction, entry: Partial<EntryFields>): void {
+  const date = v.optional(dateUpTo(dateIn(EARLIEST_ZONE, tx.now())));
+  parseInput(v.object({ date }), entry);
 }
 
 /** Runs a change to a goal's entries, and sums them again. */
@@ -31,12 +46,12 @@ async function changeEntries(
 const rewrite = async (
   tx: Transaction,
   { id, entryId }: EntryKey,
-  { amount, note }: Partial<EntryFields>,
+  { amount, note, date }: Partial<EntryFields>,
 ): Promise<unknown> =>
   found(
     await tx.db
       .updateTable('goal_entries')
-      .set(eb => ({ amount: amount ?? eb.ref('amount'), note }))
+      .set(eb => ({ amount: amount ?? eb.ref('amount'), note, date }))
       .where('id', '=', entryId)
       .where('goal_id', '=', id)
       .returning('id')
@@ -50,6 +65,7 @@ export const addEntry = (
   { clientId, ...fields }: EntryFields & { clientId?: string },
 ): Promise<Goal> =>
   changeEntries(tx, ownerId, id, async () => {
+    refuseFuture(tx, fields);
     const place = await placeInList(tx, 'goal_entries', ownerId, clientId);
     return typeof place === 'string'
       ? rewrite(tx, { id, entryId: place }, fields)
@@ -65,7 +81,10 @@ export const updateEntry = (
   key: EntryKey,
   change: Partial<EntryFields>,
 ): Promise<Goal> =>
-  changeEntries(tx, ownerId, key.id, () => rewrite(tx, key, change));
+  changeEntries(tx, ownerId, key.id, () => {
+    refuseFuture(tx, change);
+    return rewrite(tx, key, change);
+  });
 
 export const deleteEntry = (
   tx: Transaction,

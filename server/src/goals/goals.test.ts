@@ -78,7 +78,7 @@ test('steps are ticked, and an abandoned goal waits until it is resumed', async 
       params: { id: goal.id, index },
       body: { done: true },
     });
-  expect((await tick(1)).body.steps).toEqual([
+  expect((await tick(1)).body.steps).toMatchObject([
     { title: 'Shoes', done: false },
     { title: 'Go', done: true },
   ]);
@@ -113,7 +113,7 @@ test('a goal is out of reach for everyone but its owner', async () => {
 test.each([
   [{ target: '0,0' }, 'invalid.positive'],
   [{ target: '' }, 'invalid.required'],
-  [{ target: '1,000' }, 'invalid.decimalAmbiguous'],
+  [{ target: '1,00,0' }, 'invalid.decimal'],
   [{ deadline: '2999-02-30' }, 'invalid.date'],
   [{ deadline: '2001-01-01' }, 'invalid.deadline'],
   [{ timeZone: 'Mars/Olympus' }, 'invalid.timeZone'],
@@ -140,4 +140,45 @@ test("a deadline ends at the owner's midnight, and an overdue goal can still com
   const earlier = await change(ana, goal, { deadline: `${year}-03-09` });
   expect(earlier.body.error.issue).toBe('invalid.deadline');
   expect((await log(ana, goal, '10')).state).toBe('completed');
+});
+
+test("changes to steps leave another device's alone, and can be repeated", async () => {
+  const ana = await server.person('Ana');
+  const steps = ['Run', 'Run', 'Rest'].map(title => ({ title }));
+  const goal = await set(ana, { steps });
+  const [first, second, third] = goal.steps.map(step => step.id);
+  const change = (...stepChanges) =>
+    ana.try('updateGoal', { params: goal, body: { stepChanges } });
+  await change({ id: third, done: true }, { id: 'a', title: 'Stretch' });
+  for (let tries = 0; tries < 2; tries++) {
+    await change(
+      { id: first, title: null },
+      { id: third, title: 'Sleep' },
+      { id: 'b', title: 'Eat' },
+    );
+  }
+  expect((await read(ana, goal)).steps).toEqual([
+    { id: second, title: 'Run', done: false },
+    { id: third, title: 'Sleep', done: true },
+    { id: 'a', title: 'Stretch', done: false },
+    { id: 'b', title: 'Eat', done: false },
+  ]);
+  expect((await change({ id: first, done: true })).status).toBe(404);
+});
+
+test('an entry can be dated in the past, and takes its place there', async () => {
+  const ana = await server.person('Ana');
+  const goal = await set(ana);
+  const logOn = date =>
+    ana.try('addGoalEntry', { params: goal, body: { amount: '1', date } });
+  await logOn(undefined);
+  await logOn('2001-02-03');
+  expect((await logOn('2999-01-01')).body.error.issue).toBe(
+    'invalid.futureDate',
+  );
+  const { entries } = await read(ana, goal);
+  expect(entries.map(entry => entry.date)).toEqual([
+    '2001-02-03',
+    goal.createdOn,
+  ]);
 });

@@ -1,5 +1,6 @@
 import {
   dateIn,
+  daysBetween,
   type Goal,
   type GoalHistory,
   percentOf,
@@ -10,6 +11,7 @@ import type { Context } from '../platform/context';
 import type { Db, Tables } from '../platform/database/tables';
 import { found } from '../platform/refusal';
 import { isoTime } from '../platform/time';
+import { stepsOf } from './steps';
 
 export type GoalRow = Tables['goals'];
 
@@ -27,7 +29,7 @@ export function goalView(row: GoalRow, now: number): Goal {
     deadline: row.deadline,
     daysLeft,
     timeZone: row.time_zone,
-    steps: JSON.parse(row.steps),
+    steps: stepsOf(row),
     state: row.completed_at ? 'completed' : row.abandoned ? 'abandoned' : state,
     completedAt: row.completed_at ? isoTime(row.completed_at) : null,
     createdAt: isoTime(row.created_at),
@@ -59,13 +61,16 @@ async function withEntries(
   const byGoal = groupBy(entries, entry => entry.goal_id);
   return rows.map(row => ({
     ...goalView(row, ctx.now()),
-    entries: (byGoal.get(row.id) ?? []).map(entry => ({
-      id: entry.id,
-      goalId: entry.goal_id,
-      amount: entry.amount,
-      note: entry.note,
-      createdAt: isoTime(entry.created_at),
-    })),
+    entries: (byGoal.get(row.id) ?? [])
+      .map(entry => ({
+        id: entry.id,
+        goalId: entry.goal_id,
+        amount: entry.amount,
+        note: entry.note,
+        date: entry.date ?? dateIn(row.time_zone, entry.created_at),
+        createdAt: isoTime(entry.created_at),
+      }))
+      .sort((a, b) => daysBetween(b.date, a.date)),
   }));
 }
 

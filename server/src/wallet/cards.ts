@@ -89,7 +89,7 @@ async function releasePhoto(tx: Transaction, before: CardRow): Promise<void> {
   if (before.photo_id) await releaseAttachments(tx, [before.photo_id]);
 }
 
-/** The card that a change leaves must pass the same rules as a new one. */
+/** The card that a change leaves must pass the same rules as a new one, but for a code that stays as it is. */
 export async function updateCard(
   tx: Transaction,
   ownerId: string,
@@ -98,7 +98,12 @@ export async function updateCard(
 ): Promise<Card> {
   const row = await lockCard(tx, ownerId, id);
   const kept = { ...cardView(row), ...erasedBy(change.type ?? row.type) };
-  const draft = parseInput(CardDraft, { ...kept, ...change });
+  const next = { ...kept, ...change };
+  const stays = next.code === row.code && next.codeFormat === row.code_format;
+  const draft =
+    stays && next.type !== 'bank'
+      ? { ...parseInput(CardDraft, { ...next, code: null }), code: row.code }
+      : parseInput(CardDraft, next);
   const card = await saveCard(tx, row, draft);
   await releasePhoto(tx, row);
   return card;

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { photo } from '../media/testing/fixtures';
 import { download, upload } from '../media/testing/uploads';
+import { cleanBankCards } from '../platform/database/format2/bankCards';
 import { useServer } from '../testing/server';
 
 const server = useServer();
@@ -53,6 +54,8 @@ test.each([
   [{ name: `My ${VISA} 12/29` }, 'name', 'invalid.paymentCard'],
   [{ issuer: VISA }, 'issuer', 'invalid.paymentCard'],
   [{ code: VISA }, 'code', 'invalid.paymentCard'],
+  [{ ...BANK, name: 'Visa 4111 1111 1111 1112' }, 'name', 'invalid.bankSecret'],
+  [{ ...BANK, issuer: 'exp 12/28' }, 'issuer', 'invalid.bankSecret'],
   [{ colour: VISA }, 'colour', 'invalid.colour'],
 ])('%o is refused, new or as a change', async (fields, field, issue) => {
   const ana = await server.person('Ana');
@@ -65,6 +68,36 @@ test.each([
     expect(JSON.stringify(body)).not.toContain('4111');
   }
   expect(await cards(ana)).toEqual([card]);
+});
+
+test("a code that looks like a payment card's is saved on its owner's word, which is asked once", async () => {
+  const ana = await server.person('Ana');
+  const code = '5048370012345674';
+  await expect(add(ana, { code })).rejects.toThrow('invalid');
+  const card = await add(ana, { code, notPaymentCard: true });
+  expect((await change(ana, card, { favourite: true })).body.code).toBe(code);
+  expect((await change(ana, card, { code: VISA })).status).toBe(400);
+});
+
+test("the upgrade takes secrets out of stored bank cards' texts", async () => {
+  const ana = await server.person('Ana');
+  const { db } = server.ctx;
+  for (const [name, issuer] of [
+    ['Visa exp 12/28 CVV 123', 'N26'],
+    ['6771 7980 2100 0008', '12/28'],
+  ]) {
+    const { id } = await add(ana, BANK);
+    await db
+      .updateTable('cards')
+      .set({ name, issuer })
+      .where('id', '=', id)
+      .execute();
+  }
+  await cleanBankCards(db);
+  expect(await cards(ana)).toMatchObject([
+    { name: 'Visa', issuer: 'N26' },
+    { name: '•••• 0042', issuer: '' },
+  ]);
 });
 
 test('a card that becomes a bank card loses its code, and back, its digits', async () => {

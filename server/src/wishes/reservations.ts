@@ -41,23 +41,37 @@ export async function reserveWish(
   return { ...wish, state: 'reserved', reservedByMe: true };
 }
 
-export async function cancelReservation(
+/** Answers whether the user held it. */
+async function endReservation(
   tx: Transaction,
   userId: string,
   id: string,
-): Promise<void> {
+): Promise<boolean> {
   const { numDeletedRows } = await tx.db
     .deleteFrom('wish_reservations')
     .where('wish_id', '=', id)
     .where('user_id', '=', userId)
     .executeTakeFirst();
-  if (numDeletedRows > 0) return announceWish(tx, id, [userId]);
+  return numDeletedRows > 0;
+}
+
+export async function cancelReservation(
+  tx: Transaction,
+  userId: string,
+  id: string,
+): Promise<void> {
+  if (await endReservation(tx, userId, id)) {
+    return announceWish(tx, id, [userId]);
+  }
   const { state } = await requireWish(tx.db, userId, id);
   if (state === 'reserved') throw new Refusal('not_your_reservation');
   if (state === 'fulfilled') throw new Refusal('already_fulfilled');
 }
 
-/** Forgets the reserver, so that nothing stored says who fulfilled a wish. */
+/**
+ * A reserver who does it is forgotten, so that nothing stored says who fulfilled
+ * a wish. When the owner does, the reservation stays until its holder has been told.
+ */
 export async function fulfilWish(
   tx: Transaction,
   userId: string,
@@ -73,15 +87,7 @@ export async function fulfilWish(
     .set({ fulfilled_at: tx.now() })
     .where('id', '=', id)
     .execute();
-  const reservers = await tx.db
-    .deleteFrom('wish_reservations')
-    .where('wish_id', '=', id)
-    .returning('user_id')
-    .execute();
-  await announceWish(
-    tx,
-    id,
-    reservers.map(row => row.user_id),
-  );
+  await endReservation(tx, userId, id);
+  await announceWish(tx, id);
   return requireWish(tx.db, userId, id);
 }

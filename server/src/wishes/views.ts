@@ -51,7 +51,7 @@ async function wishesFor(
       : row.reserver_id
         ? 'reserved'
         : 'open',
-    reservedByMe: row.reserver_id === userId,
+    reservedByMe: row.reserver_id === userId && !row.fulfilled_at,
     fulfilledAt: row.fulfilled_at ? isoTime(row.fulfilled_at) : null,
     createdAt: isoTime(row.created_at),
   }));
@@ -70,36 +70,48 @@ export async function requireWish(
 export const listOwnWishes = (db: Db, userId: string): Promise<Wish[]> =>
   wishesFor(db, userId, eb => eb('wishes.owner_id', '=', userId));
 
-/** Only of owners in the user's own Circle, so that a stranger cannot advertise here. */
+/**
+ * Of owners in the user's own Circle, so that a stranger cannot advertise here,
+ * and whatever the user has reserved.
+ */
 export const listFriendsWishes = (db: Db, userId: string): Promise<Wish[]> =>
   wishesFor(db, userId, eb =>
     eb(
-      'wishes.owner_id',
+      'wishes.id',
       'in',
       db
         .selectFrom('contacts')
-        .select('user_id')
-        .where('owner_id', '=', userId),
+        .innerJoin('wishes as theirs', 'theirs.owner_id', 'contacts.user_id')
+        .select('theirs.id')
+        .where('contacts.owner_id', '=', userId)
+        .unionAll(
+          db
+            .selectFrom('wish_reservations')
+            .select('wish_id as id')
+            .where('user_id', '=', userId),
+        ),
     ),
   );
 
-export const listLostReservations = (
+export async function listLostReservations(
   db: Db,
   userId: string,
-): Promise<LostReservation[]> =>
-  db
+): Promise<LostReservation[]> {
+  const rows = await db
     .selectFrom('wish_reservations as held')
-    .select(['wish_id as wishId', 'owner_id as ownerId', 'title'])
-    .where('user_id', '=', userId)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('wishes')
-            .select('id')
-            .whereRef('wishes.id', '=', 'held.wish_id')
-            .where(isWishVisibleTo(userId)),
-        ),
-      ),
+    .leftJoin('wishes', join =>
+      join.onRef('wishes.id', '=', 'held.wish_id').on(isWishVisibleTo(userId)),
     )
-    .orderBy('title')
+    .select(['wish_id as wishId', 'held.owner_id as ownerId', 'held.title'])
+    .select('wishes.fulfilled_at')
+    .where('user_id', '=', userId)
+    .where(eb =>
+      eb('wishes.id', 'is', null).or('wishes.fulfilled_at', 'is not', null),
+    )
+    .orderBy('held.title')
     .execute();
+  return rows.map(({ fulfilled_at, ...lost }) => ({
+    ...lost,
+    ...(fulfilled_at !== null && { fulfilled: true }),
+  }));
+}

@@ -67,7 +67,42 @@ test('only the reserver cancels, and only they or the owner fulfil', async () =>
   await on(cy, 'reserveWish', wish);
   expect((await on(ana, 'fulfilWish', wish)).body.fulfilledAt).toBeTruthy();
   expect((await on(ben, 'reserveWish', wish)).code).toBe('already_fulfilled');
-  expect((await friends(cy)).lost).toEqual([]);
+});
+
+test('a reserver is told when the owner marks the wish fulfilled, until they dismiss it', async () => {
+  const [ana, ben] = await server.family('Ana', 'Ben');
+  const [kite, book] = [await add(ana, 'Kite'), await add(ana, 'Book')];
+  for (const [wish, fulfiller] of [
+    [kite, ana],
+    [book, ben],
+  ]) {
+    await on(ben, 'reserveWish', wish);
+    await on(fulfiller, 'fulfilWish', wish);
+  }
+  expect(await friends(ben)).toMatchObject({
+    wishes: [{ reservedByMe: false }, { reservedByMe: false }],
+    lost: [{ title: 'Kite', fulfilled: true }],
+  });
+  await on(ben, 'cancelReservation', kite);
+  expect((await friends(ben)).lost).toEqual([]);
+  expect(await stateFor(ana, kite)).toBe('fulfilled');
+});
+
+test("of a stranger's wishes, the list has only those that one has reserved", async () => {
+  const [ana, ben] = [await server.person('Ana'), await server.person('Ben')];
+  await ana.save(ben);
+  await add(ana, 'Book');
+  await on(ben, 'reserveWish', await add(ana, 'Kite'));
+  expect(await titles(ben)).toEqual(['Kite']);
+});
+
+test('a currency can be given by its sign', async () => {
+  const ana = await server.person('Ana');
+  const price = { priceEstimate: '1,299', currency: ' € ' };
+  expect(await add(ana, 'Bike', price)).toMatchObject({
+    priceEstimate: '1299',
+    currency: 'EUR',
+  });
 });
 
 test("Friends' wishes needs both Circles, and no block either way", async () => {
@@ -172,7 +207,7 @@ test.each([
   { title: ' ' },
   { title: 'x'.repeat(101) },
   { priceEstimate: '-1' },
-  { currency: '€' },
+  { currency: 'euros' },
 ])('%o is refused, and the field is named', async fields => {
   const ana = await server.person('Ana');
   const { status, body } = await ana.try('createWish', {

@@ -1,4 +1,4 @@
-import { type CodeFormat, codeFromScan } from '@kith/protocol';
+import { type CodeFormat, tidyCode } from '@kith/protocol';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ export function ScanSheet({ onScan, onClose }: Props): ReactElement {
             onError={setError}
             onScan={({ text, format }) => {
               onClose();
-              onScan(codeFromScan(text, format), format);
+              onScan(tidyCode(text, format), format);
             }}
           />
           <Text color="quiet" center>

@@ -7,7 +7,7 @@ import type {
   WaitingNumber,
   Wish,
 } from '@kith/protocol';
-import { href, type Html, pageStart, paragraph, tags, time } from './html';
+import { href, type Html, pageStart, paragraph, tags } from './html';
 import type { Wording } from './wording';
 
 interface Contents {
@@ -40,10 +40,8 @@ const goalHtml = (goal: GoalHistory, words: Wording): Html =>
     ...goal.steps.map(step =>
       paragraph(`${step.done ? '☑' : '☐'} ${step.title}`),
     ),
-    ...goal.entries.map(({ createdAt, amount, note }) =>
-      paragraph(
-        tags`${time(createdAt, words)}: ${amount} ${goal.unit} ${note}`,
-      ),
+    ...goal.entries.map(({ date, amount, note }) =>
+      paragraph(tags`${date}: ${amount} ${goal.unit} ${note}`),
     ),
   );
 

@@ -1,9 +1,16 @@
 import type { AnyDb } from '../tables/define';
+import { cleanBankCards } from './bankCards';
+import { addEntryDates } from './entryDates';
 import { addWaitingNumbers } from './waitingNumbers';
 import { plainNames } from './plainNames';
 
 /** In order, a file each. A step names its tables itself, and imports no feature. */
-const STEPS: ((db: AnyDb) => Promise<void>)[] = [plainNames, addWaitingNumbers];
+const STEPS: ((db: AnyDb) => Promise<void>)[] = [
+  plainNames,
+  addWaitingNumbers,
+  addEntryDates,
+  cleanBankCards,
+];
 
 export async function toFormat2(db: AnyDb): Promise<void> {
   for (const step of STEPS) await step(db);

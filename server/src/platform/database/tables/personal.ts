@@ -24,7 +24,7 @@ export interface PersonalTables {
     fulfilled_at: number | null;
   };
   wish_viewers: { wish_id: string; user_id: string };
-  /** Outlives a deleted wish, so that its reserver can be told. */
+  /** Outlives a wish that its owner deletes or marks fulfilled, so that its reserver can be told. */
   wish_reservations: {
     wish_id: string;
     user_id: string;
@@ -48,6 +48,8 @@ export interface PersonalTables {
   goal_entries: OwnedRow & {
     goal_id: string;
     amount: string;
+    /** Null for the day of `created_at`. */
+    date: string | null;
     note: string | null;
   };
   cards: OwnedRow & {
