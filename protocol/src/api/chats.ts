@@ -81,6 +81,22 @@ const InvitePreview = v.object({
   chatId: v.nullable(Id),
 });
 
+/** Whatever a server loses is recent, so a device's latest chats show it. */
+export const SYNC_HEADS = 20;
+
+const Seq = v.pipe(Count, v.maxValue(99_999_999));
+
+/** Where a chat ends, as a device knows it. */
+export const ChatHead = v.object({
+  chatId: Id,
+  rev: Count,
+  lastSeq: Seq,
+  lastMessage: v.nullable(
+    v.object({ seq: Seq, createdAt: Timestamp }),
+  ),
+});
+export type ChatHead = v.InferOutput<typeof ChatHead>;
+
 export const chatRoutes = {
   listChats: {
     method: 'GET',
@@ -96,9 +112,14 @@ export const chatRoutes = {
       /** With another epoch than the server's, `stamps` is ignored. */
       epoch: v.nullable(v.pipe(v.string(), v.maxLength(64))),
       stamps: v.record(Id, v.number()),
+      /** These two let the server notice that it has lost what the device knows. */
+      userRev: v.optional(Count),
+      heads: v.optional(v.pipe(v.array(ChatHead), v.maxLength(SYNC_HEADS))),
     }),
     response: v.object({
       epoch: v.string(),
+      /** The data was put back to an earlier copy. As with a new epoch, every chat follows. */
+      rolledBack: v.optional(v.literal(true)),
       userRev: Count,
       chats: v.array(Chat),
       removedChatIds: v.array(Id),

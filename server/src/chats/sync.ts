@@ -9,6 +9,7 @@ import { memberships } from '../access/chats';
 import { blockedIdsOf } from '../access/consent';
 import type { Context } from '../platform/context';
 import { chatViews } from './chatView';
+import { contradictsHistory } from './rollback';
 
 /** The user's rev is read first, so that a change in between shows as one still to come. */
 async function standing(
@@ -50,14 +51,22 @@ export async function sync(
   userId: string,
   device: RouteRequest<typeof routes.sync>['body'],
 ): Promise<RouteResponse<typeof routes.sync>> {
-  const held = device.epoch === ctx.epoch ? device.stamps : {};
   const { userRev, stamps } = await standing(ctx, userId);
+  const sameEpoch = device.epoch === ctx.epoch;
+  // Counters only rise, so a device that is ahead knows what the data has lost.
+  const rolledBack =
+    sameEpoch &&
+    ((device.userRev ?? 0) > userRev ||
+      [...stamps].some(([id, stamp]) => (device.stamps[id] ?? 0) > stamp) ||
+      (await contradictsHistory(ctx.db, userId, device.heads ?? [])));
+  const held = sameEpoch && !rolledBack ? device.stamps : {};
   const stale = [...stamps.keys()].filter(id => held[id] !== stamps.get(id));
   return {
     epoch: ctx.epoch,
+    ...(rolledBack && { rolledBack }),
     userRev,
     chats: await chatViews(ctx.db, userId, stale),
-    removedChatIds: Object.keys(held).filter(id => !stamps.has(id)),
+    removedChatIds: Object.keys(sameEpoch ? device.stamps : {}).filter(id => !stamps.has(id)),
     blockedIds: await blockedIdsOf(ctx.db, userId),
   };
 }

@@ -54,8 +54,10 @@ export class Marks {
     this.gathering = true;
     await this.context.wait(GATHER_MS);
     this.gathering = false;
-    if (!this.link.isOpen) return;
-    const { reading } = this.context.getState().chats;
+    const { connection, chats } = this.context.getState();
+    // Until the sync has answered, the server's seqs may name other messages.
+    if (!this.link.isOpen || connection.status !== 'online') return;
+    const { reading } = chats;
     for (const [chatId, seq] of this.unconfirmedReads()) {
       if (!this.rises(`read ${chatId}`, seq)) continue;
       const lastReadMessageId = messageIdOf(chatId, seq);

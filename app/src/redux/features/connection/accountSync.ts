@@ -2,6 +2,7 @@ import {
   chatStamp,
   routes,
   TOPICS,
+  type ChatHead,
   type Heartbeat,
   type ServerEvent,
   type Topic,
@@ -13,6 +14,7 @@ import type { SyncContext } from '../../context';
 import { epochChanged } from '../../events';
 import { topicsChanged } from '../cache/cacheSlice';
 import { refreshCache } from '../cache/refreshCache';
+import { headsOf } from '../chats/chatHeads';
 import { accountSynced } from '../chats/chatsSlice';
 import type { Marks } from '../chats/marks';
 import type { SummarySync } from '../chats/summarySync';
@@ -38,11 +40,15 @@ export class AccountSync {
   private readonly jobs = new JobQueue();
   private owed = true;
   private userIsStale = true;
+  /** As they stood before this connection could change them, until the server has checked them. */
+  private heads: ChatHead[] | undefined;
 
   constructor(
     private readonly context: SyncContext,
     private readonly parts: Parts,
-  ) {}
+  ) {
+    this.noteHeads();
+  }
 
   /** Resolves once the chat list holds all that happened before the call. */
   sync(): Promise<void> {
@@ -52,6 +58,7 @@ export class AccountSync {
 
   connected(): void {
     const { dispatch } = this.context;
+    this.noteHeads();
     dispatch(connectionChanged('syncing'));
     dispatch(api.internalActions.onOnline());
     inBackground(this.sync());
@@ -82,6 +89,10 @@ export class AccountSync {
     }
   }
 
+  private noteHeads() {
+    this.heads ??= headsOf(this.context.getState().chats.byId);
+  }
+
   private async pull() {
     const { http, dispatch, getState } = this.context;
     const { link, summaries, marks } = this.parts;
@@ -90,12 +101,13 @@ export class AccountSync {
     for (const chat of Object.values(byId)) stamps[chat.id] = chatStamp(chat);
     // A stamp leaves out the user's own delivered mark.
     for (const { id } of marks.unconfirmed()) stamps[id] = UNKNOWN_STAMP;
-    const body = { epoch: account.synced?.epoch ?? null, stamps };
+    const body = { epoch: account.synced?.epoch ?? null, stamps, userRev: account.synced?.userRev, heads: this.heads };
     const answer = await http.call(routes.sync, { body });
     this.owed = false;
+    if (this.heads === body.heads) this.heads = undefined;
 
     const { epoch, blockedIds } = answer;
-    if (account.synced && epoch !== account.synced.epoch) {
+    if (account.synced && (answer.rolledBack || epoch !== account.synced.epoch)) {
       summaries.forget();
       dispatch(epochChanged());
     }
