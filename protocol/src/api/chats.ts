@@ -91,9 +91,7 @@ export const ChatHead = v.object({
   chatId: Id,
   rev: Count,
   lastSeq: Seq,
-  lastMessage: v.nullable(
-    v.object({ seq: Seq, createdAt: Timestamp }),
-  ),
+  lastMessage: v.nullable(v.object({ seq: Seq, createdAt: Timestamp })),
 });
 export type ChatHead = v.InferOutput<typeof ChatHead>;
 

@@ -66,7 +66,9 @@ export async function sync(
     ...(rolledBack && { rolledBack }),
     userRev,
     chats: await chatViews(ctx.db, userId, stale),
-    removedChatIds: Object.keys(sameEpoch ? device.stamps : {}).filter(id => !stamps.has(id)),
+    removedChatIds: Object.keys(sameEpoch ? device.stamps : {}).filter(
+      id => !stamps.has(id),
+    ),
     blockedIds: await blockedIdsOf(ctx.db, userId),
   };
 }

@@ -1,5 +1,6 @@
 import { backUp } from '../lifecycle/backup';
-import { dataCommand, onData } from './onData';
+import { withStore } from '../lifecycle/transfer';
+import { dataCommand, dataConfigOf } from './onData';
 import { report } from './report';
 
 export const backup = dataCommand(
@@ -8,8 +9,12 @@ export const backup = dataCommand(
 )
   .argument('<folder>', 'a new or empty folder')
   .action(function (folder: string) {
-    return onData(this, async ctx => {
-      report(`Backed up to ${folder}`, await backUp(ctx, folder));
+    const config = dataConfigOf(this);
+    return withStore(config, async store => {
+      report(
+        `Backed up to ${folder}`,
+        await backUp({ ...store, config }, folder),
+      );
       console.log(
         'Delete it within 29 days: it keeps what users delete later.',
       );

@@ -2,7 +2,7 @@ import { normalisePhone } from '@kith/protocol';
 import { Command } from 'commander';
 import { existsSync } from 'node:fs';
 import { type Config, SetupError } from '../platform/config';
-import { type Context, withContext } from '../platform/context';
+import { type Context, joinContext, withContext } from '../platform/context';
 import { sqliteFile } from '../platform/database/open';
 import { requireProtectedLinks } from './safety';
 import { configOf, DATA_SETTINGS, labelOf, withSettings } from './settings';
@@ -18,15 +18,18 @@ export function requireDataFolder({ dataDir }: Config): void {
   );
 }
 
-export function onData(
-  command: Command,
-  job: (ctx: Context) => Promise<void>,
-): Promise<void> {
+/** The settings of a command that needs data to be there. */
+export function dataConfigOf(command: Command): Config {
   const config = configOf(command);
   requireProtectedLinks(config);
   if (!config.databaseUrl) requireDataFolder(config);
-  return withContext(config, job);
+  return config;
 }
+
+export const onData = (
+  command: Command,
+  job: (ctx: Context) => Promise<void>,
+): Promise<void> => withContext(joinContext(dataConfigOf(command)), job);
 
 export function phoneArgument(text: string): string {
   const phone = normalisePhone(text);

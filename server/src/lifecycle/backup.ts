@@ -7,35 +7,44 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { openBlobs } from '../platform/blobs';
-import { SetupError } from '../platform/config';
-import type { Context } from '../platform/context';
+import { type Config, SetupError } from '../platform/config';
+import { requireData } from '../platform/database/format';
 import { openSqlite, sqliteFile } from '../platform/database/open';
 import { snapshot } from '../platform/database/snapshot';
-import { secretPath, writeSecret } from '../platform/secrets';
-import { copyMedia, type Tally } from './transfer';
+import { openSecrets, secretPath, writeSecret } from '../platform/secrets';
+import { copyMedia, type Store, type Tally } from './transfer';
 
 const ROUNDS = 3;
 
 /** A file that is deleted between the snapshot and its copying calls for a newer snapshot. */
 async function copyConsistently(
-  ctx: Context,
+  source: Store,
   folder: string,
   file: string,
 ): Promise<Tally> {
   const blobs = openBlobs({ dataDir: folder, s3Url: null });
   for (let round = 1; ; round++) {
     rmSync(file, { force: true });
-    await snapshot(ctx, file);
+    await snapshot(source, file);
     const copy = openSqlite(file);
-    const tally = await copyMedia({ ...copy, blobs: ctx.blobs }, blobs).finally(
-      () => copy.close(),
-    );
+    const tally = await copyMedia(
+      { ...copy, blobs: source.blobs },
+      blobs,
+    ).finally(() => copy.close());
     if (tally.missing === 0 || round === ROUNDS) return tally;
   }
 }
 
-/** A backup is laid out as a data folder, whichever database and store it came from. */
-export async function backUp(ctx: Context, folder: string): Promise<Tally> {
+/**
+ * A backup is laid out as a data folder, whichever database and store it came
+ * from. It keeps the format that the data has, which may be an older one.
+ */
+export async function backUp(
+  source: Store & { config: Config },
+  folder: string,
+): Promise<Tally> {
+  await requireData(source.db);
+  await openSecrets(source.config, source.db);
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   if (readdirSync(folder).length > 0) {
     throw new SetupError(`${folder} is not empty. Name a new folder`);
@@ -43,10 +52,10 @@ export async function backUp(ctx: Context, folder: string): Promise<Tally> {
   try {
     // It gets its real name last, so that half a backup cannot pass for a whole one.
     const unfinished = join(folder, 'unfinished.sqlite');
-    const tally = await copyConsistently(ctx, folder, unfinished);
+    const tally = await copyConsistently(source, folder, unfinished);
     writeSecret(
       secretPath({ dataDir: folder, secretFile: null }),
-      readFileSync(secretPath(ctx.config), 'utf8'),
+      readFileSync(secretPath(source.config), 'utf8'),
     );
     renameSync(unfinished, sqliteFile(folder));
     return tally;

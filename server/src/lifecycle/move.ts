@@ -1,10 +1,12 @@
 import { type Config, SetupError } from '../platform/config';
-import { withContext } from '../platform/context';
+import { joinContext, withContext } from '../platform/context';
+import { formatOf } from '../platform/database/format';
+import { migrate } from '../platform/database/migrate';
+import { requireIdleSqlite } from '../platform/folderLock';
 import {
   copyMedia,
   hasAccounts,
   replaceTables,
-  requireIdleSqlite,
   type Tally,
   withTarget,
 } from './transfer';
@@ -15,13 +17,15 @@ import {
  */
 export function moveData(config: Config): Promise<Tally> {
   requireIdleSqlite(config.dataDir);
-  return withContext({ ...config, databaseUrl: null, s3Url: null }, source =>
+  const folder = { ...config, databaseUrl: null, s3Url: null };
+  return withContext(joinContext(folder), source =>
     withTarget(config, async target => {
-      if (await hasAccounts(target)) {
+      if ((await formatOf(target.db)) > 0 && (await hasAccounts(target))) {
         throw new SetupError(
           'That PostgreSQL database has accounts already. Name an empty one',
         );
       }
+      await migrate(target, config.dataDir);
       const tally = await copyMedia(source, target.blobs);
       await replaceTables(source, target);
       return tally;

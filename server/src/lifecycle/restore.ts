@@ -12,8 +12,14 @@ import { resolve } from 'node:path';
 import { loosenBlobs } from '../media/looseBlobs';
 import { openBlobs } from '../platform/blobs';
 import { type Config, defaultConfig, SetupError } from '../platform/config';
-import { type Context, withContext } from '../platform/context';
+import {
+  type Context,
+  joinContext,
+  openContext,
+  withContext,
+} from '../platform/context';
 import { writeMeta } from '../platform/database/meta';
+import { migrate } from '../platform/database/migrate';
 import { sqliteFile } from '../platform/database/open';
 import {
   newSnapshotFolder,
@@ -113,6 +119,7 @@ async function overwrite(
   backup: string,
   target: Store,
 ): Promise<Restored> {
+  await migrate(target, config.dataDir);
   // A snapshot from before an upgrade has neither media nor secret of its own.
   const secretFile = existsSync(secretIn(backup))
     ? secretIn(backup)
@@ -121,7 +128,7 @@ async function overwrite(
   try {
     copyFileSync(sqliteFile(backup), sqliteFile(dataDir));
     const staging = { ...defaultConfig, dataDir, secretFile };
-    return await withContext(staging, async staged => {
+    return await withContext(openContext(staging), async staged => {
       await prepare(staged, target.db);
       const blobs = openBlobs({ dataDir: backup, s3Url: null });
       const tally = await copyMedia({ ...staged, blobs }, target.blobs);
@@ -155,6 +162,6 @@ export async function restoreBackup(
   const restored = await withTarget(config, target =>
     overwrite(config, backup, target),
   );
-  await withContext(config, purge);
+  await withContext(joinContext(config), purge);
   return restored;
 }

@@ -1,18 +1,16 @@
 // What backing up, restoring and moving have in common.
-import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { existsSync } from 'node:fs';
 import { thumbnailKey } from '../media/attachments';
 import { type Blobs, copyBlobs, openBlobs } from '../platform/blobs';
 import { type Config, SetupError } from '../platform/config';
 import { copyTables } from '../platform/database/copy';
-import { migrate } from '../platform/database/migrate';
-import {
-  type Database,
-  openDatabase,
-  sqliteFile,
-} from '../platform/database/open';
+import { type Database, openDatabase } from '../platform/database/open';
 import type { Db } from '../platform/database/tables';
+import {
+  IN_USE,
+  lockDataFolder,
+  requireIdleSqlite,
+} from '../platform/folderLock';
 import { openLog } from '../platform/log';
 
 export type Store = Pick<Database, 'db' | 'dialect'> & { blobs: Blobs };
@@ -62,22 +60,6 @@ export const hasAccounts = async ({ db }: Store): Promise<boolean> =>
 export const replaceTables = (from: Store, to: Store): Promise<void> =>
   to.db.transaction().execute(db => copyTables(from, { ...to, db }));
 
-const IN_USE = 'A Kith server is using this data. Stop it first';
-
-/** A connection to a WAL database holds a shared lock for as long as it is open. */
-export function requireIdleSqlite(dataDir: string): void {
-  if (!existsSync(sqliteFile(dataDir))) return;
-  const sqlite = new Sqlite(sqliteFile(dataDir), { timeout: 0 });
-  try {
-    sqlite.exec('pragma locking_mode = exclusive; begin exclusive; commit');
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    throw code === 'SQLITE_BUSY' ? new SetupError(IN_USE) : error;
-  } finally {
-    sqlite.close();
-  }
-}
-
 /** A server asks its database every few seconds, so it always holds a link. */
 async function requireIdlePostgres(db: Db): Promise<void> {
   const { rows } = await sql`select pid from pg_stat_activity
@@ -88,20 +70,30 @@ async function requireIdlePostgres(db: Db): Promise<void> {
   if (rows.length > 0) throw new SetupError(IN_USE);
 }
 
-/** Lends the data that is to be overwritten. It may be empty, and needs no secret. */
-export async function withTarget<T>(
+/** Lends the data as it is: of any format, or empty. It needs no secret. */
+export async function withStore<T>(
   config: Config,
-  job: (target: Store) => Promise<T>,
+  job: (store: Store) => Promise<T>,
 ): Promise<T> {
-  if (!config.databaseUrl) requireIdleSqlite(config.dataDir);
   const database = openDatabase(config, openLog(config.logLevel));
   const blobs = openBlobs(config);
   try {
-    if (config.databaseUrl) await requireIdlePostgres(database.db);
-    await migrate(database, config.dataDir);
     return await job({ ...database, blobs });
   } finally {
     await blobs.close();
     await database.close();
   }
+}
+
+/** Lends the data that is to be overwritten, while no server has it. */
+export async function withTarget<T>(
+  config: Config,
+  job: (target: Store) => Promise<T>,
+): Promise<T> {
+  if (!config.databaseUrl) requireIdleSqlite(config.dataDir);
+  const unlock = lockDataFolder(config.dataDir);
+  return withStore(config, async target => {
+    if (config.databaseUrl) await requireIdlePostgres(target.db);
+    return job(target);
+  }).finally(unlock);
 }

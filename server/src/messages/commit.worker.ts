@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { workerData } from 'piscina';
 import type { Config } from '../platform/config';
-import { openContext } from '../platform/context';
+import { joinContext } from '../platform/context';
 import { type Acked, commitSends } from './commit';
 import type { Send } from './store';
 
@@ -10,7 +10,7 @@ export interface Task {
   now: number;
 }
 
-const ctx = await openContext(workerData as Config);
+const ctx = await joinContext(workerData as Config);
 // Else each bulk update writes its undo log to a temporary file.
 await sql`pragma temp_store = memory`.execute(ctx.db);
 

@@ -3,10 +3,17 @@ import { mkdirSync } from 'node:fs';
 import type { Logger } from 'pino';
 import { type Blobs, openBlobs } from './blobs';
 import type { Config } from './config';
+import { formatOf, MIGRATIONS, requireCurrentFormat } from './database/format';
 import { migrate } from './database/migrate';
-import { type Database, openDatabase } from './database/open';
+import {
+  type Database,
+  openDatabase,
+  openSqlite,
+  sqliteFile,
+} from './database/open';
 import { readMeta } from './database/meta';
 import { Effects } from './effects';
+import { lockDataFolder, requireIdleSqlite } from './folderLock';
 import { openLog } from './log';
 import { Realtime } from './realtime';
 import { joinCluster } from './redis';
@@ -34,14 +41,13 @@ export interface Context extends Omit<Database, 'close'> {
   close(): Promise<void>;
 }
 
-export async function openContext(
+type Overrides = Partial<Pick<Context, 'now' | 'courier' | 'log'>>;
+
+async function assemble(
   config: Config,
-  overrides: Partial<Pick<Context, 'now' | 'courier' | 'log'>> = {},
+  { close, ...database }: Database,
+  log: Logger,
 ): Promise<Context> {
-  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
-  const log = overrides.log ?? openLog(config.logLevel);
-  const { close, ...database } = openDatabase(config, log);
-  await migrate(database, config.dataDir);
   const secrets = await openSecrets(config, database.db);
   const realtime = new Realtime();
   const cluster = await joinCluster(config, realtime, log);
@@ -75,15 +81,46 @@ export async function openContext(
     async close() {
       for (const step of steps.splice(0).reverse()) await step();
     },
-    ...overrides,
   };
 }
 
-/** Opens the data for one job. */
-export async function withContext<T>(
+/** A server of release 0.1 takes no lock, and must not be upgraded while it runs. */
+async function requireIdleIfOutdated(dataDir: string): Promise<void> {
+  const { db, close } = openSqlite(sqliteFile(dataDir));
+  const format = await formatOf(db).finally(close);
+  if (format < MIGRATIONS.length) requireIdleSqlite(dataDir);
+}
+
+/** As the one who serves the data: alone in its folder, and upgrading it if need be. */
+export async function openContext(
   config: Config,
+  overrides: Overrides = {},
+): Promise<Context> {
+  const { dataDir, databaseUrl, redisUrl } = config;
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // Servers that Redis joins keep nothing in the folder that they could spoil.
+  const unlock = databaseUrl && redisUrl ? null : lockDataFolder(dataDir);
+  const log = overrides.log ?? openLog(config.logLevel);
+  if (!databaseUrl && !config.standIn) await requireIdleIfOutdated(dataDir);
+  const database = openDatabase(config, log);
+  await migrate(database, dataDir);
+  const close = () => database.close().finally(() => unlock?.());
+  const ctx = await assemble(config, { ...database, close }, log);
+  return { ...ctx, ...overrides };
+}
+
+/** Beside whichever server may be running, so the format is left as it is. */
+export async function joinContext(config: Config): Promise<Context> {
+  const log = openLog(config.logLevel);
+  const database = openDatabase(config, log);
+  await requireCurrentFormat(database.db);
+  return assemble(config, database, log);
+}
+
+export async function withContext<T>(
+  opening: Promise<Context>,
   job: (ctx: Context) => Promise<T>,
 ): Promise<T> {
-  const ctx = await openContext(config);
+  const ctx = await opening;
   return job(ctx).finally(() => ctx.close());
 }

@@ -10,14 +10,26 @@ export interface Side {
 // Both databases bind at most about 32,000 values to a statement.
 const PAGE = 500;
 
-/** In the order of their making, which puts each after those it refers to. */
+/** Of a SQLite database: each after those that it refers to. */
+async function tablesParentsFirst(db: AnyDb): Promise<string[]> {
+  const { rows } = await sql<{ name: string; parent: string | null }>`
+    select name, link."table" as parent
+    from sqlite_schema left join pragma_foreign_key_list(name) as link
+    where type = 'table' and name not like 'sqlite_%'`.execute(db);
+  const seen = new Set<string>();
+  function withParents(table: string | null): string[] {
+    if (!table || seen.has(table)) return [];
+    seen.add(table);
+    const links = rows.filter(row => row.name === table);
+    return [...links.flatMap(link => withParents(link.parent)), table];
+  }
+  return rows.flatMap(row => withParents(row.name));
+}
+
 export async function tableNames({ db, dialect }: Side): Promise<string[]> {
-  const query =
-    dialect === 'sqlite'
-      ? sql<{ name: string }>`select name from sqlite_schema
-          where type = 'table' and name not like 'sqlite_%' order by rowid`
-      : sql<{ name: string }>`select relname as name from pg_class
-          where relkind = 'r' and relnamespace = current_schema()::regnamespace order by oid`;
+  if (dialect === 'sqlite') return tablesParentsFirst(db);
+  const query = sql<{ name: string }>`select relname as name from pg_class
+    where relkind = 'r' and relnamespace = current_schema()::regnamespace`;
   return (await query.execute(db)).rows.map(row => row.name);
 }
 
@@ -46,10 +58,9 @@ async function* pagesOf(
 
 /**
  * Replaces all rows of `to` with those of `from`, which has the same format.
- * Give `to` as a transaction, and a PostgreSQL `from` as one too.
+ * One of them is SQLite. Give `to` as a transaction, and a PostgreSQL `from` as one too.
  */
 export async function copyTables(from: Side, to: Side): Promise<void> {
-  // Only SQLite keeps the order of its tables through a dump and a reload.
   const tables = await tableNames(from.dialect === 'sqlite' ? from : to);
   if (to.dialect === 'postgres') {
     await sql`truncate ${sql.join(tables.map(sql.table))}`.execute(to.db);

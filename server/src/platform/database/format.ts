@@ -26,6 +26,23 @@ export async function formatOf(
   return version;
 }
 
+/** Like `formatOf`, but it refuses an empty database too. */
+export async function requireData(db: AnyDb): Promise<number> {
+  const format = await formatOf(db);
+  if (format > 0) return format;
+  throw new SetupError(
+    'There is no Kith data in this database. Run "kith serve" first',
+  );
+}
+
+export async function requireCurrentFormat(db: AnyDb): Promise<void> {
+  const format = await requireData(db);
+  if (format === MIGRATIONS.length) return;
+  throw new SetupError(
+    `This data has format ${format}, from an older Kith. Restart the server with this version, which upgrades it, or use the older command`,
+  );
+}
+
 /** Runs those of the migrations that the data has not had. Call it in a transaction. */
 export async function applyMigrations(
   tx: AnyDb,

@@ -2,11 +2,13 @@ import { sql } from 'kysely';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { tempFolder } from '../../cli/testing/kith';
 import { serverForTest } from '../../testing/serverForTest';
-import { tableNames } from './copy';
-import { formatOf, MIGRATIONS } from './format';
+import { copyTables } from './copy';
+import { applyMigrations, formatOf, MIGRATIONS } from './format';
 import { migrate } from './migrate';
 import { openSqlite, sqliteFile } from './open';
+import { define } from './tables/define';
 
 const renameAll = async db => {
   await sql`create table extra (id text)`.execute(db);
@@ -55,7 +57,50 @@ test('an upgrade that fails halfway changes nothing', async () => {
     migrate(ctx, dataDir, [...MIGRATIONS, renameAll, failing]),
   ).rejects.toThrow('Halfway');
   expect(await namesIn(ctx)).toEqual(['Ana']);
-  expect(await tableNames(ctx)).not.toContain('extra');
+  const tables = await ctx.db.introspection.getTables();
+  expect(tables.map(table => table.name)).not.toContain('extra');
   expect(await formatOf(ctx.db)).toBe(MIGRATIONS.length);
   expect(readdirSync(snapshots)).toEqual([]);
+});
+
+const family = db =>
+  define(
+    db,
+    `create table parents (id text primary key);
+    create table children (parent_id text references parents (id) on delete cascade);
+    insert into parents values ('a');
+    insert into children values ('a')`,
+  );
+const rebuildParents = (rows: string) => db =>
+  define(
+    db,
+    `create table rebuilt (id text primary key not null);
+    insert into rebuilt select id from parents where ${rows};
+    drop table parents;
+    alter table rebuilt rename to parents`,
+  );
+const childrenIn = ({ db }) => db.selectFrom('children').selectAll().execute();
+
+test('a rebuilt SQLite table keeps its children, which can be copied and still follow it', async () => {
+  const [data, copy] = [openSqlite(null), openSqlite(null)];
+  const migrations = [family, rebuildParents('true')];
+  await migrate(data, tempFolder(), [family]);
+  await migrate(data, tempFolder(), migrations);
+  expect(await childrenIn(data)).toHaveLength(1);
+
+  await applyMigrations(copy.db, migrations);
+  await copyTables(data, copy);
+  expect(await childrenIn(copy)).toHaveLength(1);
+
+  await sql`delete from parents`.execute(data.db);
+  expect(await childrenIn(data)).toEqual([]);
+});
+
+test('an upgrade that would orphan rows is undone', async () => {
+  const data = openSqlite(null);
+  await migrate(data, tempFolder(), [family]);
+  await expect(
+    migrate(data, tempFolder(), [family, rebuildParents('false')]),
+  ).rejects.toThrow('would orphan rows of children');
+  expect(await formatOf(data.db)).toBe(1);
 });

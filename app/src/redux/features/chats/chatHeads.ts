@@ -1,4 +1,9 @@
-import { lastActiveAt, SYNC_HEADS, type Chat, type ChatHead } from '@kith/protocol';
+import {
+  lastActiveAt,
+  SYNC_HEADS,
+  type Chat,
+  type ChatHead,
+} from '@kith/protocol';
 
 export const headsOf = (chats: Record<string, Chat>): ChatHead[] =>
   Object.values(chats)

@@ -101,13 +101,21 @@ export class AccountSync {
     for (const chat of Object.values(byId)) stamps[chat.id] = chatStamp(chat);
     // A stamp leaves out the user's own delivered mark.
     for (const { id } of marks.unconfirmed()) stamps[id] = UNKNOWN_STAMP;
-    const body = { epoch: account.synced?.epoch ?? null, stamps, userRev: account.synced?.userRev, heads: this.heads };
+    const body = {
+      epoch: account.synced?.epoch ?? null,
+      stamps,
+      userRev: account.synced?.userRev,
+      heads: this.heads,
+    };
     const answer = await http.call(routes.sync, { body });
     this.owed = false;
     if (this.heads === body.heads) this.heads = undefined;
 
     const { epoch, blockedIds } = answer;
-    if (account.synced && (answer.rolledBack || epoch !== account.synced.epoch)) {
+    if (
+      account.synced &&
+      (answer.rolledBack || epoch !== account.synced.epoch)
+    ) {
       summaries.forget();
       dispatch(epochChanged());
     }
