@@ -15,9 +15,7 @@ test('the shipped Caddyfile passes calls, and its errors quote no URL', async ()
   writeFileSync(
     join(folder, 'Caddyfile'),
     shipped
-      .replace('\n{\n', '\n{\n\tadmin off\n')
-      .replace('kith.example.org {', `${url} {\n\tbind 127.0.0.1`)
-      .replace('127.0.0.1:4400', new URL(kith.url).host)
+      .replace('\n{\n', '\n{\n\tadmin off\n\tdefault_bind 127.0.0.1\n')
       .replace('lb_try_duration 10s', 'lb_try_duration 100ms'),
   );
   const caddy = await new Service(
@@ -25,7 +23,12 @@ test('the shipped Caddyfile passes calls, and its errors quote no URL', async ()
     /serving initial configuration/,
     {
       cwd: folder,
-      env: { PATH: process.env.PATH, HOME: folder },
+      env: {
+        PATH: process.env.PATH,
+        HOME: folder,
+        KITH_DOMAIN: url,
+        KITH_UPSTREAM: new URL(kith.url).host,
+      },
     },
   ).start();
   onTestFinished(() => caddy.stop('SIGKILL'));

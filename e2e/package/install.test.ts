@@ -1,6 +1,6 @@
 // Installs Kith as a host would, outside the checkout. From git, that is the last commit.
-import { execFile } from 'node:child_process';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { execFile, execSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
@@ -9,7 +9,7 @@ import { tempFolder } from '../../server/src/cli/testing/kith';
 import { photo } from '../../server/src/media/testing/fixtures';
 import { download, upload } from '../../server/src/media/testing/uploads';
 import { Person } from '../../server/src/testing/client';
-import { Service } from '../../server/src/testing/processes';
+import { freePort, Service } from '../../server/src/testing/processes';
 
 const checkout = process.cwd();
 
@@ -19,35 +19,65 @@ const PATH = process.env.PATH.split(':')
   .join(':');
 // Where SQLite has to be compiled, optimising it would take minutes each time.
 const quickBuild = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
-const env = { ...process.env, ...quickBuild, PATH, NODE_ENV: undefined };
+const env = {
+  ...process.env,
+  ...quickBuild,
+  PATH,
+  NODE_ENV: undefined,
+  npm_config_prefer_offline: 'true',
+};
 
 async function run(cwd: string, program: string, ...args: string[]) {
   const options = { cwd, env, maxBuffer: 2 ** 26 };
   return (await promisify(execFile)(program, args, options)).stdout.trim();
 }
 
-const SOURCES = {
-  async tarball() {
-    const folder = tempFolder();
-    await run(checkout, 'npm', 'pack', `--pack-destination=${folder}`);
-    return join(folder, readdirSync(folder)[0]);
-  },
-  git: async () => `git+${pathToFileURL(checkout)}`,
-};
+const dockerfile = readFileSync(
+  join(checkout, 'Dockerfile'),
+  'utf8',
+).replaceAll('\\\n', '');
+const instructions = (name: string) =>
+  [...dockerfile.matchAll(new RegExp(`^${name} (.*)`, 'gm'))].map(
+    ([, rest]) => rest,
+  );
 
-test.for(Object.keys(SOURCES))(
-  'installed from %s, kith serves the app and carries a message',
-  async source => {
-    const home = tempFolder();
+const INSTALLS = {
+  // No container runs here. Its first step, `npm ci`, is how this checkout was installed.
+  'a tarball, as the Dockerfile does it': (home: string) =>
+    run(home, 'sh', '-c', instructions('RUN')[1].replace('/src', checkout)),
+  git(home: string) {
     writeFileSync(join(home, 'package.json'), '{}');
-    await run(
+    return run(
       home,
       'npm',
       'install',
       '--no-audit',
-      '--prefer-offline',
-      await SOURCES[source](),
+      `git+${pathToFileURL(checkout)}`,
     );
+  },
+};
+
+/** The container's settings, with this machine's places. */
+async function containerEnv(home: string) {
+  const settings = Object.fromEntries(
+    instructions('ENV').map(line => line.split('=')),
+  );
+  return {
+    ...env,
+    ...settings,
+    PATH: settings.PATH.replace('/opt/kith', home).replace('$PATH', PATH),
+    KITH_DATA: join(home, 'data'),
+    KITH_HOST: '127.0.0.1',
+    KITH_PORT: String(await freePort()),
+    KITH_RESERVE_MB: '0',
+  };
+}
+
+test.for(Object.keys(INSTALLS))(
+  'installed from %s, kith serves the app and carries a message',
+  async source => {
+    const home = tempFolder();
+    await INSTALLS[source](home);
     const lock = JSON.parse(
       readFileSync(join(home, 'package-lock.json'), 'utf8'),
     );
@@ -56,16 +86,16 @@ test.for(Object.keys(SOURCES))(
     ).toEqual([]);
 
     const kith = join(home, 'node_modules/.bin/kith');
+    const options = { cwd: home, env: await containerEnv(home) };
+    const command = JSON.parse(instructions('CMD')[0]);
     const server = await new Service(
-      [kith, 'serve', '--port=0', '--reserve-mb=0'],
+      command,
       /running at \S+\n/,
-      {
-        cwd: home,
-        env,
-      },
+      options,
     ).start();
     onTestFinished(() => server.stop());
     const [, url] = /running at (\S+)\/app\//.exec(server.output);
+    execSync(instructions('HEALTHCHECK CMD')[0], options);
     const page = await (await fetch(url)).text();
     const [, script] = /<script[^>]* src="([^"]+)"/.exec(page);
     const app = await fetch(new URL(script, url));
