@@ -81,13 +81,20 @@ export class Pipeline {
   }
 
   /** The server decodes no video, so a poster is a picture from the sender. */
-  storePoster(videoId: string, bytes: Bytes): Promise<Attachment> {
+  storePoster(
+    { id: videoId, owner_id }: AttachmentRow,
+    bytes: Bytes,
+  ): Promise<Attachment> {
     const { blobs, db } = this.ctx;
     return this.receive('photo', { bytes }, async paths => {
       const mime = await sniff(paths.sources[0]);
       const kind = kindOfMedia('photo', mime);
       if (kind !== 'photo') throw new Refusal('unreadable_media');
-      const { placeholder } = await this.decode({ ...paths, kind, mime });
+      const { placeholder } = await this.decode(owner_id, {
+        ...paths,
+        kind,
+        mime,
+      });
       await blobs.put(thumbnailKey(videoId), paths.thumbnail);
       const row = await db
         .updateTable('attachments')
@@ -129,7 +136,7 @@ export class Pipeline {
     }
     const kind = kindOfMedia(offer.kind, mime);
     await requireDiskRoom(this.ctx, await sizeOf(paths.sources));
-    const decoded = await this.decode({ ...paths, kind, mime });
+    const decoded = await this.decode(offer.ownerId, { ...paths, kind, mime });
     return {
       kind,
       file_name: withExtension(offer.fileName, decoded.extension),

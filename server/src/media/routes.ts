@@ -60,7 +60,7 @@ export async function registerMedia(api: Api): Promise<void> {
         });
       }
       const { bytes } = await readForm(request);
-      return pipeline.storePoster(video.id, metered(ctx, bytes, POSTER_BYTES));
+      return pipeline.storePoster(video, metered(ctx, bytes, POSTER_BYTES));
     }),
   );
 

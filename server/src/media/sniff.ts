@@ -3,7 +3,8 @@ import { extname } from 'node:path';
 import { Refusal } from '../platform/refusal';
 import type { DecodeTask } from './decoding/task';
 
-const PHOTO = /^image\/(jpeg|a?png|gif|webp|avif|tiff|hei[cf](-sequence)?)$/;
+const PHOTO =
+  /^image\/(jpeg|a?png|gif|webp|avif|tiff|bmp|hei[cf](-sequence)?)$/;
 const UNKNOWN = 'application/octet-stream';
 // Containers that say nothing of what they hold.
 const VAGUE = /^application\/(xml|x-cfb)$/;

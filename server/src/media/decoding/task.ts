@@ -16,6 +16,8 @@ export interface DecodeTask {
   sources: Sources;
   target: string;
   thumbnail: string;
+  /** It runs in a process of its own, which may take much memory. */
+  alone?: boolean;
 }
 
 /** What was written to `target`. */
@@ -30,6 +32,20 @@ export interface Decoded {
 }
 
 /** An error loses its fields on the way out of a thread, so a refusal travels as a value. */
-export type DecodeOutcome = Decoded | { refusal: ErrorCode; reason: string };
+export type DecodeOutcome =
+  Decoded | { refusal: ErrorCode; reason: string } | { needsProcess: true };
 
 export class TooManyPixels extends Error {}
+
+/** The picture fits, but only in a process of its own. */
+export class NeedsProcess extends Error {}
+
+export function outcomeOfError(error: unknown): DecodeOutcome {
+  if (error instanceof NeedsProcess) return { needsProcess: true };
+  const reason = String(error);
+  if (/no space left|quota exceeded/i.test(reason)) {
+    return { refusal: 'storage_full', reason };
+  }
+  const huge = error instanceof TooManyPixels;
+  return { refusal: huge ? 'too_many_pixels' : 'unreadable_media', reason };
+}
