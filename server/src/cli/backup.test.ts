@@ -1,6 +1,7 @@
 import {
   existsSync,
   readdirSync,
+  readFileSync,
   rmSync,
   statSync,
   writeFileSync,
@@ -114,4 +115,41 @@ test('what goes wrong is named, and harms no data', async () => {
   expect(existsSync(join(backup, 'kith.sqlite'))).toBe(true);
   await server.start();
   expect((await ana.call('getMe')).displayName).toBe('Ana');
+});
+
+test('backups side by side share their unchanged files, and each is whole', async () => {
+  const shelf = tempFolder();
+  const [data, monday, tuesday] = ['data', 'monday', 'tuesday'].map(name =>
+    join(shelf, name),
+  );
+  const server = await served(['--data', data]);
+  const ana = await server.person('Ana');
+  const notes = await ana.group('Notes', []);
+  const sent = {};
+  async function send(name: string) {
+    const file = await upload(ana, 'file', Buffer.from(name));
+    const message = await ana.say(notes, { attachmentIds: [file.id] });
+    sent[name] = { ...file, messageId: message.id };
+  }
+  const pathIn = (backup: string, name: string) =>
+    join(backup, 'media', sent[name].id.slice(0, 2), sent[name].id);
+  for (const name of ['kept', 'rotten', 'deleted']) await send(name);
+  await kithOk('backup', monday, '--data', data);
+  writeFileSync(pathIn(monday, 'rotten'), 'ROTTEN');
+  await send('new');
+  await ana.call('deleteMessage', {
+    params: { id: sent.deleted.messageId },
+    query: { for: 'everyone' },
+  });
+  await kithOk('backup', tuesday, '--data', data);
+
+  const names = ['kept', 'rotten', 'new'];
+  expect(names.map(name => statSync(pathIn(tuesday, name)).nlink)).toEqual([
+    2, 1, 1,
+  ]);
+  expect(existsSync(pathIn(tuesday, 'deleted'))).toBe(false);
+  rmSync(monday, { recursive: true });
+  expect(
+    names.map(name => readFileSync(pathIn(tuesday, name), 'utf8')),
+  ).toEqual(names);
 });

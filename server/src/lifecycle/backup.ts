@@ -12,26 +12,33 @@ import { requireData } from '../platform/database/format';
 import { openSqlite, sqliteFile } from '../platform/database/open';
 import { snapshot } from '../platform/database/snapshot';
 import { openSecrets, secretPath, writeSecret } from '../platform/secrets';
-import { copyMedia, type Store, type Tally } from './transfer';
+import { earlierMedia, linkUnchanged } from './sharedMedia';
+import { blobKeysOf, copyMedia, type Store, type Tally } from './transfer';
 
 const ROUNDS = 3;
 
 /** A file that is deleted between the snapshot and its copying calls for a newer snapshot. */
 async function copyConsistently(
-  source: Store,
+  source: Store & { config: Config },
   folder: string,
   file: string,
 ): Promise<Tally> {
   const blobs = openBlobs({ dataDir: folder, s3Url: null });
+  const earlier = earlierMedia(folder, source.config.dataDir);
   for (let round = 1; ; round++) {
     rmSync(file, { force: true });
     await snapshot(source, file);
     const copy = openSqlite(file);
-    const tally = await copyMedia(
-      { ...copy, blobs: source.blobs },
-      blobs,
-    ).finally(() => copy.close());
-    if (tally.missing === 0 || round === ROUNDS) return tally;
+    try {
+      if (earlier) {
+        const places = { live: source.blobs, earlier, to: blobs };
+        await linkUnchanged(await blobKeysOf(copy.db), places);
+      }
+      const tally = await copyMedia({ ...copy, blobs: source.blobs }, blobs);
+      if (tally.missing === 0 || round === ROUNDS) return tally;
+    } finally {
+      await copy.close();
+    }
   }
 }
 
