@@ -1,9 +1,15 @@
+import { cpSync, rmSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
-import { openChat } from '../../app/src/redux/features/messages/messageThunks';
+import {
+  markSeen,
+  openChat,
+} from '../../app/src/redux/features/messages/messageThunks';
 import { selectSessionStatus } from '../../app/src/redux/features/session/sessionSelectors';
+import { queueReaction } from '../../app/src/redux/features/outbox/outboxThunks';
 import { kithOk, served, tempFolder } from '../../server/src/cli/testing/kith';
-import { eventually } from './testing/agreement';
+import { assertAgrees, eventually } from './testing/agreement';
 import { Device } from './testing/device';
+import { useWorld } from './testing/world';
 
 test('a device that is ahead of a restored backup resyncs, and sends what it had queued', async () => {
   const [backup, data] = [tempFolder(), `--data=${tempFolder()}`];
@@ -32,3 +38,57 @@ test('a device that is ahead of a restored backup resyncs, and sends what it had
   );
   await signInAndSee('Before the backup', 'Queued');
 });
+
+const world = useWorld();
+
+/** Copies the data folder as a VM snapshot would, and answers what puts it back. */
+function snapshotData() {
+  const [{ dataDir }, copy] = [world.server.config, tempFolder()];
+  cpSync(dataDir, copy, { recursive: true });
+  return async () => {
+    await world.server.ctx.close();
+    rmSync(dataDir, { recursive: true });
+    cpSync(copy, dataDir, { recursive: true });
+    await world.server.restart();
+  };
+}
+
+test.for([
+  { lost: 'messages', fresh: [] },
+  { lost: 'messages', fresh: ['New 1', 'New 2'] },
+  { lost: 'messages', fresh: ['New 1', 'New 2', 'New 3', 'New 4', 'New 5'] },
+  { lost: 'reactions', fresh: ['New 1', 'New 2', 'New 3'] },
+])(
+  'when the data folder is put back and loses $lost, a device shows $fresh.length new messages, unread',
+  async ({ lost, fresh }) => {
+    const { ana, ben, chat } = await world.pair();
+    const first = await ben.say(chat, 'Before');
+    const phone = await world.phoneOf(ana);
+    await phone.open(chat);
+    await eventually(() => expect(phone.chat(chat).lastDeliveredSeq).toBe(1));
+    const putBack = snapshotData();
+
+    for (const emoji of ['👍', '❤️']) {
+      if (lost === 'messages') await ben.say(chat, 'Lost');
+      else
+        {await ben.call('react', { params: { id: first.id }, body: { emoji } });}
+    }
+    await eventually(() => assertAgrees(phone, ana));
+    phone.setAirplaneMode(true);
+    const last = phone.thread(chat).messages.at(-1);
+    phone.dispatch(markSeen(chat.id, { seq: last.seq, atBottom: true }));
+    await phone.dispatch(queueReaction(last.id, '😀'));
+
+    await putBack();
+    const benAgain = await world.server.person('Ben', ben.phone);
+    for (const text of fresh) await benAgain.say(chat, text);
+    phone.setAirplaneMode(false);
+
+    await phone.shows(chat, ['Before', ...fresh]);
+    await eventually(() => assertAgrees(phone, ana));
+    const [{ lastReadSeq }] = await ana.chats();
+    expect(lastReadSeq).toBeLessThanOrEqual(first.seq);
+    // Its id may name another message by now, so it waits for its author.
+    expect(phone.outbox).toMatchObject([{ error: { code: 'rolled_back' } }]);
+  },
+);

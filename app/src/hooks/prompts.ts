@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { errorText } from '../i18n/errorText';
+import { reportIfFault } from '../services/failure';
 import { observable } from '../utils/observable';
 
 const toasts = observable<{ text: string; failed: boolean }[]>([]);
@@ -22,8 +23,10 @@ export function toast(text: string, { failed = false } = {}): void {
   );
 }
 
-export const toastError = (error: unknown): void =>
+export function toastError(error: unknown): void {
+  reportIfFault(error);
   toast(errorText(error), { failed: true });
+}
 
 export interface Question {
   title: string;

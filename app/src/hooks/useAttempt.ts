@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { reportIfFault } from '../services/failure';
 
 interface Attempt {
   /** Ignored while one is running. Answers whether it succeeded. */
@@ -22,6 +23,7 @@ export function useAttempt(): Attempt {
       () => null,
       (thrown: unknown) => thrown,
     );
+    if (error !== null) reportIfFault(error);
     running.current = false;
     setState({ busy: false, error });
     return error === null;

@@ -9,6 +9,8 @@ export const errors = words(
     damaged: 'It was damaged on this device. Only its text could be kept.',
     deletion_unknown:
       'No answer came, so your account may or may not be deleted. If you are still signed in once Kith connects, it was not.',
+    app_fault: 'Something went wrong in the app. Try again.',
+    rolled_back: 'The server went back to an earlier copy of its data.',
     invalid_address: 'No Kith server answers at this address.',
     insecure_address: 'The address must start with https://',
     permission: {
@@ -44,6 +46,8 @@ export const errors = words(
     damaged: 'Se dañó en este dispositivo. Solo se pudo conservar su texto.',
     deletion_unknown:
       'No hubo respuesta, así que no se sabe si tu cuenta se eliminó. Si tu sesión sigue abierta cuando Kith se conecte, no se eliminó.',
+    app_fault: 'Algo falló en la aplicación. Inténtalo de nuevo.',
+    rolled_back: 'El servidor volvió a una copia anterior de sus datos.',
     invalid_address: 'Ningún servidor de Kith responde en esta dirección.',
     insecure_address: 'La dirección debe empezar por https://',
     permission: {

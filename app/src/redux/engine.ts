@@ -1,5 +1,5 @@
 import { Chat, routes, User, type Route, type Topic } from '@kith/protocol';
-import { FailureError } from '../services/failure';
+import { FailureError, reportIfFault } from '../services/failure';
 import { createHttp, type Http } from '../services/http';
 import type { Platform } from '../services/platform';
 import { request } from '../services/request';
@@ -102,13 +102,13 @@ export class Engine implements Caller {
       const answer = await request(routes.verifyCode, { body }, { address });
       const { user } = answer;
       pendingSignOut.clear(platform);
-      if (this.unread) await this.load().catch(() => {});
+      if (this.unread) await this.load().catch(reportIfFault);
       const { owner } = this.session.saved;
       const anothers =
         owner && (owner.userId !== user.id || owner.address !== address);
       if (anothers || this.unread) await this.wipe({ keepUnsent: false });
       this.run(await Tokens.issue(platform, address, answer), user);
-      await this.persistence.flush().catch(() => {});
+      await this.persistence.flush().catch(reportIfFault);
       platform.tabs.post({ signedIn: true });
     });
   }
@@ -124,7 +124,7 @@ export class Engine implements Caller {
           .call(routes.signOut)
           .then(() => pendingSignOut.clear(platform)),
         pause(SIGN_OUT_MS, tokens.signal),
-      ]).catch(() => {});
+      ]).catch(reportIfFault);
     }
     await this.end({ keepUnsent: false });
   }
@@ -152,7 +152,7 @@ export class Engine implements Caller {
     else if (route.response === User) {
       this.store.dispatch(userChanged(answer as User));
     } else if (changes.includes('chats') || changes.includes('blocks')) {
-      await this.live?.account.sync().catch(() => {});
+      await this.live?.account.sync().catch(reportIfFault);
     }
     return answer;
   }
@@ -179,7 +179,8 @@ export class Engine implements Caller {
       if (user && owner?.address === address) {
         tokens = await Tokens.restore(this.platform, address);
       }
-    } catch {
+    } catch (error) {
+      reportIfFault(error);
       // What cannot be read now may be readable later, so nothing is wiped.
       this.unread = true;
       return this.reset({ keepUnsent: true });
@@ -245,13 +246,16 @@ export class Engine implements Caller {
     store.dispatch(accountCleared(ending));
     store.dispatch(api.util.resetApiState());
     const files = this.session.saved.owner === undefined;
-    await Promise.allSettled([
+    const steps = [
       Tokens.erase(platform),
       persistence
         .flush()
         .finally(() => !ending.keepUnsent && persistence.clear()),
       (hadUser || !ending.keepUnsent) && platform.wipe({ files }),
-    ]);
+    ];
+    await Promise.all(
+      steps.map(step => Promise.resolve(step).catch(reportIfFault)),
+    );
   }
 
   private hear({ records, progress, signedIn: joined, ended }: TabMessage) {

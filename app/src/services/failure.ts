@@ -1,5 +1,8 @@
 import { ERRORS, type ApiError, type ErrorCode } from '@kith/protocol';
 import { isAxiosError } from 'axios';
+import { ContactFileError } from './device/contactFileError';
+import { crashReports } from './device/crashReports';
+import { DeviceError } from './device/deviceError';
 
 const DEVICE_FAILURES = {
   offline: 'No connection',
@@ -7,6 +10,8 @@ const DEVICE_FAILURES = {
   device_storage: 'This device could not save it',
   damaged: 'This message was damaged on this device',
   deletion_unknown: 'The server did not say whether the account was deleted',
+  app_fault: 'Something went wrong in the app',
+  rolled_back: 'The server went back to an earlier copy of its data',
   invalid_address: 'No Kith server answers at this address',
   insecure_address: 'The address must start with https://',
 } as const;
@@ -43,21 +48,39 @@ function isFailure(value: unknown): value is Failure {
   return typeof code === 'string' && typeof message === 'string';
 }
 
-/** Turns anything that was thrown into a plain value that can be stored and shown. */
-export function toFailure(error: unknown): Failure {
+/** Null for what no part of the app foresaw. */
+function foreseenFailure(error: unknown): Failure | null {
   if (error instanceof FailureError) return error.failure;
   if (!isAxiosError(error)) {
-    const plain = isFailure(error) && !(error instanceof Error);
-    return plain ? error : failureOf('internal');
+    return isFailure(error) && !(error instanceof Error) ? error : null;
   }
   if (!error.response) {
     return failureOf(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   }
-  const refusal: unknown = error.response.data?.error;
-  if (isFailure(refusal)) return refusal;
-  // A proxy or a captive portal answered, so its status says nothing of Kith.
-  return failureOf(error.response.status === 413 ? 'too_large' : 'unavailable');
+  const { data, status } = error.response;
+  if (isFailure(data?.error)) return data.error;
+  // A proxy or a captive portal answered, so its status says little of Kith.
+  if (status === 413) return failureOf('too_large');
+  return failureOf(status === 500 ? 'internal' : 'unavailable');
 }
+
+/** For a caught error. A refusal or a bad link is no fault; all else is logged and reported. */
+export function reportIfFault(error: unknown): void {
+  const worded =
+    error instanceof DeviceError || error instanceof ContactFileError;
+  if (worded || foreseenFailure(error)) return;
+  crashReports.capture(error);
+}
+
+/** Turns anything that was thrown into a plain value that can be stored and shown. */
+export function toFailure(error: unknown): Failure {
+  reportIfFault(error);
+  return foreseenFailure(error) ?? failureOf('app_fault');
+}
+
+/** Whether the app or the server broke, so that only trying again can help. */
+export const isFault = ({ code }: Failure): boolean =>
+  code === 'internal' || code === 'app_fault';
 
 const RETRYABLE: readonly FailureCode[] = [
   'offline',

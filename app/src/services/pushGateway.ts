@@ -1,4 +1,5 @@
 import { notifier } from './device/notifier';
+import { reportIfFault } from './failure';
 
 /** How news of messages reaches someone who is not looking at the chat. */
 export interface PushGateway {
@@ -30,7 +31,7 @@ export function localPushGateway(
   let queue = Promise.resolve();
   // In order, so that a slow show cannot land after the cancel that follows it.
   const inTurn = (step: () => Promise<void>): void => {
-    queue = queue.then(step).catch(() => {});
+    queue = queue.then(step).catch(reportIfFault);
   };
 
   function unregister(): void {

@@ -1,3 +1,5 @@
+import { reportIfFault } from './failure';
+
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;
 
@@ -21,9 +23,9 @@ export const pause = (ms: number, signal: AbortSignal): Promise<void> =>
     signal.addEventListener('abort', finish);
   });
 
-/** For background work that the next heartbeat or reconnect does again. */
+/** For background work that the next heartbeat or reconnect does again, if the server was out of reach. */
 export const inBackground = (work: Promise<unknown>): void =>
-  void work.catch(() => {});
+  void work.catch(reportIfFault);
 
 /**
  * Runs jobs of one key in turn. Those who ask for a job that is still waiting

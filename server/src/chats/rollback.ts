@@ -16,24 +16,31 @@ export async function contradictsHistory(
   const keys = heads.flatMap(({ chatId, lastSeq, lastMessage }) =>
     [lastSeq + 1, lastMessage?.seq ?? 0].map(seq => ({ chatId, seq })),
   );
-  const rows = await memberships(db, userId)
-    .innerJoin('messages', 'messages.chat_id', 'me.chat_id')
-    .select([
-      'messages.chat_id',
-      'messages.seq',
-      'messages.rev',
-      'messages.created_at',
-    ])
-    .where(isAmong('messages', keys))
-    .whereRef('messages.seq', '>', 'me.visible_after')
+  const visible = memberships(db, userId);
+  const chats = await visible
+    .innerJoin('chats', 'chats.id', 'me.chat_id')
+    .select(['chats.id', 'chats.rev'])
+    .where(
+      'me.chat_id',
+      'in',
+      heads.map(head => head.chatId),
+    )
     .execute();
-  return heads.some(({ chatId, rev, lastSeq, lastMessage }) =>
-    rows.some(
-      row =>
-        row.chat_id === chatId &&
-        (row.seq === lastMessage?.seq
-          ? row.created_at !== Date.parse(lastMessage.createdAt)
-          : row.seq > lastSeq && row.rev <= rev),
-    ),
+  const messages = await visible
+    .innerJoin('messages', 'messages.chat_id', 'me.chat_id')
+    .select(['messages.chat_id', 'seq', 'messages.rev', 'created_at'])
+    .where(isAmong('messages', keys))
+    .whereRef('seq', '>', 'me.visible_after')
+    .execute();
+  return heads.some(
+    ({ chatId, rev, lastSeq, lastMessage }) =>
+      chats.some(chat => chat.id === chatId && chat.rev < rev) ||
+      messages.some(
+        row =>
+          row.chat_id === chatId &&
+          (row.seq === lastMessage?.seq
+            ? row.created_at !== Date.parse(lastMessage.createdAt)
+            : row.seq > lastSeq && row.rev <= rev),
+      ),
   );
 }

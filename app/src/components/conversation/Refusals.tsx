@@ -4,10 +4,14 @@ import { copyAndSay } from '../../hooks/chats/copyAndSay';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { errorText } from '../../i18n/errorText';
 import { selectRefusals } from '../../redux/features/outbox/outboxSelectors';
-import { discardItem } from '../../redux/features/outbox/outboxThunks';
+import {
+  discardItem,
+  retryItem,
+} from '../../redux/features/outbox/outboxThunks';
+import { isFault } from '../../services/failure';
 import { NoticeStrip } from '../ui/NoticeStrip';
 
-/** Why a reaction, edit or delete was refused, one at a time. An edit's text is handed back. */
+/** Why a reaction, edit or delete failed, one at a time. An edit's text is handed back. */
 export function Refusals({ chatId }: { chatId: string }): ReactElement | null {
   const t = useTranslate();
   const dispatch = useAppDispatch();
@@ -19,7 +23,15 @@ export function Refusals({ chatId }: { chatId: string }): ReactElement | null {
       text={t(`conversation.refused.${change.kind}`, {
         reason: errorText(change.error),
       })}
-      action={{
+      action={
+        change.error && isFault(change.error)
+          ? {
+              title: t('common.retry'),
+              onPress: () => dispatch(retryItem(change.id)),
+            }
+          : undefined
+      }
+      otherAction={{
         title: t(typed ? 'conversation.refused.copy' : 'common.close'),
         async onPress() {
           if (typed) await copyAndSay(typed);

@@ -6,12 +6,22 @@ import { useLargeText } from '../../theme/useLargeText';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-interface Props {
-  text: string;
-  action?: { title: string; onPress(): void };
+interface Choice {
+  title: string;
+  onPress(): void;
 }
 
-export function NoticeStrip({ text, action }: Props): ReactElement {
+interface Props {
+  text: string;
+  action?: Choice;
+  otherAction?: Choice;
+}
+
+export function NoticeStrip({
+  text,
+  action,
+  otherAction,
+}: Props): ReactElement {
   const styles = useStyles();
   const large = useLargeText();
   return (
@@ -23,12 +33,15 @@ export function NoticeStrip({ text, action }: Props): ReactElement {
       >
         {text}
       </Text>
-      {action && (
-        <Touch onPress={action.onPress}>
-          <Text variant="pill" color="onNotice" center>
-            {action.title}
-          </Text>
-        </Touch>
+      {[action, otherAction].map(
+        choice =>
+          choice && (
+            <Touch key={choice.title} onPress={choice.onPress}>
+              <Text variant="pill" color="onNotice" center>
+                {choice.title}
+              </Text>
+            </Touch>
+          ),
       )}
     </View>
   );

@@ -4,7 +4,14 @@ let sdk: Sdk | undefined;
 let activeDsn: string | null = null;
 let userId: string | null = null;
 
-/** Sentry, tagged with the user's id alone. It never fails aloud. */
+/** The DSN comes from the server, later than the faults of a start. */
+const early: unknown[] = [];
+const MOST_EARLY = 10;
+
+/** An error may be caught at each level on its way up. */
+const captured = new WeakSet<object>();
+
+/** Sentry, tagged with the user's id alone. It never throws. */
 export const crashReports = {
   /** Takes the server's DSN. Without one the SDK is not even loaded. */
   async start(dsn: string | null): Promise<void> {
@@ -26,7 +33,9 @@ export const crashReports = {
       });
       loaded.setSentryUser(userId);
       sdk = loaded;
-    } catch {
+      early.splice(0).forEach(loaded.captureError);
+    } catch (error) {
+      console.error(error);
       activeDsn = null;
     }
   },
@@ -36,6 +45,12 @@ export const crashReports = {
     sdk?.setSentryUser(id);
   },
 
-  /** For an error that a boundary caught, which Sentry would not see. */
-  capture: (error: unknown): void => sdk?.captureError(error),
+  /** Logs and reports an error that was caught, which Sentry would not see. */
+  capture(error: unknown): void {
+    if (captured.has(Object(error))) return;
+    captured.add(Object(error));
+    console.error(error);
+    if (sdk) sdk.captureError(error);
+    else if (early.length < MOST_EARLY) early.push(error);
+  },
 };

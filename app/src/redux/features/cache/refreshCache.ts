@@ -25,8 +25,7 @@ export async function refreshCache(context: SyncContext): Promise<void> {
         dispatch(answerCached({ key, answer: { ...held, data, missed: 0 } }));
       }
     } catch (error) {
-      if (isRetryable(toFailure(error))) throw error;
-      dispatch(answerDropped(key));
+      if (!isRetryable(toFailure(error))) dispatch(answerDropped(key));
     }
   }
 }

@@ -161,10 +161,11 @@ export class AccountSync {
       this.userIsStale = false;
       try {
         dispatch(userChanged(await http.call(routes.getMe)));
-      } catch {
+      } catch (error) {
         this.userIsStale = true;
+        throw error;
       }
     };
-    void this.jobs.run('user', 'refresh', refresh);
+    inBackground(this.jobs.run('user', 'refresh', refresh));
   }
 }

@@ -4,6 +4,7 @@ import {
   type ServerEvent,
   type ServerEvents,
 } from '@kith/protocol';
+import { reportIfFault } from '../../../services/failure';
 import { backoffMs, inBackground } from '../../../services/scheduling';
 import type { Socket } from '../../../services/socket';
 import type { Tokens } from '../../../services/tokens';
@@ -87,7 +88,7 @@ export class Link {
     const { signal, dispatch, platform } = this.context;
     while (!signal.aborted) {
       const wasOffline = !platform.online.now();
-      await this.connect().catch(() => {});
+      await this.connect().catch(reportIfFault);
       if (signal.aborted) return;
       const online = platform.online.now();
       const briefly = online && this.failures === 0;

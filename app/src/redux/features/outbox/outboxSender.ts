@@ -7,6 +7,7 @@ import {
 } from '@kith/protocol';
 import {
   failureOf,
+  isFault,
   isRetryable,
   toFailure,
   type Failure,
@@ -21,6 +22,9 @@ import { selectOutbox } from './outboxSelectors';
 import { itemFailed } from './outboxSlice';
 import { removeItems } from './removeItems';
 import { uploadAttachments } from './uploads';
+
+/** A fault may never pass, and must not hold up its chat for good. */
+const MAX_ATTEMPTS = 4;
 
 function payloadOf(item: PendingSend, attachmentIds: string[]): SendMessage {
   const { id: clientId, chatId, forwardedFromId } = item;
@@ -54,12 +58,17 @@ export class OutboxSender {
     private readonly summaries: SummarySync,
   ) {
     const { getState, subscribe, onEnd, platform, signal } = context;
-    let seen = getState().outbox.items;
+    let seen = getState();
     onEnd(
       subscribe(() => {
-        const changed = seen !== getState().outbox.items;
-        seen = getState().outbox.items;
-        if (changed) this.pump();
+        const before = seen;
+        seen = getState();
+        if (
+          seen.outbox.items !== before.outbox.items ||
+          seen.connection.status !== before.connection.status
+        ) {
+          this.pump();
+        }
       }),
     );
     void platform.tabs.lock('outbox', async () => {
@@ -94,26 +103,34 @@ export class OutboxSender {
   }
 
   private next(chatId: string) {
-    return selectOutbox(this.context.getState()).find(
-      item => item.chatId === chatId && !item.error,
+    const state = this.context.getState();
+    const item = selectOutbox(state).find(
+      one => one.chatId === chatId && !one.error,
     );
+    // A change waits for the sync, which may say that the server has lost its message.
+    const ready = item?.kind === 'send' || state.connection.status === 'online';
+    return ready ? item : undefined;
   }
 
   private async drain(chatId: string) {
     this.busyChats.add(chatId);
     // Lets the write to the device start first.
     await Promise.resolve();
-    let failures = 0;
+    let tried = { id: '', failures: 0, faults: 0 };
     for (let item; this.link.isOpen && (item = this.next(chatId));) {
       const { signal } = this.link;
+      const { id } = item;
+      if (tried.id !== id) tried = { id, failures: 0, faults: 0 };
       const failure = await this.attempt(item);
-      if (!failure) failures = 0;
-      else {
-        const asked = (failure.retryAfter ?? 0) * 1000;
-        const own = failure.code === 'rate_limited' && asked > 0;
-        const ms = own ? asked : Math.max(asked, backoffMs(failures++));
-        await this.context.wait(ms, signal);
+      if (!failure) continue;
+      if (isFault(failure) && ++tried.faults >= MAX_ATTEMPTS) {
+        this.fail(id, failure);
+        continue;
       }
+      const asked = (failure.retryAfter ?? 0) * 1000;
+      const own = failure.code === 'rate_limited' && asked > 0;
+      const ms = own ? asked : Math.max(asked, backoffMs(tried.failures++));
+      await this.context.wait(ms, signal);
     }
     this.busyChats.delete(chatId);
   }
@@ -127,11 +144,11 @@ export class OutboxSender {
     } catch (error) {
       const failure = toFailure(error);
       // A failed upload waits for Retry, unless the network itself has gone.
-      const passing =
+      const retry =
         item.kind === 'send'
           ? !this.context.platform.online.now()
           : isRetryable(failure);
-      if (passing) return failure;
+      if (retry) return failure;
       this.fail(item.id, failure);
     }
     return null;

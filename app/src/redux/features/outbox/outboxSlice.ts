@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Failure } from '../../../services/failure';
+import { failureOf, type Failure } from '../../../services/failure';
 import type { LocalAttachment } from '../../../services/uploadTypes';
-import { readTable, recordsRead } from '../../events';
+import { epochChanged, readTable, recordsRead } from '../../events';
 import type { OutboxItem } from './outboxItem';
 import { readItem } from './readItem';
 
@@ -69,9 +69,16 @@ export const outboxSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(recordsRead, (state, { payload }) =>
-      readTable(payload, 'outbox', state.items, readItem),
-    ),
+    builder
+      .addCase(epochChanged, state => {
+        // The id that a change names may belong to another message by now.
+        for (const item of Object.values(state.items)) {
+          if (item.kind !== 'send') item.error = failureOf('rolled_back');
+        }
+      })
+      .addCase(recordsRead, (state, { payload }) =>
+        readTable(payload, 'outbox', state.items, readItem),
+      ),
 });
 
 export const {
