@@ -14,6 +14,7 @@ export * from './level';
 export * from './limits';
 export * from './plain';
 export * from './route';
+export * from './rules/addresses';
 export * from './rules/folding';
 export * from './rules/links';
 export * from './rules/messageId';

@@ -23,8 +23,14 @@ export const conversation = words(
     edited: 'edited',
     unavailable: 'Message unavailable',
     quoteOf: 'Quote of {{name}}: {{text}}',
-    openLinkTitle: 'Open this link?',
-    openLink: 'Open',
+    open: {
+      webTitle: 'Open this link?',
+      web: 'Open',
+      phoneTitle: 'Call this number?',
+      phone: 'Call',
+      mailTitle: 'Write to this address?',
+      mail: 'Write',
+    },
     typing_one: '{{names}} is typing…',
     typing_other: '{{names}} are typing…',
     composer: {
@@ -116,8 +122,14 @@ export const conversation = words(
     edited: 'editado',
     unavailable: 'Mensaje no disponible',
     quoteOf: 'Cita de {{name}}: {{text}}',
-    openLinkTitle: '¿Abrir este enlace?',
-    openLink: 'Abrir',
+    open: {
+      webTitle: '¿Abrir este enlace?',
+      web: 'Abrir',
+      phoneTitle: '¿Llamar a este número?',
+      phone: 'Llamar',
+      mailTitle: '¿Escribir a esta dirección?',
+      mail: 'Escribir',
+    },
     typing_one: '{{names}} está escribiendo…',
     typing_other: '{{names}} están escribiendo…',
     composer: {

@@ -10,6 +10,7 @@ const of = (...kinds) => kinds.map(kind => ({ kind, fileName: 'plan.pdf' }));
 
 test.each([
   [{ text: ' two\n lines <b> ' }, 'two lines <b>'],
+  [{ text: '*At ten*, by _the\nlake_' }, 'At ten, by _the lake_'],
   [{ attachments: of('photo') }, '📷 Photo'],
   [{ attachments: of('photo', 'photo') }, '📷 2 photos'],
   [{ attachments: of('video'), text: 'Look' }, '🎥 Look'],

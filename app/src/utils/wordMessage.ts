@@ -1,5 +1,6 @@
 import type { Attachment, Message, Notice } from '@kith/protocol';
 import type { TFunction } from 'i18next';
+import { withoutMarkers } from './conversation/textSpans';
 
 /** A stored message, or one that waits in the outbox. */
 export type Wordable = Pick<Message, 'text' | 'wishId'> &
@@ -73,7 +74,9 @@ export function wordMessage(message: Wordable, voice: Voice): string {
     );
   }
 
-  const text = message.text?.replace(/\s+/g, ' ').trim() ?? '';
+  const text = withoutMarkers(message.text ?? '')
+    .replace(/\s+/g, ' ')
+    .trim();
   if (wishId) {
     return `${MARKS.wish} ${text || (voice.wishText ?? t('chats.content.wish'))}`;
   }

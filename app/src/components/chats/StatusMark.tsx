@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import type { SendStatus } from '../../hooks/chats/useChatPreview';
+import type { ColorName } from '../../theme';
 import { Icon } from '../ui/Icon';
 
 const LOOKS = {
@@ -18,9 +19,11 @@ const LOOKS = {
 export function StatusMark({
   status,
   size,
+  color = LOOKS[status].color,
 }: {
   status: SendStatus;
   size: number;
+  color?: ColorName;
 }): ReactElement {
-  return <Icon {...LOOKS[status]} size={size} />;
+  return <Icon {...LOOKS[status]} size={size} color={color} />;
 }

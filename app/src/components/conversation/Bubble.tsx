@@ -4,145 +4,204 @@ import type { ReactElement } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
-import { type ColorName, radius, space } from '../../theme';
+import { formatTime } from '../../i18n/format';
 import {
+  attachmentsOf,
   isStored,
+  type RunPlace,
   type ThreadMessage,
 } from '../../redux/features/conversation/rows';
+import { radius, space } from '../../theme';
+import { textSize } from '../../theme/textSize';
 import { isFewEmoji } from '../../utils/conversation/textSpans';
-import { MessageAttachments } from '../media/MessageAttachments';
-import { PendingAttachments } from '../media/PendingAttachments';
-import { type Glyph, Icon } from '../ui/Icon';
+import { isVisual } from '../../utils/media/picks';
+import { albumWidth } from '../media/Album';
+import { MessageAlbum, MessageFiles } from '../media/MessageAttachments';
 import { PlainView } from '../ui/plain';
 import { RowText } from '../ui/Text';
 import { WishMessageCard } from '../wishes/WishMessageCard';
 import { MessageText } from './MessageText';
 import { Quote } from './Quote';
+import { Remark } from './Remark';
+import { SenderName } from './Sender';
+import { type Ground, Stamp } from './Stamp';
 
-function Remark({
-  icon,
-  text,
-  color,
-}: {
-  icon: Glyph;
-  text: string;
-  color: ColorName;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <PlainView style={styles.remark}>
-      <Icon of={icon} size={13} color={color} />
-      <RowText variant="preview" color={color} style={styles.italic}>
-        {text}
-      </RowText>
-    </PlainView>
-  );
+const CARD_WIDTH = 240;
+
+export interface BubbleProps extends RunPlace {
+  item: ThreadMessage;
+  own: boolean;
+  onLongPress?: () => void;
 }
 
+/**
+ * All that a message shows. Words, files and quotes stand in a bubble; a card,
+ * such as an album or a wish, stands by itself, with its caption under it.
+ */
 export function Bubble({
   item,
   own,
-}: {
-  item: ThreadMessage;
-  own: boolean;
-}): ReactElement {
+  startsRun,
+  endsRun,
+  onLongPress,
+}: BubbleProps): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const scope = useThreadScope();
+  const { group } = useThreadScope();
   const { text, wishId, quotedMessageId } = item;
-  const shape = [styles.bubble, own ? styles.ownCorner : styles.incomingCorner];
+  const stored = isStored(item) ? item : null;
+  const deleted = stored?.deleted;
 
-  if (isStored(item) && item.deleted) {
+  const sentAt = formatTime(item.createdAt);
+  const time =
+    stored?.editedAt && !deleted
+      ? `${t('conversation.edited')} · ${sentAt}`
+      : sentAt;
+  const stampOn = (ground: Ground): ReactElement => (
+    <Stamp time={time} sent={own && !deleted ? item : null} ground={ground} />
+  );
+  const name = group && startsRun && stored && !own && (
+    <SenderName userId={stored.senderId} />
+  );
+
+  if (deleted) {
     const gone =
-      item.deleted === 'account'
-        ? 'common.deletedAccount'
-        : 'chats.content.deleted';
+      deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted';
     return (
-      <PlainView style={[shape, styles.deleted]}>
-        <Remark icon={Ban} text={t(gone)} color="quiet" />
+      <PlainView style={[styles.bubble, styles.outlined]}>
+        {name}
+        <PlainView style={styles.beside}>
+          <Remark icon={Ban} text={t(gone)} />
+          {stampOn('plain')}
+        </PlainView>
       </PlainView>
     );
   }
 
-  const forwarded = isStored(item)
-    ? item.forwarded
-    : item.forwardedFromId !== null;
-  const hasMedia =
-    item.attachments.length > 0 ||
-    (!isStored(item) && item.forwardedAttachments.length > 0);
-  const framed = forwarded || quotedMessageId !== null;
-  const openMenu = (): void => scope.openMenu(item);
-  const wish = wishId && (
-    <WishMessageCard wishId={wishId} onLongPress={openMenu} />
-  );
+  const attachments = attachmentsOf(item);
+  const pictures = attachments.filter(isVisual).length;
+  const hasFiles = attachments.length > pictures;
+  const hasBody = hasFiles || Boolean(text);
+  const hasCard = pictures > 0 || Boolean(wishId);
+  const forwarded = isStored(item) ? item.forwarded : !!item.forwardedFromId;
+  const alone = !hasCard && !hasFiles && !forwarded && !quotedMessageId;
 
-  if (!framed && !hasMedia) {
-    if (wish && !text) return wish;
-    if (!wish && text && isFewEmoji(text)) {
-      return <RowText style={styles.emoji}>{text}</RowText>;
-    }
+  if (alone && text && isFewEmoji(text)) {
+    return (
+      <PlainView>
+        {name}
+        <PlainView style={styles.beside}>
+          <RowText style={styles.emoji}>{text}</RowText>
+          {stampOn('plain')}
+        </PlainView>
+      </PlainView>
+    );
   }
 
-  return (
-    <PlainView
-      style={[
-        shape,
-        own ? styles.own : styles.incoming,
-        hasMedia || wish ? styles.narrow : null,
-      ]}
-    >
+  const shape = (joinsAbove: boolean, joinsBelow: boolean) => [
+    styles.bubble,
+    own ? styles.own : styles.incoming,
+    joinsAbove && (own ? styles.topRight : styles.topLeft),
+    joinsBelow && (own ? styles.bottomRight : styles.bottomLeft),
+  ];
+  const bareHead = hasCard && !quotedMessageId;
+  const head = (
+    <>
+      {name}
       {forwarded && (
         <Remark
           icon={Forward}
           text={t('conversation.forwarded')}
-          color={own ? 'onFill' : 'quiet'}
+          color={own && !bareHead ? 'onFill' : 'quiet'}
         />
       )}
       {quotedMessageId && (
-        <Quote messageId={quotedMessageId} own={own} onLongPress={openMenu} />
+        <Quote
+          messageId={quotedMessageId}
+          own={own}
+          onLongPress={onLongPress}
+        />
       )}
-      {hasMedia &&
-        (isStored(item) ? (
-          <MessageAttachments
-            attachments={item.attachments}
-            own={own}
-            autoLoad={!scope.request}
-            chatId={item.chatId}
-            messageId={item.id}
-            onLongPress={openMenu}
-          />
-        ) : (
-          <PendingAttachments entry={item} onLongPress={openMenu} />
-        ))}
-      {wish}
+    </>
+  );
+  const stamp = stampOn(own ? 'fill' : 'plain');
+  const body = (
+    <>
+      {hasFiles && (
+        <MessageFiles
+          item={item}
+          own={own}
+          stamp={text ? null : stamp}
+          onLongPress={onLongPress}
+        />
+      )}
       {text ? (
         <MessageText
           text={text}
           mentions={item.mentions}
           own={own}
-          onLongPress={openMenu}
+          stamp={stamp}
+          stampDigits={time.length + (own ? 4 : 1)}
+          onLongPress={onLongPress}
         />
       ) : null}
+    </>
+  );
+
+  if (!hasCard) {
+    return (
+      <PlainView
+        style={[shape(!startsRun, !endsRun), hasFiles && styles.withFiles]}
+      >
+        {head}
+        {body}
+      </PlainView>
+    );
+  }
+  const width = pictures > 0 ? albumWidth(pictures) : CARD_WIDTH;
+  return (
+    <PlainView style={[styles.stack, { width }]}>
+      {bareHead ? (
+        head
+      ) : (
+        <PlainView style={shape(!startsRun, true)}>{head}</PlainView>
+      )}
+      {pictures > 0 && (
+        <MessageAlbum item={item} onLongPress={onLongPress}>
+          {!hasBody && !wishId && stampOn('photo')}
+        </MessageAlbum>
+      )}
+      {wishId && <WishMessageCard wishId={wishId} onLongPress={onLongPress} />}
+      {hasBody ? (
+        <PlainView style={shape(true, !endsRun)}>{body}</PlainView>
+      ) : (
+        wishId && stampOn('plain')
+      )}
     </PlainView>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  bubble: { padding: 3, borderRadius: radius.bubble, maxWidth: 520 },
-  // A caption wraps to the width of what it is under.
-  narrow: { maxWidth: 216, gap: 2 },
-  ownCorner: { borderTopRightRadius: 4 },
-  incomingCorner: { borderTopLeftRadius: 4 },
+  bubble: {
+    maxWidth: 520,
+    paddingHorizontal: 13,
+    paddingVertical: 7,
+    borderRadius: radius.bubble,
+  },
+  withFiles: { width: 260, maxWidth: '100%' },
   own: { backgroundColor: colors.fill },
   incoming: { backgroundColor: colors.bubble },
-  deleted: { borderWidth: 1, borderColor: colors.line, paddingBottom: 7 },
-  remark: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    paddingHorizontal: 9,
-    paddingTop: space.xs,
+  outlined: {
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
   },
-  italic: { flexShrink: 1, fontStyle: 'italic' },
-  emoji: { fontSize: 40, lineHeight: 50 },
+  topLeft: { borderTopLeftRadius: radius.joint },
+  topRight: { borderTopRightRadius: radius.joint },
+  bottomLeft: { borderBottomLeftRadius: radius.joint },
+  bottomRight: { borderBottomRightRadius: radius.joint },
+  stack: { maxWidth: '100%', gap: 2 },
+  beside: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  emoji: { fontSize: textSize(38), lineHeight: textSize(48) },
 }));

@@ -1,4 +1,4 @@
-import type { Chat } from '@kith/protocol';
+import { type Chat, regionOf } from '@kith/protocol';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
@@ -13,6 +13,7 @@ import { useWide } from '../../hooks/useWide';
 import { selectThread } from '../../redux/features/messages/messageSelectors';
 import {
   selectBlockedIds,
+  selectUser,
   selectUserId,
 } from '../../redux/features/session/sessionSelectors';
 import { enterSends } from '../../services/device/enterSends';
@@ -52,6 +53,7 @@ export function Conversation({
 
   const { request, peer } = chat;
   const myId = useAppSelector(selectUserId) ?? '';
+  const phone = useAppSelector(state => selectUser(state)?.phone);
   const blocked = useAppSelector(state =>
     selectBlockedIds(state).includes(peer?.id ?? ''),
   );
@@ -62,6 +64,7 @@ export function Conversation({
   const scope = useMemo<ThreadScope>(
     () => ({
       myId,
+      region: phone ? regionOf(phone) : undefined,
       group,
       request,
       canWrite,
@@ -72,7 +75,7 @@ export function Conversation({
       quote: message => composer.current?.quote(message),
       jumpTo: goTo,
     }),
-    [myId, group, request, canWrite, swipes, goTo],
+    [myId, phone, group, request, canWrite, swipes, goTo],
   );
 
   return (
@@ -123,7 +126,7 @@ export function Conversation({
 
 const useStyles = makeStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  thread: { flex: 1, minHeight: 60, backgroundColor: colors.canvas },
+  thread: { flex: 1, minHeight: 60 },
   above: { flex: 1, overflow: 'hidden' },
-  foot: { flexShrink: 1, borderTopWidth: 1, borderColor: colors.line },
+  foot: { flexShrink: 1 },
 }));

@@ -4,7 +4,7 @@ import { useTranslate } from '../../context/LanguageContext';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useChat } from '../../hooks/chats/useChat';
-import { radius, space } from '../../theme';
+import { FLOATING, radius, space } from '../../theme';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Touch } from '../ui/Touch';
@@ -26,10 +26,11 @@ export function JumpButton({
           ? t('conversation.toLatestUnread', { count })
           : t('conversation.toLatest')
       }
+      press="icon"
       onPress={onPress}
       style={styles.button}
     >
-      <Icon of={ChevronDown} color="pink" />
+      <Icon of={ChevronDown} />
       <View style={styles.badge}>
         <Badge count={count} />
       </View>
@@ -47,7 +48,7 @@ const useStyles = makeStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.raised,
-    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.18)',
+    boxShadow: FLOATING,
   },
   badge: { position: 'absolute', top: -10 },
 }));

@@ -162,6 +162,7 @@ function Messages({
               item={row.item}
               own={row.type === 'own'}
               startsRun={row.startsRun}
+              endsRun={row.endsRun}
               flashing={row.key === flashingKey}
             />
           );

@@ -3,46 +3,31 @@ import {
   type MouseEvent,
   type ReactElement,
   useEffect,
+  useRef,
   useState,
 } from 'react';
-import { useTranslate } from '../../context/LanguageContext';
-import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
-import { useShownName } from '../../hooks/circle/useShownName';
-import { FLASH_MS } from '../../hooks/conversation/useJumps';
-import { useThreadScope } from '../../hooks/conversation/useThreadScope';
-import { usePerson } from '../../hooks/usePerson';
-import { space, TOUCH } from '../../theme';
 import {
-  isStored,
-  type ThreadMessage,
-} from '../../redux/features/conversation/rows';
-import { Avatar } from '../ui/Avatar';
+  Animated,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type View,
+} from 'react-native';
+import { useTranslate } from '../../context/LanguageContext';
+import { makeStyles } from '../../context/ThemeContext';
+import { FLASH_MS } from '../../hooks/conversation/useJumps';
+import { useJustSent } from '../../hooks/conversation/useJustSent';
+import { useThreadScope } from '../../hooks/conversation/useThreadScope';
+import { isStored } from '../../redux/features/conversation/rows';
+import { haptic } from '../../services/device/haptics';
+import { space, TOUCH } from '../../theme';
+import { Appear } from '../ui/Appear';
 import { PlainButton, PlainView } from '../ui/plain';
-import { RowText } from '../ui/Text';
-import { Bubble } from './Bubble';
-import { MessageFooter } from './MessageFooter';
+import { Bubble, type BubbleProps } from './Bubble';
+import { Reactions } from './Reactions';
+import { FACE, SenderFace } from './Sender';
+import { SendFailure } from './SendFailure';
 import { SwipeLine } from './SwipeToQuote';
-
-function Sender({ userId }: { userId: string }): ReactElement {
-  const styles = useStyles();
-  const { request } = useThreadScope();
-  const name = useShownName(userId);
-  const person = usePerson(userId);
-  return (
-    <PlainView style={styles.sender}>
-      <Avatar name={name} url={request ? null : person?.avatarUrl} size={20} />
-      <RowText
-        variant="tag"
-        color="quiet"
-        numberOfLines={1}
-        style={styles.shrink}
-      >
-        {name}
-      </RowText>
-    </PlainView>
-  );
-}
 
 function Flash(): ReactElement {
   const styles = useStyles();
@@ -68,32 +53,69 @@ function Flash(): ReactElement {
 /** A browser's page draws this button's dots. */
 const MENU_MARK = { 'data-menu': '' };
 
-interface Props {
-  item: ThreadMessage;
-  own: boolean;
-  startsRun: boolean;
+const FACE_ROOM = FACE + 6;
+const SENT_RISE = 36;
+
+interface Props extends Omit<BubbleProps, 'onLongPress'> {
   flashing: boolean;
 }
 
-/** One message: its sender, bubble and footer, and the ways to its menu. */
+/** One message: its bubble, what stands beside and under it, and the ways to its menu. */
 export const MessageRow = memo(function MessageRow({
-  item,
-  own,
-  startsRun,
   flashing,
+  ...bubble
 }: Props) {
   const t = useTranslate();
   const styles = useStyles();
   const scope = useThreadScope();
+  const held = useRef<View>(null);
+  const { item, own, startsRun, endsRun } = bubble;
+  const sentId = useJustSent(item);
   const stored = isStored(item) ? item : null;
   const quotable = scope.canWrite && stored && !stored.deleted;
-  const openMenu = (): void => scope.openMenu(item);
+  const faced = scope.group && !own;
+
+  function openMenu(): void {
+    // React Native's views have this as a page's elements do, but its types lack it.
+    const frame = (held.current as unknown as Element).getBoundingClientRect();
+    scope.openMenu(item, { frame, own, startsRun, endsRun });
+  }
   const inBrowsers = {
     onContextMenu(event: MouseEvent) {
       event.preventDefault();
       openMenu();
     },
   };
+
+  const line = (
+    <SwipeLine own={own} onQuote={quotable ? () => scope.quote(stored) : null}>
+      {faced && (
+        <PlainView style={styles.face}>
+          {endsRun && stored && <SenderFace userId={stored.senderId} />}
+        </PlainView>
+      )}
+      <Pressable
+        ref={held}
+        accessible={false}
+        tabIndex={-1}
+        delayLongPress={350}
+        onLongPress={() => {
+          haptic('hold');
+          openMenu();
+        }}
+        style={styles.hold}
+      >
+        <Bubble {...bubble} onLongPress={openMenu} />
+      </Pressable>
+      {/* The way in for a mouse, a keyboard and a screen reader. */}
+      <PlainButton
+        {...MENU_MARK}
+        label={t('conversation.menu.open')}
+        onPress={openMenu}
+        style={styles.more}
+      />
+    </SwipeLine>
+  );
 
   return (
     <PlainView
@@ -102,49 +124,34 @@ export const MessageRow = memo(function MessageRow({
       style={[styles.row, startsRun && styles.first]}
     >
       {flashing && <Flash />}
-      {scope.group && startsRun && stored && !own && (
-        <Sender userId={stored.senderId} />
+      {sentId ? (
+        <Appear key={sentId} rise={SENT_RISE}>
+          {line}
+        </Appear>
+      ) : (
+        line
       )}
-      <SwipeLine
-        own={own}
-        onQuote={quotable ? () => scope.quote(stored) : null}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          delayLongPress={350}
+      {stored && stored.reactions.length > 0 && (
+        <Reactions
+          message={stored}
           onLongPress={openMenu}
-          style={[styles.hold, item.quotedMessageId ? styles.withQuote : null]}
-        >
-          <Bubble item={item} own={own} />
-        </Pressable>
-        {/* The way in for a mouse, a keyboard and a screen reader. */}
-        <PlainButton
-          {...MENU_MARK}
-          label={t('conversation.menu.open')}
-          onPress={openMenu}
-          style={styles.more}
+          style={own ? styles.right : [styles.left, faced && styles.indented]}
         />
-      </SwipeLine>
-      <MessageFooter item={item} own={own} />
+      )}
+      {!isStored(item) && item.error && <SendFailure send={item} />}
     </PlainView>
   );
 });
 
 const useStyles = makeStyles(colors => ({
-  row: { paddingHorizontal: space.lg, paddingVertical: 2 },
-  first: { paddingTop: space.sm },
-  flash: { backgroundColor: `${colors.accent}38` },
-  sender: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    maxWidth: '80%',
-    marginBottom: space.xs,
-  },
-  shrink: { flexShrink: 1 },
-  hold: { maxWidth: '82%', cursor: 'auto' },
-  withQuote: { minWidth: 210 },
+  row: { paddingHorizontal: space.md, paddingVertical: 1 },
+  first: { paddingTop: space.sm - 1 },
+  flash: { zIndex: -1, backgroundColor: colors.blush },
+  face: { width: FACE_ROOM, alignSelf: 'flex-end' },
+  hold: { maxWidth: '76%', cursor: 'auto' },
+  right: { alignSelf: 'flex-end', marginRight: space.xs },
+  left: { alignSelf: 'flex-start', marginLeft: space.xs },
+  indented: { marginLeft: FACE_ROOM + space.xs },
   // The button overhangs, so that it does not make a one-line message taller.
   more: {
     alignSelf: 'center',

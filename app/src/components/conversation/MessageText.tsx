@@ -5,27 +5,17 @@ import {
   type ReactNode,
   useMemo,
 } from 'react';
-import { Text as Inline } from 'react-native';
+import { Text as Inline, Platform } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { askAndOpen } from '../../hooks/conversation/askAndOpen';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
-import { confirm, toastError } from '../../hooks/prompts';
-import { i18n } from '../../i18n';
-import { openLink } from '../../services/device/links';
 import {
   isRightToLeft,
   type Span,
   toSpans,
 } from '../../utils/conversation/textSpans';
 import { RowText, Text } from '../ui/Text';
-
-async function askAndOpen(href: string): Promise<void> {
-  const sure = await confirm({
-    title: i18n.t('conversation.openLinkTitle'),
-    text: href,
-    action: i18n.t('conversation.openLink'),
-  });
-  if (sure) await openLink(href).catch(toastError);
-}
+import { StampedText, type StampedTextProps } from './StampedText';
 
 /** A browser gives a link with no address neither focus nor the Enter key. */
 const byKeyboard = (href: string): object => ({
@@ -37,11 +27,14 @@ const byKeyboard = (href: string): object => ({
   },
 });
 
-interface Props {
+const isPlain = ({ href, userId, formats }: Span): boolean =>
+  !href && !userId && formats.length === 0;
+
+interface Props extends Pick<StampedTextProps, 'stamp' | 'stampDigits'> {
   text: string;
   mentions: Mention[] | undefined;
   own: boolean;
-  onLongPress(): void;
+  onLongPress?: () => void;
 }
 
 export function MessageText({
@@ -49,58 +42,74 @@ export function MessageText({
   mentions,
   own,
   onLongPress,
+  ...corner
 }: Props): ReactElement {
   const styles = useStyles();
-  const { myId, request } = useThreadScope();
-  const spans = useMemo(() => toSpans(text, mentions), [text, mentions]);
+  const { myId, request, region } = useThreadScope();
+  const spans = useMemo(
+    () => toSpans(text, mentions, region),
+    [text, mentions, region],
+  );
 
   function draw(span: Span, index: number): ReactNode {
-    if (span.kind === 'mention') {
-      return (
-        <Inline
-          key={index}
-          style={[
-            styles.mention,
-            !own && styles.tinted,
-            !own && span.userId === myId && styles.mine,
-          ]}
-        >
-          {span.text}
-        </Inline>
-      );
-    }
-    if (span.kind === 'text' || request) return span.text;
+    if (isPlain(span)) return span.text;
+    const { userId, formats } = span;
+    const href = request ? undefined : span.href;
+    const link = href && {
+      ...byKeyboard(href),
+      role: 'link' as const,
+      onPress: () => void askAndOpen(href),
+      onLongPress,
+    };
+    const style = [
+      formats.map(format => styles[format]),
+      formats.includes('code') && (own ? styles.ownCode : styles.incomingCode),
+      !!href && (formats.includes('struck') ? styles.struckLink : styles.link),
+      !!userId && styles.bold,
+      !own && !!(href ?? userId) && styles.tinted,
+      !own && userId === myId && styles.mine,
+    ];
     return (
-      <Inline
-        {...byKeyboard(span.href)}
-        key={index}
-        role="link"
-        style={[styles.link, !own && styles.tinted]}
-        onPress={() => void askAndOpen(span.href)}
-        onLongPress={onLongPress}
-      >
+      <Inline {...link} key={index} style={style}>
         {span.text}
       </Inline>
     );
   }
 
-  const Words = spans.every(({ kind }) => kind === 'text') ? RowText : Text;
+  const nested = !spans.every(isPlain);
+  const look = { variant: 'message', color: own ? 'onFill' : 'ink' } as const;
+  if (!isRightToLeft(text)) {
+    return (
+      <StampedText {...look} {...corner} nested={nested}>
+        {spans.map(draw)}
+      </StampedText>
+    );
+  }
+  // Its last line starts at the right, so the corner is never free.
+  const Words = nested ? Text : RowText;
   return (
-    <Words
-      variant="message"
-      color={own ? 'onFill' : 'ink'}
-      style={[styles.text, isRightToLeft(text) && styles.rightToLeft]}
-    >
-      {spans.map(draw)}
-    </Words>
+    <>
+      <Words {...look} style={styles.rightToLeft}>
+        {spans.map(draw)}
+      </Words>
+      {corner.stamp}
+    </>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  text: { paddingHorizontal: 9, paddingVertical: 4 },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
+  bold: { fontWeight: '700' },
+  italic: { fontStyle: 'italic' },
+  struck: { textDecorationLine: 'line-through' },
+  code: {
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    borderRadius: 4,
+  },
+  ownCode: { backgroundColor: colors.washOnFill },
+  incomingCode: { backgroundColor: colors.page },
   link: { textDecorationLine: 'underline' },
-  mention: { fontWeight: '700' },
+  struckLink: { textDecorationLine: 'underline line-through' },
   tinted: { color: colors.pink },
   mine: { backgroundColor: colors.blush, borderRadius: 4 },
 }));

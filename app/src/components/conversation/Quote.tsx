@@ -1,10 +1,11 @@
 import { parseMessageId } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
-import { makeStyles } from '../../context/ThemeContext';
+import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { useExcerpt } from '../../hooks/conversation/useExcerpt';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { radius, space } from '../../theme';
+import { nameColor } from '../../theme/people';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import { PlainView } from '../ui/plain';
 import { RowText } from '../ui/Text';
@@ -13,7 +14,7 @@ import { Touch } from '../ui/Touch';
 interface Props {
   messageId: string;
   own: boolean;
-  onLongPress(): void;
+  onLongPress?: () => void;
 }
 
 /** The original inside a reply. Tapping it goes there. */
@@ -22,15 +23,21 @@ export function Quote({ messageId, own, onLongPress }: Props): ReactElement {
   const styles = useStyles();
   const { jumpTo } = useThreadScope();
   const { message, name, text, picture } = useExcerpt(messageId);
-  const look = [styles.quote, own ? styles.own : styles.incoming];
+  const { dark, colors } = useTheme();
+  const authors = message ? nameColor(message.senderId, dark) : colors.quiet;
+  const color = own ? colors.onFill : authors;
+  const look = [
+    styles.quote,
+    own ? styles.own : styles.incoming,
+    { borderColor: color },
+  ];
   const words = (
     <PlainView style={styles.words}>
       {message && (
         <RowText
           variant="tag"
-          color={own ? 'onFill' : 'green'}
           numberOfLines={1}
-          style={styles.start}
+          style={[styles.start, { color }]}
         >
           {name}
         </RowText>
@@ -64,14 +71,16 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 44,
-    margin: space.xs,
-    marginBottom: 2,
+    minWidth: 170,
+    marginHorizontal: -5,
+    marginTop: 2,
+    marginBottom: space.xs,
     overflow: 'hidden',
     borderRadius: radius.quote,
     borderLeftWidth: 3,
   },
-  own: { backgroundColor: colors.washOnFill, borderColor: colors.onFill },
-  incoming: { backgroundColor: colors.wash, borderColor: colors.green },
+  own: { backgroundColor: colors.washOnFill },
+  incoming: { backgroundColor: colors.page },
   words: {
     flexGrow: 1,
     flexShrink: 1,

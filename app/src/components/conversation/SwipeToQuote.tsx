@@ -9,7 +9,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, type View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
   setNativeProps,
@@ -20,6 +20,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
+import { haptic } from '../../services/device/haptics';
+import { Appear } from '../ui/Appear';
 import { IconDisc } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
 
@@ -93,6 +95,9 @@ export function SwipeToQuote({ children }: PropsWithChildren): ReactElement {
         })
         .onUpdate(({ translationX }) => {
           const pull = Math.min(FURTHEST, translationX * inward.value);
+          if (pull >= QUOTE_AT && Math.abs(shift.value) < QUOTE_AT) {
+            scheduleOnRN(haptic, 'act');
+          }
           shift.value = Math.max(0, pull) * inward.value;
         })
         .onEnd((_event, completed) => {
@@ -158,15 +163,18 @@ export function SwipeLine({ own, onQuote, children }: LineProps): ReactElement {
     >
       {children}
       {pulled && (
-        <View style={[styles.disc, own ? styles.right : styles.left]}>
+        <Appear
+          grow={0.6}
+          style={[styles.disc, own ? styles.right : styles.left]}
+        >
           <IconDisc
             icon={Reply}
-            disc="fill"
+            disc="accent"
             color="onFill"
             discSize={32}
             size={16}
           />
-        </View>
+        </Appear>
       )}
     </PlainView>
   );

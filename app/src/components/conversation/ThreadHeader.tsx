@@ -17,12 +17,10 @@ import {
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useMuteAction } from '../../hooks/chats/useMuteAction';
 import { useNames } from '../../hooks/chats/useNames';
-import { useWatching } from '../../hooks/conversation/useWatching';
 import { useAppSelector } from '../../hooks/redux';
 import { useChatBeside } from '../../hooks/useChatBeside';
 import { useGoBack } from '../../hooks/useGoBack';
 import { selectTypists } from '../../redux/features/typing/typingSlice';
-import { SystemBars } from '../../services/device/SystemBars';
 import { space } from '../../theme';
 import { listNames } from '../../utils/wordMessage';
 import { ChatAvatar } from '../chats/ChatAvatar';
@@ -55,7 +53,7 @@ function Subtitle({ chat }: { chat: Heading }): ReactElement | null {
   return (
     <RowText
       variant="caption"
-      color="onFill"
+      color={count > 0 ? 'pink' : 'quiet'}
       numberOfLines={1}
       style={styles.start}
     >
@@ -86,26 +84,28 @@ const Header = memo(function Header(chat: Heading) {
 
   return (
     <PlainView
-      style={[styles.header, beside && styles.beside, { paddingTop: top + 6 }]}
+      style={[
+        styles.header,
+        beside && styles.beside,
+        { paddingTop: top + space.xs },
+      ]}
     >
-      {useWatching() && <SystemBars content="light" />}
       {!beside && (
         <IconButton
           icon={ChevronLeft}
           size={26}
-          color="onFill"
+          color="pink"
           label={t('common.back')}
           onPress={goBack}
         />
       )}
       <Touch onPress={openInfo} style={styles.identity}>
-        <ChatAvatar chat={chat} size={38} ringed />
+        <ChatAvatar chat={chat} size={38} />
         <PlainView style={styles.names}>
           <PlainView style={styles.titleLine}>
             <Text
               role="heading"
               variant="button"
-              color="onFill"
               numberOfLines={1}
               style={styles.start}
             >
@@ -113,7 +113,7 @@ const Header = memo(function Header(chat: Heading) {
             </Text>
             {muted && (
               <PlainView role="img" aria-label={t('chats.row.muted')}>
-                <Icon of={BellOff} size={13} color="onFill" />
+                <Icon of={BellOff} size={13} color="quiet" />
               </PlainView>
             )}
           </PlainView>
@@ -122,10 +122,7 @@ const Header = memo(function Header(chat: Heading) {
       </Touch>
       <IconButton
         icon={EllipsisVertical}
-        disc="washOnFill"
-        discSize={32}
-        size={18}
-        color="onFill"
+        size={20}
         label={t('conversation.chatMenu')}
         onPress={() => setSheet('menu')}
       />
@@ -174,9 +171,10 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 2,
-    paddingRight: space.sm,
-    paddingBottom: 6,
-    backgroundColor: colors.fill,
+    paddingRight: space.xs,
+    paddingBottom: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
   },
   // As tall as the header of the list that it stands beside.
   beside: { minHeight: 64, paddingLeft: space.lg },

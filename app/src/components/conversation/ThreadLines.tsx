@@ -10,7 +10,7 @@ import { useMessageWording } from '../../hooks/chats/useMessageWording';
 import type { Paging } from '../../hooks/conversation/usePaging';
 import { formatDay } from '../../i18n/format';
 import { radius, space, TOUCH } from '../../theme';
-import { Avatar } from '../ui/Avatar';
+import { ChatAvatar } from '../chats/ChatAvatar';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
@@ -18,13 +18,11 @@ export const Intro = memo(function Intro({ chatId }: { chatId: string }) {
   const t = useTranslate();
   const styles = useStyles();
   const chat = useChat(chatId);
-  const { title, avatarUrl } = useChatIdentity(chat);
+  const { title } = useChatIdentity(chat);
   return (
     <View style={styles.intro}>
-      <View style={styles.ring}>
-        <Avatar name={title} url={avatarUrl} size={88} />
-      </View>
-      <Text variant="header" center style={styles.name}>
+      {chat && <ChatAvatar chat={chat} size={88} />}
+      <Text variant="name" center style={styles.name}>
         {title}
       </Text>
       <Text variant="preview" color="quiet" center>
@@ -127,19 +125,17 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.xxl,
     paddingBottom: space.sm,
   },
-  ring: {
-    marginBottom: space.xs,
-    padding: space.xs,
-    borderWidth: 2,
-    borderRadius: radius.round,
-    borderColor: `${colors.accent}55`,
-  },
-  name: { alignSelf: 'stretch' },
-  day: { paddingTop: space.lg, paddingBottom: space.xs },
+  name: { alignSelf: 'stretch', marginTop: space.sm },
+  day: { paddingTop: space.lg, paddingBottom: 2, fontWeight: '600' },
   notice: { paddingHorizontal: 32, paddingVertical: 6 },
   unread: {
-    marginVertical: space.sm,
-    paddingVertical: 6,
+    alignSelf: 'center',
+    maxWidth: '92%',
+    marginTop: space.md,
+    marginBottom: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 5,
+    borderRadius: radius.media,
     backgroundColor: colors.blush,
   },
   folded: { alignSelf: 'center', marginHorizontal: space.lg },
@@ -147,9 +143,8 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderWidth: 1,
-    borderStyle: 'dashed',
     borderRadius: radius.field,
-    borderColor: colors.prompt,
+    borderColor: colors.line,
   },
   edge: {
     minHeight: TOUCH,

@@ -16,7 +16,8 @@ export function Unsent({ chatId }: { chatId: string }): ReactElement | null {
           key={send.id}
           own
           item={send}
-          startsRun={false}
+          startsRun
+          endsRun
           flashing={false}
         />
       ))}

@@ -1,60 +1,81 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, space } from '../../theme';
-import { albumRows } from '../../utils/media/picks';
+import { makeStyles } from '../../context/ThemeContext';
+import { radius } from '../../theme';
+import { ALBUM_TILES, albumRows } from '../../utils/media/picks';
 import { PlainView } from '../ui/plain';
+import { RowText } from '../ui/Text';
 
 const GAP = 2;
 
+export const albumWidth = (count: number): number => (count > 1 ? 260 : 210);
+
+export interface AlbumCell {
+  /** The play button that suits it. */
+  disc: number;
+  /** How many pictures follow it unseen. */
+  more: number;
+}
+
 interface Props<T> {
   items: T[];
-  /** `disc` is the play button that suits the cell. */
-  cell(item: T, disc: number): ReactNode;
+  cell(item: T, place: AlbumCell): ReactNode;
   /** Drawn over all of it. */
   children?: ReactNode;
 }
 
 /** One picture is a square, and several are rows. Only their number decides the size. */
-export function Album<T>({
-  items,
-  cell,
-  children,
-}: Props<T>): ReactElement | null {
-  if (items.length === 0) return null;
+export function Album<T>({ items, cell, children }: Props<T>): ReactElement {
+  const styles = useStyles();
   return (
     <PlainView style={styles.album}>
-      {albumRows(items).map((row, rowIndex) => {
-        const wide = row.length === 1 && items.length > 1;
-        const aspectRatio = wide ? 1.6 : row.length;
-        return (
-          <PlainView key={rowIndex} style={[styles.row, { aspectRatio }]}>
-            {row.map((item, index) => (
+      {albumRows(items).map((row, rowIndex) => (
+        <PlainView
+          key={rowIndex}
+          style={[styles.row, items.length > 1 ? styles.wide : styles.square]}
+        >
+          {row.map((item, index) => {
+            const last = rowIndex === 1 && index === 1;
+            const more = last ? Math.max(0, items.length - ALBUM_TILES) : 0;
+            const disc = row.length === 1 ? 52 : 36;
+            return (
               <PlainView key={index} style={styles.cell}>
-                {cell(item, [52, 36, 24][row.length - 1] ?? 0)}
+                {cell(item, { disc: more > 0 ? 0 : disc, more })}
+                {more > 0 && (
+                  <PlainView
+                    aria-hidden
+                    style={[StyleSheet.absoluteFill, styles.more]}
+                  >
+                    <RowText variant="name" color="white">
+                      +{more}
+                    </RowText>
+                  </PlainView>
+                )}
               </PlainView>
-            ))}
-          </PlainView>
-        );
-      })}
+            );
+          })}
+        </PlainView>
+      ))}
       {children}
     </PlainView>
   );
 }
 
-/** Around all that a bubble carries, sent or not. */
-export const bubbleStyles = StyleSheet.create({
-  attachments: { width: 210, maxWidth: '100%', gap: space.xs },
-  /** Pictures reach a bubble's edge; all else keeps the margin of its text. */
-  inset: { paddingHorizontal: space.sm, paddingVertical: 2 },
-});
-
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   album: {
     position: 'relative',
     gap: GAP,
-    borderRadius: radius.field,
+    borderRadius: radius.media,
     overflow: 'hidden',
   },
   row: { flexDirection: 'row', gap: GAP },
-  cell: { flex: 1 },
-});
+  square: { aspectRatio: 1 },
+  wide: { aspectRatio: 2 },
+  cell: { position: 'relative', flex: 1 },
+  more: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.veil,
+    pointerEvents: 'none',
+  },
+}));

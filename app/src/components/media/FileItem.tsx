@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { useFileActions } from '../../hooks/media/useFileActions';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
 import { Touch } from '../ui/Touch';
 import { FileLabel } from './FileLabel';
+import { ProgressRing } from './ProgressRing';
 
 /** A browser needs none, since there to open a file is to save it. */
 export function SaveButton({
@@ -41,6 +43,7 @@ interface Props {
 export function FileItem({ item, own, onLongPress }: Props): ReactElement {
   const { run, progress } = useFileActions();
   const name = item.fileName;
+  const ink = own ? 'onFill' : 'pink';
   return (
     <PlainView style={styles.row}>
       <Touch
@@ -54,6 +57,11 @@ export function FileItem({ item, own, onLongPress }: Props): ReactElement {
           own={own}
           progress={progress}
         />
+        {Platform.OS === 'web' && (
+          <ProgressRing size={30} fraction={progress ?? 0} color={ink}>
+            <Icon of={Download} size={15} color={ink} />
+          </ProgressRing>
+        )}
       </Touch>
       <SaveButton name={name} own={own} onPress={() => run('save', item)} />
     </PlainView>
@@ -62,5 +70,5 @@ export function FileItem({ item, own, onLongPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  file: { flex: 1 },
+  file: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

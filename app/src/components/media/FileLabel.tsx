@@ -2,10 +2,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { makeStyles } from '../../context/ThemeContext';
 import { formatBytes, formatNumber } from '../../i18n/format';
-import { space } from '../../theme';
+import { radius, space } from '../../theme';
 import { type Glyph, Icon } from '../ui/Icon';
 import { PlainView } from '../ui/plain';
-import { Text } from '../ui/Text';
+import { RowText } from '../ui/Text';
 
 interface Props {
   name: string;
@@ -53,16 +53,16 @@ export function FileLabel(file: Props): ReactElement {
     <PlainView style={styles.file}>
       <FileIcon own={own} />
       <PlainView style={styles.texts}>
-        <Text
-          variant="section"
+        <RowText
+          variant="pill"
           color={own ? 'onFill' : 'ink'}
           numberOfLines={2}
         >
           {name}
-        </Text>
-        <Text variant="caption" color={own ? 'onFill' : 'quiet'}>
+        </RowText>
+        <RowText variant="caption" color={own ? 'onFill' : 'quiet'}>
           {fileFacts(file)}
-        </Text>
+        </RowText>
       </PlainView>
     </PlainView>
   );
@@ -70,6 +70,8 @@ export function FileLabel(file: Props): ReactElement {
 
 const useStyles = makeStyles(colors => ({
   file: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -80,7 +82,7 @@ const useStyles = makeStyles(colors => ({
     height: 40,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 10,
+    borderRadius: radius.small,
     backgroundColor: colors.blush,
   },
   ownIcon: { backgroundColor: colors.washOnFill },

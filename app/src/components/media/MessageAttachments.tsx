@@ -1,14 +1,21 @@
 import type { Attachment } from '@kith/protocol';
-import { memo, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
+import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { useAppDispatch } from '../../hooks/redux';
+import {
+  attachmentsOf,
+  isStored,
+  type ThreadMessage,
+} from '../../redux/features/conversation/rows';
 import { viewed, viewInChat } from '../../redux/features/media/viewerSlice';
 import { isVisual } from '../../utils/media/picks';
 import { PlainView } from '../ui/plain';
 import { Touch } from '../ui/Touch';
-import { Album, bubbleStyles } from './Album';
+import { Album, type AlbumCell } from './Album';
 import { FileItem } from './FileItem';
+import { PendingAlbum, PendingFiles } from './PendingAttachments';
 import { Tile, tileLabel } from './Tile';
 import { VoicePlayer } from './VoicePlayer';
 
@@ -20,81 +27,108 @@ const bubbleUri = (item: Attachment): string | undefined =>
     ? item.url
     : item.thumbnailUrl;
 
+/** The message, if what it carries is still on this device. */
+const uploadOf = (item: ThreadMessage) =>
+  !isStored(item) && item.attachments.length > 0 ? item : null;
+
+const onServer = (item: ThreadMessage): Attachment[] =>
+  isStored(item) ? item.attachments : item.forwardedAttachments;
+
 interface Props {
-  attachments: Attachment[];
-  own: boolean;
-  /** False in a request, where nothing loads unasked. */
-  autoLoad: boolean;
-  chatId: string;
-  messageId: string;
+  item: ThreadMessage;
   onLongPress?: () => void;
 }
 
-export const MessageAttachments = memo(function MessageAttachments({
-  attachments,
-  own,
-  autoLoad,
-  chatId,
-  messageId,
+/** A message's photos and videos, with `children` over them. */
+export function MessageAlbum({
+  item,
   onLongPress,
-}: Props): ReactElement | null {
+  children,
+}: PropsWithChildren<Props>): ReactElement {
   const t = useTranslate();
   const dispatch = useAppDispatch();
-  if (attachments.length === 0) return null;
-  const pictures = attachments.filter(isVisual);
-  const shared = { own, onLongPress };
+  const { request } = useThreadScope();
+  const upload = uploadOf(item);
+  if (upload) return <PendingAlbum send={upload}>{children}</PendingAlbum>;
+  const pictures = onServer(item).filter(isVisual);
 
-  function labelOf(item: Attachment): string {
-    const kind = t(`media.kinds.${item.kind}`);
-    const place = {
-      number: pictures.indexOf(item) + 1,
-      total: pictures.length,
-    };
-    return place.total > 1 ? t('media.nth', { kind, ...place }) : kind;
+  function draw(picture: Attachment, { disc, more }: AlbumCell): ReactElement {
+    const at = pictures.indexOf(picture);
+    const total = pictures.length;
+    const kind = t(`media.kinds.${picture.kind}`);
+    const name =
+      total > 1 ? t('media.nth', { kind, number: at + 1, total }) : kind;
+    // In a request, nothing loads but what the tapped tile stands for.
+    const heldBack = request ? picture.sizeBytes : undefined;
+    const open = () =>
+      request
+        ? dispatch(
+            viewed({ items: pictures.slice(at, at + 1 + more), index: 0 }),
+          )
+        : dispatch(viewInChat(item.chatId, item.id, picture));
+    return (
+      <Touch
+        label={tileLabel(name, picture, heldBack)}
+        press="none"
+        style={styles.cell}
+        onPress={open}
+        onLongPress={onLongPress}
+      >
+        <Tile
+          item={picture}
+          uri={bubbleUri(picture)}
+          disc={disc}
+          heldBackBytes={heldBack}
+        />
+      </Touch>
+    );
   }
 
-  const heldBack = (item: Attachment) =>
-    autoLoad ? undefined : item.sizeBytes;
-
-  const open = (item: Attachment) =>
-    autoLoad
-      ? dispatch(viewInChat(chatId, messageId, item))
-      : dispatch(viewed({ items: [item], index: 0 }));
-
   return (
-    <PlainView style={bubbleStyles.attachments}>
-      <Album
-        items={pictures}
-        cell={(item, disc) => (
-          <Touch
-            label={tileLabel(labelOf(item), item, heldBack(item))}
-            style={styles.cell}
-            onPress={() => open(item)}
-            onLongPress={onLongPress}
-          >
-            <Tile
-              item={item}
-              uri={bubbleUri(item)}
-              disc={disc}
-              heldBackBytes={heldBack(item)}
-            />
-          </Touch>
-        )}
+    <Album items={pictures} cell={draw}>
+      {children}
+    </Album>
+  );
+}
+
+/** A message's files and voice notes, inside its bubble. */
+export function MessageFiles({
+  item,
+  stamp,
+  ...shared
+}: Props & { own: boolean; stamp: ReactNode }): ReactElement {
+  const all = attachmentsOf(item);
+  const upload = uploadOf(item);
+  // A voice note by itself has a last line to share.
+  const inVoice = all.length === 1 && all[0]!.kind === 'voice';
+  const voiceStamp = inVoice ? stamp : null;
+  const draw = (file: Attachment): ReactElement =>
+    file.kind === 'voice' ? (
+      <VoicePlayer
+        key={file.id}
+        {...shared}
+        uri={file.url}
+        note={file}
+        stamp={voiceStamp}
       />
-      {attachments.map(item => {
-        if (isVisual(item)) return null;
-        return (
-          <PlainView key={item.id} style={bubbleStyles.inset}>
-            {item.kind === 'voice' ? (
-              <VoicePlayer uri={item.url} note={item} {...shared} />
-            ) : (
-              <FileItem item={item} {...shared} />
-            )}
-          </PlainView>
-        );
-      })}
+    ) : (
+      <FileItem key={file.id} {...shared} item={file} />
+    );
+  return (
+    <PlainView style={styles.files}>
+      {upload ? (
+        <PendingFiles send={upload} voiceStamp={voiceStamp} />
+      ) : (
+        onServer(item)
+          .filter(file => !isVisual(file))
+          .map(draw)
+      )}
+      {!inVoice && stamp}
     </PlainView>
   );
-});
+}
 
-const styles = StyleSheet.create({ cell: { flex: 1 } });
+const styles = StyleSheet.create({
+  cell: { flex: 1 },
+  files: { paddingTop: 2 },
+});

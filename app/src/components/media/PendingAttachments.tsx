@@ -1,5 +1,6 @@
+// What a queued message carries, at the size that it will have once sent.
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
@@ -12,13 +13,12 @@ import {
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { selectUploadProgress } from '../../redux/features/outbox/outboxSelectors';
 import type { LocalAttachment } from '../../services/uploadTypes';
-import { space } from '../../theme';
+import { radius, space } from '../../theme';
 import { isVisual } from '../../utils/media/picks';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
-import { Album, bubbleStyles } from './Album';
-import { FileLabel, formatPercent } from './FileLabel';
-import { MessageAttachments } from './MessageAttachments';
+import { Album } from './Album';
+import { FileLabel } from './FileLabel';
+import { ProgressRing } from './ProgressRing';
 import { Tile } from './Tile';
 import { VoicePlayer } from './VoicePlayer';
 
@@ -29,37 +29,43 @@ function LocalTile({ file }: { file: LocalAttachment }): ReactElement {
   return <Tile item={file} uri={uri} disc={0} />;
 }
 
-function LocalVoice({ file }: { file: LocalAttachment }): ReactElement {
-  return <VoicePlayer own uri={useOutboxPreview(file.key) ?? ''} note={file} />;
+function LocalVoice({
+  file,
+  stamp,
+}: {
+  file: LocalAttachment;
+  stamp: ReactNode;
+}): ReactElement {
+  const uri = useOutboxPreview(file.key) ?? '';
+  return <VoicePlayer own uri={uri} note={file} stamp={stamp} />;
 }
 
+const isUploading = ({ error, attachments }: PendingSend): boolean =>
+  !error && attachments.some(file => !file.uploadedId);
+
 /** Alone in following the progress, so that the pictures are not drawn again. */
-function Progress({ id }: { id: string }): ReactElement {
+function Upload({ id, size }: { id: string; size: number }): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const fraction = useAppSelector(state => selectUploadProgress(state, id));
-  const percent = Math.round((fraction ?? 0) * 100);
+  const fraction =
+    useAppSelector(state => selectUploadProgress(state, id)) ?? 0;
   return (
-    <View style={styles.progress}>
+    <View style={styles.centre}>
       <View
+        accessible
         role="progressbar"
         aria-label={t('media.uploading')}
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
+        aria-valuenow={Math.round(fraction * 100)}
+        style={styles.ring}
       >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
+        <ProgressRing size={size} fraction={fraction} color="white" />
       </View>
-      <Text aria-hidden variant="tag" color="white">
-        {formatPercent(percent / 100)}
-      </Text>
       <IconButton
         icon={X}
         size={18}
-        disc="veil"
-        discSize={32}
         color="white"
         label={t('media.cancelUpload')}
         onPress={() => dispatch(cancelUpload(id))}
@@ -68,84 +74,76 @@ function Progress({ id }: { id: string }): ReactElement {
   );
 }
 
-interface Props {
-  entry: PendingSend;
-  onLongPress?: () => void;
+export function PendingAlbum({
+  send,
+  children,
+}: PropsWithChildren<{ send: PendingSend }>): ReactElement {
+  const styles = useStyles();
+  const unreadable = unreadableIn(send);
+  return (
+    <Album
+      items={send.attachments.filter(isVisual)}
+      cell={file => (
+        <>
+          <LocalTile file={file} />
+          {send.error && (!unreadable || file === unreadable) && (
+            <View style={[StyleSheet.absoluteFill, styles.failed]} />
+          )}
+        </>
+      )}
+    >
+      {isUploading(send) && (
+        <View style={[StyleSheet.absoluteFill, styles.centre]}>
+          <View style={styles.disc}>
+            <Upload id={send.id} size={44} />
+          </View>
+        </View>
+      )}
+      {children}
+    </Album>
+  );
 }
 
-/** What a queued message carries, at the size that it will have once sent. */
-export const PendingAttachments = memo(function PendingAttachments({
-  entry,
-  onLongPress,
-}: Props): ReactElement {
+export function PendingFiles({
+  send,
+  voiceStamp,
+}: {
+  send: PendingSend;
+  voiceStamp: ReactNode;
+}): ReactElement {
   const styles = useStyles();
-  const { id, chatId, attachments, error } = entry;
-  if (attachments.length === 0) {
-    return (
-      <MessageAttachments
-        own
-        autoLoad
-        attachments={entry.forwardedAttachments}
-        chatId={chatId}
-        messageId={id}
-        onLongPress={onLongPress}
-      />
-    );
-  }
-  const pictures = attachments.filter(isVisual);
-  const uploading = !error && attachments.some(file => !file.uploadedId);
-  const progress = uploading && <Progress id={id} />;
-  const unreadable = unreadableIn(entry);
-
+  const files = send.attachments.filter(file => !isVisual(file));
+  const withAlbum = files.length < send.attachments.length;
   return (
-    <View style={bubbleStyles.attachments}>
-      <Album
-        items={pictures}
-        cell={file => (
-          <>
-            <LocalTile file={file} />
-            {error && (!unreadable || file === unreadable) && (
-              <View style={[StyleSheet.absoluteFill, styles.failed]} />
-            )}
-          </>
+    <View style={styles.row}>
+      <View style={styles.files}>
+        {files.map(file =>
+          file.kind === 'voice' ? (
+            <LocalVoice key={file.key} file={file} stamp={voiceStamp} />
+          ) : (
+            <FileLabel
+              own
+              key={file.key}
+              name={file.fileName}
+              bytes={file.sizeBytes}
+            />
+          ),
         )}
-      >
-        <View style={[StyleSheet.absoluteFill, styles.veil]}>{progress}</View>
-      </Album>
-      {attachments.map(file => {
-        if (isVisual(file)) return null;
-        return (
-          <View key={file.key} style={bubbleStyles.inset}>
-            {file.kind === 'voice' ? (
-              <LocalVoice file={file} />
-            ) : (
-              <FileLabel own name={file.fileName} bytes={file.sizeBytes} />
-            )}
-          </View>
-        );
-      })}
-      {pictures.length === 0 && progress && (
-        <View style={bubbleStyles.inset}>{progress}</View>
-      )}
+      </View>
+      {!withAlbum && isUploading(send) && <Upload id={send.id} size={32} />}
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(colors => ({
-  veil: {
-    justifyContent: 'center',
-    padding: space.md,
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute' },
+  disc: {
+    padding: space.xs,
+    borderRadius: radius.round,
     backgroundColor: colors.veil,
   },
   failed: { opacity: 0.35, backgroundColor: colors.red },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  track: {
-    flex: 1,
-    height: 6,
-    borderRadius: 3,
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.white,
-  },
-  bar: { height: 4, backgroundColor: colors.white },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  files: { flex: 1 },
 }));

@@ -1,12 +1,18 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { useTheme } from '../../context/ThemeContext';
 import { formatDuration } from '../../i18n/format';
 import { type ColorName, TOUCH } from '../../theme';
+import { PlainView } from '../ui/plain';
 
 const STEP_MS = 5000;
-const THUMB = 12;
+const BAR = 3;
+const BAR_GAP = 2;
+/** The bars' heights. They are a pattern, and not the note's own loudness. */
+const HEIGHTS = [
+  6, 12, 20, 14, 26, 18, 9, 15, 28, 22, 11, 4, 8, 17, 24, 13, 19,
+];
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const KEY_STEPS: Record<string, number> = {
   ArrowRight: 1,
@@ -31,11 +37,11 @@ export function SeekBar({
 }: Props): ReactElement {
   const t = useTranslate();
   const backgroundColor = useTheme().colors[color];
-  const track = useRef({ left: 0, width: 1 });
+  const left = useRef(0);
+  const [width, setWidth] = useState(1);
   const seek = (ms: number) => onSeek(Math.max(0, Math.min(ms, durationMs)));
   const follow = ({ nativeEvent }: GestureResponderEvent) => {
-    const { left, width } = track.current;
-    seek(((nativeEvent.pageX - left) / width) * durationMs);
+    seek(((nativeEvent.pageX - left.current) / width) * durationMs);
   };
   const inBrowsers = {
     onKeyDown(event: KeyboardEvent) {
@@ -46,6 +52,7 @@ export function SeekBar({
     },
   };
   const played = Math.min(1, positionMs / (durationMs || 1));
+  const bars = Math.floor((width + BAR_GAP) / (BAR + BAR_GAP));
 
   return (
     <View
@@ -62,30 +69,32 @@ export function SeekBar({
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         seek(positionMs + (actionName === 'increment' ? STEP_MS : -STEP_MS))
       }
-      onLayout={({ nativeEvent }) =>
-        (track.current.width = nativeEvent.layout.width || 1)
-      }
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || 1)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={event => {
-        track.current.left =
-          event.nativeEvent.pageX - event.nativeEvent.locationX;
+        left.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
         follow(event);
       }}
       onResponderMove={follow}
       style={styles.scrubber}
     >
-      <View style={styles.parts}>
-        <View style={[styles.line, { backgroundColor, flex: played }]} />
-        <View style={[styles.thumb, { backgroundColor }]} />
-        <View
-          style={[
-            styles.line,
-            styles.rest,
-            { backgroundColor, flex: 1 - played },
-          ]}
-        />
-      </View>
+      <PlainView style={styles.bars}>
+        {Array.from({ length: bars }, (_, index) => (
+          <PlainView
+            key={index}
+            style={[
+              styles.bar,
+              index >= played * bars && styles.rest,
+              {
+                backgroundColor,
+                height:
+                  HEIGHTS[(index + Math.round(durationMs)) % HEIGHTS.length],
+              },
+            ]}
+          />
+        ))}
+      </PlainView>
     </View>
   );
 }
@@ -97,8 +106,12 @@ const styles = StyleSheet.create({
     height: TOUCH,
     justifyContent: 'center',
   },
-  parts: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'none' },
-  line: { height: 3, borderRadius: 2 },
-  rest: { opacity: 0.35 },
-  thumb: { width: THUMB, height: THUMB, borderRadius: THUMB / 2 },
+  bars: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: BAR_GAP,
+    pointerEvents: 'none',
+  },
+  bar: { width: BAR, borderRadius: BAR / 2 },
+  rest: { opacity: 0.45 },
 });

@@ -11,7 +11,7 @@ import { radius } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { IconDisc } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
-import { Text } from '../ui/Text';
+import { RowText } from '../ui/Text';
 
 interface Props {
   item: Pick<Attachment, 'kind' | 'durationMs' | 'placeholder'>;
@@ -83,9 +83,14 @@ export function Tile({
         </PlainView>
       )}
       {tag && disc > 24 && (
-        <Text variant="time" color="white" numberOfLines={1} style={styles.tag}>
+        <RowText
+          variant="time"
+          color="white"
+          numberOfLines={1}
+          style={styles.tag}
+        >
           {tag}
-        </Text>
+        </RowText>
       )}
     </PlainView>
   );
@@ -106,11 +111,11 @@ const useStyles = makeStyles(colors => ({
   tag: {
     position: 'absolute',
     left: 6,
-    bottom: 6,
-    paddingHorizontal: 6,
-    paddingVertical: 1,
-    borderRadius: radius.quote,
+    top: 6,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: radius.small,
     overflow: 'hidden',
-    backgroundColor: colors.toast,
+    backgroundColor: colors.veil,
   },
 }));

@@ -1,17 +1,17 @@
 import type { Attachment } from '@kith/protocol';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
+import { makeStyles } from '../../context/ThemeContext';
 import { useVoiceNote } from '../../hooks/media/useVoiceNote';
 import { toast } from '../../hooks/prompts';
 import { formatDuration, formatNumber } from '../../i18n/format';
 import { voiceNotes } from '../../services/media/voiceNotes';
-import { space } from '../../theme';
+import { radius, space, TOUCH } from '../../theme';
 import { IconDisc } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
-import { Text } from '../ui/Text';
+import { RowText } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { SeekBar } from './SeekBar';
 
@@ -19,6 +19,8 @@ interface Props {
   uri: string;
   note: Pick<Attachment, 'mime' | 'durationMs'>;
   own?: boolean;
+  /** Shares the line of the note's length. */
+  stamp?: ReactNode;
   onLongPress?: () => void;
 }
 
@@ -27,72 +29,87 @@ export function VoicePlayer({
   uri,
   note,
   own,
+  stamp,
   onLongPress,
 }: Props): ReactElement {
   const t = useTranslate();
+  const styles = useStyles();
   const { playing, positionMs, speed } = useVoiceNote(uri);
   const onFailed = () => toast(t('media.notPlayed'), { failed: true });
   const durationMs = note.durationMs ?? 0;
   const ink = own ? 'onFill' : 'pink';
   const times = `${formatNumber(speed)}×`;
   return (
-    <PlainView
-      role="group"
-      aria-label={t('media.kinds.voice')}
-      style={styles.player}
-    >
-      <Touch
-        label={t(playing ? 'media.pause' : 'media.play')}
-        onPress={() => voiceNotes.toggle(uri, note.mime, onFailed)}
-        onLongPress={onLongPress}
-      >
-        <IconDisc
-          icon={playing ? Pause : Play}
-          filled
-          size={16}
-          discSize={36}
-          disc={own ? 'onFill' : 'fill'}
-          color={own ? 'fill' : 'onFill'}
+    <PlainView role="group" aria-label={t('media.kinds.voice')}>
+      <PlainView style={styles.controls}>
+        <Touch
+          label={t(playing ? 'media.pause' : 'media.play')}
+          press="icon"
+          onPress={() => voiceNotes.toggle(uri, note.mime, onFailed)}
+          onLongPress={onLongPress}
+        >
+          <IconDisc
+            icon={playing ? Pause : Play}
+            filled
+            size={18}
+            discSize={TOUCH}
+            disc={own ? 'onFill' : 'fill'}
+            color={own ? 'fill' : 'onFill'}
+          />
+        </Touch>
+        <SeekBar
+          positionMs={positionMs}
+          durationMs={durationMs}
+          color={ink}
+          onSeek={to => voiceNotes.seek(uri, to)}
         />
-      </Touch>
-      <SeekBar
-        positionMs={positionMs}
-        durationMs={durationMs}
-        color={ink}
-        onSeek={to => voiceNotes.seek(uri, to)}
-      />
-      <PlainView style={styles.figures}>
         <Touch
           label={t('media.speed', { speed: times })}
+          press="button"
           onPress={() => voiceNotes.nextSpeed(uri)}
           onLongPress={onLongPress}
-          style={styles.speed}
         >
-          <Text variant="pill" color={ink}>
+          <RowText
+            variant="tag"
+            color={own ? 'onFill' : 'ink'}
+            center
+            style={[styles.speed, own && styles.ownSpeed]}
+          >
             {times}
-          </Text>
+          </RowText>
         </Touch>
-        <Text
+      </PlainView>
+      <PlainView style={styles.under}>
+        <RowText
           variant="time"
-          style={styles.time}
           color={own ? 'onFill' : 'quiet'}
+          style={styles.length}
         >
           {formatDuration(positionMs || durationMs)}
-        </Text>
+        </RowText>
+        {stamp}
       </PlainView>
     </PlainView>
   );
 }
 
-const styles = StyleSheet.create({
-  player: { flexDirection: 'row', alignItems: 'center' },
-  figures: { marginLeft: space.sm, paddingVertical: space.xs },
-  speed: { alignItems: 'flex-end', paddingBottom: space.lg },
-  // Within the button's height, but no part of its name.
-  time: {
-    marginTop: -22,
-    marginBottom: space.sm,
-    textAlign: 'right',
+const useStyles = makeStyles(colors => ({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  speed: {
+    paddingHorizontal: 6,
+    paddingVertical: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.small,
+    backgroundColor: colors.wash,
+  },
+  ownSpeed: { backgroundColor: colors.washOnFill },
+  under: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    marginTop: -space.xs,
     pointerEvents: 'none',
   },
-});
+  length: { flexGrow: 1, marginLeft: TOUCH + space.sm },
+}));

@@ -5,7 +5,7 @@ import Contacts from 'react-native-contacts';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { check, checkNotifications, request } from 'react-native-permissions';
 import { addressBook } from './addressBook';
-import { openLink } from './links';
+import { openAddress, openLink } from './links';
 import { notifier, registerNotifier } from './notifier';
 import { pickDocuments, pickMedia, takePhoto } from './pickers';
 
@@ -116,4 +116,11 @@ test('only web links are opened', async () => {
   await expect(openLink('tel:123')).rejects.toThrow();
   await openLink('HTTPS://example.com/A');
   expect(Linking.openURL.mock.calls).toEqual([['https://example.com/A']]);
+});
+
+test('only numbers and mail addresses are handed to other apps', async () => {
+  Linking.openURL.mockClear();
+  await expect(openAddress('sms:123')).rejects.toThrow();
+  await openAddress('tel:+12025550143');
+  expect(Linking.openURL.mock.calls).toEqual([['tel:+12025550143']]);
 });

@@ -8,6 +8,14 @@ export async function openLink(url: string): Promise<void> {
   await Linking.openURL(scheme.toLowerCase() + url.slice(scheme.length));
 }
 
+/** Hands a number to the dialler, or an address to the mail app. */
+export async function openAddress(url: string): Promise<void> {
+  if (!/^(tel|mailto):/.test(url)) {
+    throw new Error('Only tel and mailto addresses can be opened');
+  }
+  await Linking.openURL(url);
+}
+
 /** A page cannot open the browser's settings. */
 export const canOpenSettings = Platform.OS !== 'web';
 

@@ -1,42 +1,86 @@
-import { findLinks, type Mention } from '@kith/protocol';
+import {
+  type CountryCode,
+  findLinks,
+  findMailAddresses,
+  findPhoneNumbers,
+  type Mention,
+} from '@kith/protocol';
+import { findMarkers, type Range, type TextFormat } from './markup';
 
-export type Span =
-  | { kind: 'text'; text: string }
-  | { kind: 'link'; text: string; href: string }
-  | { kind: 'mention'; text: string; userId: string };
+/** What a stretch of text leads to: a web page, a number, a mail address or a person. */
+interface Target {
+  href?: string;
+  userId?: string;
+}
 
-/**
- * Cuts a message into plain text, links and mentions. The sender chose the
- * mentions' ranges, so one that overlaps another or overruns is ignored.
- */
+export interface Span extends Target {
+  text: string;
+  formats: readonly TextFormat[];
+}
+
+/** The sender chose the mentions' ranges, so one that overlaps another or overruns is ignored. */
+function findTargets(
+  text: string,
+  mentions: readonly Mention[],
+  region: CountryCode | undefined,
+): (Range & Target)[] {
+  let free = 0;
+  return [
+    ...mentions.map(({ userId, start, length }) => ({
+      userId,
+      start,
+      end: start + length,
+    })),
+    ...findLinks(text),
+    ...findMailAddresses(text),
+    ...findPhoneNumbers(text, region),
+  ]
+    .sort((a, b) => a.start - b.start || b.end - a.end)
+    .filter(({ start, end }) => {
+      if (start < free || end <= start || end > text.length) return false;
+      free = end;
+      return true;
+    });
+}
+
+/** Cuts a message into stretches that each look and act one way, less the markers. */
 export function toSpans(
   text: string,
   mentions: readonly Mention[] = [],
+  region?: CountryCode,
 ): Span[] {
-  const marks = [
-    ...mentions.map(({ userId, start, length }) => ({
-      start,
-      end: start + length,
-      mark: { kind: 'mention', userId } as const,
-    })),
-    ...findLinks(text).map(({ href, start, end }) => ({
-      start,
-      end,
-      mark: { kind: 'link', href } as const,
-    })),
-  ].sort((a, b) => a.start - b.start);
+  const targets = findTargets(text, mentions, region);
+  const cuts = [...targets, ...findMarkers(text, targets)].sort(
+    (a, b) => a.start - b.start,
+  );
 
   const spans: Span[] = [];
+  let formats: TextFormat[] = [];
   let at = 0;
-  for (const { start, end, mark } of marks) {
-    if (start < at || end <= start || end > text.length) continue;
-    if (start > at) spans.push({ kind: 'text', text: text.slice(at, start) });
-    spans.push({ ...mark, text: text.slice(start, end) });
+  for (const { start, end, ...cut } of cuts) {
+    if (start > at) spans.push({ text: text.slice(at, start), formats });
     at = end;
+    if (!('format' in cut)) {
+      spans.push({ ...cut, text: text.slice(start, end), formats });
+    } else if (formats.includes(cut.format)) {
+      formats = formats.filter(format => format !== cut.format);
+    } else {
+      formats = [...formats, cut.format];
+    }
   }
-  if (at < text.length) spans.push({ kind: 'text', text: text.slice(at) });
+  if (at < text.length) spans.push({ text: text.slice(at), formats });
   return spans;
 }
+
+const MAYBE_MARKER = /[*_~`]/;
+
+/** A message's words as its bubble spells them, for where no format can be shown. */
+export const withoutMarkers = (text: string): string =>
+  MAYBE_MARKER.test(text)
+    ? toSpans(text)
+        .map(span => span.text)
+        .join('')
+    : text;
 
 const LETTER = /\p{L}/u;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;

@@ -39,12 +39,11 @@ export function sortPicks<T extends Named & { kind: AttachmentKind }>(
 export const isVisual = ({ kind }: { kind: AttachmentKind }): boolean =>
   kind === 'photo' || kind === 'video';
 
-/** Splits an album into full rows of up to three, the larger pictures first. */
+/** An album shows this many pictures, and the last of them counts the rest. */
+export const ALBUM_TILES = 4;
+
+/** The pictures that an album shows, in rows of two. An odd one leads, in a row of its own. */
 export function albumRows<T>(items: T[]): T[][] {
-  const rowCount =
-    items.length < 3 ? 1 : Math.max(2, Math.ceil(items.length / 3));
-  const rest = [...items];
-  return Array.from({ length: rowCount }, (_, row) =>
-    rest.splice(0, Math.floor(rest.length / (rowCount - row))),
-  );
+  const shown = items.slice(0, ALBUM_TILES);
+  return [shown.slice(0, -2), shown.slice(-2)].filter(row => row.length > 0);
 }

@@ -29,17 +29,28 @@ test('a day line opens each day, but never tops a page from mid-history', () => 
   expect(types(rowsOf(messages, { hasOlder: true }))).toBe('incoming day own');
 });
 
+const runs = rows =>
+  rows
+    .filter(row => row.item)
+    .map(
+      row => `${row.startsRun ? '(' : ''}${row.seq}${row.endsRun ? ')' : ''}`,
+    )
+    .join(' ');
+
 test('a run ends with its sender', () => {
   const rows = rowsOf(
     ['ana', 'ana', 'ben', 'me', 'me'].map((id, seq) => message(seq + 1, id)),
   );
-  expect(rows.slice(2).map(row => row.startsRun)).toEqual([
-    true,
-    false,
-    true,
-    true,
-    false,
-  ]);
+  expect(runs(rows)).toBe('(1 2) (3) (4 5)');
+});
+
+test('a run ends after a pause of five minutes, and at midnight', () => {
+  const messages = [40, 45, 51, 56, 59, 61].map((minute, index) =>
+    message(index + 1, 'ana', {
+      createdAt: new Date(2026, 2, 1, 23, minute).toISOString(),
+    }),
+  );
+  expect(runs(rowsOf(messages))).toBe('(1 2) (3 4 5) (6)');
 });
 
 test('the divider stands above the first message that counts as unread', () => {
@@ -85,7 +96,7 @@ test('a queued message follows the latest page, and keeps its key once stored', 
 test('an arrival leaves the rows of earlier messages as they were', () => {
   const messages = [message(1, 'ana'), message(2, 'me')];
   const before = rowsOf(messages);
-  const after = rowsOf([...messages, message(3, 'me')]);
+  const after = rowsOf([...messages, message(3, 'ben')]);
   expect(after[2]).toBe(before[2]);
   expect(after[3]).toBe(before[3]);
 });

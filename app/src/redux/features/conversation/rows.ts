@@ -1,4 +1,4 @@
-import { countsAsUnread, type Message } from '@kith/protocol';
+import { type Attachment, countsAsUnread, type Message } from '@kith/protocol';
 import { shallowEqual } from 'react-redux';
 import type { PendingSend } from '../outbox/outboxItem';
 
@@ -7,14 +7,31 @@ export type ThreadMessage = Message | PendingSend;
 
 export const isStored = (item: ThreadMessage): item is Message => 'seq' in item;
 
+/** What a message carries, whether that is on the server or still on this device. */
+export const attachmentsOf = (
+  item: ThreadMessage,
+): Pick<Attachment, 'kind' | 'fileName'>[] =>
+  isStored(item)
+    ? item.attachments
+    : [...item.attachments, ...item.forwardedAttachments];
+
+/** A run is one sender's messages in a row, with no long pause between them. */
+export interface RunPlace {
+  startsRun: boolean;
+  endsRun: boolean;
+}
+
+const RUN_PAUSE_MS = 5 * 60_000;
+const ALONE: RunPlace = { startsRun: true, endsRun: true };
+
 export type Row = { key: string } & (
   | { type: 'intro' }
   | { type: 'day'; at: string }
   | { type: 'unread' }
   | { type: 'notice'; seq: number; message: Message }
   | { type: 'folded'; seq: number; messageIds: string[] }
-  | { type: 'own'; seq: number | null; item: ThreadMessage; startsRun: boolean }
-  | { type: 'incoming'; seq: number; item: Message; startsRun: boolean }
+  | ({ type: 'own'; seq: number | null; item: ThreadMessage } & RunPlace)
+  | ({ type: 'incoming'; seq: number; item: Message } & RunPlace)
 );
 
 export interface RowSource {
@@ -31,15 +48,34 @@ export interface RowSource {
 }
 
 // Rows are rebuilt for each arrival, and parsing dates would be most of that work.
-const days = new WeakMap<ThreadMessage, number>();
+const dates = new WeakMap<ThreadMessage, { time: number; day: number }>();
 
-function dayOf(item: ThreadMessage): number {
-  let day = days.get(item);
-  if (day === undefined) {
-    day = new Date(item.createdAt).setHours(0, 0, 0, 0);
-    days.set(item, day);
+function dateOf(item: ThreadMessage): { time: number; day: number } {
+  let known = dates.get(item);
+  if (!known) {
+    const date = new Date(item.createdAt);
+    known = { time: date.getTime(), day: date.setHours(0, 0, 0, 0) };
+    dates.set(item, known);
   }
-  return day;
+  return known;
+}
+
+const dayOf = (item: ThreadMessage): number => dateOf(item).day;
+
+function joinRuns(rows: Row[]): void {
+  rows.forEach((row, index) => {
+    const above = rows[index - 1];
+    if (!above || !('item' in above) || !('item' in row)) return;
+    const sameSender =
+      above.type === 'incoming' && row.type === 'incoming'
+        ? above.item.senderId === row.item.senderId
+        : above.type === row.type;
+    const pause = dateOf(row.item).time - dateOf(above.item).time;
+    if (sameSender && pause <= RUN_PAUSE_MS) {
+      above.endsRun = false;
+      row.startsRun = false;
+    }
+  });
 }
 
 const built = new WeakMap<ThreadMessage, Row>();
@@ -67,14 +103,6 @@ export function buildRows(source: RowSource): Row[] {
     day = dayOf(item);
     rows.push({ type: 'day', key: `day ${day}`, at: item.createdAt });
   };
-  const addOwn = (
-    item: ThreadMessage,
-    key: string,
-    seq: number | null,
-  ): void => {
-    const startsRun = rows.at(-1)?.type !== 'own';
-    rows.push({ type: 'own', key, seq, item, startsRun });
-  };
 
   for (const message of messages) {
     const { id: key, seq, senderId } = message;
@@ -96,7 +124,13 @@ export function buildRows(source: RowSource): Row[] {
       rows.push({ type: 'notice', key, seq, message });
     } else if (senderId === myId) {
       // Keyed as it was in the outbox, so that the bubble stays when it is sent.
-      addOwn(message, message.clientId ?? key, seq);
+      rows.push({
+        type: 'own',
+        key: message.clientId ?? key,
+        seq,
+        item: message,
+        ...ALONE,
+      });
     } else if (
       foldedSenderIds.includes(senderId) &&
       !source.unfoldedIds.has(key)
@@ -113,16 +147,15 @@ export function buildRows(source: RowSource): Row[] {
         });
       }
     } else {
-      const startsRun =
-        last?.type !== 'incoming' || last.item.senderId !== senderId;
-      rows.push({ type: 'incoming', key, seq, item: message, startsRun });
+      rows.push({ type: 'incoming', key, seq, item: message, ...ALONE });
     }
   }
 
   for (const send of source.hasNewer ? [] : source.pending) {
     addDayLine(send);
-    addOwn(send, send.id, null);
+    rows.push({ type: 'own', key: send.id, seq: null, item: send, ...ALONE });
   }
+  joinRuns(rows);
   return rows.map(reused);
 }
 

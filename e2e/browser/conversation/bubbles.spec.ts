@@ -1,0 +1,110 @@
+import { photo } from '../../../server/src/media/testing/fixtures';
+import { upload } from '../../../server/src/media/testing/uploads';
+import { chatRow } from '../../support/chatList';
+import { expect, expectAccessible, test } from '../../support/fixtures';
+import { answer, button, seen } from '../../support/locators';
+import { bubble } from './locators';
+
+const TIME = /^\d+:\d\d/;
+
+async function family(kith) {
+  const [ana, ben, cy] = await kith.family('Ana', 'Ben', 'Cy');
+  const chat = await ana.group('Family', [ben, cy]);
+  const open = () =>
+    kith.open(ana, `chat/${chat.id}`, {
+      viewport: { width: 390, height: 844 },
+    });
+  return { ana, ben, cy, chat, open };
+}
+
+test('eleven one-word replies by turns fit on a phone', async ({ kith }) => {
+  const { ana, ben, cy, chat, open } = await family(kith);
+  let last;
+  for (let n = 1; n <= 14; n++) {
+    last = await (n % 2 ? ben : cy).say(chat, `Yes${n}`);
+  }
+  await ana.read(last);
+  const page = await open();
+  for (let n = 4; n <= 14; n++) {
+    await expect(bubble(page, `Yes${n}`)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a run names its sender once, and the time shares a last line that has room', async ({
+  kith,
+}) => {
+  const { ben, chat, open } = await family(kith);
+  const long = `${'Bring the blanket. '.repeat(4)}\nAnd hats`;
+  const full = 'm'.repeat(17);
+  for (const text of ['Hi', long, full]) await ben.say(chat, text);
+  const page = await open();
+  await expect(page.getByRole('article')).toHaveCount(3);
+  await expect(bubble(page, 'Ben')).toHaveText([/Hi/]);
+
+  async function timeIsBeside(text: string) {
+    const row = page.getByRole('article').filter({ hasText: text });
+    const words = (await row.getByText(text).boundingBox())!;
+    const time = (await row.getByText(TIME).boundingBox())!;
+    return time.y < words.y + words.height;
+  }
+  expect(await timeIsBeside('Hi')).toBe(true);
+  expect(await timeIsBeside('And hats')).toBe(true);
+  expect(await timeIsBeside(full)).toBe(false);
+});
+
+test('an album shows four of its ten photos, and the viewer has the rest', async ({
+  kith,
+}) => {
+  const { ben, chat, open } = await family(kith);
+  const attachmentIds = [];
+  for (let n = 0; n < 10; n++) {
+    attachmentIds.push((await upload(ben, 'photo', await photo())).id);
+  }
+  await ben.say(chat, { attachmentIds });
+  const page = await open();
+  await expect(button(page, /^Photo \d+ of 10/)).toHaveCount(4);
+  await expect(seen(page, '+6')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Photo 4 of 10').click();
+  await answer(page, 'Next');
+  await expect(seen(page, '5 of 10')).toBeVisible();
+});
+
+test('formats are drawn, stored as typed, and left out of the preview', async ({
+  kith,
+}) => {
+  const { ana, ben, chat, open } = await family(kith);
+  const text = '*Noon* _sharp_ ~one~ `<b>2*3*4</b>`';
+  await ben.say(chat, text);
+  const page = await open();
+  await expect(seen(page, 'Noon')).toHaveCSS('font-weight', '700');
+  await expect(seen(page, 'sharp')).toHaveCSS('font-style', 'italic');
+  await expect(seen(page, 'one')).toHaveCSS(
+    'text-decoration-line',
+    'line-through',
+  );
+  await expect(seen(page, '<b>2*3*4</b>')).toHaveCSS('font-family', /mono/);
+  expect(await ana.texts(chat)).toEqual([text]);
+  await button(page, 'Back').click();
+  await expect(chatRow(page, 'Family')).toContainText(
+    'Noon sharp one <b>2*3*4</b>',
+  );
+});
+
+test('a number and a mail address can be tapped, after a question', async ({
+  kith,
+}) => {
+  const { ben, chat, open } = await family(kith);
+  await ben.say(chat, 'The hall: (202) 555-0143 or hall@example.com');
+  const page = await open();
+  await page.evaluate('window.open = url => void (window.opened = url)');
+  await page.getByRole('link', { name: '(202) 555-0143' }).click();
+  await expect(page.getByRole('dialog')).toContainText('+1 202 555 0143');
+  await expect(button(page, 'Call')).toBeVisible();
+  await answer(page, 'Cancel');
+  await page.getByRole('link', { name: 'hall@example.com' }).press('Enter');
+  await answer(page, 'Write');
+  await expect
+    .poll(() => page.evaluate('window.opened'))
+    .toBe('mailto:hall@example.com');
+});
