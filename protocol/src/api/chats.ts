@@ -8,6 +8,14 @@ import { Message } from './messages';
 export const Role = v.picklist(['admin', 'member']);
 export type Role = v.InferOutput<typeof Role>;
 
+/** Messages that someone never saw, and who no longer counts. They stay at this tick. */
+export const TickGap = v.object({
+  after: Count,
+  upTo: Count,
+  tick: v.picklist(['sent', 'delivered']),
+});
+export type TickGap = v.InferOutput<typeof TickGap>;
+
 /** A chat as one member sees it. */
 export const Chat = v.object({
   id: Id,
@@ -27,6 +35,9 @@ export const Chat = v.object({
   /** For admins: people who wait for approval. */
   applicantCount: Count,
   unreadCount: Count,
+  /** Of the unread messages: the first, and the last that mentions the caller. */
+  firstUnreadSeq: v.optional(Count),
+  mentionSeq: v.optional(Count),
   lastMessage: v.nullable(Message),
   createdAt: Timestamp,
   pinned: v.boolean(),
@@ -45,12 +56,15 @@ export const Chat = v.object({
   /** How far every other member has read, and received. */
   readSeq: Count,
   deliveredSeq: Count,
+  tickGaps: v.optional(v.array(TickGap)),
 });
 export type Chat = v.InferOutput<typeof Chat>;
 
 export const Member = v.object({
   ...Person.entries,
   role: Role,
+  /** They have yet to accept the group. */
+  invited: v.optional(v.literal(true)),
   joinedAt: Timestamp,
 });
 export type Member = v.InferOutput<typeof Member>;

@@ -8,11 +8,18 @@ type Marks = Pick<Chat, 'readSeq' | 'deliveredSeq'>;
 
 export function tickOf(
   message: Pick<Message, 'seq' | 'undelivered'>,
-  marks: Marks,
+  marks: Marks & Pick<Chat, 'tickGaps'>,
 ): Tick {
-  if (message.undelivered) return 'sent';
-  if (message.seq <= marks.readSeq) return 'read';
-  return message.seq <= marks.deliveredSeq ? 'delivered' : 'sent';
+  const { seq } = message;
+  const staysAt = (tick: Tick) =>
+    marks.tickGaps?.some(
+      gap => gap.tick === tick && gap.after < seq && seq <= gap.upTo,
+    );
+  if (message.undelivered || staysAt('sent')) return 'sent';
+  if (seq <= marks.readSeq && !staysAt('delivered')) return 'read';
+  return seq <= Math.max(marks.deliveredSeq, marks.readSeq)
+    ? 'delivered'
+    : 'sent';
 }
 
 /** Whether a message past the read mark adds to its viewer's unread count. */
@@ -25,6 +32,18 @@ export const countsAsUnread = (
   !message.notice &&
   !message.deleted &&
   !blockedIds.includes(message.senderId);
+
+export const mentionsUser = (
+  message: Message,
+  userId: string | null,
+): boolean =>
+  Boolean(message.mentions?.some(mention => mention.userId === userId));
+
+/** What a chat's summary says of its unread messages. */
+export type Unread = Pick<
+  Chat,
+  'unreadCount' | 'firstUnreadSeq' | 'mentionSeq'
+>;
 
 /**
  * One number for all that a device holds of a chat's summary. Its parts only

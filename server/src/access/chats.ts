@@ -10,6 +10,7 @@ import { isAmong } from '../platform/database/rows';
 import type { Db, Tables } from '../platform/database/tables';
 import type { MessageRow } from '../platform/database/tables/chats';
 import { found } from '../platform/refusal';
+import { hasBlocked } from './consent';
 
 type WithMe = Tables & { me: Tables['members'] };
 
@@ -43,6 +44,25 @@ export const isVisibleAfter = (
 )`;
 
 export const isVisible = isVisibleAfter(sql.lit(0));
+
+/**
+ * Whether the message `m` is folded away for the member `me`: it is in a group,
+ * from someone whom they block. It stands in the chat, and is listed nowhere else.
+ */
+export const isFolded = sql<SqlBool>`(
+  me.peer_id is null and ${hasBlocked(sql.ref('me.user_id'), sql.ref('m.sender_id'))}
+)`;
+
+type Mark = 'read_seq' | 'delivered_seq';
+
+/** A member's mark as the others may know it. Until they accept, it stays where they came in. */
+export function sharedMark(
+  member: Pick<Membership, Mark | 'request' | 'peer_id' | 'visible_after'>,
+  mark: Mark,
+): number {
+  if (!member.request) return member[mark];
+  return member.peer_id ? 0 : member.visible_after;
+}
 
 /** Every message that a user may see, as `m`. */
 export const visibleMessages = (

@@ -1,14 +1,40 @@
 import { type Person, thumbnailUrl } from '@kith/protocol';
-import { type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
+import {
+  type AliasedRawBuilder,
+  type RawBuilder,
+  type Selectable,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import type { Db, Tables } from '../platform/database/tables';
 import { hasBlocked, hasInCircle } from './consent';
 
-export const PERSON_COLUMNS = [
+type ProfileColumns = [
+  AliasedRawBuilder<string | null, 'display_name'>,
+  AliasedRawBuilder<string | null, 'avatar_id'>,
+];
+
+/**
+ * The name and photo of the row `users` as a viewer sees them. Someone whom they
+ * block keeps the name that they had then, and a newer photo is not shown.
+ */
+export function profileColumns(viewerId: string): ProfileColumns {
+  const block = sql`from blocks where blocks.owner_id = ${viewerId} and blocks.user_id = users.id`;
+  const name = sql<
+    string | null
+  >`coalesce((select known_name ${block}), users.display_name)`;
+  const avatar = sql<string | null>`
+    case when (select photo_changed ${block}) = 1 then null else users.avatar_id end`;
+  return [name.as('display_name'), avatar.as('avatar_id')];
+}
+
+export const personColumns = (
+  viewerId: string,
+): ['users.id', 'users.deletion_requested_at', ...ProfileColumns] => [
   'users.id',
-  'users.display_name',
-  'users.avatar_id',
   'users.deletion_requested_at',
-] as const;
+  ...profileColumns(viewerId),
+];
 
 type PersonColumns = Pick<
   Selectable<Tables['users']>,

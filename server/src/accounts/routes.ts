@@ -1,7 +1,7 @@
 import { LEVEL, routes } from '@kith/protocol';
 import { version } from '../../../package.json';
 import type { FastifyReply } from 'fastify';
-import { isKnownTo, PERSON_COLUMNS, personView } from '../access/people';
+import { isKnownTo, personColumns, personView } from '../access/people';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/handle';
 import { Refusal } from '../platform/refusal';
@@ -94,7 +94,7 @@ export function registerAccounts({ ctx, handle }: Api): void {
   handle(routes.lookUpPeople, async ({ userId, body }) => {
     const rows = await ctx.db
       .selectFrom('users')
-      .select(PERSON_COLUMNS)
+      .select(personColumns(userId))
       .where('id', 'in', body.ids)
       .where(isKnownTo(userId))
       .execute();

@@ -90,6 +90,26 @@ export async function announceProfile(
   ]);
 }
 
+/** Those who block this person go on seeing what they knew. */
+async function keepFromBlockers(
+  tx: Transaction,
+  userId: string,
+  newPhoto: boolean,
+): Promise<void> {
+  const name = tx.db
+    .selectFrom('users')
+    .select('display_name')
+    .where('id', '=', userId);
+  await tx.db
+    .updateTable('blocks')
+    .set(eb => ({
+      known_name: eb.fn.coalesce('known_name', name),
+      photo_changed: newPhoto ? 1 : undefined,
+    }))
+    .where('user_id', '=', userId)
+    .execute();
+}
+
 export async function updateProfile(
   tx: Transaction,
   userId: string,
@@ -97,6 +117,7 @@ export async function updateProfile(
 ): Promise<void> {
   if (displayName === undefined && avatarId === undefined) return;
   await requireOwnPhoto(tx.db, userId, avatarId);
+  await keepFromBlockers(tx, userId, avatarId !== undefined);
   await tx.db
     .updateTable('users')
     .set({ display_name: displayName, avatar_id: avatarId })

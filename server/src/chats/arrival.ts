@@ -4,9 +4,13 @@ import { spend } from '../platform/allowance';
 import { touchUsers } from '../platform/announce';
 import { flag } from '../platform/database/tables/define';
 import { Refusal } from '../platform/refusal';
+import { DAY_MS } from '../platform/time';
 import type { Transaction } from '../platform/transaction';
 import { type LockedChat, memberOf } from './lock';
-import { advanceMarks } from './marks';
+import { recountTicks } from './recount';
+
+/** How long a declined group keeps its inviter, if a stranger, from adding that person. */
+const DECLINE_HOLDS_MS = 30 * DAY_MS;
 
 interface Newcomer {
   userId: string;
@@ -36,6 +40,7 @@ export async function admit(
     .executeTakeFirstOrThrow();
   const arrival = {
     departure: null,
+    declined_at: null,
     listed: 1,
     added_by: addedBy,
     joined_at: tx.now(),
@@ -72,14 +77,32 @@ export async function admit(
     .where('chat_id', '=', chat.id)
     .where('user_id', 'in', userIds)
     .execute();
-  await advanceMarks(tx, [chat.id]);
+  await recountTicks(tx, chat.id);
   await touchUsers(tx, userIds, ['chats']);
+}
+
+/** Those who lately declined this group, or any to which this admin added them. */
+async function declinersAmong(
+  tx: Transaction,
+  chatId: string,
+  adminId: string,
+  userIds: string[],
+): Promise<Set<string>> {
+  const rows = await tx.db
+    .selectFrom('members')
+    .select('user_id')
+    .where('user_id', 'in', userIds)
+    .where('declined_at', '>', tx.now() - DECLINE_HOLDS_MS)
+    .where(eb => eb.or({ chat_id: chatId, added_by: adminId }))
+    .execute();
+  return new Set(rows.map(row => row.user_id));
 }
 
 /**
  * Adds people from an admin's Circle, and answers whom. For those who do not
- * know the admin, or had left, the group is a request. Those who block the admin
- * are passed over, with no word of why.
+ * know the admin, or had left, the group is a request. Those who block the admin,
+ * or do not know them and have declined, are passed over,
+ * with no word of why.
  */
 export async function addFromCircle(
   tx: Transaction,
@@ -96,13 +119,16 @@ export async function addFromCircle(
     .where('chat_id', '=', chat.id)
     .where('departure', '=', 'left')
     .execute();
+  const decliners = await declinersAmong(tx, chat.id, adminId, wanted);
   const newcomers = wanted.flatMap((userId): Newcomer[] => {
     const relation = relations.get(userId);
     const problem = reachProblem(relation?.mine);
     if (problem) throw new Refusal(problem);
-    if (relation?.theirs.blocks) return [];
+    const stranger = !relation?.theirs.in_circle;
+    if (relation?.theirs.blocks || (stranger && decliners.has(userId)))
+      {return [];}
     const hadLeft = leavers.some(leaver => leaver.user_id === userId);
-    const request = hadLeft || !relation?.theirs.in_circle;
+    const request = hadLeft || stranger;
     return [{ userId, role: 'member', request }];
   });
   const points = newcomers.filter(newcomer => newcomer.request).length;

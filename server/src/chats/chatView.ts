@@ -1,23 +1,44 @@
-import { type Chat, DELETED_ACCOUNT, type Message } from '@kith/protocol';
+import {
+  type Chat,
+  DELETED_ACCOUNT,
+  type Message,
+  type Unread,
+} from '@kith/protocol';
 import { sql } from 'kysely';
 import { isVisible, isVisibleAfter, memberships } from '../access/chats';
 import { hasBlocked } from '../access/consent';
-import { personView, photoUrl } from '../access/people';
+import { personView, photoUrl, profileColumns } from '../access/people';
 import { isAmong } from '../platform/database/rows';
 import type { Db } from '../platform/database/tables';
 import { found } from '../platform/refusal';
 import { isoTime } from '../platform/time';
 import { messageViews } from './messageView';
+import { parseGaps } from './tickGaps';
 
 const me = sql.ref('me.user_id');
 
-/** The SQL twin of the protocol's `countsAsUnread`. */
-const UNREAD_COUNT = sql<number>`(
-  select count(*) from messages m
+/**
+ * The count, the first seq and the last seq with a mention, of what the protocol's
+ * `countsAsUnread` takes. Packed into one text, so that the messages are read once.
+ */
+const UNREAD = sql<string>`(
+  select count(*) || ' ' || coalesce(min(m.seq), 0) || ' ' || coalesce(
+    max(case when m.mentions like '%' || me.user_id || '%' then m.seq end), 0
+  )
+  from messages m
   where m.chat_id = me.chat_id and ${isVisibleAfter(sql.ref('me.read_seq'))}
     and m.sender_id != me.user_id and m.notice is null and m.deleted is null
     and not ${hasBlocked(me, sql.ref('m.sender_id'))}
 )`;
+
+function unreadView(packed: string): Unread {
+  const [unreadCount = 0, first, mention] = packed.split(' ').map(Number);
+  return {
+    unreadCount,
+    firstUnreadSeq: first || undefined,
+    mentionSeq: mention || undefined,
+  };
+}
 
 const LAST_VISIBLE_SEQ = sql<number | null>`(
   select m.seq from messages m
@@ -61,7 +82,7 @@ export async function chatViews(
   // One statement, so that the counts are those of the revs beside them.
   const rows = await memberships(db, userId)
     .innerJoin('chats', 'chats.id', 'me.chat_id')
-    .leftJoin('users as peer', 'peer.id', 'me.peer_id')
+    .leftJoin('users', 'users.id', 'me.peer_id')
     .selectAll('me')
     .select([
       'chats.type',
@@ -69,12 +90,12 @@ export async function chatViews(
       'chats.photo_id',
       'chats.created_at',
       'chats.last_seq',
+      'chats.tick_gaps',
       'chats.rev as chat_rev',
-      'peer.phone',
-      'peer.display_name',
-      'peer.avatar_id',
-      'peer.deletion_requested_at',
-      UNREAD_COUNT.as('unread_count'),
+      'users.phone',
+      ...profileColumns(userId),
+      'users.deletion_requested_at',
+      UNREAD.as('unread'),
       LAST_VISIBLE_SEQ.as('last_visible_seq'),
       MEMBER_COUNT.as('member_count'),
       APPLICANT_COUNT.as('applicant_count'),
@@ -101,7 +122,7 @@ export async function chatViews(
       request: Boolean(row.request),
       addedBy: row.added_by,
       applicantCount: row.applicant_count,
-      unreadCount: row.unread_count,
+      ...unreadView(row.unread),
       lastMessage: latest.get(row.chat_id) ?? null,
       createdAt: isoTime(row.created_at),
       pinned: Boolean(row.pinned),
@@ -114,6 +135,7 @@ export async function chatViews(
       lastDeliveredSeq: row.delivered_seq,
       readSeq: row.others_read_seq,
       deliveredSeq: row.others_delivered_seq,
+      tickGaps: row.tick_gaps ? parseGaps(row.tick_gaps) : undefined,
     };
   });
 }

@@ -3,16 +3,17 @@ import { touchMemberships, touchUsers } from '../platform/announce';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { lockAsMember, lockChats, type LockedChat, memberOf } from './lock';
-import { advanceMarks } from './marks';
 import { postNotice } from './notices';
+import { holdLeftUnread, recountTicks } from './recount';
 
-/** Gives a group that has lost its last admin to its oldest member. */
-async function handOn(tx: Transaction, chatId: string): Promise<void> {
+/** Gives a group that has no admin to its oldest member. The invited count for neither. */
+export async function handOn(tx: Transaction, chatId: string): Promise<void> {
   const members = await tx.db
     .selectFrom('members')
     .select(['user_id', 'role'])
     .where('chat_id', '=', chatId)
     .where('departure', 'is', null)
+    .where('request', '=', 0)
     .orderBy('join_order')
     .execute();
   const [oldest] = members;
@@ -38,7 +39,10 @@ async function depart(
   const agreed = !memberOf(chat, userId)?.request;
   await tx.db
     .updateTable('members')
-    .set({ departure: removed && agreed ? 'removed' : 'left' })
+    .set({
+      departure: removed && agreed ? 'removed' : 'left',
+      declined_at: removed || agreed ? null : tx.now(),
+    })
     .where('chat_id', '=', chatId)
     .where('user_id', '=', userId)
     .execute();
@@ -47,6 +51,7 @@ async function depart(
   if (chat.type === 'direct') {
     return touchMemberships(tx, eb => eb('chat_id', '=', chatId));
   }
+  if (agreed && !removed) await holdLeftUnread(tx, chat, userId);
   await postNotice(
     tx,
     chatId,
@@ -54,7 +59,7 @@ async function depart(
     removed ? { kind: 'removed', userIds: [userId] } : { kind: 'left' },
   );
   await handOn(tx, chatId);
-  await advanceMarks(tx, [chatId]);
+  await recountTicks(tx, chatId);
 }
 
 /** Leaves a group, or as its admin removes someone else from it. */

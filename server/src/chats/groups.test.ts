@@ -210,3 +210,24 @@ describe('invite links', () => {
     });
   });
 });
+
+test('a group passes to its oldest member who has accepted, or to the first who does', async () => {
+  const [ana, cy] = await server.family('Ana', 'Cy');
+  const [ben, di] = [await server.person('Ben'), await server.person('Di')];
+  await ana.save(ben, di);
+  const group = await ana.group('Trip', [ben, cy, di]);
+  const standing = async person =>
+    (await members(person, group)).map(
+      one => `${one.displayName} ${one.invited ? 'invited' : one.role}`,
+    );
+  await remove(ana, group, ana);
+  expect(await standing(cy)).toEqual(['Ben invited', 'Cy admin', 'Di invited']);
+  await setRole(cy, group, ben, 'admin');
+  expect((await setRole(cy, group, cy, 'member')).code).toBe('last_admin');
+  await setRole(cy, group, ben, 'member');
+  await remove(cy, group, cy);
+  expect((await ben.chat(group)).role).toBe('member');
+  await di.say(group, 'Anyone?');
+  await ben.call('acceptRequest', { params: group });
+  expect(await standing(ben)).toEqual(['Ben member', 'Di admin']);
+});

@@ -1,7 +1,7 @@
 import { chatIdFrom, type Member, type Role } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
 import { requireMembership } from '../access/chats';
-import { PERSON_COLUMNS, personView } from '../access/people';
+import { personColumns, personView } from '../access/people';
 import { requireOwnPhoto } from '../media/attachments';
 import { spend } from '../platform/allowance';
 import type { Db } from '../platform/database/tables';
@@ -136,8 +136,11 @@ export async function setRole(
 ): Promise<void> {
   const chat = await lockAsAdmin(tx, chatId, adminId);
   if (found(memberOf(chat, userId)).role === role) return;
-  const admins = chat.members.filter(member => member.role === 'admin');
-  if (role === 'member' && admins.length === 1) throw new Refusal('last_admin');
+  const othersRunIt = chat.members.some(
+    member =>
+      member.role === 'admin' && !member.request && member.user_id !== userId,
+  );
+  if (role === 'member' && !othersRunIt) throw new Refusal('last_admin');
   await tx.db
     .updateTable('members')
     .set({ role })
@@ -157,7 +160,7 @@ export async function listMembers(
   const rows = await db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.user_id')
-    .select([...PERSON_COLUMNS, 'role', 'joined_at'])
+    .select([...personColumns(userId), 'role', 'request', 'joined_at'])
     .where('chat_id', '=', chatId)
     .where('departure', 'is', null)
     .orderBy('join_order')
@@ -165,6 +168,7 @@ export async function listMembers(
   return rows.map(row => ({
     ...personView(row),
     role: row.role,
+    ...(row.request ? { invited: true as const } : {}),
     joinedAt: isoTime(row.joined_at),
   }));
 }

@@ -2,7 +2,7 @@ import type { RouteResponse, routes } from '@kith/protocol';
 import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import { hasBlocked } from '../access/consent';
-import { PERSON_COLUMNS, personView } from '../access/people';
+import { personColumns, personView } from '../access/people';
 import { spend } from '../platform/allowance';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import { found, Refusal } from '../platform/refusal';
@@ -48,7 +48,7 @@ export async function readInvite(
   const applicants = await tx.db
     .selectFrom('applicants')
     .innerJoin('users', 'users.id', 'applicants.user_id')
-    .select(PERSON_COLUMNS)
+    .select(personColumns(adminId))
     .where('chat_id', '=', chatId)
     .where(eb => eb.not(hasBlocked(adminId, sql.ref('users.id'))))
     .orderBy('applicants.created_at')

@@ -1,9 +1,13 @@
+import type { TickGap } from '@kith/protocol';
 import { sql } from 'kysely';
+import { sharedMark } from '../access/chats';
 import { hasBlocked } from '../access/consent';
 import { groupBy } from '../platform/collections';
 import { rowsOf } from '../platform/database/rows';
+import type { Flag } from '../platform/database/tables/define';
 import type { Transaction } from '../platform/transaction';
 import { lockChatRows } from './lock';
+import { outsideGaps, parseGaps } from './tickGaps';
 
 /** How far a member says they have read and received. Zero says nothing. */
 export interface Claim {
@@ -16,6 +20,9 @@ export interface Claim {
 interface Marks {
   chat_id: string;
   user_id: string;
+  peer_id: string | null;
+  request: Flag;
+  visible_after: number;
   read_seq: number;
   delivered_seq: number;
   others_read_seq: number;
@@ -26,15 +33,22 @@ interface Marks {
 function lowestOfOthers(
   members: Marks[],
   mark: 'read_seq' | 'delivered_seq',
+  gaps: TickGap[],
 ): (member: Marks) => number {
-  const [lowest, second] = members.toSorted((a, b) => a[mark] - b[mark]);
-  return member => (member === lowest ? second : lowest)?.[mark] ?? 0;
+  const [lowest, second] = members.toSorted(
+    (a, b) => sharedMark(a, mark) - sharedMark(b, mark),
+  );
+  const [lowestSeq = 0, secondSeq = 0] = [lowest, second].map(
+    member => member && outsideGaps(sharedMark(member, mark), gaps),
+  );
+  return member => (member === lowest ? secondSeq : lowestSeq);
 }
 
 /** Raises each member's ticks to what the others' marks allow. Answers whose rose. */
-function raiseTicks(members: Marks[]): Marks[] {
-  const readBy = lowestOfOthers(members, 'read_seq');
-  const deliveredTo = lowestOfOthers(members, 'delivered_seq');
+function raiseTicks(members: Marks[], gaps: TickGap[]): Marks[] {
+  const undelivered = gaps.filter(gap => gap.tick === 'sent');
+  const readBy = lowestOfOthers(members, 'read_seq', gaps);
+  const deliveredTo = lowestOfOthers(members, 'delivered_seq', undelivered);
   return members.filter(member => {
     const before = member.others_read_seq + member.others_delivered_seq;
     member.others_read_seq = Math.max(member.others_read_seq, readBy(member));
@@ -101,10 +115,18 @@ export async function advanceMarks(
     .selectFrom('members')
     .select(['chat_id', 'user_id', 'read_seq', 'delivered_seq'])
     .select(['others_read_seq', 'others_delivered_seq'])
+    .select(['peer_id', 'request', 'visible_after'])
     .select(blocksPeer.as('blocks'))
     .where('chat_id', 'in', chatIds)
     .where('departure', 'is', null)
     .execute();
+  const gapped = await tx.db
+    .selectFrom('chats')
+    .select(['id', 'tick_gaps'])
+    .where('id', 'in', chatIds)
+    .where('tick_gaps', 'is not', null)
+    .execute();
+  const gapsOf = new Map(gapped.map(row => [row.id, parseGaps(row.tick_gaps)]));
   const membersOf = groupBy(rows, row => row.chat_id);
   const claimsIn = groupBy(claims, claim => claim.chatId);
   const changed = new Set<Marks>();
@@ -129,7 +151,7 @@ export async function advanceMarks(
         tx.emit([userId], 'read.own', { chatId, lastReadSeq });
       }
     }
-    const risen = raiseTicks(members);
+    const risen = raiseTicks(members, gapsOf.get(chatId) ?? []);
     for (const member of risen) changed.add(member);
     announceTicks(tx, chatId, risen);
   }

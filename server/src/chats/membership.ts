@@ -1,14 +1,11 @@
 import type { MuteSpan } from '@kith/protocol';
 import type { Updateable } from 'kysely';
-import { addToCircle } from '../circle/contacts';
-import { touchMemberships, touchUsers } from '../platform/announce';
+import { touchMemberships } from '../platform/announce';
 import type { Tables } from '../platform/database/tables';
 import { flag } from '../platform/database/tables/define';
-import { Refusal } from '../platform/refusal';
 import { DAY_MS, HOUR_MS } from '../platform/time';
 import type { Transaction } from '../platform/transaction';
-import { removeMember } from './departure';
-import { lockAsMember, peerOf } from './lock';
+import { lockAsMember } from './lock';
 
 const FOREVER = Date.UTC(9999, 0);
 
@@ -47,32 +44,4 @@ export async function updateSettings(
     pinned: pinned === undefined ? undefined : flag(pinned),
     muted_until: mute && MUTED_UNTIL[mute](tx.now()),
   });
-}
-
-export async function acceptRequest(
-  tx: Transaction,
-  chatId: string,
-  userId: string,
-): Promise<void> {
-  const { chat, member } = await lockAsMember(tx, chatId, userId);
-  if (!member.request) return;
-  const peer = peerOf(chat, userId);
-  if (peer) await addToCircle(tx, userId, [peer.user_id]);
-  await updateMembership(tx, chatId, userId, { request: 0 });
-}
-
-/** A direct request keeps its count, and comes back only with a new message. */
-export async function deleteRequest(
-  tx: Transaction,
-  chatId: string,
-  userId: string,
-): Promise<void> {
-  const { chat, member } = await lockAsMember(tx, chatId, userId);
-  if (!member.request) throw new Refusal('not_found');
-  if (chat.type === 'group') return removeMember(tx, chatId, userId, userId);
-  await updateMembership(tx, chatId, userId, {
-    listed: 0,
-    visible_after: chat.last_seq,
-  });
-  await touchUsers(tx, [userId], ['chats']);
 }

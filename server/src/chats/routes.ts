@@ -1,4 +1,5 @@
 import { type Chat, lastActiveAt, routes } from '@kith/protocol';
+import { block } from '../circle/blocks';
 import type { Api } from '../platform/http/handle';
 import { onEvent } from '../platform/sockets';
 import { transact, type Transaction } from '../platform/transaction';
@@ -19,7 +20,8 @@ import {
   readInvite,
   revokeInvite,
 } from './invites';
-import { acceptRequest, deleteRequest, updateSettings } from './membership';
+import { updateSettings } from './membership';
+import { acceptRequest, deleteRequest, deleteRequestsFrom } from './requests';
 import { heartbeat, sync } from './sync';
 
 interface InChat {
@@ -82,6 +84,13 @@ export function registerChats({ ctx, handle }: Api): void {
   });
 
   handle(routes.deleteRequest, call => inChat(call, deleteRequest));
+
+  handle(routes.block, ({ userId, params }) =>
+    transact(ctx, async tx => {
+      await deleteRequestsFrom(tx, userId, params.userId);
+      await block(tx, userId, params.userId);
+    }),
+  );
 
   handle(routes.listMembers, async ({ userId, params }) => ({
     members: await listMembers(ctx.db, userId, params.id),

@@ -1,6 +1,6 @@
 import { tickOf } from '@kith/protocol';
 import { describe, expect, test } from 'vitest';
-import { HOUR_MS } from '../platform/time';
+import { DAY_MS, HOUR_MS } from '../platform/time';
 import { useServer } from '../testing/server';
 
 const server = useServer();
@@ -75,6 +75,28 @@ describe('requests', () => {
     expect(await ana.chats()).toMatchObject([{ request: false }]);
   });
 
+  test('after Delete, the stranger can add the user to no group for 30 days', async () => {
+    const { ana, max } = await strangers();
+    const group = await max.group('Deals', [ana]);
+    await ana.call('deleteRequest', { params: group });
+    const again = { params: group, body: { userIds: [ana.id] } };
+    expect((await max.try('addMembers', again)).code).toBe('cannot_add');
+    await max.group('More deals', [ana]);
+    expect(await ana.chats()).toEqual([]);
+    server.advance(31 * DAY_MS);
+    await max.call('addMembers', again);
+    expect(await ana.chats()).toMatchObject([{ request: true }]);
+  });
+
+  test("a deleted account's request cannot be accepted", async () => {
+    const { ana, max } = await strangers();
+    const chat = await max.direct(ana);
+    await max.say(chat, 'Hi');
+    await max.call('deleteMe');
+    const answer = await ana.try('acceptRequest', { params: chat });
+    expect(answer.code).toBe('account_deleted');
+  });
+
   test('typing crosses neither a request nor a block', async () => {
     const { ana, max } = await strangers();
     const [ben, cy] = await server.family('Ben', 'Cy');
@@ -127,6 +149,9 @@ describe('blocking', () => {
     expect((await ana.send(chat, 'no')).error.code).toBe('you_blocked');
     const edit = { params: before, body: { text: 'during' } };
     expect((await max.try('editMessage', edit)).code).toBe('cannot_change');
+    const deletion = ({ id }) =>
+      max.try('deleteMessage', { params: { id }, query: { for: 'everyone' } });
+    expect((await deletion(before)).code).toBe('cannot_change');
     expect(Object.keys(during)).toEqual(Object.keys(before));
 
     await unblock(ana, max);
@@ -148,6 +173,60 @@ describe('blocking', () => {
     expect((await ana.chat(group)).unreadCount).toBe(0);
   });
 
+  test("their group messages are in neither search nor what was shared; the direct chat's past is", async () => {
+    const [ana, ben, max] = await server.family('Ana', 'Ben', 'Max');
+    const group = await ben.group('Street', [ana, max]);
+    const old = await max.say(await max.direct(ana), 'https://example.com/old');
+    await block(ana, max);
+    await max.say(group, 'https://example.com/new');
+    const found = await ana.call('search', { query: { q: 'example' } });
+    expect(found.results).toEqual([old]);
+    const links = ({ id }) => ({ params: { id }, query: { kind: 'links' } });
+    expect((await ana.call('listShared', links(group))).messages).toEqual([]);
+    expect((await ben.call('listShared', links(group))).messages).toHaveLength(
+      1,
+    );
+  });
+
+  test('their new name reaches the blocker only after an unblock', async () => {
+    const [ana, ben, max] = await server.family('Ana', 'Ben', 'Max');
+    const group = await ben.group('Street', [ana, max]);
+    await max.say(await max.direct(ana), 'Hi');
+    await block(ana, max);
+    for (const displayName of ['Call me', 'Call me now']) {
+      await max.call('updateMe', { body: { displayName } });
+    }
+    const answers = async () =>
+      [
+        await ana.chats(),
+        await ana.save(max),
+        await ana.call('getCircle'),
+        await ana.call('listMembers', { params: group }),
+        await ana.call('lookUpPeople', { body: { ids: [max.id] } }),
+      ].map(answer => /"(Max|Call me.*?)"/.exec(JSON.stringify(answer))?.[1]);
+    expect(await answers()).toEqual(Array(5).fill('Max'));
+    expect((await ana.call('listBlocks')).people).toMatchObject([
+      { displayName: 'Max' },
+    ]);
+    await unblock(ana, max);
+    expect(await answers()).toEqual(Array(5).fill('Call me now'));
+  });
+
+  test('a block takes their requests with it', async () => {
+    const { ana, max } = await strangers();
+    const chat = await max.direct(ana);
+    await max.say(chat, 'Hi');
+    const group = await max.group('Deals', [ana]);
+    await block(ana, max);
+    expect(await ana.chats()).toEqual([]);
+    const accepting = await ana.try('acceptRequest', { params: chat });
+    expect(accepting.code).toBe('you_blocked');
+    expect((await ana.call('getCircle')).contacts).toEqual([]);
+    for (const params of [chat, group]) {
+      expect((await ana.try('deleteRequest', { params })).status).toBe(204);
+    }
+  });
+
   test('a block outlasts a sync, and a new account on the same number', async () => {
     const { ana, max } = await strangers();
     await block(ana, max);
@@ -158,6 +237,9 @@ describe('blocking', () => {
     await again.save(ana);
     await again.say(await again.direct(ana), 'Me again');
     expect(await ana.chats()).toEqual([]);
+    expect((await ana.call('listBlocks')).people).toMatchObject([
+      { id: again.id },
+    ]);
   });
 });
 

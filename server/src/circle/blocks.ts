@@ -1,5 +1,5 @@
 import type { Person } from '@kith/protocol';
-import { PERSON_COLUMNS, personView } from '../access/people';
+import { personColumns, personView } from '../access/people';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import type { Db } from '../platform/database/tables';
 import { WITHHELD } from '../platform/database/tables/chats';
@@ -11,8 +11,16 @@ export async function listBlocked(db: Db, ownerId: string): Promise<Person[]> {
   const rows = await db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.user_id')
-    .select(PERSON_COLUMNS)
+    .select(personColumns(ownerId))
     .where('owner_id', '=', ownerId)
+    // A number that has registered again is listed under its new account.
+    .where(eb =>
+      eb('blocks.phone_key', 'is not', null).or(
+        'deletion_requested_at',
+        'is',
+        null,
+      ),
+    )
     .orderBy('blocks.created_at', 'desc')
     .execute();
   return rows.map(personView);
@@ -31,7 +39,7 @@ async function announceBlock(
   await touchMemberships(tx, eb =>
     eb('user_id', '=', ownerId).and('chat_id', 'in', theirChats),
   );
-  await touchUsers(tx, [ownerId], ['blocks', 'circle', 'wishes']);
+  await touchUsers(tx, [ownerId], ['blocks', 'circle', 'wishes', 'people']);
   await touchUsers(tx, [userId], ['wishes']);
 }
 

@@ -1,7 +1,7 @@
 import type { Contact, RouteResponse, routes } from '@kith/protocol';
 import { sql } from 'kysely';
 import { hasBlocked } from '../access/consent';
-import { photoUrl } from '../access/people';
+import { photoUrl, profileColumns } from '../access/people';
 import { spend } from '../platform/allowance';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import { groupBy } from '../platform/collections';
@@ -65,18 +65,19 @@ export async function matchContacts(
       : undefined;
   const points = hashes.length;
   await spend(tx, { limit: 'contactHashes', key: ownerId, points, tag });
-  const contacts = await tx.db
+  const rows = await tx.db
     .selectFrom('users')
-    .select([
-      'id as userId',
-      'phone_hash as hash',
-      'display_name as displayName',
-    ])
+    .select(['id as userId', 'phone_hash as hash', ...profileColumns(ownerId)])
     .where('phone_hash', 'in', hashes)
     .where('id', '!=', ownerId)
     .where('deletion_requested_at', 'is', null)
     .$narrowType<{ hash: string }>()
     .execute();
+  const contacts = rows.map(({ userId, hash, display_name }) => ({
+    userId,
+    hash,
+    displayName: display_name,
+  }));
   const userIds = contacts.map(contact => contact.userId);
   await addToCircle(tx, ownerId, userIds);
   return { contacts };
@@ -91,7 +92,7 @@ export async function listContacts(
   const rows = await db
     .selectFrom('contacts')
     .innerJoin('users', 'users.id', 'contacts.user_id')
-    .select(['id', 'phone', 'display_name', 'avatar_id'])
+    .select(['id', 'phone', ...profileColumns(ownerId)])
     .select(['local_name', 'archived'])
     .select(hasBlocked(ownerId, sql.ref('users.id')).as('blocked'))
     .where(eb => eb.and({ owner_id: ownerId, user_id: userId }))

@@ -1,7 +1,7 @@
 import { routes } from '@kith/protocol';
 import type { Api } from '../platform/http/handle';
 import { transact } from '../platform/transaction';
-import { block, listBlocked, unblock } from './blocks';
+import { listBlocked, unblock } from './blocks';
 import { listContacts, matchContacts, updateContact } from './contacts';
 import { createGroup, deleteGroup, listGroups, updateGroup } from './groups';
 import { addNumber, listWaitingNumbers, removeWaitingNumber } from './numbers';
@@ -44,10 +44,6 @@ export function registerCircle({ ctx, handle }: Api): void {
   handle(routes.listBlocks, async ({ userId }) => ({
     people: await listBlocked(ctx.db, userId),
   }));
-
-  handle(routes.block, ({ userId, params }) =>
-    transact(ctx, tx => block(tx, userId, params.userId)),
-  );
 
   handle(routes.unblock, ({ userId, params }) =>
     transact(ctx, tx => unblock(tx, userId, params.userId)),

@@ -51,6 +51,11 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
   await eraseGoals(tx, userId);
   await eraseCards(tx, userId);
   // Others' blocks of this person stay: they must outlast registering again.
+  await db
+    .updateTable('blocks')
+    .set({ known_name: null })
+    .where('user_id', '=', userId)
+    .execute();
   for (const table of [
     'contacts',
     'waiting_numbers',

@@ -19,7 +19,8 @@ import { keyOf, oneMessageView } from '../chats/messageView';
 import type { MessageRow } from '../platform/database/tables/chats';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import { validMentions, writeProblem } from './rules';
+import { mentionsIn } from './mentions';
+import { writeProblem } from './rules';
 
 interface Target {
   chat: LockedChat;
@@ -39,13 +40,15 @@ async function lockTarget(
   return { chat, member, row, message: await oneMessageView(tx.db, row) };
 }
 
-/** An edit or a reaction is new writing, and must not get round a block. */
-function rewriteProblem({ chat, member, row }: Target): ErrorCode | null {
-  const blocked = peerOf(chat, member.user_id)?.blocks && !row.withheld;
-  return (
-    writeProblem(chat, member.user_id) ??
-    (blocked || row.notice || row.deleted ? 'cannot_change' : null)
-  );
+/** What someone got before they blocked its sender stays as it was. */
+const isBehindBlock = ({ chat, member, row }: Target): boolean =>
+  Boolean(peerOf(chat, member.user_id)?.blocks && !row.withheld);
+
+/** An edit or a reaction is new writing. */
+function rewriteProblem(target: Target): ErrorCode | null {
+  const { chat, member, row } = target;
+  const fixed = isBehindBlock(target) || row.notice || row.deleted;
+  return writeProblem(chat, member.user_id) ?? (fixed ? 'cannot_change' : null);
 }
 
 /** Gives the message the chat's next rev, and tells the members. */
@@ -89,7 +92,7 @@ export async function editMessage(
   const { attachments, wishId } = message;
   const columns = contentColumns({
     text,
-    mentions: validMentions(chat, text, mentions),
+    mentions: await mentionsIn(tx.db, chat, text, mentions),
     attachments,
   });
   // An edit whose answer was lost may come again, even after the 24 hours.
@@ -141,6 +144,7 @@ export async function deleteForEveryone(
     throw new Refusal(message.notice ? 'cannot_change' : 'not_your_message');
   }
   if (message.deleted) return;
+  if (isBehindBlock(target)) throw new Refusal('cannot_change');
   for (const table of ['reactions', 'message_attachments'] as const) {
     await tx.db
       .deleteFrom(table)

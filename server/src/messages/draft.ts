@@ -8,7 +8,7 @@ import type { Draft } from '../chats/timeline';
 import { requireOwnUploads } from '../media/attachments';
 import type { Db } from '../platform/database/tables';
 import { Refusal } from '../platform/refusal';
-import { validMentions } from './rules';
+import { mentionsIn } from './mentions';
 
 /** A copy of what the sender can see, with nothing that names its source. */
 async function forwardOf(
@@ -46,7 +46,7 @@ export async function draftOf(
   const problem = textProblem(text, Boolean(attachmentIds?.length || wishId));
   if (problem) throw new Refusal(problem);
 
-  const mentions = validMentions(chat, text, send.mentions);
+  const mentions = await mentionsIn(db, chat, text, send.mentions);
   const draft: Draft = { senderId, clientId, text, mentions, wishId };
   if (attachmentIds?.length) {
     draft.attachments = await requireOwnUploads(db, senderId, attachmentIds);

@@ -8,7 +8,7 @@ import {
   type routes,
 } from '@kith/protocol';
 import { sql, type SqlBool } from 'kysely';
-import { requireMembership, visibleMessages } from '../access/chats';
+import { isFolded, requireMembership, visibleMessages } from '../access/chats';
 import { messageViews } from '../chats/messageView';
 import type { Db } from '../platform/database/tables';
 import { CONTENTS, type MessageRow } from '../platform/database/tables/chats';
@@ -145,6 +145,7 @@ export async function listShared(
   const rows = await inChat(db, userId, chatId)
     .selectAll('m')
     .where('m.seq', 'in', sharing)
+    .where(eb => eb.not(isFolded))
     .orderBy('m.seq', 'desc')
     .limit(limit + 1)
     .execute();

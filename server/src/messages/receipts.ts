@@ -1,6 +1,6 @@
 import { parseMessageId, type Tick, tickOf } from '@kith/protocol';
 import { setTimeout as pause } from 'node:timers/promises';
-import { findVisible } from '../access/chats';
+import { findVisible, sharedMark } from '../access/chats';
 import { type Claim, advanceMarks } from '../chats/marks';
 import { messageView } from '../chats/messageView';
 import { Batcher } from '../platform/batcher';
@@ -50,7 +50,8 @@ export async function listReceipts(
   if (row.sender_id !== userId) throw new Refusal('not_your_message');
   const members = await db
     .selectFrom('members')
-    .select(['user_id', 'read_seq as readSeq', 'delivered_seq as deliveredSeq'])
+    .select(['user_id', 'read_seq', 'delivered_seq'])
+    .select(['peer_id', 'request', 'visible_after'])
     .where('chat_id', '=', row.chat_id)
     .where('user_id', '!=', userId)
     .where('departure', 'is', null)
@@ -60,6 +61,11 @@ export async function listReceipts(
   const message = messageView(row, [], []);
   return members.map(member => ({
     userId: member.user_id,
-    tick: tickOf(message, member),
+    tick: tickOf(message, {
+      readSeq: sharedMark(member, 'read_seq'),
+      deliveredSeq: sharedMark(member, 'delivered_seq'),
+      // What came with a request that was deleted.
+      tickGaps: [{ after: 0, upTo: member.visible_after, tick: 'sent' }],
+    }),
   }));
 }

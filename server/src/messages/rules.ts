@@ -1,4 +1,4 @@
-import { type ErrorCode, LIMITS, type Mention } from '@kith/protocol';
+import { type ErrorCode, LIMITS } from '@kith/protocol';
 import { reachProblem } from '../access/consent';
 import { type LockedChat, memberOf, peerOf } from '../chats/lock';
 
@@ -21,24 +21,3 @@ export const requestProblem = (
   peerOf(chat, userId)?.request && chat.last_seq >= LIMITS.requestMessages
     ? 'request_pending'
     : null;
-
-/** Keeps those that name a member and stand on an @ in the text, so that none rings unseen. */
-export function validMentions(
-  chat: LockedChat,
-  text: string,
-  mentions: Mention[] | null | undefined,
-): Mention[] | undefined {
-  if (!mentions || chat.type === 'direct') return undefined;
-  let reached = 0;
-  return mentions
-    .toSorted((a, b) => a.start - b.start)
-    .filter(({ userId, start, length }) => {
-      const end = start + length;
-      const placed = start >= reached && length > 1 && end <= text.length;
-      if (!placed || text[start] !== '@' || !memberOf(chat, userId)) {
-        return false;
-      }
-      reached = end;
-      return true;
-    });
-}

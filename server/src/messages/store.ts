@@ -1,8 +1,8 @@
 import type { Message, SendMessage } from '@kith/protocol';
 import { listChat } from '../chats/direct';
-import { lockChats, type LockedChat } from '../chats/lock';
-import { updateMembership } from '../chats/membership';
+import { lockChats, type LockedChat, memberOf } from '../chats/lock';
 import { messageViews } from '../chats/messageView';
+import { takePart } from '../chats/requests';
 import { Timeline } from '../chats/timeline';
 import { listQuery } from '../platform/database/builtOnce';
 import { Refusal } from '../platform/refusal';
@@ -31,21 +31,12 @@ async function findRepeats(
   return new Map(messages.map(one => [one.senderId + one.clientId, one]));
 }
 
-/** A first message brings a direct chat into view, and posting in a group accepts it. */
-async function followUp(
-  tx: Transaction,
-  chat: LockedChat,
-  senderId: string,
-): Promise<void> {
+/** A first message brings a direct chat into view. */
+async function listForAll(tx: Transaction, chat: LockedChat): Promise<void> {
   for (const member of chat.members) {
-    if (!member.listed && !member.blocks) {
-      member.listed = 1;
-      await listChat(tx, chat.id, [member.user_id]);
-    }
-    if (member.request && member.user_id === senderId) {
-      member.request = 0;
-      await updateMembership(tx, chat.id, senderId, { request: 0 });
-    }
+    if (member.listed || member.blocks) continue;
+    member.listed = 1;
+    await listChat(tx, chat.id, [member.user_id]);
   }
 }
 
@@ -58,6 +49,7 @@ export async function storeSends(
   const chats = await lockChats(tx, [...chatIds]);
   const stored = await findRepeats(tx, sends);
   const timeline = new Timeline(tx);
+  const accepting: [LockedChat, string][] = [];
 
   async function accept({
     senderId,
@@ -70,7 +62,13 @@ export async function storeSends(
       writeProblem(chat, senderId) ?? requestProblem(chat, senderId);
     if (problem) throw new Refusal(problem);
     const draft = await draftOf(tx.db, chat, senderId, payload);
-    await followUp(tx, chat, senderId);
+    await listForAll(tx, chat);
+    // Posting in a group accepts it.
+    const member = memberOf(chat, senderId);
+    if (member?.request) {
+      member.request = 0;
+      accepting.push([chat, senderId]);
+    }
     return timeline.add(chat, draft, socketId);
   }
 
@@ -87,5 +85,6 @@ export async function storeSends(
     }
   }
   await timeline.store();
+  for (const [chat, userId] of accepting) await takePart(tx, chat, userId);
   return outcomes;
 }

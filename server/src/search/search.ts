@@ -7,6 +7,7 @@ import {
 } from '@kith/protocol';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import {
+  isFolded,
   isVisible,
   memberships,
   requireMembership,
@@ -74,7 +75,7 @@ export async function search(
   const needle = foldText(q);
   if (!needle) return { results: [], nextCursor: null };
   const pattern = `%${needle.replace(/[!%_]/g, '!$&')}%`;
-  const isHit = sql<SqlBool>`m.chat_id = me.chat_id and m.folded like ${pattern} escape '!' and ${isVisible}`;
+  const isHit = sql<SqlBool>`m.chat_id = me.chat_id and m.folded like ${pattern} escape '!' and ${isVisible} and not ${isFolded}`;
   const after = cursor ? parseCursor(cursor) : null;
 
   // Packed into one text a chat, as SQLite has no lateral join.

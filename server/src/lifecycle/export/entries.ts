@@ -7,7 +7,7 @@ import {
 import { Readable } from 'node:stream';
 import { setImmediate as otherWork } from 'node:timers/promises';
 import { visibleMessages } from '../../access/chats';
-import { PERSON_COLUMNS, personView } from '../../access/people';
+import { personColumns, personView } from '../../access/people';
 import { loadUser } from '../../accounts/users';
 import { chatViews } from '../../chats/chatView';
 import { messageViews } from '../../chats/messageView';
@@ -72,7 +72,7 @@ async function* chatEntries(
   const members = await db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.user_id')
-    .select(PERSON_COLUMNS)
+    .select(personColumns(userId))
     .where('chat_id', '=', chat.id)
     .execute();
   const people = members.map(personView);

@@ -1,4 +1,5 @@
 import type { AnyDb } from '../tables/define';
+import { addConsentColumns } from './consent';
 import { cleanBankCards } from './bankCards';
 import { addEntryDates } from './entryDates';
 import { addWaitingNumbers } from './waitingNumbers';
@@ -10,6 +11,7 @@ const STEPS: ((db: AnyDb) => Promise<void>)[] = [
   addWaitingNumbers,
   addEntryDates,
   cleanBankCards,
+  addConsentColumns,
 ];
 
 export async function toFormat2(db: AnyDb): Promise<void> {

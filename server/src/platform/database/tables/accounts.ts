@@ -62,6 +62,9 @@ export interface AccountTables {
     owner_id: string;
     user_id: string;
     phone_key: string | null;
+    /** The name that the owner knew them by, once they have changed it. */
+    known_name: string | null;
+    photo_changed: Generated<Flag>;
     created_at: number;
   };
 }

@@ -46,6 +46,8 @@ export interface ChatTables {
     created_at: number;
     last_seq: Generated<number>;
     rev: Generated<number>;
+    /** JSON: runs of messages whose ticks stay below what the marks say. */
+    tick_gaps: string | null;
   };
   /** A row stays after its member has gone, to name them and to know that they left. */
   members: {
@@ -56,6 +58,8 @@ export interface ChatTables {
     role: Role;
     departure: 'left' | 'removed' | null;
     request: Flag;
+    /** When they left a group without having accepted it. */
+    declined_at: number | null;
     /** A direct chat is listed for its receiver only once a message has arrived. */
     listed: Flag;
     added_by: string | null;

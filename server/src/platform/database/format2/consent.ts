@@ -1,0 +1,11 @@
+import { type AnyDb, define } from '../tables/define';
+
+/** What keeps ticks true, and what a block or a declined request remembers. */
+export const addConsentColumns = (db: AnyDb): Promise<void> =>
+  define(
+    db,
+    `alter table chats add column tick_gaps text;
+    alter table members add column declined_at bigint;
+    alter table blocks add column known_name text;
+    alter table blocks add column photo_changed smallint not null default 0;`,
+  );
