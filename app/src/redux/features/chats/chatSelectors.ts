@@ -43,12 +43,19 @@ const unreadAfter = (chat: Chat, readSeq = 0) =>
   Math.max(0, Math.min(chat.unreadCount, chat.lastSeq - readSeq));
 
 const amended = weakMapMemoize(
-  (chat: Chat, lastMessage: Message | null, readSeq = chat.lastReadSeq) => ({
-    ...chat,
-    lastMessage,
-    lastReadSeq: readSeq,
-    unreadCount: unreadAfter(chat, readSeq),
-  }),
+  (chat: Chat, lastMessage: Message | null, readSeq = chat.lastReadSeq): Chat => {
+    const unreadCount = unreadAfter(chat, readSeq);
+    const { firstUnreadSeq = 0, mentionSeq = 0 } = chat;
+    return {
+      ...chat,
+      lastMessage,
+      lastReadSeq: readSeq,
+      unreadCount,
+      firstUnreadSeq:
+        unreadCount > 0 ? Math.max(firstUnreadSeq, readSeq + 1) : undefined,
+      mentionSeq: mentionSeq > readSeq ? mentionSeq : undefined,
+    };
+  },
 );
 
 function shownLastMessage(state: RootState, { id, lastMessage }: Chat) {

@@ -1,32 +1,69 @@
 import {
   chatStamp,
+  countsAsUnread,
+  mentionsUser,
   type Chat,
   type Message,
   type MessageBatch,
+  type Unread,
 } from '@kith/protocol';
 
 export interface LiveBatch extends MessageBatch {
   kind: 'new' | 'changed';
 }
 
-type IsUnread = (message: Message) => boolean;
+export interface Reader {
+  userId: string;
+  blockedIds: readonly string[];
+}
+
+export const NOTHING_UNREAD: Unread = {
+  unreadCount: 0,
+  firstUnreadSeq: undefined,
+  mentionSeq: undefined,
+};
+
+/** What is unread once a newer message has come. */
+export function withArrival<T extends Unread>(
+  unread: T,
+  message: Message,
+  { userId, blockedIds }: Reader,
+): T {
+  if (!countsAsUnread(message, userId, blockedIds)) return unread;
+  const { unreadCount, firstUnreadSeq, mentionSeq } = unread;
+  return {
+    ...unread,
+    unreadCount: unreadCount + 1,
+    firstUnreadSeq: unreadCount === 0 ? message.seq : firstUnreadSeq,
+    mentionSeq: mentionsUser(message, userId) ? message.seq : mentionSeq,
+  };
+}
+
+/** Whether a change to a message past the read mark may have changed what is unread. */
+function unsettles(chat: Chat, message: Message, { userId }: Reader): boolean {
+  if (chat.unreadCount === 0) return false;
+  if (message.deleted) return true;
+  return mentionsUser(message, userId)
+    ? message.seq > (chat.mentionSeq ?? 0)
+    : message.seq === chat.mentionSeq;
+}
 
 /** The summary after a batch that follows it; null if only the server can tell. */
 export function applyBatch(
   chat: Chat,
   batch: LiveBatch,
-  isUnread: IsUnread,
+  reader: Reader,
 ): Chat | null {
   const messages = batch.messages.filter(({ rev }) => rev > chat.rev);
   if (messages.length < batch.rev - chat.rev) return null;
-  const next = { ...chat, rev: batch.rev };
+  let next = { ...chat, rev: batch.rev };
   for (const message of messages) {
     const unseen = message.seq > chat.lastReadSeq;
     if (batch.kind === 'new' && message.seq > next.lastSeq) {
       next.lastSeq = message.seq;
       next.lastMessage = message;
-      if (unseen && isUnread(message)) next.unreadCount += 1;
-    } else if (message.deleted && unseen && chat.unreadCount > 0) {
+      if (unseen) next = withArrival(next, message, reader);
+    } else if (unseen && unsettles(chat, message, reader)) {
       return null;
     } else if (message.id === next.lastMessage?.id) {
       next.lastMessage = message;

@@ -1,5 +1,6 @@
 import {
   countsAsUnread,
+  messageIdOf,
   routes,
   type Chat,
   type Message,
@@ -16,7 +17,9 @@ import type { RecentBatches } from '../messages/recentBatches';
 import { selectBlockedIds } from '../session/sessionSelectors';
 import {
   applyBatch,
+  NOTHING_UNREAD,
   reconcile,
+  withArrival,
   withTicks,
   type LiveBatch,
 } from './summaryRules';
@@ -58,9 +61,9 @@ export class SummarySync {
   receiveOwnMark({ chatId, lastReadSeq }: ServerEvent<'read.own'>): void {
     const chat = this.chat(chatId);
     if (!chat || lastReadSeq <= chat.lastReadSeq) return;
-    const unreadCount = this.unreadAfter(chat, lastReadSeq);
-    if (unreadCount === null) return inBackground(this.refresh(chatId));
-    const chats = [{ ...chat, lastReadSeq, unreadCount }];
+    const unread = this.unreadAfter(chat, lastReadSeq);
+    if (unread === null) return inBackground(this.refresh(chatId));
+    const chats = [{ ...chat, lastReadSeq, ...unread }];
     this.context.dispatch(chatsChanged({ chats }));
   }
 
@@ -112,50 +115,65 @@ export class SummarySync {
     return this.context.getState().chats.byId[id];
   }
 
-  private readonly isUnread = (message: Message) =>
-    countsAsUnread(
-      message,
-      this.context.userId,
-      selectBlockedIds(this.context.getState()),
-    );
+  private get reader() {
+    const { userId, getState } = this.context;
+    return { userId, blockedIds: selectBlockedIds(getState()) };
+  }
 
   private replayed(chat: Chat): Chat {
     const batch = this.recent.following(chat.id, chat.rev);
-    const next = batch && applyBatch(chat, batch, this.isUnread);
+    const next = batch && applyBatch(chat, batch, this.reader);
     return next ? this.replayed(next) : chat;
   }
 
   /** Null where the cache cannot tell. */
   private unreadAfter(chat: Chat, seq: number) {
-    if (seq >= chat.lastSeq || chat.unreadCount === 0) return 0;
+    if (seq >= chat.lastSeq || chat.unreadCount === 0) return NOTHING_UNREAD;
     const held = this.context.getState().messages.byChat[chat.id];
     const exact = held?.rev === chat.rev && held.memberRev === chat.memberRev;
     if (!exact || held.latest.from > seq + 1) return null;
-    return held.latest.messages.filter(
-      message =>
-        message.seq > seq &&
-        message.seq <= chat.lastSeq &&
-        this.isUnread(message),
-    ).length;
+    return held.latest.messages
+      .filter(message => message.seq > seq && message.seq <= chat.lastSeq)
+      .reduce((sum, one) => withArrival(sum, one, this.reader), NOTHING_UNREAD);
   }
 
   private announce(before: Chat | undefined, after: Chat, live?: Message[]) {
-    const { dispatch, getState } = this.context;
-    const chatId = after.id;
-    const chat = this.chat(chatId);
-    if (!chat || after.lastSeq === before?.lastSeq) return;
+    const arrivals = this.arrivals(before, after, live);
+    const { id: chatId, mentionSeq = 0 } = after;
+    if (arrivals.length > 0) {
+      this.announced.set(chatId, arrivals.at(-1)!.seq);
+      this.context.dispatch(messagesArrived({ chatId, messages: arrivals }));
+    }
+    const told = arrivals.some(({ seq }) => seq === mentionSeq);
+    if (!told && mentionSeq > (before?.mentionSeq ?? 0)) {
+      inBackground(this.announceMention(chatId, mentionSeq));
+    }
+  }
+
+  /** The unread messages at hand that have not been announced. */
+  private arrivals(before: Chat | undefined, after: Chat, live?: Message[]) {
+    const chat = this.chat(after.id);
+    if (!chat || after.lastSeq === before?.lastSeq) return [];
     const since = Math.max(
       before?.lastSeq ?? 0,
       chat.lastReadSeq,
-      this.announced.get(chatId) ?? 0,
+      this.announced.get(chat.id) ?? 0,
     );
     const known =
-      getState().messages.byChat[chatId]?.latest.messages ??
+      this.context.getState().messages.byChat[chat.id]?.latest.messages ??
       live ??
       (after.lastMessage ? [after.lastMessage] : []);
-    const messages = known.filter(one => one.seq > since && this.isUnread(one));
-    if (messages.length === 0) return;
-    this.announced.set(chatId, messages.at(-1)!.seq);
-    dispatch(messagesArrived({ chatId, messages }));
+    const { userId, blockedIds } = this.reader;
+    return known.filter(
+      one => one.seq > since && countsAsUnread(one, userId, blockedIds),
+    );
+  }
+
+  /** For one that came in a gap, or by an edit. */
+  private async announceMention(chatId: string, seq: number) {
+    const { http, dispatch } = this.context;
+    const body = { ids: [messageIdOf(chatId, seq)] };
+    const { messages } = await http.call(routes.lookUpMessages, { body });
+    if (messages.length > 0) dispatch(messagesArrived({ chatId, messages }));
   }
 }

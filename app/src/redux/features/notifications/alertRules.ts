@@ -1,4 +1,4 @@
-import { type Chat, isMuted, type Message } from '@kith/protocol';
+import { type Chat, isMuted, mentionsUser, type Message } from '@kith/protocol';
 import type { NotificationChoices } from './notificationChoices';
 
 interface Listener {
@@ -17,8 +17,5 @@ export function deservesAlert(
   if (chat.request || blockedIds.includes(message.senderId)) return false;
   if (message.deleted || message.seq <= chat.lastReadSeq) return false;
   if (!choices[chat.type === 'group' ? 'groups' : 'direct']) return false;
-  return (
-    !isMuted(chat, now) ||
-    Boolean(message.mentions?.some(mention => mention.userId === userId))
-  );
+  return !isMuted(chat, now) || mentionsUser(message, userId);
 }

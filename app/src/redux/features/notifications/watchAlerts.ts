@@ -76,7 +76,10 @@ export const watchAlerts =
             return standing.forEach((held, chatId) => review(chatId, held));
           }
           const { chatId, messages } = action.payload;
-          review(chatId, [...(standing.get(chatId) ?? []), ...messages]);
+          const earlier = (standing.get(chatId) ?? []).filter(
+            held => !messages.some(({ id }) => id === held.id),
+          );
+          review(chatId, [...earlier, ...messages]);
           dispatch(needPeople(messages.map(message => message.senderId)));
         },
       }),
