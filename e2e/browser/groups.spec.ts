@@ -76,13 +76,17 @@ test("an admin's changes reach the other members at once", async ({ kith }) => {
   await expect(seen(bens, '3/100 members')).toBeVisible();
   await expect(button(bens, 'Cy')).toBeVisible();
 
-  await button(page, 'Make admin: Ben').click();
+  await button(page, 'Ben').click();
+  await answer(page, 'Make admin');
+  await expect(page.getByRole('dialog')).toContainText('Make Ben');
   await answer(page, 'Make admin');
   await expect(button(bens, 'Add members')).toBeVisible();
-  await button(page, 'Dismiss as admin: Ben').click();
+  await button(page, 'Ben Admin').click();
+  await answer(page, 'Dismiss as admin');
   await expect(button(bens, 'Add members')).toBeHidden();
 
-  await button(page, 'Remove from group: Ben').click();
+  await button(page, 'Ben').click();
+  await answer(page, 'Remove from group');
   await answer(page, 'Remove');
   await expect(seen(bens, 'This chat is no longer available')).toBeVisible();
   await button(bens, 'Go to Chats').click();

@@ -8,6 +8,15 @@ export const chats = words(
     emptyTitle: 'No chats yet',
     emptyText: 'Write to someone in your Circle, or start a group.',
     start: 'Start a chat',
+    filter: {
+      label: 'Show',
+      all: 'All',
+      unread: 'Unread',
+      groups: 'Groups',
+      noneUnread: 'You have read everything',
+      showAll: 'Show all chats',
+      noGroups: 'No groups yet',
+    },
     connection: {
       offline:
         'You are offline. Messages with a clock will go when you are back.',
@@ -143,6 +152,15 @@ export const chats = words(
     emptyTitle: 'Aún no hay chats',
     emptyText: 'Escribe a alguien de tu Círculo o crea un grupo.',
     start: 'Empezar un chat',
+    filter: {
+      label: 'Mostrar',
+      all: 'Todos',
+      unread: 'No leídos',
+      groups: 'Grupos',
+      noneUnread: 'Lo has leído todo',
+      showAll: 'Ver todos los chats',
+      noGroups: 'Aún no hay grupos',
+    },
     connection: {
       offline:
         'No tienes conexión. Los mensajes con reloj saldrán cuando vuelva.',

@@ -24,6 +24,7 @@ export const groups = words(
     addMembers: 'Add members',
     add: 'Add ({{count}})',
     viewProfile: 'View profile',
+    showAll: 'Show all {{size}} members',
     promote: 'Make admin',
     promoteTitle: 'Make {{name}} an admin?',
     promoteText: 'Admins rename the group, and add or remove anyone.',
@@ -102,6 +103,7 @@ export const groups = words(
     addMembers: 'Añadir miembros',
     add: 'Añadir ({{count}})',
     viewProfile: 'Ver perfil',
+    showAll: 'Ver los {{size}} miembros',
     promote: 'Nombrar admin',
     promoteTitle: '¿Nombrar admin a {{name}}?',
     promoteText:

@@ -6,6 +6,13 @@ export const settings = words(
     editProfile: 'Edit profile',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    textSize: 'Text size',
+    textSizes: {
+      usual: 'Standard',
+      large: 'Large',
+      larger: 'Larger',
+      largest: 'Largest',
+    },
     language: 'Language',
     languages: { system: 'Same as this device', en: 'English', es: 'Español' },
     privacy: 'Privacy',
@@ -60,6 +67,13 @@ export const settings = words(
     editProfile: 'Editar perfil',
     theme: 'Tema',
     themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+    textSize: 'Tamaño del texto',
+    textSizes: {
+      usual: 'Normal',
+      large: 'Grande',
+      larger: 'Muy grande',
+      largest: 'Máximo',
+    },
     language: 'Idioma',
     languages: {
       system: 'El de este dispositivo',

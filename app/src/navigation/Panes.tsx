@@ -6,11 +6,13 @@ import {
 } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBar } from '../components/shell/TabBar';
 import { makeStyles } from '../context/ThemeContext';
 import { ChatBeside } from '../hooks/useChatBeside';
 import { useWide } from '../hooks/useWide';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
+import { radius, space } from '../theme';
 import type { TabName } from '../types/routes';
 import { screenLayout } from './screenLayout';
 
@@ -22,6 +24,7 @@ export function Panes({
   const styles = useStyles();
   const navigation = useNavigation();
   const wide = useWide();
+  const { top, left } = useSafeAreaInsets();
   const [tabs] = state.routes;
   const { chatId = null } = (state.routes[state.index]?.params ?? {}) as {
     chatId?: string;
@@ -32,32 +35,31 @@ export function Panes({
     navigation.dispatch(StackActions.popTo('Tabs', { screen }));
   return (
     <ChatBeside value={wide ? chatId : null}>
-      <View style={styles.panes}>
-        {wide && <TabBar rail active={tab} onChoose={choose} />}
+      <View style={[styles.panes, wide && styles.apart]}>
+        {wide && (
+          <View style={{ paddingTop: top, paddingLeft: left }}>
+            <TabBar rail active={tab} onChoose={choose} />
+          </View>
+        )}
         {wide && tab === 'Chats' && (
-          <View style={styles.list}>
+          <View style={[styles.pane, styles.list]}>
             {screenLayout({ children: <ChatsScreen /> })}
           </View>
         )}
-        <View style={styles.rest}>
-          <View style={[styles.main, wide && tab !== 'Chats' && styles.alone]}>
-            {children}
-          </View>
-        </View>
+        <View style={[styles.main, wide && styles.pane]}>{children}</View>
       </View>
     </ChatBeside>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
-  list: { width: 360, borderRightWidth: 1, borderColor: colors.line },
-  rest: { flex: 1, alignItems: 'center' },
-  main: { flex: 1, width: '100%', backgroundColor: colors.page },
-  alone: {
-    maxWidth: 760,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.line,
+  panes: {
+    flex: 1,
+    flexDirection: 'row',
+    backgroundColor: colors.canvas,
   },
+  apart: { gap: space.md, padding: space.md },
+  pane: { overflow: 'hidden', borderRadius: radius.card },
+  list: { width: 360 },
+  main: { flex: 1 },
 }));

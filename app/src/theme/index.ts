@@ -8,6 +8,7 @@ const shared = {
   onFill: '#FFFFFF',
   /** Only for graphics with no text. */
   accent: '#FF4E8C',
+  /** Controls and placeholders on the black behind media. */
   toast: '#24242B',
   onToast: '#F2F2F2',
   scrim: 'rgba(0, 0, 0, 0.45)',
@@ -35,7 +36,6 @@ const light = {
   ink: '#0E0F14',
   quiet: '#5D6170',
   prompt: '#656979',
-  idleTab: '#3D3B3B',
   pink: '#D2004A',
   green: '#157852',
   amber: '#975C00',
@@ -62,7 +62,6 @@ const dark: Colors = {
   ink: '#F4F4F6',
   quiet: '#A3A6B2',
   prompt: '#838796',
-  idleTab: '#888888',
   pink: '#FF4E8C',
   green: '#1FB37A',
   amber: '#FF9F0A',

@@ -2,8 +2,12 @@ import { LIMITS, normaliseDigits } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
+import { textSize } from '../../theme/textSize';
 import { Text } from '../ui/Text';
+
+/** Six larger digits would not fit side by side. */
+const DIGIT_GROWTH = 1.5;
 
 interface Props {
   label: string;
@@ -32,7 +36,9 @@ export function OneTimeCodeField({
               wrong && styles.wrong,
             ]}
           >
-            <Text variant="tabTitle">{value[at]}</Text>
+            <Text maxFontSizeMultiplier={DIGIT_GROWTH} style={styles.digit}>
+              {value[at]}
+            </Text>
           </View>
         ))}
       </View>
@@ -57,16 +63,20 @@ const useStyles = makeStyles(colors => ({
   boxes: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
   box: {
     flex: 1,
-    maxWidth: 44,
-    minHeight: 54,
+    minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.toast,
-    borderWidth: 1,
-    borderColor: colors.accent,
+    borderRadius: 16,
+    borderWidth: 2,
+    borderColor: 'transparent',
     backgroundColor: colors.canvas,
   },
-  next: { borderWidth: 2 },
+  digit: {
+    fontSize: textSize(24, DIGIT_GROWTH),
+    lineHeight: textSize(30, DIGIT_GROWTH),
+    fontWeight: '700',
+  },
+  next: { borderColor: colors.ink },
   wrong: { borderColor: colors.red },
   // iOS gives no touches to a view that is fully clear.
   input: { color: 'transparent', opacity: 0.02, fontSize: 16 },

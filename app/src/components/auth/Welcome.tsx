@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
-import { useTheme } from '../../context/ThemeContext';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { useWide } from '../../hooks/useWide';
 import { space } from '../../theme';
 import { Text } from '../ui/Text';
@@ -20,37 +20,40 @@ export function Welcome({
   logo?: boolean;
 }): ReactElement {
   const { colors } = useTheme();
+  const styles = useStyles();
   const wide = useWide();
   return (
-    <View style={[styles.head, wide && styles.lower]}>
+    <View style={[styles.head, logo && (wide ? styles.lowest : styles.lower)]}>
       {logo && (
-        <Svg
-          aria-hidden
-          width={88}
-          height={88}
-          viewBox="-9 -9 42 42"
-          style={styles.logo}
-        >
-          <Circle cx={12} cy={12} r={21} fill={colors.fill} />
-          <Path d={MARK} fill={colors.onFill} fillRule="evenodd" />
-        </Svg>
+        <View style={styles.logo}>
+          <Svg aria-hidden width={48} height={48} viewBox="0 0 24 24">
+            <Path d={MARK} fill={colors.onFill} fillRule="evenodd" />
+          </Svg>
+        </View>
       )}
-      <Text role="heading" variant="hero" center>
+      <Text role="heading" variant="hero" center={logo}>
         {title}
       </Text>
-      <Text color="quiet" center>
+      <Text color="quiet" center={logo}>
         {text}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  head: {
-    gap: space.sm,
-    paddingTop: space.xxl,
-    paddingBottom: space.sm,
+const useStyles = makeStyles(colors => ({
+  head: { gap: space.sm, paddingVertical: space.sm },
+  lower: { paddingTop: 48, paddingBottom: space.lg },
+  lowest: { paddingTop: 120, paddingBottom: space.lg },
+  logo: {
+    width: 84,
+    height: 84,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.lg,
+    borderRadius: 26,
+    backgroundColor: colors.fill,
+    boxShadow: `0 10px 28px ${colors.accent}66`,
   },
-  lower: { paddingTop: 96 },
-  logo: { alignSelf: 'center', marginBottom: space.md },
-});
+}));

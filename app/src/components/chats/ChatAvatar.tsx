@@ -13,6 +13,6 @@ export function ChatAvatar({
   size: number;
   ringed?: boolean;
 }): ReactElement {
-  const { title, avatarUrl } = useChatIdentity(chat);
-  return <Avatar name={title} url={avatarUrl} {...look} />;
+  const { title, avatarId, avatarUrl } = useChatIdentity(chat);
+  return <Avatar id={avatarId} name={title} url={avatarUrl} {...look} />;
 }

@@ -2,33 +2,42 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useGoToChat } from '../../hooks/chats/useGoToChat';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { toastError } from '../../hooks/prompts';
-import { selectChatIds } from '../../redux/features/chats/chatSelectors';
+import {
+  type ChatFilter,
+  selectFiltered,
+} from '../../redux/features/chats/chatFilters';
 import { requestSync } from '../../redux/features/connection/connectionThunks';
 import { List } from '../ui/List';
 import { ChatRow } from './ChatRow';
-import { type ChatMenu, ChatSheet } from './ChatSheet';
+import { ChatSheet } from './ChatSheet';
 
 const FILL = { flexGrow: 1 };
 
 interface Props {
+  filter: ChatFilter;
+  onScroll(offset: number): void;
   header: ReactElement;
   empty: ReactElement;
 }
 
-export function ChatList({ header, empty }: Props): ReactElement {
+export function ChatList({
+  filter,
+  onScroll,
+  header,
+  empty,
+}: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const ids = useAppSelector(selectChatIds);
+  const ids = useAppSelector(selectFiltered[filter]);
   const openChat = useGoToChat();
   const [refreshing, setRefreshing] = useState(false);
-  const [menu, setMenu] = useState<ChatMenu | null>(null);
-  const openMenu = useCallback((chatId: string) => setMenu({ chatId }), []);
+  const [menu, setMenu] = useState<string | null>(null);
   // Checked at each change in the store, so that after midnight a time becomes "Yesterday".
   const day = useAppSelector(() => new Date().getDate());
   const renderItem = useCallback(
     ({ item }: { item: string }) => (
-      <ChatRow key={day} chatId={item} onOpen={openChat} onMenu={openMenu} />
+      <ChatRow key={day} chatId={item} onOpen={openChat} onMenu={setMenu} />
     ),
-    [day, openChat, openMenu],
+    [day, openChat],
   );
 
   async function refresh(): Promise<void> {
@@ -46,10 +55,11 @@ export function ChatList({ header, empty }: Props): ReactElement {
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         contentContainerStyle={ids.length === 0 ? FILL : undefined}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
         refreshing={refreshing}
         onRefresh={refresh}
       />
-      {menu && <ChatSheet {...menu} onChange={setMenu} />}
+      {menu && <ChatSheet chatId={menu} onClose={() => setMenu(null)} />}
     </>
   );
 }

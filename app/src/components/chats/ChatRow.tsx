@@ -43,7 +43,7 @@ function Summary({
   onMenu,
 }: Handlers & { chat: Chat }): ReactElement {
   const t = useTranslate();
-  const { title, avatarUrl } = useChatIdentity(chat);
+  const { title, avatarId, avatarUrl } = useChatIdentity(chat);
   const { kind, text, status } = useChatPreview(chat);
   const muted = useIsMuted(chat);
   const selected = useChatBeside() === chat.id;
@@ -57,24 +57,17 @@ function Summary({
       selected={selected}
       onPress={() => onOpen(id)}
       onLongPress={onMenu && (() => onMenu(id))}
-      avatar={<Avatar name={title} url={avatarUrl} size={52} />}
+      avatar={<Avatar id={avatarId} name={title} url={avatarUrl} size={54} />}
       title={title}
+      stressed={unread}
       corner={
-        <>
-          {muted && (
-            <Mark label={t('chats.row.muted')}>
-              <Icon of={BellOff} size={12} color="quiet" />
-            </Mark>
-          )}
-          {pinned && (
-            <Mark label={t('chats.row.pinned')}>
-              <Icon of={Pin} size={12} color="quiet" />
-            </Mark>
-          )}
-          <RowText variant="time" color={unread && !calm ? 'pink' : 'quiet'}>
-            {formatListTime(lastActiveAt(chat))}
-          </RowText>
-        </>
+        <RowText
+          variant="caption"
+          color={unread && !calm ? 'pink' : 'quiet'}
+          style={unread && styles.unread}
+        >
+          {formatListTime(lastActiveAt(chat))}
+        </RowText>
       }
     >
       {status && (
@@ -95,6 +88,16 @@ function Summary({
       >
         {text}
       </RowText>
+      {muted && (
+        <Mark label={t('chats.row.muted')}>
+          <Icon of={BellOff} size={15} color="prompt" />
+        </Mark>
+      )}
+      {pinned && (
+        <Mark label={t('chats.row.pinned')}>
+          <Icon of={Pin} size={15} color="prompt" />
+        </Mark>
+      )}
       {applicantCount > 0 && (
         <Mark label={t('chats.row.applicants', { count: applicantCount })}>
           <Tag icon={UserPlus} title={formatNumber(applicantCount)} />

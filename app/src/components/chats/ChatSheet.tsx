@@ -2,71 +2,81 @@ import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useChatSettings } from '../../hooks/chats/useChatSettings';
+import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useMuteAction } from '../../hooks/chats/useMuteAction';
 import { useLeaveGroup } from '../../hooks/groups/useLeaveGroup';
-import { ActionSheet } from '../ui/ActionSheet';
-import { useMuteActions } from './MuteSheet';
+import type { Action } from '../ui/ActionSheet';
+import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { ActionDiscs } from './ActionDiscs';
+import { MuteSheet } from './MuteSheet';
 
-export interface ChatMenu {
+interface Props {
   chatId: string;
-  muting?: boolean;
+  onClose(): void;
 }
 
-/** What a long press on a chat offers. The mute spans follow in the same sheet, as iOS shows one at a time. */
-export function ChatSheet({
-  chatId,
-  muting,
-  onChange,
-}: ChatMenu & { onChange(menu: ChatMenu | null): void }): ReactElement | null {
+/** What a long press on a chat offers. */
+export function ChatSheet({ chatId, onClose }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const chat = useChat(chatId);
   const { title } = useChatIdentity(chat);
-  const mute = useMuteAction(chat, () => onChange({ chatId, muting: true }));
+  const [muting, setMuting] = useState(false);
+  const mute = useMuteAction(chat, () => setMuting(true));
+  const muted = useIsMuted(chat);
   const update = useChatSettings(chatId);
-  const spans = useMuteActions(chatId);
   const leave = useLeaveGroup();
   const block = useBlockAction(chat?.peer?.id ?? '', title);
   if (!chat) return null;
+  if (muting) return <MuteSheet chatId={chatId} onClose={onClose} />;
+
   const { pinned, peer } = chat;
-  const actions = [
-    {
-      title: t(pinned ? 'chats.unpin' : 'chats.pin'),
-      icon: pinned ? PinOff : Pin,
-      onPress: () => update({ pinned: !pinned }),
+  const closing = (action: Action): Action => ({
+    ...action,
+    onPress() {
+      onClose();
+      action.onPress();
     },
-    mute,
-    peer
-      ? {
-          title: t('chats.profile'),
-          icon: Info,
-          onPress: () => navigation.navigate('Person', { userId: peer.id }),
-        }
-      : {
-          title: t('groups.info'),
-          icon: Info,
-          onPress: () => navigation.navigate('GroupDetails', { chatId }),
-        },
-    peer && !peer.deleted && block,
-    !peer && {
-      title: t('groups.leave.action'),
-      icon: LogOut,
-      destructive: true,
-      onPress: () => leave(chat),
-    },
-  ];
+  });
+  const pin = {
+    title: t(pinned ? 'chats.unpin' : 'chats.pin'),
+    icon: pinned ? PinOff : Pin,
+    onPress: () => update({ pinned: !pinned }),
+  };
+  const info = {
+    title: t(peer ? 'chats.profile' : 'groups.info'),
+    icon: Info,
+    onPress: () =>
+      peer
+        ? navigation.navigate('Person', { userId: peer.id })
+        : navigation.navigate('GroupDetails', { chatId }),
+  };
+  const leaving = {
+    title: t('groups.leave.action'),
+    icon: LogOut,
+    destructive: true,
+    onPress: () => leave(chat),
+  };
+  const { destructive, ...last } = closing(peer ? block : leaving);
   return (
-    <ActionSheet
-      title={muting ? t('chats.muteTitle') : title}
-      actions={muting ? spans : actions}
-      onClose={() => onChange(null)}
-    />
+    <Sheet title={title} onClose={onClose}>
+      <ActionDiscs
+        actions={[closing(pin), muted ? closing(mute) : mute, closing(info)]}
+      />
+      {!peer?.deleted && (
+        <Section close>
+          <Row {...last} color={destructive ? 'red' : undefined} />
+        </Section>
+      )}
+    </Sheet>
   );
 }

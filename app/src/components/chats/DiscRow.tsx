@@ -6,7 +6,7 @@ import { Row, type RowProps } from '../ui/Row';
 /** An action that stands in a list of people, with a disc where they have an avatar. */
 export function DiscRow({
   icon,
-  size = 44,
+  size = 48,
   ...row
 }: RowProps & { icon: Glyph; size?: number }): ReactElement {
   return (

@@ -9,9 +9,11 @@ import { Touch, type TouchProps } from '../ui/Touch';
 interface Props extends TouchProps {
   avatar: ReactNode;
   title: string;
-  /** At the title's right: markers and a time. */
+  /** At the title's right: a time. */
   corner?: ReactNode;
   selected?: boolean;
+  /** A heavier title, for what is unread. */
+  stressed?: boolean;
 }
 
 /** The two-line row of the chat list, requests and search results. Its children are the second line. */
@@ -20,17 +22,22 @@ export function ListLine({
   title,
   corner,
   selected,
+  stressed,
   children,
   ...touch
 }: Props): ReactElement {
   const styles = useStyles();
   const stacked = useLargeText();
   return (
-    <Touch {...touch} style={[styles.row, selected && styles.selected]}>
+    <Touch shaded {...touch} style={[styles.row, selected && styles.selected]}>
       {avatar}
       <PlainView style={styles.lines}>
         <PlainView style={styles.line}>
-          <RowText variant="rowTitle" numberOfLines={1} style={styles.title}>
+          <RowText
+            variant="chatName"
+            numberOfLines={1}
+            style={[styles.title, stressed && styles.stressed]}
+          >
             {title}
           </RowText>
           {!stacked && corner}
@@ -49,7 +56,9 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.xl,
+    marginHorizontal: 6,
+    paddingHorizontal: 10,
+    borderRadius: 26,
     paddingVertical: space.sm,
   },
   selected: { backgroundColor: colors.blush },
@@ -57,8 +66,9 @@ const useStyles = makeStyles(colors => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    minHeight: 20,
+    gap: 5,
+    minHeight: 22,
   },
   title: { flex: 1, textAlign: 'left' },
+  stressed: { fontWeight: '800' },
 }));

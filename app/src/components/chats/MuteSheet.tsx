@@ -4,23 +4,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChatSettings } from '../../hooks/chats/useChatSettings';
-import { type Action, ActionSheet } from '../ui/ActionSheet';
+import { ActionSheet } from '../ui/ActionSheet';
 
 const SPANS = [
   ['hours8', Clock],
   ['week', CalendarDays],
   ['always', BellOff],
 ] as const;
-
-export function useMuteActions(chatId: string): Action[] {
-  const { t } = useTranslation();
-  const update = useChatSettings(chatId);
-  return SPANS.map(([mute, icon]) => ({
-    title: t(`chats.muteSpans.${mute}`),
-    icon,
-    onPress: () => update({ mute }),
-  }));
-}
 
 /** Open for as long as it is mounted. */
 export function MuteSheet({
@@ -31,10 +21,16 @@ export function MuteSheet({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const update = useChatSettings(chatId);
+  const actions = SPANS.map(([mute, icon]) => ({
+    title: t(`chats.muteSpans.${mute}`),
+    icon,
+    onPress: () => update({ mute }),
+  }));
   return (
     <ActionSheet
       title={t('chats.muteTitle')}
-      actions={useMuteActions(chatId)}
+      actions={actions}
       onClose={onClose}
     />
   );

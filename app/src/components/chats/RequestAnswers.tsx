@@ -56,7 +56,7 @@ export function RequestAnswers({ chat }: { chat: Chat }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.xs, paddingHorizontal: space.xl },
+  panel: { gap: space.xs, paddingHorizontal: space.lg },
   number: { writingDirection: 'ltr' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   button: { flexGrow: 1 },

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/redux';
 import { selectRequestIds } from '../../redux/features/chats/chatSelectors';
-import { Icon } from '../ui/Icon';
 import { DiscRow } from './DiscRow';
 
 export function RequestsRow(): ReactElement | null {
@@ -16,10 +14,10 @@ export function RequestsRow(): ReactElement | null {
   return (
     <DiscRow
       icon={Inbox}
-      size={52}
+      size={54}
       title={t('chats.requests.title')}
       note={t('chats.requests.count', { count })}
-      trailing={<Icon of={ChevronRight} size={18} color="quiet" />}
+      chevron
       onPress={() => navigation.navigate('Requests')}
     />
   );

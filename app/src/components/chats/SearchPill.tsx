@@ -14,8 +14,8 @@ export function SearchPill({ onPress }: { onPress(): void }): ReactElement {
   const large = useLargeText();
   return (
     <Touch onPress={onPress} style={styles.pill}>
-      <Icon of={Search} size={16} color="quiet" />
-      <Text variant="label" color="quiet" style={styles.text}>
+      <Icon of={Search} size={18} color="quiet" />
+      <Text variant="action" color="quiet" style={styles.text}>
         {t(large ? 'common.search' : 'chats.searchMessages')}
       </Text>
     </Touch>
@@ -26,13 +26,11 @@ const useStyles = makeStyles(colors => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    marginHorizontal: space.xl,
-    marginBottom: space.sm,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.line,
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    marginVertical: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.small,
     backgroundColor: colors.canvas,
   },
   text: { flex: 1, textAlign: 'left', fontWeight: '400' },

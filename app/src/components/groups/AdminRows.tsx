@@ -4,8 +4,8 @@ import Link from 'lucide-react-native/icons/link';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DiscRow } from '../chats/DiscRow';
 import { Badge } from '../ui/Badge';
+import { Row } from '../ui/Row';
 
 export function AdminRows({
   chat: { id: chatId, applicantCount: count },
@@ -16,13 +16,17 @@ export function AdminRows({
   const navigation = useNavigation();
   return (
     <>
-      <DiscRow
+      <Row
+        chevron
         icon={UserPlus}
+        tint="pink"
         title={t('groups.addMembers')}
         onPress={() => navigation.navigate('AddMembers', { chatId })}
       />
-      <DiscRow
+      <Row
+        chevron
         icon={Link}
+        tint="blue"
         title={t('groups.invite.title')}
         note={count > 0 && t('chats.row.applicants', { count })}
         trailing={<Badge count={count} />}

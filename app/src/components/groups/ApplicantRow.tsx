@@ -24,7 +24,7 @@ export function ApplicantRow({
   const call = { params: { id: chatId, userId: person.id } };
   return (
     <Row
-      leading={<Avatar name={name} size={44} />}
+      leading={<Avatar id={person.id} name={name} size={32} />}
       title={name}
       actions={
         <>
@@ -37,7 +37,7 @@ export function ApplicantRow({
           />
           <IconButton
             icon={X}
-            color="red"
+            color="quiet"
             label={t('groups.invite.declineName', { name })}
             onPress={() => succeeds(decline(call))}
           />

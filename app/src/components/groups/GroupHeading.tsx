@@ -2,8 +2,7 @@ import { type Chat, LIMITS } from '@kith/protocol';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
+import { StyleSheet, View } from 'react-native';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { space } from '../../theme';
@@ -17,7 +16,6 @@ import { GroupRename } from './GroupRename';
 /** Photo, name and size. An admin changes the first two in place. */
 export function GroupHeading({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [renaming, setRenaming] = useState(false);
   const [update] = groupsApi.useUpdateGroupMutation();
   const admin = chat.role === 'admin';
@@ -58,7 +56,7 @@ export function GroupHeading({ chat }: { chat: Chat }): ReactElement {
           }
         />
       ) : (
-        <ChatAvatar chat={chat} size={96} />
+        <ChatAvatar chat={chat} size={108} />
       )}
       {admin ? editableName : name}
       <Text variant="preview" color="quiet">
@@ -71,14 +69,11 @@ export function GroupHeading({ chat }: { chat: Chat }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   heading: {
     alignItems: 'center',
-    gap: space.sm,
-    padding: space.xxl,
-    marginBottom: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
+    paddingHorizontal: space.xxl,
+    paddingVertical: space.md,
   },
   editable: {
     flexDirection: 'row',
@@ -86,5 +81,5 @@ const useStyles = makeStyles(colors => ({
     gap: space.sm,
     maxWidth: '100%',
   },
-  name: { flexShrink: 1, maxWidth: '100%' },
-}));
+  name: { flexShrink: 1, maxWidth: '100%', marginVertical: space.sm },
+});

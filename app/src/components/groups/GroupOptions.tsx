@@ -4,8 +4,9 @@ import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../ui/Row';
+import { ActionDiscs } from '../chats/ActionDiscs';
 import { MuteRow } from '../chats/MuteRow';
+import { Section } from '../ui/Section';
 
 /** A request has none, as they would load its media. */
 export function GroupOptions({ chat }: { chat: Chat }): ReactElement | null {
@@ -13,19 +14,24 @@ export function GroupOptions({ chat }: { chat: Chat }): ReactElement | null {
   const navigation = useNavigation();
   if (chat.request) return null;
   const params = { chatId: chat.id };
+  const actions = [
+    {
+      icon: Images,
+      title: t('chats.sharedMedia'),
+      onPress: () => navigation.navigate('SharedMedia', params),
+    },
+    {
+      icon: Search,
+      title: t('chats.searchMessages'),
+      onPress: () => navigation.navigate('FindMessages', params),
+    },
+  ];
   return (
     <>
-      <Row
-        icon={Images}
-        title={t('chats.sharedMedia')}
-        onPress={() => navigation.navigate('SharedMedia', params)}
-      />
-      <Row
-        icon={Search}
-        title={t('chats.searchMessages')}
-        onPress={() => navigation.navigate('FindMessages', params)}
-      />
-      <MuteRow chat={chat} />
+      <ActionDiscs actions={actions} />
+      <Section>
+        <MuteRow chat={chat} />
+      </Section>
     </>
   );
 }

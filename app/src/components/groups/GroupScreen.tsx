@@ -10,16 +10,21 @@ import { Skeleton } from '../ui/Skeleton';
 interface Props {
   chatId: string;
   title: string;
+  canvas?: boolean;
   children(chat: Chat): ReactNode;
 }
 
 /** A screen about a group, which the user can lose at any moment. */
-export function GroupScreen({ chatId, title, children }: Props): ReactElement {
+export function GroupScreen({
+  chatId,
+  children,
+  ...screen
+}: Props): ReactElement {
   const chat = useChat(chatId);
   const loaded = useAppSelector(selectChatsLoaded);
   const missing = loaded ? <ChatGone /> : <Skeleton />;
   return (
-    <Screen title={title}>
+    <Screen {...screen}>
       {chat?.type === 'group' ? children(chat) : missing}
     </Screen>
   );

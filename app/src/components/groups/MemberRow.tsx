@@ -13,7 +13,6 @@ import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Avatar } from '../ui/Avatar';
 import { Tag } from '../ui/Badge';
-import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 
 export function MemberRow({
@@ -30,7 +29,7 @@ export function MemberRow({
   const name = useShownName(userId, member);
   const { toggleAdmin, remove } = useMemberActions(chat.id, member, name);
   const block = useBlockAction(userId, name);
-  const [menuFor, setMenuFor] = useState<string | null>(null);
+  const [choosing, setChoosing] = useState(false);
 
   const admin = member.role === 'admin';
   const managed = chat.role === 'admin' && !me;
@@ -50,52 +49,31 @@ export function MemberRow({
     icon: User,
     onPress: () => navigation.navigate('Person', { userId }),
   };
-  const labelOf = (action: string): string =>
-    t('groups.actionFor', { action, name });
-  const openMenu = me && !admin ? undefined : () => setMenuFor(userId);
+  const openMenu = me && !admin ? undefined : () => setChoosing(true);
 
   return (
     <>
       <Row
         leading={
-          <Avatar name={name} url={chat.request ? null : avatarUrl} size={44} />
+          <Avatar
+            id={userId}
+            name={name}
+            url={chat.request ? null : avatarUrl}
+            size={32}
+          />
         }
         title={me ? t('common.you') : name}
-        note={admin && managed && t('groups.admin')}
-        trailing={
-          admin && !managed && <Tag icon={Crown} title={t('groups.admin')} />
-        }
+        trailing={admin && <Tag title={t('groups.admin')} />}
         onPress={openMenu}
         onLongPress={openMenu}
-        actions={
-          managed && (
-            <>
-              <IconButton
-                icon={Crown}
-                size={18}
-                color={admin ? 'pink' : 'quiet'}
-                filled={admin}
-                label={labelOf(role.title)}
-                onPress={toggleAdmin}
-              />
-              <IconButton
-                icon={UserMinus}
-                size={18}
-                color="red"
-                label={labelOf(removal.title)}
-                onPress={remove}
-              />
-            </>
-          )
-        }
       />
-      {menuFor === userId && (
+      {choosing && (
         <ActionSheet
           title={name}
           actions={
             me ? [role] : [profile, managed && role, managed && removal, block]
           }
-          onClose={() => setMenuFor(null)}
+          onClose={() => setChoosing(false)}
         />
       )}
     </>

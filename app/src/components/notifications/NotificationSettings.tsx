@@ -18,10 +18,10 @@ import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 
 const SWITCHES = [
-  ['direct', MessageCircle],
-  ['groups', Users],
-  ['previews', Eye],
-  ['stayConnected', RadioTower],
+  ['direct', MessageCircle, 'green'],
+  ['groups', Users, 'blue'],
+  ['previews', Eye, 'violet'],
+  ['stayConnected', RadioTower, 'amber'],
 ] as const;
 
 export function NotificationSettings(): ReactElement {
@@ -46,16 +46,18 @@ export function NotificationSettings(): ReactElement {
       {permission === 'unasked' && (
         <Row
           icon={BellRing}
+          tint="pink"
           color="pink"
           title={t('notifications.allow')}
           onPress={ask}
         />
       )}
-      {offered.map(([name, icon]) => (
+      {offered.map(([name, icon, tint]) => (
         <ChoiceRow
           key={name}
           role="switch"
           icon={icon}
+          tint={tint}
           title={t(`notifications.${name}`)}
           note={
             name === 'direct' || name === 'groups'

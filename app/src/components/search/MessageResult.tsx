@@ -27,17 +27,17 @@ export function MessageResult({
   const { chatId, senderId } = message;
   const large = useLargeText();
   const chat = useChat(chatId);
-  const { title, avatarUrl } = useChatIdentity(chat);
+  const { title, avatarId, avatarUrl } = useChatIdentity(chat);
   const mine = useAppSelector(selectUserId) === senderId;
   const name = useShownName(senderId);
   const sender = mine ? t('common.you') : chat?.type === 'group' && name;
   const { before, match, after } = excerptOf(message.text ?? '', query);
   return (
     <ListLine
-      avatar={<Avatar name={title} url={avatarUrl} size={48} />}
+      avatar={<Avatar id={avatarId} name={title} url={avatarUrl} size={54} />}
       title={title}
       corner={
-        <Text variant="time" color="quiet">
+        <Text variant="caption" color="quiet">
           {formatListTime(message.createdAt)}
         </Text>
       }

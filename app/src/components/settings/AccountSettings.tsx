@@ -19,16 +19,19 @@ export function AccountSettings(): ReactElement {
       <Section title={t('settings.privacy')}>
         <LinkRow
           icon={Ban}
+          tint="grey"
           title={t('settings.blocked.title')}
           onPress={() => navigate('Blocked')}
         />
         <LinkRow
           icon={MonitorSmartphone}
+          tint="blue"
           title={t('settings.devices.title')}
           onPress={() => navigate('Sessions')}
         />
         <LinkRow
           icon={Download}
+          tint="green"
           title={t('settings.export')}
           note={t('settings.exportNote')}
           {...exporting}
@@ -37,12 +40,14 @@ export function AccountSettings(): ReactElement {
       <Section>
         <LinkRow
           icon={LogOut}
+          tint="red"
           color="red"
           title={t('settings.signOut')}
           {...signingOut}
         />
         <LinkRow
           icon={Trash}
+          tint="red"
           color="red"
           title={t('settings.delete')}
           {...deleting}

@@ -15,7 +15,9 @@ export function DeviceRow({ session }: { session: Session }): ReactElement {
   const name = session.deviceName || t('settings.devices.unnamed');
   const since = t('settings.devices.signedIn', { date: formatDate(createdAt) });
   if (current) {
-    return <Row icon={MonitorSmartphone} title={name} note={since} />;
+    return (
+      <Row icon={MonitorSmartphone} tint="green" title={name} note={since} />
+    );
   }
 
   async function signOut(): Promise<void> {
@@ -30,6 +32,7 @@ export function DeviceRow({ session }: { session: Session }): ReactElement {
   return (
     <Row
       icon={MonitorSmartphone}
+      tint="blue"
       title={name}
       note={`${since}\n${t('settings.devices.lastActive', { when: formatListTime(lastUsedAt) })}`}
       actions={

@@ -1,25 +1,32 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Languages from 'lucide-react-native/icons/languages';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { LANGUAGE_CHOICES, useLanguage } from '../../context/LanguageContext';
-import { THEME_CHOICES, useTheme } from '../../context/ThemeContext';
+import {
+  TEXT_SIZES,
+  type TextSize,
+  THEME_CHOICES,
+  useTheme,
+} from '../../context/ThemeContext';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Section } from '../ui/Section';
-import { Sheet } from '../ui/Sheet';
-import { LinkRow } from './LinkRow';
+import { ChoiceSetting } from './ChoiceSetting';
 
-const THEME_ICONS = { system: SunMoon, light: Sun, dark: Moon };
+const THEME_TILES = {
+  system: { icon: SunMoon, tint: 'grey' },
+  light: { icon: Sun, tint: 'amber' },
+  dark: { icon: Moon, tint: 'violet' },
+} as const;
 
-/** Theme and language, which stay on the device through a sign-out. */
+/** Theme, text size and language, which stay on the device through a sign-out. */
 export function LookSettings(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const language = useLanguage();
-  const [choosing, setChoosing] = useState(false);
   return (
     <>
       <Section title={t('settings.theme')} role="radiogroup">
@@ -27,7 +34,7 @@ export function LookSettings(): ReactElement {
           <ChoiceRow
             key={choice}
             role="radio"
-            icon={THEME_ICONS[choice]}
+            {...THEME_TILES[choice]}
             title={t(`settings.themes.${choice}`)}
             checked={theme.choice === choice}
             onPress={() => theme.choose(choice)}
@@ -35,34 +42,25 @@ export function LookSettings(): ReactElement {
         ))}
       </Section>
       <Section>
-        <LinkRow
+        <ChoiceSetting
+          icon={ALargeSmall}
+          tint="pink"
+          title={t('settings.textSize')}
+          options={Object.keys(TEXT_SIZES) as TextSize[]}
+          titleOf={size => t(`settings.textSizes.${size}`)}
+          value={theme.size}
+          onChange={theme.resize}
+        />
+        <ChoiceSetting
           icon={Languages}
+          tint="blue"
           title={t('settings.language')}
-          note={t(`settings.languages.${language.choice}`)}
-          onPress={() => setChoosing(true)}
+          options={LANGUAGE_CHOICES}
+          titleOf={choice => t(`settings.languages.${choice}`)}
+          value={language.choice}
+          onChange={language.choose}
         />
       </Section>
-      {choosing && (
-        <Sheet
-          title={t('settings.language')}
-          onClose={() => setChoosing(false)}
-        >
-          <View role="radiogroup" aria-label={t('settings.language')}>
-            {LANGUAGE_CHOICES.map(choice => (
-              <ChoiceRow
-                key={choice}
-                role="radio"
-                title={t(`settings.languages.${choice}`)}
-                checked={language.choice === choice}
-                onPress={() => {
-                  language.choose(choice);
-                  setChoosing(false);
-                }}
-              />
-            ))}
-          </View>
-        </Sheet>
-      )}
     </>
   );
 }

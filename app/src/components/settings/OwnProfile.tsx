@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useAppSelector } from '../../hooks/redux';
 import { selectUser } from '../../redux/features/session/sessionSelectors';
-import { space } from '../../theme';
+import { GUTTER, radius, space } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { formatPhone } from '../../utils/formatPhone';
 import { Avatar } from '../ui/Avatar';
@@ -24,18 +24,25 @@ export function OwnProfile(): ReactElement | null {
   return (
     <Touch style={styles.row} onPress={() => navigate('EditProfile')}>
       {!large && (
-        <Avatar name={user.displayName} url={user.avatarUrl} size={64} />
+        <Avatar
+          id={user.id}
+          name={user.displayName}
+          url={user.avatarUrl}
+          size={58}
+        />
       )}
       <View style={styles.texts}>
         <Text variant="header" style={styles.start}>
           {user.displayName}
         </Text>
-        <Text color="quiet">{formatPhone(user.phone)}</Text>
-        <Text variant="tag" color="pink">
+        <Text variant="preview" color="quiet">
+          {formatPhone(user.phone)}
+        </Text>
+        <Text variant="section" color="pink">
           {t('settings.editProfile')}
         </Text>
       </View>
-      <Icon of={ChevronRight} size={18} color="quiet" />
+      <Icon of={ChevronRight} size={18} color="prompt" />
     </Touch>
   );
 }
@@ -44,9 +51,11 @@ const useStyles = makeStyles(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.lg,
-    paddingHorizontal: space.xl,
-    paddingVertical: space.lg,
+    gap: GUTTER,
+    marginHorizontal: GUTTER,
+    marginTop: space.xs,
+    padding: GUTTER,
+    borderRadius: radius.card,
     backgroundColor: colors.page,
   },
   texts: { flex: 1, gap: 2 },

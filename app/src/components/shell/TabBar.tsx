@@ -6,11 +6,11 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { usePersonalLists } from '../../hooks/personal/usePersonalLists';
 import { useAppSelector } from '../../hooks/redux';
 import { selectUnreadTotal } from '../../redux/features/chats/chatSelectors';
+import { FLOATING, GUTTER, radius, space } from '../../theme';
 import { textSize } from '../../theme/textSize';
 import { TAB_NAMES, type TabName } from '../../types/routes';
 import { Badge, badgeText } from '../ui/Badge';
@@ -27,7 +27,7 @@ const ICONS: Record<TabName, Glyph> = {
 };
 
 /** Five labels fit side by side on the narrowest phone only up to this text size. */
-const LABEL_SCALE = 1.35;
+const LABEL_SCALE = 1.15;
 
 // A label must hold the text in view, for those who steer by voice.
 const counted = (count: number) => ({
@@ -45,7 +45,6 @@ interface Props {
 export function TabBar({ active, onChoose, rail }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom, left } = useSafeAreaInsets();
   const unread = useAppSelector(selectUnreadTotal);
   const lost = usePersonalLists();
   const badges: Partial<Record<TabName, { count: number; label: string }>> = {
@@ -55,36 +54,38 @@ export function TabBar({ active, onChoose, rail }: Props): ReactElement {
   return (
     <View
       role="tablist"
-      style={
-        rail
-          ? [styles.rail, { paddingTop: top + 8, paddingLeft: left }]
-          : [styles.bar, { paddingBottom: bottom }]
-      }
+      style={[styles.floating, rail ? styles.rail : styles.bar]}
     >
       {TAB_NAMES.map(name => {
-        const color = name === active ? 'pink' : 'idleTab';
+        const chosen = name === active;
+        const color = chosen ? 'pink' : 'ink';
         const { count = 0, label } = badges[name] ?? {};
         const title = t(`common.tabs.${name}`);
         return (
           <Touch
             key={name}
             role="tab"
-            aria-selected={name === active}
+            press="button"
+            aria-selected={chosen}
             label={count ? label : title}
             onPress={() => onChoose(name)}
-            style={[styles.tab, rail ? styles.railTab : styles.barTab]}
+            style={[
+              styles.tab,
+              rail ? styles.railTab : styles.barTab,
+              chosen && styles.chosen,
+            ]}
           >
             <Icon of={ICONS[name]} size={24} color={color} />
             <Text
               variant="tag"
               color={color}
               maxFontSizeMultiplier={LABEL_SCALE}
-              style={styles.label}
+              style={[styles.label, !chosen && styles.idle]}
             >
               {title}
             </Text>
             <View style={styles.badge}>
-              <Badge count={count} />
+              <Badge small count={count} />
             </View>
           </Touch>
         );
@@ -94,30 +95,32 @@ export function TabBar({ active, onChoose, rail }: Props): ReactElement {
 }
 
 const useStyles = makeStyles(colors => ({
-  bar: {
-    flexDirection: 'row',
-    borderTopWidth: 1,
+  floating: {
+    padding: 5,
+    borderWidth: 1,
     borderColor: colors.line,
-    backgroundColor: colors.canvas,
+    borderRadius: 32,
+    backgroundColor: colors.raised,
+    boxShadow: FLOATING,
   },
-  rail: {
-    gap: 8,
-    borderRightWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.canvas,
-  },
-  barTab: { flex: 1 },
-  railTab: { width: 80 },
-  tab: {
-    alignItems: 'center',
-    gap: 3,
-    paddingTop: 10,
-    paddingBottom: 8,
-  },
+  bar: { flexDirection: 'row', marginHorizontal: GUTTER },
+  rail: { width: 80, gap: space.xs },
+  barTab: { flex: 1, minHeight: 50, borderRadius: radius.round },
+  railTab: { minHeight: 62, borderRadius: 26 },
+  tab: { alignItems: 'center', gap: 1 },
+  chosen: { backgroundColor: colors.blush },
   label: {
     maxWidth: '100%',
     textAlign: 'center',
     fontSize: textSize(12, LABEL_SCALE),
+    letterSpacing: -0.2,
   },
-  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 2 },
+  idle: { fontWeight: '500' },
+  badge: {
+    position: 'absolute',
+    top: '50%',
+    left: '50%',
+    marginTop: -25,
+    marginLeft: 3,
+  },
 }));

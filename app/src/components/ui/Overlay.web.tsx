@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 import type * as Phone from './Overlay';
 import { OverlayContent } from './OverlayContent';
@@ -10,8 +11,16 @@ export const Overlay: typeof Phone.Overlay = function Overlay({
   children,
 }) {
   useReturnFocus();
+  // A modal that this one replaces gives the focus back as it goes, so this one comes after.
+  const [visible, setVisible] = useState(false);
+  useEffect(() => setVisible(true), []);
   return (
-    <Modal transparent aria-label={label} onRequestClose={() => onClose()}>
+    <Modal
+      transparent
+      visible={visible}
+      aria-label={label}
+      onRequestClose={() => onClose()}
+    >
       <OverlayContent>{children}</OverlayContent>
     </Modal>
   );

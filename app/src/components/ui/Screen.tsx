@@ -53,6 +53,7 @@ export function Screen({
         {title !== undefined && (
           <View
             style={[
+              styles.column,
               styles.header,
               tab && styles.tabHeader,
               wide && styles.level,
@@ -87,7 +88,9 @@ export function Screen({
             </View>
           </View>
         )}
-        <View style={styles.grow}>{children}</View>
+        <View style={[styles.grow, title !== undefined && styles.column]}>
+          {children}
+        </View>
       </Surface>
     </View>
   );
@@ -97,6 +100,7 @@ const useStyles = makeStyles(colors => ({
   screen: { flex: 1 },
   page: { backgroundColor: colors.page },
   canvas: { backgroundColor: colors.canvas },
+  column: { width: '100%', maxWidth: 680, alignSelf: 'center' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

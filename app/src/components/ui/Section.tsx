@@ -11,6 +11,8 @@ interface Props {
   /** A quiet line under the card. */
   note?: string;
   role?: 'radiogroup';
+  /** The name of a radiogroup that shows no title. */
+  label?: string;
   /** Nearer to what is above it, as in a sheet. */
   close?: boolean;
   children: ReactNode;
@@ -21,6 +23,7 @@ export function Section({
   title,
   note,
   role,
+  label = title,
   close,
   children,
 }: Props): ReactElement {
@@ -30,7 +33,7 @@ export function Section({
     <View style={!title && (close ? styles.close : styles.apart)}>
       {title && <SectionTitle indented>{title}</SectionTitle>}
       <View style={[styles.card, { backgroundColor }]}>
-        <View role={role} aria-label={role && title} style={styles.rows}>
+        <View role={role} aria-label={role && label} style={styles.rows}>
           <Surface of={inset} grouped>
             {children}
           </Surface>

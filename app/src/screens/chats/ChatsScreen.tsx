@@ -1,47 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatList } from '../../components/chats/ChatList';
 import { ConnectionStrip } from '../../components/chats/ConnectionStrip';
+import { FilterChips } from '../../components/chats/FilterChips';
+import { NoChats } from '../../components/chats/NoChats';
 import { RequestsRow } from '../../components/chats/RequestsRow';
 import { SearchPill } from '../../components/chats/SearchPill';
 import { StrandedSends } from '../../components/chats/StrandedSends';
 import { NotificationOffer } from '../../components/notifications/NotificationOffer';
-import { Empty } from '../../components/ui/Empty';
+import { Appear } from '../../components/ui/Appear';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
-import { Skeleton } from '../../components/ui/Skeleton';
 import { useAppSelector } from '../../hooks/redux';
-import {
-  selectChatIds,
-  selectChatsLoaded,
-} from '../../redux/features/chats/chatSelectors';
+import type { ChatFilter } from '../../redux/features/chats/chatFilters';
+import { selectChatIds } from '../../redux/features/chats/chatSelectors';
+import { TOUCH } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasChats = useAppSelector(state => selectChatIds(state).length > 0);
-  const loaded = useAppSelector(selectChatsLoaded);
-  const newChat = (): void => navigation.navigate('StartChat');
-  const empty = loaded ? (
-    <Empty
-      icon={MessageCircle}
-      title={t('chats.emptyTitle')}
-      text={t('chats.emptyText')}
-      action={{ title: t('chats.start'), onPress: newChat }}
-    />
-  ) : (
-    <Skeleton />
-  );
+  const [chosen, setChosen] = useState<ChatFilter>('all');
+  const filter = hasChats ? chosen : 'all';
+  // Once the search pill has scrolled away, an icon stands for it, where there is room.
+  const [folded, setFolded] = useState(false);
+  const large = useLargeText();
+  const search = (): void => navigation.navigate('FindMessages', {});
+  const onScroll = (offset: number): void => {
+    if (offset > TOUCH !== folded) setFolded(!folded);
+  };
   return (
     <Screen
       tab
       title={t('common.tabs.Chats')}
       actions={
         <>
+          {folded && !large && (
+            <Appear grow={0.6}>
+              <IconButton
+                icon={Search}
+                disc="canvas"
+                label={t('common.search')}
+                onPress={search}
+              />
+            </Appear>
+          )}
           <IconButton
             icon={Settings}
             disc="canvas"
@@ -50,24 +58,28 @@ export function ChatsScreen(): ReactElement {
           />
           <IconButton
             icon={SquarePen}
-            disc="canvas"
+            disc="fill"
+            color="onFill"
             label={t('chats.newChat')}
-            onPress={newChat}
+            onPress={() => navigation.navigate('StartChat')}
           />
         </>
       }
     >
-      <SearchPill onPress={() => navigation.navigate('FindMessages', {})} />
       <ConnectionStrip />
       <ChatList
+        filter={filter}
+        onScroll={onScroll}
         header={
           <>
+            <SearchPill onPress={search} />
+            {hasChats && <FilterChips value={filter} onChange={setChosen} />}
             {hasChats && <NotificationOffer />}
             <StrandedSends />
-            <RequestsRow />
+            {filter === 'all' && <RequestsRow />}
           </>
         }
-        empty={empty}
+        empty={<NoChats filter={filter} onShowAll={() => setChosen('all')} />}
       />
     </Screen>
   );

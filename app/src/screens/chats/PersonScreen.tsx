@@ -13,6 +13,7 @@ import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useOpenDirectChat } from '../../hooks/chats/useGoToChat';
@@ -67,14 +68,25 @@ function Profile({ userId }: { userId: string }): ReactElement {
   return (
     <Column>
       <ProfileHeading
+        userId={userId}
         name={name}
         avatarUrl={chat?.request ? null : person.avatarUrl}
         notes={notes.flatMap(note => note || [])}
         actions={actions.flatMap(action => action || [])}
       />
-      {accepted && <MuteRow chat={accepted} />}
+      {accepted && (
+        <Section>
+          <MuteRow chat={accepted} />
+        </Section>
+      )}
       {!person.deleted && (
-        <Row {...block} color={destructive ? 'red' : undefined} />
+        <Section>
+          <Row
+            {...block}
+            tint={destructive ? 'red' : 'grey'}
+            color={destructive ? 'red' : undefined}
+          />
+        </Section>
       )}
       {adding && <AddNumberSheet onClose={() => setAdding(false)} />}
     </Column>
@@ -84,7 +96,7 @@ function Profile({ userId }: { userId: string }): ReactElement {
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('chats.profile')}>
+    <Screen canvas title={t('chats.profile')}>
       <Profile userId={route.params.userId} />
     </Screen>
   );

@@ -2,41 +2,39 @@ import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChatRow } from '../../components/chats/ChatRow';
 import { RequestAnswers } from '../../components/chats/RequestAnswers';
+import { Card } from '../../components/ui/Card';
 import { Empty } from '../../components/ui/Empty';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { makeStyles } from '../../context/ThemeContext';
 import { useChat } from '../../hooks/chats/useChat';
 import { useAppSelector } from '../../hooks/redux';
 import { selectRequestIds } from '../../redux/features/chats/chatSelectors';
-import { space } from '../../theme';
+import { GUTTER, space } from '../../theme';
 
 function Request({ id }: { id: string }): ReactElement | null {
-  const styles = useStyles();
   const navigation = useNavigation();
   const chat = useChat(id);
   if (!chat) return null;
   return (
-    <View style={styles.request}>
+    <Card style={styles.request}>
       <ChatRow
         chatId={id}
         onOpen={chatId => navigation.navigate('Conversation', { chatId })}
       />
       <RequestAnswers key={id} chat={chat} />
-    </View>
+    </Card>
   );
 }
 
 export function RequestsScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const ids = useAppSelector(selectRequestIds);
   return (
-    <Screen title={t('chats.requests.title')}>
+    <Screen canvas title={t('chats.requests.title')}>
       {ids.length === 0 ? (
         <Empty
           icon={Inbox}
@@ -59,15 +57,17 @@ export function RequestsScreen(): ReactElement {
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   explain: {
-    paddingHorizontal: space.xl,
-    paddingVertical: space.md,
-    backgroundColor: colors.canvas,
+    paddingHorizontal: GUTTER * 2,
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
   },
   request: {
+    gap: 0,
+    marginHorizontal: GUTTER,
+    marginBottom: space.md,
+    paddingHorizontal: 0,
     paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
   },
-}));
+});

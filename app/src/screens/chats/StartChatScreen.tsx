@@ -25,19 +25,16 @@ export function StartChatScreen(): ReactElement {
         header={
           <>
             <DiscRow
-              size={48}
               icon={Users}
               title={t('groups.newGroup')}
               onPress={() => navigation.navigate('CreateGroup')}
             />
             <DiscRow
-              size={48}
               icon={UserPlus}
               title={t('circle.addNumber')}
               onPress={() => setSheet('number')}
             />
             <DiscRow
-              size={48}
               icon={Link}
               title={t('groups.join.byLink')}
               onPress={() => setSheet('link')}

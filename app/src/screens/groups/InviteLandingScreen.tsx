@@ -31,7 +31,7 @@ export function InviteLandingScreen({
     errorCode(preview.error) ?? '',
   );
   return (
-    <Screen title={t('groups.join.title')}>
+    <Screen canvas title={t('groups.join.title')}>
       {dead ? (
         <Empty
           icon={Link2Off}
@@ -43,8 +43,8 @@ export function InviteLandingScreen({
           {({ title, memberCount, state, chatId }) => (
             <Column padded>
               <Card style={styles.card}>
-                <Avatar name={title} size={96} />
-                <Text variant="tabTitle" center style={styles.text}>
+                <Avatar id={chatId} name={title} size={108} />
+                <Text variant="name" center style={styles.text}>
                   {title}
                 </Text>
                 <Text color="quiet">

@@ -7,7 +7,7 @@ import { InviteLink } from '../../components/groups/InviteLink';
 import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
 import { Loaded } from '../../components/ui/Loaded';
-import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Section } from '../../components/ui/Section';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import type { ScreenProps } from '../../types/routes';
@@ -23,22 +23,23 @@ export function InviteLinkScreen({
   });
   const [create, { isLoading }] = groupsApi.useCreateInviteMutation();
   return (
-    <GroupScreen chatId={chatId} title={t('groups.invite.title')}>
+    <GroupScreen canvas chatId={chatId} title={t('groups.invite.title')}>
       {chat => (
         <Loaded query={invite}>
           {({ code, applicants }) =>
             code ? (
               <Column>
                 {applicants.length > 0 && (
-                  <SectionTitle>{t('groups.invite.waiting')}</SectionTitle>
+                  <Section title={t('groups.invite.waiting')}>
+                    {applicants.map(person => (
+                      <ApplicantRow
+                        key={person.id}
+                        chatId={chatId}
+                        person={person}
+                      />
+                    ))}
+                  </Section>
                 )}
-                {applicants.map(person => (
-                  <ApplicantRow
-                    key={person.id}
-                    chatId={chatId}
-                    person={person}
-                  />
-                ))}
                 <InviteLink chat={chat} code={code} />
               </Column>
             ) : (

@@ -9,7 +9,7 @@ import { Empty } from '../../components/ui/Empty';
 import { Loaded } from '../../components/ui/Loaded';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
-import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Section } from '../../components/ui/Section';
 import { useBlocking } from '../../hooks/circle/useBlocking';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { toast } from '../../hooks/prompts';
@@ -27,7 +27,9 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
     });
   return (
     <Row
-      leading={<Avatar name={name} url={person.avatarUrl} size={50} />}
+      leading={
+        <Avatar id={person.id} name={name} url={person.avatarUrl} size={32} />
+      }
       title={name}
       actions={
         <Button
@@ -46,7 +48,7 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
 export function BlockedScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('settings.blocked.title')}>
+    <Screen canvas title={t('settings.blocked.title')}>
       <Loaded query={useListBlocksQuery()}>
         {({ people }) =>
           people.length === 0 ? (
@@ -57,12 +59,13 @@ export function BlockedScreen(): ReactElement {
             />
           ) : (
             <Column>
-              <SectionTitle>
-                {t('settings.blocked.count', { count: people.length })}
-              </SectionTitle>
-              {people.map(person => (
-                <BlockedRow key={person.id} person={person} />
-              ))}
+              <Section
+                title={t('settings.blocked.count', { count: people.length })}
+              >
+                {people.map(person => (
+                  <BlockedRow key={person.id} person={person} />
+                ))}
+              </Section>
             </Column>
           )
         }

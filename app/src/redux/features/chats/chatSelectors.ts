@@ -39,7 +39,7 @@ export const selectRequestIds = createListSelector(
 );
 
 /** Exact once all is read; until the server confirms a partial read, an upper bound. */
-const unreadAfter = (chat: Chat, readSeq = 0) =>
+export const unreadAfter = (chat: Chat, readSeq = 0) =>
   Math.max(0, Math.min(chat.unreadCount, chat.lastSeq - readSeq));
 
 const amended = weakMapMemoize(
