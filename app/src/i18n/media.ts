@@ -3,6 +3,7 @@ import { words } from './words';
 export const media = words(
   {
     attach: 'Attach',
+    emoji: 'Emoji',
     sources: {
       photos: 'Photos',
       videos: 'Videos',
@@ -25,8 +26,9 @@ export const media = words(
     remove: 'Remove {{name}}',
     tooLarge: '{{name}} is {{size}}. The limit is {{limit}}.',
     tooMany: 'You can send up to {{limit}} at once. The rest were left out.',
-    filesStayWhole: 'Sent as they are, with any location in them.',
-    discardCaption: 'Discard this message?',
+    filesStayWhole: 'Files are sent as they are, with any location in them.',
+    discardPicks_one: 'Discard the chosen item?',
+    discardPicks_other: 'Discard the {{count}} chosen items?',
     uploading: 'Uploading',
     cancelUpload: 'Cancel upload',
     sendAsFile: 'Send as a file',
@@ -44,6 +46,8 @@ export const media = words(
     record: 'Record a voice note',
     recording: 'Recording',
     stop: 'Stop and listen',
+    stopToPlay: 'Stop recording to play a voice note',
+    tooShort: 'That was too short for a voice note',
     discardVoice: 'Discard voice note',
     sendVoice: 'Send voice note',
     scrubber: 'Position',
@@ -67,6 +71,7 @@ export const media = words(
   },
   {
     attach: 'Adjuntar',
+    emoji: 'Emojis',
     sources: {
       photos: 'Fotos',
       videos: 'Vídeos',
@@ -89,8 +94,10 @@ export const media = words(
     remove: 'Quitar {{name}}',
     tooLarge: '{{name}} ocupa {{size}}. El límite es {{limit}}.',
     tooMany: 'Puedes enviar hasta {{limit}} a la vez. El resto quedó fuera.',
-    filesStayWhole: 'Se envían tal cual, con la ubicación que contengan.',
-    discardCaption: '¿Descartar este mensaje?',
+    filesStayWhole:
+      'Los archivos se envían tal cual, con la ubicación que contengan.',
+    discardPicks_one: '¿Descartar el elemento elegido?',
+    discardPicks_other: '¿Descartar los {{count}} elementos elegidos?',
     uploading: 'Subiendo',
     cancelUpload: 'Cancelar la subida',
     sendAsFile: 'Enviar como archivo',
@@ -108,6 +115,8 @@ export const media = words(
     record: 'Grabar una nota de voz',
     recording: 'Grabando',
     stop: 'Parar y escuchar',
+    stopToPlay: 'Deja de grabar para escuchar una nota de voz',
+    tooShort: 'Fue demasiado corto para una nota de voz',
     discardVoice: 'Descartar la nota de voz',
     sendVoice: 'Enviar la nota de voz',
     scrubber: 'Posición',

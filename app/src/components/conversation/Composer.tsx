@@ -1,23 +1,18 @@
 import { characterCount, isBlank, LIMITS, type Message } from '@kith/protocol';
-import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import {
-  memo,
-  type Ref,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
-import { useTranslate } from '../../context/LanguageContext';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
+import { useTranslate } from '../../context/LanguageContext';
 import { useComposer } from '../../hooks/conversation/useComposer';
+import { useLingering } from '../../hooks/conversation/useLingering';
 import { useMentionSuggestions } from '../../hooks/conversation/useMentionSuggestions';
+import { useAttaching } from '../../hooks/media/useAttaching';
+import { useVoiceRecording } from '../../hooks/media/useVoiceRecording';
 import { useSteady } from '../../hooks/useSteady';
 import { errorText } from '../../i18n/errorText';
 import { formatNumber } from '../../i18n/format';
 import { space } from '../../theme';
+import { AttachmentSheet } from '../media/AttachmentSheet';
 import { RecordingBar } from '../media/RecordingBar';
 import { FieldError } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
@@ -26,15 +21,14 @@ import { ComposerInput } from './ComposerInput';
 import { ComposerTools } from './ComposerTools';
 import { MentionSuggestions } from './MentionSuggestions';
 import { ReplyBar } from './ReplyBar';
+import { type Purpose, SendButton } from './SendButton';
 
 export interface ComposerHandle {
   quote(message: Message): void;
   edit(message: Message): void;
 }
 
-/** Send stays this long, or a second tap on it would start a recording. */
-const SEND_LINGERS_MS = 700;
-
+/** It renders with each key, so its buttons get only props that a key leaves alone. */
 export const Composer = memo(function Composer({
   chatId,
   ref,
@@ -45,70 +39,87 @@ export const Composer = memo(function Composer({
   const t = useTranslate();
   const input = useRef<TextInput>(null);
   const composer = useComposer(chatId);
+  const attaching = useAttaching();
+  const voice = useVoiceRecording(chatId);
   const { writing, quotedMessageId, edited, tooLong } = composer;
   const { text } = writing;
   const [caret, setCaret] = useState({ at: text.length, moved: true });
-  const [unfolded, setUnfolded] = useState(false);
-  const [recording, setRecording] = useState(false);
-  const [justSent, setJustSent] = useState(false);
-  useEffect(() => {
-    if (!justSent) return undefined;
-    const timer = setTimeout(() => setJustSent(false), SEND_LINGERS_MS);
-    return () => clearTimeout(timer);
-  }, [justSent]);
+  // The button stays as it was, or a second tap would record, or send the draft behind an edit.
+  const [justDone, setJustDone] = useLingering<Purpose>();
 
   // A closing sheet hands the focus back, so this waits a frame.
-  const focus = (): void =>
-    void requestAnimationFrame(() => input.current?.focus());
+  function focusAt(at = caret.at): void {
+    setCaret({ at, moved: true });
+    requestAnimationFrame(() => input.current?.focus());
+  }
+
   useImperativeHandle(ref, () => ({
-    quote: message => void composer.quote(message.id).then(focus),
-    edit: message =>
-      void composer.edit(message).then(() => {
-        setCaret({ at: message.text?.length ?? 0, moved: true });
-        focus();
-      }),
+    quote: message => void composer.quote(message.id).then(() => focusAt()),
+    edit(message) {
+      voice.stop();
+      setJustDone(null);
+      void composer.edit(message).then(() => focusAt(message.text?.length));
+    },
   }));
 
   const picker = useMentionSuggestions(chatId, writing, caret.at, picked => {
     composer.write(picked);
-    setCaret({ at: picked.caret, moved: true });
-    focus();
+    focusAt(picked.caret);
   });
 
   function onText(next: string): void {
     composer.type(next);
+    setJustDone(null);
     // A guess, until the selection event that follows.
     setCaret({
       at: Math.max(0, caret.at + next.length - text.length),
       moved: false,
     });
-    setUnfolded(false);
   }
 
-  const submit = useSteady(() => {
+  const insert = useSteady((piece: string) => {
+    const at = Math.min(caret.at, text.length);
+    onText(text.slice(0, at) + piece + text.slice(at));
+    focusAt(at + piece.length);
+  });
+
+  const speaking = !edited && (voice.meter ?? voice.note) !== null;
+  const purpose: Purpose = edited
+    ? 'saveEdit'
+    : speaking
+      ? 'sendVoice'
+      : isBlank(text)
+        ? 'record'
+        : 'send';
+
+  const act = useSteady(async () => {
+    if (justDone) return;
+    if (purpose === 'record') return voice.start();
+    if (purpose === 'sendVoice') {
+      if (!voice.canSend) return;
+      setJustDone(purpose);
+      // Again, since finishing a long note takes a while.
+      await voice.send();
+      return setJustDone(purpose);
+    }
     input.current?.focus();
     if (tooLong) return;
     composer.submit();
-    setJustSent(true);
+    setJustDone(purpose);
   });
 
-  const closeBar = (): void =>
-    void (edited ? composer.edit(null) : composer.dropQuote());
+  const closeBar = useSteady(() =>
+    edited ? composer.edit(null) : composer.dropQuote(),
+  );
 
   function onKey(key: string): boolean {
     if (picker.press(key)) return true;
-    if (key === 'Enter') submit();
+    if (key === 'Enter' && purpose !== 'record') void act();
     if (key === 'Escape') closeBar();
     return key === 'Enter';
   }
 
   const barId = edited ?? quotedMessageId;
-  const folded = text !== '' && !unfolded;
-  const place = { chatId, quotedMessageId };
-  const unfold = useSteady(() => setUnfolded(true));
-  const dropQuote = useSteady(composer.dropQuote);
-  const readCaption = useSteady(() => (edited ? '' : text));
-  const onAttached = useSteady(edited ? dropQuote : composer.caption.clear);
   return (
     <>
       {picker.offered.length > 0 && <MentionSuggestions {...picker} />}
@@ -131,30 +142,19 @@ export const Composer = memo(function Composer({
           </FieldError>
         </View>
       )}
-      <PlainView style={styles.row}>
-        {/* Hidden, they still take what is pasted or dropped. */}
-        <PlainView
-          style={[
-            styles.tools,
-            (folded || edited || recording) && styles.hidden,
-          ]}
-        >
-          <ComposerTools
-            {...place}
-            readCaption={readCaption}
-            onAttached={onAttached}
-            onWishSent={dropQuote}
-          />
-        </PlainView>
-        {folded && !edited && !recording && (
+      <PlainView style={[styles.row, edited !== null && styles.inset]}>
+        {!speaking && !edited && (
           <IconButton
-            icon={ChevronRight}
+            icon={Plus}
+            size={27}
             color="pink"
-            label={t('conversation.composer.unfold')}
-            onPress={unfold}
+            label={t('media.attach')}
+            onPress={attaching.show}
           />
         )}
-        {!recording && (
+        {speaking ? (
+          <RecordingBar voice={voice} />
+        ) : (
           <ComposerInput
             ref={input}
             text={text}
@@ -167,32 +167,39 @@ export const Composer = memo(function Composer({
               )
             }
             onKey={onKey}
-          />
+            onBlur={composer.save}
+          >
+            <ComposerTools
+              chatId={chatId}
+              quotedMessageId={quotedMessageId}
+              writing={purpose !== 'record'}
+              onEmoji={insert}
+              onPick={attaching.pick}
+              onWishSent={composer.dropQuote}
+            />
+          </ComposerInput>
         )}
-        {!recording && (edited || justSent || !isBlank(text)) ? (
-          <IconButton
-            icon={edited ? Check : SendHorizontal}
-            disc="fill"
-            color="onFill"
-            label={t(`conversation.composer.${edited ? 'saveEdit' : 'send'}`)}
-            disabled={tooLong}
-            onPress={submit}
-          />
-        ) : (
-          <RecordingBar
-            {...place}
-            onSent={dropQuote}
-            onActiveChange={setRecording}
-          />
-        )}
+        <SendButton
+          purpose={justDone ?? purpose}
+          waiting={speaking && !voice.canSend}
+          disabled={tooLong && !speaking}
+          onPress={act}
+        />
       </PlainView>
+      {attaching.open && (
+        <AttachmentSheet attaching={attaching} caption={composer.caption} />
+      )}
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', padding: 6 },
-  tools: { flexDirection: 'row' },
-  hidden: { display: 'none' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.xs,
+    padding: 6,
+  },
+  inset: { paddingLeft: space.md },
   error: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

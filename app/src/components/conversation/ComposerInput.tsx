@@ -1,17 +1,26 @@
 import {
   type ReactElement,
+  type ReactNode,
   type RefObject,
   useEffect,
   useMemo,
   useState,
 } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputKeyPressEvent,
+  type TextStyle,
+} from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
-import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { enterSends } from '../../services/device/enterSends';
-import { radius, space } from '../../theme';
+import { radius, space, TOUCH } from '../../theme';
 import { textSize } from '../../theme/textSize';
-import { PlainView } from '../ui/plain';
+import { PlainText, PlainView } from '../ui/plain';
+
+const IN_BROWSER = Platform.OS === 'web';
 
 interface Props {
   ref: RefObject<TextInput | null>;
@@ -23,6 +32,9 @@ interface Props {
   onCaret(caret: number): void;
   /** A desktop keyboard's key. Answers whether it was used. */
   onKey(key: string): boolean;
+  onBlur(): void;
+  /** Buttons at the pill's end. */
+  children: ReactNode;
 }
 
 /** The pill that one types in. It grows with the text. */
@@ -34,12 +46,13 @@ export function ComposerInput({
   onText,
   onCaret,
   onKey,
+  onBlur,
+  children,
 }: Props): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
   const { colors } = useTheme();
   const [desktop] = useState(enterSends);
-  const [focused, setFocused] = useState(false);
 
   // Each new object would move the caret again.
   const selection = useMemo(
@@ -61,35 +74,33 @@ export function ComposerInput({
     if (onKey(key)) event.preventDefault();
   }
 
-  // A browser without `field-sizing` still grows by whole lines.
-  const inBrowsers = Platform.OS === 'web' && {
-    rows: text.split('\n', 6).length,
-    'aria-invalid': invalid,
-  };
+  const label = t('conversation.composer.label');
   return (
-    <PlainView
-      style={[
-        styles.pill,
-        focused && styles.focused,
-        invalid && styles.invalid,
-      ]}
-    >
-      <TextInput
-        {...inBrowsers}
-        ref={ref}
-        multiline
-        aria-label={t('conversation.composer.label')}
-        placeholder={t('conversation.composer.label')}
-        placeholderTextColor={colors.prompt}
-        value={text}
-        selection={selection}
-        onChangeText={onText}
-        onSelectionChange={event => onCaret(event.nativeEvent.selection.end)}
-        onKeyPress={desktop ? onKeyPress : undefined}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={styles.input}
-      />
+    <PlainView style={[styles.pill, invalid && styles.invalid]}>
+      <PlainView style={styles.box}>
+        {/* A textarea does not grow by itself, so it lies over an unseen copy of its text. */}
+        {IN_BROWSER && (
+          <PlainText style={[styles.text, styles.copy]}>
+            {`${text || label}\u200b`}
+          </PlainText>
+        )}
+        <TextInput
+          ref={ref}
+          multiline
+          aria-label={label}
+          aria-invalid={invalid}
+          placeholder={label}
+          placeholderTextColor={colors.prompt}
+          value={text}
+          selection={selection}
+          onChangeText={onText}
+          onSelectionChange={event => onCaret(event.nativeEvent.selection.end)}
+          onKeyPress={desktop ? onKeyPress : undefined}
+          onBlur={onBlur}
+          style={[styles.text, IN_BROWSER && StyleSheet.absoluteFill]}
+        />
+      </PlainView>
+      {children}
     </PlainView>
   );
 }
@@ -97,23 +108,23 @@ export function ComposerInput({
 const useStyles = makeStyles(colors => ({
   pill: {
     flex: 1,
-    marginHorizontal: space.xs,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
     overflow: 'hidden',
-    borderRadius: radius.composer,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
+    borderRadius: radius.card,
+    backgroundColor: colors.canvas,
   },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.red },
-  input: {
-    minHeight: 44,
-    maxHeight: 132,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    fontSize: textSize(15),
-    lineHeight: textSize(20),
+  invalid: { boxShadow: `inset 0 0 0 2px ${colors.red}` },
+  box: { flex: 1, position: 'relative' },
+  text: {
+    minHeight: TOUCH,
+    maxHeight: 140,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: 11,
+    fontSize: textSize(16),
+    lineHeight: textSize(22),
     color: colors.ink,
-    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },
+  copy: { overflow: 'hidden', visibility: 'hidden' } as TextStyle,
 }));

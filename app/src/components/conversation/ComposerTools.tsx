@@ -1,26 +1,64 @@
-import { memo } from 'react';
-import { AttachButton } from '../media/AttachButton';
+import Camera from 'lucide-react-native/icons/camera';
+import Smile from 'lucide-react-native/icons/smile';
+import { memo, useState } from 'react';
+import { useTranslate } from '../../context/LanguageContext';
+import type { Attaching } from '../../hooks/media/useAttaching';
+import { enterSends } from '../../services/device/enterSends';
+import { hasCamera } from '../../services/device/pickers';
+import { IconButton } from '../ui/IconButton';
 import { WishButton } from '../wishes/WishButton';
+import { EmojiGridSheet } from './EmojiGrid';
 
 interface Props {
   chatId: string;
   quotedMessageId: string | null;
-  readCaption(): string;
-  onAttached(): void;
+  /** Text takes the room of all but the emoji. */
+  writing: boolean;
+  onEmoji(emoji: string): void;
+  onPick: Attaching['pick'];
   onWishSent(): void;
 }
 
-/** The buttons before the input, which no key renders again. */
+/** The buttons inside the pill. A phone's keyboard has its own emoji. */
 export const ComposerTools = memo(function ComposerTools({
-  readCaption,
-  onAttached,
+  writing,
+  onEmoji,
+  onPick,
   onWishSent,
   ...place
 }: Props) {
+  const t = useTranslate();
+  const [desktop] = useState(enterSends);
+  const [choosing, setChoosing] = useState(false);
   return (
     <>
-      <AttachButton {...place} readCaption={readCaption} onSent={onAttached} />
-      <WishButton {...place} onSent={onWishSent} />
+      {!writing && <WishButton {...place} onSent={onWishSent} />}
+      {!writing && hasCamera && (
+        <IconButton
+          icon={Camera}
+          color="quiet"
+          label={t('media.sources.camera')}
+          onPress={() => onPick('camera')}
+        />
+      )}
+      {desktop && (
+        <IconButton
+          icon={Smile}
+          color="quiet"
+          label={t('media.emoji')}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {choosing && (
+        <EmojiGridSheet
+          title={t('media.emoji')}
+          onClose={() => setChoosing(false)}
+          onPick={emoji => {
+            setChoosing(false);
+            onEmoji(emoji);
+          }}
+        />
+      )}
     </>
   );
 });

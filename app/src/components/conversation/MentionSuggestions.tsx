@@ -3,6 +3,7 @@ import { useTranslate } from '../../context/LanguageContext';
 import { ScrollView } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import type { MentionPicking } from '../../hooks/conversation/useMentionSuggestions';
+import { FLOATING, radius, space } from '../../theme';
 import { Avatar } from '../ui/Avatar';
 import { Row } from '../ui/Row';
 
@@ -24,7 +25,14 @@ export function MentionSuggestions({
         <Row
           key={member.id}
           title={name}
-          leading={<Avatar name={name} url={member.avatarUrl} size={28} />}
+          leading={
+            <Avatar
+              id={member.id}
+              name={name}
+              url={member.avatarUrl}
+              size={32}
+            />
+          }
           highlighted={index === active}
           onPress={() => pick(member)}
         />
@@ -37,7 +45,11 @@ const useStyles = makeStyles(colors => ({
   list: {
     flexGrow: 0,
     maxHeight: 220,
-    borderBottomWidth: 1,
+    marginTop: space.sm,
+    marginHorizontal: space.md,
+    borderRadius: radius.field,
+    boxShadow: FLOATING,
+    borderWidth: 1,
     borderColor: colors.line,
   },
 }));

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
@@ -16,18 +16,22 @@ interface Props {
 }
 
 /** Above the composer: the message being quoted or edited. */
-export function ReplyBar({ messageId, editing, onClose }: Props): ReactElement {
+export const ReplyBar = memo(function ReplyBar({
+  messageId,
+  editing,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, text, picture } = useExcerpt(messageId);
   const title = editing ? t('conversation.composer.editing') : name;
   return (
-    <View style={[styles.bar, editing && styles.editing]}>
+    <View style={styles.bar}>
       <View style={styles.words}>
         {title ? (
           <Text
-            variant="tag"
-            color={editing ? 'pink' : 'green'}
+            variant="section"
+            color="pink"
             numberOfLines={1}
             style={styles.start}
           >
@@ -55,21 +59,20 @@ export function ReplyBar({ messageId, editing, onClose }: Props): ReactElement {
       />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(colors => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: space.sm,
-    marginHorizontal: 10,
+    marginHorizontal: space.md,
     overflow: 'hidden',
     borderRadius: 10,
     borderLeftWidth: 3,
-    borderColor: colors.green,
-    backgroundColor: colors.raised,
+    borderColor: colors.accent,
+    backgroundColor: colors.canvas,
   },
-  editing: { borderColor: colors.accent },
   words: { flex: 1, gap: 1, paddingHorizontal: 10, paddingVertical: 6 },
   start: { textAlign: 'left' },
 }));

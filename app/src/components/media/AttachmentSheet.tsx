@@ -1,77 +1,50 @@
 import { LIMITS } from '@kith/protocol';
-import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
-import Film from 'lucide-react-native/icons/film';
-import ImageIcon from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
-import Video from 'lucide-react-native/icons/video';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import type { Attaching, Source } from '../../hooks/media/useAttaching';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Caption } from '../../hooks/conversation/useComposer';
+import type { Attaching } from '../../hooks/media/useAttaching';
 import { useAttempt } from '../../hooks/useAttempt';
 import { errorText } from '../../i18n/errorText';
-import { hasCamera } from '../../services/device/pickers';
-import { space } from '../../theme';
 import { Button } from '../ui/Button';
 import { FieldError, Field } from '../ui/Field';
-import type { Glyph } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { PickList } from './PickList';
-
-const SOURCES: Partial<Record<Source, Glyph>> = {
-  photos: ImageIcon,
-  videos: Film,
-  files: FileText,
-  ...(hasCamera && { camera: Camera, film: Video }),
-};
+import { SourceGrid } from './SourceGrid';
 
 interface Props {
   attaching: Attaching;
-  caption: string;
-  onCaptionChange(caption: string): void;
-  onSend(): Promise<void>;
-  onClose(): void;
+  /** It is the chat's draft, so closing the sheet loses none of it. */
+  caption: Caption;
 }
 
 /** Where to pick from, then what was picked. It is one sheet, as iOS opens no picker over one that is closing. */
-export function AttachmentSheet({
-  attaching,
-  caption,
-  onCaptionChange,
-  onSend,
-  onClose,
-}: Props): ReactElement {
+export function AttachmentSheet({ attaching, caption }: Props): ReactElement {
   const { t } = useTranslation();
-  const { picks, problem, pick, remove } = attaching;
+  const { picks, problem, pick, remove, close } = attaching;
   const { run, busy, error } = useAttempt();
   const [adding, setAdding] = useState(false);
   const count = picks.length;
+  const send = (): unknown =>
+    run(() => attaching.send(caption.message()).then(caption.clear));
 
   if (count === 0 || adding) {
     return (
       <Sheet
+        padded
         title={t('media.attach')}
-        onClose={count > 0 ? () => setAdding(false) : onClose}
+        onClose={count > 0 ? () => setAdding(false) : close}
       >
-        {(Object.entries(SOURCES) as [Source, Glyph][]).map(
-          ([source, icon]) => (
-            <Row
-              key={source}
-              icon={icon}
-              title={t(`media.sources.${source}`)}
-              note={source === 'files' && t('media.filesStayWhole')}
-              onPress={() => pick(source).then(() => setAdding(false))}
-            />
-          ),
-        )}
-        {problem ? (
-          <View style={styles.problem}>
-            <FieldError>{problem}</FieldError>
-          </View>
-        ) : null}
+        <SourceGrid
+          onPick={source => pick(source).then(() => setAdding(false))}
+        />
+        <Text variant="caption" color="quiet" center>
+          {t('media.filesStayWhole')}
+        </Text>
+        <FieldError>{problem}</FieldError>
       </Sheet>
     );
   }
@@ -79,7 +52,7 @@ export function AttachmentSheet({
     <Sheet
       padded
       title={t('media.chosen', { count })}
-      onClose={onClose}
+      onClose={close}
       actions={
         count < LIMITS.attachmentsPerMessage && (
           <IconButton
@@ -97,20 +70,19 @@ export function AttachmentSheet({
       <FieldError>{problem}</FieldError>
       <Field
         label={t('media.caption')}
-        value={caption}
-        onChangeText={onCaptionChange}
+        value={caption.text}
+        onChangeText={caption.type}
         // A field of one line would drop the line breaks of text begun in the composer.
-        multiline={caption.includes('\n')}
+        multiline={caption.text.includes('\n')}
         returnKeyType="send"
-        onSubmitEditing={() => run(onSend)}
+        onSubmitEditing={send}
         error={error ? errorText(error) : undefined}
       />
-      <Button title={t('media.send')} busy={busy} onPress={() => run(onSend)} />
+      <Button title={t('media.send')} busy={busy} onPress={send} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  problem: { paddingHorizontal: space.xl, paddingBottom: space.md },
   picks: { maxHeight: 260 },
 });

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap' },
   picture: { width: '33.33%', aspectRatio: 1, padding: 3 },
   alone: { width: '100%', height: 240, padding: 3 },
-  tile: { borderRadius: radius.toast },
+  tile: { borderRadius: radius.media },
   corner: { position: 'absolute', top: 0, right: 0 },
   file: {
     width: '100%',

@@ -1,120 +1,122 @@
-import Mic from 'lucide-react-native/icons/mic';
-import Send from 'lucide-react-native/icons/send-horizontal';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
-import { useVoiceRecording } from '../../hooks/media/useVoiceRecording';
+import { useOutboxPreview } from '../../hooks/media/useOutboxPreview';
+import type { VoiceRecording } from '../../hooks/media/useVoiceRecording';
+import { useInSight } from '../../hooks/useInSight';
 import { formatDuration } from '../../i18n/format';
-import { radius, space } from '../../theme';
+import type { Meter } from '../../services/media/microphone';
+import { radius, space, TOUCH } from '../../theme';
+import type { Observable } from '../../utils/observable';
 import { IconButton } from '../ui/IconButton';
+import { PlainView } from '../ui/plain';
 import { Text } from '../ui/Text';
 import { VoicePlayer } from './VoicePlayer';
 
-interface Props {
-  chatId: string;
-  quotedMessageId: string | null;
-  onSent(): void;
-  /** While it is active it takes the composer's whole row. */
-  onActiveChange(active: boolean): void;
-}
-
-export function RecordingBar({
-  chatId,
-  quotedMessageId,
-  onSent,
-  onActiveChange,
-}: Props): ReactElement {
+/** The microphone stays on only while this can be seen. */
+function Live({
+  meter,
+  onStop,
+}: {
+  meter: Observable<Meter>;
+  onStop(): void;
+}): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const { stage, busy, start, stop, discard, send } = useVoiceRecording();
-  const active = stage.name !== 'idle';
+  const { elapsedMs, levels } = useSyncExternalStore(
+    meter.subscribe,
+    meter.get,
+  );
+  const inSight = useInSight();
   useEffect(() => {
-    if (!active) return;
-    onActiveChange(true);
-    return () => onActiveChange(false);
-  }, [active, onActiveChange]);
-
-  // The last button stays mounted as the microphone turns into Send, and so keeps the focus.
+    if (!inSight) onStop();
+  }, [inSight, onStop]);
   return (
-    <View style={[styles.row, active && styles.grow]}>
-      {active && (
-        <IconButton
-          icon={Trash}
-          color="red"
-          label={t('media.discardVoice')}
-          onPress={discard}
-        />
-      )}
-      {stage.name === 'recording' && (
-        <View style={[styles.pill, styles.row]}>
-          <View
-            role="img"
-            aria-label={t('media.recording')}
-            style={styles.dot}
+    <View style={[styles.pill, styles.row]}>
+      <View role="img" aria-label={t('media.recording')} style={styles.dot} />
+      <Text role="timer" variant="pill" style={styles.time}>
+        {formatDuration(elapsedMs)}
+      </Text>
+      <View style={styles.levels}>
+        {levels.map((level, index) => (
+          <PlainView
+            key={index}
+            style={[styles.level, { height: 4 + level * 24 }]}
           />
-          <Text role="timer" variant="section" style={styles.time}>
-            {formatDuration(stage.elapsedMs)}
-          </Text>
-          <View style={styles.levels}>
-            {stage.levels.map((level, index) => (
-              <View
-                key={index}
-                style={[styles.level, { height: 3 + level * 25 }]}
-              />
-            ))}
-          </View>
-          <IconButton
-            icon={Square}
-            filled
-            size={16}
-            color="red"
-            label={t('media.stop')}
-            onPress={stop}
-          />
-        </View>
-      )}
-      {stage.name === 'recorded' && (
-        <View style={[styles.pill, styles.listening]}>
-          <VoicePlayer uri={stage.note.uri} note={stage.note} />
-        </View>
-      )}
+        ))}
+      </View>
       <IconButton
-        icon={active ? Send : Mic}
-        disc={active && !busy ? 'fill' : undefined}
-        color={busy ? 'prompt' : active ? 'onFill' : 'pink'}
-        label={t(active ? 'media.sendVoice' : 'media.record')}
-        onPress={
-          active ? () => send({ chatId, quotedMessageId }, onSent) : start
-        }
+        icon={Square}
+        filled
+        size={16}
+        color="red"
+        label={t('media.stop')}
+        onPress={onStop}
       />
     </View>
   );
 }
 
+function Recorded({
+  note,
+}: {
+  note: NonNullable<VoiceRecording['note']>;
+}): ReactElement {
+  const styles = useStyles();
+  const keptAt = useOutboxPreview('key' in note ? note.key : undefined);
+  const uri = 'uri' in note ? note.uri : keptAt;
+  return (
+    <View style={[styles.pill, styles.listening]}>
+      {uri ? <VoicePlayer uri={uri} note={note} /> : null}
+    </View>
+  );
+}
+
+/** In place of the composer's input: a note that is being recorded, or that waits to be sent. */
+export function RecordingBar({
+  voice: { meter, note, stop, discard },
+}: {
+  voice: VoiceRecording;
+}): ReactElement {
+  const t = useTranslate();
+  return (
+    <>
+      <IconButton
+        icon={Trash}
+        color="red"
+        label={t('media.discardVoice')}
+        onPress={discard}
+      />
+      {meter ? (
+        <Live meter={meter} onStop={stop} />
+      ) : (
+        note && <Recorded note={note} />
+      )}
+    </>
+  );
+}
+
 const useStyles = makeStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  grow: { flex: 1 },
   pill: {
     flex: 1,
-    minHeight: 52,
-    borderRadius: radius.composer,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
+    minHeight: TOUCH,
+    borderRadius: radius.card,
+    backgroundColor: colors.canvas,
   },
   listening: {
     justifyContent: 'center',
-    paddingLeft: space.sm,
-    paddingRight: space.lg,
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
   },
   dot: {
     width: 10,
     height: 10,
     marginLeft: space.lg,
-    borderRadius: 5,
+    borderRadius: radius.round,
     backgroundColor: colors.red,
   },
   time: { marginHorizontal: space.sm, fontVariant: ['tabular-nums'] },

@@ -73,7 +73,7 @@ export function WishButton({ onSent, ...place }: Props): ReactElement {
     <>
       <IconButton
         icon={Gift}
-        color="pink"
+        color="quiet"
         label={t('wishes.wish')}
         onPress={() => setPicking(true)}
       />

@@ -1,106 +1,121 @@
 import { useEffect, useRef, useState } from 'react';
-import { sendPicks } from '../../redux/features/media/mediaThunks';
-import type { Outgoing } from '../../redux/features/outbox/outboxThunks';
-import type { PickedFile } from '../../services/device/pickedFile';
+import { useTranslate } from '../../context/LanguageContext';
 import {
-  type Recording,
-  recordVoice,
-} from '../../services/device/voiceRecorder';
+  discardVoiceNote,
+  keepVoiceNote,
+  selectVoiceNote,
+  sendVoiceNote,
+} from '../../redux/features/drafts/voiceNoteThunks';
+import type { PickedFile } from '../../services/device/pickedFile';
 import { releasePicks } from '../../services/media/keepPicks';
-import { voiceNotes } from '../../services/media/voiceNotes';
-import { toastError } from '../prompts';
-import { useAppDispatch } from '../redux';
+import {
+  type Meter,
+  type Microphone,
+  openMicrophone,
+} from '../../services/media/microphone';
+import type { LocalAttachment } from '../../services/uploadTypes';
+import type { Observable } from '../../utils/observable';
+import { toast, toastError } from '../prompts';
+import { useAppDispatch, useAppSelector } from '../redux';
 import { useAttempt } from '../useAttempt';
+import { useSteady } from '../useSteady';
 
-const LEVELS_KEPT = 40;
-
-type Stage =
-  | { name: 'idle' }
-  | { name: 'recording'; elapsedMs: number; levels: number[] }
-  | { name: 'recorded'; note: PickedFile };
-
-interface VoiceRecording {
-  stage: Stage;
-  busy: boolean;
+export interface VoiceRecording {
+  /** Set while the microphone is on. */
+  meter: Observable<Meter> | null;
+  /** It waits in the chat's draft, or only here if the device had no room. */
+  note: LocalAttachment | PickedFile | null;
+  canSend: boolean;
   start(): void;
   stop(): void;
   discard(): void;
-  send(message: Outgoing, onSent: () => void): void;
+  send(): Promise<unknown>;
 }
 
-const IDLE: Stage = { name: 'idle' };
-
-/** A note that could not be queued stays, to be sent again. */
-export function useVoiceRecording(): VoiceRecording {
+export function useVoiceRecording(chatId: string): VoiceRecording {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const { run, busy } = useAttempt();
-  const [stage, setStage] = useState(IDLE);
-  const recording = useRef<Recording>(null);
+  const kept = useAppSelector(state => selectVoiceNote(state, chatId));
+  const [unkept, setUnkept] = useState<PickedFile | null>(null);
+  const [meter, setMeter] = useState<Observable<Meter> | null>(null);
+  const [longEnough, setLongEnough] = useState(false);
+  const microphone = useRef<Microphone>(null);
   const mounted = useRef(false);
   const step = (job: () => Promise<unknown>) =>
-    void run(() => job().catch(toastError));
+    run(() => job().catch(toastError));
 
+  async function keep(note: PickedFile): Promise<void> {
+    await dispatch(keepVoiceNote(chatId, note)).catch((error: unknown) => {
+      setUnkept(note);
+      throw error;
+    });
+    setUnkept(null);
+    releasePicks([note]);
+  }
+
+  async function finish(): Promise<void> {
+    const open = microphone.current;
+    if (!open) return;
+    microphone.current = null;
+    try {
+      const note = await open.finish();
+      if (note) await keep(note);
+      else toast(t('media.tooShort'));
+    } finally {
+      setMeter(null);
+    }
+  }
+
+  // No step under way may keep the microphone on.
+  const stop = useSteady(() => void finish().catch(toastError));
   useEffect(() => {
     mounted.current = true;
     return () => {
       mounted.current = false;
-      void recording.current?.cancel();
+      stop();
     };
-  }, []);
+  }, [stop]);
 
-  const heard = (elapsedMs: number, level: number) =>
-    setStage(now =>
-      now.name === 'recording'
-        ? {
-            ...now,
-            elapsedMs,
-            levels: [...now.levels, level].slice(-LEVELS_KEPT),
-          }
-        : now,
-    );
+  const start = useSteady(() =>
+    step(async () => {
+      setLongEnough(false);
+      const opened = await openMicrophone({
+        onLongEnough: () => setLongEnough(true),
+        onPlayRefused: () => toast(t('media.stopToPlay')),
+      });
+      // The chat may have closed while the system asked for the microphone.
+      if (!mounted.current) return opened.cancel();
+      microphone.current = opened;
+      setMeter(opened.meter);
+    }),
+  );
 
-  async function finish(): Promise<PickedFile> {
-    if (stage.name === 'recorded') return stage.note;
-    const finishing = recording.current!.finish();
-    recording.current = null;
-    try {
-      const note = await finishing;
-      setStage({ name: 'recorded', note });
-      return note;
-    } catch (error) {
-      setStage(IDLE);
-      throw error;
-    }
-  }
+  const discard = useSteady(() =>
+    step(async () => {
+      const unwanted = microphone.current;
+      microphone.current = null;
+      if (unkept) releasePicks([unkept]);
+      setMeter(null);
+      setUnkept(null);
+      await Promise.all([
+        unwanted?.cancel(),
+        dispatch(discardVoiceNote(chatId)),
+      ]);
+    }),
+  );
 
   return {
-    stage,
-    busy,
-    start: () =>
+    meter,
+    note: unkept ?? kept,
+    canSend: !busy && (meter === null || longEnough),
+    start,
+    stop,
+    discard,
+    send: () =>
       step(async () => {
-        voiceNotes.pause();
-        const started = await recordVoice(heard);
-        // The chat may have closed while the system asked for the microphone.
-        if (!mounted.current) return started.cancel();
-        recording.current = started;
-        setStage({ name: 'recording', elapsedMs: 0, levels: [] });
-      }),
-    stop: () => step(finish),
-    discard: () =>
-      step(async () => {
-        if (stage.name === 'recorded') releasePicks([stage.note]);
-        const unwanted = recording.current;
-        recording.current = null;
-        setStage(IDLE);
-        await unwanted?.cancel();
-      }),
-    send: (message, onSent) =>
-      step(async () => {
-        const note = await finish();
-        await dispatch(sendPicks(message, [{ ...note, kind: 'voice' }]));
-        releasePicks([note]);
-        setStage(IDLE);
-        onSent();
+        await (unkept ? keep(unkept) : finish());
+        await dispatch(sendVoiceNote(chatId));
       }),
   };
 }

@@ -12,6 +12,7 @@ const UNTOUCHED: NoteState = { playing: false, positionMs: 0, speed: 1 };
 const states = new Map<string, NoteState>();
 const listeners = new Set<() => void>();
 let current: { uri: string; playback: Playback } | undefined;
+let refusePlaying: (() => void) | undefined;
 
 const stateOf = (uri: string): NoteState => states.get(uri) ?? UNTOUCHED;
 
@@ -35,12 +36,20 @@ export const voiceNotes = {
   stateOf,
   pause,
 
+  /** Until the result is called nothing plays, and `onAsked` hears of each try. */
+  silence(onAsked: () => void): () => void {
+    pause();
+    refusePlaying = onAsked;
+    return () => (refusePlaying = undefined);
+  },
+
   subscribe(listener: () => void): () => void {
     listeners.add(listener);
     return () => void listeners.delete(listener);
   },
 
   toggle(uri: string, mime: string, onFailed: () => void): void {
+    if (refusePlaying) return refusePlaying();
     const { playing, positionMs: fromMs, speed } = stateOf(uri);
     pause();
     if (playing) return;

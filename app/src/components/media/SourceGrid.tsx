@@ -1,0 +1,76 @@
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Film from 'lucide-react-native/icons/film';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../../context/LanguageContext';
+import type { Source } from '../../hooks/media/useAttaching';
+import { hasCamera } from '../../services/device/pickers';
+import { motion, radius, space, type Tint } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
+import { Appear } from '../ui/Appear';
+import type { Glyph } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+type Offer = [Source, Glyph, Tint];
+
+const CAPTURES: Offer[] = [
+  ['camera', Camera, 'pink'],
+  ['film', Video, 'amber'],
+];
+
+const OFFERS: Offer[] = [
+  ['photos', ImageIcon, 'green'],
+  ['videos', Film, 'violet'],
+  ['files', FileText, 'blue'],
+  ...(hasCamera ? CAPTURES : []),
+];
+
+/** Where an attachment can come from. */
+export function SourceGrid({
+  onPick,
+}: {
+  onPick(source: Source): void;
+}): ReactElement {
+  const t = useTranslate();
+  const columns = useLargeText() ? 2 : Math.min(4, OFFERS.length);
+  const cell = { width: `${100 / columns}%` } as const;
+  return (
+    <View style={styles.grid}>
+      {OFFERS.map(([source, icon, tint], index) => (
+        <Appear
+          key={source}
+          grow={0.6}
+          delay={index * motion.stagger}
+          style={cell}
+        >
+          <Touch
+            press="button"
+            onPress={() => onPick(source)}
+            style={styles.offer}
+          >
+            <IconTile glow icon={icon} tint={tint} size={58} />
+            <Text variant="caption" center style={styles.label}>
+              {t(`media.sources.${source}`)}
+            </Text>
+          </Touch>
+        </Appear>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  offer: {
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+  },
+  label: { alignSelf: 'stretch', fontWeight: '500' },
+});
