@@ -2,7 +2,6 @@ import { erasedColumns } from '../chats/content';
 import { lockChats } from '../chats/lock';
 import { eraseGoals } from '../goals/changes';
 import type { Context } from '../platform/context';
-import { writeMeta } from '../platform/database/meta';
 import { invalidateChats } from '../platform/invalidate';
 import { lockKey, transact, type Transaction } from '../platform/transaction';
 import { eraseCards } from '../wallet/cards';
@@ -83,7 +82,6 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
     .set({ phone_key: null, suspended_at: null, purged_at: tx.now() })
     .where('id', '=', userId)
     .execute();
-  await writeMeta(db, 'scrub', userId);
 }
 
 /**

@@ -43,7 +43,7 @@ async function eraseExpired({ db, now }: Context): Promise<void> {
 const eraseOldSnapshots = ({ config, now }: Context): Promise<void> =>
   clearSnapshots(config.dataDir, now() - SNAPSHOT_DAYS * DAY_MS);
 
-const STEPS = [
+const STEPS: ((ctx: Context, stop?: AbortSignal) => Promise<void>)[] = [
   eraseOldSnapshots,
   eraseDeletedAccounts,
   eraseAbandonedChats,
@@ -53,10 +53,10 @@ const STEPS = [
 ];
 
 /** Erases all that is due. A step that fails is logged, and tried again next time. */
-export async function purge(ctx: Context): Promise<void> {
+export async function purge(ctx: Context, stop?: AbortSignal): Promise<void> {
   for (const step of STEPS) {
     try {
-      await step(ctx);
+      await step(ctx, stop);
     } catch (err) {
       ctx.log.error({ err, step: step.name }, 'A step of the purge failed');
     }

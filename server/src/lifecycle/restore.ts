@@ -137,7 +137,6 @@ async function overwrite(
       if (await sharePageSize(staged, target)) {
         await replacePages(dataDir, config.dataDir);
       } else {
-        await writeMeta(staged.db, 'scrub', 'restore');
         await replaceTables(staged, target);
       }
       return { ...tally, replaced };

@@ -35,7 +35,9 @@ export function registerLifecycle({ ctx, handle }: Api): void {
   });
 
   // At start too, for a server that never stays up for an hour.
-  const first = purge(ctx);
+  const closing = new AbortController();
+  const first = purge(ctx, closing.signal);
   ctx.onClose(() => first);
-  every(ctx, HOUR_MS, () => purge(ctx));
+  every(ctx, HOUR_MS, () => purge(ctx, closing.signal));
+  ctx.onClose(() => closing.abort());
 }

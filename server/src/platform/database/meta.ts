@@ -1,6 +1,6 @@
 import type { Db } from './tables';
 
-type Name = 'epoch' | 'fingerprint' | 'scrub';
+type Name = 'epoch' | 'fingerprint';
 
 export async function readMeta(db: Db, name: Name): Promise<string> {
   const row = await db

@@ -1,4 +1,5 @@
 import { Kysely } from 'kysely';
+import { type FileHandle, open } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
@@ -12,9 +13,16 @@ import { ReaderDriver } from './readerDriver';
 import { connectSqlite } from './sqlite';
 import type { Db } from './tables';
 
+export interface SqliteFile {
+  path: string;
+  /** Never close it, or another: that drops all of this process's locks on the file. */
+  handle(): Promise<FileHandle>;
+}
+
 export interface Database {
   dialect: 'sqlite' | 'postgres';
   db: Db;
+  file?: SqliteFile;
   /** For reads that may take long, such as a search. */
   slowReads: Db;
   /** How many wait for a connection. */
@@ -46,14 +54,23 @@ export function openSqlite(file: string | null): Database {
         dialect: new KithSqliteDialect(config, new ReaderDriver(file)),
       })
     : db;
+  let handle: FileHandle | undefined;
+  let opening: Promise<FileHandle> | undefined;
   return {
     dialect: 'sqlite',
     db,
+    file: file
+      ? {
+          path: file,
+          handle: async () => (handle = await (opening ??= open(file, 'r+'))),
+        }
+      : undefined,
     slowReads,
     queriesWaiting: () => driver.waiting,
     async close() {
       if (file) await slowReads.destroy();
       await db.destroy();
+      await handle?.close();
     },
   };
 }

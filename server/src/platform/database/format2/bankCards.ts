@@ -18,16 +18,11 @@ export async function cleanBankCards(db: AnyDb): Promise<void> {
       .set({ name, issuer })
       .where('id', '=', card.id)
       .execute();
-    // Its owner's devices fetch their lists again, and the purge rewrites the files.
+    // Its owner's devices fetch their lists again.
     await db
       .updateTable('users')
       .set(eb => ({ rev: eb('rev', '+', 1) }))
       .where('id', '=', card.owner_id)
-      .execute();
-    await db
-      .insertInto('meta')
-      .values({ name: 'scrub', value: 'cards' })
-      .onConflict(conflict => conflict.doNothing())
       .execute();
   }
 }
