@@ -1,31 +1,22 @@
-// The stand-in with a sample family. Flags go on to `kith serve`.
+// The stand-in with a sample family. It takes the flags of `kith serve`.
 import { STAND_IN_CODE } from '../../server/src/platform/sms';
-import { Service } from '../../server/src/testing/processes';
-import { KITH } from '../../server/src/testing/command';
-import { addFamily, FAMILY } from './family';
+import { FAMILY } from './people';
+import { startDemo } from './server';
 
-const RUNNING = /running at (\S+)\/app\/\n/;
-
-const server = new Service(
-  [process.execPath, KITH, 'serve', '--stand-in', ...process.argv.slice(2)],
-  RUNNING,
-  { quit: 'SIGTERM' },
-);
 for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void server.stop().then(() => process.exit()));
+  process.once(signal, () => process.exit());
 }
-await server.start().catch(() => {
-  console.error(server.output.trim());
+console.log('Writing the family’s last few weeks…');
+const { url } = await startDemo(process.argv.slice(2)).catch(error => {
+  console.error(error.message);
   process.exit(1);
 });
-const [, url] = RUNNING.exec(server.output);
-await addFamily(url);
 
 console.log(`Kith is running at ${url}/app/`);
 console.log(
   `Sign in with the code ${STAND_IN_CODE}, as one of these. A private window can be another.`,
 );
-for (const [name, phone] of Object.entries(FAMILY)) {
+for (const { name, phone } of Object.values(FAMILY).slice(0, 4)) {
   console.log(`  ${phone}  ${name}`);
 }
 console.log('Ctrl-C stops it, and nothing is kept.');
