@@ -124,23 +124,16 @@ test('backups side by side share their unchanged files, and each is whole', asyn
   );
   const server = await served(['--data', data]);
   const ana = await server.person('Ana');
-  const notes = await ana.group('Notes', []);
   const sent = {};
-  async function send(name: string) {
-    const file = await upload(ana, 'file', Buffer.from(name));
-    const message = await ana.say(notes, { attachmentIds: [file.id] });
-    sent[name] = { ...file, messageId: message.id };
-  }
+  const send = async (name: string) =>
+    (sent[name] = await upload(ana, 'file', Buffer.from(name)));
   const pathIn = (backup: string, name: string) =>
     join(backup, 'media', sent[name].id.slice(0, 2), sent[name].id);
   for (const name of ['kept', 'rotten', 'deleted']) await send(name);
   await kithOk('backup', monday, '--data', data);
   writeFileSync(pathIn(monday, 'rotten'), 'ROTTEN');
   await send('new');
-  await ana.call('deleteMessage', {
-    params: { id: sent.deleted.messageId },
-    query: { for: 'everyone' },
-  });
+  await ana.call('discardUpload', { params: { id: sent.deleted.id } });
   await kithOk('backup', tuesday, '--data', data);
 
   const names = ['kept', 'rotten', 'new'];
