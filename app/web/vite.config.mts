@@ -53,7 +53,8 @@ export default defineConfig(({ mode }) => ({
       workbox: {
         globPatterns: ['**/*.{js,css,html,svg}'],
         navigateFallbackAllowlist: [/^\/app\//],
-        importScripts: ['notifications.js'],
+        importScripts: ['notifications.js', 'earlierBuilds.js'],
+        skipWaiting: true,
         clientsClaim: true,
       },
     }),

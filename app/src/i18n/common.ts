@@ -31,6 +31,9 @@ export const common = words(
     chooseChat: 'Choose a chat',
     crashed: 'Something went wrong',
     crashedText: 'Your messages are safe.',
+    updateToSee: 'Update Kith to see this',
+    newVersion: 'New version of Kith',
+    reload: 'Reload',
     tabs: {
       Chats: 'Chats',
       Wishes: 'Wishes',
@@ -70,6 +73,9 @@ export const common = words(
     chooseChat: 'Elige un chat',
     crashed: 'Algo salió mal',
     crashedText: 'Tus mensajes están a salvo.',
+    updateToSee: 'Actualiza Kith para ver esto',
+    newVersion: 'Nueva versión de Kith',
+    reload: 'Recargar',
     tabs: {
       Chats: 'Chats',
       Wishes: 'Deseos',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NewSignInStrip } from '../components/settings/NewSignInStrip';
+import { NewVersionStrip } from '../components/shell/NewVersionStrip';
 import { TabBar } from '../components/shell/TabBar';
 import { Empty } from '../components/ui/Empty';
 import { TabBarInset } from '../components/ui/tabBarInset';
@@ -40,6 +41,7 @@ export function TabNavigator(): ReactElement {
               }
               style={[styles.foot, { bottom }]}
             >
+              <NewVersionStrip />
               <NewSignInStrip />
               {!wide && (
                 <TabBar

@@ -19,6 +19,9 @@ test.each([
   [{ attachments: of('voice') }, '🎤 Voice note'],
   [{ deleted: 'message' }, 'Message deleted'],
   [{ deleted: 'account' }, 'Deleted account'],
+  [{ kind: 'hologram', text: 'Half of it' }, 'Update Kith to see this'],
+  [{ notice: { kind: 'merged' } }, 'Update Kith to see this'],
+  [{ attachments: [{ kind: 'scent' }] }, 'Update Kith to see this'],
 ])('%j reads %s', (fields, expected) => expect(word(fields)).toBe(expected));
 
 test('a wish reads as its viewer may see it', () => {

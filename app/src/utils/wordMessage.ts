@@ -1,10 +1,15 @@
-import type { Attachment, Message, Notice } from '@kith/protocol';
+import {
+  type Attachment,
+  isOfUnknownKind,
+  type Message,
+  type Notice,
+} from '@kith/protocol';
 import type { TFunction } from 'i18next';
 import { withoutMarkers } from './conversation/textSpans';
 
 /** A stored message, or one that waits in the outbox. */
 export type Wordable = Pick<Message, 'text' | 'wishId'> &
-  Partial<Pick<Message, 'senderId' | 'notice' | 'deleted'>> & {
+  Partial<Pick<Message, 'kind' | 'senderId' | 'notice' | 'deleted'>> & {
     attachments: Pick<Attachment, 'kind' | 'fileName'>[];
   };
 
@@ -67,12 +72,13 @@ function wordNotice(
 export function wordMessage(message: Wordable, voice: Voice): string {
   const { t } = voice;
   const { notice, senderId, deleted, attachments, wishId } = message;
-  if (notice && senderId) return wordNotice(notice, senderId, voice);
   if (deleted) {
     return t(
       deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted',
     );
   }
+  if (isOfUnknownKind(message)) return t('common.updateToSee');
+  if (notice && senderId) return wordNotice(notice, senderId, voice);
 
   const text = withoutMarkers(message.text ?? '')
     .replace(/\s+/g, ' ')

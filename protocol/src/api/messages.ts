@@ -13,7 +13,7 @@ import {
 import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
 import { isOneEmoji } from '../rules/emoji';
-import { Attachment } from './media';
+import { Attachment, AttachmentKind } from './media';
 
 /** Where in the text a member is named, in UTF-16 units. */
 export const Mention = v.object({ userId: Id, start: Count, length: Count });
@@ -51,6 +51,11 @@ export const Message = v.object({
   /** The chat's rev at this message's latest change. The higher copy wins. */
   rev: Count,
   senderId: Id,
+  /**
+   * Names content that the fields of release 0.1 do not describe. Later releases
+   * add kinds, so a client must expect some that it does not know.
+   */
+  kind: v.optional(v.string()),
   /** Null for a notice. */
   clientId: v.nullable(Id),
   text: v.nullable(v.string()),
@@ -69,6 +74,20 @@ export const Message = v.object({
   undelivered: v.optional(v.literal(true)),
 });
 export type Message = v.InferOutput<typeof Message>;
+
+/** The kinds that this release can show. A message without a kind is plain. */
+const MESSAGE_KINDS: readonly string[] = ['plain'];
+
+/** Whether a later release wrote the message, with content that this one would show wrongly. */
+export const isOfUnknownKind = (
+  message: Pick<Message, 'kind' | 'notice'> & {
+    attachments: Pick<Attachment, 'kind'>[];
+  },
+): boolean =>
+  !MESSAGE_KINDS.includes(message.kind ?? 'plain') ||
+  (message.notice !== undefined &&
+    !v.is(Notice.entries.kind, message.notice.kind)) ||
+  message.attachments.some(({ kind }) => !v.is(AttachmentKind, kind));
 
 export const Tick = v.picklist(['sent', 'delivered', 'read']);
 export type Tick = v.InferOutput<typeof Tick>;

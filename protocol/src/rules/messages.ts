@@ -1,5 +1,5 @@
 import type { Chat } from '../api/chats';
-import type { Message, Tick } from '../api/messages';
+import { isOfUnknownKind, type Message, type Tick } from '../api/messages';
 import type { ErrorCode } from '../errors';
 import { fitsIn, isBlank } from '../fields';
 import { LIMITS } from '../limits';
@@ -80,7 +80,12 @@ export function editProblem(
   now: number,
 ): ErrorCode | null {
   if (message.senderId !== userId) return 'not_your_message';
-  if (message.notice || message.deleted || message.forwarded) {
+  if (
+    message.notice ||
+    message.deleted ||
+    message.forwarded ||
+    isOfUnknownKind(message)
+  ) {
     return 'cannot_change';
   }
   return now - Date.parse(message.createdAt) > LIMITS.editWindowMs

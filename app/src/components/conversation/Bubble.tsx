@@ -1,4 +1,6 @@
+import { isOfUnknownKind } from '@kith/protocol';
 import Ban from 'lucide-react-native/icons/ban';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import Forward from 'lucide-react-native/icons/forward';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
@@ -64,14 +66,17 @@ export function Bubble({
     <SenderName userId={stored.senderId} />
   );
 
-  if (deleted) {
+  if (deleted || (stored && isOfUnknownKind(stored))) {
     const gone =
       deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted';
     return (
       <PlainView style={[styles.bubble, styles.outlined]}>
         {name}
         <PlainView style={styles.beside}>
-          <Remark icon={Ban} text={t(gone)} />
+          <Remark
+            icon={deleted ? Ban : CircleArrowUp}
+            text={t(deleted ? gone : 'common.updateToSee')}
+          />
           {stampOn('plain')}
         </PlainView>
       </PlainView>
