@@ -105,6 +105,19 @@ describe('signed in', () => {
     await screen.findByText('Picnic', {}, PATIENCE);
   });
 
+  test("a key renders none of the composer's buttons again", async () => {
+    await followLink(screens.Conversation.path);
+    const drawn = () =>
+      ['Attach', 'Send'].map(
+        name => screen.getByRole('button', { name }).props,
+      );
+    await type('Message', 'H');
+    const before = drawn();
+    await type('Message', 'Hi');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hi');
+    drawn().forEach((props, at) => expect(props).toBe(before[at]));
+  });
+
   test.each(Object.entries(screens))(
     '%s opens from its link',
     async (_, { path, component }) => {

@@ -143,7 +143,6 @@ export const radius = {
   bubble: 20,
   card: 22,
   sheet: 24,
-  composer: 24,
   round: 999,
 } as const;
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';
+import { unreadableIn } from '../../redux/features/media/mediaThunks';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { space } from '../../theme';
 import { UnreadableOffers } from '../media/UnreadableOffers';
@@ -26,7 +27,14 @@ export function SendFailure({ send }: { send: PendingSend }): ReactElement {
           title={t('common.discard')}
           onPress={discard}
         />
-        <Button small kind="danger" title={t('common.retry')} onPress={retry} />
+        {!unreadableIn(send) && (
+          <Button
+            small
+            kind="danger"
+            title={t('common.retry')}
+            onPress={retry}
+          />
+        )}
       </PlainView>
     </PlainView>
   );

@@ -109,8 +109,7 @@ const useStyles = makeStyles(colors => ({
   },
   listening: {
     justifyContent: 'center',
-    paddingLeft: space.xs,
-    paddingRight: space.sm,
+    padding: space.sm,
   },
   dot: {
     width: 10,

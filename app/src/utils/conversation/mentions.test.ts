@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   completeMention,
+  joinWritings,
   mentionQueryAt,
   nameMatches,
   rewrite,
@@ -75,5 +76,17 @@ test('after any edits, mentions still cover their names and never overlap', () =
       expect(new Set(starts).size).toBe(starts.length);
     }),
     { seed: 7, numRuns: 500 },
+  );
+});
+
+test('joined texts keep the mentions of both', () => {
+  const naming = name => text => pick(plain(`${text} @`), name);
+  const words = fc.string({ unit: 'grapheme' });
+  fc.assert(
+    fc.property(words.map(naming('Ana')), words.map(naming('Ben')), (a, b) => {
+      expect(named(joinWritings(a, b))).toEqual([...named(a), ...named(b)]);
+      expect(joinWritings(plain(''), b).text).toBe(b.text);
+    }),
+    { seed: 1 },
   );
 });
