@@ -122,7 +122,7 @@ describe('signed in', () => {
     '%s opens from its link',
     async (_, { path, component }) => {
       await followLink(path);
-      const shown = (await component._payload?._result)?.default ?? component;
+      const shown = (await component.preload?.()) ?? component;
       expect(screen.UNSAFE_queryAllByType(shown).length).toBeGreaterThan(0);
       expect(screen.queryByText('This could not be loaded')).toBeNull();
     },

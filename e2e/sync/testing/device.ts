@@ -34,6 +34,7 @@ export class Device {
   constructor(
     readonly address: string,
     readonly overrides: Partial<Platform> = {},
+    private readonly dial: OpenSocket = openSocket,
   ) {}
 
   async start() {
@@ -112,7 +113,7 @@ export class Device {
   }
 
   private readonly openSocket: OpenSocket = (address, token, handlers) => {
-    const socket = openSocket(address, token, {
+    const socket = this.dial(address, token, {
       ...handlers,
       received: (event, payload) =>
         this.losesIncoming(event, payload) || handlers.received(event, payload),

@@ -73,7 +73,6 @@ export function useWorld(rates: object = { messages: UNLIMITED }) {
 
   return {
     server,
-    putAway,
     newPhone,
     signIn,
     phoneOf: async (person: Person, overrides?: Partial<Platform>) =>

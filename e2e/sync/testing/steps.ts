@@ -1,0 +1,181 @@
+// What people and networks do in the convergence test.
+import { deepStrictEqual } from 'node:assert';
+import { circleApi } from '../../../app/src/redux/features/circle/circleApi';
+import { goalsApi } from '../../../app/src/redux/features/goals/goalsApi';
+import {
+  loadAround,
+  loadOlder,
+  markSeen,
+  needQuoted,
+  openChat,
+} from '../../../app/src/redux/features/messages/messageThunks';
+import {
+  deleteMessage,
+  editMessage,
+  forwardMessage,
+  queueReaction,
+} from '../../../app/src/redux/features/outbox/outboxThunks';
+import { wishesApi } from '../../../app/src/redux/features/wishes/wishesApi';
+
+export const pickFrom = <T>(items: T[], pick: number) =>
+  items[pick % items.length];
+const quietly = (work: Promise<unknown>) => void work.catch(() => {});
+
+const ENDPOINTS = {
+  ...circleApi.endpoints,
+  ...goalsApi.endpoints,
+  ...wishesApi.endpoints,
+};
+const LISTS = [
+  'getCircle',
+  'listMyWishes',
+  'listFriendsWishes',
+  'listGoals',
+  'listAchievements',
+] as const;
+
+export const showLists = phone =>
+  Promise.all(LISTS.map(name => phone.dispatch(ENDPOINTS[name].initiate())));
+
+/** On the screens that show them, and in the cache. */
+export async function assertListsAgree({ state }, owner) {
+  for (const name of LISTS) {
+    const fresh = await owner.call(name);
+    const { data: shown = fresh } = ENDPOINTS[name].select()(state);
+    const cached = state.cache[`${name}(undefined)`]?.data;
+    deepStrictEqual(
+      { name, shown, cached },
+      { name, shown: fresh, cached: fresh },
+    );
+  }
+}
+
+const wishOf = (people, pick: number) => ({
+  title: `wish ${pick}`,
+  visibility: pick % 4 ? 'circle' : 'selected',
+  visibleTo: pick % 4 ? undefined : [pickFrom<any>(people, pick >> 2).id],
+});
+
+const GOAL = {
+  title: 'Run',
+  target: '10',
+  unit: 'km',
+  deadline: '2999-01-01',
+  timeZone: 'UTC',
+};
+
+/** Each gets the world, and the phone, its owner, the chat and a message that a step picked. */
+export const STEPS = {
+  async send({ phone, chat, message, pick, sent }) {
+    const quotedMessageId = pick % 3 === 0 ? message?.id : null;
+    await phone.send(chat, { text: `text ${sent.length}`, quotedMessageId });
+    sent.push({ phone, item: phone.outbox.at(-1) });
+  },
+  forward: ({ phone, message, group }) =>
+    message && phone.dispatch(forwardMessage(message, [group.id])),
+  react: ({ phone, message, pick }) =>
+    message &&
+    phone.dispatch(
+      queueReaction(message.id, pickFrom(['👍', '❤️', null], pick)),
+    ),
+  edit: ({ phone, message, pick }) =>
+    message && phone.dispatch(editMessage(message.id, `edit ${pick}`)),
+  hide: ({ phone, message }) =>
+    message && phone.dispatch(deleteMessage(message.id, 'me')),
+  delete: ({ phone, message }) =>
+    message && phone.dispatch(deleteMessage(message.id, 'everyone')),
+  read: ({ phone, chat, message }) =>
+    message &&
+    phone.dispatch(markSeen(chat.id, { seq: message.seq, atBottom: true })),
+  scroll({ phone, chat, pick }) {
+    phone.dispatch(openChat(chat.id));
+    quietly(
+      phone.dispatch(pick % 2 ? loadOlder(chat.id) : loadAround(chat.id, 3)),
+    );
+  },
+  quotes({ phone, chat }) {
+    for (const { quotedMessageId } of phone.thread(chat).messages) {
+      if (quotedMessageId) phone.dispatch(needQuoted(quotedMessageId));
+    }
+  },
+  remove: ({ ana, cy, group }) =>
+    ana.try('removeMember', { params: { id: group.id, userId: cy.id } }),
+  add: ({ ana, cy, group }) =>
+    ana.try('addMembers', {
+      params: { id: group.id },
+      body: { userIds: [cy.id] },
+    }),
+  pin: ({ owner, chat, pick }) =>
+    owner.try('updateChatSettings', {
+      params: { id: chat.id },
+      body: { pinned: pick % 2 === 0 },
+    }),
+  block: ({ owner, people, pick }) =>
+    owner.try(pick % 2 ? 'block' : 'unblock', {
+      params: { userId: pickFrom<any>(people, pick).id },
+    }),
+  wish: ({ owner, people, pick }) =>
+    owner.try('createWish', { body: wishOf(people, pick) }),
+  async changeWish({ owner, people, pick }) {
+    const wish = pickFrom<any>((await owner.call('listMyWishes')).wishes, pick);
+    const change = pickFrom(['updateWish', 'fulfilWish', 'deleteWish'], pick);
+    const body = change === 'updateWish' ? wishOf(people, pick + 1) : undefined;
+    if (wish) await owner.try(change, { params: { id: wish.id }, body });
+  },
+  async reserve({ owner, pick }) {
+    const { wishes } = await owner.call('listFriendsWishes');
+    const wish = pickFrom<any>(wishes, pick);
+    const change = pick % 3 ? 'reserveWish' : 'cancelReservation';
+    if (wish) await owner.try(change, { params: { id: wish.id } });
+  },
+  async goal({ owner, pick }) {
+    const goal = pickFrom<any>((await owner.call('listGoals')).goals, pick);
+    if (!goal) return owner.call('createGoal', { body: GOAL });
+    const params = { id: goal.id };
+    if (pick % 4 === 0) return owner.call('deleteGoal', { params });
+    return owner.try('addGoalEntry', { params, body: { amount: '4' } });
+  },
+  contact: ({ owner, people, pick }) =>
+    owner.try('updateContact', {
+      params: { userId: pickFrom<any>(people, pick).id },
+      body: { localName: `name ${pick}`, archived: pick % 4 === 0 },
+    }),
+  contactGroup: ({ owner, pick }) =>
+    owner.try('createContactGroup', { body: { name: `group ${pick}` } }),
+  rename: ({ owner, pick }) =>
+    owner.call('updateMe', { body: { displayName: `Name ${pick}` } }),
+  loseEvents({ phone, pick }) {
+    let count = pick;
+    phone.losesIncoming = phone.losesOutgoing = () => count++ % 3 === 0;
+  },
+  loseAcks: ({ phone }) =>
+    (phone.losesIncoming = event => event === 'message.ack'),
+  breakLink: ({ phone, pick }) =>
+    phone.link.set(pickFrom(['down', 'stalled', 'deaf'], pick)),
+  heal({ phone }) {
+    phone.losesIncoming = phone.losesOutgoing = () => false;
+    phone.link.set('up');
+    phone.online.set(true);
+  },
+  async restartPhone({ phone, pick }) {
+    await phone.restart();
+    // Else its lists lie in its cache, and no screen follows them.
+    if (pick % 2) showLists(phone);
+  },
+  restartServer({ phones, server }) {
+    // As a crash would.
+    phones.forEach(phone => phone.link.cut());
+    return server.restart();
+  },
+};
+
+/** How many times as often as the others a step is taken. */
+export const OFTEN = {
+  send: 10,
+  heal: 5,
+  react: 3,
+  edit: 2,
+  hide: 2,
+  delete: 2,
+  read: 3,
+};
