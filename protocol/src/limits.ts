@@ -33,6 +33,21 @@ export const LIMITS = {
   jsonDepth: 8,
   eventBytes: 128 * 1024,
   requestTimeoutMs: 15_000,
+  /** The body of a call that needs no sign-in. */
+  publicJsonBytes: 16 * 1024,
+  /** From a call's headers to the start of its answer, but for uploads and downloads. */
+  callMs: 30_000,
+  /** An answer that is not read for this long is cut off. */
+  unreadAnswerMs: 60_000,
+} as const;
+
+/** What one user can have under way. More wait their turn, and beyond `waiting` are refused. */
+export const AT_ONCE = {
+  calls: 16,
+  transfers: 32,
+  waiting: 500,
+  exports: 1,
+  exportsWaiting: 2,
 } as const;
 
 export interface Rate {
@@ -60,6 +75,8 @@ export const RATES = {
   typing: { points: 1, seconds: 2 },
   events: { points: 3000, seconds: 10 },
   calls: { points: 3000, seconds: 10 },
+  /** Milliseconds of the server's main thread. Beyond them a user waits, and is not refused. */
+  workMs: { points: 300, seconds: 1 },
 } as const satisfies Record<string, Rate>;
 
 export type RateName = keyof typeof RATES;

@@ -10,6 +10,8 @@ export interface Route {
    * `<img>`, `<video>` and links. By default a call needs the bearer token.
    */
   auth?: 'public' | 'download';
+  /** It carries or processes a file, so like a download it has no limit on its time. */
+  upload?: true;
   params?: v.GenericSchema;
   query?: v.GenericSchema;
   body?: v.GenericSchema;

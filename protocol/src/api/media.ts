@@ -58,6 +58,7 @@ export const mediaRoutes = {
   upload: {
     method: 'POST',
     path: '/uploads',
+    upload: true,
     summary:
       'Upload one item as multipart: `kind`, optionally `fileName`, then `file`',
     response: Attachment,
@@ -65,6 +66,7 @@ export const mediaRoutes = {
   startResumable: {
     method: 'POST',
     path: '/uploads/resumable',
+    upload: true,
     summary: 'tus 1.0: begin an upload, with `kind` and `fileName` as metadata',
   },
   getResumable: {
@@ -77,6 +79,7 @@ export const mediaRoutes = {
   continueResumable: {
     method: 'PATCH',
     path: '/uploads/resumable/:id',
+    upload: true,
     summary: 'tus 1.0: send the next bytes',
     params: ById,
   },
@@ -89,6 +92,7 @@ export const mediaRoutes = {
   finishResumable: {
     method: 'POST',
     path: '/uploads/resumable/:id/finish',
+    upload: true,
     summary: 'Process a complete upload. A repeat gives the same attachment',
     params: ById,
     response: Attachment,
@@ -96,6 +100,7 @@ export const mediaRoutes = {
   setPoster: {
     method: 'PUT',
     path: '/media/:id/poster',
+    upload: true,
     summary: "Give one's own unsent video a poster, as multipart `file`",
     params: ById,
     response: Attachment,

@@ -10,6 +10,7 @@ import { hasBlocked } from '../access/consent';
 import { personView, photoUrl, profileColumns } from '../access/people';
 import { isAmong } from '../platform/database/rows';
 import type { Db } from '../platform/database/tables';
+import { inPages, type List } from '../platform/pages';
 import { found } from '../platform/refusal';
 import { isoTime } from '../platform/time';
 import { messageViews } from './messageView';
@@ -44,6 +45,12 @@ const LAST_VISIBLE_SEQ = sql<number | null>`(
   select m.seq from messages m
   where m.chat_id = me.chat_id and ${isVisible} order by m.seq desc limit 1
 )`;
+
+/** The SQL twin of the protocol's `lastActiveAt`. */
+const LAST_ACTIVE_AT = sql<number>`coalesce((
+  select m.created_at from messages m
+  where m.chat_id = me.chat_id and ${isVisible} order by m.seq desc limit 1
+), chats.created_at)`;
 
 const MEMBER_COUNT = sql<number>`(
   select count(*) from members where chat_id = me.chat_id and departure is null
@@ -145,3 +152,14 @@ export const chatView = async (
   userId: string,
   chatId: string,
 ): Promise<Chat> => found((await chatViews(db, userId, [chatId]))[0]);
+
+/** The user's listed chats, the last active first. */
+export async function listChats(db: Db, userId: string): Promise<List<Chat>> {
+  const order = await memberships(db, userId)
+    .innerJoin('chats', 'chats.id', 'me.chat_id')
+    .select('chats.id')
+    .where('me.listed', '=', 1)
+    .orderBy(LAST_ACTIVE_AT, 'desc')
+    .execute();
+  return inPages(order, ids => chatViews(db, userId, ids));
+}

@@ -1,9 +1,8 @@
-import { type Chat, lastActiveAt, routes } from '@kith/protocol';
+import { type Chat, routes } from '@kith/protocol';
 import { block } from '../circle/blocks';
 import type { Api } from '../platform/http/handle';
-import { onEvent } from '../platform/sockets';
 import { transact, type Transaction } from '../platform/transaction';
-import { chatView, chatViews } from './chatView';
+import { chatView, listChats } from './chatView';
 import { removeMember } from './departure';
 import { openDirectChat } from './direct';
 import {
@@ -13,6 +12,7 @@ import {
   setRole,
   updateGroup,
 } from './groups';
+import { answerHeartbeats } from './heartbeat';
 import {
   createInvite,
   decideOnApplicant,
@@ -22,7 +22,7 @@ import {
 } from './invites';
 import { updateSettings } from './membership';
 import { acceptRequest, deleteRequest, deleteRequestsFrom } from './requests';
-import { heartbeat, sync } from './sync';
+import { sync } from './sync';
 
 interface InChat {
   userId: string;
@@ -45,17 +45,13 @@ export function registerChats({ ctx, handle }: Api): void {
   const viewOf = ({ userId, params }: InChat): Promise<Chat> =>
     chatView(ctx.db, userId, params.id);
 
-  handle(routes.listChats, async ({ userId }) => {
-    const chats = await chatViews(ctx.db, userId);
-    const age = (chat: Chat): number => Date.parse(lastActiveAt(chat));
-    return { chats: chats.sort((a, b) => age(b) - age(a)) };
-  });
+  handle(routes.listChats, async ({ userId }) => ({
+    chats: await listChats(ctx.db, userId),
+  }));
 
   handle(routes.sync, ({ userId, body }) => sync(ctx, userId, body));
 
-  onEvent(ctx, 'heartbeat', async (_, socket) => {
-    socket.emit('heartbeat', await heartbeat(ctx, socket.data.userId));
-  });
+  answerHeartbeats(ctx);
 
   handle(routes.createChat, async ({ userId, body }) => {
     const id = await transact(ctx, tx =>

@@ -1,6 +1,5 @@
 import {
   chatStamp,
-  type Heartbeat,
   type RouteRequest,
   type RouteResponse,
   type routes,
@@ -8,14 +7,19 @@ import {
 import { memberships } from '../access/chats';
 import { blockedIdsOf } from '../access/consent';
 import type { Context } from '../platform/context';
+import { inPages, type WithPages } from '../platform/pages';
 import { chatViews } from './chatView';
 import { contradictsHistory } from './rollback';
 
 /** The user's rev is read first, so that a change in between shows as one still to come. */
-async function standing(
+export async function standing(
   ctx: Context,
   userId: string,
-): Promise<{ userRev: number; stamps: Map<string, number> }> {
+): Promise<{
+  userRev: number;
+  stamps: Map<string, number>;
+  peerIds: Set<string | null>;
+}> {
   const { rev } = await ctx.db
     .selectFrom('users')
     .select('rev')
@@ -26,6 +30,7 @@ async function standing(
     .select([
       'chats.id',
       'chats.rev',
+      'me.peer_id',
       'me.rev as memberRev',
       'me.read_seq as lastReadSeq',
       'me.others_read_seq as readSeq',
@@ -34,23 +39,18 @@ async function standing(
     .where('me.listed', '=', 1)
     .execute();
   const stamps = new Map(rows.map(row => [row.id, chatStamp(row)]));
-  return { userRev: rev, stamps };
-}
-
-export async function heartbeat(
-  ctx: Context,
-  userId: string,
-): Promise<Heartbeat> {
-  const { userRev, stamps } = await standing(ctx, userId);
-  const stamp = [...stamps.values()].reduce((sum, one) => sum + one, 0);
-  return { epoch: ctx.epoch, userRev, stamp };
+  return {
+    userRev: rev,
+    stamps,
+    peerIds: new Set(rows.map(row => row.peer_id)),
+  };
 }
 
 export async function sync(
   ctx: Context,
   userId: string,
   device: RouteRequest<typeof routes.sync>['body'],
-): Promise<RouteResponse<typeof routes.sync>> {
+): Promise<WithPages<RouteResponse<typeof routes.sync>>> {
   const { userRev, stamps } = await standing(ctx, userId);
   const sameEpoch = device.epoch === ctx.epoch;
   // Counters only rise, so a device that is ahead knows what the data has lost.
@@ -65,7 +65,10 @@ export async function sync(
     epoch: ctx.epoch,
     ...(rolledBack && { rolledBack }),
     userRev,
-    chats: await chatViews(ctx.db, userId, stale),
+    chats: await inPages(
+      stale.map(id => ({ id })),
+      ids => chatViews(ctx.db, userId, ids),
+    ),
     removedChatIds: Object.keys(sameEpoch ? device.stamps : {}).filter(
       id => !stamps.has(id),
     ),

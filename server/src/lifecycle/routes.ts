@@ -1,11 +1,13 @@
-import { routes } from '@kith/protocol';
+import { AT_ONCE, routes } from '@kith/protocol';
 import { Readable } from 'node:stream';
 import { clearCookies } from '../accounts/cookies';
 import { checkAllowance, spend } from '../platform/allowance';
 import type { Api } from '../platform/http/handle';
+import { endOf, holdTurn } from '../platform/http/lifetime';
 import { whileSignedIn } from '../platform/signedIn';
 import { every, HOUR_MS, isoTime } from '../platform/time';
 import { transact } from '../platform/transaction';
+import { Turns } from '../platform/turns';
 import { deleteAccount } from './deletion';
 import { zipOf } from './export/archive';
 import { exportEntries } from './export/entries';
@@ -18,6 +20,10 @@ export function registerLifecycle({ ctx, handle }: Api): void {
     clearCookies(reply);
   });
 
+  const exports = new Turns({
+    each: AT_ONCE.exports,
+    waiting: AT_ONCE.exportsWaiting,
+  });
   handle(routes.exportMe, async call => {
     const { userId, sessionId, query, request, reply } = call;
     const cost = { limit: 'exports', key: userId } as const;
@@ -26,11 +32,14 @@ export function registerLifecycle({ ctx, handle }: Api): void {
       await transact(ctx, tx => checkAllowance(tx, cost));
       return Readable.from([]);
     }
+    await holdTurn(exports, userId, reply);
     await transact(ctx, tx => spend(tx, cost));
     const name = `kith-${isoTime(ctx.now()).slice(0, 10)}.zip`;
     reply.type('application/zip');
     reply.header('content-disposition', `attachment; filename="${name}"`);
-    const zip = zipOf(exportEntries(ctx, userId, wordingFor(query)));
+    const zip = zipOf(exportEntries(ctx, userId, wordingFor(query)), job =>
+      ctx.shares.work.run(userId, job, endOf(reply)),
+    );
     return whileSignedIn(ctx.db, sessionId, zip);
   });
 

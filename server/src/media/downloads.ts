@@ -12,8 +12,6 @@ import { thumbnailKey } from './attachments';
 
 /** Types in which a browser would run script. */
 const ACTIVE = /html|script|[/+]xml$/;
-/** A paused player holds its link. It asks for the rest by range when it goes on. */
-const IDLE_MS = 60_000;
 
 /** One range, or none for the whole: a server may ignore a list of them, or nonsense. */
 function rangeOf(
@@ -55,7 +53,6 @@ export function registerDownloads({ ctx, handle }: Api): void {
     range?: ByteRange,
   ): Promise<Readable> {
     if (request.method === 'HEAD') return Readable.from([]);
-    request.raw.setTimeout(IDLE_MS);
     return found(await ctx.blobs.read(key, range));
   }
 

@@ -9,7 +9,7 @@ export function relayTyping(ctx: Context): void {
   onEvent(ctx, 'typing', async ({ chatId }, { data: { userId } }) => {
     if (await ctx.throttle.wait('typing', userId + chatId)) return;
     const them = sql.ref('them.user_id');
-    const watchers = await memberships(ctx.db, userId)
+    const query = memberships(ctx.db, userId)
       .innerJoin('members as them', 'them.chat_id', 'me.chat_id')
       .select('them.user_id')
       .where('me.chat_id', '=', chatId)
@@ -19,8 +19,8 @@ export function relayTyping(ctx: Context): void {
       .where('them.request', '=', 0)
       .where('them.listed', '=', 1)
       .where(eb => eb.not(hasBlocked(userId, them)))
-      .where(eb => eb.not(hasBlocked(them, userId)))
-      .execute();
+      .where(eb => eb.not(hasBlocked(them, userId)));
+    const watchers = await ctx.shares.work.run(userId, () => query.execute());
     const userIds = watchers.map(watcher => watcher.user_id);
     ctx.realtime.emit(userIds, 'typing', { chatId, userId });
   });

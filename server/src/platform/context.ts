@@ -18,6 +18,7 @@ import { openLog } from './log';
 import { Realtime } from './realtime';
 import { joinCluster } from './redis';
 import { openSecrets, type Secrets } from './secrets';
+import { openShares, type Shares } from './shares';
 import { type CodeCourier, openCourier } from './sms';
 import { Throttle } from './throttle';
 
@@ -36,6 +37,7 @@ export interface Context extends Omit<Database, 'close'> {
   realtime: Realtime;
   effects: Effects;
   throttle: Throttle;
+  shares: Shares;
   /** Registers a step of the shutdown. The last one registered runs first. */
   onClose(step: () => unknown): void;
   close(): Promise<void>;
@@ -77,6 +79,7 @@ async function assemble(
     realtime,
     effects,
     throttle: new Throttle(config.rates, redis),
+    shares: openShares(config.rates.workMs),
     onClose: step => void steps.push(step),
     async close() {
       for (const step of steps.splice(0).reverse()) await step();
@@ -114,7 +117,12 @@ export async function joinContext(config: Config): Promise<Context> {
   const log = openLog(config.logLevel);
   const database = openDatabase(config, log);
   await requireCurrentFormat(database.db);
-  return assemble(config, database, log);
+  const ctx = await assemble(config, database, log);
+  // The server's sockets do not hear this process.
+  const { gaps } = ctx.realtime;
+  ctx.effects.on('emit', () => gaps.noteUnsent());
+  ctx.onClose(() => gaps.report(ctx.db));
+  return ctx;
 }
 
 export async function withContext<T>(

@@ -5,6 +5,7 @@ import {
   type ServerEvents,
 } from '@kith/protocol';
 import { Server, type Socket } from 'socket.io';
+import { EventGaps } from './eventGaps';
 import { jsonParser } from './jsonParser';
 
 /** Who is calling, on which sign-in. */
@@ -28,6 +29,8 @@ export class Realtime {
     parser: jsonParser,
     maxHttpBufferSize: LIMITS.eventBytes,
   });
+
+  readonly gaps = new EventGaps();
 
   /** `except` is the id of a socket or of a sign-in. */
   emit<K extends keyof ServerEvents>(

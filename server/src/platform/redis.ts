@@ -1,6 +1,7 @@
 import type { Redis } from 'ioredis';
 import type { Logger } from 'pino';
 import { type Config, SetupError } from './config';
+import type { EventGaps } from './eventGaps';
 import type { Realtime } from './realtime';
 
 /** A link is pinged this often, and opened again when it is silent for as long. */
@@ -12,20 +13,23 @@ const WRONG_LOGIN = /^(WRONGPASS|NOAUTH)/;
  * The adapter waits for none of its commands, so one that failed would end
  * the process, with the password in its error. These two guard it.
  */
-const publisherOn = (redis: Redis): Redis =>
+const publisherOn = (redis: Redis, gaps: EventGaps): Redis =>
   Object.assign(Object.create(redis) as Redis, {
     // The link's own error says why.
     publish: (channel: string, message: Buffer) =>
-      redis.publish(channel, message).catch(() => 0),
+      redis.publish(channel, message).catch(() => gaps.noteUnsent()),
   });
 
-function subscriberOn(redis: Redis, log: Logger): Redis {
+function subscriberOn(redis: Redis, gaps: EventGaps, log: Logger): Redis {
+  gaps.setHearing(false);
+  redis.on('close', () => gaps.setHearing(false));
   const whenReady =
     (command: 'subscribe' | 'psubscribe') =>
     (channels: string | string[]): void => {
       const send = (): void =>
-        void redis[command](...[channels].flat()).catch((err: unknown) =>
-          log.warn({ err }, 'Could not subscribe to Redis'),
+        void redis[command](...[channels].flat()).then(
+          () => gaps.setHearing(true),
+          (err: unknown) => log.warn({ err }, 'Could not subscribe to Redis'),
         );
       redis.on('ready', send);
       if (redis.status === 'ready') send();
@@ -75,7 +79,10 @@ export async function joinCluster(
   const redis = await openLink(config.redisUrl, log);
   const listener = await openLink(config.redisUrl, log);
   realtime.io.adapter(
-    createAdapter(publisherOn(redis), subscriberOn(listener, log)),
+    createAdapter(
+      publisherOn(redis, realtime.gaps),
+      subscriberOn(listener, realtime.gaps, log),
+    ),
   );
   // A ping that gets no answer is the link's error, which is logged above.
   const pings = setInterval(

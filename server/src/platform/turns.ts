@@ -1,5 +1,6 @@
 import type { Rate } from '@kith/protocol';
 import { LRUCache } from 'lru-cache';
+import { Readable } from 'node:stream';
 import { rateRefusal, Refusal } from './refusal';
 
 export interface TurnLimits {
@@ -151,3 +152,26 @@ export class Turns {
     this.starting = false;
   }
 }
+
+export type InTurn = <T>(job: () => Promise<T>) => Promise<T>;
+
+/** Makes each item in a turn of its own, and holds none while the reader is slow. */
+export async function* eachInTurn<T>(
+  items: AsyncIterable<T>,
+  inTurn: InTurn,
+): AsyncGenerator<T> {
+  const iterator = items[Symbol.asyncIterator]();
+  for (;;) {
+    const next = await inTurn(() => iterator.next());
+    if (next.done) return;
+    yield next.value;
+  }
+}
+
+export const streamOf = (
+  text: string | AsyncIterable<string>,
+  inTurn: InTurn,
+): Readable =>
+  Readable.from(typeof text === 'string' ? text : eachInTurn(text, inTurn), {
+    objectMode: false,
+  });

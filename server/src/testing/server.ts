@@ -42,7 +42,8 @@ export class TestServer {
       logLevel: 'error',
       reserveBytes: 0,
       ...config,
-      rates: { ...RATES, ...config.rates },
+      // The test's own time, on the same thread, would count against its users.
+      rates: { ...RATES, workMs: { points: 1e9, seconds: 1 }, ...config.rates },
     };
   }
 

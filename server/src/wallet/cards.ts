@@ -14,6 +14,7 @@ import type { Db, Tables } from '../platform/database/tables';
 import { flag } from '../platform/database/tables/define';
 import type { OwnedRow } from '../platform/database/tables/personal';
 import { lockLists, placeInList } from '../platform/ownLists';
+import { inPages, type List } from '../platform/pages';
 import { found, parseInput, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 
@@ -38,12 +39,21 @@ const cardView = (row: CardRow): Card => ({
 const cardsOf = (db: Db, ownerId: string) =>
   db.selectFrom('cards').selectAll().where('owner_id', '=', ownerId);
 
-export async function listCards(db: Db, ownerId: string): Promise<Card[]> {
-  const rows = await cardsOf(db, ownerId)
+export async function listCards(db: Db, ownerId: string): Promise<List<Card>> {
+  const order = await cardsOf(db, ownerId)
+    .clearSelect()
+    .select('id')
     .orderBy('favourite', 'desc')
     .orderBy('sort_order')
     .execute();
-  return rows.map(cardView);
+  return inPages(order, async ids => {
+    const rows = await db
+      .selectFrom('cards')
+      .selectAll()
+      .where('id', 'in', ids)
+      .execute();
+    return rows.map(cardView);
+  });
 }
 
 async function lockCard(

@@ -4,24 +4,30 @@ import { photoUrl } from '../access/people';
 import { isWishVisibleTo } from '../access/wishes';
 import { groupBy } from '../platform/collections';
 import type { Db, Tables } from '../platform/database/tables';
+import { inPages, type List } from '../platform/pages';
 import { Refusal } from '../platform/refusal';
 import { isoTime } from '../platform/time';
 
-/** The matching wishes that a user may see, as they see them, newest first. */
-async function wishesFor(
-  db: Db,
-  userId: string,
-  which: ExpressionOrFactory<Tables, 'wishes', SqlBool>,
-): Promise<Wish[]> {
-  const rows = await db
+type Which = ExpressionOrFactory<Tables, 'wishes', SqlBool>;
+
+/** The matching wishes that a user may see, newest first. */
+const visibleWishes = (db: Db, userId: string, which: Which) =>
+  db
     .selectFrom('wishes')
     .where(which)
     .where(isWishVisibleTo(userId))
+    .orderBy('wishes.owner_id')
+    .orderBy('wishes.sort_order', 'desc');
+
+async function wishesFor(
+  db: Db,
+  userId: string,
+  which: Which,
+): Promise<Wish[]> {
+  const rows = await visibleWishes(db, userId, which)
     .leftJoin('wish_reservations as held', 'held.wish_id', 'wishes.id')
     .selectAll('wishes')
     .select('held.user_id as reserver_id')
-    .orderBy('wishes.owner_id')
-    .orderBy('wishes.sort_order', 'desc')
     .execute();
   const ownSelected = rows
     .filter(row => row.owner_id === userId && row.visibility === 'selected')
@@ -67,15 +73,28 @@ export async function requireWish(
   return wish;
 }
 
-export const listOwnWishes = (db: Db, userId: string): Promise<Wish[]> =>
-  wishesFor(db, userId, eb => eb('wishes.owner_id', '=', userId));
+const wishPages = async (
+  db: Db,
+  userId: string,
+  which: Which,
+): Promise<List<Wish>> =>
+  inPages(
+    await visibleWishes(db, userId, which).select('wishes.id').execute(),
+    ids => wishesFor(db, userId, eb => eb('wishes.id', 'in', ids)),
+  );
+
+export const listOwnWishes = (db: Db, userId: string): Promise<List<Wish>> =>
+  wishPages(db, userId, eb => eb('wishes.owner_id', '=', userId));
 
 /**
  * Of owners in the user's own Circle, so that a stranger cannot advertise here,
  * and whatever the user has reserved.
  */
-export const listFriendsWishes = (db: Db, userId: string): Promise<Wish[]> =>
-  wishesFor(db, userId, eb =>
+export const listFriendsWishes = (
+  db: Db,
+  userId: string,
+): Promise<List<Wish>> =>
+  wishPages(db, userId, eb =>
     eb(
       'wishes.id',
       'in',

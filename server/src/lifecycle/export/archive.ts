@@ -1,16 +1,16 @@
-import { addAbortSignal, PassThrough, type Readable } from 'node:stream';
+import { addAbortSignal, PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
+import { eachInTurn, type InTurn, streamOf } from '../../platform/turns';
 
 export interface Entry {
   path: string;
-  bytes: Readable;
-  /** Off for media, which is compressed already. */
-  compress: boolean;
+  /** Text is compressed. A stream is media, which is compressed already. */
+  content: Readable | string | AsyncIterable<string>;
 }
 
-/** Zips as fast as the reader reads, with one entry open at a time. */
-export function zipOf(entries: AsyncIterable<Entry>): Readable {
+/** Zips as fast as the reader reads, with one entry open at a time. All that is loaded or worded is so `inTurn`. */
+export function zipOf(entries: AsyncIterable<Entry>, inTurn: InTurn): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream.pipe(new PassThrough());
   const reader = new AbortController();
@@ -19,8 +19,10 @@ export function zipOf(entries: AsyncIterable<Entry>): Readable {
   zip.on('error', fail);
 
   async function fill(): Promise<void> {
-    for await (const { path, bytes, compress } of entries) {
-      zip.addReadStream(bytes, path, { compress });
+    for await (const { path, content } of eachInTurn(entries, inTurn)) {
+      const bytes =
+        content instanceof Readable ? content : streamOf(content, inTurn);
+      zip.addReadStream(bytes, path, { compress: bytes !== content });
       await finished(addAbortSignal(reader.signal, bytes));
     }
     zip.end();

@@ -4,8 +4,6 @@ import {
   LIMITS,
   type Message,
 } from '@kith/protocol';
-import { Readable } from 'node:stream';
-import { setImmediate as otherWork } from 'node:timers/promises';
 import { visibleMessages } from '../../access/chats';
 import { personColumns, personView } from '../../access/people';
 import { loadUser } from '../../accounts/users';
@@ -19,6 +17,7 @@ import { listGoalHistories } from '../../goals/views';
 import { attachmentView } from '../../media/attachments';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
+import { jsonOf } from '../../platform/pages';
 import { listCards } from '../../wallet/cards';
 import { listOwnWishes } from '../../wishes/views';
 import { type Entry, safeName } from './archive';
@@ -27,17 +26,10 @@ import { pageStart } from './html';
 import { indexPage } from './indexPage';
 import type { Wording } from './wording';
 
-const textEntry = (
-  path: string,
-  text: string | AsyncIterable<string>,
-): Entry => ({
+const jsonEntry = (path: string, value: object): Entry => ({
   path,
-  bytes: Readable.from(text, { objectMode: false }),
-  compress: true,
+  content: jsonOf(value, 2),
 });
-
-const jsonEntry = (path: string, value: object): Entry =>
-  textEntry(path, JSON.stringify(value, null, 2));
 
 /** The chat as this user sees it, up to where it stood when the export began. */
 async function* messagesOf(
@@ -45,7 +37,7 @@ async function* messagesOf(
   userId: string,
   chat: Chat,
 ): AsyncGenerator<Message[]> {
-  for (let after = 0; ; await otherWork()) {
+  for (let after = 0; ;) {
     const rows = await visibleMessages(db, userId, after)
       .selectAll('m')
       .where('me.chat_id', '=', chat.id)
@@ -107,17 +99,14 @@ async function* chatEntries(
         .join('');
     }
   }
-  yield textEntry(`${stem}.json`, json());
-  yield textEntry(`${stem}.html`, html());
+  yield { path: `${stem}.json`, content: json() };
+  yield { path: `${stem}.html`, content: html() };
 }
 
-/** The user's avatar, and the photos of these wishes and cards. */
-async function ownPhotos(
-  db: Db,
-  userId: string,
-  items: { photoId: string | null }[],
-): Promise<Attachment[]> {
-  const ids = items.flatMap(item => item.photoId ?? []);
+/** The user's avatar, and the photos of their wishes and cards. */
+async function ownPhotos(db: Db, userId: string): Promise<Attachment[]> {
+  const photosIn = (table: 'wishes' | 'cards') =>
+    db.selectFrom(table).select('photo_id').where('owner_id', '=', userId);
   const avatar = db
     .selectFrom('users')
     .select('avatar_id')
@@ -125,7 +114,11 @@ async function ownPhotos(
   const rows = await db
     .selectFrom('attachments')
     .selectAll()
-    .where(eb => eb('id', 'in', ids).or('id', '=', avatar))
+    .where(eb =>
+      eb('id', 'in', photosIn('wishes'))
+        .or('id', 'in', photosIn('cards'))
+        .or('id', '=', avatar),
+    )
     .execute();
   return rows.map(attachmentView);
 }
@@ -145,7 +138,7 @@ export async function* exportEntries(
   const wishes = await listOwnWishes(db, userId);
   const goals = await listGoalHistories(ctx, userId);
   const cards = await listCards(db, userId);
-  const photos = await ownPhotos(db, userId, [...wishes, ...cards]);
+  const photos = await ownPhotos(db, userId);
   const chats = (await chatViews(db, userId)).map((chat, index) => {
     const title = chat.peer?.deleted
       ? words.deletedAccount
@@ -157,7 +150,7 @@ export async function* exportEntries(
   const paths = new Map(photos.map(one => [one.id, mediaPath(one)]));
   const lists = { chats, contacts, waiting, blocked, wishes, goals, cards };
   const index = indexPage({ user, photos: paths, ...lists }, words);
-  yield textEntry('index.html', index.markup);
+  yield { path: 'index.html', content: index };
   yield jsonEntry('account.json', user);
   yield jsonEntry('contacts.json', { contacts, groups, waiting, blocked });
   yield jsonEntry('wishes.json', { wishes });
@@ -169,6 +162,6 @@ export async function* exportEntries(
   for (const file of files.values()) {
     const bytes = await ctx.blobs.read(file.id);
     // Its message may have been deleted since.
-    if (bytes) yield { path: mediaPath(file), bytes, compress: false };
+    if (bytes) yield { path: mediaPath(file), content: bytes };
   }
 }

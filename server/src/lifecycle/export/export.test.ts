@@ -134,10 +134,10 @@ test('the zip reads no faster than its reader, and lets go when the reader does'
     },
   });
   async function* entries() {
-    yield { path: 'endless', bytes, compress: false };
+    yield { path: 'endless', content: bytes };
   }
   const closed = new Promise(resolve => bytes.once('close', resolve));
-  const zip = zipOf(entries());
+  const zip = zipOf(entries(), job => job());
   await once(bytes, 'pause');
   zip.destroy();
   await closed;

@@ -1,12 +1,13 @@
 import type {
   Card,
   Contact,
-  GoalHistory,
   Person,
   User,
   WaitingNumber,
   Wish,
 } from '@kith/protocol';
+import type { History } from '../../goals/views';
+import { type List, pagesIn } from '../../platform/pages';
 import { href, type Html, pageStart, paragraph, tags } from './html';
 import type { Wording } from './wording';
 
@@ -16,9 +17,9 @@ interface Contents {
   contacts: Contact[];
   waiting: WaitingNumber[];
   blocked: Person[];
-  wishes: Wish[];
-  goals: GoalHistory[];
-  cards: Card[];
+  wishes: List<Wish>;
+  goals: List<History>;
+  cards: List<Card>;
   /** The path of each photo in the archive, by its id. */
   photos: Map<string | null, string>;
 }
@@ -26,48 +27,73 @@ interface Contents {
 const joined = (...facts: (string | null | false)[]): Html =>
   paragraph(facts.filter(Boolean).join(' · '));
 
+const heading = (title: string | null): Html =>
+  tags`<b dir="auto">${title}</b>`;
+
 const item = (title: string | null, ...rest: Html[]): Html =>
-  tags`<article><b dir="auto">${title}</b>${rest}</article>\n`;
+  tags`<article>${heading(title)}${rest}</article>\n`;
 
-const goalHtml = (goal: GoalHistory, words: Wording): Html =>
-  item(
-    goal.title,
-    joined(
-      `${goal.current} ${words.of} ${goal.target} ${goal.unit}`,
-      `${words.by} ${goal.deadline}`,
-      words[goal.state],
-    ),
-    ...goal.steps.map(step =>
-      paragraph(`${step.done ? '☑' : '☐'} ${step.title}`),
-    ),
-    ...goal.entries.map(({ date, amount, note }) =>
-      paragraph(tags`${date}: ${amount} ${goal.unit} ${note}`),
-    ),
-  );
+type Markup = AsyncGenerator<string>;
 
-export function indexPage(
+/** A piece for each page of the list. */
+async function* each<T>(list: List<T>, html: (one: T) => Html): Markup {
+  for await (const page of pagesIn(list)) {
+    if (page.length > 0) yield tags`${page.map(html)}`.markup;
+  }
+}
+
+async function* goalsHtml(goals: List<History>, words: Wording): Markup {
+  for await (const page of pagesIn(goals)) {
+    for (const goal of page) {
+      const facts = joined(
+        `${goal.current} ${words.of} ${goal.target} ${goal.unit}`,
+        `${words.by} ${goal.deadline}`,
+        words[goal.state],
+      );
+      const steps = goal.steps.map(step =>
+        paragraph(`${step.done ? '☑' : '☐'} ${step.title}`),
+      );
+      yield tags`<article>${heading(goal.title)}${facts}${steps}`.markup;
+      yield* each(goal.entries, ({ date, amount, note }) =>
+        paragraph(tags`${date}: ${amount} ${goal.unit} ${note}`),
+      );
+      yield '</article>\n';
+    }
+  }
+}
+
+export async function* indexPage(
   { user, photos, ...lists }: Contents,
   words: Wording,
-): Html {
-  const section = (title: string, items: Html[]): Html =>
-    tags`<h2>${title}</h2>\n${items.length > 0 ? items : paragraph(words.none)}`;
+): Markup {
+  async function* section(title: string, ...parts: Markup[]): Markup {
+    yield tags`\n<h2>${title}</h2>\n`.markup;
+    let empty = true;
+    for (const part of parts) {
+      for await (const markup of part) {
+        empty = false;
+        yield markup;
+      }
+    }
+    if (empty) yield paragraph(words.none).markup;
+  }
   const photo = (id: string | null): Html => {
     const path = photos.get(id);
     return tags`${path && tags`<img src="${href(path)}" alt="">`}`;
   };
-  const chats = lists.chats.map(({ title, path }) =>
+  const chats = each(lists.chats, ({ title, path }) =>
     paragraph(tags`<a href="${href(path)}">${title}</a>`),
   );
-  const contacts = lists.contacts.map(one =>
+  const contacts = each(lists.contacts, one =>
     item(
       one.localName ?? one.displayName,
       joined(one.phone, one.archived && words.archived),
     ),
   );
-  const waiting = lists.waiting.map(one =>
+  const waiting = each(lists.waiting, one =>
     item(one.localName, joined(one.phone, words.notJoined)),
   );
-  const wishes = lists.wishes.map(one =>
+  const wishes = each(lists.wishes, one =>
     item(
       one.title,
       photo(one.photoId),
@@ -75,22 +101,21 @@ export function indexPage(
       paragraph(one.note),
     ),
   );
-  const goals = lists.goals.map(goal => goalHtml(goal, words));
-  const cards = lists.cards.map(one =>
+  const cards = each(lists.cards, one =>
     item(
       one.name,
       photo(one.photoId),
       joined(one.issuer, words[one.type], one.last4, one.code),
     ),
   );
-  const blocked = lists.blocked.map(one => paragraph(one.displayName));
-  return tags`${pageStart(words.title, words)}
+  const blocked = each(lists.blocked, one => paragraph(one.displayName));
+  yield tags`${pageStart(words.title, words)}
 ${joined(user.displayName, user.phone)}
-<p>${words.lead}</p>
-${section(words.chats, chats)}
-${section(words.wishes, wishes)}
-${section(words.goals, goals)}
-${section(words.circle, [...contacts, ...waiting])}
-${section(words.blocked, blocked)}
-${section(words.wallet, cards)}`;
+<p>${words.lead}</p>`.markup;
+  yield* section(words.chats, chats);
+  yield* section(words.wishes, wishes);
+  yield* section(words.goals, goalsHtml(lists.goals, words));
+  yield* section(words.circle, contacts, waiting);
+  yield* section(words.blocked, blocked);
+  yield* section(words.wallet, cards);
 }

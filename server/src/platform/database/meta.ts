@@ -1,6 +1,6 @@
 import type { Db } from './tables';
 
-type Name = 'epoch' | 'fingerprint';
+type Name = 'epoch' | 'eventGap' | 'fingerprint';
 
 export async function readMeta(db: Db, name: Name): Promise<string> {
   const row = await db

@@ -12,6 +12,13 @@ import type { Context } from '../context';
 import { Refusal, refusalFor } from '../refusal';
 import { followRenewals, readCertificate } from './certificate';
 import { setSecurityHeaders } from './headers';
+import { limitTime } from './lifetime';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    untimed?: boolean;
+  }
+}
 
 /** Fastify's own refusals, such as broken JSON, take the same shape as ours. */
 function translate(error: FastifyError): Refusal {
@@ -27,7 +34,9 @@ function translate(error: FastifyError): Refusal {
 export async function createHttp(ctx: Context): Promise<FastifyInstance> {
   function refuse(err: FastifyError, _: unknown, reply: FastifyReply): void {
     const { status, body } = translate(err);
-    if (status >= 500) ctx.log.error({ err }, 'A call failed');
+    // A caller who leaves while waiting for a turn is no fault of the server.
+    const left = err instanceof Refusal && reply.request.raw.socket.destroyed;
+    if (status >= 500 && !left) ctx.log.error({ err }, 'A call failed');
     if (body.retryAfter) reply.header('retry-after', body.retryAfter);
     reply.status(status).type('application/json').send({ error: body });
   }
@@ -39,7 +48,7 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
     trustProxy: proxy.length > 0 && proxy,
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: LIMITS.jsonBytes,
+    bodyLimit: LIMITS.publicJsonBytes,
     frameworkErrors: refuse,
   });
   if (https) followRenewals(ctx, http.server as Server);
@@ -47,15 +56,11 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
   http.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });
-
-  // Many clients name the JSON type on every call, also on those with no body.
-  const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) =>
-      text ? parseJson(request, text, done) : done(null, undefined),
-  );
+  // It sees to calls that match no route too.
+  http.addHook('onRequest', (request, reply, done) => {
+    if (!request.routeOptions.config.untimed) limitTime(reply);
+    done();
+  });
   await http.register(cookie);
   await setSecurityHeaders(http, ctx.config);
   return http;

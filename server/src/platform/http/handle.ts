@@ -1,7 +1,15 @@
-import type { Route, RouteRequest, RouteResponse } from '@kith/protocol';
+import {
+  LIMITS,
+  type Route,
+  type RouteRequest,
+  type RouteResponse,
+} from '@kith/protocol';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Readable } from 'node:stream';
+import { promisify } from 'node:util';
 import * as v from 'valibot';
 import type { Context } from '../context';
+import { jsonOf, type WithPages } from '../pages';
 import type { Caller } from '../realtime';
 import { parseInput, Refusal } from '../refusal';
 import { actFor } from '../signedIn';
@@ -10,6 +18,8 @@ import {
   callerOfDownloadToken,
   DOWNLOAD_COOKIE,
 } from '../tokens';
+import { streamOf } from '../turns';
+import { endOf, holdTurn } from './lifetime';
 
 export type Call<R extends Route> = RouteRequest<R> &
   (R extends { auth: 'public' } ? unknown : Caller) & {
@@ -19,7 +29,7 @@ export type Call<R extends Route> = RouteRequest<R> &
 
 /** A route with no response schema answers 204, unless its handler returns a stream or the reply. */
 type Answer<R extends Route> = R extends { response: unknown }
-  ? RouteResponse<R>
+  ? WithPages<RouteResponse<R>>
   : unknown;
 
 /** What a feature is given to offer its calls. */
@@ -54,35 +64,84 @@ function parseParams(schema: v.GenericSchema, params: unknown): unknown {
 }
 
 export function createApi(ctx: Context, http: FastifyInstance): Api {
+  const { calls, transfers, work } = ctx.shares;
   const callers = new WeakMap<FastifyRequest, Caller>();
+
+  /** Callers who are not signed in take turns by their address. */
+  const inTurn = <T>(
+    request: FastifyRequest,
+    job: () => T | Promise<T>,
+    signal?: AbortSignal,
+  ): Promise<T> =>
+    work.run(callers.get(request)?.userId ?? request.ip, job, signal);
+
+  const asCaller = <T>(request: FastifyRequest, job: () => Promise<T>) =>
+    actFor(ctx.db, callers.get(request), job);
+
+  function bodyOf(answer: unknown, reply: FastifyReply): string | Readable {
+    const { request } = reply;
+    reply.type('application/json; charset=utf-8');
+    const json = jsonOf(answer);
+    if (typeof json === 'string') return json;
+    return streamOf(json, page =>
+      inTurn(request, () => asCaller(request, page), endOf(reply)),
+    );
+  }
+
+  function send(route: Route, answer: unknown, reply: FastifyReply): void {
+    if (reply.sent) return;
+    // A paused player that is cut off asks for the rest by range when it goes on.
+    reply.request.raw.setTimeout(LIMITS.unreadAnswerMs);
+    if (answer === undefined) reply.status(204).send();
+    else reply.send(route.response ? bodyOf(answer, reply) : answer);
+  }
+
+  // Many clients name the JSON type on every call, also on those with no body.
+  const parseJson = promisify(http.getDefaultJsonParser('error', 'error'));
+  http.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    async (request: FastifyRequest, text: string) =>
+      text ? inTurn(request, () => parseJson(request, text)) : undefined,
+  );
+
   return {
     ctx,
     http,
     handle(route, handler) {
+      const isTransfer = route.upload ?? route.auth === 'download';
+      const isPublic = route.auth === 'public';
       http.route({
         method: route.method,
         url: route.path,
-        // Before the body is read, so that a stranger's costs nothing.
+        bodyLimit: isPublic ? LIMITS.publicJsonBytes : LIMITS.jsonBytes,
+        config: { untimed: isTransfer },
+        // Before the body is read, so that it costs nothing until it has a turn.
         async onRequest(request, reply) {
           reply.header('cache-control', 'no-store');
-          if (route.auth === 'public') return;
-          callers.set(request, await authenticate(ctx, request, route.auth));
+          if (isPublic) return;
+          const caller = await authenticate(ctx, request, route.auth);
+          callers.set(request, caller);
+          await holdTurn(isTransfer ? transfers : calls, caller.userId, reply);
         },
         async handler(request, reply) {
-          const caller = callers.get(request);
-          const answer = await actFor(ctx.db, caller, () =>
-            handler({
-              ...caller,
-              params: route.params && parseParams(route.params, request.params),
-              query: route.query && parseInput(route.query, request.query),
-              body: route.body && parseInput(route.body, request.body ?? {}),
-              request,
-              reply,
-            } as never),
-          );
-          return answer === undefined && !reply.sent
-            ? reply.status(204).send()
-            : answer;
+          const respond = (): Promise<void> =>
+            asCaller(request, async () => {
+              const answer = await handler({
+                ...callers.get(request),
+                params:
+                  route.params && parseParams(route.params, request.params),
+                query: route.query && parseInput(route.query, request.query),
+                body: route.body && parseInput(route.body, request.body ?? {}),
+                request,
+                reply,
+              } as never);
+              send(route, answer, reply);
+            });
+          await (isTransfer
+            ? respond()
+            : inTurn(request, respond, endOf(reply)));
+          return reply;
         },
       });
     },

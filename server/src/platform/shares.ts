@@ -1,0 +1,25 @@
+import { AT_ONCE, type Rate } from '@kith/protocol';
+import { Turns } from './turns';
+
+/** Enough to keep PostgreSQL's links busy, and few for a message to wait behind. */
+const WORK_OF_ALL = 32;
+const WORK_OF_ONE = 4;
+
+/** What one user can take of this server. Each server of several counts alone. */
+export interface Shares {
+  /** Calls from their headers to the end of their answer, which hold memory. */
+  calls: Turns;
+  /** The same for uploads and downloads, which may last long. */
+  transfers: Turns;
+  /** Work on the main thread and the database. A turn of it never waits for a client. */
+  work: Turns;
+}
+
+export function openShares(time: Rate): Shares {
+  const { calls, transfers, waiting } = AT_ONCE;
+  return {
+    calls: new Turns({ each: calls, waiting }),
+    transfers: new Turns({ each: transfers, waiting }),
+    work: new Turns({ each: WORK_OF_ONE, total: WORK_OF_ALL, waiting, time }),
+  };
+}
