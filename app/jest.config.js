@@ -11,7 +11,7 @@ const UNCOMPILED = [
   '@reduxjs',
   'immer',
   'react-redux',
-  'jsbarcode',
+  '@bwip-js',
   'uuid',
 ];
 
@@ -27,8 +27,11 @@ const phone = (platform, testMatch) => ({
   moduleNameMapper: {
     // As Metro does. The compiled copy hides its callbacks from the worklets plugin.
     '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${packages}/react-native-gesture-handler/src/components/$1`,
+    // It offers only ES modules.
+    '^@bwip-js/generic$': `${packages}/@bwip-js/generic/dist/bwip-js-gen.mjs`,
     '^lucide-react-native/icons/(.*)$': `${packages}/lucide-react-native/dist/cjs/icons/$1.js`,
   },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 

@@ -59,6 +59,10 @@ jest.mock('@react-native-camera-roll/camera-roll', () => ({
 jest.mock('react-native-create-thumbnail', () => ({
   createThumbnail: jest.fn(),
 }));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-nitro-sound', () => ({ createSound: jest.fn() }));

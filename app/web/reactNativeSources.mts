@@ -4,8 +4,7 @@ import { mkdirSync, readFileSync } from 'node:fs';
 import { readFile, rename, writeFile } from 'node:fs/promises';
 import { type Plugin, transformWithOxc } from 'vite';
 
-const JSX_IN_JS =
-  /node_modules\/react-native-(barcode-svg|qrcode-svg|reanimated)\/.*\.js$/;
+const JSX_IN_JS = /node_modules\/react-native-(qrcode-svg|reanimated)\/.*\.js$/;
 const WORKLET_HOMES =
   /(app\/src|node_modules\/react-native-(reanimated|worklets|gesture-handler|zoom-toolkit))\/.*\.[jt]sx?$/;
 const WORKLETS = /['"]worklet['"]|useAnimated[A-Z]|useDerivedValue|Gesture\./;

@@ -98,7 +98,50 @@ test("a goal becomes overdue at its owner's midnight", async ({ kith }) => {
   const page = await kith.open(ana, '', { timezoneId: 'America/Los_Angeles' });
   await page.clock.install({ time: `${year}-03-11T02:00Z` });
   await page.getByRole('tab', { name: 'Goals' }).click();
-  await expect(seen(page, '0 days left')).toBeVisible();
+  await expect(seen(page, 'Due today')).toBeVisible();
   await page.clock.fastForward('06:00:00');
   await expect(seen(page, 'Overdue')).toBeVisible();
+});
+
+test("an edit of steps keeps another device's, and an entry takes an earlier date", async ({
+  kith,
+}) => {
+  const ana = await kith.person('Ana');
+  const steps = ['Shoes', 'Plan', 'Go'].map(title => ({ title }));
+  const goal = await ana.call('createGoal', { body: { ...RUN, steps } });
+  const page = await kith.open(ana, `goal/${goal.id}`);
+  await button(page, 'Edit').click();
+  await page.getByLabel('Step 3', { exact: true }).fill('Go far');
+  await button(page, 'Remove step 2').click();
+  const stepChanges = [
+    { id: goal.steps[2].id, done: true },
+    { id: 'a', title: 'Rest' },
+  ];
+  await ana.call('updateGoal', {
+    params: goal,
+    body: { unit: 'mi', stepChanges },
+  });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('checkbox')).toHaveText([
+    'Shoes',
+    'Go far',
+    'Rest',
+  ]);
+  await expect(page.getByRole('checkbox', { name: 'Go far' })).toBeChecked();
+
+  await button(page, 'Log progress').click();
+  await page.getByLabel('Amount').fill('4');
+  await page.getByLabel('Date').fill('2024-02-29');
+  await button(page, 'Save').click();
+  await expect(button(page, /^\+4 mi.*Feb 29, 2024/)).toBeVisible();
+});
+
+test('a listed goal opens with no connection', async ({ kith }) => {
+  const ana = await kith.person('Ana');
+  const { id } = await ana.call('createGoal', { body: RUN });
+  const page = await kith.open(ana, 'goals');
+  await page.route(`**/goals/${id}`, route => route.abort());
+  await button(page, /Run/).click();
+  await expect(button(page, 'Log progress')).toBeVisible();
+  await expect(seen(page, 'The entries could not be loaded.')).toBeVisible();
 });

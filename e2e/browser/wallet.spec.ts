@@ -69,18 +69,29 @@ test('check 10: a favourite loyalty card is at the top, and its EAN-13 barcode s
   await expectScan(page, 'EAN13', EAN);
 });
 
-test('codes scan on a black card, in the dark theme, on a narrow screen', async ({
+test('codes of every kind scan on a black card, in the dark theme, on a narrow screen', async ({
   kith,
 }) => {
+  test.slow();
   const ana = await kith.person('Ana');
   const page = await kith.open(ana, '', {
     colorScheme: 'dark',
     viewport: { width: 320, height: 640 },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: 1,
   });
   for (const [codeFormat, format, code] of [
     ['code128', 'Code128', 'k0712000345'],
+    ['code128', 'Code128', 'k'.repeat(21)],
+    ['ean8', 'EAN8', '96385074'],
+    ['code39', 'Code39', 'LIB12345'],
+    ['code39', 'Code39', 'LIB12345678901'],
+    ['itf', 'ITF', '123456'],
+    ['codabar', 'Codabar', 'A40156B'],
     ['qr', 'QRCode', 'café 0042'],
+    ['aztec', 'Aztec', 'Ticket 0042'],
+    ['pdf417', 'PDF417', 'Pass 0042'],
+    ['pdf417', 'PDF417', 'aZ9-'.repeat(75)],
+    ['datamatrix', 'DataMatrix', 'Parcel 0042'],
   ]) {
     const card = await add(ana, 'Gym', { code, codeFormat, colour: '#000000' });
     await page.goto(`./card/${card.id}`);
@@ -135,29 +146,93 @@ test('a card is made a bank card, refuses a full number, is moved and deleted', 
   await expect(page.getByText('Everyday')).toHaveCount(0);
 });
 
-test('a UPC-A code held to the camera becomes its EAN-13', async ({ kith }) => {
-  const page = await kith.open(await kith.person('Ana'), 'card-form');
-  const { image } = await writeBarcode('012345678905', {
-    format: 'UPCA',
-    scale: 4,
+for (const [format, text, kind, code = text] of [
+  ['UPCA', '012345678905', 'EAN-13', '0012345678905'],
+  ['Codabar', 'A40156B', 'Codabar'],
+  ['DataMatrix', 'Parcel 0042', 'Data Matrix'],
+] as const) {
+  test(`a ${format} code held to the camera is saved as ${kind}`, async ({
+    kith,
+  }) => {
+    const page = await kith.open(await kith.person('Ana'), 'card-form');
+    const { image } = await writeBarcode(text, { format, scale: 4 });
+    await page.evaluate(
+      async bytes => {
+        const picture = await createImageBitmap(
+          new Blob([new Uint8Array(bytes)]),
+        );
+        const { width, height } = picture;
+        const view = Object.assign(document.createElement('canvas'), {
+          width,
+          height,
+        });
+        setInterval(() => view.getContext('2d').drawImage(picture, 0, 0), 100);
+        navigator.mediaDevices.getUserMedia = async () => view.captureStream();
+      },
+      [...new Uint8Array(await image.arrayBuffer())],
+    );
+    await radio(page, 'Text').click();
+    await button(page, 'Scan a code').click();
+    await expect(page.getByLabel('Code number')).toHaveValue(code);
+    await expect(radio(page, kind)).toBeChecked();
   });
-  await page.evaluate(
-    async bytes => {
-      const picture = await createImageBitmap(
-        new Blob([new Uint8Array(bytes)]),
-      );
-      const { width, height } = picture;
-      const view = Object.assign(document.createElement('canvas'), {
-        width,
-        height,
-      });
-      setInterval(() => view.getContext('2d').drawImage(picture, 0, 0), 100);
-      navigator.mediaDevices.getUserMedia = async () => view.captureStream();
-    },
-    [...new Uint8Array(await image.arrayBuffer())],
-  );
-  await radio(page, 'Text').click();
-  await button(page, 'Scan a code').click();
-  await expect(page.getByLabel('Code number')).toHaveValue('0012345678905');
-  await expect(radio(page, 'EAN-13')).toBeChecked();
+}
+
+test("a code like a payment card's is saved after a question, and an edit keeps another device's", async ({
+  kith,
+}) => {
+  const ana = await kith.person('Ana');
+  const { id } = await add(ana, 'Grocer');
+  const page = await kith.open(ana, `card-form?cardId=${id}`);
+  await page.getByLabel('Code number').fill('5048370012345674');
+  await radio(page, 'Code 128').click();
+  await ana.call('updateCard', {
+    params: { id },
+    body: { issuer: 'Co-op', favourite: true },
+  });
+  await button(page, 'Save').click();
+  await answer(page, 'Cancel');
+  await expect(page.getByText('full payment card number')).toBeVisible();
+  await button(page, 'Save').click();
+  await answer(page, 'It is not a payment card');
+  await expect(page.getByLabel('Code number')).toBeHidden();
+  expect((await ana.call('listCards')).cards).toMatchObject([
+    { code: '5048370012345674', issuer: 'Co-op', favourite: true },
+  ]);
+});
+
+test('cards move at once on a stalled link, and end in that order', async ({
+  kith,
+}) => {
+  const ana = await kith.person('Ana');
+  for (const name of ['Cafe', 'Gym', 'Pool']) await add(ana, name);
+  const { page, link } = await kith.openLinked(ana, 'wallet');
+  await button(page, 'Reorder cards').click();
+  link.stall();
+  await button(page, 'Move Pool up').click();
+  await button(page, 'Move Pool up').click();
+  await expectOrder(page, ['Pool', 'Cafe', 'Gym']);
+  link.mend();
+  await expect
+    .poll(async () =>
+      (await ana.call('listCards')).cards.map(card => card.name),
+    )
+    .toEqual(['Pool', 'Cafe', 'Gym']);
+  await expectOrder(page, ['Pool', 'Cafe', 'Gym']);
+});
+
+test('the screen stays lit for as long as a card is shown', async ({
+  kith,
+}) => {
+  const ana = await kith.person('Ana');
+  await add(ana, 'Grocer', { code: EAN, codeFormat: 'ean13' });
+  const page = await kith.open(ana, 'wallet');
+  await page.evaluate(`{
+    window.locks = 0;
+    navigator.wakeLock.request = async () => (locks++, { release: async () => locks-- });
+  }`);
+  await button(page, /Grocer/).click();
+  await expect.poll(() => page.evaluate('locks')).toBe(1);
+  await button(page, 'Back').click();
+  await expect.poll(() => page.evaluate('locks')).toBe(0);
 });

@@ -55,7 +55,7 @@ test('a wish keeps its price, photo and audience when saved, reopened and saved'
   await page.getByLabel('Title').fill('Kite');
   await page.getByLabel('Link').fill('javascript:alert(1)');
   await page.getByLabel('Price estimate').fill('49,90');
-  await page.getByLabel('Currency').fill('eur');
+  await page.getByLabel('Currency').fill('€');
   await pickPhoto(page, 'Photo');
   await page.getByRole('radio', { name: 'Chosen contacts' }).click();
   await button(page, 'Choose contacts').click();
@@ -94,6 +94,8 @@ test('a hinted wish shows only to those who may see it, in the chat and its prev
   const anas = await kith.open(ana, `chat/${group.id}`);
   await button(anas, 'Wish').click();
   await button(anas, /Telescope/).click();
+  await expect(anas.getByText(/^Cy will see “Wish unavailable”/)).toBeVisible();
+  await answer(anas, 'Send anyway');
 
   const cys = await kith.open(cy);
   await button(cys, /Wish unavailable/).click();
@@ -133,4 +135,53 @@ test('Hint sends a card, and a reserver is told when the wish is deleted', async
   await expect(notice).toBeVisible();
   await button(bens, 'Dismiss').click();
   await expect(notice).toBeHidden();
+});
+
+test('saving a price leaves what another device changed, and takes the currency shown', async ({
+  kith,
+}) => {
+  const [ana, ben, cy] = await kith.family('Ana', 'Ben', 'Cy');
+  const { id } = await add(ana, 'Kite');
+  const page = await kith.open(ana, `wish/${id}`);
+  await button(page, 'Edit').click();
+  await page.getByLabel('Price estimate').fill('1,299');
+  await expect(page.getByLabel('Currency')).toHaveAttribute(
+    'placeholder',
+    'USD',
+  );
+  const elsewhere = {
+    note: 'Red',
+    visibility: 'selected',
+    visibleTo: [ben.id, cy.id].sort(),
+  };
+  await ana.call('updateWish', { params: { id }, body: elsewhere });
+  await button(page, 'Save').click();
+  await expect(seen(page, '$1,299')).toBeVisible();
+  const wish = await ana.call('getWish', { params: { id } });
+  expect({ ...wish, visibleTo: wish.visibleTo.sort() }).toMatchObject(
+    elsewhere,
+  );
+
+  await ana.call('block', { params: { userId: cy.id } });
+  await expect(seen(page, '1 contact can see it')).toBeVisible();
+});
+
+test("the tab keeps its segment, a listed wish opens offline, and its reserver hears of the owner's Mark fulfilled", async ({
+  kith,
+}) => {
+  const [ana, ben] = await kith.family('Ana', 'Ben');
+  const { id } = await add(ana, 'Kite', { note: 'A red one' });
+  await ben.call('reserveWish', { params: { id } });
+  const page = await friendsWishes(kith, ben);
+  await page.route(`**/wishes/${id}`, route => route.abort());
+  await page.getByRole('tab', { name: 'Goals' }).click();
+  await page.getByRole('tab', { name: 'Wishes', exact: true }).click();
+  await button(page, /Kite/).click();
+  await expect(seen(page, 'A red one')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await ana.call('fulfilWish', { params: { id } });
+  await expect(
+    seen(page, 'Ana marked “Kite”, which you reserved, as fulfilled.'),
+  ).toBeVisible();
 });

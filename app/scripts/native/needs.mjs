@@ -21,6 +21,7 @@ export const NEEDS = {
   },
   '@react-native-documents/picker': {},
   '@react-native-documents/viewer': {},
+  '@sayem314/react-native-keep-awake': {},
   '@sentry/react-native': {},
   'react-native-bootsplash': {},
   'react-native-contacts': {

@@ -40,6 +40,10 @@ export const wallet = words(
     bankText:
       'Kith never stores a full number, an expiry date or a security code.',
     bankErases: 'Saving this as a bank card erases its code and its photo.',
+    paymentTitle: 'Is this a payment card?',
+    paymentText:
+      'Its code looks like the number of one, and Kith must never store that. Save it only if this card cannot pay.',
+    notPayment: 'It is not a payment card',
     code: 'Code number',
     format: 'Show the code as',
     formats: { ...KINDS, text: 'Text' },
@@ -52,6 +56,8 @@ export const wallet = words(
       red: 'Red',
       orange: 'Orange',
       yellow: 'Yellow',
+      brown: 'Brown',
+      indigo: 'Indigo',
       green: 'Green',
       teal: 'Teal',
       blue: 'Blue',
@@ -94,6 +100,10 @@ export const wallet = words(
     bankText:
       'Kith nunca guarda el número completo, la caducidad ni el código de seguridad.',
     bankErases: 'Al guardarla como bancaria se borran su código y su foto.',
+    paymentTitle: '¿Es una tarjeta de pago?',
+    paymentText:
+      'Su código parece el número de una, y Kith nunca debe guardarlo. Guárdala solo si con ella no se puede pagar.',
+    notPayment: 'No es una tarjeta de pago',
     code: 'Número del código',
     format: 'Mostrar el código como',
     formats: { ...KINDS, text: 'Texto' },
@@ -106,6 +116,8 @@ export const wallet = words(
       red: 'Rojo',
       orange: 'Naranja',
       yellow: 'Amarillo',
+      brown: 'Marrón',
+      indigo: 'Índigo',
       green: 'Verde',
       teal: 'Turquesa',
       blue: 'Azul',

@@ -24,11 +24,26 @@ export const wishes = words(
     circle: 'Everyone in Circle',
     selected: 'Chosen contacts',
     choose: 'Choose contacts',
-    chosen_zero: 'No one is chosen, so only you can see it',
+    chosen_zero: 'Only you can see it',
     chosen_one: '{{count}} contact can see it',
     chosen_other: '{{count}} contacts can see it',
     shared: 'Everyone in your Circle can see it',
     limited: 'Only chosen contacts can see it',
+    listedFor:
+      'It is listed only for those who have added you too. Anyone else finds it once you send a hint.',
+    unseenTitle: 'Not everyone can see this wish',
+    unseenBy_one:
+      '{{names}} will see “Wish unavailable”, as it is not shared with them.',
+    unseenBy_other:
+      '{{names}} will see “Wish unavailable”, as it is not shared with them.',
+    unseenByMore:
+      '{{names}} and {{more}} more will see “Wish unavailable”, as it is not shared with them.',
+    uncheckedTitle: 'Kith could not check who is in the group',
+    unchecked:
+      'Anyone that this wish is not shared with will see “Wish unavailable”.',
+    sendAnyway: 'Send anyway',
+    fulfilledByOwner:
+      '{{name}} marked “{{title}}”, which you reserved, as fulfilled.',
     reserve: 'Reserve',
     cancel: 'Cancel reservation',
     fulfil: 'Mark fulfilled',
@@ -69,11 +84,26 @@ export const wishes = words(
     circle: 'Todo el Círculo',
     selected: 'Contactos elegidos',
     choose: 'Elegir contactos',
-    chosen_zero: 'No has elegido a nadie, así que solo tú lo ves',
+    chosen_zero: 'Solo tú puedes verlo',
     chosen_one: '{{count}} contacto puede verlo',
     chosen_other: '{{count}} contactos pueden verlo',
     shared: 'Todo tu Círculo puede verlo',
     limited: 'Solo lo ven los contactos elegidos',
+    listedFor:
+      'Solo aparece en la lista de quienes también te han añadido. Los demás lo encuentran cuando les das una pista.',
+    unseenTitle: 'No todos pueden ver este deseo',
+    unseenBy_one:
+      '{{names}} verá «Deseo no disponible», porque no lo compartes con esa persona.',
+    unseenBy_other:
+      '{{names}} verán «Deseo no disponible», porque no lo compartes con esas personas.',
+    unseenByMore:
+      '{{names}} y {{more}} más verán «Deseo no disponible», porque no lo compartes con esas personas.',
+    uncheckedTitle: 'Kith no pudo comprobar quién está en el grupo',
+    unchecked:
+      'Las personas con quienes no compartes este deseo verán «Deseo no disponible».',
+    sendAnyway: 'Enviar de todos modos',
+    fulfilledByOwner:
+      '{{name}} marcó como cumplido «{{title}}», que habías reservado.',
     reserve: 'Reservar',
     cancel: 'Cancelar reserva',
     fulfil: 'Marcar como cumplido',

@@ -32,7 +32,7 @@ export function Panes({
   const tab = ((!chatId && tabs && getFocusedRouteNameFromRoute(tabs)) ||
     'Chats') as TabName;
   const choose = (screen: TabName): void =>
-    navigation.dispatch(StackActions.popTo('Tabs', { screen }));
+    navigation.dispatch(StackActions.popTo('Tabs', { screen, merge: true }));
   return (
     <ChatBeside value={wide ? chatId : null}>
       <View style={[styles.panes, wide && styles.apart]}>

@@ -46,7 +46,10 @@ export function TabNavigator(): ReactElement {
               {!wide && (
                 <TabBar
                   active={state.routeNames[state.index] as TabName}
-                  onChoose={navigation.navigate}
+                  // Merged, a tab keeps its segment or filter.
+                  onChoose={name =>
+                    navigation.navigate(name, undefined, { merge: true })
+                  }
                 />
               )}
             </View>

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useAppSelector } from '../../hooks/redux';
+import { useChanges } from '../../hooks/useChanges';
 import { useKeepEdits } from '../../hooks/useKeepEdits';
 import { useUpdateMeMutation } from '../../redux/features/account/accountApi';
 import { selectUser } from '../../redux/features/session/sessionSelectors';
@@ -34,15 +35,19 @@ export function ProfileForm({
   const { t } = useTranslation();
   const user = useAppSelector(selectUser);
   const [updateMe, { isLoading, error }] = useUpdateMeMutation();
-  const { control, handleSubmit, formState, setValue } = useForm({
+  const form = useForm({
     resolver: valibotResolver(Profile),
     defaultValues: { displayName: user?.displayName ?? '' },
   });
+  const { control, handleSubmit, formState, setValue } = form;
+  const changesIn = useChanges(form);
   const [avatarUrl, setAvatarUrl] = useState(user?.avatarUrl ?? null);
   const [uploading, setUploading] = useState(false);
   const markSaved = useKeepEdits(formState.isDirty);
-  const save = handleSubmit(async body => {
-    if (uploading || (await updateMe({ body })).error) return;
+  const save = handleSubmit(async values => {
+    if (uploading || (await updateMe({ body: changesIn(values) })).error) {
+      return;
+    }
     markSaved();
     onSaved?.();
   });

@@ -11,6 +11,7 @@ import { useAppDispatch } from '../../hooks/redux';
 import { syncBooks } from '../../redux/features/circle/bookThunks';
 import { addressBook } from '../../services/device/addressBook';
 import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { AddNumberSheet } from './AddNumberSheet';
 import { ImportSheet } from './ImportSheet';
@@ -37,27 +38,37 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
   }
   return (
     <Sheet title={t('circle.addPeople')} onClose={onClose}>
-      <Row
-        icon={Phone}
-        title={t('circle.addNumber')}
-        onPress={() => setStep('typing')}
-      />
-      {addressBook.canImport && (
+      <Section close>
         <Row
-          icon={FileUp}
-          title={t('circle.import')}
-          note={t('circle.importHint')}
-          onPress={importing.start}
+          icon={Phone}
+          tint="green"
+          title={t('circle.addNumber')}
+          onPress={() => setStep('typing')}
         />
-      )}
-      <Row icon={RefreshCw} title={t('circle.refresh')} onPress={refresh} />
-      {waiting && (
+        {addressBook.canImport && (
+          <Row
+            icon={FileUp}
+            tint="blue"
+            title={t('circle.import')}
+            note={t('circle.importHint')}
+            onPress={importing.start}
+          />
+        )}
         <Row
-          icon={Hourglass}
-          title={t('circle.waiting.title')}
-          onPress={() => setStep('waiting')}
+          icon={RefreshCw}
+          tint="violet"
+          title={t('circle.refresh')}
+          onPress={refresh}
         />
-      )}
+        {waiting && (
+          <Row
+            icon={Hourglass}
+            tint="amber"
+            title={t('circle.waiting.title')}
+            onPress={() => setStep('waiting')}
+          />
+        )}
+      </Section>
     </Sheet>
   );
 }

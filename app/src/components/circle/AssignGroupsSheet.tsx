@@ -6,6 +6,7 @@ import { useSelection } from '../../hooks/circle/useSelection';
 import { useUpdateContactMutation } from '../../redux/features/circle/circleApi';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { GroupNameSheet } from './GroupNameSheet';
 import { SaveFooter } from './SaveFooter';
@@ -43,20 +44,23 @@ export function AssignGroupsSheet({
   }
   return (
     <Sheet title={t('circle.assign')} onClose={onClose}>
-      {groups.map(({ id, name }) => (
-        <ChoiceRow
-          key={id}
-          role="checkbox"
-          title={name}
-          checked={groupIds.includes(id)}
-          onPress={() => toggle(id)}
+      <Section close>
+        {groups.map(({ id, name }) => (
+          <ChoiceRow
+            key={id}
+            role="checkbox"
+            title={name}
+            checked={groupIds.includes(id)}
+            onPress={() => toggle(id)}
+          />
+        ))}
+        <Row
+          icon={Plus}
+          color="pink"
+          title={t('circle.newGroup')}
+          onPress={() => setCreating(true)}
         />
-      ))}
-      <Row
-        icon={Plus}
-        title={t('circle.newGroup')}
-        onPress={() => setCreating(true)}
-      />
+      </Section>
       <SaveFooter
         save={() =>
           update({ params, body: { groupIds } }).unwrap().then(onClose)

@@ -104,6 +104,6 @@ export function CircleView({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.xl, paddingBottom: space.xs },
+  search: { paddingHorizontal: space.lg, paddingBottom: space.xs },
   edit: { alignSelf: 'flex-end', marginHorizontal: space.sm },
 });

@@ -49,7 +49,7 @@ export function ContactList({
     const { name, userId, archived } = item;
     const button = archived ? (
       <Button
-        kind="outline"
+        kind="quiet"
         small
         title={t('circle.unarchive')}
         label={t('circle.unarchiveName', { name })}
@@ -74,7 +74,9 @@ export function ContactList({
             testID="contact"
             title={name}
             note={noteOf(item)}
-            leading={<Avatar name={name} url={item.avatarUrl} size={52} />}
+            leading={
+              <Avatar id={userId} name={name} url={item.avatarUrl} size={54} />
+            }
             actions={button}
             onPress={unlessSwiping(() =>
               navigation.navigate('Person', { userId }),

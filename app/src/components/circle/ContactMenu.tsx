@@ -9,6 +9,7 @@ import { useArchiving } from '../../hooks/circle/useArchiving';
 import { useUpdateContactMutation } from '../../redux/features/circle/circleApi';
 import type { NamedContact } from '../../redux/features/circle/circleSelectors';
 import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { AssignGroupsSheet } from './AssignGroupsSheet';
 import { NameSheet } from './NameSheet';
@@ -58,27 +59,35 @@ export function ContactMenu({ contact, groups, onClose }: Props): ReactElement {
   }
   return (
     <Sheet title={name} onClose={onClose}>
-      <Row
-        icon={Tags}
-        title={t('circle.assign')}
-        onPress={() => setStep('groups')}
-      />
-      <Row
-        icon={Pencil}
-        title={t('circle.rename')}
-        onPress={() => setStep('rename')}
-      />
-      <Row
-        icon={Archive}
-        title={t(archived ? 'circle.unarchive' : 'circle.archive')}
-        onPress={closeAnd(() => toggleArchived(contact))}
-      />
-      <Row
-        icon={block.icon}
-        color={block.destructive ? 'red' : undefined}
-        title={block.title}
-        onPress={closeAnd(block.onPress)}
-      />
+      <Section close>
+        <Row
+          icon={Tags}
+          tint="violet"
+          title={t('circle.assign')}
+          onPress={() => setStep('groups')}
+        />
+        <Row
+          icon={Pencil}
+          tint="blue"
+          title={t('circle.rename')}
+          onPress={() => setStep('rename')}
+        />
+        <Row
+          icon={Archive}
+          tint="grey"
+          title={t(archived ? 'circle.unarchive' : 'circle.archive')}
+          onPress={closeAnd(() => toggleArchived(contact))}
+        />
+      </Section>
+      <Section close>
+        <Row
+          icon={block.icon}
+          tint="red"
+          color={block.destructive ? 'red' : undefined}
+          title={block.title}
+          onPress={closeAnd(block.onPress)}
+        />
+      </Section>
     </Sheet>
   );
 }

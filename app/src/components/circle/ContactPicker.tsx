@@ -51,7 +51,14 @@ export function ContactPicker({
   function renderItem({ item }: { item: NamedContact }) {
     const row = {
       title: item.name,
-      leading: <Avatar name={item.name} url={item.avatarUrl} size={48} />,
+      leading: (
+        <Avatar
+          id={item.userId}
+          name={item.name}
+          url={item.avatarUrl}
+          size={48}
+        />
+      ),
       onPress: () =>
         onChange(
           ticked.has(item.userId)
@@ -97,5 +104,5 @@ export function ContactPicker({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  search: { paddingHorizontal: space.xl, paddingVertical: space.sm },
+  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

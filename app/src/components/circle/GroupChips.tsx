@@ -25,6 +25,7 @@ export function GroupChips({
     <View>
       <ScrollView
         horizontal
+        showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.chips, styles.gutters]}
       >
@@ -60,5 +61,5 @@ export function GroupChips({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: space.sm },
-  gutters: { paddingHorizontal: space.xl },
+  gutters: { paddingHorizontal: space.lg },
 });

@@ -11,6 +11,7 @@ import {
   useUpdateContactGroupMutation,
 } from '../../redux/features/circle/circleApi';
 import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { ContactPicker } from './ContactPicker';
 import { GroupNameSheet } from './GroupNameSheet';
@@ -75,22 +76,29 @@ export function GroupMenu(props: Props): ReactElement {
   }
   return (
     <Sheet title={group.name} onClose={onClose}>
-      <Row
-        icon={Users}
-        title={t('circle.choosePeople')}
-        onPress={() => setStep('people')}
-      />
-      <Row
-        icon={Pencil}
-        title={t('circle.renameGroup')}
-        onPress={() => setStep('rename')}
-      />
-      <Row
-        icon={Trash}
-        color="red"
-        title={t('circle.deleteGroup')}
-        onPress={remove}
-      />
+      <Section close>
+        <Row
+          icon={Users}
+          tint="violet"
+          title={t('circle.choosePeople')}
+          onPress={() => setStep('people')}
+        />
+        <Row
+          icon={Pencil}
+          tint="blue"
+          title={t('circle.renameGroup')}
+          onPress={() => setStep('rename')}
+        />
+      </Section>
+      <Section close>
+        <Row
+          icon={Trash}
+          tint="red"
+          color="red"
+          title={t('circle.deleteGroup')}
+          onPress={remove}
+        />
+      </Section>{' '}
     </Sheet>
   );
 }

@@ -1,10 +1,9 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { makeStyles } from '../../context/ThemeContext';
-import { space } from '../../theme';
+import { space, tints } from '../../theme';
 import { Icon, type Glyph } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -25,7 +24,6 @@ export function SwipeAction({
   onSwiped,
   children,
 }: Props): ReactElement {
-  const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
   const swiping = useRef(false);
   return (
@@ -56,13 +54,13 @@ export function SwipeAction({
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   action: {
     minWidth: WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.xs,
-    backgroundColor: colors.fill,
+    backgroundColor: tints.grey,
   },
-}));
+});

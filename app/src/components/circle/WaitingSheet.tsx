@@ -7,6 +7,7 @@ import { space } from '../../theme';
 import { formatPhone } from '../../utils/formatPhone';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -23,6 +24,7 @@ export function WaitingSheet({ onClose }: { onClose(): void }): ReactElement {
       actions={
         <IconButton
           icon={Trash}
+          color="quiet"
           label={t('circle.waiting.remove', { name: title })}
           onPress={remove}
         />
@@ -35,15 +37,17 @@ export function WaitingSheet({ onClose }: { onClose(): void }): ReactElement {
       <Text color="quiet" style={styles.lead}>
         {t('circle.waiting.text')}
       </Text>
-      {typed.map(({ phone, name, remove }) =>
-        row(formatPhone(phone), name, remove),
-      )}
-      {imported.count > 0 &&
-        row(
-          t('circle.waiting.imported', { count: imported.count }),
-          t('circle.waiting.here'),
-          imported.remove,
+      <Section close>
+        {typed.map(({ phone, name, remove }) =>
+          row(formatPhone(phone), name, remove),
         )}
+        {imported.count > 0 &&
+          row(
+            t('circle.waiting.imported', { count: imported.count }),
+            t('circle.waiting.here'),
+            imported.remove,
+          )}
+      </Section>
     </Sheet>
   );
 }

@@ -3,9 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteIfSure } from '../../hooks/personal/deleteIfSure';
-import { formatDate } from '../../i18n/format';
+import { formatCalendarDate } from '../../i18n/format';
 import { goalsApi } from '../../redux/features/goals/goalsApi';
 import { formatAmount } from '../../utils/decimals';
+import { dayOf } from '../../utils/goals/deadlines';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 
@@ -19,7 +20,7 @@ export function EntryRow({ goal, entry, onCorrect }: Props): ReactElement {
   const { t } = useTranslation();
   const [remove] = goalsApi.useDeleteGoalEntryMutation();
   const title = `+${formatAmount(entry.amount, goal.unit)}`;
-  const note = [formatDate(entry.createdAt), entry.note]
+  const note = [formatCalendarDate(dayOf(entry)), entry.note]
     .filter(Boolean)
     .join(' · ');
   if (goal.state === 'abandoned') return <Row title={title} note={note} />;

@@ -1,17 +1,27 @@
-import type { GoalEntry, GoalHistory } from '@kith/protocol';
+import type { Goal, GoalEntry } from '@kith/protocol';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { layout } from '../personal/layout';
+import { SectionSlice } from '../personal/SectionSlice';
 import { List } from '../ui/List';
-import { Text } from '../ui/Text';
+import { Row } from '../ui/Row';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 import { GoalSummary } from './GoalSummary';
 
-export function GoalDetail({ goal }: { goal: GoalHistory }): ReactElement {
+interface Props {
+  /** Without entries, it is the list's copy. */
+  goal: Goal & { entries?: GoalEntry[] };
+  loading: boolean;
+}
+
+export function GoalDetail({ goal, loading }: Props): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ entry?: GoalEntry } | null>(null);
-  const newestFirst = useMemo(() => goal.entries.toReversed(), [goal.entries]);
+  const newestFirst = useMemo(
+    () => [...(goal.entries ?? [])].reverse(),
+    [goal.entries],
+  );
+  const awaited = loading ? 'common.loading' : 'goals.entriesNotLoaded';
   return (
     <>
       <List
@@ -21,16 +31,24 @@ export function GoalDetail({ goal }: { goal: GoalHistory }): ReactElement {
           <GoalSummary goal={goal} onLog={() => setSheet({})} />
         }
         ListEmptyComponent={
-          <Text color="quiet" style={layout.item}>
-            {t('goals.noEntries')}
-          </Text>
+          <SectionSlice first last>
+            <Row
+              color="quiet"
+              title={t(goal.entries ? 'goals.noEntries' : awaited)}
+            />
+          </SectionSlice>
         }
-        renderItem={({ item: entry }) => (
-          <EntryRow
-            goal={goal}
-            entry={entry}
-            onCorrect={() => setSheet({ entry })}
-          />
+        renderItem={({ item: entry, index }) => (
+          <SectionSlice
+            first={index === 0}
+            last={index === newestFirst.length - 1}
+          >
+            <EntryRow
+              goal={goal}
+              entry={entry}
+              onCorrect={() => setSheet({ entry })}
+            />
+          </SectionSlice>
         )}
       />
       {sheet && (

@@ -6,13 +6,14 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useGoalForm } from '../../hooks/goals/useGoalForm';
 import { useToday } from '../../hooks/goals/useToday';
+import { uuid } from '../../services/device/random';
 import { SaveButton } from '../personal/SaveButton';
 import { Button } from '../ui/Button';
 import { FieldPair } from '../ui/FieldPair';
 import { FormField } from '../ui/FormField';
 import { FormScreen } from '../ui/FormScreen';
 import { IconButton } from '../ui/IconButton';
-import { DeadlineField } from './DeadlineField';
+import { DayField } from './DayField';
 
 export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
   const { t } = useTranslation();
@@ -38,14 +39,18 @@ export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
           autoCapitalize="none"
         />
       </FieldPair>
-      <DeadlineField control={control} earliest={createdOn} />
+      <DayField
+        control={control}
+        name="deadline"
+        label={t('goals.deadline')}
+        min={createdOn}
+      />
       {steps.fields.map(({ id }, index) => (
         <FormField
           key={id}
           control={control}
           name={`steps.${index}.title`}
           label={t('goals.step', { number: index + 1 })}
-
           beside={
             <IconButton
               icon={X}
@@ -59,10 +64,12 @@ export function GoalForm({ goal }: { goal?: Goal }): ReactElement {
       {steps.fields.length < LIST_LIMITS.steps && (
         <Button
           small
-          kind="link"
+          kind="quiet"
           icon={Plus}
           title={t('goals.addStep')}
-          onPress={() => steps.append({ title: '', done: false })}
+          onPress={() =>
+            steps.append({ stepId: uuid(), title: '', done: false })
+          }
         />
       )}
       <SaveButton {...saving} />

@@ -3,14 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import Target from 'lucide-react-native/icons/target';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/goals/useToday';
+import { space } from '../../theme';
 import { layout } from '../personal/layout';
 import { Card } from '../ui/Card';
 import { Empty } from '../ui/Empty';
+import { IconTile } from '../ui/IconTile';
 import { List } from '../ui/List';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
-import { GoalProgress, percentText, Spread } from './GoalProgress';
+import { GoalProgress, percentText } from './GoalProgress';
 import { GoalStanding } from './GoalStanding';
 
 /** Unfinished goals, with the abandoned ones last. */
@@ -50,12 +53,19 @@ export function GoalList({ goals }: { goals: Goal[] }): ReactElement {
           onPress={() => navigation.navigate('Goal', { goalId: goal.id })}
         >
           <Card>
-            <Spread>
-              <Text variant="rowTitle" style={layout.title}>
-                {goal.title}
-              </Text>
-              <GoalStanding goal={goal} today={today} />
-            </Spread>
+            <View style={[layout.line, styles.heading]}>
+              <IconTile
+                icon={Target}
+                size={44}
+                tint={goal.state === 'abandoned' ? 'grey' : 'violet'}
+              />
+              <View style={[layout.grow, styles.texts]}>
+                <Text variant="rowTitle" style={[layout.title, styles.title]}>
+                  {goal.title}
+                </Text>
+                <GoalStanding goal={goal} today={today} />
+              </View>
+            </View>
             <GoalProgress goal={goal} aside={percentText(goal)} />
           </Card>
         </Touch>
@@ -63,3 +73,9 @@ export function GoalList({ goals }: { goals: Goal[] }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: space.xs },
+  title: { alignSelf: 'stretch' },
+  texts: { alignItems: 'flex-start', gap: 2 },
+});

@@ -20,11 +20,11 @@ export function GoalStanding({ goal, today }: Props): ReactElement {
     return <Tag color="quiet" title={t('goals.abandoned')} />;
   }
   const { state, daysLeft } = standingOn(today, goal.deadline);
-  return state === 'overdue' ? (
-    <Text variant="section" color="red">
-      {t('goals.overdue')}
-    </Text>
-  ) : (
+  if (state === 'overdue') {
+    return <Tag color="red" title={t('goals.overdue')} />;
+  }
+  if (daysLeft === 0) return <Tag color="amber" title={t('goals.dueToday')} />;
+  return (
     <Text variant="preview" color="quiet">
       {t('goals.daysLeft', { count: daysLeft, days: formatNumber(daysLeft) })}
     </Text>

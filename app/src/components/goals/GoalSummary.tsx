@@ -6,10 +6,11 @@ import { useToday } from '../../hooks/goals/useToday';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { formatCalendarDate } from '../../i18n/format';
 import { goalsApi } from '../../redux/features/goals/goalsApi';
-import { space } from '../../theme';
+import { GUTTER, space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
+import { Section } from '../ui/Section';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { GoalProgress, percentText, Spread } from './GoalProgress';
@@ -32,10 +33,10 @@ export function GoalSummary({ goal, onLog }: Props): ReactElement {
   return (
     <>
       <View style={styles.top}>
-        <Text variant="name">{goal.title}</Text>
-        <Card>
+        <Card style={styles.card}>
+          <Text variant="name">{goal.title}</Text>
           <Spread>
-            <Text variant="hero">{percentText(goal)}</Text>
+            <Text variant="tabTitle">{percentText(goal)}</Text>
             <GoalStanding goal={goal} today={today} />
           </Spread>
           <GoalProgress goal={goal} aside={t('goals.by', { date })} />
@@ -55,23 +56,29 @@ export function GoalSummary({ goal, onLog }: Props): ReactElement {
           />
         )}
       </View>
-      {goal.steps.length > 0 && <SectionTitle>{t('goals.steps')}</SectionTitle>}
-      {goal.steps.map(({ title, done }, index) => (
-        <ChoiceRow
-          key={index}
-          role="checkbox"
-          title={title}
-          checked={done}
-          onPress={() =>
-            succeeds(markStep({ params: { id, index }, body: { done: !done } }))
-          }
-        />
-      ))}
-      <SectionTitle>{t('goals.entries')}</SectionTitle>
+      {goal.steps.length > 0 && (
+        <Section title={t('goals.steps')}>
+          {goal.steps.map(({ title, done }, index) => (
+            <ChoiceRow
+              key={index}
+              role="checkbox"
+              title={title}
+              checked={done}
+              onPress={() =>
+                succeeds(
+                  markStep({ params: { id, index }, body: { done: !done } }),
+                )
+              }
+            />
+          ))}
+        </Section>
+      )}
+      <SectionTitle indented>{t('goals.entries')}</SectionTitle>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { gap: space.md, padding: space.xl, paddingBottom: 0 },
+  top: { gap: space.md, paddingHorizontal: GUTTER, paddingTop: space.sm },
+  card: { padding: space.lg },
 });

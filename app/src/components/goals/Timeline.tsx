@@ -5,11 +5,13 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { formatDate } from '../../i18n/format';
-import { space } from '../../theme';
+import { formatCalendarDate, formatDate } from '../../i18n/format';
+import { GUTTER, space, tints } from '../../theme';
 import { formatAmount } from '../../utils/decimals';
+import { dayOf } from '../../utils/goals/deadlines';
 import { layout } from '../personal/layout';
-import { IconDisc } from '../ui/IconButton';
+import { SectionSlice } from '../personal/SectionSlice';
+import { IconTile } from '../ui/IconTile';
 import { List } from '../ui/List';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -26,7 +28,7 @@ function TimelineStop({ goal, entry }: Stop): ReactElement {
   if (!entry) {
     return (
       <Row
-        leading={<IconDisc icon={Trophy} disc="blush" color="pink" />}
+        leading={<IconTile icon={Trophy} tint="amber" size={44} />}
         title={goal.title}
         note={t('goals.reachedOn', {
           amount: formatAmount(goal.current, goal.unit),
@@ -42,7 +44,7 @@ function TimelineStop({ goal, entry }: Stop): ReactElement {
       <View style={layout.flow}>
         <Text variant="label">+{formatAmount(entry.amount, goal.unit)}</Text>
         <Text variant="caption" color="quiet">
-          {formatDate(entry.createdAt)}
+          {formatCalendarDate(dayOf(entry))}
         </Text>
       </View>
       {entry.note !== null && <Text color="quiet">{entry.note}</Text>}
@@ -66,28 +68,32 @@ export function Timeline({ goals }: { goals: GoalHistory[] }): ReactElement {
       keyExtractor={({ goal, entry }) => (entry ?? goal).id}
       getItemType={({ entry }) => (entry ? 'entry' : 'goal')}
       contentContainerStyle={layout.list}
-      renderItem={({ item }) => <TimelineStop {...item} />}
+      renderItem={({ item, index }) => (
+        <SectionSlice first={!item.entry} last={!stops[index + 1]?.entry}>
+          <TimelineStop {...item} />
+        </SectionSlice>
+      )}
     />
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  // The line runs under the middle of the disc, and the text under the title.
+  // The line runs under the middle of the tile, and the text under the title.
   entry: {
-    marginLeft: space.xl + 19,
-    paddingLeft: 31,
-    paddingRight: space.xl,
+    marginLeft: GUTTER + 21,
+    paddingLeft: 33,
+    paddingRight: GUTTER,
     paddingVertical: space.sm,
     borderLeftWidth: 2,
     borderColor: colors.line,
   },
   dot: {
     position: 'absolute',
-    top: space.md,
+    top: space.md + 1,
     left: -6,
     width: 10,
     height: 10,
     borderRadius: 5,
-    backgroundColor: colors.green,
+    backgroundColor: tints.green,
   },
 }));

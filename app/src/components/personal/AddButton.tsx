@@ -5,4 +5,6 @@ import { IconButton } from '../ui/IconButton';
 export const AddButton = (props: {
   label: string;
   onPress(): void;
-}): ReactElement => <IconButton icon={Plus} disc="canvas" {...props} />;
+}): ReactElement => (
+  <IconButton icon={Plus} disc="fill" color="onFill" {...props} />
+);

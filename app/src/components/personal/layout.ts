@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { GUTTER, space } from '../../theme';
 
 /** Arrangements that the screens of wishes, goals and cards share. */
 export const layout = StyleSheet.create({
   /** One card of a list. */
-  item: { marginHorizontal: space.xl, marginBottom: space.md },
-  list: { paddingVertical: space.md },
+  item: { marginHorizontal: GUTTER, marginBottom: space.md },
+  list: { paddingTop: space.xs, paddingBottom: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   /** Side by side while they fit. */
   flow: {
@@ -16,6 +16,6 @@ export const layout = StyleSheet.create({
   },
   grow: { flex: 1, gap: space.xs },
   title: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
-  /** Lets a full-width row stand among a form's fields. */
-  bleed: { marginHorizontal: -space.xl },
+  /** Lets a group of rows stand in line with a form's fields. */
+  bleed: { marginHorizontal: -GUTTER },
 });

@@ -1,61 +1,54 @@
 import type { CodeFormat } from '@kith/protocol';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import Barcode from 'react-native-barcode-svg';
-import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { PixelRatio, Platform, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { makeStyles } from '../../context/ThemeContext';
 import { radius, space } from '../../theme';
 import { textSize } from '../../theme/textSize';
-import { QrCode } from '../ui/QrCode';
+import {
+  drawCode,
+  type DrawnFormat,
+  sizeWithin,
+} from '../../utils/wallet/drawCode';
 import { Text } from '../ui/Text';
 
-interface Props {
+interface Props<Format> {
   code: string;
-  format: CodeFormat;
+  format: Format;
 }
 
-const BAR_HEIGHT = 120;
-
-function Bars({ code, format }: Props): ReactElement {
+function Drawn({ code, format }: Props<DrawnFormat>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
-  // Every prop is passed, as React ignores the library's `defaultProps`. It
-  // places the parts of an EAN-13 code rightly only with bars 2 wide.
+  const [room, setRoom] = useState(0);
+  const drawing = useMemo(() => drawCode(code, format), [code, format]);
+  const size = sizeWithin(drawing, room, PixelRatio.get());
+  const marginLeft = PixelRatio.roundToNearestPixel((room - size.width) / 2);
   return (
     <View
       accessible
       role="img"
-      aria-label={t('wallet.barcode')}
-      style={styles.bars}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      aria-label={t(format === 'qr' ? 'wallet.qrCode' : 'wallet.barcode')}
+      // A browser reports 0 while another screen covers this one.
+      onLayout={({ nativeEvent: { layout } }) =>
+        setRoom(last => layout.width || last)
+      }
     >
-      {width > 0 && (
-        <Barcode
-          value={code}
-          format={format === 'ean13' ? 'EAN13' : 'CODE128'}
-          singleBarWidth={2}
-          maxWidth={width}
-          height={BAR_HEIGHT}
-          lineColor={colors.black}
-          backgroundColor={colors.white}
-        />
-      )}
+      <View style={[size, { marginLeft }]}>
+        {room > 0 && (
+          <SvgXml {...size} xml={drawing.svg} preserveAspectRatio="none" />
+        )}
+      </View>
     </View>
   );
 }
 
 /** A card's code, to hold up at a till: black on white in both themes. */
-export function CardCode({ code, format }: Props): ReactElement {
-  const { t } = useTranslation();
+export function CardCode({ code, format }: Props<CodeFormat>): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.panel}>
-      {format === 'qr' && <QrCode value={code} label={t('wallet.qrCode')} />}
-      {(format === 'ean13' || format === 'code128') && (
-        <Bars code={code} format={format} />
-      )}
+      {format !== 'text' && <Drawn code={code} format={format} />}
       <Text selectable center color="black" style={styles.code}>
         {code}
       </Text>
@@ -64,18 +57,15 @@ export function CardCode({ code, format }: Props): ReactElement {
 }
 
 const useStyles = makeStyles(colors => ({
+  // A drawing brings its own margins at the sides.
   panel: {
-    alignItems: 'center',
     gap: space.lg,
-    padding: space.xxl,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.line,
+    paddingVertical: space.xxl,
+    borderRadius: radius.sheet,
     backgroundColor: colors.white,
   },
-  bars: { alignSelf: 'stretch', alignItems: 'center', height: BAR_HEIGHT },
   code: {
-    alignSelf: 'stretch',
+    paddingHorizontal: space.lg,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
     fontSize: textSize(18),
     lineHeight: textSize(24),

@@ -1,17 +1,19 @@
 import { type Card, mediaUrl } from '@kith/protocol';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { cardsApi } from '../../redux/features/wallet/cardsApi';
+import { keepAwake } from '../../services/device/keepAwake';
 import { Picture } from '../../services/device/Picture';
-import { radius, space } from '../../theme';
-import { layout } from '../personal/layout';
+import { GUTTER, radius, space } from '../../theme';
 import { OwnerActions } from '../personal/OwnerActions';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Column } from '../ui/Column';
 import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
 import { CardCode } from './CardCode';
 import { CARD_SHAPE, CardFace } from './CardFace';
 
@@ -20,6 +22,7 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
   const navigation = useNavigation();
   const [update] = cardsApi.useUpdateCardMutation();
   const [remove] = cardsApi.useDeleteCardMutation();
+  useFocusEffect(keepAwake);
   const params = { id: card.id };
   const actions = (
     <OwnerActions
@@ -29,37 +32,45 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
     />
   );
   return (
-    <Screen title={t('wallet.card')} actions={actions}>
-      <Column padded>
-        <CardFace card={card} style={card.code ? styles.face : styles.whole} />
-        {card.code !== null && (
-          <CardCode code={card.code} format={card.codeFormat} />
-        )}
-        <View style={layout.bleed}>
+    <Screen canvas title={t('wallet.card')} actions={actions}>
+      <Column>
+        <View style={styles.part}>
+          <CardFace
+            card={card}
+            style={card.code ? styles.face : styles.whole}
+          />
+          {card.code !== null && (
+            <CardCode code={card.code} format={card.codeFormat} />
+          )}
+          {card.photoId !== null && (
+            <Picture
+              uri={mediaUrl(card.photoId)}
+              label={t('wallet.photo')}
+              fit="contain"
+              style={styles.photo}
+            />
+          )}
+        </View>
+        <Section>
           <ChoiceRow
             role="switch"
+            icon={Star}
+            tint="amber"
             title={t('wallet.favourite')}
             checked={card.favourite}
             onPress={() =>
               succeeds(update({ params, body: { favourite: !card.favourite } }))
             }
           />
-        </View>
-        {card.photoId !== null && (
-          <Picture
-            uri={mediaUrl(card.photoId)}
-            label={t('wallet.photo')}
-            fit="contain"
-            style={styles.photo}
-          />
-        )}
+        </Section>
       </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  part: { gap: space.md, paddingHorizontal: GUTTER, paddingTop: space.sm },
   face: { padding: space.lg },
-  whole: { padding: space.lg, minHeight: 200 },
+  whole: { padding: space.lg, minHeight: 220 },
   photo: { width: '100%', aspectRatio: CARD_SHAPE, borderRadius: radius.card },
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { radius, space } from '../../theme';
+import { GUTTER, radius, space } from '../../theme';
 import { inkOn } from '../../utils/wallet/colours';
 import { layout } from '../personal/layout';
 import { Icon } from '../ui/Icon';
@@ -51,7 +51,7 @@ const useStyles = makeStyles(colors => ({
   face: {
     justifyContent: 'space-between',
     gap: space.sm,
-    padding: space.md,
+    padding: GUTTER,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.line,

@@ -1,4 +1,5 @@
 import { type Card, CARD_TYPES, type CardType } from '@kith/protocol';
+import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { SaveButton } from '../personal/SaveButton';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { FormField } from '../ui/FormField';
 import { FormScreen } from '../ui/FormScreen';
+import { Section } from '../ui/Section';
 import { CodeFields } from './CodeFields';
 import { ColourChoices } from './ColourChoices';
 
@@ -71,12 +73,16 @@ export function CardForm({ card }: { card?: Card }): ReactElement {
       )}
       <ColourChoices value={colour.value} onChange={colour.onChange} />
       <View style={layout.bleed}>
-        <ChoiceRow
-          role="switch"
-          title={t('wallet.favourite')}
-          checked={Boolean(favourite.value)}
-          onPress={() => favourite.onChange(!favourite.value)}
-        />
+        <Section close>
+          <ChoiceRow
+            icon={Star}
+            tint="amber"
+            role="switch"
+            title={t('wallet.favourite')}
+            checked={Boolean(favourite.value)}
+            onPress={() => favourite.onChange(!favourite.value)}
+          />
+        </Section>
       </View>
       <SaveButton {...saving} disabled={uploading && !bank} />
     </FormScreen>

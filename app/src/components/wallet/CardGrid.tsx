@@ -2,21 +2,21 @@ import type { Card } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { GUTTER, space } from '../../theme';
 import { useFontScale } from '../../theme/textSize';
 import { layout } from '../personal/layout';
 import { Touch } from '../ui/Touch';
 import { CARD_SHAPE, CardFace } from './CardFace';
 import { ShelfList } from './ShelfList';
 
-const NARROWEST = 150;
+const NARROWEST = 138;
 
 export function CardGrid({ cards }: { cards: Card[] }): ReactElement {
   const navigation = useNavigation();
   const fontScale = useFontScale();
   const [listWidth, setListWidth] = useState(0);
   // With a gap counted after every card, the last one too.
-  const room = listWidth - 2 * space.xl + space.md;
+  const room = listWidth - 2 * GUTTER + space.md;
   const fitting = Math.floor(room / (NARROWEST * fontScale + space.md));
   const columns = Math.min(Math.max(1, fitting), 3);
   const width = room / columns - space.md;

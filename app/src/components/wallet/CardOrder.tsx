@@ -5,8 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { succeeds } from '../../hooks/chats/succeeds';
-import { cardsApi } from '../../redux/features/wallet/cardsApi';
+import { toastError } from '../../hooks/prompts';
+import { useAppDispatch } from '../../hooks/redux';
+import { swapCards } from '../../redux/features/wallet/swapCards';
+import { SectionSlice } from '../personal/SectionSlice';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { CARD_SHAPE } from './CardFace';
@@ -16,14 +18,13 @@ import { ShelfList } from './ShelfList';
 export function CardOrder({ cards }: { cards: Card[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [order] = cardsApi.useOrderCardsMutation();
+  const dispatch = useAppDispatch();
 
   /** The button that puts `lower` before `upper`. */
   const swapping = (upper?: Card, lower?: Card) =>
     upper && lower
       ? {
-          onPress: () =>
-            succeeds(order({ body: { ids: [lower.id, upper.id] } })),
+          onPress: () => dispatch(swapCards(upper, lower)).catch(toastError),
         }
       : { disabled: true, color: 'prompt' as const };
 
@@ -31,27 +32,29 @@ export function CardOrder({ cards }: { cards: Card[] }): ReactElement {
     const card = shelf[at] as Card;
     const { name } = card;
     return (
-      <Row
-        title={name}
-        note={card.issuer}
-        leading={
-          <View style={[styles.swatch, { backgroundColor: card.colour }]} />
-        }
-        actions={
-          <>
-            <IconButton
-              icon={ArrowUp}
-              label={t('wallet.moveUp', { name })}
-              {...swapping(shelf[at - 1], card)}
-            />
-            <IconButton
-              icon={ArrowDown}
-              label={t('wallet.moveDown', { name })}
-              {...swapping(card, shelf[at + 1])}
-            />
-          </>
-        }
-      />
+      <SectionSlice first={at === 0} last={at === shelf.length - 1}>
+        <Row
+          title={name}
+          note={card.issuer}
+          leading={
+            <View style={[styles.swatch, { backgroundColor: card.colour }]} />
+          }
+          actions={
+            <>
+              <IconButton
+                icon={ArrowUp}
+                label={t('wallet.moveUp', { name })}
+                {...swapping(shelf[at - 1], card)}
+              />
+              <IconButton
+                icon={ArrowDown}
+                label={t('wallet.moveDown', { name })}
+                {...swapping(card, shelf[at + 1])}
+              />
+            </>
+          }
+        />
+      </SectionSlice>
     );
   }
   return <ShelfList cards={cards} columns={1} renderRow={renderRow} />;

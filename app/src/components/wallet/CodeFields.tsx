@@ -3,6 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import type { CardFormState } from '../../hooks/wallet/useCardForm';
 import { Choices } from '../personal/Choices';
 import { FormField } from '../ui/FormField';
@@ -10,12 +11,15 @@ import { IconButton } from '../ui/IconButton';
 import { ScanSheet } from './ScanSheet';
 
 const EDIT = { shouldDirty: true };
+const DIGITS_ONLY: CodeFormat[] = ['ean13', 'ean8', 'itf'];
+const OF_LEVEL_1: readonly CodeFormat[] = ['ean13', 'code128', 'qr', 'text'];
 
 /** A card's code, typed or scanned, and how it is drawn. */
 export function CodeFields({ form }: { form: CardFormState }): ReactElement {
   const { t } = useTranslation();
   const [scanning, setScanning] = useState(false);
   const format = useWatch({ control: form.control, name: 'codeFormat' });
+  const formats = useServerHasLevel(2) ? CODE_FORMATS : OF_LEVEL_1;
   function setFormat(next: CodeFormat): void {
     form.setValue('codeFormat', next, EDIT);
     void form.trigger('code');
@@ -26,7 +30,7 @@ export function CodeFields({ form }: { form: CardFormState }): ReactElement {
         control={form.control}
         name="code"
         label={t('wallet.code')}
-        inputMode={format === 'ean13' ? 'numeric' : 'text'}
+        inputMode={format && DIGITS_ONLY.includes(format) ? 'numeric' : 'text'}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -42,7 +46,7 @@ export function CodeFields({ form }: { form: CardFormState }): ReactElement {
       />
       <Choices
         label={t('wallet.format')}
-        options={CODE_FORMATS}
+        options={formats}
         titleOf={option => t(`wallet.formats.${option}`)}
         value={format}
         onChange={setFormat}
@@ -52,7 +56,7 @@ export function CodeFields({ form }: { form: CardFormState }): ReactElement {
           onClose={() => setScanning(false)}
           onScan={(code, scanned) => {
             form.setValue('code', code, EDIT);
-            setFormat(scanned);
+            setFormat(formats.includes(scanned) ? scanned : 'text');
           }}
         />
       )}

@@ -26,7 +26,7 @@ export function ColourChoices({ value, onChange }: Props): ReactElement {
           aria-checked={colour === value}
           label={t(`wallet.colours.${name as keyof typeof CARD_COLOURS}`)}
           onPress={() => onChange(colour)}
-          style={styles.fifth}
+          style={styles.place}
         >
           <View style={[styles.swatch, { backgroundColor: colour }]}>
             {colour === value && (
@@ -40,8 +40,8 @@ export function ColourChoices({ value, onChange }: Props): ReactElement {
 }
 
 const useStyles = makeStyles(colors => ({
-  // Two even rows at any width.
-  fifth: { width: '17%' },
+  // Two even rows, wherever six fit.
+  place: { width: '14.5%' },
   swatch: {
     width: 36,
     height: 36,

@@ -2,6 +2,7 @@ import type { Card } from '@kith/protocol';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { walletRows } from '../../utils/wallet/shelves';
+import { layout } from '../personal/layout';
 import { List } from '../ui/List';
 import { SectionTitle } from '../ui/SectionTitle';
 
@@ -18,11 +19,12 @@ export function ShelfList({ cards, columns, renderRow }: Props): ReactElement {
   return (
     <List
       data={rows}
+      contentContainerStyle={layout.list}
       keyExtractor={row => row.key}
       getItemType={row => (row.heading ? 'heading' : 'cards')}
       renderItem={({ item: row }) =>
         row.heading ? (
-          <SectionTitle>{t(`wallet.${row.heading}`)}</SectionTitle>
+          <SectionTitle indented>{t(`wallet.${row.heading}`)}</SectionTitle>
         ) : (
           renderRow(row.shelf, row.at)
         )

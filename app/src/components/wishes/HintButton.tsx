@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../hooks/prompts';
 import { useAppDispatch } from '../../hooks/redux';
+import { useHintCheck } from '../../hooks/wishes/useHintCheck';
 import { sendMessage } from '../../redux/features/outbox/outboxThunks';
 import { ChatPickerSheet } from '../conversation/ChatPickerSheet';
 import { Button } from '../ui/Button';
@@ -17,8 +18,10 @@ interface Props {
 export function HintButton({ wish, small }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const mayHint = useHintCheck();
   const [picking, setPicking] = useState(false);
   async function send(chatIds: string[]): Promise<void> {
+    if (!(await mayHint(wish, chatIds))) return;
     for (const chatId of chatIds) {
       await dispatch(sendMessage({ chatId, wishId: wish.id }));
     }

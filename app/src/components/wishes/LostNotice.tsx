@@ -5,7 +5,7 @@ import { useShownName } from '../../hooks/circle/useShownName';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
 import { NoticeStrip } from '../ui/NoticeStrip';
 
-/** Tells a reserver, one wish at a time, that it was deleted or hidden. Dismissing ends the reservation. */
+/** Tells a reserver, one wish at a time, that it was deleted, hidden, or marked fulfilled by its owner. Dismissing ends the reservation. */
 export function LostNotice(): ReactElement | null {
   const { t } = useTranslation();
   const lost = wishesApi.useListFriendsWishesQuery().data?.lost[0];
@@ -14,7 +14,10 @@ export function LostNotice(): ReactElement | null {
   if (!lost) return null;
   return (
     <NoticeStrip
-      text={t('wishes.lost', { title: lost.title, name })}
+      text={t(lost.fulfilled ? 'wishes.fulfilledByOwner' : 'wishes.lost', {
+        title: lost.title,
+        name,
+      })}
       action={{
         title: t('wishes.dismiss'),
         onPress: () => succeeds(cancel({ params: { id: lost.wishId } })),

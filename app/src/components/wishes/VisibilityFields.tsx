@@ -7,7 +7,7 @@ import { ContactPicker } from '../circle/ContactPicker';
 import { Choices } from '../personal/Choices';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { AudienceNote } from './AudienceNote';
 
 export function VisibilityFields({
   control,
@@ -34,9 +34,7 @@ export function VisibilityFields({
             title={t('wishes.choose')}
             onPress={() => setPicking(true)}
           />
-          <Text variant="caption" color="quiet" center>
-            {t('wishes.chosen', { count: chosen.length })}
-          </Text>
+          <AudienceNote visibility="selected" visibleTo={chosen} />
         </>
       )}
       {picking && (

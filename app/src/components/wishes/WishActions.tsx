@@ -1,10 +1,14 @@
 import type { Wish } from '@kith/protocol';
+import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { confirm } from '../../hooks/prompts';
 import { useIsMine } from '../../hooks/wishes/useIsMine';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
+import { space } from '../../theme';
+import { layout } from '../personal/layout';
 import { Button } from '../ui/Button';
 import { HintButton } from './HintButton';
 
@@ -24,6 +28,7 @@ export function WishActions({ wish, small }: Props): ReactElement | null {
 
   async function markFulfilled(): Promise<void> {
     const sure = await confirm({
+      icon: Gift,
       title: t('wishes.fulfilTitle', { title: wish.title }),
       text: t('wishes.fulfilText'),
       action: t('wishes.fulfil'),
@@ -31,23 +36,26 @@ export function WishActions({ wish, small }: Props): ReactElement | null {
     if (sure) await succeeds(fulfil(call));
   }
 
+  const arrangement = small ? [layout.flow, styles.row] : styles.column;
   if (wish.state === 'fulfilled') return null;
   if (!mine && !wish.reservedByMe) {
     return wish.state === 'open' ? (
-      <Button
-        small={small}
-        title={t('wishes.reserve')}
-        busy={reserving.isLoading}
-        onPress={() => succeeds(reserve(call))}
-      />
+      <View style={arrangement}>
+        <Button
+          small={small}
+          title={t('wishes.reserve')}
+          busy={reserving.isLoading}
+          onPress={() => succeeds(reserve(call))}
+        />
+      </View>
     ) : null;
   }
   return (
-    <>
+    <View style={arrangement}>
       {mine && <HintButton wish={wish} small={small} />}
       <Button
         small={small}
-        kind={mine ? 'link' : 'fill'}
+        kind={mine ? 'quiet' : 'fill'}
         title={t('wishes.fulfil')}
         busy={fulfilling.isLoading}
         onPress={markFulfilled}
@@ -55,12 +63,17 @@ export function WishActions({ wish, small }: Props): ReactElement | null {
       {!mine && (
         <Button
           small={small}
-          kind="outline"
+          kind="quiet"
           title={t('wishes.cancel')}
           busy={cancelling.isLoading}
           onPress={() => succeeds(cancel(call))}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginBottom: -6 },
+  column: { gap: space.sm },
+});

@@ -1,9 +1,11 @@
+import type { Wish } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toastError } from '../../hooks/prompts';
 import { useAppDispatch } from '../../hooks/redux';
+import { useHintCheck } from '../../hooks/wishes/useHintCheck';
 import { sendMessage } from '../../redux/features/outbox/outboxThunks';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
 import { IconButton } from '../ui/IconButton';
@@ -15,7 +17,7 @@ import { NoWishes } from './NoWishes';
 import { WishPhoto } from './WishPhoto';
 
 interface PickerProps {
-  onPick(wishId: string): void;
+  onPick(wish: Wish): void;
   onClose(): void;
 }
 
@@ -40,8 +42,8 @@ function WishPicker({ onPick, onClose }: PickerProps): ReactElement {
                 <Row
                   title={wish.title}
                   note={wish.visibility === 'selected' && t('wishes.limited')}
-                  leading={<WishPhoto url={wish.photoUrl} />}
-                  onPress={() => onPick(wish.id)}
+                  leading={<WishPhoto url={wish.photoUrl} size={48} />}
+                  onPress={() => onPick(wish)}
                 />
               )}
             />
@@ -65,9 +67,14 @@ export function WishButton({ onSent, ...place }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [picking, setPicking] = useState(false);
-  function send(wishId: string): void {
+  const mayHint = useHintCheck();
+  async function send(wish: Wish): Promise<void> {
     setPicking(false);
-    dispatch(sendMessage({ ...place, wishId })).then(onSent, toastError);
+    if (!(await mayHint(wish, [place.chatId]))) return;
+    await dispatch(sendMessage({ ...place, wishId: wish.id })).then(
+      onSent,
+      toastError,
+    );
   }
   return (
     <>

@@ -1,4 +1,5 @@
 import { mediaUrl, type Wish } from '@kith/protocol';
+import LinkIcon from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,60 +9,75 @@ import { useIsMine } from '../../hooks/wishes/useIsMine';
 import { openLink } from '../../services/device/links';
 import { Picture } from '../../services/device/Picture';
 import { radius, space } from '../../theme';
+import { layout } from '../personal/layout';
+import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
+import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
+import { AudienceNote } from './AudienceNote';
 import { WishActions } from './WishActions';
 import { WishFacts } from './WishFacts';
 import { WishOwner } from './WishOwner';
+import { WishPhoto } from './WishPhoto';
 
 export function WishDetail({ wish }: { wish: Wish }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const mine = useIsMine(wish);
   const { link, photoId } = wish;
-  const audience =
-    wish.visibility === 'circle'
-      ? t('wishes.shared')
-      : t('wishes.chosen', { count: wish.visibleTo.length });
   return (
     <Column padded>
       {!mine && <WishOwner userId={wish.ownerId} />}
-      {photoId !== null && (
-        <Picture
-          uri={mediaUrl(photoId)}
-          label={t('wishes.photo')}
-          fit="contain"
-          style={styles.photo}
-        />
-      )}
-      <View style={styles.heading}>
-        <Text variant="name">{wish.title}</Text>
-        <WishFacts large wish={wish} />
-      </View>
-      {wish.note !== null && <Text selectable>{wish.note}</Text>}
-      {link !== null && (
-        <Touch role="link" onPress={() => openLink(link).catch(toastError)}>
-          <Text color="pink" numberOfLines={3} style={styles.link}>
-            {link}
-          </Text>
-        </Touch>
-      )}
+      <Card style={styles.card}>
+        {photoId === null ? (
+          <WishPhoto url={null} />
+        ) : (
+          <Picture
+            uri={mediaUrl(photoId)}
+            label={t('wishes.photo')}
+            fit="contain"
+            style={styles.photo}
+          />
+        )}
+        <View style={styles.heading}>
+          <Text variant="name">{wish.title}</Text>
+          <WishFacts large wish={wish} />
+        </View>
+        {wish.note !== null && <Text selectable>{wish.note}</Text>}
+        {link !== null && (
+          <Touch
+            role="link"
+            style={layout.line}
+            onPress={() => openLink(link).catch(toastError)}
+          >
+            <IconTile icon={LinkIcon} tint="blue" />
+            <Text color="pink" numberOfLines={3} style={styles.link}>
+              {link}
+            </Text>
+          </Touch>
+        )}
+      </Card>
       <WishActions wish={wish} />
-      <Text variant="caption" color="quiet" center>
-        {mine ? audience : t('wishes.secret')}
-      </Text>
+      {mine ? (
+        <AudienceNote visibility={wish.visibility} visibleTo={wish.visibleTo} />
+      ) : (
+        <Text variant="note" color="quiet" center>
+          {t('wishes.secret')}
+        </Text>
+      )}
     </Column>
   );
 }
 
 const useStyles = makeStyles(colors => ({
+  card: { gap: space.md },
   photo: {
     width: '100%',
     aspectRatio: 4 / 3,
-    borderRadius: radius.card,
-    backgroundColor: colors.bubble,
+    borderRadius: radius.media,
+    backgroundColor: colors.canvas,
   },
   heading: { gap: space.xs },
-  link: { textDecorationLine: 'underline' },
+  link: { flex: 1, textAlign: 'left' },
 }));

@@ -16,7 +16,7 @@ function StateTag({ wish }: { wish: Wish }): ReactElement | null {
   if (wish.state === 'fulfilled') {
     return <Tag color="green" title={t('wishes.fulfilled')} />;
   }
-  if (mine) return <Tag title={t('wishes.reserved')} />;
+  if (mine) return <Tag color="amber" title={t('wishes.reserved')} />;
   return wish.reservedByMe ? (
     <Tag title={t('wishes.reservedByYou')} />
   ) : (

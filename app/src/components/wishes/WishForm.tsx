@@ -11,7 +11,7 @@ import { VisibilityFields } from './VisibilityFields';
 
 export function WishForm({ wish }: { wish?: Wish }): ReactElement {
   const { t } = useTranslation();
-  const [{ control }, saving] = useWishForm(wish);
+  const [{ control }, saving, currency] = useWishForm(wish);
   const [uploading, setUploading] = useState(false);
   return (
     <FormScreen title={t(wish ? 'wishes.edit' : 'wishes.add')}>
@@ -42,7 +42,7 @@ export function WishForm({ wish }: { wish?: Wish }): ReactElement {
           control={control}
           name="currency"
           label={t('wishes.currency')}
-          placeholder="EUR"
+          placeholder={currency}
           autoCapitalize="characters"
           autoCorrect={false}
         />

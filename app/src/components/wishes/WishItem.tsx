@@ -16,7 +16,7 @@ export function WishItem({ wish }: { wish: Wish }): ReactElement {
   const navigation = useNavigation();
   const stacked = useLargeText();
   return (
-    <Card style={[layout.item, styles.card]}>
+    <Card style={layout.item}>
       <Touch
         style={stacked ? styles.stack : layout.line}
         onPress={() => navigation.navigate('Wish', { wishId: wish.id })}
@@ -29,15 +29,12 @@ export function WishItem({ wish }: { wish: Wish }): ReactElement {
           <WishFacts wish={wish} />
         </View>
       </Touch>
-      <View style={layout.flow}>
-        {/* Keyed, so that a recycled row does not inherit a spinner. */}
-        <WishActions key={wish.id} wish={wish} small />
-      </View>
+      {/* Keyed, so that a recycled row does not inherit a spinner. */}
+      <WishActions key={wish.id} wish={wish} small />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: space.sm },
   stack: { gap: space.sm },
 });

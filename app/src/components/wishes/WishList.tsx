@@ -26,4 +26,6 @@ export function WishList({ rows }: { rows: (string | Wish)[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ owner: { marginTop: space.xs } });
+const styles = StyleSheet.create({
+  owner: { marginTop: space.sm, paddingLeft: space.xs },
+});

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import Gift from 'lucide-react-native/icons/gift';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useWish } from '../../hooks/wishes/useWish';
 import { useWishText } from '../../hooks/wishes/useWishText';
 import { radius, space } from '../../theme';
+import { useLargeText } from '../../theme/useLargeText';
 import { layout } from '../personal/layout';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { WishFacts } from './WishFacts';
@@ -23,22 +26,37 @@ export const WishMessageCard = memo(function WishMessageCard({
 }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const stacked = useLargeText();
   const { wish } = useWish(wishId);
+  const text = useWishText(wishId);
+  const open = (): void => navigation.navigate('Wish', { wishId });
+  if (wish === null) {
+    return (
+      <Touch onPress={open} onLongPress={onLongPress}>
+        <View style={[styles.outlined, styles.pill]}>
+          <Icon of={Gift} size={15} color="quiet" />
+          <Text variant="preview" color="quiet" style={layout.title}>
+            {text}
+          </Text>
+        </View>
+      </Touch>
+    );
+  }
   return (
     <Touch
-      style={styles.card}
-      onPress={() => navigation.navigate('Wish', { wishId })}
+      style={[styles.outlined, styles.card, !stacked && layout.line]}
+      onPress={open}
       onLongPress={onLongPress}
     >
-      <WishPhoto url={wish?.photoUrl} style={styles.photo} />
-      <View style={styles.texts}>
+      <WishPhoto url={wish?.photoUrl} />
+      <View style={!stacked && layout.grow}>
         <Text
           variant="rowTitle"
           color={wish ? 'ink' : 'quiet'}
           numberOfLines={2}
           style={layout.title}
         >
-          {useWishText(wishId)}
+          {text}
         </Text>
         {wish && <WishFacts wish={wish} />}
       </View>
@@ -47,21 +65,18 @@ export const WishMessageCard = memo(function WishMessageCard({
 });
 
 const useStyles = makeStyles(colors => ({
-  card: {
-    width: 210,
-    maxWidth: '100%',
-    overflow: 'hidden',
-    borderRadius: radius.card,
+  outlined: {
+    borderRadius: radius.bubble,
     borderWidth: 1,
     borderColor: colors.line,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.page,
   },
-  photo: { width: '100%', height: 104, borderRadius: 0 },
-  texts: {
-    minHeight: 68,
-    justifyContent: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+  card: { width: 240, maxWidth: '100%', gap: space.sm, padding: space.sm },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 13,
+    paddingVertical: 7,
   },
 }));

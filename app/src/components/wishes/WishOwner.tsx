@@ -16,7 +16,7 @@ export function WishOwner({ userId, style }: Props): ReactElement {
   const name = useShownName(userId, person);
   return (
     <View style={[layout.line, style]}>
-      <Avatar name={name} url={person?.avatarUrl} size={28} />
+      <Avatar id={userId} name={name} url={person?.avatarUrl} size={28} />
       <Text
         role="heading"
         aria-level={2}

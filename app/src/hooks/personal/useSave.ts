@@ -21,8 +21,11 @@ type Form<Values extends FieldValues, Output> = UseFormReturn<
   Output
 >;
 
-/** Each try gets the same `clientId`, so that one whose answer was lost adds nothing twice. */
-type Send<Output> = (values: Output, clientId: string) => Sent;
+/** Each try gets the same `clientId`, so that one whose answer was lost adds nothing twice. Null is for not sent. */
+type Send<Output> = (
+  values: Output,
+  clientId: string,
+) => Sent | Promise<Awaited<Sent> | null>;
 
 export function useSave<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
@@ -35,6 +38,7 @@ export function useSave<Values extends FieldValues, Output>(
 
   const submit = form.handleSubmit(async values => {
     const answer = await send(values, clientId);
+    if (!answer) return;
     if (!answer.error) return onSaved();
     const failure = toFailure(answer.error);
     const { field, issue } = failure;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { exportData } from '../../redux/features/account/exportData';
+import { selectHoldsImports } from '../../redux/features/circle/bookThunks';
 import { selectUnsentCount } from '../../redux/features/outbox/outboxSelectors';
 import {
   deleteAccount,
@@ -37,6 +38,7 @@ export function useAccountActions(): Record<
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUnsentCount);
+  const holdsImports = useAppSelector(selectHoldsImports);
   return {
     exporting: useAction(async () => {
       const saved = await dispatch(exportData());
@@ -47,8 +49,10 @@ export function useAccountActions(): Record<
     }),
     signingOut: useAction(() => dispatch(signOut()), {
       title: t('settings.signOutTitle'),
-      text:
+      text: [
         count > 0 ? t('settings.unsent', { count }) : t('settings.signOutText'),
+        ...(holdsImports ? [t('circle.importsLost')] : []),
+      ].join(' '),
       action: t('settings.signOut'),
     }),
     deleting: useAction(() => dispatch(deleteAccount()), {

@@ -2,25 +2,45 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import {
   type Card,
   CardDraft,
-  DEFAULT_CARD_COLOUR,
   erasedBy,
+  holdsPaymentCard,
 } from '@kith/protocol';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import { type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 import type { InferInput } from 'valibot';
+import { i18n } from '../../i18n';
 import { cardsApi } from '../../redux/features/wallet/cardsApi';
+import { leastUsedColour } from '../../utils/wallet/colours';
 import { type Saving, useSaveAndLeave } from '../personal/useSave';
+import { confirm } from '../prompts';
+import { useChanges } from '../useChanges';
 
 type Typed = InferInput<typeof CardDraft>;
 
 export type CardFormState = UseFormReturn<Typed, unknown, CardDraft>;
 
-/** Fields that the chosen type hides keep their text, in case it is changed back, but are never saved. */
+/**
+ * Fields that the chosen type hides keep their text, in case it is changed back,
+ * but are never saved. A code like a payment card's is asked about on saving.
+ */
 const resolver: Resolver<Typed, unknown, CardDraft> = (typed, ...rest) =>
-  valibotResolver(CardDraft)({ ...typed, ...erasedBy(typed.type) }, ...rest);
+  valibotResolver(CardDraft)(
+    { ...typed, ...erasedBy(typed.type), notPaymentCard: true },
+    ...rest,
+  );
+
+const confirmNoPaymentCard = (): Promise<boolean> =>
+  confirm({
+    icon: CreditCard,
+    title: i18n.t('wallet.paymentTitle'),
+    text: i18n.t('wallet.paymentText'),
+    action: i18n.t('wallet.notPayment'),
+  });
 
 export function useCardForm(card?: Card): [CardFormState, Saving] {
   const [create] = cardsApi.useCreateCardMutation();
   const [update] = cardsApi.useUpdateCardMutation();
+  const others = cardsApi.useListCardsQuery().data?.cards ?? [];
   const form = useForm({
     resolver,
     defaultValues: {
@@ -30,15 +50,23 @@ export function useCardForm(card?: Card): [CardFormState, Saving] {
       last4: card?.last4 ?? '',
       code: card?.code ?? '',
       codeFormat: card?.code ? card.codeFormat : 'ean13',
-      colour: card?.colour ?? DEFAULT_CARD_COLOUR,
+      colour: card?.colour ?? leastUsedColour(others),
       photoId: card?.photoId ?? null,
       favourite: card?.favourite ?? false,
     },
   });
-  const saving = useSaveAndLeave(form, (body, clientId) =>
-    card
-      ? update({ params: { id: card.id }, body })
-      : create({ body: { ...body, clientId } }),
-  );
+  const changesIn = useChanges(form);
+  const saving = useSaveAndLeave(form, async (values, clientId) => {
+    const { code } = values;
+    const doubtful =
+      code !== null && code !== card?.code && holdsPaymentCard(code);
+    if (doubtful && !(await confirmNoPaymentCard())) {
+      form.setError('code', { message: 'invalid.paymentCard' });
+      return null;
+    }
+    if (!card) return create({ body: { ...values, clientId } });
+    const body = changesIn(values, [['code', 'codeFormat', 'notPaymentCard']]);
+    return update({ params: { id: card.id }, body });
+  });
   return [form, saving];
 }

@@ -20,3 +20,15 @@ export function useWish(id: string | null | undefined): ResolvedWish {
   const gone = errorCode(query.error) === 'wish_unavailable';
   return { wish: gone ? null : query.currentData, query };
 }
+
+/** For a wish's own screens. What a list holds of it shows meanwhile, and with no connection. */
+export function useListedWish(id: string | undefined): ResolvedWish {
+  const { wish, query } = useWish(id);
+  const mine = wishesApi.useListMyWishesQuery().data?.wishes;
+  const friends = wishesApi.useListFriendsWishesQuery().data?.wishes;
+  if (wish !== undefined) return { wish, query };
+  const listed = [...(mine ?? []), ...(friends ?? [])].find(
+    one => one.id === id,
+  );
+  return { wish: listed, query: { ...query, currentData: listed } };
+}

@@ -37,7 +37,8 @@ export function CircleScreen({
           />
           <IconButton
             icon={UserPlus}
-            disc="canvas"
+            disc="fill"
+            color="onFill"
             label={add.title}
             onPress={add.onPress}
           />

@@ -11,7 +11,7 @@ export function AchievementsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = goalsApi.useListAchievementsQuery();
   return (
-    <Screen title={t('goals.achievements')}>
+    <Screen canvas title={t('goals.achievements')}>
       <Loaded query={query}>
         {({ goals }) =>
           goals.length ? (

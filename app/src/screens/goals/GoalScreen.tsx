@@ -15,21 +15,27 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactElement {
   const navigation = useNavigation();
   const params = { id: route.params.goalId };
   const query = goalsApi.useGetGoalQuery({ params });
+  // The list's copy shows meanwhile, and with no connection.
+  const listed = goalsApi.useListGoalsQuery().data?.goals;
+  const currentData =
+    query.currentData ?? listed?.find(goal => goal.id === params.id);
   const [remove] = goalsApi.useDeleteGoalMutation();
   const gone = errorCode(query.error) === 'not_found';
-  const actions = query.currentData && !gone && (
+  const actions = currentData && !gone && (
     <OwnerActions
-      name={query.currentData.title}
+      name={currentData.title}
       onEdit={() => navigation.navigate('GoalForm', route.params)}
       onDelete={() => remove({ params })}
     />
   );
   return (
-    <Screen title={t('goals.goal')} actions={actions}>
+    <Screen canvas title={t('goals.goal')} actions={actions}>
       {gone ? (
         <Gone title={t('goals.gone')} />
       ) : (
-        <Loaded query={query}>{goal => <GoalDetail goal={goal} />}</Loaded>
+        <Loaded query={{ ...query, currentData }}>
+          {goal => <GoalDetail goal={goal} loading={query.isFetching} />}
+        </Loaded>
       )}
     </Screen>
   );

@@ -17,7 +17,7 @@ export function GoalsScreen(): ReactElement {
     <>
       <IconButton
         icon={Trophy}
-        disc="canvas"
+        disc="page"
         label={t('goals.achievements')}
         onPress={() => navigation.navigate('Achievements')}
       />
@@ -28,7 +28,7 @@ export function GoalsScreen(): ReactElement {
     </>
   );
   return (
-    <Screen tab title={t('common.tabs.Goals')} actions={actions}>
+    <Screen tab canvas title={t('common.tabs.Goals')} actions={actions}>
       <Loaded query={query}>{({ goals }) => <GoalList goals={goals} />}</Loaded>
     </Screen>
   );

@@ -27,7 +27,7 @@ export function WalletScreen(): ReactElement {
       {(query.data?.cards.length ?? 0) > 1 && (
         <IconButton
           icon={ArrowUpDown}
-          disc="canvas"
+          disc="page"
           label={t('wallet.reorder')}
           onPress={() => setOrdering(true)}
         />
@@ -36,7 +36,7 @@ export function WalletScreen(): ReactElement {
     </>
   );
   return (
-    <Screen tab title={t('common.tabs.Wallet')} actions={actions}>
+    <Screen tab canvas title={t('common.tabs.Wallet')} actions={actions}>
       <Loaded query={query}>
         {({ cards }) =>
           cards.length ? (

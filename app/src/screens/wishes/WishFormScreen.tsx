@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemScreen } from '../../components/personal/ItemScreen';
 import { WishForm } from '../../components/wishes/WishForm';
-import { useWish } from '../../hooks/wishes/useWish';
+import { useListedWish } from '../../hooks/wishes/useWish';
 import type { ScreenProps } from '../../types/routes';
 
 export function WishFormScreen({
@@ -10,7 +10,7 @@ export function WishFormScreen({
 }: ScreenProps<'WishForm'>): ReactElement {
   const { t } = useTranslation();
   const id = route.params?.wishId;
-  const { wish, query } = useWish(id);
+  const { wish, query } = useListedWish(id);
   if (!id) return <WishForm />;
   return (
     <ItemScreen

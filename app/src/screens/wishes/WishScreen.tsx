@@ -7,14 +7,14 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { WishDetail } from '../../components/wishes/WishDetail';
 import { useIsMine } from '../../hooks/wishes/useIsMine';
-import { useWish } from '../../hooks/wishes/useWish';
+import { useListedWish } from '../../hooks/wishes/useWish';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
 import type { ScreenProps } from '../../types/routes';
 
 export function WishScreen({ route }: ScreenProps<'Wish'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { wish, query } = useWish(route.params.wishId);
+  const { wish, query } = useListedWish(route.params.wishId);
   const [remove] = wishesApi.useDeleteWishMutation();
   const actions = useIsMine(wish) && wish && (
     <OwnerActions
@@ -24,7 +24,7 @@ export function WishScreen({ route }: ScreenProps<'Wish'>): ReactElement {
     />
   );
   return (
-    <Screen title={t('wishes.wish')} actions={actions}>
+    <Screen canvas title={t('wishes.wish')} actions={actions}>
       {wish === null ? (
         <Gone title={t('wishes.unavailable')} />
       ) : (

@@ -27,6 +27,7 @@ export function WishesScreen({
   return (
     <Screen
       tab
+      canvas
       title={t('common.tabs.Wishes')}
       actions={<AddButton label={t('wishes.add')} onPress={add} />}
     >

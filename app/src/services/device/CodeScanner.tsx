@@ -1,3 +1,4 @@
+import type { CodeFormat } from '@kith/protocol';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
@@ -12,7 +13,7 @@ import { askPermission } from './permissions';
 export interface ScannedCode {
   text: string;
   /** A UPC-A code comes as "ean13", with 12 digits or with a leading 0. */
-  format: 'qr' | 'code128' | 'ean13' | 'text';
+  format: CodeFormat;
 }
 
 interface Props {
@@ -28,8 +29,13 @@ const FORMATS: Partial<Record<string, ScannedCode['format']>> = {
   'code-128': 'code128',
   'ean-13': 'ean13',
   'upc-a': 'ean13',
-  'ean-8': 'text',
-  'code-39': 'text',
+  'ean-8': 'ean8',
+  'code-39': 'code39',
+  itf: 'itf',
+  codabar: 'codabar',
+  aztec: 'aztec',
+  'pdf-417': 'pdf417',
+  'data-matrix': 'datamatrix',
 };
 const CODE_TYPES = Object.keys(FORMATS) as CodeType[];
 

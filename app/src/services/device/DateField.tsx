@@ -9,6 +9,7 @@ interface Props {
   value: string;
   onChange(value: string): void;
   min?: string;
+  max?: string;
   locale: string;
   dark: boolean;
   /** The text's colour in a browser. A phone's wheel follows `dark`. */
@@ -23,6 +24,7 @@ export function DateField({
   value,
   onChange,
   min,
+  max,
   locale,
   dark,
 }: Props): ReactElement {
@@ -35,6 +37,7 @@ export function DateField({
       // Noon is the same day on both sides of a clock change.
       date={(value ? moment(value, DAY) : moment()).hour(12).toDate()}
       minimumDate={min ? moment(min, DAY).toDate() : undefined}
+      maximumDate={max ? moment(max, DAY).endOf('day').toDate() : undefined}
       locale={locale}
       theme={dark ? 'dark' : 'light'}
       onDateChange={date => onChange(moment(date).locale('en').format(DAY))}

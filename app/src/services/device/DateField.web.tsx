@@ -9,6 +9,7 @@ export const DateField: typeof Phone.DateField = ({
   value,
   onChange,
   min,
+  max = '9999-12-31',
   locale,
   dark,
   color,
@@ -19,7 +20,7 @@ export const DateField: typeof Phone.DateField = ({
     lang={locale}
     value={value}
     min={min}
-    max="9999-12-31"
+    max={max}
     onChange={event => onChange(event.target.value)}
     style={{
       minHeight: 52,

@@ -1,8 +1,13 @@
+import type { GoalEntry } from '@kith/protocol';
 import moment from 'moment';
 
 const DAY = 'YYYY-MM-DD';
 
 export const localToday = (): string => moment().format(DAY);
+
+/** An entry from a server of level 1 has no date. */
+export const dayOf = (entry: GoalEntry): string =>
+  entry.date ?? moment(entry.createdAt).format(DAY);
 
 export const suggestedDeadline = (): string =>
   moment().add(1, 'month').format(DAY);

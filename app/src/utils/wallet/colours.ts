@@ -1,17 +1,31 @@
-import { DEFAULT_CARD_COLOUR } from '@kith/protocol';
+import type { Card } from '@kith/protocol';
+import { PEOPLE_COLORS } from '../../theme/people';
+
+const [pink, blue, brown, green, purple, orange, teal, indigo] = PEOPLE_COLORS;
 
 export const CARD_COLOURS = {
-  pink: DEFAULT_CARD_COLOUR,
-  red: '#C62828',
-  orange: '#F59E0B',
+  pink: pink.deep,
+  red: '#B71C1C',
+  orange: orange.deep,
   yellow: '#FDE047',
-  green: '#157C3B',
-  teal: '#0F766E',
-  blue: '#1D4ED8',
-  purple: '#6D28D9',
+  brown: brown.deep,
+  green: green.deep,
+  teal: teal.deep,
+  blue: blue.deep,
+  indigo: indigo.deep,
+  purple: purple.deep,
   silver: '#D4D7DD',
   black: '#000000',
 } as const;
+
+/** For a new card, so that a wallet's cards can be told apart. */
+export function leastUsedColour(cards: Card[]): string {
+  const uses = (colour: string) =>
+    cards.filter(card => card.colour === colour).length;
+  return PEOPLE_COLORS.map<string>(({ deep }) => deep).reduce(
+    (least, colour) => (uses(colour) < uses(least) ? colour : least),
+  );
+}
 
 function luminanceOf(colour: string): number {
   const channel = (at: number) => {

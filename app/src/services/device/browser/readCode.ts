@@ -10,8 +10,13 @@ const FORMATS = {
   Code128: 'code128',
   EAN13: 'ean13',
   UPCA: 'ean13',
-  EAN8: 'text',
-  Code39: 'text',
+  EAN8: 'ean8',
+  Code39: 'code39',
+  ITF: 'itf',
+  Codabar: 'codabar',
+  Aztec: 'aztec',
+  PDF417: 'pdf417',
+  DataMatrix: 'datamatrix',
 } as const;
 type Format = keyof typeof FORMATS;
 

@@ -1,33 +1,42 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import {
+  type Control,
+  type FieldValues,
+  type Path,
+  useController,
+} from 'react-hook-form';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import type { GoalFormState } from '../../hooks/goals/useGoalForm';
 import { currentLocale } from '../../i18n';
 import { issueText } from '../../i18n/errorText';
 import { DateField } from '../../services/device/DateField';
 import { Labelled, useFieldBox } from '../ui/Field';
 
-interface Props extends Pick<GoalFormState, 'control'> {
-  earliest: string;
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+  label: string;
+  min?: string;
+  max?: string;
 }
 
-export function DeadlineField({ control, earliest }: Props): ReactElement {
-  const { t } = useTranslation();
-
+/** A calendar date of a form. */
+export function DayField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...date
+}: Props<Values, Output>): ReactElement {
   const { dark, colors } = useTheme();
-  const { field, fieldState } = useController({ control, name: 'deadline' });
+  const { field, fieldState } = useController({ control, name });
   const issue = fieldState.error?.message;
   const box = useFieldBox(false, Boolean(issue));
   return (
-    <Labelled label={t('goals.deadline')} error={issue && issueText(issue)}>
+    <Labelled label={date.label} error={issue && issueText(issue)}>
       <View style={box}>
         <DateField
-          label={t('goals.deadline')}
+          {...date}
           value={field.value}
           onChange={field.onChange}
-          min={earliest}
           locale={currentLocale()}
           dark={dark}
           color={colors.ink}
