@@ -8,10 +8,12 @@ import { useSurface } from '../ui/Surface';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
+const WIDTH = 88;
+
 /** The few things most often done with a chat or a person, side by side. */
 export function ActionDiscs({ actions }: { actions: Action[] }): ReactElement {
   const { inset } = useSurface();
-  const width = 88 * useFontScale();
+  const maxWidth = WIDTH * useFontScale();
   return (
     <View style={styles.actions}>
       {actions.map(({ title, icon, onPress }) => (
@@ -19,7 +21,7 @@ export function ActionDiscs({ actions }: { actions: Action[] }): ReactElement {
           key={title}
           press="button"
           onPress={onPress}
-          style={[styles.action, { width }]}
+          style={[styles.action, { maxWidth }]}
         >
           <IconDisc
             icon={icon}
@@ -49,7 +51,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 6,
-    maxWidth: '100%',
+    minWidth: WIDTH,
+    paddingHorizontal: 2,
     paddingVertical: space.sm,
     borderRadius: radius.media,
   },

@@ -7,12 +7,11 @@ import { Avatar } from '../ui/Avatar';
 
 export function ChatAvatar({
   chat,
-  ...look
+  size,
 }: {
   chat: ChatFace;
   size: number;
-  ringed?: boolean;
 }): ReactElement {
   const { title, avatarId, avatarUrl } = useChatIdentity(chat);
-  return <Avatar id={avatarId} name={title} url={avatarUrl} {...look} />;
+  return <Avatar id={avatarId} name={title} url={avatarUrl} size={size} />;
 }

@@ -60,6 +60,30 @@ function Summary({
       avatar={<Avatar id={avatarId} name={title} url={avatarUrl} size={54} />}
       title={title}
       stressed={unread}
+      marks={
+        <>
+          {muted && (
+            <Mark label={t('chats.row.muted')}>
+              <Icon of={BellOff} size={15} color="prompt" />
+            </Mark>
+          )}
+          {pinned && (
+            <Mark label={t('chats.row.pinned')}>
+              <Icon of={Pin} size={15} color="prompt" />
+            </Mark>
+          )}
+          {applicantCount > 0 && (
+            <Mark label={t('chats.row.applicants', { count: applicantCount })}>
+              <Tag icon={UserPlus} title={formatNumber(applicantCount)} />
+            </Mark>
+          )}
+          {unread && (
+            <Mark label={t('chats.row.unread', { count: unreadCount })}>
+              <Badge count={unreadCount} muted={calm} />
+            </Mark>
+          )}
+        </>
+      }
       corner={
         <RowText
           variant="caption"
@@ -88,26 +112,6 @@ function Summary({
       >
         {text}
       </RowText>
-      {muted && (
-        <Mark label={t('chats.row.muted')}>
-          <Icon of={BellOff} size={15} color="prompt" />
-        </Mark>
-      )}
-      {pinned && (
-        <Mark label={t('chats.row.pinned')}>
-          <Icon of={Pin} size={15} color="prompt" />
-        </Mark>
-      )}
-      {applicantCount > 0 && (
-        <Mark label={t('chats.row.applicants', { count: applicantCount })}>
-          <Tag icon={UserPlus} title={formatNumber(applicantCount)} />
-        </Mark>
-      )}
-      {unread && (
-        <Mark label={t('chats.row.unread', { count: unreadCount })}>
-          <Badge count={unreadCount} muted={calm} />
-        </Mark>
-      )}
     </ListLine>
   );
 }

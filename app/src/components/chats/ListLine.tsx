@@ -11,6 +11,8 @@ interface Props extends TouchProps {
   title: string;
   /** At the title's right: a time. */
   corner?: ReactNode;
+  /** At the second line's right: icons and counts. */
+  marks?: ReactNode;
   selected?: boolean;
   /** A heavier title, for what is unread. */
   stressed?: boolean;
@@ -21,6 +23,7 @@ export function ListLine({
   avatar,
   title,
   corner,
+  marks,
   selected,
   stressed,
   children,
@@ -42,9 +45,15 @@ export function ListLine({
           </RowText>
           {!stacked && corner}
         </PlainView>
-        <PlainView style={styles.line}>{children}</PlainView>
-        {stacked && corner && (
-          <PlainView style={styles.line}>{corner}</PlainView>
+        <PlainView style={styles.line}>
+          {children}
+          {!stacked && marks}
+        </PlainView>
+        {stacked && (
+          <PlainView style={[styles.line, styles.wrapping]}>
+            {corner}
+            {marks}
+          </PlainView>
         )}
       </PlainView>
     </Touch>
@@ -69,6 +78,7 @@ const useStyles = makeStyles(colors => ({
     gap: 5,
     minHeight: 22,
   },
+  wrapping: { flexWrap: 'wrap' },
   title: { flex: 1, textAlign: 'left' },
   stressed: { fontWeight: '800' },
 }));

@@ -1,7 +1,6 @@
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
 import { Picture } from '../../services/device/Picture';
 import { radius } from '../../theme';
 import { avatarColor } from '../../theme/people';
@@ -15,20 +14,16 @@ interface Props {
   name: string | null | undefined;
   url?: string | null;
   size: number;
-  /** A white ring, for an avatar on the fill. */
-  ringed?: boolean;
 }
 
 /** The initial stays underneath, for while the picture loads or if it cannot. */
-export function Avatar({ id, name, url, size, ringed }: Props): ReactElement {
-  const styles = useStyles();
+export function Avatar({ id, name, url, size }: Props): ReactElement {
   const initial = /[\p{L}\p{Extended_Pictographic}]/u.exec(name ?? '')?.[0];
   return (
     <PlainView
       aria-hidden
       style={[
         styles.disc,
-        ringed && styles.ring,
         url ? styles.framing : null,
         { width: size, height: size },
         { backgroundColor: avatarColor(id ?? name ?? '') },
@@ -51,12 +46,11 @@ export function Avatar({ id, name, url, size, ringed }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
   },
   framing: { position: 'relative', overflow: 'hidden' },
-  ring: { borderWidth: 2, borderColor: colors.onFill },
-}));
+});

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { type ColorName, GUTTER, space, type Tint } from '../../theme';
+import { type ColorName, GUTTER, radius, space, type Tint } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { type Glyph, Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -125,7 +125,11 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  inCard: { paddingHorizontal: GUTTER, paddingVertical: 10 },
+  inCard: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+  },
   bare: { width: 32, alignItems: 'center' },
   hairline: {
     position: 'absolute',

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { useWide } from '../../hooks/useWide';
 import { KeyboardAvoidingView } from '../../services/device/keyboard';
-import { FLOATING, motion, radius, space, TOUCH } from '../../theme';
+import { motion, radius, space, TOUCH } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
@@ -157,16 +157,14 @@ const useStyles = makeStyles(colors => ({
     overflow: 'hidden',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.line,
+    // In the dark, a scrim alone does not set a sheet apart.
+    boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.16)',
     backgroundColor: colors.page,
   },
   dialog: {
     paddingTop: space.md,
-    borderWidth: 1,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
-    boxShadow: FLOATING,
   },
   // Or a browser takes the drag for a scroll, or a selection.
   handle: { touchAction: 'none', userSelect: 'none' } as ViewStyle,

@@ -76,6 +76,8 @@ const useStyles = makeStyles(colors => ({
     padding: space.sm,
     paddingRight: 18,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.raised,
     boxShadow: FLOATING,
   },
