@@ -6,7 +6,6 @@ import {
 } from '@kith/protocol';
 import { Server, type Socket } from 'socket.io';
 import { EventGaps } from './eventGaps';
-import { jsonParser } from './jsonParser';
 
 /** Who is calling, on which sign-in. */
 export interface Caller {
@@ -26,7 +25,6 @@ export class Realtime {
   readonly io = new Server<Untrusted, ServerEvents, never, Caller>({
     transports: ['websocket'],
     serveClient: false,
-    parser: jsonParser,
     maxHttpBufferSize: LIMITS.eventBytes,
   });
 
