@@ -71,9 +71,7 @@ export class Story {
   async talk(chat: Chat, ...lines: Line[]) {
     const messages = await this.write(chat, ...lines);
     const last = messages.at(-1);
-    const readers = this.members
-      .get(chat.id)!
-      .filter(one => one.id !== last.senderId);
+    const readers = this.members.get(chat.id)!;
     await Promise.all(readers.map(one => one.read(last)));
     return messages;
   }

@@ -11,6 +11,8 @@ const shared = {
   /** Controls and placeholders on the black behind media. */
   toast: '#24242B',
   onToast: '#F2F2F2',
+  /** Behind a picture's clear parts, where both dark and light strokes show. */
+  matte: '#B4B7C2',
   scrim: 'rgba(0, 0, 0, 0.45)',
   /** Over a photo, under white text. */
   veil: 'rgba(0, 0, 0, 0.55)',

@@ -64,9 +64,8 @@ export function ChatPickerSheet({
             ? t('conversation.members', { count: memberCount })
             : !chatId && t('conversation.picker.newChat')
         }
-        leading={<Avatar name={name} url={avatarUrl} size={46} />}
+        leading={<Avatar id={id} name={name} url={avatarUrl} size={48} />}
         checked={checked}
-        highlighted={checked}
         disabled={full && !checked}
         onPress={() =>
           setChosen(
@@ -132,7 +131,7 @@ export function ChatPickerSheet({
 const useStyles = makeStyles(colors => ({
   block: {
     gap: space.sm,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
   excerpt: {
@@ -140,6 +139,6 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.quote,
     borderLeftWidth: 3,
     borderColor: colors.accent,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.canvas,
   },
 }));

@@ -32,7 +32,9 @@ function RecipientRow({
     <Row
       {...row}
       title={userId === myId ? t('common.you') : name}
-      leading={<Avatar name={name} url={request ? null : url} size={40} />}
+      leading={
+        <Avatar id={userId} name={name} url={request ? null : url} size={40} />
+      }
     />
   );
 }

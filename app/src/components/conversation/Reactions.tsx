@@ -53,7 +53,7 @@ const useStyles = makeStyles(colors => ({
   // A thumb's height to the touch, and a pill's to the eye.
   target: {
     alignItems: 'center',
-    marginTop: -16,
+    marginTop: -15,
     marginBottom: -9,
     paddingVertical: 10,
   },

@@ -18,6 +18,7 @@ import { FieldError } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { IconDisc } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
@@ -58,6 +59,7 @@ export function PhotoField({
       )}
       <Touch
         label={label}
+        press="button"
         aria-busy={sending !== null}
         onPress={() =>
           shown || hasCamera ? setChoosing(true) : pick(fromGallery)
@@ -87,28 +89,34 @@ export function PhotoField({
       <FieldError>{problem}</FieldError>
       {choosing && (
         <Sheet title={label} onClose={close}>
-          <Row
-            icon={ImageIcon}
-            title={t('media.choosePhoto')}
-            onPress={() => pick(fromGallery)}
-          />
-          {hasCamera && (
+          <Section close>
             <Row
-              icon={Camera}
-              title={t('media.sources.camera')}
-              onPress={() => pick(takePhoto)}
+              icon={ImageIcon}
+              tint="violet"
+              title={t('media.choosePhoto')}
+              onPress={() => pick(fromGallery)}
             />
-          )}
+            {hasCamera && (
+              <Row
+                icon={Camera}
+                tint="pink"
+                title={t('media.sources.camera')}
+                onPress={() => pick(takePhoto)}
+              />
+            )}
+          </Section>
           {shown && (
-            <Row
-              icon={Trash}
-              color="red"
-              title={t('media.removePhoto')}
-              onPress={() => {
-                close();
-                remove();
-              }}
-            />
+            <Section close>
+              <Row
+                icon={Trash}
+                color="red"
+                title={t('media.removePhoto')}
+                onPress={() => {
+                  close();
+                  remove();
+                }}
+              />
+            </Section>
           )}
         </Sheet>
       )}

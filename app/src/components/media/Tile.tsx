@@ -56,7 +56,15 @@ export function Tile({
   const held = heldBackBytes !== undefined;
   const tag = tagOf(item, heldBackBytes);
   return (
-    <PlainView aria-hidden style={[styles.tile, video && styles.video, style]}>
+    <PlainView
+      aria-hidden
+      style={[
+        styles.tile,
+        video && styles.video,
+        !waiting && styles.loaded,
+        style,
+      ]}
+    >
       {waiting && !placeholder && !video && !held && (
         <Icon of={ImageIcon} color="prompt" />
       )}
@@ -108,6 +116,7 @@ const useStyles = makeStyles(colors => ({
   // In a browser, what has no position is painted under the picture.
   over: { position: 'relative' },
   video: { backgroundColor: colors.toast },
+  loaded: { backgroundColor: colors.matte },
   tag: {
     position: 'absolute',
     left: 6,

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: space.sm,
     rowGap: space.xs,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
 });
