@@ -125,8 +125,9 @@ export async function addFromCircle(
     const problem = reachProblem(relation?.mine);
     if (problem) throw new Refusal(problem);
     const stranger = !relation?.theirs.in_circle;
-    if (relation?.theirs.blocks || (stranger && decliners.has(userId)))
-      {return [];}
+    if (relation?.theirs.blocks || (stranger && decliners.has(userId))) {
+      return [];
+    }
     const hadLeft = leavers.some(leaver => leaver.user_id === userId);
     const request = hadLeft || stranger;
     return [{ userId, role: 'member', request }];

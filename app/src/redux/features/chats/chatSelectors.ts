@@ -43,7 +43,11 @@ export const unreadAfter = (chat: Chat, readSeq = 0) =>
   Math.max(0, Math.min(chat.unreadCount, chat.lastSeq - readSeq));
 
 const amended = weakMapMemoize(
-  (chat: Chat, lastMessage: Message | null, readSeq = chat.lastReadSeq): Chat => {
+  (
+    chat: Chat,
+    lastMessage: Message | null,
+    readSeq = chat.lastReadSeq,
+  ): Chat => {
     const unreadCount = unreadAfter(chat, readSeq);
     const { firstUnreadSeq = 0, mentionSeq = 0 } = chat;
     return {
