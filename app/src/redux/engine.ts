@@ -31,6 +31,8 @@ const DELETED: Ending = { keepUnsent: false, accountDeleted: true };
 const ADDRESS_KEY = 'serverAddress';
 /** Signing out does not wait long for a server that is out of reach. */
 const SIGN_OUT_MS = 4000;
+/** How long a start waits to hear that the sign-in has ended, before it shows what the device holds. */
+const SIGN_IN_CHECK_MS = 1200;
 /** A link that has just lost an answer gets this long before the next question. */
 const LINK_RECOVERY_MS = 1500;
 
@@ -58,7 +60,7 @@ export class Engine implements Caller {
     this.persistence = new Persistence(store, this.platform);
   }
 
-  /** Opens from the device alone. */
+  /** Opens from the device, whether or not the server answers. */
   start(): Promise<void> {
     const { tabs, foreground, preferences, defaultAddress } = this.platform;
     return this.inTurn('start', async () => {
@@ -186,9 +188,18 @@ export class Engine implements Caller {
       return this.reset({ keepUnsent: true });
     }
     const { user } = this.session.saved;
-    if (tokens && user) return this.run(tokens, user);
-    await this.wipe({ keepUnsent: true });
+    if (tokens && user && !(await this.hasEnded(tokens))) {
+      return this.run(tokens, user);
+    }
+    tokens?.end();
+    await this.wipe(tokens?.accountDeleted ? DELETED : { keepUnsent: true });
     inBackground(pendingSignOut.send(this.platform, address));
+  }
+
+  private async hasEnded(tokens: Tokens) {
+    const { online, timeScale = 1 } = this.platform;
+    const patience = pause(SIGN_IN_CHECK_MS * timeScale, tokens.signal);
+    return online.now() && Promise.race([tokens.hasEnded(), patience]);
   }
 
   private run(tokens: Tokens, user: User) {

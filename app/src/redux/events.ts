@@ -17,6 +17,8 @@ export const sessionStarted = createAction<ServerEvent<'session.started'>>(
 export const chatsChanged = createAction<{
   chats: Chat[];
   removedIds?: string[];
+  /** They come from an answer, and not from events as things happened. */
+  fetched?: true;
 }>('events/chatsChanged');
 
 /** The server was restored from a backup, so no cached chat can be trusted. */

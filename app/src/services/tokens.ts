@@ -88,6 +88,14 @@ export class Tokens {
     return this.refreshing;
   }
 
+  /** Asks the server whether this sign-in has ended. No answer is not a yes. */
+  hasEnded(): Promise<boolean> {
+    return this.renew(this.held.accessToken).then(
+      () => false,
+      error => toFailure(error).code === 'unauthorized',
+    );
+  }
+
   /** Pictures and videos load by themselves and cannot refresh on a 401. */
   async renewIfOld(): Promise<void> {
     const { accessToken, issuedAt } = this.held;

@@ -2,7 +2,10 @@ import { type Chat, regionOf } from '@kith/protocol';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
-import { useThreadPlace } from '../../hooks/conversation/useThreadPlace';
+import {
+  type AskedMessage,
+  useThreadPlace,
+} from '../../hooks/conversation/useThreadPlace';
 import {
   type ThreadScope,
   ThreadScopeContext,
@@ -32,10 +35,10 @@ import { Unsent } from './Unsent';
 
 export function Conversation({
   chat,
-  seq,
+  asked,
 }: {
   chat: Chat;
-  seq: number | undefined;
+  asked: AskedMessage | undefined;
 }): ReactElement {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
@@ -45,11 +48,7 @@ export function Conversation({
     state => selectThread(state, chat.id).status === 'ready',
   );
   const unread = useUnreadMark(chat);
-  const { place, moving, goTo } = useThreadPlace(
-    chat.id,
-    seq,
-    unread?.after ?? null,
-  );
+  const { place, moving, goTo } = useThreadPlace(chat.id, asked, unread);
 
   const { request, peer } = chat;
   const myId = useAppSelector(selectUserId) ?? '';

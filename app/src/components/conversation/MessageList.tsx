@@ -22,19 +22,20 @@ import {
 import { useJumps } from '../../hooks/conversation/useJumps';
 import { useOnSend } from '../../hooks/conversation/useOnSend';
 import { usePaging } from '../../hooks/conversation/usePaging';
+import { useReading } from '../../hooks/conversation/useReading';
 import { useRows } from '../../hooks/conversation/useRows';
 import type { Place, Target } from '../../hooks/conversation/useThreadPlace';
 import { useThrottled } from '../../hooks/conversation/useThrottled';
 import type { UnreadMark } from '../../hooks/conversation/useUnreadMark';
 import { useWatching } from '../../hooks/conversation/useWatching';
-import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import { useAppSelector } from '../../hooks/redux';
 import { useSteady } from '../../hooks/useSteady';
 import { selectChat } from '../../redux/features/chats/chatSelectors';
 import { selectThread } from '../../redux/features/messages/messageSelectors';
-import { markSeen } from '../../redux/features/messages/messageThunks';
 import { space } from '../../theme';
 import {
   newestSeqUpTo,
+  oldestSeqFrom,
   type Row,
 } from '../../redux/features/conversation/rows';
 import { List } from '../ui/List';
@@ -82,12 +83,12 @@ function Messages({
   goTo,
 }: Props): ReactElement {
   const t = useTranslate();
-  const dispatch = useAppDispatch();
   const list = useRef<FlashListRef<Row>>(null);
   const watching = useWatching();
   const thread = useAppSelector(state => selectThread(state, chatId));
   const { hasOlder, hasNewer } = thread;
   const { rows, unfold } = useRows(chatId, thread, unread?.after ?? null);
+  const markSeen = useReading(chatId, place, unread);
   const older = usePaging(chatId, 'older');
   const newer = usePaging(chatId, 'newer');
   const toLatest = (): void => goTo('latest');
@@ -97,7 +98,7 @@ function Messages({
   const unseen = useAppSelector(
     state =>
       unread !== null &&
-      selectChat(state, chatId)?.lastReadSeq === unread.after,
+      (selectChat(state, chatId)?.lastReadSeq ?? 0) <= unread.after,
   );
   const { following, trackScroll, keepUp } = useFollowing(list, {
     atStart:
@@ -124,9 +125,11 @@ function Messages({
     if (atBottom && distance <= 0) following.current = true;
     setFar(!following.current && distance > FAR_FROM_END);
     if (watching) {
-      dispatch(
-        markSeen(chatId, { seq: newestSeqUpTo(rows, endIndex), atBottom }),
-      );
+      markSeen({
+        from: oldestSeqFrom(rows, startIndex),
+        seq: newestSeqUpTo(rows, endIndex),
+        atBottom,
+      });
     }
     if (hasOlder && !older.failed && startIndex < PAGE_AHEAD) older.load();
     if (hasNewer && !newer.failed && rows.length - endIndex < PAGE_AHEAD) {
@@ -136,6 +139,8 @@ function Messages({
   useEffect(surveySoon, [
     surveySoon,
     thread,
+    place,
+    unread,
     watching,
     moving,
     older.failed,

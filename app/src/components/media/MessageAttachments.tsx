@@ -50,6 +50,7 @@ export function MessageAlbum({
   const { request } = useThreadScope();
   const upload = uploadOf(item);
   if (upload) return <PendingAlbum send={upload}>{children}</PendingAlbum>;
+  const message = isStored(item) ? item : undefined;
   const pictures = onServer(item).filter(isVisual);
 
   function draw(picture: Attachment, { disc, more }: AlbumCell): ReactElement {
@@ -63,7 +64,12 @@ export function MessageAlbum({
     const open = () =>
       request
         ? dispatch(
-            viewed({ items: pictures.slice(at, at + 1 + more), index: 0 }),
+            viewed({
+              pictures: pictures
+                .slice(at, at + 1 + more)
+                .map(one => ({ item: one, message })),
+              index: 0,
+            }),
           )
         : dispatch(viewInChat(item.chatId, item.id, picture));
     return (

@@ -37,10 +37,11 @@ export function SharedList({
   const grid = kind === 'media';
 
   function view(index: number) {
-    const items = shared.currentData?.flatMap(({ item }) => item ?? []) ?? [];
+    const pictures =
+      shared.currentData?.filter(entry => entry.item !== undefined) ?? [];
     // In a request, not even the neighbours load unasked.
-    const alone = { items: items.slice(index, index + 1), index: 0 };
-    dispatch(viewed(request ? alone : { items, index }));
+    const alone = { pictures: pictures.slice(index, index + 1), index: 0 };
+    dispatch(viewed(request ? alone : { pictures, index }));
   }
 
   function draw({ item: entry, index }: { item: SharedEntry; index: number }) {

@@ -19,8 +19,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { makeStyles } from '../../context/ThemeContext';
 import { useFileActions } from '../../hooks/media/useFileActions';
+import type { Pictures } from '../../hooks/media/useViewing';
 import { useAppDispatch } from '../../hooks/redux';
-import { viewed, type Viewing } from '../../redux/features/media/viewerSlice';
+import { viewed } from '../../redux/features/media/viewerSlice';
 import { downloads } from '../../services/device/downloads';
 import { radius, space, TOUCH } from '../../theme';
 import { IconButton } from '../ui/IconButton';
@@ -35,7 +36,11 @@ const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 const BAR = TOUCH + 2 * space.sm;
 
 /** Photos and videos on the whole screen: pinch or double-tap to zoom, swipe for the next. */
-export function Viewer({ items, index: first }: Viewing): ReactElement {
+export function Viewer({
+  items,
+  index: opening,
+  onShow,
+}: Pictures): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -43,6 +48,7 @@ export function Viewer({ items, index: first }: Viewing): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { run, progress } = useFileActions();
   const gallery = useRef<GalleryRefType>(null);
+  const [first] = useState(opening);
   const [index, setIndex] = useState(first);
   const [moved, setMoved] = useState(false);
   const item = items[index]!;
@@ -54,6 +60,7 @@ export function Viewer({ items, index: first }: Viewing): ReactElement {
   // The gallery keeps the first of these, so it must not read state.
   function show(next: number) {
     setIndex(next);
+    onShow(next);
     if (next !== first) setMoved(true);
   }
   function step(by: number) {

@@ -1,15 +1,25 @@
 import { lazy, type ReactElement, Suspense, useDeferredValue } from 'react';
+import { useViewing } from '../../hooks/media/useViewing';
 import { useAppSelector } from '../../hooks/redux';
-import { selectViewing } from '../../redux/features/media/viewerSlice';
+import {
+  selectViewing,
+  type Viewing,
+} from '../../redux/features/media/viewerSlice';
 
 const Viewer = lazy(async () => ({
   default: (await import('./Viewer')).Viewer,
 }));
+
+function Open(viewing: Viewing): ReactElement | null {
+  const pictures = useViewing(viewing);
+  // The gallery holds its place by index, so it starts anew when a picture goes.
+  return pictures && <Viewer key={pictures.items.length} {...pictures} />;
+}
 
 /** Outside any list, so that the viewer stays open while its bubble scrolls away. */
 export function ViewerHost(): ReactElement | null {
   const viewing = useAppSelector(selectViewing);
   // Deferred, the first opening shows no fallback, which React would keep for 300 ms.
   const shown = useDeferredValue(viewing);
-  return <Suspense>{viewing && shown && <Viewer {...viewing} />}</Suspense>;
+  return <Suspense>{viewing && shown && <Open {...viewing} />}</Suspense>;
 }

@@ -1,12 +1,10 @@
 import { type Chat, type Tick, tickOf } from '@kith/protocol';
 import { useTranslate } from '../../context/LanguageContext';
 import { selectDraft } from '../../redux/features/drafts/draftsSlice';
+import type { ShownMessage } from '../../redux/features/messages/shown';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
-import {
-  selectBlockedIds,
-  selectUserId,
-} from '../../redux/features/session/sessionSelectors';
+import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { selectTypists } from '../../redux/features/typing/typingSlice';
 import { listNames, type Wordable } from '../../utils/wordMessage';
 import { useAppSelector } from '../redux';
@@ -30,7 +28,8 @@ export const wordableOf = (send: PendingSend): Wordable => ({
 /** A chat's second line: who is typing, else what is unsent, else the latest message. */
 export function useChatPreview(chat: Chat): Preview {
   const t = useTranslate();
-  const { id, lastMessage: last } = chat;
+  const { id } = chat;
+  const last: ShownMessage | null = chat.lastMessage;
   const myId = useAppSelector(selectUserId);
   const typists = useAppSelector(state => selectTypists(state, id));
   const draft = useAppSelector(state => selectDraft(state, id)?.text.trim());
@@ -38,9 +37,6 @@ export function useChatPreview(chat: Chat): Preview {
     const sends = selectPendingSends(state, id);
     return sends.find(({ error }) => error) ?? sends.at(-1);
   });
-  const blocked = useAppSelector(state =>
-    selectBlockedIds(state).includes(last?.senderId ?? ''),
-  );
   const group = chat.type === 'group';
   const nameOf = useNames(group && last ? [last.senderId, ...typists] : []);
   const text = useMessageWording(unsent ? wordableOf(unsent) : last);
@@ -61,13 +57,11 @@ export function useChatPreview(chat: Chat): Preview {
   const kind = 'message';
   if (unsent) return { kind, text, status: unsent.error ? 'failed' : 'queued' };
   if (!last) return { kind, text: t('chats.row.noMessages') };
-  if (last.notice || last.deleted) return { kind, text };
+  if (last.notice || last.deleted || last.folded) return { kind, text };
   if (last.senderId === myId) return { kind, text, status: tickOf(last, chat) };
   if (!group) return { kind, text };
   return {
     kind,
-    text: blocked
-      ? t('chats.row.blocked')
-      : t('chats.row.from', { name: nameOf(last.senderId), text }),
+    text: t('chats.row.from', { name: nameOf(last.senderId), text }),
   };
 }

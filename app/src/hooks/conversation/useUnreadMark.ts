@@ -1,6 +1,6 @@
 import type { Chat } from '@kith/protocol';
 import { useState } from 'react';
-import { selectConnection } from '../../redux/features/connection/connectionSlice';
+import { unreadFrom } from '../../redux/features/messages/reading';
 import { useAppSelector } from '../redux';
 import { useWatching } from './useWatching';
 
@@ -9,10 +9,10 @@ export interface UnreadMark {
   count: number;
 }
 
-const markOf = (chat: Chat): UnreadMark | null =>
-  chat.unreadCount > 0
-    ? { after: chat.lastReadSeq, count: chat.unreadCount }
-    : null;
+function markOf(chat: Chat): UnreadMark | null {
+  const first = unreadFrom(chat);
+  return first ? { after: first - 1, count: chat.unreadCount } : null;
+}
 
 /**
  * Where the unread divider stands. It stays put while the user reads, and moves
@@ -20,12 +20,12 @@ const markOf = (chat: Chat): UnreadMark | null =>
  */
 export function useUnreadMark(chat: Chat): UnreadMark | null {
   const [mark, setMark] = useState(() => markOf(chat));
-  const online = useAppSelector(state => selectConnection(state) === 'online');
-  const away = !useWatching() || !online;
+  const watching = useWatching();
+  const caughtUpTo = useAppSelector(state => state.chats.caughtUp[chat.id]);
   const [lastSeq, setLastSeq] = useState(chat.lastSeq);
   if (chat.lastSeq !== lastSeq) {
     setLastSeq(chat.lastSeq);
-    if (away) setMark(markOf(chat) ?? mark);
+    if (!watching || (caughtUpTo ?? 0) > lastSeq) setMark(markOf(chat) ?? mark);
   }
   return mark;
 }

@@ -6,6 +6,7 @@ import {
 } from '../../redux/features/media/sharedApi';
 import { isVisual } from '../../utils/media/picks';
 import { useChat } from '../chats/useChat';
+import { useCurrentMessages } from '../useCurrentMessages';
 
 export type SharedEntry = { key: string; message: Message } & (
   { item: Attachment; href?: undefined } | { item?: undefined; href: string }
@@ -48,12 +49,12 @@ export function useShared(chatId: string, kind: SharedKind): Shared {
     void refetch();
   }, [rev, isFetching, refetch]);
 
+  const messages = useCurrentMessages(
+    currentData?.pages.flatMap(page => page.messages) ?? [],
+  );
   const entries = useMemo(
-    () =>
-      currentData?.pages
-        .flatMap(page => page.messages)
-        .flatMap(message => entriesOf(message, kind)),
-    [currentData, kind],
+    () => currentData && messages.flatMap(message => entriesOf(message, kind)),
+    [currentData, messages, kind],
   );
   const loadMore = () => void (hasNextPage && fetchNextPage());
   return { currentData: entries, error, isFetching, refetch, loadMore };

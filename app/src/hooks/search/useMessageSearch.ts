@@ -2,7 +2,7 @@ import { characterCount, LIMITS, type Message } from '@kith/protocol';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { searchApi } from '../../redux/features/search/searchApi';
-import { useAppSelector } from '../redux';
+import { useCurrentMessages } from '../useCurrentMessages';
 
 const DEBOUNCE_MS = 300;
 
@@ -31,13 +31,14 @@ export function useMessageSearch(
   const search = searchApi.useSearchInfiniteQuery(
     debounced ? { q: debounced, chatId } : skipToken,
   );
-  const chats = useAppSelector(state => state.chats.byId);
-  const found = search.currentData?.pages.flatMap(page => page.results) ?? [];
+  const found = useCurrentMessages(
+    search.currentData?.pages.flatMap(page => page.results) ?? [],
+  );
   const loading = search.isFetching || debounced !== wanted;
   const next = (): void => void search.fetchNextPage();
   return {
     query: wanted && (debounced || wanted),
-    messages: found.filter(message => message.chatId in chats),
+    messages: found,
     loading,
     error: loading ? undefined : search.error,
     loadMore: () => search.hasNextPage && !loading && !search.isError && next(),

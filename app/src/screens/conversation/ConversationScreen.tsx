@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { ChatGone } from '../../components/chats/ChatGone';
 import { Conversation } from '../../components/conversation/Conversation';
 import { NotLoaded } from '../../components/conversation/NotLoaded';
 import { Screen } from '../../components/ui/Screen';
 import { useChat } from '../../hooks/chats/useChat';
 import { useIsGone } from '../../hooks/conversation/useIsGone';
+import { useStopGoneNote } from '../../hooks/media/useStopGoneNote';
 import { usePauseOnLeaving } from '../../hooks/media/useVoiceNote';
 import { useAppDispatch } from '../../hooks/redux';
 import { openChat } from '../../redux/features/messages/messageThunks';
@@ -14,17 +15,20 @@ export function ConversationScreen({
   route,
 }: ScreenProps<'Conversation'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { chatId, seq } = route.params;
+  const { params } = route;
+  const { chatId } = params;
+  // The seq may come from a mistyped address.
+  const asked = useMemo(() => {
+    const { seq = 0 } = params;
+    return Number.isInteger(seq) && seq > 0 ? { seq } : undefined;
+  }, [params]);
   const chat = useChat(chatId);
   const gone = useIsGone(chatId);
   useEffect(() => dispatch(openChat(chatId)), [dispatch, chatId]);
   usePauseOnLeaving(chatId);
+  useStopGoneNote(chatId);
 
-  if (chat) {
-    // The seq may come from a mistyped address.
-    const asked = Number.isInteger(seq) && seq! > 0 ? seq : undefined;
-    return <Conversation key={chatId} chat={chat} seq={asked} />;
-  }
+  if (chat) return <Conversation key={chatId} chat={chat} asked={asked} />;
   return (
     <Screen title="">
       {gone ? <ChatGone /> : <NotLoaded chatId={chatId} />}

@@ -1,13 +1,13 @@
-import { lastActiveAt, type Chat, type Message } from '@kith/protocol';
+import { lastActiveAt, type Chat } from '@kith/protocol';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { createListSelector } from '../../stableList';
 import type { RootState } from '../../state';
-import { shownMessages } from '../messages/messageSelectors';
 import {
-  selectPendingChanges,
-  withPendingChanges,
-} from '../outbox/outboxSelectors';
-import { selectUserId } from '../session/sessionSelectors';
+  selectSight,
+  shownMessage,
+  shownMessages,
+  type ShownMessage,
+} from '../messages/shown';
 
 const selectById = (state: RootState) => state.chats.byId;
 
@@ -45,7 +45,7 @@ export const unreadAfter = (chat: Chat, readSeq = 0) =>
 const amended = weakMapMemoize(
   (
     chat: Chat,
-    lastMessage: Message | null,
+    lastMessage: ShownMessage | null,
     readSeq = chat.lastReadSeq,
   ): Chat => {
     const unreadCount = unreadAfter(chat, readSeq);
@@ -63,13 +63,12 @@ const amended = weakMapMemoize(
 );
 
 function shownLastMessage(state: RootState, { id, lastMessage }: Chat) {
-  const changes = selectPendingChanges(state);
-  if (!lastMessage || changes.length === 0) return lastMessage;
-  const userId = selectUserId(state);
+  if (!lastMessage) return null;
+  const sight = selectSight(state, id);
   const cached = state.messages.byChat[id]?.latest.messages;
   return (
-    withPendingChanges(lastMessage, changes, userId) ??
-    (cached && shownMessages(cached, changes, userId).at(-1)) ??
+    shownMessage(lastMessage, sight) ??
+    (cached && shownMessages(cached, sight).at(-1)) ??
     null
   );
 }

@@ -19,10 +19,17 @@ interface ChatsState {
   byId: Record<string, Chat>;
   /** Read marks that the server has yet to confirm. */
   reading: Record<string, number>;
+  /** The last seq of each chat that this run learnt of by catching up. */
+  caughtUp: Record<string, number>;
   account: { synced?: Synced };
 }
 
-const initialState: ChatsState = { byId: {}, reading: {}, account: {} };
+const initialState: ChatsState = {
+  byId: {},
+  reading: {},
+  caughtUp: {},
+  account: {},
+};
 
 export const chatsSlice = createSlice({
   name: 'chats',
@@ -52,7 +59,17 @@ export const chatsSlice = createSlice({
         );
         const reading =
           open.length < marks.length ? Object.fromEntries(open) : state.reading;
-        return { ...state, byId: Object.freeze(byId), reading };
+        const missed = payload.chats
+          .filter(
+            ({ id, lastSeq }) =>
+              payload.fetched && lastSeq > (state.byId[id]?.lastSeq ?? lastSeq),
+          )
+          .map(({ id, lastSeq }) => [id, lastSeq] as const);
+        const caughtUp =
+          missed.length > 0
+            ? { ...state.caughtUp, ...Object.fromEntries(missed) }
+            : state.caughtUp;
+        return { ...state, byId: Object.freeze(byId), reading, caughtUp };
       })
       .addCase(epochChanged, () => initialState)
       .addCase(recordsRead, (state, { payload }) => {

@@ -76,7 +76,7 @@ export class SummarySync {
       .map(chat => copyWithStructuralSharing(before[chat.id], chat))
       .filter(chat => chat !== before[chat.id]);
     if (chats.length + removedIds.length === 0) return;
-    dispatch(chatsChanged({ chats, removedIds }));
+    dispatch(chatsChanged({ chats, removedIds, fetched: true }));
     if (chats.some(chat => chat.memberRev !== before[chat.id]?.memberRev)) {
       dispatch(api.util.invalidateTags(['chats']));
     }

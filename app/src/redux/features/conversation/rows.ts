@@ -1,5 +1,6 @@
 import { type Attachment, countsAsUnread, type Message } from '@kith/protocol';
 import { shallowEqual } from 'react-redux';
+import type { ShownMessage } from '../messages/shown';
 import type { PendingSend } from '../outbox/outboxItem';
 
 /** What a bubble shows: a stored message, or one still in the outbox. */
@@ -35,16 +36,13 @@ export type Row = { key: string } & (
 );
 
 export interface RowSource {
-  messages: readonly Message[];
+  messages: readonly ShownMessage[];
   pending: readonly PendingSend[];
   hasOlder: boolean;
   hasNewer: boolean;
   myId: string;
   /** The divider goes above the first unread message after this seq. */
   unreadAfter: number | null;
-  /** People whose messages are folded away, but for `unfoldedIds`. */
-  foldedSenderIds: readonly string[];
-  unfoldedIds: ReadonlySet<string>;
 }
 
 // Rows are rebuilt for each arrival, and parsing dates would be most of that work.
@@ -90,7 +88,7 @@ function reused(row: Row): Row {
 }
 
 export function buildRows(source: RowSource): Row[] {
-  const { messages, myId, hasOlder, foldedSenderIds } = source;
+  const { messages, myId, hasOlder } = source;
   const rows: Row[] = hasOlder ? [] : [{ type: 'intro', key: 'intro' }];
   // Mid-history the top row is a message: the list holds its place by that row
   // while an older page arrives, and a day line would move away.
@@ -110,7 +108,8 @@ export function buildRows(source: RowSource): Row[] {
     if (
       unreadAfter !== null &&
       seq > unreadAfter &&
-      countsAsUnread(message, myId, foldedSenderIds)
+      !message.folded &&
+      countsAsUnread(message, myId, [])
     ) {
       // With the read mark in an older page, this is not where unread begins.
       if (!hasOlder || (messages[0]?.seq ?? 0) <= unreadAfter + 1) {
@@ -131,10 +130,7 @@ export function buildRows(source: RowSource): Row[] {
         item: message,
         ...ALONE,
       });
-    } else if (
-      foldedSenderIds.includes(senderId) &&
-      !source.unfoldedIds.has(key)
-    ) {
+    } else if (message.folded) {
       if (last?.type === 'folded') {
         last.messageIds.push(key);
         last.seq = seq;
@@ -165,6 +161,10 @@ const seqOf = (row: Row | undefined): number | null =>
 /** The row that holds `seq` or, if that message is gone, the next one. */
 export const indexOfSeq = (rows: readonly Row[], seq: number): number =>
   rows.findIndex(row => (seqOf(row) ?? -1) >= seq);
+
+/** The oldest stored message in the rows from `index` on; Infinity if there is none. */
+export const oldestSeqFrom = (rows: readonly Row[], index: number): number =>
+  seqOf(rows.find((row, at) => at >= index && seqOf(row) !== null)) ?? Infinity;
 
 /** The newest stored message in the rows up to `index`; 0 if there is none. */
 export function newestSeqUpTo(rows: readonly Row[], index: number): number {

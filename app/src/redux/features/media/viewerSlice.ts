@@ -1,4 +1,4 @@
-import type { Attachment } from '@kith/protocol';
+import type { Attachment, Message } from '@kith/protocol';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isVisual } from '../../../utils/media/picks';
 import { rootReducer } from '../../state';
@@ -6,7 +6,8 @@ import type { AppThunk } from '../../thunk';
 import { selectThread } from '../messages/messageSelectors';
 
 export interface Viewing {
-  items: Attachment[];
+  /** Each goes with the message that carries it, if that is stored. */
+  pictures: { item: Attachment; message?: Message }[];
   index: number;
 }
 
@@ -30,11 +31,11 @@ export const viewInChat =
   (chatId: string, messageId: string, item: Attachment): AppThunk =>
   (dispatch, getState) => {
     const all = selectThread(getState(), chatId).messages.flatMap(message =>
-      message.attachments.filter(isVisual).map(one => ({ message, one })),
+      message.attachments.filter(isVisual).map(one => ({ message, item: one })),
     );
     const index = all.findIndex(
-      ({ message, one }) => message.id === messageId && one.id === item.id,
+      one => one.message.id === messageId && one.item.id === item.id,
     );
-    const items = index < 0 ? [item] : all.map(({ one }) => one);
-    dispatch(viewed({ items, index: Math.max(index, 0) }));
+    const pictures = index < 0 ? [{ item }] : all;
+    dispatch(viewed({ pictures, index: Math.max(index, 0) }));
   };

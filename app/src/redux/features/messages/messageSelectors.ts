@@ -1,18 +1,18 @@
 import { parseMessageId, type Message } from '@kith/protocol';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../../state';
-import type { PendingChange } from '../outbox/outboxItem';
-import {
-  selectPendingChanges,
-  withPendingChanges,
-} from '../outbox/outboxSelectors';
-import { selectUserId } from '../session/sessionSelectors';
 import { covers, findMessage, type MessageWindow } from './messageWindow';
+import {
+  selectSight,
+  shownMessage,
+  shownMessages,
+  type ShownMessage,
+} from './shown';
 
 export interface Thread {
   status: 'loading' | 'ready' | 'failed';
   /** Oldest first. */
-  messages: Message[];
+  messages: ShownMessage[];
   hasOlder: boolean;
   hasNewer: boolean;
   /** The chat's last seq, if nothing up to it is missing below the last message. */
@@ -31,14 +31,6 @@ export function selectWindow(
   return history?.view ?? history?.latest;
 }
 
-/** The messages as their viewer has changed them. */
-export const shownMessages = weakMapMemoize(
-  (messages: Message[], changes: PendingChange[], userId: string | null) =>
-    changes.length === 0
-      ? messages
-      : messages.flatMap(one => withPendingChanges(one, changes, userId) ?? []),
-);
-
 function selectEndSeq(state: RootState, chatId: string): number | null {
   const history = state.messages.byChat[chatId];
   const chat = state.chats.byId[chatId];
@@ -49,16 +41,15 @@ function selectEndSeq(state: RootState, chatId: string): number | null {
 export const selectThread = createSelector(
   [
     selectWindow,
-    selectPendingChanges,
-    selectUserId,
+    selectSight,
     selectEndSeq,
     (state: RootState, chatId: string) => state.messages.failed[chatId],
   ],
-  (window, changes, userId, endSeq, failed): Thread => {
+  (window, sight, endSeq, failed): Thread => {
     if (!window) return failed ? FAILED : LOADING;
     return {
       status: 'ready',
-      messages: shownMessages(window.messages, changes, userId),
+      messages: shownMessages(window.messages, sight),
       hasOlder: window.from > 0,
       hasNewer: window.to !== null,
       endSeq,
@@ -69,7 +60,11 @@ export const selectThread = createSelector(
 export const selectIsChatOpen = (state: RootState, chatId: string): boolean =>
   chatId in state.messages.open;
 
-function selectConfirmed(state: RootState, id: string) {
+/** The stored copy, which is not for a screen. */
+export function selectConfirmed(
+  state: RootState,
+  id: string,
+): Message | null | undefined {
   const { chatId, seq } = parseMessageId(id);
   const history = state.messages.byChat[chatId];
   if (!history) return undefined;
@@ -84,14 +79,7 @@ function selectConfirmed(state: RootState, id: string) {
 export function selectQuoted(
   state: RootState,
   id: string,
-): Message | null | undefined {
+): ShownMessage | null | undefined {
   const message = selectConfirmed(state, id);
-  return (
-    message &&
-    withPendingChanges(
-      message,
-      selectPendingChanges(state),
-      selectUserId(state),
-    )
-  );
+  return message && shownMessage(message, selectSight(state, message.chatId));
 }

@@ -30,11 +30,18 @@ interface MessagesState {
   open: Record<string, number>;
   /** Chats whose first page could not be loaded. */
   failed: Record<string, boolean>;
+  /** In each open chat, the blocked people's messages that the user asked to see. */
+  unfolded: Record<string, string[]>;
 }
 
 type InChat<T = object> = PayloadAction<{ chatId: string } & T>;
 
-const initialState: MessagesState = { byChat: {}, open: {}, failed: {} };
+const initialState: MessagesState = {
+  byChat: {},
+  open: {},
+  failed: {},
+  unfolded: {},
+};
 
 /** Works on plain values: drafting hundreds of messages would be slow. */
 function update(
@@ -62,8 +69,12 @@ export const messagesSlice = createSlice({
       if (others > 0) state.open[chatId] = others;
       else {
         delete state.open[chatId];
+        delete state.unfolded[chatId];
         update(state, chatId, withoutView);
       }
+    },
+    unfolded(state, { payload: { chatId, ids } }: InChat<{ ids: string[] }>) {
+      (state.unfolded[chatId] ??= []).push(...ids);
     },
     loadEnded(state, { payload }: InChat<{ failed: boolean }>) {
       if (payload.failed) state.failed[payload.chatId] = true;
@@ -148,6 +159,7 @@ export const {
   loadEnded,
   pageLoaded,
   quotesLookedUp,
+  unfolded,
   viewReturned,
   viewTrimmed,
 } = messagesSlice.actions;
