@@ -1,4 +1,5 @@
 import { erasedColumns } from '../chats/content';
+import { leaveAllChats } from '../chats/departure';
 import { lockChats } from '../chats/lock';
 import { eraseGoals } from '../goals/changes';
 import type { Context } from '../platform/context';
@@ -79,7 +80,13 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
     .execute();
   await db
     .updateTable('users')
-    .set({ phone_key: null, suspended_at: null, purged_at: tx.now() })
+    .set({
+      display_name: null,
+      avatar_id: null,
+      phone_key: null,
+      suspended_at: null,
+      purged_at: tx.now(),
+    })
     .where('id', '=', userId)
     .execute();
 }
@@ -92,6 +99,8 @@ export async function eraseAccount(
   ctx: Context,
   userId: string,
 ): Promise<void> {
+  // Someone may have added them to a group while they were deleting the account.
+  await transact(ctx, tx => leaveAllChats(tx, userId));
   const chats = await ctx.db
     .selectFrom('members')
     .select('chat_id')

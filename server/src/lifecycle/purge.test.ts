@@ -135,6 +135,20 @@ describe('the purge', () => {
     expect(`${(await download(cy, file.url)).bytes}`).toBe('recipe');
   });
 
+  test('takes a name and a seat as admin from an account that was purged with them', async () => {
+    const [ivy, jo] = await server.family('Ivy', 'Jo');
+    const group = await ivy.group('Ours', [jo]);
+    const { db, now } = server.ctx;
+    await db
+      .updateTable('users')
+      .set({ deletion_requested_at: now(), purged_at: now() })
+      .where('id', '=', ivy.id)
+      .execute();
+    await purge(server.ctx);
+    expect((await jo.chat(group)).role).toBe('admin');
+    expect(placesOf(await dump(server.ctx), 'Ivy')).toEqual([]);
+  });
+
   test('goes on to the next account when one fails', async () => {
     const [kim, ...leavers] = await server.family('Kim', 'Lou', 'Mo');
     for (const one of leavers) {

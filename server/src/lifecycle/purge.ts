@@ -11,7 +11,20 @@ async function eraseDeletedAccounts(ctx: Context): Promise<void> {
     .selectFrom('users')
     .select('id')
     .where('deletion_requested_at', 'is not', null)
-    .where('purged_at', 'is', null)
+    .where(({ or, eb, exists, selectFrom }) =>
+      or([
+        eb('purged_at', 'is', null),
+        // What a call that raced the deletion may have left.
+        eb('display_name', 'is not', null),
+        eb('avatar_id', 'is not', null),
+        exists(
+          selectFrom('members')
+            .select('chat_id')
+            .whereRef('user_id', '=', 'users.id')
+            .where('departure', 'is', null),
+        ),
+      ]),
+    )
     .execute();
   // One that keeps failing must not hold up the others past their 30 days.
   for (const { id } of users) {
