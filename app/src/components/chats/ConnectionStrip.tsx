@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { selectConnection } from '../../redux/features/connection/connectionSlice';
 import { requestSync } from '../../redux/features/connection/connectionThunks';
+import { inBackground } from '../../services/scheduling';
 import { NoticeStrip } from '../ui/NoticeStrip';
 
 /** Most connections are made sooner, and the list should not jump for those. */
@@ -25,7 +26,7 @@ function Outage({ offline }: { offline: boolean }): ReactElement | null {
       // The strip stays if this fails, which says all there is to say.
       action={{
         title: t('common.retry'),
-        onPress: () => void dispatch(requestSync()).catch(() => {}),
+        onPress: () => inBackground(dispatch(requestSync())),
       }}
     />
   );

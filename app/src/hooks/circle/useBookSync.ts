@@ -6,6 +6,7 @@ import {
   selectConnection,
   selectIsForeground,
 } from '../../redux/features/connection/connectionSlice';
+import { inBackground } from '../../services/scheduling';
 import { useAppDispatch, useAppSelector } from '../redux';
 import { useServerHasLevel } from '../useServerHasLevel';
 
@@ -30,6 +31,6 @@ export function useBookSync(): void {
 
   useEffect(() => {
     // The next return tries again, and the Circle's Refresh shows the cause.
-    if (present) dispatch(syncBooks(known)).catch(() => {});
+    if (present) inBackground(dispatch(syncBooks(known)));
   }, [dispatch, known, present, requests, keepsTyped]);
 }

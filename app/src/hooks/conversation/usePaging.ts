@@ -4,6 +4,7 @@ import {
   loadNewer,
   loadOlder,
 } from '../../redux/features/messages/messageThunks';
+import { reportIfFault } from '../../services/failure';
 import { useAppDispatch, useAppSelector } from '../redux';
 
 const LOADS = { older: loadOlder, newer: loadNewer };
@@ -27,7 +28,10 @@ export function usePaging(chatId: string, end: keyof typeof LOADS): Paging {
     setFailed(false);
     setLoading(true);
     dispatch(LOADS[end](chatId))
-      .catch(() => setFailed(true))
+      .catch(error => {
+        reportIfFault(error);
+        setFailed(true);
+      })
       .finally(() => setLoading(false));
   }, [dispatch, chatId, end]);
   return useMemo(() => ({ loading, failed, load }), [loading, failed, load]);

@@ -4,6 +4,7 @@ import {
   dropKept,
   keepPicks,
 } from '../../../services/media/keepPicks';
+import { inBackground } from '../../../services/scheduling';
 import type { LocalAttachment } from '../../../services/uploadTypes';
 import type { AppThunk } from '../../thunk';
 import { returnToDraft } from '../drafts/draftThunks';
@@ -83,4 +84,4 @@ export const uploadPhoto =
 export const discardUpload =
   (id: string): AppThunk =>
   (_dispatch, _getState, { http }) =>
-    void http.call(routes.discardUpload, { params: { id } }).catch(() => {});
+    inBackground(http.call(routes.discardUpload, { params: { id } }));
