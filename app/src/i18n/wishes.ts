@@ -32,12 +32,11 @@ export const wishes = words(
     listedFor:
       'It is listed only for those who have added you too. Anyone else finds it once you send a hint.',
     unseenTitle: 'Not everyone can see this wish',
-    unseenBy_one:
-      '{{names}} will see “Wish unavailable”, as it is not shared with them.',
-    unseenBy_other:
-      '{{names}} will see “Wish unavailable”, as it is not shared with them.',
-    unseenByMore:
-      '{{names}} and {{more}} more will see “Wish unavailable”, as it is not shared with them.',
+    unseenBy:
+      '{{name}} will see “Wish unavailable”, as it is not shared with them.',
+    unseenBySeveral:
+      '{{names}} and {{last}} will see “Wish unavailable”, as it is not shared with them.',
+    more: '{{more}} more',
     uncheckedTitle: 'Kith could not check who is in the group',
     unchecked:
       'Anyone that this wish is not shared with will see “Wish unavailable”.',
@@ -92,12 +91,11 @@ export const wishes = words(
     listedFor:
       'Solo aparece en la lista de quienes también te han añadido. Los demás lo encuentran cuando les das una pista.',
     unseenTitle: 'No todos pueden ver este deseo',
-    unseenBy_one:
-      '{{names}} verá «Deseo no disponible», porque no lo compartes con esa persona.',
-    unseenBy_other:
-      '{{names}} verán «Deseo no disponible», porque no lo compartes con esas personas.',
-    unseenByMore:
-      '{{names}} y {{more}} más verán «Deseo no disponible», porque no lo compartes con esas personas.',
+    unseenBy:
+      '{{name}} verá «Deseo no disponible», porque no lo compartes con esa persona.',
+    unseenBySeveral:
+      '{{names}} y {{last}} verán «Deseo no disponible», porque no lo compartes con esas personas.',
+    more: '{{more}} más',
     uncheckedTitle: 'Kith no pudo comprobar quién está en el grupo',
     unchecked:
       'Las personas con quienes no compartes este deseo verán «Deseo no disponible».',

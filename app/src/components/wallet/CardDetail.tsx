@@ -71,6 +71,12 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
 const styles = StyleSheet.create({
   part: { gap: space.md, paddingHorizontal: GUTTER, paddingTop: space.sm },
   face: { padding: space.lg },
-  whole: { padding: space.lg, minHeight: 220 },
+  whole: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 380,
+    minHeight: 220,
+    padding: space.lg,
+  },
   photo: { width: '100%', aspectRatio: CARD_SHAPE, borderRadius: radius.card },
 });

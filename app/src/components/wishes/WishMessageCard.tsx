@@ -73,6 +73,7 @@ const useStyles = makeStyles(colors => ({
   },
   card: { width: 240, maxWidth: '100%', gap: space.sm, padding: space.sm },
   pill: {
+    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -20,14 +20,14 @@ export function useHintCheck(): (
   const nameOf = useNameOf();
 
   function warningOf(people: Person[]): string {
-    const names = people
-      .slice(0, NAMED)
-      .map(one => nameOf(one.id, one))
-      .join(', ');
-    const more = people.length - NAMED;
-    return more > 0
-      ? t('wishes.unseenByMore', { names, more })
-      : t('wishes.unseenBy', { names, count: people.length });
+    const names = people.map(one => nameOf(one.id, one));
+    if (names.length === 1) return t('wishes.unseenBy', { name: names[0] });
+    const listed = Math.min(names.length - 1, NAMED);
+    const more = names.length - listed;
+    return t('wishes.unseenBySeveral', {
+      names: names.slice(0, listed).join(', '),
+      last: more > 1 ? t('wishes.more', { more }) : names.at(-1),
+    });
   }
 
   return async (wish, chatIds) => {
