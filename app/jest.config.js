@@ -9,6 +9,7 @@ const UNCOMPILED = [
   '@react-navigation',
   '@shopify/flash-list',
   '@reduxjs',
+  'country-to-currency',
   'immer',
   'react-redux',
   '@bwip-js',

@@ -36,11 +36,23 @@ test('the first load, up to the chat list, is under 500 kB', async ({
 }) => {
   const ana = await kith.person('Ana');
   const page = await kith.open(null);
+  // Counted in the page as the tabs appear, since other screens load ahead soon after.
+  const loaded = page.evaluate(
+    () =>
+      new Promise<number>(resolve =>
+        new MutationObserver(() => {
+          if (!document.querySelector('[role=tablist]')) return;
+          const entries =
+            performance.getEntries() as PerformanceResourceTiming[];
+          resolve(
+            entries.reduce((sum, one) => sum + (one.encodedBodySize ?? 0), 0),
+          );
+        }).observe(document.body, { childList: true, subtree: true }),
+      ),
+  );
   await signIn(page, ana.phone);
   await seen(page, 'No chats yet').waitFor();
-  const bytes = await page.evaluate<number>(
-    'performance.getEntries().reduce((sum, one) => sum + (one.encodedBodySize ?? 0), 0)',
-  );
+  const bytes = await loaded;
   test.info().annotations.push({ type: 'bytes', description: `${bytes}` });
   expect(bytes).toBeGreaterThan(100_000);
   expect(bytes).toBeLessThan(500_000);

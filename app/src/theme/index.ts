@@ -138,7 +138,6 @@ export const radius = {
   /** Where two bubbles of a run meet. */
   joint: 6,
   quote: 8,
-  toast: 12,
   small: 12,
   media: 14,
   field: 18,

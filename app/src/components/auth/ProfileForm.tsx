@@ -55,6 +55,7 @@ export function ProfileForm({
     <>
       <PhotoField
         shape="round"
+        owner={user ? { id: user.id, name: user.displayName } : undefined}
         label={t('auth.avatar')}
         url={avatarUrl}
         onBusyChange={setUploading}

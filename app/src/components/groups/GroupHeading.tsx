@@ -46,6 +46,7 @@ export function GroupHeading({ chat }: { chat: Chat }): ReactElement {
           label={t('groups.photo')}
           shape="round"
           url={chat.photoUrl}
+          owner={{ id: chat.id, name: chat.title }}
           onChange={photo =>
             succeeds(
               update({

@@ -14,6 +14,7 @@ import type { PickedFile } from '../../services/device/pickedFile';
 import { hasCamera, pickMedia, takePhoto } from '../../services/device/pickers';
 import { Picture } from '../../services/device/Picture';
 import { radius, space } from '../../theme';
+import { Avatar } from '../ui/Avatar';
 import { FieldError } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { IconDisc } from '../ui/IconButton';
@@ -27,7 +28,11 @@ interface Props extends PhotoChanges {
   label: string;
   shape: 'round' | 'tile' | 'card';
   url: string | null;
+  /** Whose coloured avatar stands in for a missing photo. */
+  owner?: { id: string; name: string | null };
 }
+
+const FACE = 108;
 
 const fromGallery = () => pickMedia({ kind: 'photo', limit: 1 });
 
@@ -36,6 +41,7 @@ export function PhotoField({
   label,
   shape,
   url,
+  owner,
   ...changes
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -66,7 +72,11 @@ export function PhotoField({
         }
       >
         <View style={[styles.frame, styles[shape]]}>
-          <Icon of={ImagePlus} size={32} color="pink" />
+          {owner?.name && !shown ? (
+            <Avatar {...owner} size={FACE} />
+          ) : (
+            <Icon of={ImagePlus} size={32} color="pink" />
+          )}
           {shown && <Picture uri={shown} style={StyleSheet.absoluteFill} />}
           {sending && (
             <ActivityIndicator
@@ -134,7 +144,7 @@ const useStyles = makeStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.blush,
   },
-  round: { width: 96, borderRadius: radius.round },
+  round: { width: FACE, height: FACE, borderRadius: radius.round },
   tile: { width: 96, borderRadius: radius.field },
   card: { width: 152, borderRadius: radius.field },
   veil: { backgroundColor: colors.veil },

@@ -51,7 +51,9 @@ export function MessageResult({
       >
         {sender && t('chats.row.from', { name: sender, text: '' })}
         {before}
-        <Text variant="pill">{match}</Text>
+        <Text variant="preview" style={styles.match}>
+          {match}
+        </Text>
         {after}
       </Text>
     </ListLine>
@@ -59,5 +61,6 @@ export function MessageResult({
 }
 
 const styles = StyleSheet.create({
+  match: { fontWeight: '700' },
   excerpt: { flex: 1, minWidth: 0, textAlign: 'left' },
 });

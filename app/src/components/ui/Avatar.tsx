@@ -19,16 +19,17 @@ interface Props {
 /** The initial stays underneath, for while the picture loads or if it cannot. */
 export function Avatar({ id, name, url, size }: Props): ReactElement {
   const initial = /[\p{L}\p{Extended_Pictographic}]/u.exec(name ?? '')?.[0];
+  const ground = { backgroundColor: avatarColor(id ?? name ?? '') };
   return (
     <PlainView
       aria-hidden
       style={[
         styles.disc,
-        url ? styles.framing : null,
+        url ? styles.framing : ground,
         { width: size, height: size },
-        { backgroundColor: avatarColor(id ?? name ?? '') },
       ]}
     >
+      {url ? <PlainView style={[styles.beneath, ground]} /> : null}
       {initial ? (
         <RowText
           color="onFill"
@@ -52,5 +53,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
-  framing: { position: 'relative', overflow: 'hidden' },
+  framing: { position: 'relative', overflow: 'hidden', zIndex: 0 },
+  // Smaller than the picture, or its colour would show at the rim.
+  beneath: {
+    position: 'absolute',
+    inset: 1,
+    zIndex: -1,
+    borderRadius: radius.round,
+  },
 });
