@@ -33,6 +33,7 @@ export const chats = words(
       unread_other: '{{count}} unread',
       pinned: 'Pinned',
       muted: 'Muted',
+      mentioned: 'Mentions you',
       applicants_one: '{{count}} wants to join',
       applicants_other: '{{count}} want to join',
     },
@@ -87,6 +88,7 @@ export const chats = words(
         'Accepting adds {{name}} to your Circle. Your Circle also sees your wishes.',
       deleteTitle: 'Delete this request?',
       deleteDirect: 'Its messages are removed for you. The sender is not told.',
+      deleted: 'Its sender has deleted their account.',
       deleteGroup: 'You leave the group and lose its messages.',
     },
     person: {
@@ -177,6 +179,7 @@ export const chats = words(
       unread_other: '{{count}} sin leer',
       pinned: 'Fijado',
       muted: 'Silenciado',
+      mentioned: 'Te menciona',
       applicants_one: '{{count}} quiere unirse',
       applicants_other: '{{count}} quieren unirse',
     },
@@ -237,6 +240,7 @@ export const chats = words(
       deleteTitle: '¿Eliminar esta solicitud?',
       deleteDirect:
         'Sus mensajes se eliminan para ti. No se avisa a quien los envió.',
+      deleted: 'Quien la envió eliminó su cuenta.',
       deleteGroup: 'Sales del grupo y pierdes sus mensajes.',
     },
     person: {

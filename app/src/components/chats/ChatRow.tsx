@@ -1,4 +1,5 @@
 import { type Chat, lastActiveAt } from '@kith/protocol';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -75,6 +76,15 @@ function Summary({
           {applicantCount > 0 && (
             <Mark label={t('chats.row.applicants', { count: applicantCount })}>
               <Tag icon={UserPlus} title={formatNumber(applicantCount)} />
+            </Mark>
+          )}
+          {chat.mentionSeq !== undefined && (
+            <Mark label={t('chats.row.mentioned')}>
+              <Icon
+                of={AtSign}
+                size={18}
+                color={chat.request ? 'prompt' : 'pink'}
+              />
             </Mark>
           )}
           {unread && (

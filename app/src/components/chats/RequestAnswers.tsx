@@ -13,6 +13,9 @@ export function RequestAnswers({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
   const { name, accepting, accept, remove, block } = useRequest(chat);
   const { peer } = chat;
+  const directText = peer?.deleted
+    ? t('chats.requests.deleted')
+    : t('chats.requests.direct', { name });
   const groupText = name
     ? t('chats.requests.addedBy', { name })
     : t('chats.requests.added');
@@ -24,16 +27,18 @@ export function RequestAnswers({ chat }: { chat: Chat }): ReactElement {
         </Text>
       ) : null}
       <Text variant="preview" color="quiet">
-        {peer ? t('chats.requests.direct', { name }) : groupText}
+        {peer ? directText : groupText}
       </Text>
       <View style={styles.buttons}>
-        <Button
-          small
-          title={t('chats.requests.accept')}
-          busy={accepting}
-          onPress={accept}
-          style={styles.button}
-        />
+        {accept && (
+          <Button
+            small
+            title={t('chats.requests.accept')}
+            busy={accepting}
+            onPress={accept}
+            style={styles.button}
+          />
+        )}
         <Button
           small
           kind="quiet"

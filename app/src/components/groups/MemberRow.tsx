@@ -63,7 +63,13 @@ export function MemberRow({
           />
         }
         title={me ? t('common.you') : name}
-        trailing={admin && <Tag title={t('groups.admin')} />}
+        trailing={
+          member.invited ? (
+            <Tag color="quiet" title={t('groups.invited')} />
+          ) : (
+            admin && <Tag title={t('groups.admin')} />
+          )
+        }
         onPress={openMenu}
         onLongPress={openMenu}
       />

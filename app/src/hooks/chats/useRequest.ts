@@ -10,7 +10,8 @@ interface Request {
   /** Its sender, or whoever added the user to the group. */
   name: string | null;
   accepting: boolean;
-  accept(): void;
+  /** Null once its sender has deleted their account. */
+  accept: (() => void) | null;
   remove(): void;
   block: (() => void) | null;
 }
@@ -43,7 +44,7 @@ export function useRequest({ id, peer, addedBy }: Chat): Request {
   return {
     name: fromId && name,
     accepting: isLoading,
-    accept: () => succeeds(acceptRequest(call)),
+    accept: peer?.deleted ? null : () => succeeds(acceptRequest(call)),
     remove,
     block: fromId ? () => block(fromId) : null,
   };

@@ -18,12 +18,15 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useOpenDirectChat } from '../../hooks/chats/useGoToChat';
 import { useProfile } from '../../hooks/chats/useProfile';
+import { useAppSelector } from '../../hooks/redux';
+import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import type { ScreenProps } from '../../types/routes';
 
 function Profile({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { person, name, phone, chat, blocked } = useProfile(userId);
+  const own = useAppSelector(selectUserId) === userId;
   const openDirectChat = useOpenDirectChat();
   const { destructive, ...block } = useBlockAction(userId, name);
   const [adding, setAdding] = useState(false);
@@ -33,9 +36,10 @@ function Profile({ userId }: { userId: string }): ReactElement {
   }
 
   const accepted = chat?.request === false ? chat : undefined;
-  const stranger = !phone && !person.deleted;
+  const other = !own && !person.deleted;
+  const stranger = other && !phone;
   const notes = [
-    phone,
+    own ? t('common.you') : phone,
     blocked
       ? t('chats.person.blocked')
       : stranger && t('chats.person.notInCircle'),
@@ -79,7 +83,7 @@ function Profile({ userId }: { userId: string }): ReactElement {
           <MuteRow chat={accepted} />
         </Section>
       )}
-      {!person.deleted && (
+      {other && (
         <Section>
           <Row
             {...block}

@@ -38,7 +38,7 @@ export function AddMembersScreen({
   }
 
   return (
-    <GroupScreen chatId={params.id} title={t('groups.addMembers')}>
+    <GroupScreen forAdmins chatId={params.id} title={t('groups.addMembers')}>
       {() => (
         <Loaded query={members}>
           {data => (

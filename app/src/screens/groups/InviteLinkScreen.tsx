@@ -23,7 +23,12 @@ export function InviteLinkScreen({
   });
   const [create, { isLoading }] = groupsApi.useCreateInviteMutation();
   return (
-    <GroupScreen canvas chatId={chatId} title={t('groups.invite.title')}>
+    <GroupScreen
+      forAdmins
+      canvas
+      chatId={chatId}
+      title={t('groups.invite.title')}
+    >
       {chat => (
         <Loaded query={invite}>
           {({ code, applicants }) =>
