@@ -122,8 +122,10 @@ test('nothing of a blocked person shows in a group until it is asked for', async
   await expect(button(page, 'Close')).toBeVisible();
   await expect(button(page, 'Next')).toBeHidden();
   await answer(page, 'Close');
-  await button(page, /from a blocked person. Show/)
-    .nth(1)
-    .click();
+  const folds = button(page, /from a blocked person. Show/);
+  for (const left of [3, 2, 1]) {
+    await expect(folds).toHaveCount(left);
+    await folds.first().click();
+  }
   await expect(bubble(page, 'No thanks')).toContainText('Buy this');
 });
