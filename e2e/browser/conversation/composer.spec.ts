@@ -71,6 +71,20 @@ test('a reply goes after its quote was deleted for me', async ({ kith }) => {
   await expect.poll(latest).toMatchObject({ text: 'Never mind' });
 });
 
+test('an edit made while chats are being chosen is not forwarded', async ({
+  kith,
+}) => {
+  const { ana, ben, chat, page } = await inChat(kith);
+  const code = await ben.say(chat, 'door code 1234');
+  await choose(page, 'door code 1234', 'Forward');
+  await page.getByRole('checkbox', { name: /^Ben/ }).click();
+  await ben.call('editMessage', { params: code, body: { text: 'private' } });
+  await expect(page.getByText('private')).toBeAttached();
+  await answer(page, 'Send to 1 chat');
+  const direct = await ana.direct(ben);
+  await expect.poll(() => ana.texts(direct)).toEqual(['door code 1234']);
+});
+
 test('picks and their caption outlast a stray tap, a drag and a cancelled upload', async ({
   kith,
 }) => {

@@ -5,6 +5,7 @@ import { useTranslate } from '../../context/LanguageContext';
 import type { Attaching } from '../../hooks/media/useAttaching';
 import { enterSends } from '../../services/device/enterSends';
 import { hasCamera } from '../../services/device/pickers';
+import { useLargeText } from '../../theme/useLargeText';
 import { IconButton } from '../ui/IconButton';
 import { WishButton } from '../wishes/WishButton';
 import { EmojiGridSheet } from './EmojiGrid';
@@ -29,11 +30,13 @@ export const ComposerTools = memo(function ComposerTools({
 }: Props) {
   const t = useTranslate();
   const [desktop] = useState(enterSends);
+  // Large text needs the room, and the camera is under Attach too.
+  const roomy = !useLargeText();
   const [choosing, setChoosing] = useState(false);
   return (
     <>
       {!writing && <WishButton {...place} onSent={onWishSent} />}
-      {!writing && hasCamera && (
+      {!writing && roomy && hasCamera && (
         <IconButton
           icon={Camera}
           color="quiet"
@@ -41,7 +44,7 @@ export const ComposerTools = memo(function ComposerTools({
           onPress={() => onPick('camera')}
         />
       )}
-      {desktop && (
+      {desktop && (roomy || writing) && (
         <IconButton
           icon={Smile}
           color="quiet"

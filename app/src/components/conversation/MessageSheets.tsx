@@ -5,20 +5,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { copyAndSay } from '../../hooks/chats/copyAndSay';
-import { useMessageWording } from '../../hooks/chats/useMessageWording';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';
-import { toast, toastError } from '../../hooks/prompts';
+import { toastError } from '../../hooks/prompts';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { selectQuoted } from '../../redux/features/messages/messageSelectors';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
 import {
-  forwardMessage,
   queueReaction,
 } from '../../redux/features/outbox/outboxThunks';
 import { ActionSheet } from '../ui/ActionSheet';
-import { ChatPickerSheet } from './ChatPickerSheet';
 import { EmojiSheet } from './EmojiPickers';
+import { ForwardSheet } from './ForwardSheet';
 import { MessageMenu } from './MessageMenu';
 import { ReactorsSheet, ReceiptsSheet } from './PeopleSheets';
 
@@ -74,7 +72,6 @@ export function MessageSheets({
   onSheet,
   onEdit,
 }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const send = useAppSelector(state =>
     selectPendingSends(state, chat.id).find(one => one.id === id),
@@ -82,7 +79,6 @@ export function MessageSheets({
   const message = useAppSelector(state =>
     kind === 'pending' ? undefined : selectQuoted(state, id),
   );
-  const excerpt = useMessageWording(message);
   const gone =
     !send && (!message || (kind !== 'menu' && Boolean(message.deleted)));
   useEffect(() => {
@@ -106,17 +102,7 @@ export function MessageSheets({
     case 'receipts':
       return <ReceiptsSheet messageId={id} onClose={onClose} />;
     case 'forward':
-      return (
-        <ChatPickerSheet
-          title={t('conversation.menu.forward')}
-          excerpt={excerpt}
-          onClose={onClose}
-          onSend={async chatIds => {
-            await dispatch(forwardMessage(message, chatIds));
-            toast(t('conversation.forwardedTo', { count: chatIds.length }));
-          }}
-        />
-      );
+      return <ForwardSheet message={message} onClose={onClose} />;
     default:
       return (
         <MessageMenu
