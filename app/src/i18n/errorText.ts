@@ -48,11 +48,12 @@ export function errorText(error: unknown): string {
     return i18n.t(`errors.${reason}.${message as 'camera'}`);
   }
   const code = errorCode(error) ?? '';
+  // A thrown failure holds the refusal, and a query's error is one.
   const {
     issue,
     limit = '',
     retryAfter = 1,
-  } = (error ?? {}) as Partial<ApiError>;
+  }: Partial<ApiError> = Object(Object(error).failure ?? error);
   if (issue) return issueText(issue);
   if (code === 'rate_limited') {
     const name = (limit in errors.en.limits ? limit : 'other') as 'other';

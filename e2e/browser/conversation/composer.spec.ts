@@ -186,6 +186,7 @@ test.describe('the microphone', () => {
     expect(await on()).toBe(1);
     await button(page, 'Back').click();
     await expect.poll(on).toBe(0);
+    await expect(chatRow(page, 'Family')).toContainText('Draft:Voice note');
     await chatRow(page, 'Family').click();
     await expect(button(page, 'Play')).toBeVisible();
     await expect(async () => {

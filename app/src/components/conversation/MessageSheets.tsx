@@ -11,9 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { selectQuoted } from '../../redux/features/messages/messageSelectors';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
-import {
-  queueReaction,
-} from '../../redux/features/outbox/outboxThunks';
+import { queueReaction } from '../../redux/features/outbox/outboxThunks';
 import { ActionSheet } from '../ui/ActionSheet';
 import { EmojiSheet } from './EmojiPickers';
 import { ForwardSheet } from './ForwardSheet';

@@ -32,7 +32,10 @@ export function useChatPreview(chat: Chat): Preview {
   const last: ShownMessage | null = chat.lastMessage;
   const myId = useAppSelector(selectUserId);
   const typists = useAppSelector(state => selectTypists(state, id));
-  const draft = useAppSelector(state => selectDraft(state, id)?.text.trim());
+  const draft = useAppSelector(state => {
+    const held = selectDraft(state, id);
+    return held?.voiceNote ? t('media.kinds.voice') : held?.text.trim();
+  });
   const unsent = useAppSelector(state => {
     const sends = selectPendingSends(state, id);
     return sends.find(({ error }) => error) ?? sends.at(-1);
