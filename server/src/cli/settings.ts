@@ -61,6 +61,18 @@ const SETTINGS: { [K in keyof Config]: Setting<Config[K]> } = {
     help: 'the port to listen on (default 4400)',
     schema: Port,
   },
+  publicUrl: {
+    flag: '--public-url <url>',
+    help: 'the address that people reach this server at, which its links start with',
+    schema: v.pipe(
+      url('https', 'http'),
+      v.regex(
+        /^\w+:\/\/[^/?#@]+(\/(app\/?)?)?$/,
+        'must be an address with no path, such as https://chat.example.org',
+      ),
+      v.transform(text => new URL(text).origin),
+    ),
+  },
   standIn: {
     flag: '--stand-in',
     help: 'for trying things out: keeps nothing, and the code is always 123456',

@@ -4,6 +4,8 @@ import { type Rate, type RateName, RATES } from '@kith/protocol';
 export interface Config {
   host: string;
   port: number;
+  /** An origin, with no slash at its end. */
+  publicUrl: string | null;
   dataDir: string;
   standIn: boolean;
   tlsCert: string | null;
@@ -31,6 +33,7 @@ export interface Config {
 export const defaultConfig: Config = {
   host: '127.0.0.1',
   port: 4400,
+  publicUrl: null,
   dataDir: './data',
   standIn: false,
   tlsCert: null,
