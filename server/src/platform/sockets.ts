@@ -16,7 +16,7 @@ export function guardSockets(ctx: Context): void {
   const { io } = ctx.realtime;
   io.use((socket, next) => {
     const { token } = socket.handshake.auth as { token?: unknown };
-    callerOfAccessToken(ctx, typeof token === 'string' ? token : '').then(
+    ctx.shares.arrivals.run(socket.handshake.address, () => callerOfAccessToken(ctx, typeof token === 'string' ? token : '')).then(
       caller => {
         socket.data = caller;
         next();

@@ -1,4 +1,5 @@
-import { jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, SignJWT } from 'jose';
+import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Context } from './context';
 import type { Caller } from './realtime';
 import { Refusal } from './refusal';
@@ -22,17 +23,23 @@ export const accessToken = (ctx: Context, sessionId: string): Promise<string> =>
 export const downloadToken = (ctx: Context, sessionId: string): string =>
   `${sessionId}.${ctx.secrets.sign('download', sessionId)}`;
 
+/** jose's own check goes through the thread pool, which costs more than the rest of a small call. */
+function isSignedByUs(ctx: Context, token: string): boolean {
+  const signed = token.slice(0, token.lastIndexOf('.'));
+  const mac = createHmac('sha256', accessKey(ctx)).update(signed);
+  const ours = Buffer.from(`${signed}.${mac.digest('base64url')}`);
+  const given = Buffer.from(token);
+  return given.length === ours.length && timingSafeEqual(given, ours);
+}
+
 export async function callerOfAccessToken(
   ctx: Context,
   token: string,
 ): Promise<Caller> {
-  const { payload } = await jwtVerify<{ sid: string }>(token, accessKey(ctx), {
-    algorithms: ['HS256'],
-    currentDate: new Date(ctx.now()),
-  }).catch(() => {
-    throw new Refusal('unauthorized');
-  });
-  return requireSignIn(ctx.db, payload.sid);
+  if (!isSignedByUs(ctx, token)) throw new Refusal('unauthorized');
+  const { sid, exp = 0 } = decodeJwt<{ sid: string }>(token);
+  if (exp * 1000 <= ctx.now()) throw new Refusal('unauthorized');
+  return requireSignIn(ctx.db, sid);
 }
 
 export function callerOfDownloadToken(

@@ -49,10 +49,10 @@ async function authenticate(
 ): Promise<Caller> {
   const bearer = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '');
   const cookie = auth === 'download' && request.cookies[DOWNLOAD_COOKIE];
-  const caller =
+  const caller = await ctx.shares.arrivals.run(request.ip, () =>
     !bearer && cookie
-      ? await callerOfDownloadToken(ctx, cookie)
-      : await callerOfAccessToken(ctx, bearer?.[1] ?? '');
+      ? callerOfDownloadToken(ctx, cookie)
+      : callerOfAccessToken(ctx, bearer?.[1] ?? ''));
   await ctx.throttle.require('calls', caller.userId);
   return caller;
 }
