@@ -10,7 +10,7 @@ const ARRIVALS_WAITING = 20_000;
 
 /** What one user can take of this server. Each server of several counts alone. */
 export interface Shares {
-  /** Checks of tokens, by network address, so that a crowd that arrives at once holds up no message. */
+  /** New sockets and checks of tokens, by network address, so that a crowd that arrives at once holds up no message. */
   arrivals: Turns;
   /** Calls from their headers to the end of their answer, which hold memory. */
   calls: Turns;
@@ -23,7 +23,11 @@ export interface Shares {
 export function openShares(time: Rate): Shares {
   const { calls, transfers, waiting } = AT_ONCE;
   return {
-    arrivals: new Turns({ each: ARRIVALS, total: ARRIVALS, waiting: ARRIVALS_WAITING }),
+    arrivals: new Turns({
+      each: ARRIVALS,
+      total: ARRIVALS,
+      waiting: ARRIVALS_WAITING,
+    }),
     calls: new Turns({ each: calls, waiting }),
     transfers: new Turns({ each: transfers, waiting }),
     work: new Turns({ each: WORK_OF_ONE, total: WORK_OF_ALL, waiting, time }),

@@ -1,4 +1,6 @@
 import { type ClientEventName, clientEvents } from '@kith/protocol';
+import type { IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
 import type * as v from 'valibot';
 import type { Context } from './context';
 import { limitLinks } from './links';
@@ -11,21 +13,42 @@ const ENDED_POLL_MS = 2000;
 // Covers slow commits and servers whose clocks differ.
 const ENDED_LOOKBACK_MS = 5 * 60_000;
 
+function cutLink(this: Duplex): void {
+  this.destroy();
+}
+
 /** Lets in only signed-in sockets, and only for as long as their sign-in lasts. */
 export function guardSockets(ctx: Context): void {
   const { io } = ctx.realtime;
+  io.engine.use(
+    (
+      { socket }: IncomingMessage,
+      _: unknown,
+      next: (error?: unknown) => void,
+    ) => {
+      // Until the upgrade is answered, nobody else hears that its link broke.
+      socket.on('error', cutLink);
+      ctx.shares.arrivals
+        .run(socket.remoteAddress ?? '', () => next())
+        .catch(next);
+    },
+  );
   io.use((socket, next) => {
     const { token } = socket.handshake.auth as { token?: unknown };
-    ctx.shares.arrivals.run(socket.handshake.address, () => callerOfAccessToken(ctx, typeof token === 'string' ? token : '')).then(
-      caller => {
-        socket.data = caller;
-        next();
-      },
-      (error: unknown) => {
-        const { message, body } = refusalFor(error);
-        next(Object.assign(new Error(message), { data: body }));
-      },
-    );
+    ctx.shares.arrivals
+      .run(socket.handshake.address, () =>
+        callerOfAccessToken(ctx, typeof token === 'string' ? token : ''),
+      )
+      .then(
+        caller => {
+          socket.data = caller;
+          next();
+        },
+        (error: unknown) => {
+          const { message, body } = refusalFor(error);
+          next(Object.assign(new Error(message), { data: body }));
+        },
+      );
   });
   io.on('connection', socket => {
     void socket.join([socket.data.userId, socket.data.sessionId]);

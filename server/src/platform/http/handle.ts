@@ -52,7 +52,8 @@ async function authenticate(
   const caller = await ctx.shares.arrivals.run(request.ip, () =>
     !bearer && cookie
       ? callerOfDownloadToken(ctx, cookie)
-      : callerOfAccessToken(ctx, bearer?.[1] ?? ''));
+      : callerOfAccessToken(ctx, bearer?.[1] ?? ''),
+  );
   await ctx.throttle.require('calls', caller.userId);
   return caller;
 }
