@@ -29,7 +29,7 @@ test('a long press, the keyboard and a swipe each reach a message', async ({
     'Enter',
   );
   await expect(button(page, 'Edit')).toBeVisible();
-  await answer(page, 'Close');
+  await button(page, 'Close').click({ position: { x: 20, y: 80 } });
 
   await seen(page, 'I bring bread').hover();
   const { x, y } = (await seen(page, 'I bring bread').boundingBox())!;

@@ -1,7 +1,9 @@
+import sharp from 'sharp';
 import { photo } from '../../../server/src/media/testing/fixtures';
 import { upload } from '../../../server/src/media/testing/uploads';
 import { chatRow } from '../../support/chatList';
 import { expect, expectAccessible, test } from '../../support/fixtures';
+import { setTextScale, textFaults } from '../../support/layout';
 import { answer, button, seen } from '../../support/locators';
 import { bubble } from './locators';
 
@@ -107,4 +109,58 @@ test('a number and a mail address can be tapped, after a question', async ({
   await expect
     .poll(() => page.evaluate('window.opened'))
     .toBe('mailto:hall@example.com');
+});
+
+test('the menu lifts its bubble in place, and makes room for every action', async ({
+  kith,
+}) => {
+  const { ana, chat, open } = await family(kith);
+  await ana.say(chat, `${'Line\n'.repeat(40)}End`);
+  for (const text of ['Here', ...'123456789abcde']) await ana.say(chat, text);
+  const page = await open();
+  const menu = page.getByRole('dialog');
+  await expect(bubble(page, 'e')).toBeInViewport();
+  const words = bubble(page, '1').getByText('1', { exact: true });
+  await words.click({ button: 'right' });
+  const { x, y } = (await words.boundingBox())!;
+  expect(await menu.getByText('1', { exact: true }).boundingBox()).toMatchObject(
+    { x: expect.closeTo(x, -0.5), y: expect.closeTo(y, -0.5) },
+  );
+  await page.keyboard.press('Escape');
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.mouse.wheel(0, -500);
+  await page.getByRole('article').getByText('End').click({ button: 'right' });
+  for (const name of ['React with ❤️', 'More emoji', 'Delete for everyone']) {
+    await expect(button(menu, name)).toBeInViewport({ ratio: 0.99 });
+  }
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+
+  await setTextScale(page, 2);
+  await page.mouse.wheel(0, 9000);
+  await bubble(page, 'e').click({ button: 'right' });
+  await expect.poll(() => textFaults(page)).toEqual([]);
+  await answer(page, 'Delete for everyone');
+  await expect(button(page, 'Delete')).toBeVisible();
+});
+
+test('a dark drawing on a clear ground can be seen in the viewer', async ({
+  kith,
+}) => {
+  const { ben, chat, open } = await family(kith);
+  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="90" height="90"><rect width="20" height="90"/></svg>`;
+  const png = await sharp(Buffer.from(drawing)).png().toBuffer();
+  const { id } = await upload(ben, 'photo', png);
+  await ben.say(chat, { attachmentIds: [id] });
+  const page = await open();
+  await button(page, 'Photo').click();
+  const picture = page.getByRole('img', { name: 'Photo' });
+  await expect(picture).toHaveJSProperty('naturalWidth', 90);
+  const row = await sharp(await picture.screenshot())
+    .greyscale()
+    .resize(10, 1, { fit: 'fill' })
+    .raw()
+    .toBuffer();
+  expect(row.at(-1)! - row[0]).toBeGreaterThan(150);
 });

@@ -68,8 +68,12 @@ export function Conversation({
       request,
       canWrite,
       swipes,
-      openMenu: item =>
-        setSheet({ kind: isStored(item) ? 'menu' : 'pending', id: item.id }),
+      openMenu: (item, bubble) =>
+        setSheet({
+          kind: isStored(item) ? 'menu' : 'pending',
+          id: item.id,
+          place: bubble,
+        }),
       showReactors: ({ id }) => setSheet({ kind: 'reactors', id }),
       quote: message => composer.current?.quote(message),
       jumpTo: goTo,

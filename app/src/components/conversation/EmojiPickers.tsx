@@ -1,11 +1,9 @@
 import type { Message } from '@kith/protocol';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
+import { StyleSheet, View } from 'react-native';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
-import { radius, space } from '../../theme';
 import { QUICK_EMOJI } from '../../utils/conversation/emoji';
 import { reactionOf } from '../../utils/conversation/reactions';
 import { IconButton } from '../ui/IconButton';
@@ -40,11 +38,11 @@ export function EmojiPill({
 }: Choosing & { onMore(): void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={useStyles().pill}>
+    <View style={styles.pill}>
       <EmojiChoices {...useReacting(choosing)} emoji={QUICK_EMOJI} />
       <IconButton
         icon={Plus}
-        disc="chip"
+        disc="wash"
         discSize={34}
         label={t('conversation.reactions.more')}
         onPress={onMore}
@@ -67,17 +65,6 @@ export function EmojiSheet({
   );
 }
 
-const useStyles = makeStyles(colors => ({
-  pill: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    alignSelf: 'center',
-    width: '97%',
-    maxWidth: 350,
-    paddingVertical: space.xs,
-    borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
-  },
-}));
+const styles = StyleSheet.create({
+  pill: { flexDirection: 'row', justifyContent: 'space-evenly' },
+});

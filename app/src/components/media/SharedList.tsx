@@ -11,7 +11,7 @@ import { useWide } from '../../hooks/useWide';
 import { formatDate } from '../../i18n/format';
 import type { SharedKind } from '../../redux/features/media/sharedApi';
 import { viewed } from '../../redux/features/media/viewerSlice';
-import { space } from '../../theme';
+import { radius, space } from '../../theme';
 import { Empty } from '../ui/Empty';
 import { List } from '../ui/List';
 import { Loaded } from '../ui/Loaded';
@@ -19,7 +19,7 @@ import { Touch } from '../ui/Touch';
 import { SharedRow } from './SharedRow';
 import { Tile, tileLabel } from './Tile';
 
-const GAP = 6;
+const GAP = 3;
 const ICONS = { media: Images, files: FileText, links: Link };
 
 export function SharedList({
@@ -93,8 +93,8 @@ export function SharedList({
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: space.xl - GAP / 2 },
+  grid: { paddingHorizontal: space.lg - GAP / 2, paddingTop: space.sm },
   cell: { padding: GAP / 2 },
   square: { aspectRatio: 1 },
-  tile: { borderRadius: 10 },
+  tile: { borderRadius: radius.quote },
 });

@@ -13,8 +13,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { makeStyles } from '../../context/ThemeContext';
@@ -23,10 +22,12 @@ import type { Pictures } from '../../hooks/media/useViewing';
 import { useAppDispatch } from '../../hooks/redux';
 import { viewed } from '../../redux/features/media/viewerSlice';
 import { downloads } from '../../services/device/downloads';
+import { SystemBars } from '../../services/device/SystemBars';
 import { radius, space, TOUCH } from '../../theme';
+import { Appear } from '../ui/Appear';
 import { IconButton } from '../ui/IconButton';
+import { Overlay } from '../ui/Overlay';
 import { Text } from '../ui/Text';
-import { ToastHost } from '../ui/ToastHost';
 import { formatPercent } from './FileLabel';
 import { ViewerPage } from './ViewerPage';
 import { ViewerVideo } from './ViewerVideo';
@@ -76,103 +77,95 @@ export function Viewer({
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('media.shared.media')}
-      onRequestClose={close}
-    >
-      <GestureHandlerRootView style={styles.grow}>
-        <View style={[StyleSheet.absoluteFill, styles.backdrop]} />
-        <View {...inBrowsers} tabIndex={-1} style={styles.grow}>
-          <Gallery
-            ref={gallery}
-            data={items}
-            initialIndex={first}
-            windowSize={3}
-            tapOnEdgeToItem={false}
-            onIndexChange={show}
-            renderItem={(one, at) => (
-              <ViewerPage item={one} current={at === index} />
-            )}
+    <Overlay label={t('media.shared.media')} onClose={close}>
+      <SystemBars content="light" navigationContent="light" />
+      <Appear style={[StyleSheet.absoluteFill, styles.backdrop]} />
+      <View {...inBrowsers} tabIndex={-1} style={styles.grow}>
+        <Gallery
+          ref={gallery}
+          data={items}
+          initialIndex={first}
+          windowSize={3}
+          tapOnEdgeToItem={false}
+          onIndexChange={show}
+          renderItem={(one, at) => (
+            <ViewerPage item={one} current={at === index} />
+          )}
+        />
+        {item.kind === 'video' && (
+          <ViewerVideo
+            key={index}
+            item={item}
+            autoPlay={!moved}
+            margins={{ paddingTop: top + BAR, paddingBottom: bottom + BAR }}
+            onDownload={() => run('save', item)}
           />
-          {item.kind === 'video' && (
-            <ViewerVideo
-              key={index}
-              item={item}
-              autoPlay={!moved}
-              margins={{ paddingTop: top + BAR, paddingBottom: bottom + BAR }}
-              onDownload={() => run('save', item)}
+        )}
+        <View style={[styles.bar, { top }]}>
+          <IconButton
+            {...DISC}
+            icon={X}
+            label={t('common.close')}
+            onPress={close}
+          />
+          <View style={styles.gap} />
+          {progress ? (
+            <Text variant="section" color="white" style={styles.tag}>
+              {formatPercent(progress)}
+            </Text>
+          ) : null}
+          {downloads.canShare && (
+            <IconButton
+              {...DISC}
+              icon={Share}
+              label={t('common.share')}
+              onPress={() => run('share', item)}
             />
           )}
-          <View style={[styles.bar, { top }]}>
+          <IconButton
+            {...DISC}
+            icon={Download}
+            label={t('common.save')}
+            onPress={() => run('save', item)}
+          />
+        </View>
+        {items.length > 1 && (
+          <View style={[styles.bar, { bottom }]}>
             <IconButton
               {...DISC}
-              icon={X}
-              label={t('common.close')}
-              onPress={close}
+              icon={ChevronLeft}
+              color={index > 0 ? 'white' : 'prompt'}
+              label={t('media.previous')}
+              onPress={() => step(-1)}
             />
-            <View style={styles.gap} />
-            {progress ? (
-              <Text variant="section" color="white" style={styles.tag}>
-                {formatPercent(progress)}
-              </Text>
-            ) : null}
-            {downloads.canShare && (
-              <IconButton
-                {...DISC}
-                icon={Share}
-                label={t('common.share')}
-                onPress={() => run('share', item)}
-              />
-            )}
+            <Text
+              role="status"
+              variant="section"
+              color="white"
+              style={styles.tag}
+            >
+              {t('media.position', {
+                number: index + 1,
+                total: items.length,
+              })}
+            </Text>
             <IconButton
               {...DISC}
-              icon={Download}
-              label={t('common.save')}
-              onPress={() => run('save', item)}
+              icon={ChevronRight}
+              color={index < items.length - 1 ? 'white' : 'prompt'}
+              label={t('media.next')}
+              onPress={() => step(1)}
             />
           </View>
-          {items.length > 1 && (
-            <View style={[styles.bar, { bottom }]}>
-              <IconButton
-                {...DISC}
-                icon={ChevronLeft}
-                color={index > 0 ? 'white' : 'prompt'}
-                label={t('media.previous')}
-                onPress={() => step(-1)}
-              />
-              <Text
-                role="status"
-                variant="section"
-                color="white"
-                style={styles.tag}
-              >
-                {t('media.position', {
-                  number: index + 1,
-                  total: items.length,
-                })}
-              </Text>
-              <IconButton
-                {...DISC}
-                icon={ChevronRight}
-                color={index < items.length - 1 ? 'white' : 'prompt'}
-                label={t('media.next')}
-                onPress={() => step(1)}
-              />
-            </View>
-          )}
-        </View>
-        <ToastHost />
-      </GestureHandlerRootView>
-    </Modal>
+        )}
+      </View>
+    </Overlay>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  backdrop: { opacity: 0.92, backgroundColor: colors.black },
-  grow: { flex: 1, outlineWidth: 0 },
+  backdrop: { backgroundColor: colors.black },
+  grow: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   gap: { flex: 1, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
