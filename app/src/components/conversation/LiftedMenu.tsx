@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
@@ -24,12 +30,24 @@ const LEAST_SHOWN = 96;
 /** In a browser the copy's links and buttons would otherwise take the focus. */
 const INERT = { inert: true };
 
-function ActionRow({ title, icon, destructive, onPress, first }: Action & { first: boolean }): ReactElement {
+function ActionRow({
+  title,
+  icon,
+  destructive,
+  onPress,
+  first,
+}: Action & { first: boolean }): ReactElement {
   const styles = useStyles();
   const color = destructive ? 'red' : 'ink';
   return (
-    <Touch press="none" onPress={onPress} style={[styles.action, !first && styles.ruled]}>
-      <Text variant="action" color={color} style={styles.title}>{title}</Text>
+    <Touch
+      press="none"
+      onPress={onPress}
+      style={[styles.action, !first && styles.ruled]}
+    >
+      <Text variant="action" color={color} style={styles.title}>
+        {title}
+      </Text>
       <Icon of={icon} size={20} color={color} />
     </Touch>
   );
@@ -51,7 +69,14 @@ interface Props {
  * where it was. If the rest has no room it moves up, then it is cut, and last
  * the card scrolls.
  */
-export function LiftedMenu({ label, item, place: { frame, ...look }, pill, actions, onClose }: Props): ReactElement {
+export function LiftedMenu({
+  label,
+  item,
+  place: { frame, ...look },
+  pill,
+  actions,
+  onClose,
+}: Props): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
   const window = useWindowDimensions();
@@ -71,18 +96,46 @@ export function LiftedMenu({ label, item, place: { frame, ...look }, pill, actio
   return (
     <Overlay label={label} onClose={onClose}>
       <Appear style={[StyleSheet.absoluteFill, styles.scrim]} />
-      <Pressable role="button" aria-label={t('common.close')} onPress={() => onClose()} style={[StyleSheet.absoluteFill, styles.outside]} />
-      <View style={[styles.column, own && styles.right, { paddingTop: top + GAP, paddingBottom: bottom + GAP }]}>
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={() => onClose()}
+        style={[StyleSheet.absoluteFill, styles.outside]}
+      />
+      <View
+        style={[
+          styles.column,
+          own && styles.right,
+          { paddingTop: top + GAP, paddingBottom: bottom + GAP },
+        ]}
+      >
         <View style={[styles.room, { height: Math.max(0, above) }]} />
         {pill && (
-          <Appear grow={0.85} rise={GAP} style={[styles.pill, aligned(PILL.width)]}>{pill}</Appear>
+          <Appear
+            grow={0.85}
+            rise={GAP}
+            style={[styles.pill, aligned(PILL.width)]}
+          >
+            {pill}
+          </Appear>
         )}
-        <View aria-hidden style={[styles.lifted, aligned(Math.ceil(frame.width)), { minHeight: Math.min(frame.height, LEAST_SHOWN) }]}>
+        <View
+          aria-hidden
+          style={[
+            styles.lifted,
+            aligned(Math.ceil(frame.width)),
+            { minHeight: Math.min(frame.height, LEAST_SHOWN) },
+          ]}
+        >
           <PlainView {...INERT} style={styles.copy}>
             <Bubble {...look} item={item} />
           </PlainView>
         </View>
-        <Appear grow={0.92} rise={-GAP} style={[styles.card, aligned(CARD_WIDTH * scale)]}>
+        <Appear
+          grow={0.92}
+          rise={-GAP}
+          style={[styles.card, aligned(CARD_WIDTH * scale)]}
+        >
           <ScrollView>
             {actions
               .filter(action => !!action)
@@ -112,10 +165,31 @@ const useStyles = makeStyles(colors => ({
   // The three shares are so far apart that each gives way only after the one before.
   room: { flexShrink: 1e8 },
   lifted: { flexShrink: 1e4, overflow: 'hidden', borderRadius: radius.joint },
-  card: { flexShrink: 1, marginTop: GAP, overflow: 'hidden', borderRadius: radius.field, backgroundColor: colors.raised, boxShadow: FLOATING },
+  card: {
+    flexShrink: 1,
+    marginTop: GAP,
+    overflow: 'hidden',
+    borderRadius: radius.field,
+    backgroundColor: colors.raised,
+    boxShadow: FLOATING,
+  },
   copy: { pointerEvents: 'none' },
-  pill: { height: PILL.height, justifyContent: 'center', marginBottom: GAP, borderRadius: radius.round, backgroundColor: colors.raised, boxShadow: FLOATING },
-  action: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 46, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  pill: {
+    height: PILL.height,
+    justifyContent: 'center',
+    marginBottom: GAP,
+    borderRadius: radius.round,
+    backgroundColor: colors.raised,
+    boxShadow: FLOATING,
+  },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 46,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   title: { flex: 1, minWidth: 0 },
 }));

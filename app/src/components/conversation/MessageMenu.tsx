@@ -1,5 +1,10 @@
 // What a long press offers.
-import { type Chat, editProblem, mayDeleteForEveryone, type Message } from '@kith/protocol';
+import {
+  type Chat,
+  editProblem,
+  mayDeleteForEveryone,
+  type Message,
+} from '@kith/protocol';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Forward from 'lucide-react-native/icons/forward';
@@ -13,7 +18,10 @@ import { useTranslation } from 'react-i18next';
 import { copyAndSay } from '../../hooks/chats/copyAndSay';
 import { useExcerpt } from '../../hooks/conversation/useExcerpt';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';
-import { type BubblePlace, useThreadScope } from '../../hooks/conversation/useThreadScope';
+import {
+  type BubblePlace,
+  useThreadScope,
+} from '../../hooks/conversation/useThreadScope';
 import { confirm, toastError } from '../../hooks/prompts';
 import { useAppDispatch } from '../../hooks/redux';
 import { i18n } from '../../i18n';
@@ -24,9 +32,22 @@ import { EmojiPill, type ReactingProps } from './EmojiPickers';
 import { LiftedMenu } from './LiftedMenu';
 
 const copying = (text: string | null): Action | null =>
-  text ? { title: i18n.t('common.copy'), icon: Copy, onPress: () => copyAndSay(text) } : null;
+  text
+    ? {
+        title: i18n.t('common.copy'),
+        icon: Copy,
+        onPress: () => copyAndSay(text),
+      }
+    : null;
 
-export function PendingMenu({ send, ...menu }: { send: PendingSend; place: BubblePlace; onClose(): void }): ReactElement {
+export function PendingMenu({
+  send,
+  ...menu
+}: {
+  send: PendingSend;
+  place: BubblePlace;
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { retry, discard } = usePendingActions(send);
   const { text, error } = send;
@@ -38,7 +59,12 @@ export function PendingMenu({ send, ...menu }: { send: PendingSend; place: Bubbl
       actions={[
         error && { title: t('common.retry'), icon: RotateCw, onPress: retry },
         copying(text),
-        { title: t('common.discard'), icon: Trash, destructive: true, onPress: discard },
+        {
+          title: t('common.discard'),
+          icon: Trash,
+          destructive: true,
+          onPress: discard,
+        },
       ]}
     />
   );
@@ -51,7 +77,14 @@ interface Props extends ReactingProps {
   onShow(kind: 'emoji' | 'forward' | 'receipts'): void;
 }
 
-export function MessageMenu({ chat, message, onReact, onEdit, onShow, ...menu }: Props): ReactElement {
+export function MessageMenu({
+  chat,
+  message,
+  onReact,
+  onEdit,
+  onShow,
+  ...menu
+}: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { myId, canWrite, request, quote } = useThreadScope();
@@ -77,15 +110,53 @@ export function MessageMenu({ chat, message, onReact, onEdit, onShow, ...menu }:
       {...menu}
       label={name}
       item={message}
-      pill={answerable && <EmojiPill message={message} onReact={onReact} onMore={() => onShow('emoji')} />}
+      pill={
+        answerable && (
+          <EmojiPill
+            message={message}
+            onReact={onReact}
+            onMore={() => onShow('emoji')}
+          />
+        )
+      }
       actions={[
-        answerable && { title: t('conversation.menu.quote'), icon: Reply, onPress: () => quote(message) },
-        present && !request && { title: t('conversation.menu.forward'), icon: Forward, onPress: () => onShow('forward') },
+        answerable && {
+          title: t('conversation.menu.quote'),
+          icon: Reply,
+          onPress: () => quote(message),
+        },
+        present &&
+          !request && {
+            title: t('conversation.menu.forward'),
+            icon: Forward,
+            onPress: () => onShow('forward'),
+          },
         copying(message.text),
-        answerable && !editProblem(message, myId, Date.now()) && { title: t('common.edit'), icon: Pencil, onPress: () => onEdit(message) },
-        present && message.senderId === myId && { title: t('conversation.menu.receipts'), icon: CheckCheck, onPress: () => onShow('receipts') },
-        { title: t('conversation.menu.deleteForMe'), icon: Trash, destructive: true, onPress: () => remove('me') },
-        present && mayDeleteForEveryone(message, myId, chat) && { title: t('conversation.menu.deleteForEveryone'), icon: UsersRound, destructive: true, onPress: () => remove('everyone') },
+        answerable &&
+          !editProblem(message, myId, Date.now()) && {
+            title: t('common.edit'),
+            icon: Pencil,
+            onPress: () => onEdit(message),
+          },
+        present &&
+          message.senderId === myId && {
+            title: t('conversation.menu.receipts'),
+            icon: CheckCheck,
+            onPress: () => onShow('receipts'),
+          },
+        {
+          title: t('conversation.menu.deleteForMe'),
+          icon: Trash,
+          destructive: true,
+          onPress: () => remove('me'),
+        },
+        present &&
+          mayDeleteForEveryone(message, myId, chat) && {
+            title: t('conversation.menu.deleteForEveryone'),
+            icon: UsersRound,
+            destructive: true,
+            onPress: () => remove('everyone'),
+          },
       ]}
     />
   );
