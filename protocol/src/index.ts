@@ -15,6 +15,7 @@ export * from './limits';
 export * from './plain';
 export * from './route';
 export * from './rules/addresses';
+export * from './rules/content';
 export * from './rules/folding';
 export * from './rules/links';
 export * from './rules/messageId';

@@ -1,6 +1,8 @@
 import {
   type Attachment,
   isOfUnknownKind,
+  type KindFields,
+  kindOf,
   type Message,
   type Notice,
 } from '@kith/protocol';
@@ -8,7 +10,8 @@ import type { TFunction } from 'i18next';
 import { withoutMarkers } from './conversation/textSpans';
 
 /** A stored message, or one that waits in the outbox. */
-export type Wordable = Pick<Message, 'text' | 'wishId'> &
+export type Wordable = Pick<Message, 'text'> &
+  KindFields &
   Partial<Pick<Message, 'kind' | 'senderId' | 'notice' | 'deleted'>> & {
     attachments: Pick<Attachment, 'kind' | 'fileName'>[];
   };
@@ -71,7 +74,7 @@ function wordNotice(
 /** A message in one line, for a preview, a quote, a notice or a notification. */
 export function wordMessage(message: Wordable, voice: Voice): string {
   const { t } = voice;
-  const { notice, senderId, deleted, attachments, wishId } = message;
+  const { notice, senderId, deleted, attachments } = message;
   if (deleted) {
     return t(
       deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted',
@@ -83,7 +86,8 @@ export function wordMessage(message: Wordable, voice: Voice): string {
   const text = withoutMarkers(message.text ?? '')
     .replace(/\s+/g, ' ')
     .trim();
-  if (wishId) {
+  const content = kindOf(message);
+  if (content.kind === 'wish') {
     return `${MARKS.wish} ${text || (voice.wishText ?? t('chats.content.wish'))}`;
   }
   const [first] = attachments;

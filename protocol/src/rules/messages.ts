@@ -1,7 +1,6 @@
 import type { Chat } from '../api/chats';
 import { isOfUnknownKind, type Message, type Tick } from '../api/messages';
 import type { ErrorCode } from '../errors';
-import { fitsIn, isBlank } from '../fields';
 import { LIMITS } from '../limits';
 
 type Marks = Pick<Chat, 'readSeq' | 'deliveredSeq'>;
@@ -63,15 +62,6 @@ export const lastActiveAt = (chat: Chat): string =>
 
 export const isMuted = (chat: Pick<Chat, 'mutedUntil'>, now: number): boolean =>
   chat.mutedUntil !== null && Date.parse(chat.mutedUntil) > now;
-
-/** Why this text cannot be a message. A caption or a wish's text may be blank. */
-export function textProblem(
-  text: string,
-  hasOtherContent: boolean,
-): ErrorCode | null {
-  if (!fitsIn(text, LIMITS.messageText)) return 'message_too_long';
-  return isBlank(text) && !hasOtherContent ? 'empty_message' : null;
-}
 
 /** Why this user cannot edit this message now. */
 export function editProblem(

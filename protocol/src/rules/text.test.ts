@@ -5,7 +5,7 @@ import { nameText, plainLine } from '../fields';
 import { isOneEmoji } from './emoji';
 import { foldText, splitAtMatch } from './folding';
 import { findLinks } from './links';
-import { textProblem } from './messages';
+import { contentProblem } from './content';
 
 test.each([
   ['Подарок уже дома', 'подар', 'Подар'],
@@ -51,10 +51,10 @@ test('only http and https links are found', () => {
 });
 
 test('length is counted in characters', () => {
-  expect(textProblem('😀'.repeat(4000), false)).toBeNull();
-  expect(textProblem('a'.repeat(4001), false)).toBe('message_too_long');
-  expect(textProblem(' \n\u200b', false)).toBe('empty_message');
-  expect(textProblem('', true)).toBeNull();
+  expect(contentProblem({ text: '😀'.repeat(4000) })).toBeNull();
+  expect(contentProblem({ text: 'a'.repeat(4001) })).toBe('message_too_long');
+  expect(contentProblem({ text: ' \n\u200b' })).toBe('empty_message');
+  expect(contentProblem({ text: '', attachments: ['a file'] })).toBeNull();
 });
 
 test('a name is one visible, storable line', () => {

@@ -1,9 +1,11 @@
 import {
   type Attachment,
+  type Content,
   findLinks,
   foldText,
   isBlank,
   type Mention,
+  type Message,
 } from '@kith/protocol';
 import { CONTENTS, type MessageRow } from '../platform/database/tables/chats';
 
@@ -14,18 +16,14 @@ const BIT_OF: Record<Attachment['kind'], number> = {
   voice: CONTENTS.voice,
 };
 
-export interface Content {
-  text?: string | null;
-  mentions?: Mention[];
-  attachments?: Attachment[];
-}
+type ContentColumns = Pick<
+  MessageRow,
+  'text' | 'folded' | 'mentions' | 'contents' | 'wish_id'
+>;
 
 /** The columns that follow from what a message says and carries. */
-export function contentColumns({
-  text: given,
-  mentions,
-  attachments = [],
-}: Content): Pick<MessageRow, 'text' | 'folded' | 'mentions' | 'contents'> {
+export function contentColumns(content: Content<Attachment>): ContentColumns {
+  const { text: given, mentions, attachments = [], wishId = null } = content;
   const text = given && !isBlank(given) ? given : null;
   const links = text && findLinks(text).length > 0 ? CONTENTS.links : 0;
   return {
@@ -36,7 +34,17 @@ export function contentColumns({
       (bits, { kind }) => bits | BIT_OF[kind],
       links,
     ),
+    wish_id: wishId,
   };
+}
+
+type ContentView = Pick<Message, 'text' | 'mentions' | 'wishId'>;
+
+/** The way back, from those columns to a message's fields. */
+export function contentView(row: MessageRow): ContentView {
+  const view: ContentView = { text: row.text, wishId: row.wish_id };
+  if (row.mentions) view.mentions = JSON.parse(row.mentions) as Mention[];
+  return view;
 }
 
 /** What is left of a message that was deleted, alone or with its sender's account. */
@@ -45,7 +53,6 @@ export const erasedColumns = (
 ): Partial<MessageRow> => ({
   ...contentColumns({}),
   quoted_seq: null,
-  wish_id: null,
   forwarded: 0,
   edited_at: null,
   deleted,

@@ -1,6 +1,5 @@
 import {
   type Attachment,
-  type Mention,
   type Message,
   messageIdOf,
   type MessageKey,
@@ -17,6 +16,7 @@ import {
   WITHHELD,
 } from '../platform/database/tables/chats';
 import { isoTime } from '../platform/time';
+import { contentView } from './content';
 
 type Keyed = Pick<MessageRow, 'chat_id' | 'seq'>;
 
@@ -40,17 +40,15 @@ export function messageView(
     rev: row.rev,
     senderId: row.sender_id,
     clientId: row.client_id,
-    text: row.text,
+    ...contentView(row),
     attachments,
     reactions,
     quotedMessageId: row.quoted_seq
       ? messageIdOf(row.chat_id, row.quoted_seq)
       : null,
-    wishId: row.wish_id,
     createdAt: isoTime(row.created_at),
   };
   if (row.forwarded) message.forwarded = true;
-  if (row.mentions) message.mentions = JSON.parse(row.mentions) as Mention[];
   if (row.notice) message.notice = JSON.parse(row.notice) as Notice;
   if (row.edited_at) message.editedAt = isoTime(row.edited_at);
   if (row.deleted) message.deleted = row.deleted;

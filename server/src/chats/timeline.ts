@@ -1,20 +1,19 @@
-import type { Message, Notice } from '@kith/protocol';
+import type { Attachment, Content, Message, Notice } from '@kith/protocol';
 import { sql } from 'kysely';
 import { groupBy } from '../platform/collections';
 import { insertRows, listQuery } from '../platform/database/builtOnce';
 import { type MessageRow, WITHHELD } from '../platform/database/tables/chats';
 import { flag } from '../platform/database/tables/define';
 import type { Transaction } from '../platform/transaction';
-import { type Content, contentColumns } from './content';
+import { contentColumns } from './content';
 import { type LockedChat, peerOf } from './lock';
 import { messageView } from './messageView';
 
-export interface Draft extends Content {
+export interface Draft extends Content<Attachment> {
   senderId: string;
   clientId?: string;
   notice?: Notice;
   quotedSeq?: number;
-  wishId?: string | null;
   forwarded?: boolean;
 }
 
@@ -47,7 +46,6 @@ export class Timeline {
 
   /** `socketId` is the socket that will get this message in an ack. */
   add(chat: LockedChat, draft: Draft, socketId?: string): Message {
-    const { text, folded, mentions, contents } = contentColumns(draft);
     const blocked = peerOf(chat, draft.senderId)?.blocks;
     const row: MessageRow = {
       chat_id: chat.id,
@@ -55,16 +53,12 @@ export class Timeline {
       rev: ++chat.rev,
       sender_id: draft.senderId,
       created_at: this.now,
-      folded,
       withheld: blocked ? WITHHELD.secretly : WITHHELD.no,
       client_id: draft.clientId ?? null,
-      text,
-      mentions,
       notice: draft.notice ? JSON.stringify(draft.notice) : null,
       quoted_seq: draft.quotedSeq ?? null,
-      wish_id: draft.wishId ?? null,
       forwarded: flag(draft.forwarded),
-      contents,
+      ...contentColumns(draft),
       changed: 0,
       edited_at: null,
       deleted: null,

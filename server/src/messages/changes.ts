@@ -1,11 +1,11 @@
 import {
+  contentProblem,
   editProblem,
   type ErrorCode,
   mayDeleteForEveryone,
   type Mention,
   type Message,
   parseMessageId,
-  textProblem,
 } from '@kith/protocol';
 import { findVisible, viewersOf } from '../access/chats';
 import { contentColumns, erasedColumns } from '../chats/content';
@@ -89,11 +89,10 @@ export async function editMessage(
 ): Promise<Message> {
   const target = await lockTarget(tx, userId, messageId);
   const { message, chat } = target;
-  const { attachments, wishId } = message;
   const columns = contentColumns({
+    ...message,
     text,
     mentions: await mentionsIn(tx.db, chat, text, mentions),
-    attachments,
   });
   // An edit whose answer was lost may come again, even after the 24 hours.
   const repeat = message.senderId === userId && message.text === text;
@@ -101,7 +100,7 @@ export async function editMessage(
   const problem =
     editProblem(message, userId, tx.now()) ??
     rewriteProblem(target) ??
-    textProblem(text, attachments.length > 0 || wishId !== null);
+    contentProblem({ ...message, text });
   if (problem) throw new Refusal(problem);
   return revise(tx, target, { ...columns, edited_at: tx.now() });
 }

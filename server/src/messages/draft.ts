@@ -1,4 +1,12 @@
-import { parseMessageId, type SendMessage, textProblem } from '@kith/protocol';
+import {
+  type Content,
+  contentProblem,
+  type KindFields,
+  kindFieldsOf,
+  kindOf,
+  parseMessageId,
+  type SendMessage,
+} from '@kith/protocol';
 import { findVisible } from '../access/chats';
 import { mayQuote } from '../access/quotes';
 import { maySeeWish } from '../access/wishes';
@@ -9,6 +17,26 @@ import { requireOwnUploads } from '../media/attachments';
 import type { Db } from '../platform/database/tables';
 import { Refusal } from '../platform/refusal';
 import { mentionsIn } from './mentions';
+
+function requireSound(content: Content): void {
+  const problem = contentProblem(content);
+  if (problem) throw new Refusal(problem);
+}
+
+/** What each kind asks of the one who sends it. */
+async function requireOwnKind(
+  db: Db,
+  senderId: string,
+  fields: KindFields,
+): Promise<void> {
+  const content = kindOf(fields);
+  if (
+    content.kind === 'wish' &&
+    !(await maySeeWish(db, senderId, content.wishId))
+  ) {
+    throw new Refusal('wish_unavailable');
+  }
+}
 
 /** A copy of what the sender can see, with nothing that names its source. */
 async function forwardOf(
@@ -22,11 +50,13 @@ async function forwardOf(
     throw new Refusal('message_unavailable');
   }
   const source = await oneMessageView(db, row);
-  const { attachments, wishId } = source;
-  const text = textSeen ?? source.text ?? '';
-  const problem = textProblem(text, Boolean(attachments.length || wishId));
-  if (problem) throw new Refusal(problem);
-  return { text, attachments, wishId, forwarded: true };
+  const copy = {
+    ...kindFieldsOf(source),
+    text: textSeen ?? source.text,
+    attachments: source.attachments,
+  };
+  requireSound(copy);
+  return { ...copy, forwarded: true };
 }
 
 /** Checks all that a send refers to. Plain text costs no query. */
@@ -36,24 +66,22 @@ export async function draftOf(
   senderId: string,
   send: SendMessage,
 ): Promise<Draft> {
-  const { clientId, attachmentIds, quotedMessageId, wishId } = send;
+  const { clientId, attachmentIds, quotedMessageId } = send;
   const { forwardedFromId, forwardedText } = send;
   if (forwardedFromId) {
     const copy = await forwardOf(db, senderId, forwardedFromId, forwardedText);
     return { ...copy, senderId, clientId };
   }
   const text = send.text ?? '';
-  const problem = textProblem(text, Boolean(attachmentIds?.length || wishId));
-  if (problem) throw new Refusal(problem);
+  const content = { ...kindFieldsOf(send), text };
+  requireSound({ ...content, attachments: attachmentIds ?? [] });
 
   const mentions = await mentionsIn(db, chat, text, send.mentions);
-  const draft: Draft = { senderId, clientId, text, mentions, wishId };
+  const draft: Draft = { ...content, senderId, clientId, mentions };
   if (attachmentIds?.length) {
     draft.attachments = await requireOwnUploads(db, senderId, attachmentIds);
   }
-  if (wishId && !(await maySeeWish(db, senderId, wishId))) {
-    throw new Refusal('wish_unavailable');
-  }
+  await requireOwnKind(db, senderId, content);
   if (quotedMessageId) {
     const key = parseMessageId(quotedMessageId);
     if (key.chatId !== chat.id || !(await mayQuote(db, senderId, key))) {

@@ -1,4 +1,4 @@
-import { isOfUnknownKind } from '@kith/protocol';
+import { isOfUnknownKind, kindOf } from '@kith/protocol';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import Forward from 'lucide-react-native/icons/forward';
@@ -21,7 +21,7 @@ import { albumWidth } from '../media/Album';
 import { MessageAlbum, MessageFiles } from '../media/MessageAttachments';
 import { PlainView } from '../ui/plain';
 import { RowText } from '../ui/Text';
-import { WishMessageCard } from '../wishes/WishMessageCard';
+import { ContentCard } from './ContentCard';
 import { MessageText } from './MessageText';
 import { Quote } from './Quote';
 import { Remark } from './Remark';
@@ -50,7 +50,8 @@ export function Bubble({
   const t = useTranslate();
   const styles = useStyles();
   const { group } = useThreadScope();
-  const { text, wishId, quotedMessageId } = item;
+  const { text, quotedMessageId } = item;
+  const plain = kindOf(item).kind === 'plain';
   const stored = isStored(item) ? item : null;
   const deleted = stored?.deleted;
 
@@ -87,7 +88,7 @@ export function Bubble({
   const pictures = attachments.filter(isVisual).length;
   const hasFiles = attachments.length > pictures;
   const hasBody = hasFiles || Boolean(text);
-  const hasCard = pictures > 0 || Boolean(wishId);
+  const hasCard = pictures > 0 || !plain;
   const forwarded = isStored(item) ? item.forwarded : !!item.forwardedFromId;
   const alone = !hasCard && !hasFiles && !forwarded && !quotedMessageId;
 
@@ -173,14 +174,14 @@ export function Bubble({
       )}
       {pictures > 0 && (
         <MessageAlbum item={item} onLongPress={onLongPress}>
-          {!hasBody && !wishId && stampOn('photo')}
+          {!hasBody && plain && stampOn('photo')}
         </MessageAlbum>
       )}
-      {wishId && <WishMessageCard wishId={wishId} onLongPress={onLongPress} />}
+      <ContentCard item={item} onLongPress={onLongPress} />
       {hasBody ? (
         <PlainView style={shape(true, !endsRun)}>{body}</PlainView>
       ) : (
-        wishId && stampOn('plain')
+        !plain && stampOn('plain')
       )}
     </PlainView>
   );

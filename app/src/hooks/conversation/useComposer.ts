@@ -1,4 +1,4 @@
-import { isBlank, type Message, textProblem } from '@kith/protocol';
+import { contentProblem, isBlank, type Message } from '@kith/protocol';
 import { useEffect } from 'react';
 import { type Edit, NO_DRAFT } from '../../redux/features/drafts/draftsSlice';
 import { returnToDraft } from '../../redux/features/drafts/draftThunks';
@@ -77,7 +77,7 @@ export function useComposer(chatId: string): ComposerState {
 
   function send(): void {
     const outgoing = message();
-    if (textProblem(outgoing.text, false)) return;
+    if (contentProblem({ text: outgoing.text })) return;
     dispatch(sendMessage(outgoing)).catch(error => {
       save();
       dispatch(returnToDraft(chatId, outgoing));
@@ -106,7 +106,8 @@ export function useComposer(chatId: string): ComposerState {
     },
     quotedMessageId,
     edited: edit?.messageId ?? null,
-    tooLong: textProblem(writing.text.trim(), true) !== null,
+    tooLong:
+      contentProblem({ text: writing.text.trim() }) === 'message_too_long',
     write,
     save,
     dropQuote,

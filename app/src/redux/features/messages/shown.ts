@@ -1,6 +1,6 @@
 // The one place that decides what the user sees of a message. Every selector
 // that hands one to a screen passes it through here.
-import type { Message } from '@kith/protocol';
+import { type Message, NO_CONTENT } from '@kith/protocol';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../../state';
 import type { PendingChange } from '../outbox/outboxItem';
@@ -52,11 +52,7 @@ const fold = weakMapMemoize((message: Message): ShownMessage => ({
   senderId: message.senderId,
   clientId: message.clientId,
   createdAt: message.createdAt,
-  text: null,
-  attachments: [],
-  reactions: [],
-  quotedMessageId: null,
-  wishId: null,
+  ...NO_CONTENT,
   folded: true,
 }));
 

@@ -1,4 +1,10 @@
-import type { Attachment, Mention, Message } from '@kith/protocol';
+import {
+  type Attachment,
+  type KindFields,
+  type Mention,
+  type Message,
+  NO_CONTENT,
+} from '@kith/protocol';
 import type { Failure } from '../../../services/failure';
 import type { LocalAttachment } from '../../../services/uploadTypes';
 
@@ -13,14 +19,13 @@ interface Queued {
   error: Failure | null;
 }
 
-export interface PendingSend extends Queued {
+export interface PendingSend extends Queued, KindFields {
   kind: 'send';
   /** To say where it was going, should the chat be gone. */
   chatTitle: string | null;
   text: string | null;
   mentions: Mention[];
   quotedMessageId: string | null;
-  wishId: string | null;
   forwardedFromId: string | null;
   /** Only to show: the server copies a forward's content itself. */
   forwardedAttachments: Attachment[];
@@ -69,15 +74,6 @@ export function withChange(
       return { ...message, text, mentions, editedAt: createdAt };
     }
     case 'delete':
-      return {
-        ...message,
-        deleted: 'message',
-        text: null,
-        mentions: undefined,
-        attachments: [],
-        reactions: [],
-        quotedMessageId: null,
-        wishId: null,
-      };
+      return { ...message, ...NO_CONTENT, deleted: 'message' };
   }
 }

@@ -1,4 +1,5 @@
 import {
+  kindFieldsOf,
   LIMITS,
   routes,
   type Message,
@@ -28,7 +29,7 @@ const MAX_ATTEMPTS = 4;
 
 function payloadOf(item: PendingSend, attachmentIds: string[]): SendMessage {
   const { id: clientId, chatId, forwardedFromId } = item;
-  const { text, mentions, quotedMessageId, wishId } = item;
+  const { text, mentions, quotedMessageId } = item;
   if (forwardedFromId) {
     return { clientId, chatId, forwardedFromId, forwardedText: text ?? '' };
   }
@@ -39,7 +40,7 @@ function payloadOf(item: PendingSend, attachmentIds: string[]): SendMessage {
     mentions,
     attachmentIds,
     quotedMessageId,
-    wishId,
+    ...kindFieldsOf(item),
   };
 }
 

@@ -1,7 +1,9 @@
 import {
+  type Content,
+  contentProblem,
+  kindFieldsOf,
   LIMITS,
   parseMessageId,
-  textProblem,
   type Mention,
   type Message,
 } from '@kith/protocol';
@@ -26,13 +28,9 @@ type Queueing = AppThunk<Promise<void>>;
 type Unqueued<T> = Omit<T, 'id' | 'order' | 'createdAt' | 'error'>;
 type Intent = Unqueued<PendingSend> | (Change & { chatId: string });
 
-export interface Outgoing {
+export interface Outgoing extends Content<LocalAttachment> {
   chatId: string;
-  text?: string | null;
-  mentions?: Mention[];
   quotedMessageId?: string | null;
-  wishId?: string | null;
-  attachments?: LocalAttachment[];
 }
 
 /** Writes under way, by store and content. Taps before the composer clears are one send. */
@@ -63,8 +61,8 @@ const enqueue =
     }
   };
 
-function checkText(text: string, hasOtherContent: boolean) {
-  const problem = textProblem(text, hasOtherContent);
+function checkContent(content: Content) {
+  const problem = contentProblem(content);
   if (problem) throw new FailureError(problem);
 }
 
@@ -75,15 +73,14 @@ const sendOf = (state: RootState, one: Outgoing): Unqueued<PendingSend> => ({
   text: one.text || null,
   mentions: one.mentions ?? [],
   quotedMessageId: one.quotedMessageId ?? null,
-  wishId: one.wishId ?? null,
+  ...kindFieldsOf(one),
   attachments: one.attachments ?? [],
 });
 
 export const sendMessage =
   (outgoing: Outgoing): Queueing =>
   async (dispatch, getState, engine) => {
-    const { text, wishId, attachments } = outgoing;
-    checkText(text ?? '', Boolean(wishId || attachments?.length));
+    checkContent(outgoing);
     const writes = storing.get(engine) ?? new Map<string, Promise<void>>();
     storing.set(engine, writes);
     const content = JSON.stringify(outgoing);
@@ -103,9 +100,9 @@ export const forwardMessage =
     if (chatIds.length > LIMITS.forwardTargets) {
       throw new FailureError('invalid');
     }
-    const { text, wishId } = message;
+    const content = { ...kindFieldsOf(message), text: message.text };
     const copies = chatIds.map(chatId => ({
-      ...sendOf(getState(), { chatId, text, wishId }),
+      ...sendOf(getState(), { ...content, chatId }),
       forwardedFromId: message.id,
       forwardedAttachments: message.attachments,
     }));
@@ -124,7 +121,7 @@ export const editMessage =
   (messageId: string, text: string, mentions?: Mention[]): Queueing =>
   async (dispatch, getState) => {
     const message = selectQuoted(getState(), messageId);
-    checkText(text, Boolean(message?.wishId || message?.attachments.length));
+    checkContent({ ...message, text });
     return dispatch(enqueueChange({ kind: 'edit', messageId, text, mentions }));
   };
 
