@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { cardErrors, cardIssueTexts } from './api/cards';
 import { circleErrors, circleIssueTexts } from './api/circle';
+import { connectionErrors } from './api/connections';
 import { goalErrors, goalIssueTexts } from './api/goals';
 import { mediaErrors } from './api/media';
 import { wishErrors, wishIssueTexts } from './api/wishes';
@@ -21,6 +22,7 @@ export const ERRORS = {
   code_expired: [401, 'This code has expired, or was tried too often'],
   registration_closed: [403, 'This server is by invitation. Ask its host'],
   suspended: [403, 'The host has suspended this account'],
+  number_taken: [409, 'This number belongs to another account'],
   country_not_allowed: [400, 'This server sends no codes to that country'],
   sms_unavailable: [503, 'The code could not be sent. Try again shortly'],
 
@@ -49,6 +51,7 @@ export const ERRORS = {
   cannot_change: [403, 'This message cannot be changed'],
 
   ...circleErrors,
+  ...connectionErrors,
   ...mediaErrors,
   ...wishErrors,
   ...goalErrors,

@@ -2,6 +2,7 @@ export * from './api/accounts';
 export * from './api/cards';
 export * from './api/chats';
 export * from './api/circle';
+export * from './api/connections';
 export * from './api/goals';
 export * from './api/media';
 export * from './api/messages';

@@ -62,6 +62,10 @@ export const RATES = {
   codesPerAddress: { points: 30, seconds: HOUR },
   wrongCodesPerNumber: { points: 15, seconds: DAY },
   wrongCodesPerAddress: { points: 60, seconds: HOUR },
+  /** Of the codes that connect two people or link a device. */
+  wrongCodesPerUser: { points: 15, seconds: HOUR },
+  deviceLinksPerAddress: { points: 120, seconds: HOUR },
+  newNumbers: { points: 10, seconds: DAY },
   smsPerDay: { points: 200, seconds: DAY },
   contactHashes: { points: 30_000, seconds: DAY },
   newDirectChats: { points: 30, seconds: HOUR },

@@ -9,6 +9,7 @@ import { search } from './search';
 import { conversation } from './conversation';
 import { media } from './media';
 import { circle } from './circle';
+import { connect } from './connect';
 import { wishes } from './wishes';
 import { goals } from './goals';
 import { wallet } from './wallet';
@@ -25,6 +26,7 @@ export const areas = {
   conversation,
   media,
   circle,
+  connect,
   wishes,
   goals,
   wallet,

@@ -26,6 +26,12 @@ export const refusalsInSpanish: Partial<
   too_many_contact_groups: 'Puedes tener hasta 100 grupos de contactos',
   contact_group_exists: 'Ya tienes un grupo con ese nombre',
   'invalid.everyone': 'Ese nombre designa a todo tu Círculo. Elige otro',
+  unknown_code:
+    'Ese código no existe en este servidor. Revísalo e inténtalo de nuevo',
+  spent_code: 'Este código ya se usó. Hace falta uno nuevo',
+  lapsed_code: 'Este código caducó. Hace falta uno nuevo',
+  own_code: 'Ese es tu propio código',
+  number_taken: 'Este número pertenece a otra cuenta',
   own_number: 'Ese es tu propio número',
   too_many_waiting: 'Puede haber hasta 1000 números en espera',
   not_a_member: 'No eres miembro de este chat',

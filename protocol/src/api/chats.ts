@@ -42,6 +42,8 @@ export const Chat = v.object({
   createdAt: Timestamp,
   pinned: v.boolean(),
   mutedUntil: v.nullable(Timestamp),
+  /** In a group: whether the caller shares their number there. Null until they have answered. */
+  sharesNumber: v.optional(v.nullable(v.boolean())),
 
   /** Rises with each new or changed message. */
   rev: Count,

@@ -107,6 +107,19 @@ export const circleRoutes = {
     }),
     response: Contact,
   },
+  removeContact: {
+    method: 'DELETE',
+    path: '/contacts/:userId',
+    summary:
+      'Take someone out of the Circle. Neither matching nor sharing in a group brings them back',
+    params: ByUserId,
+  },
+  restoreContact: {
+    method: 'PUT',
+    path: '/contacts/:userId',
+    summary: 'Bring back someone whom the caller removed',
+    params: ByUserId,
+  },
   createContactGroup: {
     method: 'POST',
     path: '/contact-groups',

@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { cardRoutes } from './cards';
 import { chatRoutes } from './chats';
 import { circleRoutes } from './circle';
+import { connectionRoutes } from './connections';
 import { goalRoutes } from './goals';
 import { mediaRoutes } from './media';
 import { messageRoutes } from './messages';
@@ -12,6 +13,7 @@ export const routes = {
   ...accountRoutes,
   ...circleRoutes,
   ...chatRoutes,
+  ...connectionRoutes,
   ...messageRoutes,
   ...mediaRoutes,
   ...wishRoutes,

@@ -12,6 +12,9 @@ const linked = (table: string, owner: Who, other: Who): RawBuilder<boolean> =>
 export const hasInCircle = (owner: Who, other: Who): RawBuilder<boolean> =>
   linked('contacts', owner, other);
 
+export const hasRemoved = (owner: Who, other: Who): RawBuilder<boolean> =>
+  linked('removed_contacts', owner, other);
+
 export const hasBlocked = (owner: Who, other: Who): RawBuilder<boolean> =>
   linked('blocks', owner, other);
 

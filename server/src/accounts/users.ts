@@ -24,6 +24,55 @@ export async function loadUser(db: Db, userId: string): Promise<User> {
   };
 }
 
+export const phoneColumns = (
+  tx: Transaction,
+  phone: string,
+): Record<'phone' | 'phone_hash' | 'phone_key', string> => ({
+  phone,
+  phone_hash: createHash('sha256').update(phone).digest('hex'),
+  phone_key: phoneKey(tx, phone),
+});
+
+/** Gives the account that has just got a number what waited for that number. */
+export async function takeOverNumber(
+  tx: Transaction,
+  id: string,
+  phone: string,
+): Promise<void> {
+  const phone_key = phoneKey(tx, phone);
+  // Whoever blocked an earlier account of this number blocks this one.
+  const inherited = await tx.db
+    .insertInto('blocks')
+    .columns(['owner_id', 'user_id', 'phone_key', 'created_at'])
+    .expression(eb =>
+      eb
+        .selectFrom('blocks')
+        .innerJoin('users', join => join.on('users.id', '=', id))
+        .select([
+          'owner_id',
+          'id',
+          'users.phone_key',
+          eb.cast(eb.val(tx.now()), 'bigint').as('created_at'),
+        ])
+        .distinct()
+        .where('blocks.phone_key', '=', phone_key)
+        .where('owner_id', '!=', id),
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .returning('owner_id')
+    .execute();
+  // The number is now the new block's, so that lifting that one is final.
+  await tx.db
+    .updateTable('blocks')
+    .set({ phone_key: null })
+    .where('phone_key', '=', phone_key)
+    .where('user_id', '!=', id)
+    .execute();
+  const blockers = inherited.map(block => block.owner_id);
+  await touchUsers(tx, blockers, ['blocks']);
+  await joinWaitingCircles(tx, id, phone);
+}
+
 /** The id of the account of a verified number, new if there is none. */
 export async function findOrRegister(
   tx: Transaction,
@@ -37,41 +86,15 @@ export async function findOrRegister(
   if (known) return known.id;
 
   const id = randomUUID();
-  const phone_key = phoneKey(tx, phone);
   await tx.db
     .insertInto('users')
     .values({
       id,
-      phone,
-      phone_hash: createHash('sha256').update(phone).digest('hex'),
-      phone_key,
+      ...phoneColumns(tx, phone),
       created_at: tx.now(),
     })
     .execute();
-  // Whoever blocked an earlier account of this number blocks this one.
-  const inherited = await tx.db
-    .insertInto('blocks')
-    .columns(['owner_id', 'user_id', 'phone_key', 'created_at'])
-    .expression(eb =>
-      eb
-        .selectFrom('blocks')
-        .innerJoin('users', join => join.on('users.id', '=', id))
-        .select(['owner_id', 'id', 'users.phone_key', 'users.created_at'])
-        .distinct()
-        .where('blocks.phone_key', '=', phone_key),
-    )
-    .returning('owner_id')
-    .execute();
-  // The number is now the new block's, so that lifting that one is final.
-  await tx.db
-    .updateTable('blocks')
-    .set({ phone_key: null })
-    .where('phone_key', '=', phone_key)
-    .where('user_id', '!=', id)
-    .execute();
-  const blockers = inherited.map(block => block.owner_id);
-  await touchUsers(tx, blockers, ['blocks']);
-  await joinWaitingCircles(tx, id, phone);
+  await takeOverNumber(tx, id, phone);
   return id;
 }
 

@@ -49,6 +49,7 @@ export async function admit(
     delivered_seq: chat.last_seq,
     pinned: 0,
     muted_until: null,
+    shares_number: null,
   } as const;
   await tx.db
     .insertInto('members')

@@ -134,6 +134,11 @@ export async function chatViews(
       createdAt: isoTime(row.created_at),
       pinned: Boolean(row.pinned),
       mutedUntil: row.muted_until === null ? null : isoTime(row.muted_until),
+      sharesNumber: peer
+        ? undefined
+        : row.shares_number === null
+          ? null
+          : Boolean(row.shares_number),
       rev: row.chat_rev,
       memberRev: row.rev,
       lastSeq: row.last_seq,

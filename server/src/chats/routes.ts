@@ -22,6 +22,7 @@ import {
 } from './invites';
 import { updateSettings } from './membership';
 import { acceptRequest, deleteRequest, deleteRequestsFrom } from './requests';
+import { setSharing } from './sharing';
 import { sync } from './sync';
 
 interface InChat {
@@ -71,6 +72,11 @@ export function registerChats({ ctx, handle }: Api): void {
 
   handle(routes.updateChatSettings, async call => {
     await inChat(call, updateSettings, call.body);
+    return viewOf(call);
+  });
+
+  handle(routes.setSharing, async call => {
+    await inChat(call, setSharing, call.body.share);
     return viewOf(call);
   });
 

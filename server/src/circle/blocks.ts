@@ -6,6 +6,7 @@ import { WITHHELD } from '../platform/database/tables/chats';
 import { invalidateChats } from '../platform/invalidate';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
+import { declineConnection } from './requests';
 
 export async function listBlocked(db: Db, ownerId: string): Promise<Person[]> {
   const rows = await db
@@ -66,6 +67,7 @@ export async function block(
     })
     .onConflict(conflict => conflict.doNothing())
     .execute();
+  await declineConnection(tx, ownerId, userId);
   await announceBlock(tx, ownerId, userId);
 }
 

@@ -1,6 +1,6 @@
 import type { Contact, RouteResponse, routes } from '@kith/protocol';
 import { sql } from 'kysely';
-import { hasBlocked } from '../access/consent';
+import { hasBlocked, hasInCircle, hasRemoved } from '../access/consent';
 import { photoUrl, profileColumns } from '../access/people';
 import { spend } from '../platform/allowance';
 import { touchMemberships, touchUsers } from '../platform/announce';
@@ -8,47 +8,113 @@ import { groupBy } from '../platform/collections';
 import type { Db } from '../platform/database/tables';
 import { flag } from '../platform/database/tables/define';
 import { found } from '../platform/refusal';
-import type { Transaction } from '../platform/transaction';
+import { lockKey, type Transaction } from '../platform/transaction';
 import { setGroupsOf } from './groups';
 
 /** From this size on, a digest of the list tells nothing of any one number in it. */
 const BOOK_SIZE = 32;
 
-/** The one way into a Circle. It accepts those people's direct requests. */
+/** Makes other changes to who is in these Circles wait. */
+export async function lockCircles(
+  tx: Transaction,
+  ownerIds: string[],
+): Promise<void> {
+  for (const id of [...ownerIds].sort()) await lockKey(tx, `circle:${id}`);
+}
+
+/** What these people asked, or were asked, is settled once each has the other. */
+async function settleRequests(tx: Transaction, ids: string[]): Promise<void> {
+  const asker = sql.ref('connection_requests.owner_id');
+  const asked = sql.ref('connection_requests.user_id');
+  const settled = await tx.db
+    .deleteFrom('connection_requests')
+    .where(eb => eb('owner_id', 'in', ids).or('user_id', 'in', ids))
+    .where(hasInCircle(asker, asked))
+    .where(hasInCircle(asked, asker))
+    .returning(['owner_id', 'user_id'])
+    .execute();
+  const told = settled.flatMap(row => [row.owner_id, row.user_id]);
+  await touchUsers(tx, told, ['circle']);
+}
+
+/**
+ * The one way into a Circle: each owner is given each user's present number,
+ * but for those whom they removed. It accepts those people's direct requests.
+ */
+export async function addUnlessRemoved(
+  tx: Transaction,
+  ownerIds: string[],
+  userIds: string[],
+): Promise<void> {
+  await lockCircles(tx, ownerIds);
+  const rows = await tx.db
+    .insertInto('contacts')
+    .columns(['owner_id', 'user_id'])
+    .expression(
+      tx.db
+        .selectFrom(['users as owners', 'users'])
+        .select(['owners.id as owner_id', 'users.id'])
+        .where('owners.id', 'in', ownerIds)
+        .where('users.id', 'in', userIds)
+        .whereRef('owners.id', '!=', 'users.id')
+        .where('users.deletion_requested_at', 'is', null)
+        .where(eb =>
+          eb.not(hasRemoved(sql.ref('owners.id'), sql.ref('users.id'))),
+        ),
+    )
+    .onConflict(conflict =>
+      conflict
+        .columns(['owner_id', 'user_id'])
+        .doUpdateSet({ known_phone: null })
+        .where('contacts.known_phone', 'is not', null),
+    )
+    .returning(['owner_id', 'user_id'])
+    .execute();
+  if (rows.length === 0) return;
+  const owners = [...new Set(rows.map(row => row.owner_id))];
+  const added = [...new Set(rows.map(row => row.user_id))];
+  const accepted = await tx.db
+    .updateTable('members')
+    .set({ request: 0 })
+    .where('user_id', 'in', owners)
+    .where('peer_id', 'in', added)
+    .where(hasInCircle(sql.ref('members.user_id'), sql.ref('members.peer_id')))
+    .returning('chat_id')
+    .execute();
+  const chatIds = accepted.map(row => row.chat_id);
+  await touchMemberships(tx, eb =>
+    eb('user_id', 'in', owners).and('chat_id', 'in', chatIds),
+  );
+  await settleRequests(tx, owners);
+  await touchUsers(tx, owners, ['circle', 'wishes']);
+  // They may now see the owners' wishes.
+  await touchUsers(tx, added, ['wishes']);
+}
+
+/** For people whom the owner chose, which undoes a removal. */
 export async function addToCircle(
   tx: Transaction,
   ownerId: string,
   userIds: string[],
 ): Promise<void> {
-  const rows = await tx.db
-    .insertInto('contacts')
-    .columns(['owner_id', 'user_id'])
-    .expression(eb =>
-      eb
-        .selectFrom('users')
-        .select([eb.cast(eb.val(ownerId), 'text').as('owner_id'), 'id'])
-        .where('id', 'in', userIds)
-        .where('deletion_requested_at', 'is', null),
-    )
-    .onConflict(conflict => conflict.doNothing())
-    .returning('user_id')
+  await lockCircles(tx, [ownerId]);
+  await tx.db
+    .deleteFrom('removed_contacts')
+    .where('owner_id', '=', ownerId)
+    .where('user_id', 'in', userIds)
     .execute();
-  if (rows.length === 0) return;
-  const added = rows.map(row => row.user_id);
-  const accepted = await tx.db
-    .updateTable('members')
-    .set({ request: 0 })
-    .where('user_id', '=', ownerId)
-    .where('peer_id', 'in', added)
-    .returning('chat_id')
-    .execute();
-  const chatIds = accepted.map(row => row.chat_id);
-  await touchMemberships(tx, eb =>
-    eb('user_id', '=', ownerId).and('chat_id', 'in', chatIds),
-  );
-  await touchUsers(tx, [ownerId], ['circle', 'wishes']);
-  // They may now see the owner's wishes.
-  await touchUsers(tx, added, ['wishes']);
+  await addUnlessRemoved(tx, [ownerId], userIds);
+}
+
+/** Exchanges numbers between a user and each of the others, who have all agreed. */
+export async function connect(
+  tx: Transaction,
+  userId: string,
+  otherIds: string[],
+): Promise<void> {
+  await lockCircles(tx, [userId, ...otherIds]);
+  await addToCircle(tx, userId, otherIds);
+  for (const id of otherIds) await addToCircle(tx, id, [userId]);
 }
 
 export async function matchContacts(
@@ -71,6 +137,7 @@ export async function matchContacts(
     .where('phone_hash', 'in', hashes)
     .where('id', '!=', ownerId)
     .where('deletion_requested_at', 'is', null)
+    .where(eb => eb.not(hasRemoved(ownerId, sql.ref('users.id'))))
     .$narrowType<{ hash: string }>()
     .execute();
   const contacts = rows.map(({ userId, hash, display_name }) => ({
@@ -79,7 +146,7 @@ export async function matchContacts(
     displayName: display_name,
   }));
   const userIds = contacts.map(contact => contact.userId);
-  await addToCircle(tx, ownerId, userIds);
+  await addUnlessRemoved(tx, [ownerId], userIds);
   return { contacts };
 }
 
@@ -93,7 +160,7 @@ export async function listContacts(
     .selectFrom('contacts')
     .innerJoin('users', 'users.id', 'contacts.user_id')
     .select(['id', 'phone', ...profileColumns(ownerId)])
-    .select(['local_name', 'archived'])
+    .select(['local_name', 'archived', 'known_phone'])
     .select(hasBlocked(ownerId, sql.ref('users.id')).as('blocked'))
     .where(eb => eb.and({ owner_id: ownerId, user_id: userId }))
     .where('deletion_requested_at', 'is', null)
@@ -108,7 +175,7 @@ export async function listContacts(
   const groupsOf = groupBy(assignments, row => row.user_id);
   return rows.map(row => ({
     userId: row.id,
-    phone: row.phone ?? '',
+    phone: row.known_phone ?? row.phone ?? '',
     displayName: row.display_name,
     avatarUrl: photoUrl(row.avatar_id),
     localName: row.local_name,

@@ -5,7 +5,7 @@ import { touchUsers } from '../platform/announce';
 import type { Db } from '../platform/database/tables';
 import { found, Refusal } from '../platform/refusal';
 import { lockKey, type Transaction } from '../platform/transaction';
-import { addToCircle, updateContact } from './contacts';
+import { addToCircle, addUnlessRemoved, updateContact } from './contacts';
 
 interface TypedNumber {
   phone: string;
@@ -14,7 +14,7 @@ interface TypedNumber {
 }
 
 /** So that a number is not left waiting for someone who signs up at that moment. */
-const lockNumber = (tx: Transaction, phone: string): Promise<void> =>
+export const lockNumber = (tx: Transaction, phone: string): Promise<void> =>
   lockKey(tx, `waiting:${phone}`);
 
 export const listWaitingNumbers = (
@@ -111,12 +111,18 @@ export async function joinWaitingCircles(
     .returning(['owner_id', 'local_name'])
     .execute();
   for (const { owner_id, local_name } of waited) {
-    await addToCircle(tx, owner_id, [userId]);
+    await addUnlessRemoved(tx, [owner_id], [userId]);
     await tx.db
       .updateTable('contacts')
       .set({ local_name })
       .where('owner_id', '=', owner_id)
       .where('user_id', '=', userId)
+      .where('local_name', 'is', null)
       .execute();
   }
+  await touchUsers(
+    tx,
+    waited.map(row => row.owner_id),
+    ['circle'],
+  );
 }

@@ -59,6 +59,9 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
   for (const table of [
     'contacts',
     'waiting_numbers',
+    'removed_contacts',
+    'connection_requests',
+    'connect_codes',
     'contact_groups',
     'blocks',
   ] as const) {
@@ -67,6 +70,9 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
   for (const table of [
     'contacts',
     'contact_group_members',
+    'removed_contacts',
+    'connection_requests',
+    'connect_codes',
     'hidden_messages',
     'sessions',
   ] as const) {

@@ -36,11 +36,18 @@ async function eraseDeletedAccounts(ctx: Context): Promise<void> {
 
 async function eraseExpired({ db, now }: Context): Promise<void> {
   await db.deleteFrom('spending').where('expires_at', '<', now()).execute();
-  await db
-    .deleteFrom('codes')
-    // Whoever types theirs late is told that it has expired.
-    .where('expires_at', '<', now() - DAY_MS)
-    .execute();
+  for (const table of [
+    'codes',
+    'connect_codes',
+    'device_links',
+    'connection_requests',
+  ] as const) {
+    await db
+      .deleteFrom(table)
+      // Whoever comes late is told that theirs has expired.
+      .where('expires_at', '<', now() - DAY_MS)
+      .execute();
+  }
   await db
     .deleteFrom('sessions')
     // Other servers learn from a lately ended one to cut its sockets.

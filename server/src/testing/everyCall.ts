@@ -1,6 +1,7 @@
 import { accountsCalls } from './calls/accounts';
 import { chatsCalls } from './calls/chats';
 import { circleCalls } from './calls/circle';
+import { connectionsCalls } from './calls/connections';
 import { goalsCalls } from './calls/goals';
 import { mediaCalls } from './calls/media';
 import { messagesCalls } from './calls/messages';
@@ -13,6 +14,7 @@ import type { World } from './world';
 export const everyRoute = (world: World) => ({
   ...accountsCalls(world),
   ...circleCalls(world),
+  ...connectionsCalls(world),
   ...chatsCalls(world),
   ...messagesCalls(world),
   ...mediaCalls(world),

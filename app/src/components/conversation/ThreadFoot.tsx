@@ -7,6 +7,7 @@ import { useBlocking } from '../../hooks/circle/useBlocking';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { space } from '../../theme';
 import { RequestBar } from '../chats/RequestBar';
+import { SharingQuestion } from '../groups/SharingQuestion';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { Composer, type ComposerHandle } from './Composer';
@@ -44,7 +45,14 @@ export function ThreadFoot({
   composer: Ref<ComposerHandle>;
 }): ReactElement {
   const { canWrite } = useThreadScope();
-  if (canWrite) return <Composer ref={composer} chatId={chat.id} />;
+  if (canWrite) {
+    return (
+      <>
+        {chat.sharesNumber === null && <SharingQuestion chat={chat} />}
+        <Composer ref={composer} chatId={chat.id} />
+      </>
+    );
+  }
   return chat.request ? (
     <RequestBar chat={chat} />
   ) : (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionDiscs } from '../chats/ActionDiscs';
 import { MuteRow } from '../chats/MuteRow';
 import { Section } from '../ui/Section';
+import { SharingSwitch } from './SharingSwitch';
 
 /** A request has none, as they would load its media. */
 export function GroupOptions({ chat }: { chat: Chat }): ReactElement | null {
@@ -32,6 +33,7 @@ export function GroupOptions({ chat }: { chat: Chat }): ReactElement | null {
       <Section>
         <MuteRow chat={chat} />
       </Section>
+      {chat.sharesNumber !== undefined && <SharingSwitch chat={chat} />}
     </>
   );
 }

@@ -17,7 +17,7 @@ import { shareText } from '../../services/device/shareText';
 import { space } from '../../theme';
 import { inviteLink } from '../../utils/chats/inviteLinks';
 import { ChatAvatar } from '../chats/ChatAvatar';
-import { QrCode } from '../ui/QrCode';
+import { QR_FACE_SIZE, QrCard } from '../ui/QrCard';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -56,14 +56,11 @@ export function InviteLink({
   return (
     <>
       <View style={styles.link}>
-        <View style={styles.poster}>
-          <View style={styles.face}>
-            <ChatAvatar chat={chat} size={76} />
-          </View>
-          <View style={styles.panel}>
-            <QrCode value={link} label={t('groups.invite.qr')} />
-          </View>
-        </View>
+        <QrCard
+          value={link}
+          label={t('groups.invite.qr')}
+          face={<ChatAvatar chat={chat} size={QR_FACE_SIZE} />}
+        />
         <Text
           variant="section"
           color="pink"
@@ -104,26 +101,7 @@ export function InviteLink({
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const useStyles = makeStyles(() => ({
   link: { alignItems: 'center', gap: space.md, padding: space.lg },
-  poster: {
-    alignItems: 'center',
-    padding: space.lg,
-    borderRadius: 36,
-    backgroundColor: colors.accent,
-  },
-  face: {
-    zIndex: 1,
-    marginBottom: -42,
-    padding: space.xs,
-    borderRadius: 42,
-    backgroundColor: colors.white,
-  },
-  panel: {
-    padding: space.md,
-    paddingTop: 42,
-    borderRadius: 26,
-    backgroundColor: colors.white,
-  },
   text: { width: '100%', maxWidth: 420 },
 }));

@@ -4,6 +4,7 @@ import { cleanBankCards } from './bankCards';
 import { addEntryDates } from './entryDates';
 import { addWaitingNumbers } from './waitingNumbers';
 import { plainNames } from './plainNames';
+import { addConnections } from './connections';
 
 /** In order, a file each. A step names its tables itself, and imports no feature. */
 const STEPS: ((db: AnyDb) => Promise<void>)[] = [
@@ -12,6 +13,7 @@ const STEPS: ((db: AnyDb) => Promise<void>)[] = [
   addEntryDates,
   cleanBankCards,
   addConsentColumns,
+  addConnections,
 ];
 
 export async function toFormat2(db: AnyDb): Promise<void> {

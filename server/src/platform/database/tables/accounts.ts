@@ -42,6 +42,8 @@ export interface AccountTables {
     user_id: string;
     local_name: string | null;
     archived: Generated<Flag>;
+    /** The number that the owner was given, if it has changed and they were not told. */
+    known_phone: string | null;
   };
   /** Typed numbers that have no account. */
   waiting_numbers: {

@@ -73,6 +73,8 @@ export interface ChatTables {
     others_delivered_seq: Generated<number>;
     pinned: Generated<Flag>;
     muted_until: number | null;
+    /** Null until they have answered. */
+    shares_number: Flag | null;
     rev: Generated<number>;
   };
   applicants: { chat_id: string; user_id: string; created_at: number };

@@ -1,10 +1,15 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './accounts';
 import type { ChatTables } from './chats';
+import type { ConnectionTables } from './connections';
 import type { MediaTables } from './media';
 import type { PersonalTables } from './personal';
 
 /** The tables as the newest format leaves them. */
-export type Tables = AccountTables & MediaTables & ChatTables & PersonalTables;
+export type Tables = AccountTables &
+  ConnectionTables &
+  MediaTables &
+  ChatTables &
+  PersonalTables;
 
 export type Db = Kysely<Tables>;
