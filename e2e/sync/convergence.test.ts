@@ -69,7 +69,18 @@ async function setUp(simulation: Simulation, phones) {
     await simulation.finish(showLists(phone));
   }
   await simulation.pass(2000);
-  return { server, ana, cy, people, group, chats, owners, phones, sent: [] };
+  return {
+    simulation,
+    server,
+    ana,
+    cy,
+    people,
+    group,
+    chats,
+    owners,
+    phones,
+    sent: [],
+  };
 }
 
 const step = fc.record({

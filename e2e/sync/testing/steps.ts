@@ -157,8 +157,8 @@ export const STEPS = {
     phone.link.set('up');
     phone.online.set(true);
   },
-  async restartPhone({ phone, pick }) {
-    await phone.restart();
+  async restartPhone({ simulation, phone, pick }) {
+    await simulation.finish(phone.restart());
     // Else its lists lie in its cache, and no screen follows them.
     if (pick % 2) showLists(phone);
   },
