@@ -22,3 +22,4 @@ export * from './rules/links';
 export * from './rules/messageId';
 export * from './rules/messages';
 export * from './rules/phone';
+export * from './rules/search';

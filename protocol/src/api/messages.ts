@@ -207,10 +207,12 @@ export const messageRoutes = {
   search: {
     method: 'GET',
     path: '/search',
-    summary: "Search the text of one's chats, or of one chat, newest first",
+    summary:
+      'Messages whose text or file names hold every word and "quoted phrase", newest first',
     query: v.object({
       q: SearchText,
       chatId: v.optional(Id),
+      senderId: v.optional(Id),
       cursor: v.optional(
         v.pipe(v.string(), v.regex(/^\d{1,15}_[0-9a-f-]{36}_\d{1,9}$/)),
       ),

@@ -2,10 +2,10 @@ import {
   type Attachment,
   type Content,
   findLinks,
-  foldText,
   isBlank,
   type Mention,
   type Message,
+  searchedText,
 } from '@kith/protocol';
 import { CONTENTS, type MessageRow } from '../platform/database/tables/chats';
 
@@ -28,7 +28,7 @@ export function contentColumns(content: Content<Attachment>): ContentColumns {
   const links = text && findLinks(text).length > 0 ? CONTENTS.links : 0;
   return {
     text,
-    folded: text && foldText(text),
+    folded: searchedText({ text, attachments }),
     mentions: mentions?.length ? JSON.stringify(mentions) : null,
     contents: attachments.reduce(
       (bits, { kind }) => bits | BIT_OF[kind],

@@ -1,6 +1,8 @@
-import { foldText } from '@kith/protocol';
+import { matchesTerms, searchTerms } from '@kith/protocol';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { upload } from '../media/testing/uploads';
+import { foldFileNames } from '../platform/database/format2/fileNames';
 import { useServer } from '../testing/server';
 
 const server = useServer();
@@ -29,6 +31,8 @@ test.each([
   ['公园', 1],
   ['cafe', 2],
   ['ｐｉｃ', 3],
+  ['sunday picnic', 3],
+  ['"picnic on" sun', 3],
   ['0%', 4],
   ['e!', 4],
   ['a_', 5],
@@ -45,15 +49,19 @@ test('a query has at least two characters', async () => {
 });
 
 test('any query finds what a plain scan finds', async () => {
-  const query = fc.string({
-    unit: fc.constantFrom(...'a%_!\\en"'),
-    minLength: 2,
-    maxLength: 3,
-  });
+  const query = fc
+    .string({
+      unit: fc.constantFrom(...'a%_!\\en" '),
+      minLength: 2,
+      maxLength: 5,
+    })
+    .filter(q => q.trim().length > 1);
   await fc.assert(
     fc.asyncProperty(query, async q => {
       const { results } = await search({ q });
-      const expected = TEXTS.filter(text => foldText(text).includes(q));
+      const expected = TEXTS.filter(text =>
+        matchesTerms({ text }, searchTerms(q)),
+      );
       expect(results.map(message => message.text).sort()).toEqual(
         expected.sort(),
       );
@@ -110,4 +118,30 @@ test('pages hold each hit once, however the clock has stepped', async () => {
     ),
     { seed: 1, numRuns: 15 },
   );
+});
+
+test('file names are found, also of messages stored before, and a sender narrows', async () => {
+  const [dee, eli] = await server.family('Dee', 'Eli');
+  const chat = await dee.direct(eli);
+  const file = await upload(dee, 'file', Buffer.from('soup'), 'Menú final.txt');
+  const sent = await dee.say(chat, {
+    text: 'For Sunday',
+    attachmentIds: [file.id],
+  });
+  const reply = await eli.say(chat, 'A fine menu');
+  const found = async query =>
+    (await dee.call('search', { query })).results.map(one => one.seq);
+  expect(await found({ q: 'menu' })).toEqual([reply.seq, sent.seq]);
+  expect(await found({ q: 'menu', senderId: dee.id })).toEqual([sent.seq]);
+  await dee.call('editMessage', { params: sent, body: { text: 'For Monday' } });
+  expect(await found({ q: 'final monday' })).toEqual([sent.seq]);
+
+  const db: any = server.ctx.db;
+  await db
+    .updateTable('messages')
+    .set({ folded: 'x' })
+    .where('chat_id', '=', chat.id)
+    .execute();
+  await foldFileNames(db);
+  expect(await found({ q: 'final.txt monday' })).toEqual([sent.seq]);
 });

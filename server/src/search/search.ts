@@ -1,9 +1,9 @@
 import {
-  foldText,
   type MessageKey,
   type RouteRequest,
   type RouteResponse,
   type routes,
+  searchTerms,
 } from '@kith/protocol';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import {
@@ -48,6 +48,9 @@ function unpack(
   });
 }
 
+const holdsTerm = (term: string): RawBuilder<SqlBool> =>
+  sql`m.folded like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
 /** Each chat goes on from its first hit that follows the cursor in the order of `newestFirst`. */
 function pastCursor(
   after: Hit | null,
@@ -69,13 +72,20 @@ function pastCursor(
 export async function search(
   ctx: Context,
   userId: string,
-  { q, chatId, cursor, limit }: RouteRequest<typeof routes.search>['query'],
+  {
+    q,
+    chatId,
+    senderId,
+    cursor,
+    limit,
+  }: RouteRequest<typeof routes.search>['query'],
 ): Promise<RouteResponse<typeof routes.search>> {
   if (chatId) await requireMembership(ctx.db, userId, chatId);
-  const needle = foldText(q);
-  if (!needle) return { results: [], nextCursor: null };
-  const pattern = `%${needle.replace(/[!%_]/g, '!$&')}%`;
-  const isHit = sql<SqlBool>`m.chat_id = me.chat_id and m.folded like ${pattern} escape '!' and ${isVisible} and not ${isFolded}`;
+  const terms = searchTerms(q);
+  if (terms.length === 0) return { results: [], nextCursor: null };
+  const tests = terms.map(holdsTerm);
+  if (senderId) tests.unshift(sql`m.sender_id = ${senderId}`);
+  const isHit = sql<SqlBool>`m.chat_id = me.chat_id and ${sql.join(tests, sql` and `)} and ${isVisible} and not ${isFolded}`;
   const after = cursor ? parseCursor(cursor) : null;
 
   // Packed into one text a chat, as SQLite has no lateral join.

@@ -31,7 +31,6 @@ export function MessageResult({
   const mine = useAppSelector(selectUserId) === senderId;
   const name = useShownName(senderId);
   const sender = mine ? t('common.you') : chat?.type === 'group' && name;
-  const { before, match, after } = excerptOf(message.text ?? '', query);
   return (
     <ListLine
       avatar={<Avatar id={avatarId} name={title} url={avatarUrl} size={54} />}
@@ -50,11 +49,15 @@ export function MessageResult({
         style={styles.excerpt}
       >
         {sender && t('chats.row.from', { name: sender, text: '' })}
-        {before}
-        <Text variant="preview" style={styles.match}>
-          {match}
-        </Text>
-        {after}
+        {excerptOf(message, query).map(({ text, match }, at) =>
+          match ? (
+            <Text key={at} variant="preview" style={styles.match}>
+              {text}
+            </Text>
+          ) : (
+            text
+          ),
+        )}
       </Text>
     </ListLine>
   );

@@ -1,4 +1,4 @@
-import { foldText } from '@kith/protocol';
+import { matchesTerms, searchTerms } from '@kith/protocol';
 import { shallowEqual } from 'react-redux';
 import { selectChatsByActivity } from '../../redux/features/chats/chatSelectors';
 import { useNameOf } from '../circle/useShownName';
@@ -9,16 +9,14 @@ const SHOWN = 6;
 /** The latest chats whose shown titles hold the query. */
 export function useMatchingChats(query: string): string[] {
   const nameOf = useNameOf();
-  const needle = foldText(query);
+  const terms = searchTerms(query);
   return useAppSelector(state => {
-    if (!needle) return [];
+    if (terms.length === 0) return [];
     return selectChatsByActivity(state)
       .filter(
         ({ peer, title, request }) =>
           !request &&
-          foldText(peer ? nameOf(peer.id, peer) : (title ?? '')).includes(
-            needle,
-          ),
+          matchesTerms({ text: peer ? nameOf(peer.id, peer) : title }, terms),
       )
       .slice(0, SHOWN)
       .map(chat => chat.id);

@@ -18,7 +18,7 @@ export interface MessageSearch {
 
 export function useMessageSearch(
   typed: string,
-  chatId: string | undefined,
+  within: { chatId?: string; senderId?: string },
 ): MessageSearch {
   const wanted =
     characterCount(typed.trim()) >= LIMITS.searchMinimum ? typed.trim() : '';
@@ -29,7 +29,7 @@ export function useMessageSearch(
   }, [wanted]);
 
   const search = searchApi.useSearchInfiniteQuery(
-    debounced ? { q: debounced, chatId } : skipToken,
+    debounced ? { q: debounced, ...within } : skipToken,
   );
   const found = useCurrentMessages(
     search.currentData?.pages.flatMap(page => page.results) ?? [],

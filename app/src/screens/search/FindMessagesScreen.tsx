@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchResults } from '../../components/search/SearchResults';
+import { SenderFilter } from '../../components/search/SenderFilter';
 import { Empty } from '../../components/ui/Empty';
 import { Screen } from '../../components/ui/Screen';
 import { SearchBox } from '../../components/ui/SearchBox';
@@ -9,6 +10,7 @@ import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useMatchingChats } from '../../hooks/search/useMatchingChats';
 import { useMessageSearch } from '../../hooks/search/useMessageSearch';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import type { ScreenProps } from '../../types/routes';
 
 export function FindMessagesScreen({
@@ -18,8 +20,10 @@ export function FindMessagesScreen({
   const chatId = route.params?.chatId;
   const { title } = useChatIdentity(useChat(chatId));
   const [typed, setTyped] = useState('');
-  const search = useMessageSearch(typed, chatId);
-  const chatIds = useMatchingChats(chatId ? '' : search.query);
+  const [senderId, setSenderId] = useState<string>();
+  const narrows = useServerHasLevel(2);
+  const search = useMessageSearch(typed, { chatId, senderId });
+  const chatIds = useMatchingChats(chatId || senderId ? '' : search.query);
   const label = chatId
     ? t('search.inChat', { title })
     : t('chats.searchMessages');
@@ -34,6 +38,14 @@ export function FindMessagesScreen({
         />
       }
     >
+      {narrows && (
+        <SenderFilter
+          chatId={chatId}
+          found={search.messages}
+          senderId={senderId}
+          onChange={setSenderId}
+        />
+      )}
       {search.query ? (
         <SearchResults search={search} chatIds={chatIds} />
       ) : (

@@ -1,17 +1,21 @@
 import fc from 'fast-check';
 import { excerptOf } from './excerpt';
 
+const marked = (message, query) =>
+  excerptOf(message, query)
+    .map(({ text, match }) => (match ? `[${text}]` : text))
+    .join('');
+
 test('a late match is brought near the start, at a word', () => {
+  const text = 'It rained all week, but we still had\nthe Picnic on Sunday';
+  expect(marked({ text }, 'pic')).toBe('…we still had the [Pic]nic on Sunday');
+});
+
+test('every word is marked, in the text and in a file name', () => {
+  const attachments = [{ kind: 'file', fileName: 'Hall.pdf' }];
   expect(
-    excerptOf(
-      'It rained all week, but we still had\nthe Picnic on Sunday',
-      'pic',
-    ),
-  ).toEqual({
-    before: '…we still had the ',
-    match: 'Pic',
-    after: 'nic on Sunday',
-  });
+    marked({ text: 'The hall on Linden', attachments }, 'linden hall'),
+  ).toBe('The [hall] on [Linden] · [Hall].pdf');
 });
 
 test('any text shows its match early, and splits no character', () => {
@@ -22,13 +26,9 @@ test('any text shows its match early, and splits no character', () => {
   });
   fc.assert(
     fc.property(text, text, (head, tail) => {
-      const { before, match, after } = excerptOf(
-        `${head}Zürich${tail}`,
-        'zurich',
-      );
-      expect(match).toBe('Zürich');
-      expect([...before].length).toBeLessThanOrEqual(21);
-      expect(before + after).not.toMatch(/[\n\ud800-\udfff]/u);
+      const line = marked({ text: `${head}Zürich${tail}` }, 'zurich');
+      expect(line).toMatch(/^.{0,21}\[Zürich\]/u);
+      expect(line).not.toMatch(/[\n\ud800-\udfff]/u);
     }),
     { seed: 7 },
   );

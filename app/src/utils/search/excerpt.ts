@@ -1,13 +1,12 @@
-import { splitAtMatch } from '@kith/protocol';
+import { searchedParts, searchTerms, splitAtMatch } from '@kith/protocol';
 
 /** Few enough that the match shows on a narrow screen, even in wide characters. */
 const LEAD = 20;
 const TAIL = 160;
 
-interface Excerpt {
-  before: string;
-  match: string;
-  after: string;
+interface Span {
+  text: string;
+  match: boolean;
 }
 
 const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
@@ -19,16 +18,36 @@ function lead(before: string): string {
   return `…${characters.slice(-LEAD).join('').replace(/^\S* /, '')}`;
 }
 
-/** One line of a text that starts shortly before its first match. */
-export function excerptOf(text: string, query: string): Excerpt {
-  const { before, match, after } = splitAtMatch(text, query) ?? {
-    before: '',
-    match: '',
-    after: text,
-  };
-  return {
-    before: lead(before),
-    match: oneLine(match),
-    after: [...oneLine(after)].slice(0, TAIL).join(''),
-  };
+const firstMatch = (text: string, terms: string[]) =>
+  terms
+    .flatMap(term => splitAtMatch(text, term) ?? [])
+    .sort((a, b) => a.before.length - b.before.length)[0];
+
+function spansOf(text: string, terms: string[]): Span[] {
+  const first = firstMatch(text, terms);
+  if (!first) return [{ text, match: false }];
+  return [
+    { text: first.before, match: false },
+    { text: first.match, match: true },
+    ...spansOf(first.after, terms),
+  ];
+}
+
+/** One line of a message that starts shortly before its first match, with every match marked. */
+export function excerptOf(
+  message: Parameters<typeof searchedParts>[0],
+  query: string,
+): Span[] {
+  const terms = searchTerms(query);
+  const text = searchedParts(message).join(' · ');
+  const {
+    before = '',
+    match = '',
+    after = text,
+  } = firstMatch(text, terms) ?? {};
+  return [
+    { text: lead(before), match: false },
+    { text: oneLine(match), match: true },
+    ...spansOf([...oneLine(after)].slice(0, TAIL).join(''), terms),
+  ].filter(span => span.text);
 }

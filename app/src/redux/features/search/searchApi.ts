@@ -8,7 +8,7 @@ export const searchApi = api.injectEndpoints({
   endpoints: build => ({
     search: build.infiniteQuery<
       Page,
-      { q: string; chatId?: string },
+      { q: string; chatId?: string; senderId?: string },
       string | null
     >({
       infiniteQueryOptions: {

@@ -3,6 +3,7 @@ import { addConsentColumns } from './consent';
 import { cleanBankCards } from './bankCards';
 import { addEntryDates } from './entryDates';
 import { addWaitingNumbers } from './waitingNumbers';
+import { foldFileNames } from './fileNames';
 import { plainNames } from './plainNames';
 import { addConnections } from './connections';
 
@@ -14,6 +15,7 @@ const STEPS: ((db: AnyDb) => Promise<void>)[] = [
   cleanBankCards,
   addConsentColumns,
   addConnections,
+  foldFileNames,
 ];
 
 export async function toFormat2(db: AnyDb): Promise<void> {
