@@ -24,6 +24,7 @@ export const NEEDS = {
   '@sayem314/react-native-keep-awake': {},
   '@sentry/react-native': {},
   'react-native-bootsplash': {},
+  'react-native-compressor': {},
   'react-native-contacts': {
     android: ['READ_CONTACTS'],
     ios: ['Contacts'],
