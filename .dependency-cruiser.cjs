@@ -3,8 +3,8 @@
 const SERVER = [
   ['cli'],
   ['lifecycle'],
-  ['wishes', 'goals', 'wallet', 'search'],
-  ['messages'],
+  ['wishes', 'goals', 'wallet', 'search', 'host'],
+  ['messages', 'invitations'],
   ['chats'],
   ['accounts'],
   ['circle'],

@@ -3,6 +3,8 @@ import { cardErrors, cardIssueTexts } from './api/cards';
 import { circleErrors, circleIssueTexts } from './api/circle';
 import { connectionErrors } from './api/connections';
 import { goalErrors, goalIssueTexts } from './api/goals';
+import { hostErrors } from './api/host';
+import { invitationErrors } from './api/invitations';
 import { mediaErrors } from './api/media';
 import { wishErrors, wishIssueTexts } from './api/wishes';
 import { commonIssueTexts } from './fields';
@@ -56,6 +58,8 @@ export const ERRORS = {
   ...wishErrors,
   ...goalErrors,
   ...cardErrors,
+  ...invitationErrors,
+  ...hostErrors,
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERRORS;
@@ -79,5 +83,7 @@ export const ApiError = v.object({
   retryAfter: v.optional(v.number()),
   /** For `unauthorized` from a refresh: the sign-in ended with its account. */
   accountDeleted: v.optional(v.literal(true)),
+  /** Likewise: a host suspended the account. */
+  accountSuspended: v.optional(v.literal(true)),
 });
 export type ApiError = v.InferOutput<typeof ApiError>;

@@ -70,6 +70,9 @@ export const TOPICS = [
   'wishes',
   'goals',
   'cards',
+  'invitations',
+  'news',
+  'host',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 
@@ -99,6 +102,13 @@ export interface ServerEvents {
   /** A `userRev` that skips a number means that any topic may have changed. */
   'account.changed': (change: { userRev: number; topics: Topic[] }) => void;
   'session.started': (session: { id: string; deviceName: string }) => void;
+  /** For a notification: someone waits for this host or admin, or a group has answered this user. */
+  joining: (
+    step:
+      | { kind: 'waits'; name: string }
+      | { kind: 'applied'; name: string; chatId: string; title: string }
+      | { kind: 'approved' | 'declined'; chatId: string; title: string },
+  ) => void;
   typing: (typist: { chatId: string; userId: string }) => void;
   heartbeat: (state: Heartbeat) => void;
   /** An event other than `message.send` was refused. */

@@ -7,6 +7,7 @@ export const LIMITS = {
   displayName: 40,
   groupTitle: 60,
   groupMembers: 100,
+  invitationGroups: 20,
   contactGroupName: 30,
   contactGroups: 100,
   waitingNumbers: 1000,
@@ -72,6 +73,11 @@ export const RATES = {
   newGroups: { points: 20, seconds: HOUR },
   groupRequests: { points: 300, seconds: DAY },
   joinRequests: { points: 20, seconds: HOUR },
+  invitations: { points: 30, seconds: DAY },
+  wrongLinksPerAddress: { points: 30, seconds: HOUR },
+  /** Roomy enough for a full group that signs up in one room. */
+  asksPerAddress: { points: 150, seconds: HOUR },
+  asksPerLink: { points: 200, seconds: DAY },
   exports: { points: 10, seconds: HOUR },
   messages: { points: 5, seconds: 1 },
   /** Spent only once `messages` is used up. */

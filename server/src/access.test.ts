@@ -27,6 +27,8 @@ async function allThatAnaHas() {
     'listSessions',
     'listMyWishes',
     'listCards',
+    'listInvitations',
+    'listNewcomers',
   ] as const;
   return [
     await Promise.all(lists.map(name => ana.call(name))),
@@ -84,6 +86,7 @@ test.each(['stranger', 'removed', 'blocked'])(
       const { status, body } = await outsider.try(name, input);
       expect(textOf(body), name).not.toContain(SECRET);
       if (kind === 'hidden') expect([name, status]).toEqual([name, 404]);
+      if (kind === 'forHosts') expect([name, status]).toEqual([name, 403]);
       if (kind === 'own') expect(status, name).toBeLessThan(300);
     }
 

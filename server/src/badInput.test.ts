@@ -104,6 +104,7 @@ test('no route answers bad input with a 5xx', async () => {
       { seed: 1, numRuns: 40 },
     );
   }
+  await world.ana.call('setRegistration', { body: { open: true } });
 }, 180_000);
 
 test('a bad event gets an answer, and the socket lives on', async () => {

@@ -2,6 +2,8 @@ import { registerAccounts } from './accounts/routes';
 import { registerChats } from './chats/routes';
 import { registerCircle } from './circle/routes';
 import { registerGoals } from './goals/routes';
+import { registerHost } from './host/routes';
+import { registerInvitations } from './invitations/routes';
 import { registerLifecycle } from './lifecycle/routes';
 import { registerMedia } from './media/routes';
 import { registerMessages } from './messages/routes';
@@ -27,6 +29,8 @@ const FEATURES: ((api: Api) => unknown)[] = [
   registerWishes,
   registerGoals,
   registerWallet,
+  registerInvitations,
+  registerHost,
   registerLifecycle,
 ];
 

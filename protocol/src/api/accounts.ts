@@ -31,6 +31,8 @@ export const User = v.object({
   displayName: v.nullable(v.string()),
   avatarUrl: v.nullable(v.string()),
   createdAt: Timestamp,
+  /** They run this server. */
+  host: v.optional(v.literal(true)),
 });
 export type User = v.InferOutput<typeof User>;
 
@@ -59,6 +61,15 @@ const tokens = {
   refreshToken: v.optional(v.string()),
 };
 
+/** What every way of signing in takes. */
+export const signingIn = {
+  deviceName: v.optional(lineText(100)),
+  /** Browsers set this to get the refresh token as an HttpOnly cookie. */
+  cookie: v.optional(v.boolean()),
+};
+
+export const SignedIn = v.object({ ...tokens, user: User });
+
 export const accountRoutes = {
   getSettings: {
     method: 'GET',
@@ -73,6 +84,8 @@ export const accountRoutes = {
       /** How a code reaches its user: by SMS, from the host, or it is the stand-in's. */
       codeDelivery: v.picklist(['sms', 'host', 'fixed']),
       sentryDsn: v.nullable(v.string()),
+      /** What links to this server start with, if its host has said. */
+      publicUrl: v.nullish(v.string()),
     }),
   },
   requestCode: {
@@ -91,11 +104,9 @@ export const accountRoutes = {
     body: v.object({
       phone: Phone,
       code: Code,
-      deviceName: v.optional(lineText(100)),
-      /** Browsers set this to get the refresh token as an HttpOnly cookie. */
-      cookie: v.optional(v.boolean()),
+      ...signingIn,
     }),
-    response: v.object({ ...tokens, user: User }),
+    response: SignedIn,
   },
   refresh: {
     method: 'POST',

@@ -83,10 +83,18 @@ const ByCode = v.object({
   code: v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/)),
 });
 
+export const Applicant = v.object({
+  ...Person.entries,
+  /** These tell two of one name apart. The first is their number's last three digits. */
+  numberEnding: v.optional(v.string()),
+  askedAt: v.optional(Timestamp),
+});
+export type Applicant = v.InferOutput<typeof Applicant>;
+
 const Invite = v.object({
   /** The link is `/app/join/CODE` on this server. */
   code: v.nullable(v.string()),
-  applicants: v.array(Person),
+  applicants: v.array(Applicant),
 });
 
 const InvitePreview = v.object({

@@ -4,8 +4,11 @@ import { chatRoutes } from './chats';
 import { circleRoutes } from './circle';
 import { connectionRoutes } from './connections';
 import { goalRoutes } from './goals';
+import { hostRoutes } from './host';
+import { invitationRoutes } from './invitations';
 import { mediaRoutes } from './media';
 import { messageRoutes } from './messages';
+import { newsRoutes } from './news';
 import { wishRoutes } from './wishes';
 
 /** Every HTTP call, by name. */
@@ -19,6 +22,9 @@ export const routes = {
   ...wishRoutes,
   ...goalRoutes,
   ...cardRoutes,
+  ...hostRoutes,
+  ...invitationRoutes,
+  ...newsRoutes,
 } as const;
 
 export type RouteName = keyof typeof routes;

@@ -1,7 +1,8 @@
-import { normalisePhone } from '@kith/protocol';
+import { type HostStatus, normalisePhone } from '@kith/protocol';
 import { readFile } from 'node:fs/promises';
 import { SetupError } from '../platform/config';
 import type { Context } from '../platform/context';
+import { readMeta } from '../platform/database/meta';
 import { Refusal } from '../platform/refusal';
 
 /** One number a line; `#` starts a comment. */
@@ -18,10 +19,22 @@ export async function readAllowedNumbers(file: string): Promise<string[]> {
   });
 }
 
-/** Why the host shuts this number out, if so. The list is read each time, so edits hold at once. */
+export async function registrationOf(
+  ctx: Context,
+): Promise<HostStatus['registration']> {
+  if (ctx.config.allowedNumbers) return 'listed';
+  const closed = (await readMeta(ctx.db, 'registration')) === 'closed';
+  return closed ? 'closed' : 'open';
+}
+
+/**
+ * Why the host shuts this number out, if so. Someone `invited` is no stranger,
+ * but must be on the list too. That is read each time, so edits hold at once.
+ */
 export async function admissionProblem(
   ctx: Context,
   phone: string,
+  { invited = false } = {},
 ): Promise<Refusal | null> {
   const user = await ctx.db
     .selectFrom('users')
@@ -30,8 +43,8 @@ export async function admissionProblem(
     .executeTakeFirst();
   if (user) return user.suspended_at ? new Refusal('suspended') : null;
   const { allowedNumbers } = ctx.config;
-  const open =
-    !allowedNumbers ||
-    (await readAllowedNumbers(allowedNumbers)).includes(phone);
+  const open = allowedNumbers
+    ? (await readAllowedNumbers(allowedNumbers)).includes(phone)
+    : invited || (await registrationOf(ctx)) === 'open';
   return open ? null : new Refusal('registration_closed');
 }

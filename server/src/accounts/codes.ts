@@ -8,6 +8,7 @@ import {
   type Spending,
 } from '../platform/allowance';
 import type { Context } from '../platform/context';
+import { writeMeta } from '../platform/database/meta';
 import { Refusal } from '../platform/refusal';
 import { requireAllowedCountry, STAND_IN_CODE } from '../platform/sms';
 import { transact, type Transaction } from '../platform/transaction';
@@ -24,7 +25,7 @@ function networkOf(address: string): string {
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
-function byAddress(
+export function byAddress(
   ctx: Context,
   limit: Spending['limit'],
   address: string,
@@ -79,11 +80,12 @@ export async function sendCode(
   ctx: Context,
   phone: string,
   address: string,
+  admission: { invited?: boolean } = {},
 ): Promise<void> {
   const key = phoneKey(ctx, phone);
   requireAllowedCountry(ctx.config, phone);
   // A number that is shut out gets the same answer as any, but no code.
-  const shutOut = await admissionProblem(ctx, phone);
+  const shutOut = await admissionProblem(ctx, phone, admission);
   const tag = randomUUID();
   const costs: Spending[] = [
     { limit: 'codeResend', key },
@@ -102,9 +104,11 @@ export async function sendCode(
     await ctx.courier.send(phone, code);
   } catch (error) {
     for (const cost of costs) await refund(ctx, { ...cost, tag });
+    await writeMeta(ctx.db, 'sms', 'failing');
     throw error;
   }
   await storeCode(ctx, 'asked', phone, code);
+  if (ctx.courier.delivery === 'sms') await writeMeta(ctx.db, 'sms', 'working');
 }
 
 /**

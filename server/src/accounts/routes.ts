@@ -20,7 +20,7 @@ import {
 import { findOrRegister, loadUser, updateProfile } from './users';
 
 /** With a reply to set cookies on, the refresh token stays out of the body. */
-async function tokensFor(
+export async function tokensFor(
   ctx: Context,
   grant: Grant,
   cookieReply: FastifyReply | null,
@@ -38,6 +38,7 @@ export function registerAccounts({ ctx, handle }: Api): void {
     level: LEVEL,
     codeDelivery: ctx.courier.delivery,
     sentryDsn: ctx.config.sentryDsn,
+    publicUrl: ctx.config.publicUrl,
   }));
 
   handle(routes.requestCode, async ({ body, request }) => {

@@ -70,16 +70,32 @@ export async function endSessions(
   return ended.length;
 }
 
-/** Until the purge has run, a device can learn that its account is gone. */
+/** For an answer that was lost: a sign-in's first tokens again, unless it has been renewed or ended. */
+export async function unusedGrant(
+  ctx: Context,
+  id: string,
+): Promise<Grant | undefined> {
+  const session = await ctx.db
+    .selectFrom('sessions')
+    .select('id')
+    .where(eb => eb.and({ id, generation: 0 }))
+    .where('ended_at', 'is', null)
+    .executeTakeFirst();
+  return session && grantOf(ctx, id, 0);
+}
+
+/** Until the purge has taken its sign-in, a device can learn that its account is gone or suspended. */
 async function whyEnded(ctx: Context, sessionId: string): Promise<Refusal> {
-  const deleted = await ctx.db
+  const user = await ctx.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select('users.id')
+    .select(['deletion_requested_at', 'suspended_at'])
     .where('sessions.id', '=', sessionId)
-    .where('users.deletion_requested_at', 'is not', null)
     .executeTakeFirst();
-  return new Refusal('unauthorized', deleted && { accountDeleted: true });
+  return new Refusal('unauthorized', {
+    accountDeleted: user?.deletion_requested_at ? true : undefined,
+    accountSuspended: user?.suspended_at ? true : undefined,
+  });
 }
 
 /**

@@ -21,6 +21,7 @@ export async function loadUser(db: Db, userId: string): Promise<User> {
     displayName: row.display_name,
     avatarUrl: photoUrl(row.avatar_id),
     createdAt: isoTime(row.created_at),
+    ...(row.host ? { host: true as const } : {}),
   };
 }
 

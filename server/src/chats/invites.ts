@@ -1,14 +1,18 @@
-import type { RouteResponse, routes } from '@kith/protocol';
+import { LIMITS, type RouteResponse, type routes } from '@kith/protocol';
 import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
-import { hasBlocked } from '../access/consent';
+import { hasBlocked, relationsOf } from '../access/consent';
+import { touchHosts } from '../access/hosts';
 import { personColumns, personView } from '../access/people';
+import { tell } from '../accounts/news';
+import { loadUser } from '../accounts/users';
 import { spend } from '../platform/allowance';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import { found, Refusal } from '../platform/refusal';
+import { isoTime } from '../platform/time';
 import type { Transaction } from '../platform/transaction';
 import { admit } from './arrival';
-import { lockAsAdmin, lockChat, memberOf } from './lock';
+import { lockAsAdmin, lockChat, type LockedChat, memberOf } from './lock';
 import { postNotice } from './notices';
 
 type Invite = RouteResponse<typeof routes.getInvite>;
@@ -17,10 +21,18 @@ type Preview = RouteResponse<typeof routes.previewInvite>;
 const touchAdmins = (tx: Transaction, chatId: string): Promise<void> =>
   touchMemberships(tx, eb => eb.and({ chat_id: chatId, role: 'admin' }));
 
-/** Ends one application, or all of a group's. Answers how many. */
-async function turnAway(
+const linkOf = (tx: Transaction, chatId: string) =>
+  tx.db
+    .selectFrom('chats')
+    .select(['title', 'invite_code'])
+    .where('id', '=', chatId)
+    .executeTakeFirstOrThrow();
+
+/** Ends one application, or all of a group's, and tells those who waited. Answers how many. */
+async function answerApplicants(
   tx: Transaction,
   chatId: string,
+  kind: 'approved' | 'declined',
   userId?: string,
 ): Promise<number> {
   const rows = await tx.db
@@ -28,10 +40,39 @@ async function turnAway(
     .where(eb => eb.and({ chat_id: chatId, user_id: userId }))
     .returning('user_id')
     .execute();
-  const userIds = rows.map(row => row.user_id);
-  await touchUsers(tx, userIds, ['chats']);
   await touchAdmins(tx, chatId);
+  if (rows.length === 0) return 0;
+  const userIds = rows.map(row => row.user_id);
+  const title = (await linkOf(tx, chatId)).title ?? '';
+  await touchUsers(tx, userIds, ['chats']);
+  await tell(tx, userIds, kind, { title });
+  tx.emit(userIds, 'joining', { kind, chatId, title });
   return rows.length;
+}
+
+async function notifyAdmins(
+  tx: Transaction,
+  { id: chatId, members }: LockedChat,
+  { userId, title }: { userId: string; title: string },
+): Promise<void> {
+  const adminIds = members.flatMap(({ role, request, user_id }) =>
+    role === 'admin' && !request ? user_id : [],
+  );
+  const relations = await relationsOf(tx.db, userId, adminIds);
+  const willing = adminIds.filter(id => !relations.get(id)?.theirs.blocks);
+  const name = (await loadUser(tx.db, userId)).displayName ?? '';
+  tx.emit(willing, 'joining', { kind: 'applied', name, chatId, title });
+}
+
+/** For someone who asked for it, or followed an admin's invitation. */
+export async function letIn(
+  tx: Transaction,
+  chat: LockedChat,
+  adminId: string,
+  userId: string,
+): Promise<void> {
+  await admit(tx, chat, adminId, [{ userId, role: 'member', request: false }]);
+  await postNotice(tx, chat.id, userId, { kind: 'joined' });
 }
 
 export async function readInvite(
@@ -40,20 +81,23 @@ export async function readInvite(
   adminId: string,
 ): Promise<Invite> {
   await lockAsAdmin(tx, chatId, adminId);
-  const { invite_code } = await tx.db
-    .selectFrom('chats')
-    .select('invite_code')
-    .where('id', '=', chatId)
-    .executeTakeFirstOrThrow();
+  const { invite_code } = await linkOf(tx, chatId);
   const applicants = await tx.db
     .selectFrom('applicants')
     .innerJoin('users', 'users.id', 'applicants.user_id')
-    .select(personColumns(adminId))
+    .select([...personColumns(adminId), 'phone', 'applicants.created_at'])
     .where('chat_id', '=', chatId)
     .where(eb => eb.not(hasBlocked(adminId, sql.ref('users.id'))))
     .orderBy('applicants.created_at')
     .execute();
-  return { code: invite_code, applicants: applicants.map(personView) };
+  return {
+    code: invite_code,
+    applicants: applicants.map(row => ({
+      ...personView(row),
+      numberEnding: row.phone?.slice(-3),
+      askedAt: isoTime(row.created_at),
+    })),
+  };
 }
 
 export async function createInvite(
@@ -79,12 +123,22 @@ export async function revokeInvite(
   adminId: string,
 ): Promise<void> {
   await lockAsAdmin(tx, chatId, adminId);
+  const { invite_code } = await linkOf(tx, chatId);
+  // Those who came by it, and still wait for a host.
+  await tx.db
+    .updateTable('invitations')
+    .set({ ending: 'revoked' })
+    .where('group_code', '=', invite_code ?? '')
+    .where('approver_id', 'is', null)
+    .where('ending', 'is', null)
+    .execute();
+  await touchHosts(tx);
   await tx.db
     .updateTable('chats')
     .set({ invite_code: null })
     .where('id', '=', chatId)
     .execute();
-  await turnAway(tx, chatId);
+  await answerApplicants(tx, chatId, 'declined');
 }
 
 export async function decideOnApplicant(
@@ -94,10 +148,11 @@ export async function decideOnApplicant(
   { userId, approved }: { userId: string; approved: boolean },
 ): Promise<void> {
   const chat = await lockAsAdmin(tx, chatId, adminId);
-  if (!(await turnAway(tx, chatId, userId))) throw new Refusal('not_found');
-  if (!approved) return;
-  await admit(tx, chat, adminId, [{ userId, role: 'member', request: false }]);
-  await postNotice(tx, chatId, userId, { kind: 'joined' });
+  const answer = approved ? 'approved' : 'declined';
+  if (!(await answerApplicants(tx, chatId, answer, userId))) {
+    throw new Refusal('not_found');
+  }
+  if (approved) await letIn(tx, chat, adminId, userId);
 }
 
 /** All that a link shows until its holder is approved. With `apply`, it asks for that. */
@@ -127,12 +182,17 @@ export async function followInvite(
     .where(eb => eb.and(key))
     .executeTakeFirst();
   if (apply && !waiting) {
+    if (group.memberCount >= LIMITS.groupMembers) {
+      throw new Refusal('group_full');
+    }
     await spend(tx, { limit: 'joinRequests', key: userId });
     await tx.db
       .insertInto('applicants')
       .values({ ...key, created_at: tx.now() })
       .execute();
     await touchAdmins(tx, id);
+    await touchUsers(tx, [userId], ['news']);
+    await notifyAdmins(tx, chat, { userId, title: group.title });
   }
   const state = apply || waiting ? 'pending' : 'open';
   return { ...group, state, chatId: null };

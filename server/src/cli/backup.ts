@@ -1,5 +1,6 @@
 import { backUp } from '../lifecycle/backup';
 import { withStore } from '../lifecycle/transfer';
+import { writeMeta } from '../platform/database/meta';
 import { dataCommand, dataConfigOf } from './onData';
 import { report } from './report';
 
@@ -17,6 +18,11 @@ export const backup = dataCommand(
       );
       console.log(
         'Delete it within 29 days: it keeps what users delete later.',
+      );
+      // The backup is whole, even if a full disk keeps the Host screen from saying so.
+      await writeMeta(store.db, 'lastBackup', new Date().toISOString()).catch(
+        (error: Error) =>
+          console.error(`Its time was not noted: ${error.message}`),
       );
     });
   });

@@ -4,6 +4,7 @@ import { version } from '../../../package.json';
 import { SetupError } from '../platform/config';
 import { backup } from './backup';
 import { code } from './code';
+import { host } from './host';
 import { move } from './move';
 import { restore } from './restore';
 import { serve } from './serve';
@@ -21,7 +22,16 @@ program
     'after',
     '\nRun "kith help COMMAND" for the settings of a command.',
   );
-for (const command of [serve, code, users, suspend, backup, restore, move]) {
+for (const command of [
+  serve,
+  code,
+  users,
+  host,
+  suspend,
+  backup,
+  restore,
+  move,
+]) {
   program.addCommand(command);
 }
 

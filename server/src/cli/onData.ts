@@ -38,3 +38,13 @@ export function phoneArgument(text: string): string {
     `"${text}" is not a phone number with its country code, such as +12025550143`,
   );
 }
+
+export async function accountOf(ctx: Context, phone: string): Promise<string> {
+  const user = await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  if (!user) throw new SetupError(`${phone} has no account`);
+  return user.id;
+}

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readAllowedNumbers } from '../accounts/admission';
+import { firstHostToken } from '../invitations/inviting';
 import { defaultConfig } from '../platform/config';
 import { openContext } from '../platform/context';
 import { STAND_IN_CODE } from '../platform/sms';
@@ -33,6 +34,7 @@ export const serve = withSettings(
   // Loaded only now, so that the other commands start quickly.
   const { serve: listen } = await import('../server');
   const ctx = await openContext(config);
+  const hostToken = await firstHostToken(ctx);
   const url = await listen(ctx);
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
@@ -44,4 +46,11 @@ export const serve = withSettings(
   }
   console.log(`Kith is running at ${url}/app/`);
   console.log(CODE_HINTS[ctx.courier.delivery]);
+  if (!hostToken) return;
+  console.log(
+    `\nOpen this link to become its host. It works once, so keep it to yourself:\n${config.publicUrl ?? url}/app/invitation#${hostToken}\n`,
+  );
+  if (!config.publicUrl) {
+    console.log('If people reach Kith at another address, set --public-url.');
+  }
 });

@@ -1,7 +1,6 @@
-import { endSessions } from '../accounts/sessions';
-import { SetupError } from '../platform/config';
+import { setSuspension } from '../accounts/standing';
 import { transact } from '../platform/transaction';
-import { dataCommand, onData, phoneArgument } from './onData';
+import { accountOf, dataCommand, onData, phoneArgument } from './onData';
 
 export const suspend = dataCommand(
   'suspend',
@@ -11,16 +10,9 @@ export const suspend = dataCommand(
   .option('--lift', 'let the account sign in again')
   .action(function (phone: string, { lift }: { lift?: boolean }) {
     return onData(this, async ctx => {
-      await transact(ctx, async tx => {
-        const user = await tx.db
-          .updateTable('users')
-          .set({ suspended_at: lift ? null : tx.now() })
-          .where('phone', '=', phone)
-          .returning('id')
-          .executeTakeFirst();
-        if (!user) throw new SetupError(`${phone} has no account`);
-        if (!lift) await endSessions(tx, user.id);
-      });
+      await transact(ctx, async tx =>
+        setSuspension(tx, await accountOf(tx, phone), { suspended: !lift }),
+      );
       console.log(`${phone} ${lift ? 'can sign in again' : 'is suspended'}.`);
     });
   });

@@ -2,6 +2,7 @@ import { erasedColumns } from '../chats/content';
 import { leaveAllChats } from '../chats/departure';
 import { lockChats } from '../chats/lock';
 import { eraseGoals } from '../goals/changes';
+import { eraseInvitations } from '../invitations/erase';
 import type { Context } from '../platform/context';
 import { invalidateChats } from '../platform/invalidate';
 import { lockKey, transact, type Transaction } from '../platform/transaction';
@@ -50,6 +51,7 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
   await eraseWishes(tx, userId);
   await eraseGoals(tx, userId);
   await eraseCards(tx, userId);
+  await eraseInvitations(tx, userId);
   // Others' blocks of this person stay: they must outlast registering again.
   await db
     .updateTable('blocks')

@@ -1,4 +1,5 @@
 import { SESSION_IDLE_MS } from '../accounts/sessions';
+import { eraseOldInvitations } from '../invitations/erase';
 import { sweepMedia } from '../media/sweep';
 import type { Context } from '../platform/context';
 import { clearSnapshots, SNAPSHOT_DAYS } from '../platform/database/snapshot';
@@ -48,12 +49,21 @@ async function eraseExpired({ db, now }: Context): Promise<void> {
       .where('expires_at', '<', now() - DAY_MS)
       .execute();
   }
+  // Their devices are told why, however late they come back.
+  const suspended = db
+    .selectFrom('users')
+    .select('id')
+    .where('suspended_at', 'is not', null);
   await db
     .deleteFrom('sessions')
     // Other servers learn from a lately ended one to cut its sockets.
     .where(eb =>
       eb.or([
-        eb('ended_at', '<', now() - HOUR_MS),
+        eb('ended_at', '<', now() - HOUR_MS).and(
+          'user_id',
+          'not in',
+          suspended,
+        ),
         eb('last_used_at', '<', now() - SESSION_IDLE_MS - DAY_MS),
       ]),
     )
@@ -68,6 +78,7 @@ const STEPS: ((ctx: Context, stop?: AbortSignal) => Promise<void>)[] = [
   eraseDeletedAccounts,
   eraseAbandonedChats,
   eraseExpired,
+  eraseOldInvitations,
   sweepMedia,
   scrubFiles,
 ];

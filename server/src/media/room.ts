@@ -37,13 +37,16 @@ export async function takeFromQuota(
   }
 }
 
-/** Uploads leave the host's reserve free, so that messages can still be stored. */
-export async function requireDiskRoom(ctx: Context, bytes = 0): Promise<void> {
-  const { blobs, config } = ctx;
+export async function freeBytes({ blobs, config }: Context): Promise<number> {
   const { bavail, bsize } = await statfs(blobs.scratchDir).catch(() =>
     statfs(config.dataDir),
   );
-  if (bavail * bsize - bytes < config.reserveBytes) {
+  return bavail * bsize;
+}
+
+/** Uploads leave the host's reserve free, so that messages can still be stored. */
+export async function requireDiskRoom(ctx: Context, bytes = 0): Promise<void> {
+  if ((await freeBytes(ctx)) - bytes < ctx.config.reserveBytes) {
     throw new Refusal('storage_full');
   }
 }

@@ -13,6 +13,8 @@ type Purpose =
   | 'phone'
   | 'address'
   | 'book'
+  | 'invitation'
+  | 'retry'
   | 'fingerprint';
 
 /** Keyed hashes under the installation's one secret; no purpose's can pass for another's. */

@@ -3,6 +3,7 @@ import { chatsCalls } from './calls/chats';
 import { circleCalls } from './calls/circle';
 import { connectionsCalls } from './calls/connections';
 import { goalsCalls } from './calls/goals';
+import { hostCalls } from './calls/host';
 import { mediaCalls } from './calls/media';
 import { messagesCalls } from './calls/messages';
 import { walletCalls } from './calls/wallet';
@@ -21,6 +22,7 @@ export const everyRoute = (world: World) => ({
   ...wishesCalls(world),
   ...goalsCalls(world),
   ...walletCalls(world),
+  ...hostCalls(world),
   // These end the sign-in, so they come last.
   signOut: own(),
   deleteMe: own(),

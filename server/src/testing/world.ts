@@ -1,6 +1,7 @@
 import { photo } from '../media/testing/fixtures';
 import { Resumable, upload } from '../media/testing/uploads';
-import type { TestServer } from './server';
+import { makeHost } from './host';
+import { freshPhone, type TestServer } from './server';
 
 export const SECRET = 'sEcReT';
 
@@ -58,6 +59,9 @@ export async function furnish(server: TestServer) {
     visibleTo: [ben.id, blocked.id],
   });
   await create('addNumber', { phone: '+13035550100', localName: SECRET });
+  await makeHost(server, ana);
+  const { token } = await create('createInvitation', {});
+  await create('askHost', { token, phone: freshPhone(), displayName: SECRET });
   const resumable = await Resumable.start(ana, 'file', 10);
   return {
     ana,
@@ -70,6 +74,8 @@ export async function furnish(server: TestServer) {
     file,
     goal,
     wish,
+    invitation: await create('createInvitation', { name: SECRET }),
+    newcomer: (await ana.call('listNewcomers')).newcomers.at(-1),
     entry: (await ana.call('getGoal', { params: goal })).entries[0],
     card: await create('createCard', bodies.card),
     contactGroup: await create('createContactGroup', { name: SECRET }),

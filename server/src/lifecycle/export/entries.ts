@@ -6,6 +6,7 @@ import {
 } from '@kith/protocol';
 import { visibleMessages } from '../../access/chats';
 import { personColumns, personView } from '../../access/people';
+import { listNews } from '../../accounts/news';
 import { loadUser } from '../../accounts/users';
 import { chatViews } from '../../chats/chatView';
 import { messageViews } from '../../chats/messageView';
@@ -14,6 +15,7 @@ import { listContacts } from '../../circle/contacts';
 import { listGroups } from '../../circle/groups';
 import { listWaitingNumbers } from '../../circle/numbers';
 import { listGoalHistories } from '../../goals/views';
+import { invitationView, sentBy } from '../../invitations/inviting';
 import { attachmentView } from '../../media/attachments';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
@@ -156,6 +158,12 @@ export async function* exportEntries(
   yield jsonEntry('wishes.json', { wishes });
   yield jsonEntry('goals.json', { goals });
   yield jsonEntry('cards.json', { cards });
+  yield jsonEntry('invitations.json', {
+    invitations: (await sentBy(ctx, userId)).map(row =>
+      invitationView(ctx, row),
+    ),
+    news: await listNews(ctx, { userId }),
+  });
 
   const files = new Map(photos.map(one => [one.id, one]));
   for (const chat of chats) yield* chatEntries(db, userId, chat, files, words);

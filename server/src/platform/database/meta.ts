@@ -1,6 +1,7 @@
 import type { Db } from './tables';
 
-type Name = 'epoch' | 'eventGap' | 'fingerprint';
+type Name =
+  'epoch' | 'eventGap' | 'fingerprint' | 'lastBackup' | 'registration' | 'sms';
 
 export async function readMeta(db: Db, name: Name): Promise<string> {
   const row = await db

@@ -11,3 +11,6 @@ export const hidden = (of, rest = {}, params = {}) => ({
   kind: 'hidden',
   input: { params: { id: of.id, ...params }, ...rest },
 });
+
+/** Ana is a host, and the caller an ordinary member. */
+export const forHosts = (input = {}) => ({ kind: 'forHosts', input });

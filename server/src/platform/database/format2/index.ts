@@ -2,6 +2,7 @@ import type { AnyDb } from '../tables/define';
 import { addConsentColumns } from './consent';
 import { cleanBankCards } from './bankCards';
 import { addEntryDates } from './entryDates';
+import { addInvitations } from './invitations';
 import { addWaitingNumbers } from './waitingNumbers';
 import { foldFileNames } from './fileNames';
 import { plainNames } from './plainNames';
@@ -16,6 +17,7 @@ const STEPS: ((db: AnyDb) => Promise<void>)[] = [
   addConsentColumns,
   addConnections,
   foldFileNames,
+  addInvitations,
 ];
 
 export async function toFormat2(db: AnyDb): Promise<void> {

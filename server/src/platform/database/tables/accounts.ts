@@ -15,6 +15,7 @@ export interface AccountTables {
     avatar_id: string | null;
     rev: Generated<number>;
     created_at: number;
+    host: Generated<Flag>;
     suspended_at: number | null;
     deletion_requested_at: number | null;
     purged_at: number | null;

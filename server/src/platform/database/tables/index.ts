@@ -2,11 +2,13 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from './accounts';
 import type { ChatTables } from './chats';
 import type { ConnectionTables } from './connections';
+import type { InvitationTables } from './invitations';
 import type { MediaTables } from './media';
 import type { PersonalTables } from './personal';
 
 /** The tables as the newest format leaves them. */
 export type Tables = AccountTables &
+  InvitationTables &
   ConnectionTables &
   MediaTables &
   ChatTables &
