@@ -6,6 +6,7 @@ import { goalErrors, goalIssueTexts } from './api/goals';
 import { hostErrors } from './api/host';
 import { invitationErrors } from './api/invitations';
 import { mediaErrors } from './api/media';
+import { pollErrors, pollIssueTexts } from './api/polls';
 import { wishErrors, wishIssueTexts } from './api/wishes';
 import { commonIssueTexts } from './fields';
 
@@ -39,6 +40,8 @@ export const ERRORS = {
 
   not_a_member: [404, 'You are not a member of this chat'],
   admins_only: [403, 'Only an admin can do this'],
+  only_admins_post: [403, 'Only admins can post in this group'],
+  only_admins_pin: [403, 'Only admins can pin in this group'],
   group_full: [409, 'Group is full (100)'],
   last_admin: [409, 'Make someone else an admin first'],
   cannot_add: [403, 'This person cannot be added'],
@@ -50,11 +53,17 @@ export const ERRORS = {
   wish_unavailable: [404, 'Wish unavailable'],
   not_your_message: [403, 'Only its sender can do this'],
   edit_too_late: [403, 'A message can be edited for 24 hours'],
+  too_many_pins: [
+    409,
+    'A chat can have up to 5 pinned messages. Unpin one first',
+  ],
+  too_many_saved: [409, 'You can save up to 1,000 messages'],
   cannot_change: [403, 'This message cannot be changed'],
 
   ...circleErrors,
   ...connectionErrors,
   ...mediaErrors,
+  ...pollErrors,
   ...wishErrors,
   ...goalErrors,
   ...cardErrors,
@@ -67,6 +76,7 @@ export type ErrorCode = keyof typeof ERRORS;
 export const issueTexts = {
   ...commonIssueTexts,
   ...circleIssueTexts,
+  ...pollIssueTexts,
   ...wishIssueTexts,
   ...goalIssueTexts,
   ...cardIssueTexts,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { Mentions, type Message } from './api/messages';
+import { NewPoll } from './api/polls';
 import type { ApiError } from './errors';
 import { Count, Id, idList, StorableText } from './fields';
 import { LIMITS } from './limits';
@@ -15,6 +16,7 @@ export const SendMessage = v.object({
   /** The forwarded text as its sender saw it. Without it, the text as it stands is copied. */
   forwardedText: v.optional(StorableText),
   wishId: v.nullish(Id),
+  poll: v.nullish(NewPoll),
 });
 export type SendMessage = v.InferOutput<typeof SendMessage>;
 
@@ -57,6 +59,8 @@ export interface MessageBatch {
   messages: Message[];
   fromRev: number;
   rev: number;
+  /** All these revs are changes to one message, as when many vote at once. */
+  merged?: true;
 }
 
 /** Parts of a user's own data that a device fetches again when they change. */
@@ -70,6 +74,7 @@ export const TOPICS = [
   'wishes',
   'goals',
   'cards',
+  'saved',
   'invitations',
   'news',
   'host',
@@ -88,7 +93,7 @@ export interface ServerEvents {
   'message.ack': (ack: MessageAck) => void;
   /** A socket gets no batch made only of its own sends: their acks hold them. */
   'message.new': (batch: MessageBatch) => void;
-  /** Edited, reacted to, or deleted for everyone. */
+  /** Edited, reacted to, voted in, pinned, or deleted for everyone. */
   'message.changed': (batch: MessageBatch) => void;
   'read.update': (ticks: {
     chatId: string;

@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { ById, Count, Id, idList, nameText, Timestamp } from '../fields';
+import {
+  ById,
+  Count,
+  freeText,
+  Id,
+  idList,
+  nameText,
+  Timestamp,
+} from '../fields';
 import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
 import { Person } from './accounts';
@@ -26,6 +34,11 @@ export const Chat = v.object({
   peer: v.nullable(
     v.object({ ...Person.entries, phone: v.nullable(v.string()) }),
   ),
+  description: v.optional(v.string()),
+  onlyAdminsPost: v.optional(v.boolean()),
+  onlyAdminsPin: v.optional(v.boolean()),
+  /** The pinned messages that the caller may see, the newest pin first. */
+  pinnedIds: v.optional(v.array(Id)),
   memberCount: Count,
   role: Role,
   /** True until the caller accepts. */
@@ -72,6 +85,16 @@ export const Member = v.object({
 export type Member = v.InferOutput<typeof Member>;
 
 export const GroupTitle = nameText(LIMITS.groupTitle);
+
+export const GroupDescription = freeText(LIMITS.groupDescription);
+
+const GroupRules = v.object({
+  /** Null or empty removes it. */
+  description: v.nullish(GroupDescription),
+  onlyAdminsPost: v.optional(v.boolean()),
+  onlyAdminsPin: v.optional(v.boolean()),
+});
+export type GroupRules = v.InferOutput<typeof GroupRules>;
 
 export const MuteSpan = v.picklist(['off', 'hours8', 'week', 'always']);
 export type MuteSpan = v.InferOutput<typeof MuteSpan>;
@@ -175,9 +198,10 @@ export const chatRoutes = {
   updateGroup: {
     method: 'PATCH',
     path: '/chats/:id',
-    summary: 'For admins: rename a group or change its photo',
+    summary: 'For admins: change a group’s name, photo, description or rules',
     params: ById,
     body: v.object({
+      ...GroupRules.entries,
       title: v.optional(GroupTitle),
       photoId: v.optional(v.nullable(Id)),
     }),

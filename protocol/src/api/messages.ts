@@ -14,6 +14,7 @@ import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
 import { isOneEmoji } from '../rules/emoji';
 import { Attachment, AttachmentKind } from './media';
+import { Choice, Poll } from './polls';
 
 /** Where in the text a member is named, in UTF-16 units. */
 export const Mention = v.object({ userId: Id, start: Count, length: Count });
@@ -63,6 +64,8 @@ export const Message = v.object({
   reactions: v.array(Reaction),
   quotedMessageId: v.nullable(Id),
   wishId: v.nullable(Id),
+  poll: v.optional(Poll),
+  pinned: v.optional(v.literal(true)),
   createdAt: Timestamp,
   forwarded: v.optional(v.literal(true)),
   mentions: v.optional(Mentions),
@@ -76,7 +79,7 @@ export const Message = v.object({
 export type Message = v.InferOutput<typeof Message>;
 
 /** The kinds that this release can show. A message without a kind is plain. */
-const MESSAGE_KINDS: readonly string[] = ['plain'];
+const MESSAGE_KINDS: readonly string[] = ['plain', 'poll'];
 
 /** Whether a later release wrote the message, with content that this one would show wrongly. */
 export const isOfUnknownKind = (
@@ -194,6 +197,60 @@ export const messageRoutes = {
       ),
     }),
     response: Message,
+  },
+  vote: {
+    method: 'PUT',
+    path: '/messages/:id/vote',
+    summary: "Set one's vote in a poll, or take it back with no options",
+    params: ById,
+    body: v.object({ options: Choice }),
+    response: Message,
+  },
+  closePoll: {
+    method: 'POST',
+    path: '/messages/:id/close',
+    summary: 'For its author or an admin: end the voting in a poll',
+    params: ById,
+    response: Message,
+  },
+  pinMessage: {
+    method: 'PUT',
+    path: '/messages/:id/pin',
+    summary: 'Pin a message for everyone in its chat',
+    params: ById,
+    response: Message,
+  },
+  unpinMessage: {
+    method: 'DELETE',
+    path: '/messages/:id/pin',
+    summary: 'Unpin a message',
+    params: ById,
+    response: Message,
+  },
+  listPins: {
+    method: 'GET',
+    path: '/chats/:id/pins',
+    summary: "A chat's pinned messages, the newest pin first",
+    params: ById,
+    response: v.object({ messages: v.array(Message) }),
+  },
+  saveMessage: {
+    method: 'PUT',
+    path: '/saved/:id',
+    summary: "Add a message to one's private list",
+    params: ById,
+  },
+  unsaveMessage: {
+    method: 'DELETE',
+    path: '/saved/:id',
+    summary: "Take a message off one's private list",
+    params: ById,
+  },
+  listSaved: {
+    method: 'GET',
+    path: '/saved',
+    summary: "One's saved messages, the last saved first",
+    response: v.object({ messages: v.array(Message) }),
   },
   listReceipts: {
     method: 'GET',

@@ -2,6 +2,7 @@ import type { Chat } from '../api/chats';
 import { isOfUnknownKind, type Message, type Tick } from '../api/messages';
 import type { ErrorCode } from '../errors';
 import { LIMITS } from '../limits';
+import { hasOwnText } from './content';
 
 type Marks = Pick<Chat, 'readSeq' | 'deliveredSeq'>;
 
@@ -74,6 +75,7 @@ export function editProblem(
     message.notice ||
     message.deleted ||
     message.forwarded ||
+    !hasOwnText(message) ||
     isOfUnknownKind(message)
   ) {
     return 'cannot_change';
@@ -91,3 +93,9 @@ export const mayDeleteForEveryone = (
   !message.notice &&
   (message.senderId === userId ||
     (chat.type === 'group' && chat.role === 'admin'));
+
+export const mayPost = (chat: Pick<Chat, 'role' | 'onlyAdminsPost'>): boolean =>
+  !chat.onlyAdminsPost || chat.role === 'admin';
+
+export const mayPin = (chat: Pick<Chat, 'role' | 'onlyAdminsPin'>): boolean =>
+  !chat.onlyAdminsPin || chat.role === 'admin';

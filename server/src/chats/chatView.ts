@@ -2,18 +2,21 @@ import {
   type Chat,
   DELETED_ACCOUNT,
   type Message,
+  messageIdOf,
   type Unread,
 } from '@kith/protocol';
 import { sql } from 'kysely';
 import { isVisible, isVisibleAfter, memberships } from '../access/chats';
 import { hasBlocked } from '../access/consent';
 import { personView, photoUrl, profileColumns } from '../access/people';
+import { groupBy } from '../platform/collections';
 import { isAmong } from '../platform/database/rows';
 import type { Db } from '../platform/database/tables';
 import { inPages, type List } from '../platform/pages';
 import { found } from '../platform/refusal';
 import { isoTime } from '../platform/time';
 import { messageViews } from './messageView';
+import { pinsIn } from './pinned';
 import { parseGaps } from './tickGaps';
 
 const me = sql.ref('me.user_id');
@@ -95,6 +98,9 @@ export async function chatViews(
       'chats.type',
       'chats.title',
       'chats.photo_id',
+      'chats.description',
+      'chats.only_admins_post',
+      'chats.only_admins_pin',
       'chats.created_at',
       'chats.last_seq',
       'chats.tick_gaps',
@@ -111,7 +117,16 @@ export async function chatViews(
       chatIds ? eb('me.chat_id', 'in', chatIds) : eb('me.listed', '=', 1),
     )
     .execute();
+  if (rows.length === 0) return [];
   const latest = await lastMessages(db, rows);
+  const pins = await pinsIn(
+    db,
+    userId,
+    rows.map(row => row.chat_id),
+  )
+    .select(['m.chat_id', 'm.seq'])
+    .execute();
+  const pinsOf = groupBy(pins, pin => pin.chat_id);
 
   return rows.map(row => {
     const person = row.peer_id && personView({ ...row, id: row.peer_id });
@@ -124,6 +139,12 @@ export async function chatViews(
       title: peer?.deleted ? DELETED_ACCOUNT : (peer?.displayName ?? row.title),
       photoUrl: peer ? peer.avatarUrl : photoUrl(row.photo_id),
       peer,
+      description: row.description ?? undefined,
+      onlyAdminsPost: row.only_admins_post ? true : undefined,
+      onlyAdminsPin: row.only_admins_pin ? true : undefined,
+      pinnedIds: pinsOf
+        .get(row.chat_id)
+        ?.map(pin => messageIdOf(pin.chat_id, pin.seq)),
       memberCount: row.member_count,
       role: row.role,
       request: Boolean(row.request),

@@ -1,4 +1,9 @@
-import { chatIdFrom, type Member, type Role } from '@kith/protocol';
+import {
+  chatIdFrom,
+  type GroupRules,
+  type Member,
+  type Role,
+} from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
 import { requireMembership } from '../access/chats';
 import { personColumns, personView } from '../access/people';
@@ -10,6 +15,7 @@ import { isoTime } from '../platform/time';
 import { lockKey, type Transaction } from '../platform/transaction';
 import { addFromCircle, admit } from './arrival';
 import { removeMember } from './departure';
+import { setGroupRules } from './groupRules';
 import { lockAsAdmin, lockChat, type LockedChat, memberOf } from './lock';
 import { postNotice } from './notices';
 
@@ -108,9 +114,14 @@ export async function updateGroup(
   tx: Transaction,
   chatId: string,
   adminId: string,
-  { title, photoId }: { title?: string; photoId?: string | null },
+  {
+    title,
+    photoId,
+    ...rules
+  }: { title?: string; photoId?: string | null } & GroupRules,
 ): Promise<void> {
   await lockAsAdmin(tx, chatId, adminId);
+  await setGroupRules(tx, chatId, rules);
   const chat = tx.db.updateTable('chats').where('id', '=', chatId);
   if (title !== undefined) {
     const { numUpdatedRows } = await chat

@@ -20,6 +20,8 @@ export interface LockedChat {
   type: 'direct' | 'group';
   last_seq: number;
   rev: number;
+  only_admins_post: Flag;
+  only_admins_pin: Flag;
   members: LockedMember[];
 }
 
@@ -33,6 +35,7 @@ export const lockChatRows = listQuery((db, ids) =>
   db
     .selectFrom('chats')
     .select(['id', 'type', 'last_seq', 'rev'])
+    .select(['only_admins_post', 'only_admins_pin'])
     .where('id', 'in', ids)
     .orderBy('id')
     .forUpdate(),
@@ -53,9 +56,7 @@ export async function lockChats(
 ): Promise<Map<string, LockedChat>> {
   const rows = await lockChatRows(tx.db, ids);
   const chats = new Map<string, LockedChat>();
-  for (const { id, type, last_seq, rev } of rows) {
-    chats.set(id, { id, type, last_seq, rev, members: [] });
-  }
+  for (const row of rows) chats.set(row.id, { ...row, members: [] });
   const members = await presentMembers(tx.db, ids);
   for (const member of members) chats.get(member.chat_id)?.members.push(member);
   return chats;

@@ -5,6 +5,7 @@ import {
   type MessageKey,
   type Notice,
   type Reaction,
+  type Vote,
 } from '@kith/protocol';
 import { attachmentView } from '../media/attachments';
 import { groupBy } from '../platform/collections';
@@ -32,6 +33,7 @@ export function messageView(
   row: MessageRow,
   attachments: Attachment[],
   reactions: Reaction[],
+  votes: Vote[] = [],
 ): Message {
   const message: Message = {
     id: idOf(row),
@@ -40,7 +42,7 @@ export function messageView(
     rev: row.rev,
     senderId: row.sender_id,
     clientId: row.client_id,
-    ...contentView(row),
+    ...contentView(row, votes),
     attachments,
     reactions,
     quotedMessageId: row.quoted_seq
@@ -48,6 +50,7 @@ export function messageView(
       : null,
     createdAt: isoTime(row.created_at),
   };
+  if (row.pinned_rev !== null) message.pinned = true;
   if (row.forwarded) message.forwarded = true;
   if (row.notice) message.notice = JSON.parse(row.notice) as Notice;
   if (row.edited_at) message.editedAt = isoTime(row.edited_at);
@@ -56,7 +59,7 @@ export function messageView(
   return message;
 }
 
-/** Adds attachments and reactions, asking only about rows that can have any. */
+/** Adds attachments, reactions and votes, asking only about rows that can have any. */
 export async function messageViews(
   db: Db,
   rows: MessageRow[],
@@ -82,6 +85,15 @@ export async function messageViews(
         .orderBy('user_id')
         .execute()
     : [];
+  const polls = changed.filter(row => row.poll);
+  const votes = polls.length
+    ? await db
+        .selectFrom('votes')
+        .selectAll()
+        .where(isAmong('votes', polls.map(keyOf)))
+        .execute()
+    : [];
+  const votesOf = groupBy(votes, idOf);
   const filesOf = groupBy(files, idOf);
   const reactionsOf = groupBy(reactions, idOf);
   return rows.map(row =>
@@ -91,6 +103,12 @@ export async function messageViews(
       reactionsOf
         .get(idOf(row))
         ?.map(({ user_id, emoji }) => ({ userId: user_id, emoji })) ?? [],
+      votesOf
+        .get(idOf(row))
+        ?.map(one => ({
+          userId: one.user_id,
+          options: JSON.parse(one.choice) as number[],
+        })),
     ),
   );
 }

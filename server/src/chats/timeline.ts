@@ -61,6 +61,8 @@ export class Timeline {
       ...contentColumns(draft),
       changed: 0,
       edited_at: null,
+      closed_at: null,
+      pinned_rev: null,
       deleted: null,
     };
     const message = messageView(row, draft.attachments ?? [], []);

@@ -3,6 +3,7 @@ import { leaveAllChats } from '../chats/departure';
 import { lockChats } from '../chats/lock';
 import { eraseGoals } from '../goals/changes';
 import { eraseInvitations } from '../invitations/erase';
+import { dropSaved } from '../messages/saved';
 import type { Context } from '../platform/context';
 import { invalidateChats } from '../platform/invalidate';
 import { lockKey, transact, type Transaction } from '../platform/transaction';
@@ -32,6 +33,14 @@ async function eraseFromChat(
     .where('chat_id', '=', chatId)
     .where(eb => eb('user_id', '=', userId).or('seq', 'in', theirs))
     .executeTakeFirst();
+  const votes = await db
+    .deleteFrom('votes')
+    .where('chat_id', '=', chatId)
+    .where(eb => eb('user_id', '=', userId).or('seq', 'in', theirs))
+    .executeTakeFirst();
+  await dropSaved(tx, eb =>
+    eb('chat_id', '=', chatId).and('seq', 'in', theirs),
+  );
   const messages = await db
     .updateTable('messages')
     .set({ ...erasedColumns('account'), notice: null })
@@ -40,7 +49,10 @@ async function eraseFromChat(
     // A notice holds only ids, unless it quotes a title that they wrote.
     .where(eb => eb('notice', 'is', null).or('notice', 'like', '%"title"%'))
     .executeTakeFirst();
-  if (reactions.numDeletedRows + messages.numUpdatedRows > 0) {
+  if (
+    reactions.numDeletedRows + votes.numDeletedRows + messages.numUpdatedRows >
+    0
+  ) {
     await invalidateChats(tx, [chatId]);
   }
 }
@@ -76,6 +88,7 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
     'connection_requests',
     'connect_codes',
     'hidden_messages',
+    'saved_messages',
     'sessions',
   ] as const) {
     await db.deleteFrom(table).where('user_id', '=', userId).execute();

@@ -1,85 +1,17 @@
 import {
   contentProblem,
   editProblem,
-  type ErrorCode,
   mayDeleteForEveryone,
   type Mention,
   type Message,
-  parseMessageId,
 } from '@kith/protocol';
-import { findVisible, viewersOf } from '../access/chats';
-import { contentColumns, erasedColumns } from '../chats/content';
-import {
-  lockAsMember,
-  type LockedChat,
-  type LockedMember,
-  peerOf,
-} from '../chats/lock';
-import { keyOf, oneMessageView } from '../chats/messageView';
-import type { MessageRow } from '../platform/database/tables/chats';
-import { found, Refusal } from '../platform/refusal';
+import { contentColumns, erasedColumns, MESSAGE_PARTS } from '../chats/content';
+import { Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { mentionsIn } from './mentions';
-import { writeProblem } from './rules';
-
-interface Target {
-  chat: LockedChat;
-  member: LockedMember;
-  row: MessageRow;
-  message: Message;
-}
-
-async function lockTarget(
-  tx: Transaction,
-  userId: string,
-  messageId: string,
-): Promise<Target> {
-  const key = parseMessageId(messageId);
-  const { chat, member } = await lockAsMember(tx, key.chatId, userId);
-  const row = found(await findVisible(tx.db, userId, key));
-  return { chat, member, row, message: await oneMessageView(tx.db, row) };
-}
-
-/** What someone got before they blocked its sender stays as it was. */
-const isBehindBlock = ({ chat, member, row }: Target): boolean =>
-  Boolean(peerOf(chat, member.user_id)?.blocks && !row.withheld);
-
-/** An edit or a reaction is new writing. */
-function rewriteProblem(target: Target): ErrorCode | null {
-  const { chat, member, row } = target;
-  const fixed = isBehindBlock(target) || row.notice || row.deleted;
-  return writeProblem(chat, member.user_id) ?? (fixed ? 'cannot_change' : null);
-}
-
-/** Gives the message the chat's next rev, and tells the members. */
-async function revise(
-  tx: Transaction,
-  { chat, row }: Target,
-  columns: Partial<MessageRow>,
-): Promise<Message> {
-  const rev = chat.rev + 1;
-  await tx.db
-    .updateTable('chats')
-    .set({ rev })
-    .where('id', '=', chat.id)
-    .execute();
-  const revised = await tx.db
-    .updateTable('messages')
-    .set({ ...columns, rev, changed: 1 })
-    .where('chat_id', '=', chat.id)
-    .where('seq', '=', row.seq)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  const message = await oneMessageView(tx.db, revised);
-  const viewers = await viewersOf(tx.db, keyOf(row));
-  const others = chat.members
-    .filter(member => !member.blocks && !viewers.includes(member.user_id))
-    .map(member => member.user_id);
-  const span = { chatId: chat.id, fromRev: chat.rev, rev };
-  tx.emit(viewers, 'message.changed', { ...span, messages: [message] });
-  tx.emit(others, 'message.changed', { ...span, messages: [] });
-  return message;
-}
+import { isBehindBlock, lockTarget, revise, rewriteProblem } from './revision';
+import { postProblem } from './rules';
+import { dropSaved, refreshSaved } from './saved';
 
 export async function editMessage(
   tx: Transaction,
@@ -100,8 +32,10 @@ export async function editMessage(
   const problem =
     editProblem(message, userId, tx.now()) ??
     rewriteProblem(target) ??
+    postProblem(chat, userId) ??
     contentProblem({ ...message, text });
   if (problem) throw new Refusal(problem);
+  await refreshSaved(tx, message);
   return revise(tx, target, { ...columns, edited_at: tx.now() });
 }
 
@@ -144,12 +78,13 @@ export async function deleteForEveryone(
   }
   if (message.deleted) return;
   if (isBehindBlock(target)) throw new Refusal('cannot_change');
-  for (const table of ['reactions', 'message_attachments'] as const) {
+  for (const table of MESSAGE_PARTS) {
     await tx.db
       .deleteFrom(table)
       .where('chat_id', '=', chat.id)
       .where('seq', '=', row.seq)
       .execute();
   }
+  await dropSaved(tx, eb => eb.and({ chat_id: chat.id, seq: row.seq }));
   await revise(tx, target, erasedColumns('message'));
 }

@@ -4,6 +4,7 @@ import {
   type KindFields,
   kindFieldsOf,
   kindOf,
+  ownTextOf,
   parseMessageId,
   type SendMessage,
 } from '@kith/protocol';
@@ -52,7 +53,7 @@ async function forwardOf(
   const source = await oneMessageView(db, row);
   const copy = {
     ...kindFieldsOf(source),
-    text: textSeen ?? source.text,
+    text: ownTextOf({ ...source, text: textSeen ?? source.text }),
     attachments: source.attachments,
   };
   requireSound(copy);

@@ -6,14 +6,19 @@ import { transact } from '../platform/transaction';
 import { deleteForEveryone, editMessage, react } from './changes';
 import { hideMessage } from './hiding';
 import { listChanges, listMessages, listShared } from './history';
+import { listPins, setPinned } from './pins';
+import { closePoll, vote } from './polls';
 import { acceptReceipts, listReceipts } from './receipts';
+import { listSaved, saveMessage, unsaveMessage } from './saved';
 import { acceptSends } from './sending';
 import { relayTyping } from './typing';
+import { announceVotesTogether } from './voteAnnouncer';
 
 export async function registerMessages({ ctx, handle }: Api): Promise<void> {
   await acceptSends(ctx);
   acceptReceipts(ctx);
   relayTyping(ctx);
+  announceVotesTogether(ctx);
 
   handle(routes.listMessages, ({ userId, params, query }) =>
     listMessages(ctx.db, userId, params.id, query),
@@ -44,6 +49,38 @@ export async function registerMessages({ ctx, handle }: Api): Promise<void> {
   handle(routes.react, ({ userId, params, body }) =>
     transact(ctx, tx => react(tx, userId, params.id, body.emoji)),
   );
+
+  handle(routes.vote, ({ userId, params, body }) =>
+    transact(ctx, tx => vote(tx, userId, params.id, body.options)),
+  );
+
+  handle(routes.closePoll, ({ userId, params }) =>
+    transact(ctx, tx => closePoll(tx, userId, params.id)),
+  );
+
+  handle(routes.pinMessage, ({ userId, params }) =>
+    transact(ctx, tx => setPinned(tx, userId, params.id, true)),
+  );
+
+  handle(routes.unpinMessage, ({ userId, params }) =>
+    transact(ctx, tx => setPinned(tx, userId, params.id, false)),
+  );
+
+  handle(routes.listPins, async ({ userId, params }) => ({
+    messages: await listPins(ctx.db, userId, params.id),
+  }));
+
+  handle(routes.saveMessage, ({ userId, params }) =>
+    transact(ctx, tx => saveMessage(tx, userId, params.id)),
+  );
+
+  handle(routes.unsaveMessage, ({ userId, params }) =>
+    transact(ctx, tx => unsaveMessage(tx, userId, params.id)),
+  );
+
+  handle(routes.listSaved, async ({ userId }) => ({
+    messages: await listSaved(ctx.db, userId),
+  }));
 
   handle(routes.deleteMessage, ({ userId, params, query }) => {
     const remove = query.for === 'everyone' ? deleteForEveryone : hideMessage;

@@ -8,7 +8,7 @@ import { listQuery } from '../platform/database/builtOnce';
 import { Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { draftOf } from './draft';
-import { requestProblem, writeProblem } from './rules';
+import { postProblem, requestProblem, writeProblem } from './rules';
 
 export interface Send {
   senderId: string;
@@ -59,7 +59,9 @@ export async function storeSends(
     const chat = chats.get(payload.chatId);
     if (!chat) throw new Refusal('not_a_member');
     const problem =
-      writeProblem(chat, senderId) ?? requestProblem(chat, senderId);
+      writeProblem(chat, senderId) ??
+      postProblem(chat, senderId) ??
+      requestProblem(chat, senderId);
     if (problem) throw new Refusal(problem);
     const draft = await draftOf(tx.db, chat, senderId, payload);
     await listForAll(tx, chat);

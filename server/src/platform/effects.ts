@@ -11,6 +11,7 @@ export type Effect =
       /** The id of a socket or of a sign-in. */
       except?: string;
     }
+  | { kind: 'voted'; messageId: string; rev: number }
   | { kind: 'sessionsEnded'; sessionIds: string[] }
   | { kind: 'blobsDiscarded'; keys: string[] };
 

@@ -23,6 +23,16 @@ export async function furnish(server: TestServer) {
     text: SECRET,
     attachmentIds: [file.id],
   });
+  const poll = await ana.say(group, {
+    poll: { question: SECRET, options: ['Yes', 'No'] },
+  });
+  await ana.call('pinMessage', { params: message });
+  await ana.call('updateGroup', {
+    params: group,
+    body: { description: SECRET },
+  });
+  for (const saver of [ana, removed])
+    {await saver.call('saveMessage', { params: message });}
   await ana.call('removeMember', {
     params: { id: group.id, userId: removed.id },
   });
@@ -71,6 +81,7 @@ export async function furnish(server: TestServer) {
     picture,
     group,
     message,
+    poll,
     file,
     goal,
     wish,

@@ -17,6 +17,7 @@ export function ContentCard({
       return (
         <WishMessageCard wishId={content.wishId} onLongPress={onLongPress} />
       );
+    case 'poll':
     case 'plain':
       return null;
   }

@@ -1,4 +1,9 @@
-import type { Attachment, Message } from '@kith/protocol';
+import {
+  type Attachment,
+  type Message,
+  ownTextOf,
+  type Poll,
+} from '@kith/protocol';
 import { safeName } from './archive';
 import { href, type Html, paragraph, tags, time } from './html';
 import type { Wording } from './wording';
@@ -19,6 +24,20 @@ function attachmentHtml(attachment: Attachment): Html {
   }[kind];
 }
 
+const pollHtml = (
+  { question, options, closed }: Poll,
+  nameOf: NameOf,
+  words: Wording,
+): Html[] =>
+  [
+    `${closed ? words.closedPoll : words.poll}: ${question}`,
+    ...options.map(({ text, voterIds }) =>
+      [`${text}: ${voterIds.length}`, voterIds.map(nameOf).join(', ')]
+        .filter(Boolean)
+        .join(' · '),
+    ),
+  ].map(paragraph);
+
 export function messageHtml(
   message: Message,
   viewerId: string,
@@ -33,6 +52,7 @@ export function messageHtml(
   }
   const remarks = [
     message.forwarded && words.forwarded,
+    message.pinned && words.pinned,
     message.editedAt && words.edited,
     message.wishId && words.hint,
     ...message.reactions.map(one => `${one.emoji} ${nameOf(one.userId)}`),
@@ -43,7 +63,7 @@ export function messageHtml(
 <b>${sender}</b> <small>${time(message.createdAt, words)}</small>
 ${quotedMessageId && tags`<small><a href="#${quotedMessageId}">${words.reply}</a></small>`}
 ${message.attachments.map(attachmentHtml)}
-${paragraph(deleted ? tags`<i>${gone}</i>` : message.text)}
+${paragraph(deleted ? tags`<i>${gone}</i>` : ownTextOf(message))}${message.poll && pollHtml(message.poll, nameOf, words)}
 <small>${remarks.join(' · ')}</small>
 </article>\n`;
 }

@@ -17,6 +17,7 @@ import { listWaitingNumbers } from '../../circle/numbers';
 import { listGoalHistories } from '../../goals/views';
 import { invitationView, sentBy } from '../../invitations/inviting';
 import { attachmentView } from '../../media/attachments';
+import { listSaved } from '../../messages/saved';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
 import { jsonOf } from '../../platform/pages';
@@ -24,7 +25,7 @@ import { listCards } from '../../wallet/cards';
 import { listOwnWishes } from '../../wishes/views';
 import { type Entry, safeName } from './archive';
 import { mediaPath, messageHtml } from './chatPage';
-import { pageStart } from './html';
+import { pageStart, paragraph } from './html';
 import { indexPage } from './indexPage';
 import type { Wording } from './wording';
 
@@ -76,7 +77,8 @@ async function* chatEntries(
   }
 
   async function* json(): AsyncGenerator<string> {
-    const head = { id: chat.id, type: chat.type, title, people };
+    const { id, type, description } = chat;
+    const head = { id, type, title, description, people };
     yield `${JSON.stringify(head).slice(0, -1)},"messages":[`;
     let comma = '\n';
     for await (const page of messagesOf(db, userId, chat)) {
@@ -93,7 +95,7 @@ async function* chatEntries(
     yield '\n]}\n';
   }
   async function* html(): AsyncGenerator<string> {
-    yield pageStart(title, words).markup;
+    yield pageStart(title, words).markup + paragraph(chat.description).markup;
     const nameOf = (id: string): string => names.get(id) ?? '';
     for await (const page of messagesOf(db, userId, chat)) {
       yield page
@@ -140,6 +142,7 @@ export async function* exportEntries(
   const wishes = await listOwnWishes(db, userId);
   const goals = await listGoalHistories(ctx, userId);
   const cards = await listCards(db, userId);
+  const saved = await listSaved(db, userId);
   const photos = await ownPhotos(db, userId);
   const chats = (await chatViews(db, userId)).map((chat, index) => {
     const title = chat.peer?.deleted
@@ -151,10 +154,11 @@ export async function* exportEntries(
 
   const paths = new Map(photos.map(one => [one.id, mediaPath(one)]));
   const lists = { chats, contacts, waiting, blocked, wishes, goals, cards };
-  const index = indexPage({ user, photos: paths, ...lists }, words);
+  const index = indexPage({ user, photos: paths, saved, ...lists }, words);
   yield { path: 'index.html', content: index };
   yield jsonEntry('account.json', user);
   yield jsonEntry('contacts.json', { contacts, groups, waiting, blocked });
+  yield jsonEntry('saved.json', { messages: saved });
   yield jsonEntry('wishes.json', { wishes });
   yield jsonEntry('goals.json', { goals });
   yield jsonEntry('cards.json', { cards });

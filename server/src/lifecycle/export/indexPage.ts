@@ -1,6 +1,7 @@
 import type {
   Card,
   Contact,
+  Message,
   Person,
   User,
   WaitingNumber,
@@ -13,7 +14,8 @@ import type { Wording } from './wording';
 
 interface Contents {
   user: User;
-  chats: { title: string; path: string }[];
+  chats: { chat: { id: string }; title: string; path: string }[];
+  saved: List<Message>;
   contacts: Contact[];
   waiting: WaitingNumber[];
   blocked: Person[];
@@ -84,6 +86,15 @@ export async function* indexPage(
   const chats = each(lists.chats, ({ title, path }) =>
     paragraph(tags`<a href="${href(path)}">${title}</a>`),
   );
+  const chatsById = new Map(lists.chats.map(one => [one.chat.id, one]));
+  const saved = each(lists.saved, ({ id, chatId, text, createdAt }) => {
+    const { title = null, path = '' } = chatsById.get(chatId) ?? {};
+    return item(
+      title,
+      paragraph(text),
+      tags`<a href="${href(path)}#${id}">${words.timeOf(createdAt)}</a>`,
+    );
+  });
   const contacts = each(lists.contacts, one =>
     item(
       one.localName ?? one.displayName,
@@ -113,6 +124,7 @@ export async function* indexPage(
 ${joined(user.displayName, user.phone)}
 <p>${words.lead}</p>`.markup;
   yield* section(words.chats, chats);
+  yield* section(words.saved, saved);
   yield* section(words.wishes, wishes);
   yield* section(words.goals, goalsHtml(lists.goals, words));
   yield* section(words.circle, contacts, waiting);

@@ -19,6 +19,7 @@ export function everyEvent(
       send({ text: 'Hello', quotedMessageId: message.id }),
       send({ attachmentIds: [file.id] }),
       send({ wishId: wish.id }),
+      send({ chatId, poll: { question: 'Well?', options: ['Yes', 'No'] } }),
     ],
     read: [{ chatId, lastReadMessageId: message.id }],
     delivered: [{ chatId, seq: message.seq }],

@@ -2,7 +2,7 @@ import { SECRET, type World } from '../world';
 import { hidden, own } from './kinds';
 
 export function messagesCalls(world: World) {
-  const { group, message } = world;
+  const { group, message, poll } = world;
   return {
     listMessages: hidden(group, { query: { limit: 5, around: 1 } }),
     listChanges: hidden(group, { query: { rev: 0, memberRev: 0 } }),
@@ -13,6 +13,14 @@ export function messagesCalls(world: World) {
     }),
     editMessage: hidden(message, { body: { text: 'Mine', mentions: [] } }),
     react: hidden(message, { body: { emoji: '👍' } }),
+    vote: hidden(poll, { body: { options: [0] } }),
+    closePoll: hidden(poll),
+    pinMessage: hidden(poll),
+    unpinMessage: hidden(message),
+    listPins: hidden(group),
+    listSaved: own(),
+    saveMessage: hidden(message),
+    unsaveMessage: own({ params: { id: message.id } }),
     listReceipts: hidden(message),
     deleteMessage: hidden(message, { query: { for: 'everyone' } }),
   };

@@ -55,7 +55,7 @@ export function applyBatch(
   reader: Reader,
 ): Chat | null {
   const messages = batch.messages.filter(({ rev }) => rev > chat.rev);
-  if (messages.length < batch.rev - chat.rev) return null;
+  if (messages.length < (batch.merged ? 1 : batch.rev - chat.rev)) return null;
   let next = { ...chat, rev: batch.rev };
   for (const message of messages) {
     const unseen = message.seq > chat.lastReadSeq;

@@ -5,6 +5,9 @@ import { addEntryDates } from './entryDates';
 import { addInvitations } from './invitations';
 import { addWaitingNumbers } from './waitingNumbers';
 import { foldFileNames } from './fileNames';
+import { addGroupRules } from './groupRules';
+import { addPinnedAndSaved } from './pinnedAndSaved';
+import { addPolls } from './polls';
 import { plainNames } from './plainNames';
 import { addConnections } from './connections';
 
@@ -15,6 +18,9 @@ const STEPS: ((db: AnyDb) => Promise<void>)[] = [
   addEntryDates,
   cleanBankCards,
   addConsentColumns,
+  addPolls,
+  addPinnedAndSaved,
+  addGroupRules,
   addConnections,
   foldFileNames,
   addInvitations,

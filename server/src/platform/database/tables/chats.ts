@@ -25,9 +25,14 @@ export interface MessageRow {
   notice: string | null;
   quoted_seq: number | null;
   wish_id: string | null;
+  /** JSON: a poll as its author wrote it. */
+  poll: string | null;
+  closed_at: number | null;
+  /** The rev that pinned it. */
+  pinned_rev: number | null;
   forwarded: Flag;
   contents: number;
-  /** Changed since it was sent. Only such rows are indexed by rev, or have reactions. */
+  /** Changed since it was sent. Only such rows are indexed by rev, or have reactions or votes. */
   changed: Flag;
   edited_at: number | null;
   deleted: 'message' | 'account' | null;
@@ -41,6 +46,9 @@ export interface ChatTables {
     unique_key: string | null;
     title: string | null;
     photo_id: string | null;
+    description: string | null;
+    only_admins_post: Generated<Flag>;
+    only_admins_pin: Generated<Flag>;
     invite_code: string | null;
     created_by: string;
     created_at: number;
@@ -91,6 +99,14 @@ export interface ChatTables {
     user_id: string;
     emoji: string;
     created_at: number;
+  };
+  /** `choice` is JSON, and only the protocol's `tally` counts it. */
+  votes: { chat_id: string; seq: number; user_id: string; choice: string };
+  saved_messages: {
+    chat_id: string;
+    seq: number;
+    user_id: string;
+    saved_at: number;
   };
   message_attachments: {
     chat_id: string;
