@@ -3,7 +3,7 @@
 const SERVER = [
   ['cli'],
   ['lifecycle'],
-  ['wishes', 'goals', 'wallet', 'search', 'host'],
+  ['wishes', 'goals', 'wallet', 'search', 'mail', 'host'],
   ['messages', 'invitations'],
   ['chats'],
   ['accounts'],

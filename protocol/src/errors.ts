@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { cardErrors, cardIssueTexts } from './api/cards';
 import { circleErrors, circleIssueTexts } from './api/circle';
 import { connectionErrors } from './api/connections';
+import { emailErrors, emailIssueTexts } from './api/email';
 import { goalErrors, goalIssueTexts } from './api/goals';
 import { hostErrors } from './api/host';
 import { invitationErrors } from './api/invitations';
@@ -60,6 +61,7 @@ export const ERRORS = {
   too_many_saved: [409, 'You can save up to 1,000 messages'],
   cannot_change: [403, 'This message cannot be changed'],
 
+  ...emailErrors,
   ...circleErrors,
   ...connectionErrors,
   ...mediaErrors,
@@ -75,6 +77,7 @@ export type ErrorCode = keyof typeof ERRORS;
 
 export const issueTexts = {
   ...commonIssueTexts,
+  ...emailIssueTexts,
   ...circleIssueTexts,
   ...pollIssueTexts,
   ...wishIssueTexts,

@@ -75,6 +75,8 @@ export const RATES = {
   deviceLinksPerAddress: { points: 120, seconds: HOUR },
   newNumbers: { points: 10, seconds: DAY },
   smsPerDay: { points: 200, seconds: DAY },
+  /** To verify an address: for each user, and for each mailbox. */
+  emailCodes: { points: 10, seconds: DAY },
   contactHashes: { points: 30_000, seconds: DAY },
   newDirectChats: { points: 30, seconds: HOUR },
   newGroups: { points: 20, seconds: HOUR },

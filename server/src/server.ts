@@ -5,6 +5,7 @@ import { registerGoals } from './goals/routes';
 import { registerHost } from './host/routes';
 import { registerInvitations } from './invitations/routes';
 import { registerLifecycle } from './lifecycle/routes';
+import { registerMail } from './mail/routes';
 import { registerMedia } from './media/routes';
 import { registerMessages } from './messages/routes';
 import type { Context } from './platform/context';
@@ -25,6 +26,7 @@ const FEATURES: ((api: Api) => unknown)[] = [
   registerMedia,
   registerChats,
   registerMessages,
+  registerMail,
   registerSearch,
   registerWishes,
   registerGoals,

@@ -83,6 +83,8 @@ export const accountRoutes = {
       level: v.optional(v.number()),
       /** How a code reaches its user: by SMS, from the host, or it is the stand-in's. */
       codeDelivery: v.picklist(['sms', 'host', 'fixed']),
+      /** Whether users can add an email address, for reminders and sign-in codes. */
+      mail: v.optional(v.boolean()),
       sentryDsn: v.nullable(v.string()),
       /** What links to this server start with, if its host has said. */
       publicUrl: v.nullish(v.string()),

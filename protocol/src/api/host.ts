@@ -45,6 +45,7 @@ export const HostStatus = v.object({
   /** So little is free that uploads are refused. */
   diskLow: v.boolean(),
   lastBackupAt: v.nullable(Timestamp),
+  mail: Health,
   sms: Health,
   /** Who registers without a link. `listed`: the numbers of `--allowed-numbers`. */
   registration: v.picklist(['open', 'closed', 'listed']),

@@ -3,6 +3,7 @@ import { cardRoutes } from './cards';
 import { chatRoutes } from './chats';
 import { circleRoutes } from './circle';
 import { connectionRoutes } from './connections';
+import { emailRoutes } from './email';
 import { goalRoutes } from './goals';
 import { hostRoutes } from './host';
 import { invitationRoutes } from './invitations';
@@ -14,6 +15,7 @@ import { wishRoutes } from './wishes';
 /** Every HTTP call, by name. */
 export const routes = {
   ...accountRoutes,
+  ...emailRoutes,
   ...circleRoutes,
   ...chatRoutes,
   ...connectionRoutes,

@@ -45,6 +45,13 @@ export const isVisibleAfter = (
 
 export const isVisible = isVisibleAfter(sql.lit(0));
 
+/** The SQL twin of the protocol's `countsAsUnread`, for a message past the read mark. */
+export const isUnread = sql<SqlBool>`(
+  ${isVisibleAfter(sql.ref('me.read_seq'))}
+  and m.sender_id != me.user_id and m.notice is null and m.deleted is null
+  and not ${hasBlocked(sql.ref('me.user_id'), sql.ref('m.sender_id'))}
+)`;
+
 /**
  * Whether the message `m` is folded away for the member `me`: it is in a group,
  * from someone whom they block. It stands in the chat, and is listed nowhere else.

@@ -10,6 +10,7 @@ import {
 import type { Context } from '../platform/context';
 import { writeMeta } from '../platform/database/meta';
 import { Refusal } from '../platform/refusal';
+import { actForNoOne } from '../platform/signedIn';
 import { requireAllowedCountry, STAND_IN_CODE } from '../platform/sms';
 import { transact, type Transaction } from '../platform/transaction';
 import { admissionProblem } from './admission';
@@ -34,11 +35,13 @@ export function byAddress(
   return [{ limit, key: ctx.secrets.sign('address', networkOf(address)) }];
 }
 
-function newCode(ctx: Context): string {
-  if (ctx.config.standIn) return STAND_IN_CODE;
+export function randomCode(): string {
   const { codeDigits } = LIMITS;
   return String(randomInt(10 ** codeDigits)).padStart(codeDigits, '0');
 }
+
+const newCode = (ctx: Context): string =>
+  ctx.config.standIn ? STAND_IN_CODE : randomCode();
 
 /**
  * A number has one code that was asked for and one that its host handed out,
@@ -108,6 +111,7 @@ export async function sendCode(
     throw error;
   }
   await storeCode(ctx, 'asked', phone, code);
+  actForNoOne(() => ctx.effects.carryOut([{ kind: 'codeSent', phone, code }]));
   if (ctx.courier.delivery === 'sms') await writeMeta(ctx.db, 'sms', 'working');
 }
 

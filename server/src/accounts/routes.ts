@@ -37,6 +37,7 @@ export function registerAccounts({ ctx, handle }: Api): void {
     version,
     level: LEVEL,
     codeDelivery: ctx.courier.delivery,
+    mail: ctx.config.smtpUrl !== null,
     sentryDsn: ctx.config.sentryDsn,
     publicUrl: ctx.config.publicUrl,
   }));

@@ -6,7 +6,7 @@ import {
   type Unread,
 } from '@kith/protocol';
 import { sql } from 'kysely';
-import { isVisible, isVisibleAfter, memberships } from '../access/chats';
+import { isUnread, isVisible, memberships } from '../access/chats';
 import { hasBlocked } from '../access/consent';
 import { personView, photoUrl, profileColumns } from '../access/people';
 import { groupBy } from '../platform/collections';
@@ -30,9 +30,7 @@ const UNREAD = sql<string>`(
     max(case when m.mentions like '%' || me.user_id || '%' then m.seq end), 0
   )
   from messages m
-  where m.chat_id = me.chat_id and ${isVisibleAfter(sql.ref('me.read_seq'))}
-    and m.sender_id != me.user_id and m.notice is null and m.deleted is null
-    and not ${hasBlocked(me, sql.ref('m.sender_id'))}
+  where m.chat_id = me.chat_id and ${isUnread}
 )`;
 
 function unreadView(packed: string): Unread {

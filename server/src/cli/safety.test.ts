@@ -13,6 +13,16 @@ test.each([
   [{ host: '::' }, 'needs TLS'],
   [{ host: 'localhost.example' }, 'needs TLS'],
   [{ host: '0.0.0.0', standIn: true, proxy: ['::1'] }, '--stand-in'],
+  [{ smtpUrl: 'smtps://mail.example' }, 'go together'],
+  [{ smtpUrl: 'smtp://mail.example', mailFrom: 'k@a.example' }, 'without TLS'],
+  [
+    {
+      smtpUrl: 'smtps://mail.example',
+      mailFrom: 'k@a.example',
+      proxy: ['::1'],
+    },
+    '--public-url',
+  ],
   [{ tlsCert: 'cert.pem' }, 'go together'],
   [{ redisUrl: 'redis://localhost' }, '--database-url'],
   [{ databaseUrl: 'postgres://db.example/kith' }, '--database-url'],
@@ -28,6 +38,8 @@ test.each([
 
 test.each([
   { host: '::1' },
+  { smtpUrl: 'smtp://mail.example?requireTLS=true', mailFrom: 'k@a.example' },
+  { smtpUrl: 'smtp://127.0.0.1:25', mailFrom: 'k@a.example', standIn: true },
   { host: '0.0.0.0', tlsCert: 'cert.pem', tlsKey: 'key.pem' },
   { host: '0.0.0.0', proxy: ['192.0.2.0/24'] },
   { databaseUrl: 'postgres:///kith?host=/run/postgresql' },

@@ -17,18 +17,19 @@ function isProtected({ protocol, hostname, searchParams }: URL): boolean {
   const host =
     (postgres && searchParams.get('host')) || hostname || 'localhost';
   if (isLoopback(host) || host.startsWith('/')) return true;
+  if (protocol === 'smtp:') return searchParams.get('requireTLS') === 'true';
   return postgres
     ? /^(require|verify-)/.test(searchParams.get('sslmode') ?? '')
-    : protocol === 'https:' || protocol === 'rediss:';
+    : ['https:', 'rediss:', 'smtps:'].includes(protocol);
 }
 
 export function requireProtectedLinks(config: Config): void {
   if (config.privateNetwork) return;
-  for (const name of [...LINKS, 'sentryDsn'] as const) {
+  for (const name of [...LINKS, 'smtpUrl', 'sentryDsn'] as const) {
     const url = config[name];
     if (url && !isProtected(new URL(url))) {
       throw new SetupError(
-        `${labelOf(name)} leaves this machine without TLS. Use https://, rediss:// or ?sslmode=verify-full, or declare ${labelOf('privateNetwork')}`,
+        `${labelOf(name)} leaves this machine without TLS. Use https://, rediss://, smtps://, ?requireTLS=true or ?sslmode=verify-full, or declare ${labelOf('privateNetwork')}`,
       );
     }
   }
@@ -51,6 +52,20 @@ function requireWholeGateway(config: Config): void {
         `${labelOf('smsUrl')} must hold ${blank}, unless ${labelOf('smsBody')} does`,
       );
     }
+  }
+}
+
+function requireWholeMail(config: Config): void {
+  const { smtpUrl, mailFrom, publicUrl, host, proxy } = config;
+  if (!smtpUrl !== !mailFrom) {
+    throw new SetupError(
+      `${labelOf('smtpUrl')} and ${labelOf('mailFrom')} go together`,
+    );
+  }
+  if (smtpUrl && !publicUrl && (!isLoopback(host) || proxy.length > 0)) {
+    throw new SetupError(
+      `${labelOf('smtpUrl')} needs ${labelOf('publicUrl')}, for the links in its mail`,
+    );
   }
 }
 
@@ -91,5 +106,6 @@ export function requireSafeToServe(
     );
   }
   requireWholeGateway(config);
+  requireWholeMail(config);
   requireProtectedLinks(config);
 }

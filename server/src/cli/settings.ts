@@ -7,6 +7,7 @@ import {
   File,
   Header,
   List,
+  Mailbox,
   Megabytes,
   Pattern,
   Port,
@@ -48,7 +49,7 @@ const SETTINGS: { [K in keyof Config]: Setting<Config[K]> } = {
   },
   privateNetwork: {
     flag: '--private-network',
-    help: 'allow links without TLS to the database, Redis, S3, the SMS gateway and Sentry',
+    help: 'allow links without TLS to the database, Redis, S3, the SMS gateway, the mail server and Sentry',
     schema: Switch,
   },
   host: {
@@ -135,6 +136,16 @@ const SETTINGS: { [K in keyof Config]: Setting<Config[K]> } = {
         'must list two-letter country codes',
       ),
     ),
+  },
+  smtpUrl: {
+    flag: '--smtp-url <url>',
+    help: 'the mail server for reminders and sign-in codes: smtps://USER:PASSWORD@HOST, or smtp://…:587?requireTLS=true',
+    schema: url('smtps', 'smtp'),
+  },
+  mailFrom: {
+    flag: '--mail-from <address>',
+    help: 'the address that mail comes from',
+    schema: Mailbox,
   },
   allowedNumbers: {
     flag: '--allowed-numbers <file>',

@@ -1,5 +1,5 @@
 // The kinds of value that a setting can take, read from what a host typed.
-import { type RateName, RATES } from '@kith/protocol';
+import { EmailAddress, type RateName, RATES } from '@kith/protocol';
 import { existsSync } from 'node:fs';
 import * as v from 'valibot';
 import type { Config } from '../platform/config';
@@ -32,6 +32,11 @@ export const Switch = v.pipe(
   v.toLowerCase(),
   v.picklist(['true', '1', 'false', '0'], 'must be true or false'),
   v.transform(text => text === 'true' || text === '1'),
+);
+export const Mailbox = v.pipe(
+  Text,
+  v.check(text => v.is(EmailAddress, text), 'must be an email address'),
+  EmailAddress,
 );
 
 const HEADER_LINE = /^([\w-]+):\s*([ -~]+)$/;

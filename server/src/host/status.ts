@@ -9,12 +9,14 @@ export async function hostStatus(ctx: Context): Promise<HostStatus> {
   const { db, config, courier } = ctx;
   const free = await freeBytes(ctx);
   const sms = ((await readMeta(db, 'sms')) || 'untried') as Health;
+  const mail = ((await readMeta(db, 'mail')) || 'untried') as Health;
   return {
     version,
     freeBytes: free,
     diskLow: free < config.reserveBytes,
     lastBackupAt: (await readMeta(db, 'lastBackup')) || null,
     sms: courier.delivery === 'sms' ? sms : 'off',
+    mail: config.smtpUrl ? mail : 'off',
     registration: await registrationOf(ctx),
   };
 }

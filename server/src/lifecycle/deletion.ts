@@ -1,6 +1,7 @@
 import { endSessions } from '../accounts/sessions';
 import { announceProfile } from '../accounts/users';
 import { leaveAllChats } from '../chats/departure';
+import { eraseAddress } from '../mail/addresses';
 import type { Transaction } from '../platform/transaction';
 
 /** What happens at once. The number is free again; the purge erases the rest. */
@@ -23,6 +24,7 @@ export async function deleteAccount(
     .where('deletion_requested_at', 'is', null)
     .executeTakeFirst();
   if (numUpdatedRows === 0n) return;
+  await eraseAddress(tx.db, userId);
   await announceProfile(tx, userId);
   await leaveAllChats(tx, userId);
 }

@@ -1,5 +1,6 @@
 import { SESSION_IDLE_MS } from '../accounts/sessions';
 import { eraseOldInvitations } from '../invitations/erase';
+import { eraseUnverified } from '../mail/addresses';
 import { sweepMedia } from '../media/sweep';
 import type { Context } from '../platform/context';
 import { clearSnapshots, SNAPSHOT_DAYS } from '../platform/database/snapshot';
@@ -78,6 +79,7 @@ const STEPS: ((ctx: Context, stop?: AbortSignal) => Promise<void>)[] = [
   eraseDeletedAccounts,
   eraseAbandonedChats,
   eraseExpired,
+  eraseUnverified,
   eraseOldInvitations,
   sweepMedia,
   scrubFiles,

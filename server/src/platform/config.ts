@@ -21,6 +21,8 @@ export interface Config {
   smsHeader: [name: string, value: string] | null;
   smsSuccess: RegExp | null;
   smsCountries: string[];
+  smtpUrl: string | null;
+  mailFrom: string | null;
   allowedNumbers: string | null;
   quotaBytes: number;
   reserveBytes: number;
@@ -49,6 +51,8 @@ export const defaultConfig: Config = {
   smsHeader: null,
   smsSuccess: null,
   smsCountries: [],
+  smtpUrl: null,
+  mailFrom: null,
   allowedNumbers: null,
   quotaBytes: 10 * 1024 ** 3,
   reserveBytes: 1024 ** 3,

@@ -12,6 +12,7 @@ export type Effect =
       except?: string;
     }
   | { kind: 'voted'; messageId: string; rev: number }
+  | { kind: 'codeSent'; phone: string; code: string }
   | { kind: 'sessionsEnded'; sessionIds: string[] }
   | { kind: 'blobsDiscarded'; keys: string[] };
 

@@ -13,6 +13,8 @@ type Purpose =
   | 'phone'
   | 'address'
   | 'book'
+  | 'mailbox'
+  | 'stop'
   | 'invitation'
   | 'retry'
   | 'fingerprint';

@@ -18,10 +18,10 @@ class Line {
   readonly events: { event: string; payload: any }[] = [];
   readonly socket: Socket;
 
-  constructor(url: string, token: unknown) {
+  constructor(url: string, token: unknown, auth = {}) {
     this.socket = io(url, {
       transports: ['websocket'],
-      auth: { token },
+      auth: { token, ...auth },
       forceNew: true,
       reconnection: false,
     });
@@ -118,8 +118,8 @@ export class Client {
     return body;
   }
 
-  connect() {
-    const line = new Line(this.url, this.accessToken);
+  connect(auth?: object) {
+    const line = new Line(this.url, this.accessToken, auth);
     this.lines.push(line);
     return line.opened();
   }

@@ -2,6 +2,7 @@ import { accountsCalls } from './calls/accounts';
 import { chatsCalls } from './calls/chats';
 import { circleCalls } from './calls/circle';
 import { connectionsCalls } from './calls/connections';
+import { emailCalls } from './calls/email';
 import { goalsCalls } from './calls/goals';
 import { hostCalls } from './calls/host';
 import { mediaCalls } from './calls/media';
@@ -14,6 +15,7 @@ import type { World } from './world';
 /** A well-formed use of every route, aimed at Ana's things where it can be. */
 export const everyRoute = (world: World) => ({
   ...accountsCalls(world),
+  ...emailCalls(),
   ...circleCalls(world),
   ...connectionsCalls(world),
   ...chatsCalls(world),

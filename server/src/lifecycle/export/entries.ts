@@ -16,6 +16,7 @@ import { listGroups } from '../../circle/groups';
 import { listWaitingNumbers } from '../../circle/numbers';
 import { listGoalHistories } from '../../goals/views';
 import { invitationView, sentBy } from '../../invitations/inviting';
+import { emailSettings } from '../../mail/addresses';
 import { attachmentView } from '../../media/attachments';
 import { listSaved } from '../../messages/saved';
 import type { Context } from '../../platform/context';
@@ -134,7 +135,12 @@ export async function* exportEntries(
   words: Wording,
 ): AsyncGenerator<Entry> {
   const { db } = ctx;
-  const user = await loadUser(db, userId);
+  const { email, afterSeconds } = await emailSettings(ctx, userId);
+  const user = {
+    ...(await loadUser(db, userId)),
+    email,
+    reminders: { afterSeconds },
+  };
   const contacts = await listContacts(db, userId);
   const groups = await listGroups(db, userId);
   const waiting = await listWaitingNumbers(db, userId);

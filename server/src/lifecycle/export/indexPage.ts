@@ -13,7 +13,7 @@ import { href, type Html, pageStart, paragraph, tags } from './html';
 import type { Wording } from './wording';
 
 interface Contents {
-  user: User;
+  user: User & { email: string | null };
   chats: { chat: { id: string }; title: string; path: string }[];
   saved: List<Message>;
   contacts: Contact[];
@@ -121,7 +121,7 @@ export async function* indexPage(
   );
   const blocked = each(lists.blocked, one => paragraph(one.displayName));
   yield tags`${pageStart(words.title, words)}
-${joined(user.displayName, user.phone)}
+${joined(user.displayName, user.phone, user.email)}
 <p>${words.lead}</p>`.markup;
   yield* section(words.chats, chats);
   yield* section(words.saved, saved);

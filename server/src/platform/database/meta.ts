@@ -1,7 +1,13 @@
 import type { Db } from './tables';
 
 type Name =
-  'epoch' | 'eventGap' | 'fingerprint' | 'lastBackup' | 'registration' | 'sms';
+  | 'epoch'
+  | 'eventGap'
+  | 'fingerprint'
+  | 'mail'
+  | 'lastBackup'
+  | 'registration'
+  | 'sms';
 
 export async function readMeta(db: Db, name: Name): Promise<string> {
   const row = await db

@@ -14,3 +14,6 @@ export const hidden = (of, rest = {}, params = {}) => ({
 
 /** Ana is a host, and the caller an ordinary member. */
 export const forHosts = (input = {}) => ({ kind: 'forHosts', input });
+
+/** It is about the caller's own data, and needs a code or a setting that they lack. */
+export const refused = (input = {}) => ({ kind: 'refused', input });

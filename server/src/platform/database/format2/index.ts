@@ -1,6 +1,7 @@
 import type { AnyDb } from '../tables/define';
 import { addConsentColumns } from './consent';
 import { cleanBankCards } from './bankCards';
+import { addEmails } from './emails';
 import { addEntryDates } from './entryDates';
 import { addInvitations } from './invitations';
 import { addWaitingNumbers } from './waitingNumbers';
@@ -24,6 +25,7 @@ const STEPS: ((db: AnyDb) => Promise<void>)[] = [
   addConnections,
   foldFileNames,
   addInvitations,
+  addEmails,
 ];
 
 export async function toFormat2(db: AnyDb): Promise<void> {

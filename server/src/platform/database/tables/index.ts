@@ -3,11 +3,13 @@ import type { AccountTables } from './accounts';
 import type { ChatTables } from './chats';
 import type { ConnectionTables } from './connections';
 import type { InvitationTables } from './invitations';
+import type { EmailTables } from './emails';
 import type { MediaTables } from './media';
 import type { PersonalTables } from './personal';
 
 /** The tables as the newest format leaves them. */
 export type Tables = AccountTables &
+  EmailTables &
   InvitationTables &
   ConnectionTables &
   MediaTables &
