@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ById, Count, Id } from '../fields';
+import { ById, Count, Id, QueryCount } from '../fields';
 import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
 
@@ -53,6 +53,15 @@ export type Attachment = v.InferOutput<typeof Attachment>;
 export const mediaUrl = (id: string): string => `/media/${id}`;
 
 export const thumbnailUrl = (id: string): string => `/media/${id}/thumbnail`;
+
+/** The longer side of a thumbnail, at most. */
+export const THUMBNAIL_SIDE = 800;
+
+/** The longer sides to which a photo can be scaled instead. */
+export const SCALED_SIDES = [960, 1280, 1600, 2048, 2560] as const;
+
+/** A cropped photo is at most this many times as long as it is broad. */
+export const CROPPED_RATIO = 4 / 3;
 
 export const mediaRoutes = {
   upload: {
@@ -121,8 +130,21 @@ export const mediaRoutes = {
   downloadThumbnail: {
     method: 'GET',
     path: '/media/:id/thumbnail',
-    summary: "A photo's thumbnail or a video's poster, as WebP",
+    summary:
+      "A photo's thumbnail or a video's poster, as WebP. With `side`, a photo scaled to that; with `crop` too, only a long one's top or middle",
     auth: 'download',
     params: ById,
+    query: v.object({
+      side: v.optional(v.pipe(QueryCount, v.values(SCALED_SIDES))),
+      crop: v.optional(v.literal('true')),
+    }),
+  },
+  listPictures: {
+    method: 'GET',
+    path: '/chats/:id/pictures',
+    summary:
+      "For each of a chat's photos and videos, oldest first, the `seq` of its message",
+    params: ById,
+    response: v.object({ seqs: v.array(Count) }),
   },
 } as const satisfies RouteTable;

@@ -9,6 +9,7 @@ import type { AttachmentRow } from '../platform/database/tables/media';
 import type { Api } from '../platform/http/handle';
 import { found, Refusal } from '../platform/refusal';
 import { thumbnailKey } from './attachments';
+import type { ScaledPhotos } from './scaledPhotos';
 
 /** Types in which a browser would run script. */
 const ACTIVE = /html|script|[/+]xml$/;
@@ -46,7 +47,10 @@ const headersOf = (file: AttachmentRow): Record<string, string> => ({
   }),
 });
 
-export function registerDownloads({ ctx, handle }: Api): void {
+export function registerDownloads(
+  { ctx, handle }: Api,
+  scaled: ScaledPhotos,
+): void {
   async function open(
     request: FastifyRequest,
     key: string,
@@ -75,10 +79,13 @@ export function registerDownloads({ ctx, handle }: Api): void {
 
   handle(
     routes.downloadThumbnail,
-    async ({ userId, params, request, reply }) => {
+    async ({ userId, params, query: { side, crop }, request, reply }) => {
       const file = await requireVisibleFile(ctx.db, userId, params.id);
       found(file.placeholder);
-      const bytes = await open(request, thumbnailKey(file.id));
+      const bytes =
+        side && file.kind === 'photo' && request.method === 'GET'
+          ? await scaled(userId, file, { side, crop: crop !== undefined })
+          : await open(request, thumbnailKey(file.id));
       reply.type('image/webp');
       return bytes;
     },

@@ -13,6 +13,7 @@ import { offerOf } from './offer';
 import { Pipeline } from './pipeline';
 import { registerResumables } from './resumableRoutes';
 import { metered, quotaLeft } from './room';
+import { scaledPhotos } from './scaledPhotos';
 import { checkMediaStore } from './storeCheck';
 import { releaseAttachments, sweepMedia } from './sweep';
 
@@ -36,7 +37,8 @@ const requireOwn = async (
 export async function registerMedia(api: Api): Promise<void> {
   const { ctx, http, handle } = api;
   await checkMediaStore(ctx);
-  const pipeline = new Pipeline(ctx, openDecoder(ctx));
+  const decode = openDecoder(ctx);
+  const pipeline = new Pipeline(ctx, decode);
   await http.register(multipart);
 
   handle(routes.upload, ({ userId, request }) =>
@@ -70,6 +72,6 @@ export async function registerMedia(api: Api): Promise<void> {
   });
 
   registerResumables(api, pipeline);
-  registerDownloads(api);
+  registerDownloads(api, scaledPhotos(ctx, decode));
   every(ctx, SWEEP_MS, () => sweepMedia(ctx));
 }

@@ -6,6 +6,7 @@ import { transact } from '../platform/transaction';
 import { deleteForEveryone, editMessage, react } from './changes';
 import { hideMessage } from './hiding';
 import { listChanges, listMessages, listShared } from './history';
+import { listPictures } from './pictures';
 import { listPins, setPinned } from './pins';
 import { closePoll, vote } from './polls';
 import { acceptReceipts, listReceipts } from './receipts';
@@ -30,6 +31,10 @@ export async function registerMessages({ ctx, handle }: Api): Promise<void> {
 
   handle(routes.listShared, ({ userId, params, query }) =>
     listShared(ctx.db, userId, params.id, query),
+  );
+
+  handle(routes.listPictures, ({ userId, params }) =>
+    listPictures(ctx.db, userId, params.id),
   );
 
   handle(routes.lookUpMessages, async ({ userId, body }) => {

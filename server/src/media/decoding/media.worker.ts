@@ -6,6 +6,10 @@ const recordings = (): Promise<typeof import('./recording')> =>
   import('./recording');
 
 export default async function decode(task: DecodeTask): Promise<DecodeOutcome> {
+  if (task.scaling) {
+    const { scalePhoto } = await import('./scaling');
+    return scalePhoto(task, task.scaling).catch(outcomeOfError);
+  }
   const clean =
     task.kind === 'photo'
       ? (await photos()).cleanPhoto

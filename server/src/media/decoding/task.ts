@@ -9,6 +9,13 @@ export interface Content {
   read(start: number, end: number): Uint8Array;
 }
 
+export interface Scaling {
+  /** The longer side, at most. */
+  side: number;
+  /** Of a long picture, only the top or the middle. */
+  crop: boolean;
+}
+
 export interface DecodeTask {
   kind: Exclude<AttachmentKind, 'file'>;
   /** What the bytes say they are. */
@@ -18,6 +25,8 @@ export interface DecodeTask {
   thumbnail: string;
   /** It runs in a process of its own, which may take much memory. */
   alone?: boolean;
+  /** The source is a stored photo, of which a smaller copy is wanted. */
+  scaling?: Scaling;
 }
 
 /** What was written to `target`. */

@@ -17,7 +17,8 @@ export function mediaCalls(world: World) {
     finishResumable: hidden(world.resumable),
     cancelResumable: hidden(world.resumable),
     download: hidden(world.file),
-    downloadThumbnail: hidden(world.file),
+    downloadThumbnail: hidden(world.file, { query: { side: 960 } }),
+    listPictures: hidden(world.group),
     setPoster: hidden(world.file),
     discardUpload: hidden(world.file),
   };
