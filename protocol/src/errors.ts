@@ -33,6 +33,10 @@ export const ERRORS = {
   not_in_circle: [403, 'You can only message people in your Circle'],
   you_blocked: [403, 'Unblock this person to message them'],
   account_deleted: [403, 'This account was deleted'],
+  timer_unavailable: [
+    403,
+    'Disappearing messages cannot be changed in this chat now',
+  ],
   request_pending: [
     403,
     'You can send 10 messages until they accept your request',

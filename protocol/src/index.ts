@@ -23,6 +23,7 @@ export * from './route';
 export * from './rules/addresses';
 export * from './rules/alerts';
 export * from './rules/content';
+export * from './rules/expiry';
 export * from './rules/folding';
 export * from './rules/links';
 export * from './rules/messageId';

@@ -28,6 +28,11 @@ export const LIMITS = {
   /** Messages a stranger may send before their request is accepted. */
   requestMessages: 10,
   editWindowMs: DAY * 1000,
+  /** Seconds after which messages can be set to disappear. */
+  shortestTimer: 5,
+  longestTimer: 365 * DAY,
+  /** Messages that can be selected at once. */
+  selectedMessages: 50,
   searchMinimum: 2,
   searchMaximum: 200,
   hashesPerMatch: 10_000,

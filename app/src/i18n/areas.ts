@@ -5,6 +5,7 @@ import { settings } from './settings';
 import { notifications } from './notifications';
 import { chats } from './chats';
 import { groups } from './groups';
+import { tidying } from './tidying';
 import { search } from './search';
 import { conversation } from './conversation';
 import { media } from './media';
@@ -23,6 +24,7 @@ export const areas = {
   chats,
   groups,
   search,
+  tidying,
   conversation,
   media,
   circle,

@@ -126,6 +126,8 @@ export const chats = words(
       promoted: '{{actor}} made {{names}} an admin',
       demoted: '{{actor}} dismissed {{names}} as admin',
       succeeded: '{{actor}} is now an admin',
+      timerSet: '{{actor}} set new messages to disappear after {{timer}}',
+      timerOff: '{{actor}} turned off disappearing messages',
     },
     ownNotice: {
       created: 'You created the group',
@@ -138,6 +140,8 @@ export const chats = words(
       promoted: 'You made {{names}} an admin',
       demoted: 'You dismissed {{names}} as admin',
       succeeded: 'You are now an admin',
+      timerSet: 'You set new messages to disappear after {{timer}}',
+      timerOff: 'You turned off disappearing messages',
       steppedDown: 'You are no longer an admin',
     },
     noticeToMe: {
@@ -278,6 +282,9 @@ export const chats = words(
       promoted: '{{actor}} nombró admin a {{names}}',
       demoted: '{{actor}} quitó a {{names}} como admin',
       succeeded: '{{actor}} ahora es admin',
+      timerSet:
+        '{{actor}} hizo que los mensajes nuevos desaparezcan tras {{timer}}',
+      timerOff: '{{actor}} desactivó los mensajes temporales',
     },
     ownNotice: {
       created: 'Creaste el grupo',
@@ -290,6 +297,8 @@ export const chats = words(
       promoted: 'Nombraste admin a {{names}}',
       demoted: 'Quitaste a {{names}} como admin',
       succeeded: 'Ahora eres admin',
+      timerSet: 'Hiciste que los mensajes nuevos desaparezcan tras {{timer}}',
+      timerOff: 'Desactivaste los mensajes temporales',
       steppedDown: 'Ya no eres admin',
     },
     noticeToMe: {

@@ -40,6 +40,8 @@ export const refusalsInSpanish: Partial<
   not_in_circle: 'Solo puedes escribir a personas de tu Círculo',
   you_blocked: 'Desbloquea a esta persona para escribirle',
   account_deleted: 'Esta cuenta fue eliminada',
+  timer_unavailable:
+    'Ahora no se pueden cambiar los mensajes temporales de este chat',
   request_pending: 'Puedes enviar 10 mensajes hasta que acepte tu solicitud',
   too_many_contact_groups: 'Puedes tener hasta 100 grupos de contactos',
   contact_group_exists: 'Ya tienes un grupo con ese nombre',

@@ -5,6 +5,7 @@ import {
   kindOf,
   type Message,
   type Notice,
+  timerLength,
 } from '@kith/protocol';
 import type { TFunction } from 'i18next';
 import { withoutMarkers } from './conversation/textSpans';
@@ -45,8 +46,13 @@ export function listNames(
     : last;
 }
 
+export function wordTimer(t: TFunction, seconds: number): string {
+  const { unit, count } = timerLength(seconds);
+  return t(`tidying.timer.${unit}`, { count });
+}
+
 function wordNotice(
-  { kind, userIds = [], title }: Notice,
+  { kind, userIds = [], title, seconds }: Notice,
   senderId: string,
   { t, myId, nameOf }: Voice,
 ): string {
@@ -56,7 +62,8 @@ function wordNotice(
     t,
     aboutMe ? [t('chats.names.you'), ...others] : others,
   );
-  const values = { actor: nameOf(senderId), names, title };
+  const timer = seconds && wordTimer(t, seconds);
+  const values = { actor: nameOf(senderId), names, title, timer };
   if (kind === 'demoted' && userIds.includes(senderId)) {
     return t(
       aboutMe ? 'chats.ownNotice.steppedDown' : 'chats.steppedDown',

@@ -51,10 +51,19 @@ export const Chat = v.object({
   /** Of the unread messages: the first, and the last that mentions the caller. */
   firstUnreadSeq: v.optional(Count),
   mentionSeq: v.optional(Count),
+  /** The first 200 unread messages that will disappear, so that a device counts right offline. */
+  unreadExpiries: v.optional(
+    v.array(v.object({ seq: Count, expiresAt: Timestamp })),
+  ),
   lastMessage: v.nullable(Message),
   createdAt: Timestamp,
   pinned: v.boolean(),
   mutedUntil: v.nullable(Timestamp),
+  archived: v.optional(v.boolean()),
+  /** The caller's own reminder. It changes no count or tick. */
+  markedUnread: v.optional(v.boolean()),
+  /** Seconds after which a new message disappears. */
+  disappearAfter: v.optional(v.nullable(Count)),
   /** In a group: whether the caller shares their number there. Null until they have answered. */
   sharesNumber: v.optional(v.nullable(v.boolean())),
 
@@ -95,6 +104,12 @@ const GroupRules = v.object({
   onlyAdminsPin: v.optional(v.boolean()),
 });
 export type GroupRules = v.InferOutput<typeof GroupRules>;
+
+const Timer = v.pipe(
+  Count,
+  v.minValue(LIMITS.shortestTimer),
+  v.maxValue(LIMITS.longestTimer),
+);
 
 export const MuteSpan = v.picklist(['off', 'hours8', 'week', 'always']);
 export type MuteSpan = v.InferOutput<typeof MuteSpan>;
@@ -169,6 +184,8 @@ export const chatRoutes = {
       chats: v.array(Chat),
       removedChatIds: v.array(Id),
       blockedIds: v.array(Id),
+      /** The server's clock, by which messages disappear. */
+      now: v.optional(Timestamp),
     }),
   },
   createChat: {
@@ -203,6 +220,8 @@ export const chatRoutes = {
     body: v.object({
       ...GroupRules.entries,
       title: v.optional(GroupTitle),
+      /** Either person in a direct chat may set this one too. */
+      disappearAfter: v.optional(v.nullable(Timer)),
       photoId: v.optional(v.nullable(Id)),
     }),
     response: Chat,
@@ -210,11 +229,13 @@ export const chatRoutes = {
   updateChatSettings: {
     method: 'PATCH',
     path: '/chats/:id/settings',
-    summary: 'Pin or mute a chat for oneself',
+    summary: 'Pin, mute or archive a chat for oneself, or mark it unread',
     params: ById,
     body: v.object({
       pinned: v.optional(v.boolean()),
       mute: v.optional(MuteSpan),
+      archived: v.optional(v.boolean()),
+      markedUnread: v.optional(v.boolean()),
     }),
     response: Chat,
   },

@@ -22,7 +22,7 @@ export type Mention = v.InferOutput<typeof Mention>;
 
 export const Mentions = v.pipe(v.array(Mention), v.maxLength(LIMITS.mentions));
 
-/** A change to a group. The message's sender is the one who made it. */
+/** A change to a chat. The message's sender is the one who made it. */
 export const Notice = v.object({
   kind: v.picklist([
     'created',
@@ -36,9 +36,13 @@ export const Notice = v.object({
     'demoted',
     /** The last admin left, and the sender took over as the oldest member. */
     'succeeded',
+    /** From here on messages disappear after `seconds`. */
+    'timerSet',
+    'timerOff',
   ]),
   userIds: v.optional(v.array(Id)),
   title: v.optional(v.string()),
+  seconds: v.optional(Count),
 });
 export type Notice = v.InferOutput<typeof Notice>;
 
@@ -71,6 +75,8 @@ export const Message = v.object({
   mentions: v.optional(Mentions),
   notice: v.optional(Notice),
   editedAt: v.optional(Timestamp),
+  /** When it disappears. A device drops its copy then, without being told. */
+  expiresAt: v.optional(Timestamp),
   /** Its content is gone: deleted for everyone, or with its sender's account. */
   deleted: v.optional(v.picklist(['message', 'account'])),
   /** It stays at one tick, though later messages got through. */
@@ -117,7 +123,7 @@ export const ChatChanges = v.object({
   memberRev: Count,
   /** New and changed messages as they now stand, from anywhere in the chat. */
   messages: v.array(Message),
-  /** Deleted for me since the given memberRev. */
+  /** Deleted for me, or disappeared, since the given revs. */
   hiddenIds: v.array(Id),
 });
 export type ChatChanges = v.InferOutput<typeof ChatChanges>;

@@ -42,7 +42,7 @@ export const mentionsUser = (
 /** What a chat's summary says of its unread messages. */
 export type Unread = Pick<
   Chat,
-  'unreadCount' | 'firstUnreadSeq' | 'mentionSeq'
+  'unreadCount' | 'firstUnreadSeq' | 'mentionSeq' | 'unreadExpiries'
 >;
 
 /**

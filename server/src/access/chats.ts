@@ -6,6 +6,7 @@ import {
   sql,
   type SqlBool,
 } from 'kysely';
+import { NOW } from '../platform/database/dialects';
 import { isAmong } from '../platform/database/rows';
 import type { Db, Tables } from '../platform/database/tables';
 import type { MessageRow } from '../platform/database/tables/chats';
@@ -27,12 +28,12 @@ export const memberships = (
     .where('me.departure', 'is', null);
 
 /**
- * Whether the member `me` may see the message `m`: it came after they joined,
+ * Whether the message `m` was ever for the member `me` to see: it came after they joined,
  * was not withheld from them, and they have not deleted it for themselves.
  * A query's own lower bound on seq goes in `after`: SQLite seeks by only one,
  * and would walk the whole chat if it chose the other.
  */
-export const isVisibleAfter = (
+const isInReachAfter = (
   after: RawBuilder<unknown> | number,
 ): RawBuilder<SqlBool> => sql`(
   m.seq > case when me.visible_after > ${after} then me.visible_after else ${after} end
@@ -42,6 +43,12 @@ export const isVisibleAfter = (
     where hidden.user_id = me.user_id and hidden.chat_id = m.chat_id and hidden.seq = m.seq
   )
 )`;
+
+/** Whether `me` may see `m`: it is in their reach, and has not disappeared. */
+export const isVisibleAfter = (
+  after: RawBuilder<unknown> | number,
+): RawBuilder<SqlBool> =>
+  sql`((m.expires_at is null or m.expires_at > ${NOW}) and ${isInReachAfter(after)})`;
 
 export const isVisible = isVisibleAfter(sql.lit(0));
 
@@ -80,6 +87,18 @@ export const visibleMessages = (
   memberships(db, userId)
     .innerJoin('messages as m', 'm.chat_id', 'me.chat_id')
     .where(isVisibleAfter(after));
+
+/** The messages of a chat that were for a user to see, whether or not they have disappeared. */
+export const messagesInReach = (
+  db: Db,
+  userId: string,
+  chatId: string,
+): ReturnType<typeof visibleMessages> =>
+  memberships(db, userId)
+    .innerJoin('messages as m', 'm.chat_id', 'me.chat_id')
+    .where('me.chat_id', '=', chatId)
+    .where('m.chat_id', '=', chatId)
+    .where(isInReachAfter(sql.lit(0)));
 
 export const visibleAmong = (
   db: Db,

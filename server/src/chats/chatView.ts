@@ -1,6 +1,7 @@
 import {
   type Chat,
   DELETED_ACCOUNT,
+  LIMITS,
   type Message,
   messageIdOf,
   type Unread,
@@ -22,23 +23,33 @@ import { parseGaps } from './tickGaps';
 const me = sql.ref('me.user_id');
 
 /**
- * The count, the first seq and the last seq with a mention, of what the protocol's
- * `countsAsUnread` takes. Packed into one text, so that the messages are read once.
+ * The count, the first seq, the last seq with a mention and the expiries, of what the
+ * protocol's `countsAsUnread` takes. Packed into one text, so that the messages are read once.
  */
 const UNREAD = sql<string>`(
   select count(*) || ' ' || coalesce(min(m.seq), 0) || ' ' || coalesce(
     max(case when m.mentions like '%' || me.user_id || '%' then m.seq end), 0
-  )
+  ) || ' ' || coalesce(string_agg(m.seq || ':' || m.expires_at, ','), '')
   from messages m
   where m.chat_id = me.chat_id and ${isUnread}
 )`;
 
+const expiriesView = (packed: string): Unread['unreadExpiries'] =>
+  packed
+    .split(',')
+    .map(pair => pair.split(':').map(Number) as [number, number])
+    .sort(([a], [b]) => a - b)
+    .slice(0, LIMITS.page)
+    .map(([seq, at]) => ({ seq, expiresAt: isoTime(at) }));
+
 function unreadView(packed: string): Unread {
-  const [unreadCount = 0, first, mention] = packed.split(' ').map(Number);
+  const parts = packed.split(' ');
+  const [unreadCount = 0, first, mention] = parts.map(Number);
   return {
     unreadCount,
     firstUnreadSeq: first || undefined,
     mentionSeq: mention || undefined,
+    unreadExpiries: parts[3] ? expiriesView(parts[3]) : undefined,
   };
 }
 
@@ -102,6 +113,7 @@ export async function chatViews(
       'chats.created_at',
       'chats.last_seq',
       'chats.tick_gaps',
+      'chats.disappear_after',
       'chats.rev as chat_rev',
       'users.phone',
       ...profileColumns(userId),
@@ -152,6 +164,9 @@ export async function chatViews(
       lastMessage: latest.get(row.chat_id) ?? null,
       createdAt: isoTime(row.created_at),
       pinned: Boolean(row.pinned),
+      archived: Boolean(row.archived),
+      markedUnread: Boolean(row.marked_unread),
+      disappearAfter: row.disappear_after,
       mutedUntil: row.muted_until === null ? null : isoTime(row.muted_until),
       sharesNumber: peer
         ? undefined

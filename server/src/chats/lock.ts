@@ -20,6 +20,7 @@ export interface LockedChat {
   type: 'direct' | 'group';
   last_seq: number;
   rev: number;
+  disappear_after: number | null;
   only_admins_post: Flag;
   only_admins_pin: Flag;
   members: LockedMember[];
@@ -34,7 +35,7 @@ const BLOCKS = sql<boolean>`(${peer} is not null and ${hasBlocked(me, peer)})`;
 export const lockChatRows = listQuery((db, ids) =>
   db
     .selectFrom('chats')
-    .select(['id', 'type', 'last_seq', 'rev'])
+    .select(['id', 'type', 'last_seq', 'rev', 'disappear_after'])
     .select(['only_admins_post', 'only_admins_pin'])
     .where('id', 'in', ids)
     .orderBy('id')

@@ -1,4 +1,4 @@
-import type { MuteSpan } from '@kith/protocol';
+import type { MuteSpan, RouteRequest, routes } from '@kith/protocol';
 import type { Updateable } from 'kysely';
 import { touchMemberships } from '../platform/announce';
 import type { Tables } from '../platform/database/tables';
@@ -15,6 +15,9 @@ const MUTED_UNTIL: Record<MuteSpan, (now: number) => number | null> = {
   week: now => now + 7 * DAY_MS,
   always: () => FOREVER,
 };
+
+const flagIfGiven = (value: boolean | undefined) =>
+  value === undefined ? undefined : flag(value);
 
 /** Changes what is one member's alone, and tells their devices. */
 export async function updateMembership(
@@ -36,12 +39,15 @@ export async function updateSettings(
   tx: Transaction,
   chatId: string,
   userId: string,
-  { pinned, mute }: { pinned?: boolean; mute?: MuteSpan },
+  settings: RouteRequest<typeof routes.updateChatSettings>['body'],
 ): Promise<void> {
   await lockAsMember(tx, chatId, userId);
-  if (pinned === undefined && mute === undefined) return;
+  if (Object.keys(settings).length === 0) return;
+  const { pinned, mute, archived, markedUnread } = settings;
   await updateMembership(tx, chatId, userId, {
-    pinned: pinned === undefined ? undefined : flag(pinned),
+    pinned: flagIfGiven(pinned),
+    archived: flagIfGiven(archived),
+    marked_unread: flagIfGiven(markedUnread),
     muted_until: mute && MUTED_UNTIL[mute](tx.now()),
   });
 }

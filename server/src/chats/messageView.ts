@@ -54,6 +54,7 @@ export function messageView(
   if (row.forwarded) message.forwarded = true;
   if (row.notice) message.notice = JSON.parse(row.notice) as Notice;
   if (row.edited_at) message.editedAt = isoTime(row.edited_at);
+  if (row.expires_at !== null) message.expiresAt = isoTime(row.expires_at);
   if (row.deleted) message.deleted = row.deleted;
   if (row.withheld === WITHHELD.openly) message.undelivered = true;
   return message;
@@ -103,12 +104,10 @@ export async function messageViews(
       reactionsOf
         .get(idOf(row))
         ?.map(({ user_id, emoji }) => ({ userId: user_id, emoji })) ?? [],
-      votesOf
-        .get(idOf(row))
-        ?.map(one => ({
-          userId: one.user_id,
-          options: JSON.parse(one.choice) as number[],
-        })),
+      votesOf.get(idOf(row))?.map(one => ({
+        userId: one.user_id,
+        options: JSON.parse(one.choice) as number[],
+      })),
     ),
   );
 }

@@ -4,7 +4,7 @@ import type { Transaction } from '../platform/transaction';
 import { lockChat } from './lock';
 import { Timeline } from './timeline';
 
-/** Records a change to a group in its chat, and tells every present member. */
+/** Records a change to a chat in it, and tells every present member. */
 export async function postNotice(
   tx: Transaction,
   chatId: string,

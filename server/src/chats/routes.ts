@@ -24,6 +24,7 @@ import { updateSettings } from './membership';
 import { acceptRequest, deleteRequest, deleteRequestsFrom } from './requests';
 import { setSharing } from './sharing';
 import { sync } from './sync';
+import { setTimer } from './timer';
 
 interface InChat {
   userId: string;
@@ -66,7 +67,14 @@ export function registerChats({ ctx, handle }: Api): void {
   handle(routes.getChat, viewOf);
 
   handle(routes.updateGroup, async call => {
-    await inChat(call, updateGroup, call.body);
+    const { disappearAfter, ...group } = call.body;
+    await inChat(call, async (tx, chatId, userId) => {
+      if (disappearAfter !== undefined) {
+        await setTimer(tx, chatId, userId, disappearAfter);
+        if (Object.keys(group).length === 0) return;
+      }
+      await updateGroup(tx, chatId, userId, group);
+    });
     return viewOf(call);
   });
 

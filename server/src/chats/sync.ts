@@ -8,6 +8,7 @@ import { memberships } from '../access/chats';
 import { blockedIdsOf } from '../access/consent';
 import type { Context } from '../platform/context';
 import { inPages, type WithPages } from '../platform/pages';
+import { isoTime } from '../platform/time';
 import { chatViews } from './chatView';
 import { contradictsHistory } from './rollback';
 
@@ -73,5 +74,6 @@ export async function sync(
       id => !stamps.has(id),
     ),
     blockedIds: await blockedIdsOf(ctx.db, userId),
+    now: isoTime(ctx.now()),
   };
 }

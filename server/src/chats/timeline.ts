@@ -47,6 +47,7 @@ export class Timeline {
   /** `socketId` is the socket that will get this message in an ack. */
   add(chat: LockedChat, draft: Draft, socketId?: string): Message {
     const blocked = peerOf(chat, draft.senderId)?.blocks;
+    const timer = draft.notice ? null : chat.disappear_after;
     const row: MessageRow = {
       chat_id: chat.id,
       seq: ++chat.last_seq,
@@ -61,6 +62,7 @@ export class Timeline {
       ...contentColumns(draft),
       changed: 0,
       edited_at: null,
+      expires_at: timer && this.now + timer * 1000,
       closed_at: null,
       pinned_rev: null,
       deleted: null,

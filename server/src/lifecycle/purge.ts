@@ -1,6 +1,7 @@
 import { SESSION_IDLE_MS } from '../accounts/sessions';
 import { eraseOldInvitations } from '../invitations/erase';
 import { eraseUnverified } from '../mail/addresses';
+import { eraseExpiredMessages } from '../messages/expiry';
 import { sweepMedia } from '../media/sweep';
 import type { Context } from '../platform/context';
 import { clearSnapshots, SNAPSHOT_DAYS } from '../platform/database/snapshot';
@@ -79,6 +80,7 @@ const STEPS: ((ctx: Context, stop?: AbortSignal) => Promise<void>)[] = [
   eraseDeletedAccounts,
   eraseAbandonedChats,
   eraseExpired,
+  eraseExpiredMessages,
   eraseUnverified,
   eraseOldInvitations,
   sweepMedia,

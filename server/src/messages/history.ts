@@ -8,10 +8,19 @@ import {
   type routes,
 } from '@kith/protocol';
 import { sql, type SqlBool } from 'kysely';
-import { isFolded, requireMembership, visibleMessages } from '../access/chats';
+import {
+  isFolded,
+  messagesInReach,
+  requireMembership,
+  visibleMessages,
+} from '../access/chats';
 import { messageViews } from '../chats/messageView';
 import type { Db } from '../platform/database/tables';
-import { CONTENTS, type MessageRow } from '../platform/database/tables/chats';
+import {
+  CONTENTS,
+  EXPIRED,
+  type MessageRow,
+} from '../platform/database/tables/chats';
 import { Refusal } from '../platform/refusal';
 
 type Query<K extends 'listMessages' | 'listChanges' | 'listShared'> =
@@ -118,13 +127,24 @@ export async function listChanges(
     .where('chat_id', '=', chatId)
     .where('member_rev', '>', since.memberRev)
     .execute();
+  const expired = await messagesInReach(db, userId, chatId)
+    .select('m.seq')
+    .where(sql<SqlBool>`m.changed = 1`)
+    .where('m.rev', '>', since.rev)
+    .where('m.rev', '<=', rev)
+    // The plus keeps SQLite from the index of every chat's expired messages.
+    .where(sql<SqlBool>`+m.expires_at = ${EXPIRED}`)
+    .orderBy('m.rev')
+    .execute();
   return {
     reset: false,
     more,
     rev: more ? (page.at(-1) as MessageRow).rev : rev,
     memberRev,
     messages: await messageViews(db, page),
-    hiddenIds: hidden.map(({ seq }) => messageIdOf(chatId, seq)),
+    hiddenIds: [...hidden, ...expired].map(({ seq }) =>
+      messageIdOf(chatId, seq),
+    ),
   };
 }
 

@@ -4,6 +4,7 @@ import { messageViews } from '../chats/messageView';
 import type { Api } from '../platform/http/handle';
 import { transact } from '../platform/transaction';
 import { deleteForEveryone, editMessage, react } from './changes';
+import { expireOnTime } from './expiry';
 import { hideMessage } from './hiding';
 import { listChanges, listMessages, listShared } from './history';
 import { listPictures } from './pictures';
@@ -19,6 +20,7 @@ export async function registerMessages({ ctx, handle }: Api): Promise<void> {
   await acceptSends(ctx);
   acceptReceipts(ctx);
   relayTyping(ctx);
+  expireOnTime(ctx);
   announceVotesTogether(ctx);
 
   handle(routes.listMessages, ({ userId, params, query }) =>

@@ -105,7 +105,7 @@ export async function openContext(
   const unlock = databaseUrl && redisUrl ? null : lockDataFolder(dataDir);
   const log = overrides.log ?? openLog(config.logLevel);
   if (!databaseUrl && !config.standIn) await requireIdleIfOutdated(dataDir);
-  const database = openDatabase(config, log);
+  const database = openDatabase(config, log, overrides.now);
   await migrate(database, dataDir);
   const close = () => database.close().finally(() => unlock?.());
   const ctx = await assemble(config, { ...database, close }, log);

@@ -47,13 +47,17 @@ export function messageHtml(
   const { id, notice, deleted, quotedMessageId } = message;
   const sender = tags`<bdi>${nameOf(message.senderId)}</bdi>`;
   if (notice) {
-    const object = notice.title ?? notice.userIds?.map(nameOf).join(', ');
+    const object = notice.seconds
+      ? words.timerOf(notice.seconds)
+      : (notice.title ?? notice.userIds?.map(nameOf).join(', '));
     return tags`<p class="notice">${sender} ${words[notice.kind]} <bdi>${object}</bdi></p>\n`;
   }
   const remarks = [
     message.forwarded && words.forwarded,
     message.pinned && words.pinned,
     message.editedAt && words.edited,
+    message.expiresAt &&
+      `${words.disappears} ${words.timeOf(message.expiresAt)}`,
     message.wishId && words.hint,
     ...message.reactions.map(one => `${one.emoji} ${nameOf(one.userId)}`),
   ].filter(Boolean);

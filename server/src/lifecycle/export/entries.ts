@@ -79,7 +79,17 @@ async function* chatEntries(
 
   async function* json(): AsyncGenerator<string> {
     const { id, type, description } = chat;
-    const head = { id, type, title, description, people };
+    const { archived, markedUnread, disappearAfter } = chat;
+    const head = {
+      id,
+      type,
+      title,
+      description,
+      people,
+      archived,
+      markedUnread,
+      disappearAfter,
+    };
     yield `${JSON.stringify(head).slice(0, -1)},"messages":[`;
     let comma = '\n';
     for await (const page of messagesOf(db, userId, chat)) {

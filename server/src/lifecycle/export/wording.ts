@@ -2,6 +2,7 @@ import {
   DELETED_ACCOUNT,
   type RouteRequest,
   type routes,
+  timerLength,
 } from '@kith/protocol';
 
 const en = {
@@ -52,6 +53,9 @@ const en = {
   promoted: 'made an admin of',
   demoted: 'took the admin role from',
   succeeded: 'became an admin',
+  timerSet: 'set messages to disappear after',
+  timerOff: 'turned off disappearing messages',
+  disappears: 'disappears',
 };
 
 type Words = Record<keyof typeof en, string>;
@@ -104,12 +108,16 @@ const es: Words = {
   promoted: 'nombró admin a',
   demoted: 'quitó el rol de admin a',
   succeeded: 'ahora es admin',
+  timerSet: 'hizo que los mensajes desaparezcan tras',
+  timerOff: 'desactivó los mensajes temporales',
+  disappears: 'desaparece',
 };
 
 /** The pages' texts and times, for the person who will read them. */
 export interface Wording extends Words {
   language: string;
   timeOf(iso: string): string;
+  timerOf(seconds: number): string;
 }
 
 export function wordingFor({
@@ -122,5 +130,13 @@ export function wordingFor({
     timeZone,
   });
   const timeOf = (iso: string): string => times.format(new Date(iso));
-  return { ...{ en, es }[language], language, timeOf };
+  function timerOf(seconds: number): string {
+    const { unit, count } = timerLength(seconds);
+    return count.toLocaleString(language, {
+      style: 'unit',
+      unit,
+      unitDisplay: 'long',
+    });
+  }
+  return { ...{ en, es }[language], language, timeOf, timerOf };
 }

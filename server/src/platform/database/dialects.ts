@@ -10,6 +10,7 @@ import {
   PrimitiveValueListNode,
   type QueryCompiler,
   type SelectModifierNode,
+  sql,
   SqliteDialect,
   type SqliteDialectConfig,
   SqliteDriver,
@@ -22,6 +23,13 @@ import type { WatchedPostgresDriver } from './postgres';
 // stays the same; `forUpdate()` is dropped for SQLite, which has one writer,
 // and `orFail()` for PostgreSQL.
 
+export type Clock = () => number;
+
+const CLOCK = Symbol('clock');
+
+/** The server's time when the query is built. Not for one that is built once. */
+export const NOW = sql<number>`${CLOCK}`;
+
 function listIn(node: BinaryOperationNode): readonly unknown[] | null {
   return OperatorNode.is(node.operator) &&
     node.operator.operator === 'in' &&
@@ -31,6 +39,14 @@ function listIn(node: BinaryOperationNode): readonly unknown[] | null {
 }
 
 class SqliteCompiler extends SqliteQueryCompiler {
+  constructor(private readonly now: Clock) {
+    super();
+  }
+
+  protected override appendValue(value: unknown): void {
+    super.appendValue(value === CLOCK ? this.now() : value);
+  }
+
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const list = listIn(node);
     if (!list) return super.visitBinaryOperation(node);
@@ -46,6 +62,14 @@ class SqliteCompiler extends SqliteQueryCompiler {
 }
 
 class PostgresCompiler extends PostgresQueryCompiler {
+  constructor(private readonly now: Clock) {
+    super();
+  }
+
+  protected override appendValue(value: unknown): void {
+    super.appendValue(value === CLOCK ? this.now() : value);
+  }
+
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const list = listIn(node);
     if (!list) return super.visitBinaryOperation(node);
@@ -86,6 +110,7 @@ export class KithSqliteDialect extends SqliteDialect {
   constructor(
     config: SqliteDialectConfig,
     private readonly driver: Driver,
+    private readonly now: Clock,
   ) {
     super(config);
   }
@@ -95,12 +120,15 @@ export class KithSqliteDialect extends SqliteDialect {
   }
 
   override createQueryCompiler(): QueryCompiler {
-    return new SqliteCompiler();
+    return new SqliteCompiler(this.now);
   }
 }
 
 export class KithPostgresDialect extends PostgresDialect {
-  constructor(private readonly driver: WatchedPostgresDriver) {
+  constructor(
+    private readonly driver: WatchedPostgresDriver,
+    private readonly now: Clock,
+  ) {
     super({ pool: driver.pool });
   }
 
@@ -109,6 +137,6 @@ export class KithPostgresDialect extends PostgresDialect {
   }
 
   override createQueryCompiler(): QueryCompiler {
-    return new PostgresCompiler();
+    return new PostgresCompiler(this.now);
   }
 }

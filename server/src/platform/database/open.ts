@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 import {
+  type Clock,
   ImmediateDriver,
   KithPostgresDialect,
   KithSqliteDialect,
@@ -33,9 +34,9 @@ export interface Database {
 export const sqliteFile = (dataDir: string): string =>
   join(dataDir, 'kith.sqlite');
 
-function openPostgres(url: string, log: Logger): Database {
+function openPostgres(url: string, log: Logger, now: Clock): Database {
   const driver = new WatchedPostgresDriver(url, log);
-  const db: Db = new Kysely({ dialect: new KithPostgresDialect(driver) });
+  const db: Db = new Kysely({ dialect: new KithPostgresDialect(driver, now) });
   return {
     dialect: 'postgres',
     db,
@@ -45,13 +46,18 @@ function openPostgres(url: string, log: Logger): Database {
   };
 }
 
-export function openSqlite(file: string | null): Database {
+export function openSqlite(
+  file: string | null,
+  now: Clock = Date.now,
+): Database {
   const config = { database: connectSqlite(file ?? ':memory:') };
   const driver = new ImmediateDriver(config);
-  const db: Db = new Kysely({ dialect: new KithSqliteDialect(config, driver) });
+  const db: Db = new Kysely({
+    dialect: new KithSqliteDialect(config, driver, now),
+  });
   const slowReads: Db = file
     ? new Kysely({
-        dialect: new KithSqliteDialect(config, new ReaderDriver(file)),
+        dialect: new KithSqliteDialect(config, new ReaderDriver(file), now),
       })
     : db;
   let handle: FileHandle | undefined;
@@ -75,7 +81,11 @@ export function openSqlite(file: string | null): Database {
   };
 }
 
-export function openDatabase(config: Config, log: Logger): Database {
-  if (config.databaseUrl) return openPostgres(config.databaseUrl, log);
-  return openSqlite(config.standIn ? null : sqliteFile(config.dataDir));
+export function openDatabase(
+  config: Config,
+  log: Logger,
+  now: Clock = Date.now,
+): Database {
+  if (config.databaseUrl) return openPostgres(config.databaseUrl, log, now);
+  return openSqlite(config.standIn ? null : sqliteFile(config.dataDir), now);
 }

@@ -10,8 +10,12 @@ export function chatsCalls(world: World) {
     sync: own({ body: { epoch: null, stamps: { [group.id]: 0 } } }),
     createChat: own({ body: { type: 'group', title: 'Mine', memberIds: [] } }),
     getChat: hidden(group),
-    updateGroup: hidden(group, { body: { title: 'Mine', photoId: null } }),
-    updateChatSettings: hidden(group, { body: { pinned: true, mute: 'week' } }),
+    updateGroup: hidden(group, {
+      body: { title: 'Mine', photoId: null, disappearAfter: 60 },
+    }),
+    updateChatSettings: hidden(group, {
+      body: { pinned: true, mute: 'week', archived: true, markedUnread: true },
+    }),
     acceptRequest: hidden(group),
     deleteRequest: hidden(group),
     listMembers: hidden(group),

@@ -1,6 +1,7 @@
 import {
   chatStamp,
   countsAsUnread,
+  LIMITS,
   mentionsUser,
   type Chat,
   type Message,
@@ -21,6 +22,7 @@ export const NOTHING_UNREAD: Unread = {
   unreadCount: 0,
   firstUnreadSeq: undefined,
   mentionSeq: undefined,
+  unreadExpiries: undefined,
 };
 
 /** What is unread once a newer message has come. */
@@ -30,12 +32,16 @@ export function withArrival<T extends Unread>(
   { userId, blockedIds }: Reader,
 ): T {
   if (!countsAsUnread(message, userId, blockedIds)) return unread;
-  const { unreadCount, firstUnreadSeq, mentionSeq } = unread;
+  const { unreadCount, firstUnreadSeq, mentionSeq, unreadExpiries } = unread;
+  const { seq, expiresAt } = message;
   return {
     ...unread,
     unreadCount: unreadCount + 1,
     firstUnreadSeq: unreadCount === 0 ? message.seq : firstUnreadSeq,
     mentionSeq: mentionsUser(message, userId) ? message.seq : mentionSeq,
+    unreadExpiries: expiresAt
+      ? [...(unreadExpiries ?? []), { seq, expiresAt }].slice(0, LIMITS.page)
+      : unreadExpiries,
   };
 }
 

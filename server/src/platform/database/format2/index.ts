@@ -9,6 +9,7 @@ import { foldFileNames } from './fileNames';
 import { addGroupRules } from './groupRules';
 import { addPinnedAndSaved } from './pinnedAndSaved';
 import { addPolls } from './polls';
+import { addExpiryAndArchive } from './expiry';
 import { plainNames } from './plainNames';
 import { addConnections } from './connections';
 
@@ -26,6 +27,7 @@ const STEPS: ((db: AnyDb) => Promise<void>)[] = [
   foldFileNames,
   addInvitations,
   addEmails,
+  addExpiryAndArchive,
 ];
 
 export async function toFormat2(db: AnyDb): Promise<void> {

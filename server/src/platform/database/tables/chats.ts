@@ -8,6 +8,9 @@ export const CONTENTS = { media: 1, files: 2, links: 4, voice: 8 } as const;
 /** A direct message from a blocked person is withheld for good. */
 export const WITHHELD = { no: 0, secretly: 1, openly: 2 } as const;
 
+/** The `expires_at` of a message that has disappeared, and has been erased. */
+export const EXPIRED = 0;
+
 export interface MessageRow {
   chat_id: string;
   seq: number;
@@ -35,6 +38,7 @@ export interface MessageRow {
   /** Changed since it was sent. Only such rows are indexed by rev, or have reactions or votes. */
   changed: Flag;
   edited_at: number | null;
+  expires_at: number | null;
   deleted: 'message' | 'account' | null;
 }
 
@@ -56,6 +60,8 @@ export interface ChatTables {
     rev: Generated<number>;
     /** JSON: runs of messages whose ticks stay below what the marks say. */
     tick_gaps: string | null;
+    /** Seconds. */
+    disappear_after: number | null;
   };
   /** A row stays after its member has gone, to name them and to know that they left. */
   members: {
@@ -80,6 +86,8 @@ export interface ChatTables {
     others_read_seq: Generated<number>;
     others_delivered_seq: Generated<number>;
     pinned: Generated<Flag>;
+    archived: Generated<Flag>;
+    marked_unread: Generated<Flag>;
     muted_until: number | null;
     /** Null until they have answered. */
     shares_number: Flag | null;
