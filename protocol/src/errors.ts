@@ -3,6 +3,7 @@ import { cardErrors, cardIssueTexts } from './api/cards';
 import { circleErrors, circleIssueTexts } from './api/circle';
 import { connectionErrors } from './api/connections';
 import { emailErrors, emailIssueTexts } from './api/email';
+import { deviceLinkErrors, deviceLinkIssueTexts } from './api/deviceLinks';
 import { goalErrors, goalIssueTexts } from './api/goals';
 import { hostErrors } from './api/host';
 import { invitationErrors } from './api/invitations';
@@ -26,6 +27,7 @@ export const ERRORS = {
   code_expired: [401, 'This code has expired, or was tried too often'],
   registration_closed: [403, 'This server is by invitation. Ask its host'],
   suspended: [403, 'The host has suspended this account'],
+  wrong_number_code: [403, 'Incorrect code'],
   number_taken: [409, 'This number belongs to another account'],
   country_not_allowed: [400, 'This server sends no codes to that country'],
   sms_unavailable: [503, 'The code could not be sent. Try again shortly'],
@@ -66,6 +68,7 @@ export const ERRORS = {
   cannot_change: [403, 'This message cannot be changed'],
 
   ...emailErrors,
+  ...deviceLinkErrors,
   ...circleErrors,
   ...connectionErrors,
   ...mediaErrors,
@@ -82,6 +85,7 @@ export type ErrorCode = keyof typeof ERRORS;
 export const issueTexts = {
   ...commonIssueTexts,
   ...emailIssueTexts,
+  ...deviceLinkIssueTexts,
   ...circleIssueTexts,
   ...pollIssueTexts,
   ...wishIssueTexts,

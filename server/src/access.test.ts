@@ -87,6 +87,7 @@ test.each(['stranger', 'removed', 'blocked'])(
       expect(textOf(body), name).not.toContain(SECRET);
       if (kind === 'hidden') expect([name, status]).toEqual([name, 404]);
       if (kind === 'forHosts') expect([name, status]).toEqual([name, 403]);
+      if (kind === 'unproved') expect([name, status]).toEqual([name, 403]);
       if (kind === 'own') expect(status, name).toBeLessThan(300);
     }
 

@@ -1,3 +1,4 @@
+import { registerDeviceLinks } from './accounts/linking/routes';
 import { registerAccounts } from './accounts/routes';
 import { registerChats } from './chats/routes';
 import { registerCircle } from './circle/routes';
@@ -22,6 +23,7 @@ import { registerWishes } from './wishes/routes';
 
 const FEATURES: ((api: Api) => unknown)[] = [
   registerAccounts,
+  registerDeviceLinks,
   registerCircle,
   registerMedia,
   registerChats,

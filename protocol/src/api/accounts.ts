@@ -142,6 +142,20 @@ export const accountRoutes = {
     }),
     response: User,
   },
+  requestNumberCode: {
+    method: 'POST',
+    path: '/me/phone/code',
+    summary: "Send a one-time code to the caller's new number",
+    body: v.object({ phone: Phone }),
+    response: v.object({ resendAfter: v.number() }),
+  },
+  changeNumber: {
+    method: 'PUT',
+    path: '/me/phone',
+    summary: 'Move the account, and the blocks on it, to a number that its code proves',
+    body: v.object({ phone: Phone, code: Code }),
+    response: User,
+  },
   deleteMe: {
     method: 'DELETE',
     path: '/me',

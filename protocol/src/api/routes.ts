@@ -4,6 +4,7 @@ import { chatRoutes } from './chats';
 import { circleRoutes } from './circle';
 import { connectionRoutes } from './connections';
 import { emailRoutes } from './email';
+import { deviceLinkRoutes } from './deviceLinks';
 import { goalRoutes } from './goals';
 import { hostRoutes } from './host';
 import { invitationRoutes } from './invitations';
@@ -16,6 +17,7 @@ import { wishRoutes } from './wishes';
 export const routes = {
   ...accountRoutes,
   ...emailRoutes,
+  ...deviceLinkRoutes,
   ...circleRoutes,
   ...chatRoutes,
   ...connectionRoutes,

@@ -26,13 +26,16 @@ function networkOf(address: string): string {
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
+export const addressKey = (ctx: Context, address: string): string =>
+  ctx.secrets.sign('address', networkOf(address));
+
 export function byAddress(
   ctx: Context,
   limit: Spending['limit'],
   address: string,
 ): Spending[] {
   if (ctx.config.standIn) return [];
-  return [{ limit, key: ctx.secrets.sign('address', networkOf(address)) }];
+  return [{ limit, key: addressKey(ctx, address) }];
 }
 
 export function randomCode(): string {

@@ -6,7 +6,7 @@ import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { announceProfile, phoneColumns, takeOverNumber } from './users';
 
-async function requireFreeNumber(db: Db, phone: string): Promise<void> {
+export async function requireFreeNumber(db: Db, phone: string): Promise<void> {
   const holder = await db
     .selectFrom('users')
     .select('id')

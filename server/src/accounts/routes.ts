@@ -10,6 +10,7 @@ import { transact } from '../platform/transaction';
 import { admissionProblem } from './admission';
 import { redeemCode, sendCode } from './codes';
 import { clearCookies, REFRESH_COOKIE, setCookies } from './cookies';
+import { proveNumber, sendNumberCode } from './numberProof';
 import {
   endSessions,
   type Grant,
@@ -90,6 +91,16 @@ export function registerAccounts({ ctx, handle }: Api): void {
 
   handle(routes.updateMe, async ({ userId, body }) => {
     await transact(ctx, tx => updateProfile(tx, userId, body));
+    return loadUser(ctx.db, userId);
+  });
+
+  handle(routes.requestNumberCode, async ({ userId, body, request }) => {
+    await sendNumberCode(ctx, userId, body.phone, request.ip);
+    return { resendAfter: ctx.config.rates.codeResend.seconds };
+  });
+
+  handle(routes.changeNumber, async ({ userId, body, request }) => {
+    await proveNumber(ctx, userId, { ...body, address: request.ip });
     return loadUser(ctx.db, userId);
   });
 

@@ -13,6 +13,7 @@ type Purpose =
   | 'phone'
   | 'address'
   | 'book'
+  | 'link'
   | 'mailbox'
   | 'stop'
   | 'invitation'

@@ -3,6 +3,7 @@ import { chatsCalls } from './calls/chats';
 import { circleCalls } from './calls/circle';
 import { connectionsCalls } from './calls/connections';
 import { emailCalls } from './calls/email';
+import { deviceLinksCalls } from './calls/deviceLinks';
 import { goalsCalls } from './calls/goals';
 import { hostCalls } from './calls/host';
 import { mediaCalls } from './calls/media';
@@ -16,6 +17,7 @@ import type { World } from './world';
 export const everyRoute = (world: World) => ({
   ...accountsCalls(world),
   ...emailCalls(),
+  ...deviceLinksCalls(world),
   ...circleCalls(world),
   ...connectionsCalls(world),
   ...chatsCalls(world),

@@ -91,6 +91,7 @@ export async function furnish(server: TestServer) {
     card: await create('createCard', bodies.card),
     contactGroup: await create('createContactGroup', { name: SECRET }),
     waitingNumber: (await ana.call('getCircle')).waiting[0],
+    deviceLink: await create('claimLink', await create('startLink', { deviceName: SECRET })),
     session: (await ana.call('listSessions')).sessions[0],
     resumable: { id: resumable.path.split('/').at(-1) },
     invite: await ben

@@ -58,6 +58,13 @@ export async function useEverything(
       body: { localName: `${mark} nickname`, groupIds: [id] },
     });
   }
+  const shared = await me.call('showConnectCode');
+  await stranger.call('redeemConnectCode', { body: shared });
+  await me.group('Choir', [stranger]);
+  await me.call('removeContact', { params: { userId: stranger.id } });
+  await me.call('askToConnect', { params: { userId: stranger.id } });
+  const link = await me.call('startLink', { body: { deviceName: mark } });
+  await me.call('claimLink', { body: link });
   await me.call('block', { params: { userId: stranger.id } });
   await stranger.call('block', { params: { userId: me.id } });
 

@@ -1,6 +1,6 @@
 import { freshPhone } from '../server';
 import type { World } from '../world';
-import { hidden, open, own } from './kinds';
+import { hidden, open, own, unproved } from './kinds';
 
 export function accountsCalls(world: World) {
   const { ana } = world;
@@ -15,6 +15,8 @@ export function accountsCalls(world: World) {
     refresh: open({ refreshToken: `${world.session.id}.0.x` }),
     getMe: own(),
     updateMe: own({ body: { displayName: 'New', avatarId: null } }),
+    requestNumberCode: own({ body: { phone: freshPhone() } }),
+    changeNumber: unproved({ phone: ana.phone, code: '000000' }),
     exportMe: own(),
     listSessions: own(),
     endSession: hidden(world.session),

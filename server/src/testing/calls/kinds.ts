@@ -17,3 +17,6 @@ export const forHosts = (input = {}) => ({ kind: 'forHosts', input });
 
 /** It is about the caller's own data, and needs a code or a setting that they lack. */
 export const refused = (input = {}) => ({ kind: 'refused', input });
+
+/** It claims Ana's number, with a guess for her code. */
+export const unproved = body => ({ kind: 'unproved', input: { body } });
