@@ -16,6 +16,7 @@ export const connect = words(
     askText:
       'If they accept, you will see each other’s numbers and wishes, and can write to each other.',
     askConfirm: 'Ask',
+    noGroup: 'You can ask someone once you have both joined a group.',
     asked: 'You asked to connect',
     asks: 'Asks to connect',
     asksFrom: 'Asks to connect, from {{title}}',
@@ -40,7 +41,6 @@ export const connect = words(
       scan: 'Scan their code',
       scanHint: 'They find it in Circle, under Add people.',
       noCamera: 'Let them scan your code, or add their number.',
-      with: 'Connect with {{name}}?',
       connect: 'Connect',
       refused: 'This code does not work',
     },
@@ -60,6 +60,7 @@ export const connect = words(
     askText:
       'Si acepta, cada uno verá el número y los deseos del otro, y podrá escribirle.',
     askConfirm: 'Pedir',
+    noGroup: 'Solo puedes pedírselo a quien ya esté contigo en un grupo.',
     asked: 'Pediste conectar',
     asks: 'Pide conectar',
     asksFrom: 'Pide conectar, desde {{title}}',
@@ -84,7 +85,6 @@ export const connect = words(
       scan: 'Escanear su código',
       scanHint: 'Lo encuentra en Círculo, en Añadir personas.',
       noCamera: 'Deja que escanee tu código, o añade su número.',
-      with: '¿Conectar con {{name}}?',
       connect: 'Conectar',
       refused: 'Este código no sirve',
     },

@@ -152,7 +152,8 @@ export const accountRoutes = {
   changeNumber: {
     method: 'PUT',
     path: '/me/phone',
-    summary: 'Move the account, and the blocks on it, to a number that its code proves',
+    summary:
+      'Move the account, and the blocks on it, to a number that its code proves',
     body: v.object({ phone: Phone, code: Code }),
     response: User,
   },

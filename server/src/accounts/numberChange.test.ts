@@ -53,7 +53,10 @@ test('blocks follow the account, and those on the new number join them', async (
   await ben.call('block', on(old));
   await old.call('deleteMe');
   await move(max, old.phone);
-  expect([await blocked(ana), await blocked(ben)]).toEqual([[max.id], [max.id]]);
+  expect([await blocked(ana), await blocked(ben)]).toEqual([
+    [max.id],
+    [max.id],
+  ]);
 
   await server.person('Innocent', max.phone);
   await max.call('deleteMe');

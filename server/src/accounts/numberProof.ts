@@ -21,7 +21,9 @@ export async function sendNumberCode(
 ): Promise<void> {
   if (await hasNumber(ctx, userId, phone)) throw new Refusal('own_number');
   const tag = phoneKey(ctx, phone);
-  await transact(ctx, tx => spend(tx, { limit: 'newNumbers', key: userId, tag }));
+  await transact(ctx, tx =>
+    spend(tx, { limit: 'newNumbers', key: userId, tag }),
+  );
   await requireFreeNumber(ctx.db, phone);
   await sendCode(ctx, phone, address, { invited: true });
 }

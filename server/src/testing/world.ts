@@ -31,8 +31,9 @@ export async function furnish(server: TestServer) {
     params: group,
     body: { description: SECRET },
   });
-  for (const saver of [ana, removed])
-    {await saver.call('saveMessage', { params: message });}
+  for (const saver of [ana, removed]) {
+    await saver.call('saveMessage', { params: message });
+  }
   await ana.call('removeMember', {
     params: { id: group.id, userId: removed.id },
   });
@@ -91,7 +92,10 @@ export async function furnish(server: TestServer) {
     card: await create('createCard', bodies.card),
     contactGroup: await create('createContactGroup', { name: SECRET }),
     waitingNumber: (await ana.call('getCircle')).waiting[0],
-    deviceLink: await create('claimLink', await create('startLink', { deviceName: SECRET })),
+    deviceLink: await create(
+      'claimLink',
+      await create('startLink', { deviceName: SECRET }),
+    ),
     session: (await ana.call('listSessions')).sessions[0],
     resumable: { id: resumable.path.split('/').at(-1) },
     invite: await ben

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnections } from '../../hooks/circle/useConnections';
 import { useAppSelector } from '../../hooks/redux';
 import { selectRequestIds } from '../../redux/features/chats/chatSelectors';
 import { DiscRow } from './DiscRow';
@@ -9,7 +10,8 @@ import { DiscRow } from './DiscRow';
 export function RequestsRow(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useAppSelector(state => selectRequestIds(state).length);
+  const chats = useAppSelector(state => selectRequestIds(state).length);
+  const count = chats + useConnections().requests.length;
   if (count === 0) return null;
   return (
     <DiscRow

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Phone from 'lucide-react-native/icons/phone';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { useContactImport } from '../../hooks/circle/useContactImport';
 import { useWaitingNumbers } from '../../hooks/circle/useWaitingNumbers';
 import { toast, toastError } from '../../hooks/prompts';
 import { useAppDispatch } from '../../hooks/redux';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { syncBooks } from '../../redux/features/circle/bookThunks';
 import { addressBook } from '../../services/device/addressBook';
 import { Row } from '../ui/Row';
@@ -24,6 +27,8 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
   const [step, setStep] = useState<'typing' | 'waiting'>();
   const { typed, imported } = useWaitingNumbers();
   const waiting = typed.length + imported.count > 0;
+  const { navigate } = useNavigation();
+  const connects = useServerHasLevel(2);
   const importing = useContactImport();
 
   function refresh() {
@@ -45,6 +50,18 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
           title={t('circle.addNumber')}
           onPress={() => setStep('typing')}
         />
+        {connects && (
+          <Row
+            icon={QrCode}
+            tint="pink"
+            title={t('connect.code.row')}
+            note={t('connect.code.rowNote')}
+            onPress={() => {
+              onClose();
+              navigate('Connect');
+            }}
+          />
+        )}
         {addressBook.canImport && (
           <Row
             icon={FileUp}

@@ -2,10 +2,13 @@ import type { ContactGroup } from '@kith/protocol';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Tags from 'lucide-react-native/icons/tags';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useArchiving } from '../../hooks/circle/useArchiving';
+import { useConnecting } from '../../hooks/circle/useConnecting';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { useUpdateContactMutation } from '../../redux/features/circle/circleApi';
 import type { NamedContact } from '../../redux/features/circle/circleSelectors';
 import { Row } from '../ui/Row';
@@ -29,6 +32,8 @@ export function ContactMenu({ contact, groups, onClose }: Props): ReactElement {
   const toggleArchived = useArchiving();
   const { userId, name, archived } = contact;
   const block = useBlockAction(userId, name);
+  const { remove } = useConnecting(userId, name);
+  const removable = useServerHasLevel(2);
   const closeAnd = (action: () => unknown) => () => {
     onClose();
     action();
@@ -80,6 +85,15 @@ export function ContactMenu({ contact, groups, onClose }: Props): ReactElement {
         />
       </Section>
       <Section close>
+        {removable && (
+          <Row
+            icon={UserMinus}
+            tint="red"
+            color="red"
+            title={t('connect.remove')}
+            onPress={closeAnd(remove)}
+          />
+        )}
         <Row
           icon={block.icon}
           tint="red"

@@ -6,6 +6,7 @@ import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useBlocking } from '../../hooks/circle/useBlocking';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { space } from '../../theme';
+import { RemovedNote } from '../circle/RemovedNote';
 import { RequestBar } from '../chats/RequestBar';
 import { SharingQuestion } from '../groups/SharingQuestion';
 import { Button } from '../ui/Button';
@@ -49,6 +50,7 @@ export function ThreadFoot({
     return (
       <>
         {chat.sharesNumber === null && <SharingQuestion chat={chat} />}
+        {chat.peer && <RemovedNote person={chat.peer} />}
         <Composer ref={composer} chatId={chat.id} />
       </>
     );

@@ -8,6 +8,14 @@ export const circleScreens: Entries = {
     ),
     path: 'circle',
   },
+  Connect: {
+    component: later(
+      'ConnectScreen',
+      () => import('../../screens/circle/ConnectScreen'),
+    ),
+    path: 'connect',
+    tab: 'Circle',
+  },
   Archived: {
     component: later(
       'ArchivedScreen',

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
 import Search from 'lucide-react-native/icons/search';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
@@ -18,7 +20,10 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useOpenDirectChat } from '../../hooks/chats/useGoToChat';
 import { useProfile } from '../../hooks/chats/useProfile';
+import { useConnecting } from '../../hooks/circle/useConnecting';
+import { useConnections } from '../../hooks/circle/useConnections';
 import { useAppSelector } from '../../hooks/redux';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import type { ScreenProps } from '../../types/routes';
 
@@ -29,6 +34,9 @@ function Profile({ userId }: { userId: string }): ReactElement {
   const own = useAppSelector(selectUserId) === userId;
   const openDirectChat = useOpenDirectChat();
   const { destructive, ...block } = useBlockAction(userId, name);
+  const connects = useServerHasLevel(2);
+  const { requests, askedIds, removedIds } = useConnections();
+  const connecting = useConnecting(userId, name);
   const [adding, setAdding] = useState(false);
   if (person === undefined) return <Skeleton />;
   if (person === null) {
@@ -38,11 +46,19 @@ function Profile({ userId }: { userId: string }): ReactElement {
   const accepted = chat?.request === false ? chat : undefined;
   const other = !own && !person.deleted;
   const stranger = other && !phone;
+  const asked = askedIds.includes(userId);
+  const asks = requests.some(request => request.person.id === userId);
+  const wayIn = removedIds.includes(userId)
+    ? { title: t('connect.restore'), onPress: connecting.restore }
+    : asks
+      ? { title: t('chats.requests.accept'), onPress: connecting.accept }
+      : !chat && !asked && { title: t('connect.ask'), onPress: connecting.ask };
   const notes = [
     own ? t('common.you') : phone,
     blocked
       ? t('chats.person.blocked')
       : stranger && t('chats.person.notInCircle'),
+    stranger && (asks ? t('connect.asks') : asked && t('connect.asked')),
   ];
   const actions = [
     (chat || phone) && {
@@ -50,10 +66,11 @@ function Profile({ userId }: { userId: string }): ReactElement {
       icon: MessageCircle,
       onPress: () => openDirectChat(userId),
     },
+    connects && stranger && !blocked && wayIn && { ...wayIn, icon: UserPlus },
     stranger &&
       !chat && {
         title: t('circle.addNumber'),
-        icon: UserPlus,
+        icon: Phone,
         onPress: () => setAdding(true),
       },
     accepted && {
@@ -85,6 +102,15 @@ function Profile({ userId }: { userId: string }): ReactElement {
       )}
       {other && (
         <Section>
+          {connects && phone ? (
+            <Row
+              icon={UserMinus}
+              tint="red"
+              color="red"
+              title={t('connect.remove')}
+              onPress={connecting.remove}
+            />
+          ) : null}
           <Row
             {...block}
             tint={destructive ? 'red' : 'grey'}

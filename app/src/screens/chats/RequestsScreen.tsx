@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChatRow } from '../../components/chats/ChatRow';
 import { RequestAnswers } from '../../components/chats/RequestAnswers';
-import { Card } from '../../components/ui/Card';
+import { RequestCard } from '../../components/chats/RequestCard';
+import { ConnectionRequestCard } from '../../components/circle/ConnectionRequestCard';
 import { Empty } from '../../components/ui/Empty';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useChat } from '../../hooks/chats/useChat';
+import { useConnections } from '../../hooks/circle/useConnections';
 import { useAppSelector } from '../../hooks/redux';
 import { selectRequestIds } from '../../redux/features/chats/chatSelectors';
 import { GUTTER, space } from '../../theme';
@@ -20,22 +22,23 @@ function Request({ id }: { id: string }): ReactElement | null {
   const chat = useChat(id);
   if (!chat) return null;
   return (
-    <Card style={styles.request}>
+    <RequestCard>
       <ChatRow
         chatId={id}
         onOpen={chatId => navigation.navigate('Conversation', { chatId })}
       />
       <RequestAnswers key={id} chat={chat} />
-    </Card>
+    </RequestCard>
   );
 }
 
 export function RequestsScreen(): ReactElement {
   const { t } = useTranslation();
   const ids = useAppSelector(selectRequestIds);
+  const items = [...useConnections().requests, ...ids];
   return (
     <Screen canvas title={t('chats.requests.title')}>
-      {ids.length === 0 ? (
+      {items.length === 0 ? (
         <Empty
           icon={Inbox}
           title={t('chats.requests.emptyTitle')}
@@ -43,9 +46,17 @@ export function RequestsScreen(): ReactElement {
         />
       ) : (
         <List
-          data={ids}
-          keyExtractor={id => id}
-          renderItem={({ item }) => <Request id={item} />}
+          data={items}
+          keyExtractor={item =>
+            typeof item === 'string' ? item : item.person.id
+          }
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <Request id={item} />
+            ) : (
+              <ConnectionRequestCard key={item.person.id} {...item} />
+            )
+          }
           ListHeaderComponent={
             <Text variant="preview" color="quiet" style={styles.explain}>
               {t('chats.requests.explain')}
@@ -62,12 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER * 2,
     paddingTop: space.xs,
     paddingBottom: space.lg,
-  },
-  request: {
-    gap: 0,
-    marginHorizontal: GUTTER,
-    marginBottom: space.md,
-    paddingHorizontal: 0,
-    paddingVertical: space.sm,
   },
 });

@@ -13,7 +13,11 @@ import type { Context } from '../../platform/context';
 import { tryCode } from '../../platform/guesses';
 import { Refusal } from '../../platform/refusal';
 import { isoTime } from '../../platform/time';
-import { lockKey, transact, type Transaction } from '../../platform/transaction';
+import {
+  lockKey,
+  transact,
+  type Transaction,
+} from '../../platform/transaction';
 import { addressKey, byAddress } from '../codes';
 import { type Grant, startSession, unusedGrant } from '../sessions';
 import { codeHash } from './approver';
@@ -60,7 +64,11 @@ export async function linkIdOf(
   const [id = '', signature = ''] = secret.split('.');
   if (ctx.secrets.verify('link', id, signature)) return id;
   const penalties = byAddress(ctx, 'wrongCodesPerAddress', address);
-  return tryCode<never>(ctx, penalties, async () => new Refusal('unknown_code'));
+  return tryCode<never>(
+    ctx,
+    penalties,
+    async () => new Refusal('unknown_code'),
+  );
 }
 
 /** A link ends with the sign-in that claimed it. */
@@ -107,7 +115,9 @@ export async function finishLink(
   await lockKey(tx, `link:${id}`);
   const { state, user_id, device_name, session_id } = await openLink(tx, id);
   if (state !== 'confirmed' || !user_id) throw new Refusal('link_unconfirmed');
-  const grant = await (session_id ? unusedGrant(tx, session_id) : startSession(tx, user_id, device_name));
+  const grant = await (session_id
+    ? unusedGrant(tx, session_id)
+    : startSession(tx, user_id, device_name));
   if (!grant) throw new Refusal('spent_code');
   await tx.db
     .updateTable('device_links')

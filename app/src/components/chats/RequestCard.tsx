@@ -1,0 +1,18 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GUTTER, space } from '../../theme';
+import { Card } from '../ui/Card';
+
+export function RequestCard({ children }: PropsWithChildren): ReactElement {
+  return <Card style={styles.request}>{children}</Card>;
+}
+
+const styles = StyleSheet.create({
+  request: {
+    gap: 0,
+    marginHorizontal: GUTTER,
+    marginBottom: space.md,
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
+  },
+});
