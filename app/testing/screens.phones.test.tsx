@@ -6,9 +6,10 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native/pure';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import Contacts from 'react-native-contacts';
 import { check } from 'react-native-permissions';
+import { ScreenStackItem } from 'react-native-screens';
 import { App } from '../App';
 import { screens } from '../src/navigation/screens';
 import { store } from '../src/redux/appStore';
@@ -29,6 +30,7 @@ globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
 const PATIENCE = { timeout: 30_000 };
 const crashes = jest.spyOn(crashReports, 'capture');
+const backHandlers = jest.spyOn(BackHandler, 'addEventListener');
 let family;
 
 const press = async name =>
@@ -116,6 +118,29 @@ describe('signed in', () => {
     await type('Message', 'Hi');
     expect(screen.getByLabelText('Message').props.value).toBe('Hi');
     drawn().forEach((props, at) => expect(props).toBe(before[at]));
+  });
+
+  test('a swipe goes back only from the edge', async () => {
+    await followLink(screens.Conversation.path);
+    const swipes = screen
+      .UNSAFE_getAllByType(ScreenStackItem)
+      .map(({ props }) => props.fullScreenSwipeEnabled);
+    // From iOS 26 the library takes undefined for true.
+    expect(new Set(swipes)).toEqual(new Set([false]));
+  });
+
+  test("the system's Back leads from a new group's name to its members", async () => {
+    await followLink(screens.CreateGroup.path);
+    await press('Continue without members');
+    await screen.findByLabelText('Group name', {}, PATIENCE);
+    await act(async () =>
+      backHandlers.mock.calls.findLast(([, handle]) => handle()),
+    );
+    await screen.findByRole(
+      'button',
+      { name: 'Continue without members' },
+      PATIENCE,
+    );
   });
 
   test.each(Object.entries(screens))(

@@ -38,6 +38,10 @@ test('iOS: no cleartext to the internet, and kith:// links', () => {
   assert.deepEqual(info.CFBundleURLTypes[0].CFBundleURLSchemes, ['kith']);
 });
 
+test('iOS: a voice note records and plays on under a locked screen', () => {
+  assert.ok(info.UIBackgroundModes.includes('audio'));
+});
+
 test('iOS: the scene delegate that Info.plist names exists', () => {
   const [{ UISceneDelegateClassName: name }] =
     info.UIApplicationSceneManifest.UISceneConfigurations

@@ -14,7 +14,8 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function MemberNavigator(): ReactElement {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a swipe anywhere would go back, and take those that quote or seek.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={screenLayout}
       layout={({ state, navigation, children }) => (
         // What stands outside the screens steers this stack, whichever tab is in front.

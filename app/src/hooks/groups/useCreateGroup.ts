@@ -19,7 +19,7 @@ export interface CreateGroup {
 }
 
 /** What both steps fill in, so that going back loses nothing. */
-export function useCreateGroup(): CreateGroup {
+export function useCreateGroup(stepBack?: () => void): CreateGroup {
   const openChat = useGoToChat();
   const reportLeftOut = useReportLeftOut();
   const form = useTitleForm();
@@ -30,6 +30,7 @@ export function useCreateGroup(): CreateGroup {
   const [createChat, { isLoading, error }] = groupsApi.useCreateChatMutation();
   const saved = useKeepEdits(
     form.formState.isDirty || memberIds.length > 0 || photo !== null,
+    stepBack,
   );
   const submit = form.handleSubmit(async ({ title }) => {
     const { data } = await createChat({

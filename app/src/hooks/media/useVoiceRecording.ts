@@ -83,6 +83,7 @@ export function useVoiceRecording(chatId: string): VoiceRecording {
       const opened = await openMicrophone({
         onLongEnough: () => setLongEnough(true),
         onPlayRefused: () => toast(t('media.stopToPlay')),
+        onInterrupted: stop,
       });
       // The chat may have closed while the system asked for the microphone.
       if (!mounted.current) return opened.cancel();

@@ -11,13 +11,14 @@ import { useCreateGroup } from '../../hooks/groups/useCreateGroup';
 
 export function CreateGroupScreen(): ReactElement {
   const { t } = useTranslation();
-  const group = useCreateGroup();
   const [naming, setNaming] = useState(false);
+  const stepBack = () => setNaming(false);
+  const group = useCreateGroup(naming ? stepBack : undefined);
   const count = group.memberIds.length;
   const tooMany = count + 1 > LIMITS.groupMembers;
   if (naming) {
     return (
-      <FormScreen title={t('groups.newGroup')} onBack={() => setNaming(false)}>
+      <FormScreen title={t('groups.newGroup')} onBack={stepBack}>
         <GroupSetup group={group} />
       </FormScreen>
     );

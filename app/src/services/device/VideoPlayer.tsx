@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Video, { type OnVideoErrorData } from 'react-native-video';
+import { serverAccess } from './serverAccess';
 import { useAuthorizedSource } from './useAuthorizedSource';
 
 interface Props {
@@ -23,6 +24,9 @@ const lacksCodec = ({ error }: OnVideoErrorData) =>
   IOS_CODEC_ERRORS.includes(error.code ?? 0) ||
   ANDROID_CODEC_ERROR.test(error.errorCode ?? '');
 
+/** Where the last video to fail had got to, for its next try. */
+let broken: { uri: string; atMs: number } | undefined;
+
 /** It plays as soon as it can. */
 export function VideoPlayer({
   uri,
@@ -31,20 +35,33 @@ export function VideoPlayer({
   onUnsupported,
   onError,
 }: Props): ReactElement {
-  const { source, failed, fail } = useAuthorizedSource(uri);
+  const { source, version, failed, fail } = useAuthorizedSource(uri);
+  const atMs = useRef(broken?.uri === uri ? broken.atMs : 0);
+  // The player loads again whenever this changes.
+  const placed = useMemo(
+    () => ({ ...source, startPosition: atMs.current }),
+    [source],
+  );
+  const moved = ({ currentTime }: { currentTime: number }) => {
+    atMs.current = Math.round(currentTime * 1000);
+    broken = undefined;
+  };
   if (failed) return <View style={style} />;
   return (
     <Video
-      source={source}
+      source={placed}
       style={style}
       accessibilityLabel={label}
       controls
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
+      onProgress={moved}
       onError={event => {
         if (lacksCodec(event)) return onUnsupported();
+        broken = { uri, atMs: atMs.current };
         fail();
-        onError?.();
+        // The player keeps the token that it began with. With a newer one it goes on unnoticed.
+        if (serverAccess.version() === version) onError?.();
       }}
     />
   );

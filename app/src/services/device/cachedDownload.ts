@@ -1,12 +1,7 @@
-import {
-  downloadFile,
-  exists,
-  mkdir,
-  moveFile,
-} from '@dr.pogodin/react-native-fs';
+import { exists, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
-import { DeviceError } from './deviceError';
+import { downloadTo } from './downloadTo';
 import { extensionOf, removeIfPresent, SCRATCH, uriOf } from './localPaths';
 import { uuid } from './random';
 import { serverAccess } from './serverAccess';
@@ -22,7 +17,6 @@ export interface ServerFile {
   onProgress?(fraction: number): void;
 }
 
-const STALL_MS = 30_000;
 // A name may take 255 bytes, and a character four.
 const LONGEST_STEM = 60;
 
@@ -40,29 +34,15 @@ function safeName(name: string) {
 export async function cachedDownload(
   file: Omit<ServerFile, 'mime'>,
 ): Promise<string> {
-  const { uri, headers } = serverAccess.source(file.path);
-  const folder = `${SCRATCH}/${bytesToHex(sha256(uri))}`;
+  const source = serverAccess.source(file.path);
+  const folder = `${SCRATCH}/${bytesToHex(sha256(source.uri))}`;
   const target = `${folder}/${safeName(file.name)}`;
   if (!file.changes && (await exists(target))) return uriOf(target);
 
   const partial = `${SCRATCH}/${uuid()}.part`;
   await mkdir(folder);
   try {
-    const { statusCode } = await downloadFile({
-      fromUrl: uri,
-      toFile: partial,
-      headers,
-      cacheable: false,
-      connectionTimeout: STALL_MS,
-      readTimeout: STALL_MS,
-      progressInterval: 200,
-      // iOS reports no progress unless the beginning is listened for too.
-      begin: () => {},
-      progress: ({ bytesWritten, contentLength }) => {
-        if (contentLength > 0) file.onProgress?.(bytesWritten / contentLength);
-      },
-    }).promise;
-    if (statusCode !== 200) throw new DeviceError('failed', `${statusCode}`);
+    await downloadTo(partial, source, file.onProgress);
     await removeIfPresent(target);
     await moveFile(partial, target);
   } finally {

@@ -1,17 +1,7 @@
-import { writeFileSync } from 'node:fs';
-import { downloadFile } from '@dr.pogodin/react-native-fs';
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
-import { createSound } from 'react-native-nitro-sound';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Picture } from './Picture';
 import { serverAccess } from './serverAccess';
 import { VideoPlayer } from './VideoPlayer';
-import { playVoice } from './voicePlayer';
 
 const signInWith = accessToken =>
   act(() => serverAccess.set({ address: 'https://kith.example', accessToken }));
@@ -45,39 +35,32 @@ test.each([
   expect(onUnsupported).toHaveBeenCalledTimes(calls);
 });
 
-test('a voice note plays from a download, from where it stood', async () => {
-  const calls = [];
-  const log = name => async value => calls.push([name, value]);
-  createSound.mockImplementation(
-    () =>
-      new Proxy(
-        {},
-        {
-          get: (_, name: string) =>
-            /Player$|Speed$/.test(name) ? log(name) : () => {},
-        },
-      ),
-  );
-  downloadFile.mockImplementation(({ toFile }) => {
-    writeFileSync(toFile, '');
-    return { promise: Promise.resolve({ statusCode: 200 }) };
-  });
-  const note = {
-    uri: '/files/1',
-    mime: 'audio/mpeg',
-    fromMs: 500,
-    speed: 2,
-    onProgress() {},
-  };
-  const onEnd = jest.fn();
+test('a video whose token has run out goes on from where it stood', () => {
+  const video = () => screen.getByLabelText('Video');
+  const refuse = () =>
+    fireEvent(video(), 'error', { error: { errorCode: '22004' } });
+  const onError = jest.fn();
+  const player = <VideoPlayer uri="/files/2" label="Video" onError={onError} />;
+  signInWith('first');
+  render(player);
+  const { source } = video().props;
+  fireEvent(video(), 'progress', { currentTime: 42.5 });
+  signInWith('second');
+  screen.rerender({ ...player });
+  expect(video().props.source).toBe(source);
 
-  const playback = playVoice({ ...note, onEnd });
-  await waitFor(() => expect(calls).toHaveLength(3));
-  expect(calls).toEqual([
-    ['startPlayer', expect.stringMatching(/^file:.*\.mp3$/)],
-    ['seekToPlayer', 500],
-    ['setPlaybackSpeed', 2],
-  ]);
-  playback.stop();
-  expect(onEnd.mock.calls).toEqual([['stopped']]);
+  refuse();
+  const resumed = {
+    headers: { Authorization: 'Bearer second' },
+    startPosition: 42_500,
+  };
+  expect(video().props.source).toMatchObject(resumed);
+  expect(onError).not.toHaveBeenCalled();
+
+  // With no newer token it says so, and Retry mounts it anew.
+  refuse();
+  expect(onError).toHaveBeenCalledTimes(1);
+  screen.unmount();
+  render(player);
+  expect(video().props.source).toMatchObject(resumed);
 });

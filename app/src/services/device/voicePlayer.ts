@@ -1,5 +1,6 @@
 import { createSound } from 'react-native-nitro-sound';
 import { cachedDownload } from './cachedDownload';
+import { keepAwake } from './keepAwake';
 
 interface Options {
   /** A path on our server, or a local URI. */
@@ -28,12 +29,15 @@ async function localUri({ uri, mime }: Options) {
 
 export function playVoice(options: Options): Playback {
   const sound = createSound();
+  const letSleep = keepAwake();
   let ended = false;
+  let inPlace = false;
   let steps: Promise<unknown> = Promise.resolve();
 
   function end(how: Parameters<Options['onEnd']>[0]) {
     if (ended) return;
     ended = true;
+    letSleep();
     sound.removePlayBackListener();
     sound.removePlaybackEndListener();
     steps.then(() => sound.stopPlayer()).catch(() => {});
@@ -52,17 +56,20 @@ export function playVoice(options: Options): Playback {
   };
 
   sound.setSubscriptionDuration(0.1);
-  sound.addPlaybackEndListener(() => end('finished'));
+  // On iOS the first tick that finds no listener is the last.
+  sound.addPlayBackListener(({ currentPosition }) => {
+    if (inPlace && !ended) options.onProgress(currentPosition);
+  });
+  // It ends early when a call or another app takes the sound.
+  sound.addPlaybackEndListener(({ currentPosition, duration }) =>
+    end(currentPosition < duration ? 'stopped' : 'finished'),
+  );
   next(async () => {
     const uri = await localUri(options);
     if (!ended) await sound.startPlayer(uri);
   });
   if (options.fromMs > 0) playback.seek(options.fromMs);
   if (options.speed !== 1) playback.setSpeed(options.speed);
-  next(async () =>
-    sound.addPlayBackListener(({ currentPosition }) =>
-      options.onProgress(currentPosition),
-    ),
-  );
+  next(async () => (inPlace = true));
   return playback;
 }

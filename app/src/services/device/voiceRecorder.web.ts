@@ -19,8 +19,14 @@ function watchLevel(stream: MediaStream, onLevel: (level: number) => void) {
   };
 }
 
-export const recordVoice: typeof Phone.recordVoice = async onProgress => {
-  // Browsers record in formats that others cannot play, so it is re-encoded.
+/** Safari's own format, which everything plays. Before 16.4 it could not run the encoder. */
+const isAac = ({ type }: Blob) => /^audio\/mp4(;.*mp4a.*)?$/.test(type);
+
+export const recordVoice: typeof Phone.recordVoice = async (
+  onProgress,
+  onInterrupted,
+) => {
+  // Most browsers record in formats that others cannot play, so it is re-encoded.
   // The encoder loads first, so that no recording is made only to be lost.
   const { encodeMp3 } = await import('./browser/encodeMp3');
   const stream = await openStream({ audio: { channelCount: 1 } });
@@ -28,6 +34,10 @@ export const recordVoice: typeof Phone.recordVoice = async onProgress => {
   const recorded = new Promise<Blob>(resolve => {
     recorder.ondataavailable = ({ data }) => resolve(data);
   });
+  // A call, a locked screen or a headset that is pulled out takes the microphone.
+  for (const track of stream.getTracks()) {
+    track.onmute = track.onended = onInterrupted;
+  }
   recorder.start();
   const startedAt = performance.now();
   const stopWatching = watchLevel(stream, level =>
@@ -43,11 +53,13 @@ export const recordVoice: typeof Phone.recordVoice = async onProgress => {
     async finish() {
       await stop();
       const decoder = new OfflineAudioContext(1, 1, SAMPLE_RATE);
-      const sound = await decoder.decodeAudioData(
-        await (await recorded).arrayBuffer(),
-      );
+      const original = await recorded;
+      const sound = await decoder.decodeAudioData(await original.arrayBuffer());
+      const note = isAac(original)
+        ? holdBlob(new Blob([original], { type: 'audio/mp4' }), 'voice.m4a')
+        : holdBlob(await encodeMp3(sound), 'voice.mp3');
       return {
-        ...holdBlob(await encodeMp3(sound), 'voice.mp3'),
+        ...note,
         durationMs: Math.round(sound.duration * 1000),
       };
     },

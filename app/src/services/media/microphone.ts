@@ -1,4 +1,5 @@
 import { type Observable, observable } from '../../utils/observable';
+import { keepAwake } from '../device/keepAwake';
 import type { PickedFile } from '../device/pickedFile';
 import { recordVoice } from '../device/voiceRecorder';
 import { voiceNotes } from './voiceNotes';
@@ -20,14 +21,20 @@ export interface Microphone {
   cancel(): Promise<void>;
 }
 
-/** Records, and lets no voice note play into the recording. */
+/** Records with the screen lit, and lets no voice note play into the recording. */
 export async function openMicrophone(listeners: {
   onLongEnough(): void;
   onPlayRefused(): void;
+  onInterrupted(): void;
 }): Promise<Microphone> {
   const meter = observable<Meter>({ elapsedMs: 0, levels: [] });
   const longEnough = (): boolean => meter.get().elapsedMs >= SHORTEST_MS;
   const allowPlaying = voiceNotes.silence(listeners.onPlayRefused);
+  const letSleep = keepAwake();
+  function release(): void {
+    allowPlaying();
+    letSleep();
+  }
   const recording = await recordVoice((elapsedMs, level) => {
     const wasLongEnough = longEnough();
     meter.set(({ levels }) => ({
@@ -35,17 +42,17 @@ export async function openMicrophone(listeners: {
       levels: [...levels, level].slice(-LEVELS_KEPT),
     }));
     if (!wasLongEnough && longEnough()) listeners.onLongEnough();
-  }).catch((error: unknown) => {
-    allowPlaying();
+  }, listeners.onInterrupted).catch((error: unknown) => {
+    release();
     throw error;
   });
-  const cancel = (): Promise<void> => recording.cancel().finally(allowPlaying);
+  const cancel = (): Promise<void> => recording.cancel().finally(release);
   return {
     meter,
     cancel,
     finish: () =>
       longEnough()
-        ? recording.finish().finally(allowPlaying)
+        ? recording.finish().finally(release)
         : cancel().then(() => null),
   };
 }
