@@ -87,15 +87,20 @@ test('a new user signs in, refuses the address book, and later allows it', async
   expect(screen.getAllByTestId('contact')).toHaveLength(1);
 });
 
-test('an invite link that is tapped during sign-in opens afterwards', async () => {
+test('an invite link that is tapped during sign-in names its server and group', async () => {
   await act(() => store.dispatch(signOut()));
+  await screen.findByLabelText('Server', {}, PATIENCE);
+  const server = family.url.replace('127.0.0.1', 'localhost');
+  await tapLink(`join/:code?server=${encodeURIComponent(server)}`);
+  await type('Your name', 'Di');
   await type('Phone number', '+1 202 555 0104');
-  await tapLink('join/:code');
   await press('Send code');
   await type('Six-digit code', CODE);
-  await type('Your name', 'Di');
-  await press('Continue');
-  await screen.findByRole('button', { name: 'Ask to join' }, PATIENCE);
+  await screen.findByText('Waiting for an admin to approve', {}, PATIENCE);
+  expect(store.getState().session.address).toBe(server);
+
+  await tapLink('invitation?server=https%3A%2F%2Fkith.example#abc');
+  await screen.findByText('This link is for kith.example', {}, PATIENCE);
 });
 
 describe('signed in', () => {

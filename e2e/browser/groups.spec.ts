@@ -118,7 +118,7 @@ test('a member is blocked from the list, and the last admin hands over', async (
   await expect(chatRow(bens, 'Picnic')).toContainText('You are now an admin');
 });
 
-test('an invite link outlasts signing up, needs approval, and can be revoked', async ({
+test('an invite link leads through signing up, needs approval, and can be revoked', async ({
   kith,
 }) => {
   const [ana, ben] = await kith.family('Ana', 'Ben');
@@ -130,11 +130,10 @@ test('an invite link outlasts signing up, needs approval, and can be revoked', a
   await expect(page.getByRole('img', { name: /QR code/ })).toBeVisible();
 
   const zoes = await kith.open(null, link.replace(`${kith.url}/app/`, ''));
+  await expect(seen(zoes, /^1 member/)).toBeVisible();
+  await zoes.getByLabel('Your name').fill('Zoe');
   await signIn(zoes, freshPhone());
-  await zoes.getByRole('textbox', { name: /name/i }).fill('Zoe');
-  await button(zoes, 'Continue').click();
-  await expect(seen(zoes, '1 member')).toBeVisible();
-  await button(zoes, 'Ask to join').click();
+  await button(zoes, /^Picnic.*Waiting for an admin/).click();
   await expect(seen(zoes, /^You asked to join/)).toBeVisible();
 
   const bens = await kith.open(ben, 'new-chat');
@@ -146,6 +145,7 @@ test('an invite link outlasts signing up, needs approval, and can be revoked', a
   await button(bens, 'Ask to join').click();
   await button(page, 'Decline Ben').click();
   await expect(button(page, 'Approve Ben')).toBeHidden();
+  await expect(seen(bens, /Picnic.* was not approved/)).toBeVisible();
 
   await page.goto('./');
   await expect(chatRow(page, 'Picnic')).toHaveAccessibleName(/1 wants to join/);

@@ -1,6 +1,8 @@
 import { common } from './common';
 import { errors } from './errors';
 import { auth } from './auth';
+import { host } from './host';
+import { invitations } from './invitations';
 import { settings } from './settings';
 import { notifications } from './notifications';
 import { chats } from './chats';
@@ -32,6 +34,8 @@ export const areas = {
   wishes,
   goals,
   wallet,
+  invitations,
+  host,
 };
 
 export const LANGUAGES = ['en', 'es'] as const;

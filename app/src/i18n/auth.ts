@@ -10,7 +10,7 @@ export const auth = words(
     expiredWithUnsent_other:
       'You were signed out. Sign in to the same account to send your {{count}} waiting messages.',
     server: 'Server',
-    serverHint: 'Whoever hosts your Kith can tell you its address.',
+    serverHint: 'Its address, or paste the link that you were sent.',
     countryCode: 'Country code',
     phone: 'Phone number',
     sendCode: 'Send code',
@@ -49,7 +49,7 @@ export const auth = words(
     expiredWithUnsent_other:
       'Tu sesión terminó. Entra en la misma cuenta para enviar tus {{count}} mensajes pendientes.',
     server: 'Servidor',
-    serverHint: 'Quien aloja tu Kith puede darte su dirección.',
+    serverHint: 'Su dirección, o pega el enlace que te enviaron.',
     countryCode: 'Prefijo',
     phone: 'Número de teléfono',
     sendCode: 'Enviar código',

@@ -51,9 +51,8 @@ export const groups = words(
       title: 'Invite link',
       noneTitle: 'No invite link yet',
       create: 'Create link',
-      qr: 'QR code of the invite link',
       explain:
-        'Anyone with the link can ask to join. They see only the name and size of the group until an admin approves.',
+        'Anyone with the link can ask to join, also with no account yet. They see only the name and size of the group until an admin approves.',
       message: 'Join “{{title}}” on Kith: {{link}}',
       revoke: 'Revoke link',
       revokeTitle: 'Revoke this link?',
@@ -61,7 +60,7 @@ export const groups = words(
       revokeText: 'It stops working, and everyone who waits is turned away.',
       waiting: 'Waiting to join',
       approve: 'Approve',
-
+      decline: 'Decline',
       approveName: 'Approve {{name}}',
       declineName: 'Decline {{name}}',
     },
@@ -72,7 +71,7 @@ export const groups = words(
       pasteHint: 'Paste the link that you were sent.',
       notALink: 'This is not a Kith invite link',
       look: 'Continue',
-      open: 'An admin approves each newcomer. You will see messages from then on.',
+      open: 'An admin approves each newcomer, and sees your name and the last three digits of your number. You will see messages from then on.',
       ask: 'Ask to join',
       pending:
         'You asked to join. The group appears in your chats once an admin approves.',
@@ -134,9 +133,8 @@ export const groups = words(
       title: 'Enlace de invitación',
       noneTitle: 'Aún no hay enlace',
       create: 'Crear enlace',
-      qr: 'Código QR del enlace de invitación',
       explain:
-        'Cualquiera con el enlace puede pedir unirse. Solo ve el nombre y el tamaño del grupo hasta que un admin lo apruebe.',
+        'Cualquiera con el enlace puede pedir unirse, aunque aún no tenga cuenta. Solo ve el nombre y el tamaño del grupo hasta que un admin lo apruebe.',
       message: 'Únete a «{{title}}» en Kith: {{link}}',
       revoke: 'Revocar enlace',
       revokeTitle: '¿Revocar este enlace?',
@@ -144,7 +142,7 @@ export const groups = words(
       revokeText: 'Deja de funcionar y se rechaza a quienes esperan.',
       waiting: 'Esperan para unirse',
       approve: 'Aprobar',
-
+      decline: 'Rechazar',
       approveName: 'Aprobar a {{name}}',
       declineName: 'Rechazar a {{name}}',
     },
@@ -155,7 +153,7 @@ export const groups = words(
       pasteHint: 'Pega el enlace que te enviaron.',
       notALink: 'No es un enlace de invitación de Kith',
       look: 'Continuar',
-      open: 'Un admin aprueba a cada persona nueva. Verás los mensajes desde entonces.',
+      open: 'Un admin aprueba a cada persona nueva, y ve tu nombre y las tres últimas cifras de tu número. Verás los mensajes desde entonces.',
       ask: 'Pedir unirse',
       pending:
         'Pediste unirte. El grupo aparecerá en tus chats cuando un admin lo apruebe.',

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useGuestLink } from '../hooks/invitations/useGuestLink';
 import type { AuthRoutes } from '../types/auth';
 import { later } from './entry';
 import { screenLayout } from './screenLayout';
@@ -7,6 +8,10 @@ import { screenLayout } from './screenLayout';
 const Stack = createNativeStackNavigator<AuthRoutes>();
 
 const guestScreens = {
+  Invited: later(
+    'InvitedScreen',
+    () => import('../screens/auth/InvitedScreen'),
+  ),
   SignIn: later('SignInScreen', () => import('../screens/auth/SignInScreen')),
   EnterCode: later(
     'EnterCodeScreen',
@@ -18,22 +23,28 @@ const guestScreens = {
   ),
 };
 
-/** Sign-in, or for a user who has no name yet, profile setup. */
+/** A link's landing, sign-in, or for a user who has no name yet, profile setup. */
 export function GuestNavigator({
   signedIn,
 }: {
   signedIn: boolean;
 }): ReactElement {
+  const link = useGuestLink();
   const names: (keyof AuthRoutes)[] = signedIn
     ? ['ProfileSetup']
-    : ['SignIn', 'EnterCode'];
+    : [...(link ? (['Invited'] as const) : []), 'SignIn', 'EnterCode'];
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={screenLayout}
     >
       {names.map(name => (
-        <Stack.Screen key={name} name={name} component={guestScreens[name]} />
+        <Stack.Screen
+          navigationKey={signedIn ? undefined : link?.token}
+          key={name}
+          name={name}
+          component={guestScreens[name]}
+        />
       ))}
     </Stack.Navigator>
   );

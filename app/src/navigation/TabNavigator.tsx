@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NewsStrip } from '../components/invitations/NewsStrip';
 import { NewSignInStrip } from '../components/settings/NewSignInStrip';
 import { NewVersionStrip } from '../components/shell/NewVersionStrip';
 import { TabBar } from '../components/shell/TabBar';
@@ -43,6 +44,7 @@ export function TabNavigator(): ReactElement {
             >
               <NewVersionStrip />
               <NewSignInStrip />
+              <NewsStrip />
               {!wide && (
                 <TabBar
                   active={state.routeNames[state.index] as TabName}

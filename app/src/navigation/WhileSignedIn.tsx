@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGoToChat } from '../hooks/chats/useGoToChat';
 import { useBookSync } from '../hooks/circle/useBookSync';
+import { useOpenNotice } from '../hooks/invitations/useOpenNotice';
 import { toast } from '../hooks/prompts';
 import { useAppDispatch } from '../hooks/redux';
 import { sessionStarted } from '../redux/events';
@@ -15,13 +15,13 @@ export function WhileSignedIn(): null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const openChat = useGoToChat();
+  const openNotice = useOpenNotice();
   useBookSync();
   usePreloading();
 
   useEffect(
-    () => pushGateway.onMessage(({ chatId }) => openChat(chatId)),
-    [openChat],
+    () => pushGateway.onMessage(({ chatId }) => openNotice(chatId)),
+    [openNotice],
   );
 
   useEffect(

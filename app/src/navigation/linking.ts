@@ -3,7 +3,6 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { Platform } from 'react-native';
 import { incomingLinks } from '../services/device/incomingLinks';
 import type { StackRoutes, TabName } from '../types/routes';
 import type { Entries, Entry } from './entry';
@@ -19,18 +18,20 @@ const tabsAt = (name: TabName) => ({
   state: { routes: [{ name }] },
 });
 
-/** The screen at an address, above the tab that it belongs to. */
-const stateAt: typeof getStateFromPath = (path, config) => {
+/** The screen at an address, above the tab that it belongs to. A fragment is its `token`. */
+const stateAt: typeof getStateFromPath = (address, config) => {
+  const [path = '', token] = incomingLinks.complete(address).split('#');
   const state = getStateFromPath(path, config);
-  const top = state?.routes[1];
-  const tab = top && screens[top.name as keyof Entries]?.tab;
-  return tab ? { ...state, routes: [tabsAt(tab), top] } : state;
+  const [below, top] = state?.routes ?? [];
+  if (!below || !top) return state;
+  const tab = screens[top.name as keyof Entries]?.tab;
+  const screen = token ? { ...top, params: { ...top.params, token } } : top;
+  return { ...state, routes: [tab ? tabsAt(tab) : below, screen] };
 };
 
 /** Screens by address. Right after a sign-in the app opens on Chats, unless an invitation led here. */
 export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
-  // Only a browser still holds the address of whoever was here before.
-  let arriving = justSignedIn && Platform.OS === 'web';
+  let stale = justSignedIn && incomingLinks.isLeftOver();
   return {
     prefixes: ['kith://'],
     getInitialURL: incomingLinks.first,
@@ -40,14 +41,17 @@ export function linkingFor(justSignedIn: boolean): LinkingOptions<StackRoutes> {
       initialRouteName: 'Tabs',
       screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stacked) },
     } as LinkingOptions<StackRoutes>['config'],
-    // Without its slash the list would lie outside the service worker's scope.
     getPathFromState: (state, config) =>
-      getPathFromState(state, config).replace(/^\/app$/, '/app/'),
+      getPathFromState(state, config)
+        // In the query, a token would reach logs.
+        .replace(/[?&]token=[^&]*/, '')
+        // Without its slash the list would lie outside the service worker's scope.
+        .replace(/^\/app$/, '/app/'),
     getStateFromPath(path, config) {
-      const stale = arriving && !path.includes('/join/');
-      arriving = false;
+      const state = !stale && stateAt(path, config);
+      stale = false;
       // React Navigation finds nothing at the bare /app/, and Back throws on nothing.
-      return (!stale && stateAt(path, config)) || { routes: [tabsAt('Chats')] };
+      return state || { routes: [tabsAt('Chats')] };
     },
   };
 }

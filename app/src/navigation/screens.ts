@@ -1,6 +1,7 @@
 import { chatsScreens } from './areas/chats';
 import { circleScreens } from './areas/circle';
 import { conversationScreens } from './areas/conversation';
+import { invitationScreens } from './areas/invitations';
 import { mediaScreens } from './areas/media';
 import { personalScreens } from './areas/personal';
 import { settingsScreens } from './areas/settings';
@@ -15,6 +16,7 @@ export const screens: Entries = {
   ...circleScreens,
   ...personalScreens,
   ...settingsScreens,
+  ...invitationScreens,
 };
 
 const all = Object.entries(screens);

@@ -1,4 +1,12 @@
-import { Chat, routes, User, type Route, type Topic } from '@kith/protocol';
+import {
+  Chat,
+  routes,
+  User,
+  type Route,
+  type RouteInput,
+  type RouteResponse,
+  type Topic,
+} from '@kith/protocol';
 import { FailureError, reportIfFault } from '../services/failure';
 import { createHttp, type Http } from '../services/http';
 import type { Platform } from '../services/platform';
@@ -27,7 +35,16 @@ interface TabMessage {
   ended?: Ending;
 }
 
+/** A call that answers as `verifyCode` does. */
+type SignInRoute = Route & {
+  response: { entries: typeof routes.verifyCode.response.entries };
+};
+
 const DELETED: Ending = { keepUnsent: false, accountDeleted: true };
+const endingOf = (tokens: Tokens | null): Ending =>
+  tokens?.accountDeleted
+    ? DELETED
+    : { keepUnsent: true, accountSuspended: tokens?.accountSuspended };
 const ADDRESS_KEY = 'serverAddress';
 /** Signing out does not wait long for a server that is out of reach. */
 const SIGN_OUT_MS = 4000;
@@ -94,14 +111,20 @@ export class Engine implements Caller {
     this.store.dispatch(api.util.resetApiState());
   }
 
-  signIn(proof: { phone: string; code: string }): Promise<void> {
+  /** `onSuccess` runs in the same tick as the store hears of it. */
+  signIn<R extends SignInRoute = typeof routes.verifyCode>(
+    proof: RouteInput<R>['body' & keyof RouteInput<R>] & object,
+    route = routes.verifyCode as Route as R,
+    onSuccess?: (answer: RouteResponse<R>) => void,
+  ): Promise<void> {
     const { platform } = this;
-    return this.inTurn(`sign in ${proof.code}`, async () => {
+    return this.inTurn(`sign in ${JSON.stringify(proof)}`, async () => {
       if (this.tokens) return;
       const { address } = this.session;
       const deviceName = platform.deviceName();
       const body = { ...proof, deviceName, cookie: !platform.keychain };
-      const answer = await request(routes.verifyCode, { body }, { address });
+      const whole = await request(route, { body }, { address });
+      const answer = whole as RouteResponse<typeof routes.verifyCode>;
       const { user } = answer;
       pendingSignOut.clear(platform);
       if (this.unread) await this.load().catch(reportIfFault);
@@ -109,7 +132,9 @@ export class Engine implements Caller {
       const anothers =
         owner && (owner.userId !== user.id || owner.address !== address);
       if (anothers || this.unread) await this.wipe({ keepUnsent: false });
-      this.run(await Tokens.issue(platform, address, answer), user);
+      const tokens = await Tokens.issue(platform, address, answer);
+      onSuccess?.(whole);
+      this.run(tokens, user);
       await this.persistence.flush().catch(reportIfFault);
       platform.tabs.post({ signedIn: true });
     });
@@ -192,7 +217,7 @@ export class Engine implements Caller {
       return this.run(tokens, user);
     }
     tokens?.end();
-    await this.wipe(tokens?.accountDeleted ? DELETED : { keepUnsent: true });
+    await this.wipe(endingOf(tokens));
     inBackground(pendingSignOut.send(this.platform, address));
   }
 
@@ -218,10 +243,7 @@ export class Engine implements Caller {
         pause(ms * (platform.timeScale ?? 1), until),
       onEnd: cleanUp => signal.addEventListener('abort', () => cleanUp()),
     };
-    tokens.onExpired = () =>
-      inBackground(
-        this.end(tokens.accountDeleted ? DELETED : { keepUnsent: true }),
-      );
+    tokens.onExpired = () => inBackground(this.end(endingOf(tokens)));
     this.tokens = tokens;
     this.live = startLiveSession(context, tokens);
     store.dispatch(signedIn(user));

@@ -13,6 +13,11 @@ export const sessionStarted = createAction<ServerEvent<'session.started'>>(
   'events/sessionStarted',
 );
 
+/** Someone waits for this user, or a group has answered them. */
+export const joiningHeard = createAction<ServerEvent<'joining'>>(
+  'events/joiningHeard',
+);
+
 /** Summaries that the server confirmed, and chats that the user no longer has. */
 export const chatsChanged = createAction<{
   chats: Chat[];
@@ -28,6 +33,7 @@ export interface Ending {
   /** An expired sign-in keeps what its user has yet to send. */
   keepUnsent: boolean;
   accountDeleted?: true;
+  accountSuspended?: true;
 }
 
 /** Empties the store. */

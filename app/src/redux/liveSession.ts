@@ -2,7 +2,7 @@ import type { Message, MessageAck } from '@kith/protocol';
 import { inBackground } from '../services/scheduling';
 import type { Tokens } from '../services/tokens';
 import type { SyncContext } from './context';
-import { sessionStarted } from './events';
+import { joiningHeard, sessionStarted } from './events';
 import { Marks } from './features/chats/marks';
 import type { LiveBatch } from './features/chats/summaryRules';
 import { SummarySync } from './features/chats/summarySync';
@@ -101,6 +101,7 @@ export function startLiveSession(
   link.on('account.changed', change => account.changed(change));
   link.on('heartbeat', state => account.compare(state));
   link.on('session.started', session => dispatch(sessionStarted(session)));
+  link.on('joining', step => dispatch(joiningHeard(step)));
   link.on('typing', typist => void typing.receive(typist));
   link.start();
 

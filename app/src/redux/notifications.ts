@@ -6,6 +6,7 @@ import { inBackground } from '../services/scheduling';
 import { store } from './appStore';
 import { notificationChoices } from './features/notifications/notificationChoices';
 import { watchAlerts } from './features/notifications/watchAlerts';
+import { watchJoining } from './features/notifications/watchJoining';
 import { wordAlert } from './features/notifications/wordAlert';
 import {
   selectSessionStatus,
@@ -13,7 +14,7 @@ import {
 } from './features/session/sessionSelectors';
 import type { RootState } from './state';
 
-function feed(deliver: Deliver): () => void {
+function chatAlerts(deliver: Deliver): () => void {
   const shown = new Map<string, { title: string; body: string; seq: number }>();
   return store.dispatch(
     watchAlerts((chatId, alert) => {
@@ -36,7 +37,10 @@ function feed(deliver: Deliver): () => void {
   );
 }
 
-export const pushGateway = localPushGateway(feed);
+export const pushGateway = localPushGateway(deliver => {
+  const stops = [chatAlerts(deliver), store.dispatch(watchJoining(deliver))];
+  return () => stops.forEach(stop => stop());
+});
 
 function follow<T>(
   select: (state: RootState) => T,

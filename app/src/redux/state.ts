@@ -40,6 +40,7 @@ function survivors(state: RootState, ending: Ending): Partial<RootState> {
       address,
       saved: owner ? { owner } : {},
       deleted: ending.accountDeleted ?? state.session.deleted,
+      suspended: ending.accountSuspended,
     },
     ...(owner && {
       outbox: { items: state.outbox.items, progress: {} },

@@ -35,6 +35,7 @@ export class Tokens {
   onExpired = (): void => {};
   /** Set before that, if the server says so. */
   accountDeleted = false;
+  accountSuspended?: true;
 
   private constructor(
     private readonly platform: Platform,
@@ -136,6 +137,7 @@ export class Tokens {
     } catch (error) {
       const failure = toFailure(error);
       if (failure.accountDeleted) this.accountDeleted = true;
+      this.accountSuspended ??= failure.accountSuspended;
       if (failure.code === 'unauthorized') this.onExpired();
       throw error;
     }

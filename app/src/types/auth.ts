@@ -6,8 +6,13 @@ export interface CodeRequest {
 }
 
 export type AuthRoutes = {
+  Invited: undefined;
   SignIn: undefined;
   /** With no request, the person already has a code. */
-  EnterCode: { phone: string; request?: CodeRequest };
+  EnterCode: {
+    phone: string;
+    request?: CodeRequest;
+    invited?: { token: string; displayName: string };
+  };
   ProfileSetup: undefined;
 };

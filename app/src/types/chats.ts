@@ -7,5 +7,5 @@ export type ChatsRoutes = {
   AddMembers: { chatId: string };
   Person: { userId: string };
   FindMessages: { chatId?: string } | undefined;
-  InviteLanding: { code: string };
+  InviteLanding: { code: string; server?: string };
 };

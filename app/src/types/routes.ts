@@ -7,6 +7,7 @@ import type { AuthRoutes } from './auth';
 import type { ChatsRoutes } from './chats';
 import type { CircleRoutes } from './circle';
 import type { ConversationRoutes } from './conversation';
+import type { InvitationRoutes } from './invitations';
 import type { MediaRoutes } from './media';
 import type { PersonalRoutes } from './personal';
 import type { SettingsRoutes } from './settings';
@@ -35,6 +36,7 @@ export type StackRoutes = {
   SettingsRoutes &
   ChatsRoutes &
   ConversationRoutes &
+  InvitationRoutes &
   MediaRoutes &
   CircleRoutes &
   PersonalRoutes;

@@ -2,12 +2,14 @@ import {
   type CountryCode,
   normaliseDigits,
   normalisePhone,
+  regionOf,
 } from '@kith/protocol';
 import {
   getCountries,
   getCountryCallingCode,
   isSupportedCountry,
 } from 'libphonenumber-js';
+import * as v from 'valibot';
 
 export function callingCodeOf(locale: string): string {
   const region = /-([A-Z]{2})\b/.exec(locale)?.[1] ?? '';
@@ -26,3 +28,11 @@ export function typedPhone(callingCode: string, number: string): string | null {
     normalisePhone(`+${digits} ${number}`) ?? normalisePhone(number, region)
   );
 }
+
+/** A field for a number, which with no country code is in the country of `known`. */
+export const phoneNear = (known: string): v.GenericSchema<string> =>
+  v.pipe(
+    v.string(),
+    v.transform(text => normalisePhone(text, regionOf(known)) ?? ''),
+    v.nonEmpty('invalid.phone'),
+  );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
@@ -14,17 +14,21 @@ export function Welcome({
   title,
   text,
   logo,
+  emblem,
 }: {
   title: string;
   text: string;
   logo?: boolean;
+  /** Stands in the logo's place. */
+  emblem?: ReactNode;
 }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const wide = useWide();
   return (
     <View style={[styles.head, logo && (wide ? styles.lowest : styles.lower)]}>
-      {logo && (
+      {emblem ? <View style={styles.emblem}>{emblem}</View> : null}
+      {logo && !emblem && (
         <View style={styles.logo}>
           <Svg aria-hidden width={48} height={48} viewBox="0 0 24 24">
             <Path d={MARK} fill={colors.onFill} fillRule="evenodd" />
@@ -45,6 +49,7 @@ const useStyles = makeStyles(colors => ({
   head: { gap: space.sm, paddingVertical: space.sm },
   lower: { paddingTop: 48, paddingBottom: space.lg },
   lowest: { paddingTop: 120, paddingBottom: space.lg },
+  emblem: { alignSelf: 'center', marginBottom: space.lg },
   logo: {
     width: 84,
     height: 84,

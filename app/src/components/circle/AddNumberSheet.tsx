@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { normalisePhone, regionOf } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +9,14 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { addNumber } from '../../redux/features/circle/bookThunks';
 import { selectUser } from '../../redux/features/session/sessionSelectors';
 import { formatPhone } from '../../utils/formatPhone';
+import { phoneNear } from '../../utils/typedPhone';
 import { FormField } from '../ui/FormField';
 import { FormSheet } from '../ui/FormSheet';
 import { OptionalName } from './optionalName';
 
 const formFor = (ownPhone: string) =>
   v.object({
-    phone: v.pipe(
-      v.string(),
-      v.transform(text => normalisePhone(text, regionOf(ownPhone)) ?? ''),
-      v.nonEmpty('invalid.phone'),
-    ),
+    phone: phoneNear(ownPhone),
     name: OptionalName,
   });
 

@@ -4,6 +4,8 @@ import Link from 'lucide-react-native/icons/link';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
+import { InviteRow } from '../invitations/InviteRow';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Row';
 
@@ -14,6 +16,7 @@ export function AdminRows({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canInvite = useServerHasLevel(2);
   return (
     <>
       <Row
@@ -23,6 +26,7 @@ export function AdminRows({
         title={t('groups.addMembers')}
         onPress={() => navigation.navigate('AddMembers', { chatId })}
       />
+      {canInvite && <InviteRow chatId={chatId} />}
       <Row
         chevron
         icon={Link}

@@ -1,48 +1,32 @@
-import type { Person } from '@kith/protocol';
-import X from 'lucide-react-native/icons/x';
+import type { Applicant } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { formatListTime } from '../../i18n/format';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
-import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
+import { CandidateRow } from '../invitations/CandidateRow';
 
-/** A stranger until approved, so their picture is not fetched. */
 export function ApplicantRow({
   chatId,
   person,
 }: {
   chatId: string;
-  person: Person;
+  person: Applicant;
 }): ReactElement {
   const { t } = useTranslation();
-  const [approve, { isLoading }] = groupsApi.useApproveApplicantMutation();
+  const [approve] = groupsApi.useApproveApplicantMutation();
   const [decline] = groupsApi.useDeclineApplicantMutation();
-  const name = person.displayName ?? t('common.someone');
-  const call = { params: { id: chatId, userId: person.id } };
+  const { id, numberEnding: ending, askedAt } = person;
+  const call = { params: { id: chatId, userId: id } };
   return (
-    <Row
-      leading={<Avatar id={person.id} name={name} size={32} />}
-      title={name}
-      actions={
-        <>
-          <Button
-            small
-            title={t('groups.invite.approve')}
-            label={t('groups.invite.approveName', { name })}
-            busy={isLoading}
-            onPress={() => succeeds(approve(call))}
-          />
-          <IconButton
-            icon={X}
-            color="quiet"
-            label={t('groups.invite.declineName', { name })}
-            onPress={() => succeeds(decline(call))}
-          />
-        </>
-      }
+    <CandidateRow
+      id={id}
+      name={person.displayName ?? t('common.someone')}
+      facts={[
+        askedAt &&
+          t('invitations.applicant', { ending, when: formatListTime(askedAt) }),
+      ]}
+      approve={() => approve(call)}
+      decline={() => decline(call)}
     />
   );
 }

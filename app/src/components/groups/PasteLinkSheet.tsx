@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { inviteCodeIn } from '../../utils/chats/inviteLinks';
+import { Platform } from 'react-native';
+import { joinLinkIn } from '../../utils/chats/inviteLinks';
 import { Field } from '../ui/Field';
 import { FormSheet } from '../ui/FormSheet';
 
@@ -13,10 +14,15 @@ export function PasteLinkSheet({ onClose }: { onClose(): void }): ReactElement {
   const [refused, setRefused] = useState<string | null>(null);
 
   function follow(): void {
-    const code = inviteCodeIn(text);
-    if (!code) return setRefused(text);
+    const link = joinLinkIn(text);
+    if (!link) return setRefused(text);
     onClose();
-    navigation.navigate('InviteLanding', { code });
+    const { kind, token } = link;
+    // Only a phone can turn to another server.
+    const server = Platform.OS === 'web' ? undefined : link.server;
+    if (kind === 'group')
+      {navigation.navigate('InviteLanding', { code: token, server });}
+    else navigation.navigate('Invitation', { token, server });
   }
 
   return (

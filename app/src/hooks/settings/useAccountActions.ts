@@ -31,10 +31,9 @@ function useAction(
   };
 }
 
-export function useAccountActions(): Record<
-  'exporting' | 'signingOut' | 'deleting',
-  Action
-> {
+export function useAccountActions(
+  beforeSignOut?: () => void,
+): Record<'exporting' | 'signingOut' | 'deleting', Action> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUnsentCount);
@@ -47,14 +46,22 @@ export function useAccountActions(): Record<
         t(saved === 'browser' ? 'settings.exporting' : 'settings.exported'),
       );
     }),
-    signingOut: useAction(() => dispatch(signOut()), {
-      title: t('settings.signOutTitle'),
-      text: [
-        count > 0 ? t('settings.unsent', { count }) : t('settings.signOutText'),
-        ...(holdsImports ? [t('circle.importsLost')] : []),
-      ].join(' '),
-      action: t('settings.signOut'),
-    }),
+    signingOut: useAction(
+      () => {
+        beforeSignOut?.();
+        return dispatch(signOut());
+      },
+      {
+        title: t('settings.signOutTitle'),
+        text: [
+          count > 0
+            ? t('settings.unsent', { count })
+            : t('settings.signOutText'),
+          ...(holdsImports ? [t('circle.importsLost')] : []),
+        ].join(' '),
+        action: t('settings.signOut'),
+      },
+    ),
     deleting: useAction(() => dispatch(deleteAccount()), {
       title: t('settings.deleteTitle'),
       text: t('settings.deleteText'),

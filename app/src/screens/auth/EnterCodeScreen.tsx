@@ -14,6 +14,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { errorCode, errorText } from '../../i18n/errorText';
 import { formatDuration } from '../../i18n/format';
 import { useGetSettingsQuery } from '../../redux/features/account/accountApi';
+import { joinByLink } from '../../redux/features/invitations/joinByLink';
 import { signIn } from '../../redux/features/session/sessionThunks';
 import type { ScreenProps } from '../../types/routes';
 import { formatPhone } from '../../utils/formatPhone';
@@ -25,9 +26,9 @@ export function EnterCodeScreen({
   route,
 }: ScreenProps<'EnterCode'>): ReactElement {
   const { t } = useTranslation();
-  const { phone } = route.params;
+  const { phone, invited } = route.params;
   const dispatch = useAppDispatch();
-  const requestCode = useCodeRequest();
+  const requestCode = useCodeRequest(invited?.token);
   const settings = useGetSettingsQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
@@ -38,7 +39,11 @@ export function EnterCodeScreen({
 
   const verify = (digits: string): unknown =>
     run(() =>
-      dispatch(signIn({ phone, code: digits })).catch((failure: unknown) => {
+      dispatch(
+        invited
+          ? joinByLink({ ...invited, phone, code: digits })
+          : signIn({ phone, code: digits }),
+      ).catch((failure: unknown) => {
         if (isBadCode(failure)) setCode('');
         throw failure;
       }),

@@ -16,10 +16,14 @@ import { errorCode, errorText } from '../../i18n/errorText';
 import { selectUnsentCount } from '../../redux/features/outbox/outboxSelectors';
 import {
   selectAccountDeleted,
+  selectAccountSuspended,
   selectServerAddress,
   selectSessionExpired,
 } from '../../redux/features/session/sessionSelectors';
 import { setServerAddress } from '../../redux/features/session/sessionThunks';
+import { incomingLinks } from '../../services/device/incomingLinks';
+import { failureOf } from '../../services/failure';
+import { joinLinkIn, phonePath } from '../../utils/chats/inviteLinks';
 import { callingCodeOf, typedPhone } from '../../utils/typedPhone';
 
 // A browser's server is the one that it came from.
@@ -33,6 +37,7 @@ export function SignInScreen(): ReactElement {
   const requestCode = useCodeRequest();
   const expired = useAppSelector(selectSessionExpired);
   const deleted = useAppSelector(selectAccountDeleted);
+  const suspended = useAppSelector(selectAccountSuspended);
   const unsent = useAppSelector(selectUnsentCount);
   const [address, setAddress] = useState(useAppSelector(selectServerAddress));
   const [callingCode, setCallingCode] = useState(() =>
@@ -53,6 +58,13 @@ export function SignInScreen(): ReactElement {
     });
   const submit = (): unknown => goOn({ ask: true });
 
+  function typeAddress(text: string): void {
+    const pasted = text.length > address.length + 1 && joinLinkIn(text);
+    if (pasted && pasted.server)
+      {incomingLinks.hold(phonePath(pasted.server, pasted));}
+    else setAddress(text);
+  }
+
   const code = errorCode(error);
   const field =
     code === 'invalid'
@@ -62,10 +74,17 @@ export function SignInScreen(): ReactElement {
         : 'none';
   const errors = error ? { [field]: errorText(error) } : {};
   return (
-    <FormScreen>
+    <FormScreen
+      title={
+        navigation.getState()?.routes[0]?.name === 'Invited'
+          ? t('auth.signIn')
+          : undefined
+      }
+    >
       <Welcome logo title={t('auth.welcome')} text={t('auth.welcomeText')} />
       {deleted && <NoticeStrip text={t('settings.deleted')} />}
-      {expired && (
+      {suspended && <NoticeStrip text={errorText(failureOf('suspended'))} />}
+      {expired && !suspended && (
         <NoticeStrip
           text={
             unsent > 0
@@ -80,7 +99,7 @@ export function SignInScreen(): ReactElement {
           hint={t('auth.serverHint')}
           error={errors.server}
           value={address}
-          onChangeText={setAddress}
+          onChangeText={typeAddress}
           placeholder="kith.example.org"
           inputMode="url"
           autoCapitalize="none"

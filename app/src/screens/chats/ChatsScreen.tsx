@@ -11,6 +11,7 @@ import { NoChats } from '../../components/chats/NoChats';
 import { RequestsRow } from '../../components/chats/RequestsRow';
 import { SearchPill } from '../../components/chats/SearchPill';
 import { StrandedSends } from '../../components/chats/StrandedSends';
+import { WaitingRows } from '../../components/invitations/WaitingRows';
 import { NotificationOffer } from '../../components/notifications/NotificationOffer';
 import { Appear } from '../../components/ui/Appear';
 import { IconButton } from '../../components/ui/IconButton';
@@ -76,6 +77,7 @@ export function ChatsScreen(): ReactElement {
             {hasChats && <FilterChips value={filter} onChange={setChosen} />}
             {hasChats && <NotificationOffer />}
             <StrandedSends />
+            {filter === 'all' && <WaitingRows />}
             {filter === 'all' && <RequestsRow />}
           </>
         }

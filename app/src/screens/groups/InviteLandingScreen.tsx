@@ -1,7 +1,13 @@
+import { LIMITS } from '@kith/protocol';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { NewsStrip } from '../../components/invitations/NewsStrip';
+import {
+  SignOutToUse,
+  useIsElsewhere,
+} from '../../components/invitations/SignOutToUse';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -22,9 +28,12 @@ export function InviteLandingScreen({
 }: ScreenProps<'InviteLanding'>): ReactElement {
   const { t } = useTranslation();
   const openChat = useGoToChat();
-  const call = { params: { code: route.params.code } };
+  const { code, server } = route.params;
+  const elsewhere = useIsElsewhere(server);
+  const call = { params: { code } };
   const preview = groupsApi.usePreviewInviteQuery(call, {
     refetchOnMountOrArgChange: true,
+    skip: elsewhere,
   });
   const [apply, { isLoading, error }] = groupsApi.useApplyToJoinMutation();
   const dead = ['not_found', 'invalid'].includes(
@@ -32,7 +41,10 @@ export function InviteLandingScreen({
   );
   return (
     <Screen canvas title={t('groups.join.title')}>
-      {dead ? (
+      <NewsStrip />
+      {elsewhere ? (
+        <SignOutToUse link={{ kind: 'group', token: code, server }} />
+      ) : dead ? (
         <Empty
           icon={Link2Off}
           title={t('groups.join.goneTitle')}
@@ -55,10 +67,12 @@ export function InviteLandingScreen({
                   color={state === 'open' ? 'quiet' : 'green'}
                   center
                 >
-                  {t(`groups.join.${state}`)}
+                  {state === 'open' && memberCount >= LIMITS.groupMembers
+                    ? t('invitations.link.full', { title })
+                    : t(`groups.join.${state}`)}
                 </Text>
               </Card>
-              {state === 'open' && (
+              {state === 'open' && memberCount < LIMITS.groupMembers && (
                 <Button
                   title={t('groups.join.ask')}
                   busy={isLoading || preview.isFetching}

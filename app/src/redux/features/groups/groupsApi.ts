@@ -21,6 +21,6 @@ export const groupsApi = api.injectEndpoints({
     approveApplicant: mutation(build, routes.approveApplicant, CHATS),
     declineApplicant: mutation(build, routes.declineApplicant, CHATS),
     previewInvite: query(build, routes.previewInvite, CHATS),
-    applyToJoin: mutation(build, routes.applyToJoin, CHATS),
+    applyToJoin: mutation(build, routes.applyToJoin, ['chats', 'news']),
   }),
 });

@@ -23,5 +23,8 @@ export const selectSessionExpired = ({ session }: RootState): boolean =>
 export const selectAccountDeleted = (state: RootState): boolean =>
   state.session.deleted === true;
 
+export const selectAccountSuspended = (state: RootState): boolean =>
+  state.session.suspended === true;
+
 export const selectBlockedIds = (state: RootState): string[] =>
   state.chats.account.synced?.blockedIds ?? NOBODY;

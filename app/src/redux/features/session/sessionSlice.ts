@@ -17,6 +17,8 @@ interface SessionState {
   saved: { user?: User; owner?: Owner };
   /** The last sign-in ended with its account. */
   deleted?: true;
+  /** It ended because a host suspended the account. */
+  suspended?: true;
 }
 
 const initialState: SessionState = {
@@ -35,6 +37,7 @@ export const sessionSlice = createSlice({
     signedIn(state, { payload: user }: PayloadAction<User>) {
       state.status = 'signedIn';
       delete state.deleted;
+      delete state.suspended;
       state.saved = {
         user,
         owner: { userId: user.id, address: state.address },
