@@ -14,6 +14,7 @@ import { listBlocked } from '../../circle/blocks';
 import { listContacts } from '../../circle/contacts';
 import { listGroups } from '../../circle/groups';
 import { listWaitingNumbers } from '../../circle/numbers';
+import { listConnections } from '../../circle/requests';
 import { listGoalHistories } from '../../goals/views';
 import { invitationView, sentBy } from '../../invitations/inviting';
 import { emailSettings } from '../../mail/addresses';
@@ -173,7 +174,13 @@ export async function* exportEntries(
   const index = indexPage({ user, photos: paths, saved, ...lists }, words);
   yield { path: 'index.html', content: index };
   yield jsonEntry('account.json', user);
-  yield jsonEntry('contacts.json', { contacts, groups, waiting, blocked });
+  yield jsonEntry('contacts.json', {
+    contacts,
+    groups,
+    waiting,
+    blocked,
+    ...(await listConnections(ctx, userId)),
+  });
   yield jsonEntry('saved.json', { messages: saved });
   yield jsonEntry('wishes.json', { wishes });
   yield jsonEntry('goals.json', { goals });
