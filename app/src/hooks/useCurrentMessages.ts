@@ -1,5 +1,6 @@
 import type { Message } from '@kith/protocol';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useLayoutEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import {
   selectChangeCount,
@@ -7,11 +8,13 @@ import {
   selectUncachedIds,
   useRecheckMessagesQuery,
 } from '../redux/features/messages/copies';
-import { useAppSelector } from './redux';
+import { firstExpiry } from '../redux/features/messages/expiryRules';
+import { watchExpiry } from '../redux/features/messages/messageThunks';
+import { useAppDispatch, useAppSelector } from './redux';
 
 /**
  * Keeps copies of messages true wherever a screen got them. One that is edited
- * changes, and one that is deleted, folded away or lost with its chat drops out.
+ * changes, and one that is deleted, expired, folded away or lost with its chat drops out.
  */
 export function useCurrentMessages(copies: readonly Message[]): Message[] {
   const ids = useAppSelector(
@@ -22,8 +25,14 @@ export function useCurrentMessages(copies: readonly Message[]): Message[] {
   const { data } = useRecheckMessagesQuery(
     ids.length > 0 ? { ids, changeCount } : skipToken,
   );
-  return useAppSelector(
+  const current = useAppSelector(
     state => selectCurrent(state, copies, data),
     shallowEqual,
   );
+  const dispatch = useAppDispatch();
+  const expiry = firstExpiry(current);
+  useLayoutEffect(() => {
+    if (expiry < Infinity) dispatch(watchExpiry(expiry));
+  }, [dispatch, expiry]);
+  return current;
 }

@@ -26,6 +26,9 @@ export const chatsChanged = createAction<{
   fetched?: true;
 }>('events/chatsChanged');
 
+/** Whatever disappears by this time, on the server's clock, is gone. */
+export const messagesExpired = createAction<number>('events/messagesExpired');
+
 /** The server was restored from a backup, so no cached chat can be trusted. */
 export const epochChanged = createAction('events/epochChanged');
 

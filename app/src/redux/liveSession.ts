@@ -3,11 +3,13 @@ import { inBackground } from '../services/scheduling';
 import type { Tokens } from '../services/tokens';
 import type { SyncContext } from './context';
 import { joiningHeard, sessionStarted } from './events';
+import { sendFilings } from './features/chats/filingSender';
 import { Marks } from './features/chats/marks';
 import type { LiveBatch } from './features/chats/summaryRules';
 import { SummarySync } from './features/chats/summarySync';
 import { AccountSync } from './features/connection/accountSync';
 import { Link } from './features/connection/link';
+import { Expiry } from './features/messages/expiry';
 import { HistorySync } from './features/messages/historySync';
 import { historyChanged } from './features/messages/messagesSlice';
 import { RecentBatches } from './features/messages/recentBatches';
@@ -22,6 +24,7 @@ export interface LiveSession {
   account: AccountSync;
   summaries: SummarySync;
   histories: HistorySync;
+  expiry: Expiry;
   people: PeopleSync;
   typing: TypingSync;
 }
@@ -54,7 +57,9 @@ export function startLiveSession(
   const marks = new Marks(context, link);
   const people = new PeopleSync(context);
   const typing = new TypingSync(context, link);
-  const parts = { link, summaries, histories, marks, people };
+  const expiry = new Expiry(context);
+  sendFilings(context, summaries);
+  const parts = { link, expiry, summaries, histories, marks, people };
   const account = new AccountSync(context, parts);
 
   function receiveBatch(batch: LiveBatch) {
@@ -105,5 +110,5 @@ export function startLiveSession(
   link.on('typing', typist => void typing.receive(typist));
   link.start();
 
-  return { link, account, summaries, histories, people, typing };
+  return { link, expiry, account, summaries, histories, people, typing };
 }

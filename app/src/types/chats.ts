@@ -1,5 +1,6 @@
 export type ChatsRoutes = {
   Requests: undefined;
+  ChatArchive: undefined;
   StartChat: undefined;
   CreateGroup: undefined;
   GroupDetails: { chatId: string };

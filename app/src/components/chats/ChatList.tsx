@@ -2,10 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useGoToChat } from '../../hooks/chats/useGoToChat';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { toastError } from '../../hooks/prompts';
-import {
-  type ChatFilter,
-  selectFiltered,
-} from '../../redux/features/chats/chatFilters';
+import { selectFiltered } from '../../redux/features/chats/chatFilters';
 import { requestSync } from '../../redux/features/connection/connectionThunks';
 import { List } from '../ui/List';
 import { ChatRow } from './ChatRow';
@@ -14,8 +11,8 @@ import { ChatSheet } from './ChatSheet';
 const FILL = { flexGrow: 1 };
 
 interface Props {
-  filter: ChatFilter;
-  onScroll(offset: number): void;
+  filter: keyof typeof selectFiltered;
+  onScroll?(offset: number): void;
   header: ReactElement;
   empty: ReactElement;
 }
@@ -55,7 +52,7 @@ export function ChatList({
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         contentContainerStyle={ids.length === 0 ? FILL : undefined}
-        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
         refreshing={refreshing}
         onRefresh={refresh}
       />

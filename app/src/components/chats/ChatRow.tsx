@@ -49,7 +49,7 @@ function Summary({
   const muted = useIsMuted(chat);
   const selected = useChatBeside() === chat.id;
   const { id, unreadCount, applicantCount, pinned } = chat;
-  const unread = unreadCount > 0;
+  const unread = unreadCount > 0 || chat.markedUnread === true;
   const calm = muted || chat.request;
 
   return (
@@ -88,8 +88,14 @@ function Summary({
             </Mark>
           )}
           {unread && (
-            <Mark label={t('chats.row.unread', { count: unreadCount })}>
-              <Badge count={unreadCount} muted={calm} />
+            <Mark
+              label={
+                unreadCount > 0
+                  ? t('chats.row.unread', { count: unreadCount })
+                  : t('tidying.markedUnread')
+              }
+            >
+              <Badge count={unreadCount || null} muted={calm} />
             </Mark>
           )}
         </>

@@ -9,6 +9,7 @@ import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useChatSettings } from '../../hooks/chats/useChatSettings';
+import { useFilingActions } from '../../hooks/chats/useFilingActions';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useMuteAction } from '../../hooks/chats/useMuteAction';
 import { useLeaveGroup } from '../../hooks/groups/useLeaveGroup';
@@ -34,6 +35,7 @@ export function ChatSheet({ chatId, onClose }: Props): ReactElement | null {
   const mute = useMuteAction(chat, () => setMuting(true));
   const muted = useIsMuted(chat);
   const update = useChatSettings(chatId);
+  const filing = useFilingActions(chat);
   const leave = useLeaveGroup();
   const block = useBlockAction(chat?.peer?.id ?? '', title);
   if (!chat) return null;
@@ -72,6 +74,13 @@ export function ChatSheet({ chatId, onClose }: Props): ReactElement | null {
       <ActionDiscs
         actions={[closing(pin), muted ? closing(mute) : mute, closing(info)]}
       />
+      {filing.length > 0 && (
+        <Section close>
+          {filing.map(action => (
+            <Row key={action.title} {...closing(action)} />
+          ))}
+        </Section>
+      )}
       {!peer?.deleted && (
         <Section close>
           <Row {...last} color={destructive ? 'red' : undefined} />

@@ -5,7 +5,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/redux';
-import type { ChatFilter } from '../../redux/features/chats/chatFilters';
+import {
+  type ChatFilter,
+  selectFiltered,
+} from '../../redux/features/chats/chatFilters';
 import { selectChatsLoaded } from '../../redux/features/chats/chatSelectors';
 import { Empty } from '../ui/Empty';
 import { Skeleton } from '../ui/Skeleton';
@@ -16,10 +19,12 @@ interface Props {
 }
 
 /** In place of a chat list that has no rows. */
-export function NoChats({ filter, onShowAll }: Props): ReactElement {
+export function NoChats({ filter, onShowAll }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const archived = useAppSelector(selectFiltered.archived);
   if (!useAppSelector(selectChatsLoaded)) return <Skeleton />;
+  if (filter === 'all' && archived.length > 0) return null;
   const states = {
     all: {
       icon: MessageCircle,

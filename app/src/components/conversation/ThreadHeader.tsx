@@ -6,6 +6,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Search from 'lucide-react-native/icons/search';
+import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,11 +21,13 @@ import { useNames } from '../../hooks/chats/useNames';
 import { useAppSelector } from '../../hooks/redux';
 import { useChatBeside } from '../../hooks/useChatBeside';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { selectTypists } from '../../redux/features/typing/typingSlice';
 import { space } from '../../theme';
-import { listNames } from '../../utils/wordMessage';
+import { listNames, wordTimer } from '../../utils/wordMessage';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { MuteSheet } from '../chats/MuteSheet';
+import { TimerSheet } from '../chats/TimerSheet';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -33,7 +36,7 @@ import { RowText, Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
 type Heading = ChatFace &
-  Pick<Chat, 'id' | 'type' | 'memberCount' | 'mutedUntil'>;
+  Pick<Chat, 'id' | 'type' | 'memberCount' | 'mutedUntil' | 'disappearAfter'>;
 
 /** Who is typing, or else a group's size. Here it moves no message. */
 function Subtitle({ chat }: { chat: Heading }): ReactElement | null {
@@ -73,7 +76,8 @@ const Header = memo(function Header(chat: Heading) {
   const { title } = useChatIdentity(chat);
   const muted = useIsMuted(chat);
   const beside = useChatBeside() !== null;
-  const [sheet, setSheet] = useState<'menu' | 'mute' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'mute' | 'timer' | null>(null);
+  const timed = useServerHasLevel(2) && !chat.request && !chat.peer?.deleted;
   const mute = useMuteAction(chat, () => setSheet('mute'));
   const close = (): void => setSheet(null);
   const { id: chatId, peer } = chat;
@@ -116,6 +120,16 @@ const Header = memo(function Header(chat: Heading) {
                 <Icon of={BellOff} size={13} color="quiet" />
               </PlainView>
             )}
+            {chat.disappearAfter ? (
+              <PlainView
+                role="img"
+                aria-label={t('tidying.timer.on', {
+                  timer: wordTimer(t, chat.disappearAfter),
+                })}
+              >
+                <Icon of={Timer} size={14} color="pink" />
+              </PlainView>
+            ) : null}
           </PlainView>
           <Subtitle chat={chat} />
         </PlainView>
@@ -146,10 +160,16 @@ const Header = memo(function Header(chat: Heading) {
               icon: Images,
               onPress: () => navigation.navigate('SharedMedia', { chatId }),
             },
+            timed && {
+              title: t('tidying.timer.title'),
+              icon: Timer,
+              onPress: () => setSheet('timer'),
+            },
             !chat.request && mute,
           ]}
         />
       )}
+      {sheet === 'timer' && <TimerSheet chatId={chatId} onClose={close} />}
       {sheet === 'mute' && <MuteSheet chatId={chatId} onClose={close} />}
     </PlainView>
   );
@@ -162,6 +182,7 @@ export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
   return (
     <Header
       {...{ id, type, peer, request, title, photoUrl, memberCount, mutedUntil }}
+      disappearAfter={chat.disappearAfter}
     />
   );
 }

@@ -14,13 +14,16 @@ export function Badge({
   muted,
   small,
 }: {
-  count: number;
+  /** Null for a dot, where there is nothing to count. */
+  count: number | null;
   muted?: boolean;
   /** On an icon, where it has no room to grow with the text. */
   small?: boolean;
 }): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
+  if (count === null)
+    {return <PlainView style={[styles.dot, muted && styles.mutedDot]} />;}
   return (
     <PlainView
       style={[styles.badge, muted && styles.muted, small && styles.small]}
@@ -66,6 +69,14 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.round,
     backgroundColor: colors.fill,
   },
+  dot: {
+    width: 14,
+    height: 14,
+    margin: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.fill,
+  },
+  mutedDot: { backgroundColor: colors.prompt },
   muted: { backgroundColor: colors.chip },
   small: { minWidth: 18, minHeight: 18, paddingHorizontal: 5 },
   smallText: { fontSize: 11 },

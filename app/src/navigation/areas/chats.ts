@@ -10,6 +10,13 @@ export const chatsScreens: Entries = {
     ),
     path: 'requests',
   },
+  ChatArchive: {
+    component: later(
+      'ChatArchiveScreen',
+      () => import('../../screens/chats/ChatArchiveScreen'),
+    ),
+    path: 'archived-chats',
+  },
   StartChat: {
     component: later(
       'StartChatScreen',

@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ArchiveRow } from '../../components/chats/ArchiveRow';
 import { ChatList } from '../../components/chats/ChatList';
 import { ConnectionStrip } from '../../components/chats/ConnectionStrip';
 import { FilterChips } from '../../components/chats/FilterChips';
@@ -79,6 +80,7 @@ export function ChatsScreen(): ReactElement {
             <StrandedSends />
             {filter === 'all' && <WaitingRows />}
             {filter === 'all' && <RequestsRow />}
+            {filter === 'all' && <ArchiveRow />}
           </>
         }
         empty={<NoChats filter={filter} onShowAll={() => setChosen('all')} />}

@@ -1,22 +1,27 @@
+import type { Chat } from '@kith/protocol';
 import type { RootState } from '../../state';
 import { createListSelector } from '../../stableList';
-import { selectChatIds, unreadAfter } from './chatSelectors';
+import { selectChatIds, selectChatsById, unreadAfter } from './chatSelectors';
 
 export const CHAT_FILTERS = ['all', 'unread', 'groups'] as const;
 export type ChatFilter = (typeof CHAT_FILTERS)[number];
 
-const selectById = (state: RootState) => state.chats.byId;
 const selectReading = (state: RootState) => state.chats.reading;
 
-/** The chat list under each filter, in the same order. */
+const chatsWhere = (
+  test: (chat: Chat, readSeq?: number) => boolean | undefined,
+) =>
+  createListSelector(
+    [selectChatIds, selectChatsById, selectReading],
+    (ids, byId, reading) => ids.filter(id => test(byId[id]!, reading[id])),
+  );
+
+/** The chat list under each filter, in the same order. An archived chat counts as unread like any other. */
 export const selectFiltered = {
-  all: selectChatIds,
-  unread: createListSelector(
-    [selectChatIds, selectById, selectReading],
-    (ids, byId, reading) =>
-      ids.filter(id => unreadAfter(byId[id]!, reading[id]) > 0),
+  all: chatsWhere(chat => !chat.archived),
+  unread: chatsWhere(
+    (chat, readSeq) => unreadAfter(chat, readSeq) > 0 || chat.markedUnread,
   ),
-  groups: createListSelector([selectChatIds, selectById], (ids, byId) =>
-    ids.filter(id => byId[id]!.type === 'group'),
-  ),
-} satisfies Record<ChatFilter, (state: RootState) => string[]>;
+  groups: chatsWhere(chat => chat.type === 'group' && !chat.archived),
+  archived: chatsWhere(chat => chat.archived),
+};

@@ -8,8 +8,18 @@ import {
   shownMessages,
   type ShownMessage,
 } from '../messages/shown';
+import { unsentFilings } from './filing';
 
-const selectById = (state: RootState) => state.chats.byId;
+/** With what the user has archived or marked, before the server confirms it. */
+export const selectChatsById = createSelector(
+  [(state: RootState) => state.chats.byId, unsentFilings.select],
+  (byId, unsent) =>
+    Object.entries(unsent).reduce(
+      (all, [id, filing]) =>
+        all[id] ? { ...all, [id]: { ...all[id], ...filing } } : all,
+      byId,
+    ),
+);
 
 // ISO timestamps sort as text.
 function latestFirst(a: Chat, b: Chat): number {
@@ -19,7 +29,7 @@ function latestFirst(a: Chat, b: Chat): number {
 }
 
 /** Chats and requests, latest message first. */
-export const selectChatsByActivity = createSelector([selectById], byId =>
+export const selectChatsByActivity = createSelector([selectChatsById], byId =>
   Object.values(byId).sort(latestFirst),
 );
 
@@ -75,7 +85,7 @@ function shownLastMessage(state: RootState, { id, lastMessage }: Chat) {
 
 /** The chat as its member has left it, before the server confirms reads and changes. */
 export function selectChat(state: RootState, id: string): Chat | undefined {
-  const chat = state.chats.byId[id];
+  const chat = selectChatsById(state)[id];
   if (!chat) return undefined;
   const readSeq = state.chats.reading[id];
   const lastMessage = shownLastMessage(state, chat);
@@ -99,5 +109,11 @@ export const selectUnreadTotal = createSelector(
   (chats, reading) =>
     chats
       .filter(chat => !chat.request)
-      .reduce((sum, chat) => sum + unreadAfter(chat, reading[chat.id]), 0),
+      .reduce(
+        (sum, chat) =>
+          sum +
+          (unreadAfter(chat, reading[chat.id]) ||
+            Number(chat.markedUnread ?? 0)),
+        0,
+      ),
 );

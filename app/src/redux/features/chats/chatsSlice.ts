@@ -21,7 +21,8 @@ interface ChatsState {
   reading: Record<string, number>;
   /** The last seq of each chat that this run learnt of by catching up. */
   caughtUp: Record<string, number>;
-  account: { synced?: Synced };
+  /** `clockOffset` is how far the server's clock is ahead of the device's. */
+  account: { synced?: Synced; clockOffset?: number };
 }
 
 const initialState: ChatsState = {
@@ -37,6 +38,9 @@ export const chatsSlice = createSlice({
   reducers: {
     accountSynced(state, { payload }: PayloadAction<Synced>) {
       state.account.synced = payload;
+    },
+    clockCompared(state, { payload }: PayloadAction<number>) {
+      state.account.clockOffset = payload;
     },
     readLocally(
       state,
@@ -79,4 +83,4 @@ export const chatsSlice = createSlice({
       }),
 });
 
-export const { accountSynced, readLocally } = chatsSlice.actions;
+export const { accountSynced, clockCompared, readLocally } = chatsSlice.actions;

@@ -18,6 +18,7 @@ import { headsOf } from '../chats/chatHeads';
 import { accountSynced } from '../chats/chatsSlice';
 import type { Marks } from '../chats/marks';
 import type { SummarySync } from '../chats/summarySync';
+import type { Expiry } from '../messages/expiry';
 import type { HistorySync } from '../messages/historySync';
 import type { PeopleSync } from '../people/peopleSync';
 import { userChanged } from '../session/sessionSlice';
@@ -29,6 +30,7 @@ interface Parts {
   summaries: SummarySync;
   histories: HistorySync;
   marks: Marks;
+  expiry: Expiry;
   people: PeopleSync;
 }
 
@@ -107,6 +109,7 @@ export class AccountSync {
       userRev: account.synced?.userRev,
       heads: this.heads,
     };
+    const askedAt = Date.now();
     const answer = await http.call(routes.sync, { body });
     this.owed = false;
     if (this.heads === body.heads) this.heads = undefined;
@@ -119,6 +122,8 @@ export class AccountSync {
       summaries.forget();
       dispatch(epochChanged());
     }
+    if (answer.now)
+      {this.parts.expiry.compareClock(Date.parse(answer.now), askedAt);}
     const held = getState().chats.account.synced;
     const userRev = Math.max(answer.userRev, held?.userRev ?? 0);
     summaries.accept(answer.chats, answer.removedChatIds);

@@ -1,6 +1,8 @@
 import { inBackground } from '../../../services/scheduling';
 import type { AppThunk } from '../../thunk';
+import { selectChat } from '../chats/chatSelectors';
 import { readLocally } from '../chats/chatsSlice';
+import { fileChat } from '../chats/filing';
 import { VIEW_SIZE } from './history';
 import { selectThread } from './messageSelectors';
 import {
@@ -39,11 +41,35 @@ export const loadLatest =
     else await loaded;
   };
 
+const dropUnreadMark =
+  (chatId: string): AppThunk =>
+  (dispatch, getState) => {
+    if (selectChat(getState(), chatId)?.markedUnread) {
+      dispatch(fileChat(chatId, { markedUnread: false }));
+    }
+  };
+
+/** Without opening it. */
+export const markChatRead =
+  (chatId: string): AppThunk =>
+  (dispatch, getState) => {
+    dispatch(dropUnreadMark(chatId));
+    const chat = selectChat(getState(), chatId);
+    if (chat?.unreadCount) dispatch(readLocally({ chatId, seq: chat.lastSeq }));
+  };
+
+/** For a copy that a screen holds, so that it goes on time. */
+export const watchExpiry =
+  (at: number): AppThunk =>
+  (_dispatch, _getState, { live }) =>
+    live?.expiry.watch(at);
+
 /** Answers the function that closes it. */
 export const openChat =
   (chatId: string): AppThunk<() => void> =>
   dispatch => {
     dispatch(chatOpened({ chatId }));
+    dispatch(dropUnreadMark(chatId));
     inBackground(dispatch(loadLatest(chatId)));
     return () => void dispatch(chatClosed({ chatId }));
   };

@@ -8,6 +8,7 @@ import {
 import {
   chatsChanged,
   epochChanged,
+  messagesExpired,
   readTable,
   recordsRead,
 } from '../../events';
@@ -32,6 +33,8 @@ interface MessagesState {
   failed: Record<string, boolean>;
   /** In each open chat, the blocked people's messages that the user asked to see. */
   unfolded: Record<string, string[]>;
+  /** No copy of a message that disappears by this time is shown. */
+  expiredUpTo: number;
 }
 
 type InChat<T = object> = PayloadAction<{ chatId: string } & T>;
@@ -41,6 +44,7 @@ const initialState: MessagesState = {
   open: {},
   failed: {},
   unfolded: {},
+  expiredUpTo: 0,
 };
 
 /** Works on plain values: drafting hundreds of messages would be slow. */
@@ -144,6 +148,10 @@ export const messagesSlice = createSlice({
         }
         for (const id of payload.removedIds ?? []) delete state.byChat[id];
       })
+      .addCase(
+        messagesExpired,
+        (state, { payload }) => void (state.expiredUpTo = payload),
+      )
       .addCase(epochChanged, state => void (state.byChat = {}))
       .addCase(recordsRead, (state, { payload }) =>
         readTable(payload, 'history', state.byChat),

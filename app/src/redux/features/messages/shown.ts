@@ -1,6 +1,6 @@
 // The one place that decides what the user sees of a message. Every selector
 // that hands one to a screen passes it through here.
-import { type Message, NO_CONTENT } from '@kith/protocol';
+import { expiryOf, type Message, NO_CONTENT } from '@kith/protocol';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../../state';
 import type { PendingChange } from '../outbox/outboxItem';
@@ -21,6 +21,7 @@ interface Sight {
   changes: PendingChange[];
   blockedIds: readonly string[];
   unfoldedIds: readonly string[];
+  expiredUpTo: number;
 }
 
 const NONE: string[] = [];
@@ -34,12 +35,14 @@ export const selectSight = createSelector(
       state.chats.byId[chatId]?.peer ? NONE : selectBlockedIds(state),
     (state: RootState, chatId: string) =>
       state.messages.unfolded[chatId] ?? NONE,
+    (state: RootState) => state.messages.expiredUpTo,
   ],
-  (userId, changes, blockedIds, unfoldedIds): Sight => ({
+  (userId, changes, blockedIds, unfoldedIds, expiredUpTo): Sight => ({
     userId,
     changes,
     blockedIds,
     unfoldedIds,
+    expiredUpTo,
   }),
 );
 
@@ -71,8 +74,9 @@ const withoutBlocked = weakMapMemoize(
 /** Null if it is gone for this user. What is untouched keeps its identity. */
 export function shownMessage(
   stored: Message,
-  { userId, changes, blockedIds, unfoldedIds }: Sight,
+  { userId, changes, blockedIds, unfoldedIds, expiredUpTo }: Sight,
 ): ShownMessage | null {
+  if (expiryOf(stored) <= expiredUpTo) return null;
   const message = withPendingChanges(stored, changes, userId);
   if (!message || blockedIds.length === 0) return message;
   return blockedIds.includes(message.senderId) &&

@@ -1,4 +1,4 @@
-import type { Chat, Message } from '@kith/protocol';
+import { type Chat, expiryOf, type Message } from '@kith/protocol';
 import { messagesArrived } from '../../events';
 import { addAppListener } from '../../listeners';
 import type { RootState } from '../../state';
@@ -21,7 +21,9 @@ export interface Alert {
 }
 
 /** Null once it is gone; undefined where the device does not follow it. */
-function currentCopy(state: RootState, chat: Chat, { id, seq }: Message) {
+function currentCopy(state: RootState, chat: Chat, message: Message) {
+  const { id, seq } = message;
+  if (expiryOf(message) <= state.messages.expiredUpTo) return null;
   if (chat.lastMessage?.id === id) return chat.lastMessage;
   return seq > (chat.lastMessage?.seq ?? 0) ? null : selectQuoted(state, id);
 }
