@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import './src/services/device/hermes';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name } from './app.json';

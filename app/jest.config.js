@@ -8,6 +8,7 @@ const UNCOMPILED = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  '@exodus/bytes',
   '@reduxjs',
   'country-to-currency',
   'immer',
@@ -30,6 +31,7 @@ const phone = (platform, testMatch) => ({
     '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${packages}/react-native-gesture-handler/src/components/$1`,
     // It offers only ES modules.
     '^@bwip-js/generic$': `${packages}/@bwip-js/generic/dist/bwip-js-gen.mjs`,
+    '^mediabunny$': `${packages}/mediabunny/dist/bundles/mediabunny.cjs`,
     '^lucide-react-native/icons/(.*)$': `${packages}/lucide-react-native/dist/cjs/icons/$1.js`,
   },
   transform: { '\\.mjs$': 'babel-jest' },

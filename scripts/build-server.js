@@ -24,6 +24,9 @@ await build({
   format: 'esm',
   target: 'node20',
   packages: 'external',
-  alias: { '@kith/protocol': './protocol/src/index.ts' },
+  alias: {
+    '@kith/protocol': './protocol/src/index.ts',
+    '@kith/protocol/recordings': './protocol/src/recordings/index.ts',
+  },
   logLevel: 'warning',
 });

@@ -26,5 +26,14 @@ module.exports = {
       .subarray(position, position + length)
       .toString(encoding),
   ),
+  readdir: async folder =>
+    fs.existsSync(folder) ? fs.readdirSync(folder) : [],
+  writeFile: async (file, text, encoding) =>
+    fs.writeFileSync(file, text, encoding),
+  write: async (file, text, position, encoding) => {
+    const fd = fs.openSync(file, 'r+');
+    fs.writeSync(fd, text, position, encoding);
+    fs.closeSync(fd);
+  },
   downloadFile: jest.fn(),
 };

@@ -56,6 +56,10 @@ jest.mock('@react-native-documents/viewer', () => ({
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { saveAsset: jest.fn() },
 }));
+jest.mock('react-native-compressor', () => ({
+  Image: { compress: jest.fn() },
+  Video: { compress: jest.fn(), cancelCompression: jest.fn() },
+}));
 jest.mock('react-native-create-thumbnail', () => ({
   createThumbnail: jest.fn(),
 }));

@@ -158,6 +158,8 @@ test('a damaged photo that was dropped can go as a file', async ({ kith }) => {
   await answer(page, 'Send');
   await expect(seen(page, /This is damaged/)).toBeVisible();
   await button(page, 'Send as a file').click();
+  await expect(seen(page, /including where it was taken/)).toBeVisible();
+  await button(page, 'Send with location').click();
   await expect
     .poll(carried)
     .toMatchObject([{ kind: 'file', fileName: 'torn.jpg' }]);

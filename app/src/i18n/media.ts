@@ -27,6 +27,26 @@ export const media = words(
     tooLarge: '{{name}} is {{size}}. The limit is {{limit}}.',
     tooMany: 'You can send up to {{limit}} at once. The rest were left out.',
     filesStayWhole: 'Files are sent as they are, with any location in them.',
+    inMessages: 'They go as {{messages}} messages.',
+    preparing: 'Preparing {{name}}',
+    quality: {
+      title: 'Original quality',
+      off: 'Off: quicker to send · {{size}}',
+      on: 'On: every pixel · {{size}}',
+      working: 'preparing…',
+    },
+    saveToDevice: 'Save it to this device',
+    asFile: {
+      title_one: 'Send it with its location?',
+      title_other: 'Send them with their location?',
+      text_one:
+        '{{name}} can go only as a file. A file keeps all that is in it, including where it was taken.',
+      text_other:
+        '{{count}} items, such as {{name}}, can go only as files. A file keeps all that is in it, including where it was taken.',
+      action: 'Send with location',
+    },
+    behindUpload: 'Waiting for the upload above',
+    sendNow: 'Send now',
     discardPicks_one: 'Discard the chosen item?',
     discardPicks_other: 'Discard the {{count}} chosen items?',
     uploading: 'Uploading',
@@ -96,6 +116,26 @@ export const media = words(
     tooMany: 'Puedes enviar hasta {{limit}} a la vez. El resto quedó fuera.',
     filesStayWhole:
       'Los archivos se envían tal cual, con la ubicación que contengan.',
+    inMessages: 'Se enviarán en {{messages}} mensajes.',
+    preparing: 'Preparando {{name}}',
+    quality: {
+      title: 'Calidad original',
+      off: 'No: se envía más rápido · {{size}}',
+      on: 'Sí: todos los píxeles · {{size}}',
+      working: 'preparando…',
+    },
+    saveToDevice: 'Guardarlo en este dispositivo',
+    asFile: {
+      title_one: '¿Enviarlo con su ubicación?',
+      title_other: '¿Enviarlos con su ubicación?',
+      text_one:
+        '{{name}} solo se puede enviar como archivo. Un archivo conserva todo lo que contiene, incluido el lugar donde se tomó.',
+      text_other:
+        '{{count}} elementos, como {{name}}, solo se pueden enviar como archivos. Un archivo conserva todo lo que contiene, incluido el lugar donde se tomó.',
+      action: 'Enviar con ubicación',
+    },
+    behindUpload: 'Esperando a que termine la subida anterior',
+    sendNow: 'Enviar ya',
     discardPicks_one: '¿Descartar el elemento elegido?',
     discardPicks_other: '¿Descartar los {{count}} elementos elegidos?',
     uploading: 'Subiendo',

@@ -1,4 +1,5 @@
 import { type Attachment, pathOf, routes } from '@kith/protocol';
+import { HeadStart } from './media/headStart';
 import { sendForm } from './media/sendForm';
 import type { LocalAttachment, UploadContext, Uploader } from './uploadTypes';
 
@@ -17,7 +18,7 @@ async function sendItem(
   return sendForm(form, context);
 }
 
-export const uploader: Uploader = async (file, context) => {
+const sendWithPoster: Uploader = async (file, context) => {
   const item = await sendItem(file, context);
   if (item.kind !== 'video' || !file.posterKey) return item;
   const poster = {
@@ -29,3 +30,6 @@ export const uploader: Uploader = async (file, context) => {
   // A video is still worth sending without its poster.
   return sendForm(poster, { ...context, onProgress() {} }).catch(() => item);
 };
+
+export const uploader: Uploader = (file, context) =>
+  HeadStart.takeOver(file.key, context) ?? sendWithPoster(file, context);

@@ -6,13 +6,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Caption } from '../../hooks/conversation/useComposer';
 import type { Attaching } from '../../hooks/media/useAttaching';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useSteady } from '../../hooks/useSteady';
 import { errorText } from '../../i18n/errorText';
+import { isTooLarge } from '../../services/media/staging';
+import { PICKS_AT_ONCE } from '../../utils/media/picks';
 import { Button } from '../ui/Button';
 import { FieldError, Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { PickList } from './PickList';
+import { Preparation } from './Preparation';
 import { SourceGrid } from './SourceGrid';
 
 interface Props {
@@ -28,8 +32,12 @@ export function AttachmentSheet({ attaching, caption }: Props): ReactElement {
   const { run, busy, error } = useAttempt();
   const [adding, setAdding] = useState(false);
   const count = picks.length;
+  const messages = Math.ceil(count / LIMITS.attachmentsPerMessage);
+  // The caption can still be typed while a video is being prepared.
+  const message = useSteady(caption.message);
+  const clear = useSteady(caption.clear);
   const send = (): unknown =>
-    run(() => attaching.send(caption.message()).then(caption.clear));
+    run(async () => (await attaching.send(message)) && clear());
 
   if (count === 0 || adding) {
     return (
@@ -54,7 +62,7 @@ export function AttachmentSheet({ attaching, caption }: Props): ReactElement {
       title={t('media.chosen', { count })}
       onClose={close}
       actions={
-        count < LIMITS.attachmentsPerMessage && (
+        count < PICKS_AT_ONCE && (
           <IconButton
             icon={Plus}
             color="pink"
@@ -67,7 +75,13 @@ export function AttachmentSheet({ attaching, caption }: Props): ReactElement {
       <ScrollView nestedScrollEnabled style={styles.picks}>
         <PickList picks={picks} onRemove={remove} />
       </ScrollView>
+      {messages > 1 && (
+        <Text variant="caption" color="quiet" center>
+          {t('media.inMessages', { messages })}
+        </Text>
+      )}
       <FieldError>{problem}</FieldError>
+      <Preparation picks={picks} onRemove={remove} />
       <Field
         label={t('media.caption')}
         value={caption.text}
@@ -78,7 +92,12 @@ export function AttachmentSheet({ attaching, caption }: Props): ReactElement {
         onSubmitEditing={send}
         error={error ? errorText(error) : undefined}
       />
-      <Button title={t('media.send')} busy={busy} onPress={send} />
+      <Button
+        title={t('media.send')}
+        busy={busy}
+        disabled={picks.some(isTooLarge)}
+        onPress={send}
+      />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Chosen } from '../../services/media/keepPicks';
+import type { Staged } from '../../services/media/staging';
 import { radius, space } from '../../theme';
 import { isVisual } from '../../utils/media/picks';
 import { IconButton } from '../ui/IconButton';
@@ -10,31 +10,28 @@ import { FileLabel } from './FileLabel';
 import { Tile } from './Tile';
 
 interface Props {
-  picks: Chosen[];
-  onRemove(pick: Chosen): void;
+  picks: Staged[];
+  onRemove(pick: Staged): void;
 }
 
 /** What is about to be sent. */
 export function PickList({ picks, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
-  const pictures = picks.filter(isVisual);
-  const files = picks.filter(pick => !isVisual(pick));
+  const pictures = picks.filter(pick => isVisual(pick.source));
+  const files = picks.filter(pick => !isVisual(pick.source));
   const alone = pictures.length === 1;
-  const remove = (pick: Chosen) => ({
+  const remove = (pick: Staged) => ({
     icon: X,
-    label: t('media.remove', { name: pick.name }),
+    label: t('media.remove', { name: pick.source.name }),
     onPress: () => onRemove(pick),
   });
   return (
     <View style={styles.list}>
-      {pictures.map((pick, index) => (
-        <View
-          key={pick.uri + index}
-          style={alone ? styles.alone : styles.picture}
-        >
+      {pictures.map(pick => (
+        <View key={pick.id} style={alone ? styles.alone : styles.picture}>
           <Tile
-            item={pick}
-            uri={pick.kind === 'photo' ? pick.uri : pick.poster?.uri}
+            item={pick.source}
+            uri={pick.prepared?.thumbnail?.uri}
             disc={alone ? 52 : 30}
             style={styles.tile}
           />
@@ -49,10 +46,10 @@ export function PickList({ picks, onRemove }: Props): ReactElement {
           </View>
         </View>
       ))}
-      {files.map((pick, index) => (
-        <View key={pick.uri + index} style={styles.file}>
+      {files.map(pick => (
+        <View key={pick.id} style={styles.file}>
           <View style={styles.grow}>
-            <FileLabel name={pick.name} bytes={pick.size} />
+            <FileLabel name={pick.source.name} bytes={pick.source.size} />
           </View>
           <IconButton {...remove(pick)} color="quiet" size={18} />
         </View>

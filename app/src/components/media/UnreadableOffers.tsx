@@ -1,6 +1,7 @@
 import { UPLOAD_BYTES } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
+import { agreesToSendWhole } from '../../hooks/media/pickProblems';
 import { useAppDispatch } from '../../hooks/redux';
 import {
   leaveOut,
@@ -35,7 +36,11 @@ export function UnreadableOffers({
           small
           kind="quiet"
           title={t('media.sendAsFile')}
-          onPress={() => dispatch(sendAsFile(send.id, file))}
+          onPress={async () => {
+            if (await agreesToSendWhole([file.fileName])) {
+              dispatch(sendAsFile(send.id, file));
+            }
+          }}
         />
       )}
     </>

@@ -1,10 +1,15 @@
-import { type AttachmentKind, LIMITS } from '@kith/protocol';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
 import { errorText } from '../../i18n/errorText';
-import { sendPicks } from '../../redux/features/media/mediaThunks';
-import type { Outgoing } from '../../redux/features/outbox/outboxThunks';
+import {
+  newStaging,
+  sendQuality,
+} from '../../redux/features/media/mediaThunks';
+import {
+  type Outgoing,
+  sendMessage,
+} from '../../redux/features/outbox/outboxThunks';
 import type { PickedFile } from '../../services/device/pickedFile';
 import {
   onFilesOffered,
@@ -13,14 +18,19 @@ import {
   takePhoto,
   takeVideo,
 } from '../../services/device/pickers';
-import { videoPoster } from '../../services/device/videoPoster';
 import { type Chosen, releasePicks } from '../../services/media/keepPicks';
-import { kindOf, sortPicks } from '../../utils/media/picks';
+import { isTooLarge, type Staged } from '../../services/media/staging';
+import {
+  isPicture,
+  kindOf,
+  PICKS_AT_ONCE,
+  sortPicks,
+} from '../../utils/media/picks';
 import { confirm } from '../prompts';
-import { useAppDispatch } from '../redux';
+import { useAppDispatch, useAppSelector } from '../redux';
 import { useKeepEdits } from '../useKeepEdits';
 import { useSteady } from '../useSteady';
-import { pickProblems } from './pickProblems';
+import { agreesToSendWhole, pickProblems } from './pickProblems';
 
 const PICKERS = {
   photos: (limit: number) => pickMedia({ kind: 'photo', limit }),
@@ -32,30 +42,44 @@ const PICKERS = {
 
 export type Source = keyof typeof PICKERS;
 
-async function chosenOf(
-  file: PickedFile,
-  kind: AttachmentKind,
-): Promise<Chosen> {
-  const poster = kind === 'video' ? await videoPoster(file) : null;
-  return { ...file, kind, poster };
-}
-
-/** By address, since iOS copies a file that is picked twice to one place. */
-const without = (picks: Chosen[], kept: Chosen[]): Chosen[] =>
-  picks.filter(({ uri }) => !kept.some(one => one.uri === uri));
-
 export interface Attaching {
   /** Whether the sheet is shown. */
   open: boolean;
-  picks: Chosen[];
+  picks: Staged[];
   /** What was left out of the last choice, or went wrong with it. */
   problem: string;
   pick(source: Source): Promise<void>;
-  remove(pick: Chosen): void;
+  remove(pick: Staged): void;
   show(): void;
   /** Asks first if anything is chosen. */
   close(): Promise<void>;
-  send(message: Outgoing): Promise<void>;
+  /** Waits for the picks to be prepared, and takes the message only then. Answers false if nothing was sent. */
+  send(message: () => Outgoing): Promise<boolean>;
+}
+
+/** With no source, they were pasted, dropped or shared. */
+async function agreedOf(
+  files: PickedFile[],
+  source?: Source,
+): Promise<Chosen[]> {
+  const onlyCopy = source === 'camera' || source === 'film';
+  const all = files.map((file): Chosen => ({
+    ...file,
+    kind: source === 'files' ? 'file' : kindOf(file),
+    onlyCopy,
+  }));
+  const whole = all.filter(
+    one =>
+      one.kind === 'file' && (source ? source !== 'files' : isPicture(one)),
+  );
+  if (
+    whole.length === 0 ||
+    (await agreesToSendWhole(whole.map(one => one.name)))
+  ) {
+    return all;
+  }
+  releasePicks(whole);
+  return all.filter(one => !whole.includes(one));
 }
 
 /** What has been chosen for the next message. It also takes what is pasted or dropped while its chat is in front. */
@@ -63,38 +87,31 @@ export function useAttaching(): Attaching {
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
-  const [picks, showPicks] = useState<Chosen[]>([]);
   const [problem, setProblem] = useState('');
-  // Choices end out of order, and each must add to the latest.
-  const held = useRef(picks);
-  // The sheet can be closed while its picks are being copied to the outbox.
-  const copying = useRef<Promise<unknown>>(Promise.resolve());
-  const release = useCallback((spent: Chosen[]) => {
-    void copying.current.then(() => releasePicks(spent));
-  }, []);
-  useEffect(() => () => release(held.current), [release]);
+  const [staging] = useState(() => dispatch(newStaging));
+  const picks = useSyncExternalStore(
+    staging.picks.subscribe,
+    staging.picks.get,
+  );
+  const quality = useAppSelector(sendQuality.select);
+  useEffect(() => staging.setQuality(quality), [staging, quality]);
+  useEffect(() => () => staging.remove(staging.picks.get()), [staging]);
 
   useKeepEdits(picks.length > 0);
 
-  function hold(next: Chosen[], nextProblem = '') {
-    release(without(held.current, next));
-    showPicks((held.current = next));
-    setProblem(nextProblem);
-  }
-
   function reset() {
     setOpen(false);
-    hold([]);
+    setProblem('');
+    staging.remove(staging.picks.get());
   }
 
-  const add = useSteady(async (files: PickedFile[], asFiles?: boolean) => {
-    if (files.length === 0) return;
-    const offered = await Promise.all(
-      files.map(file => chosenOf(file, asFiles ? 'file' : kindOf(file))),
-    );
-    const sorted = sortPicks(held.current, offered);
-    release(without(offered, sorted.taken));
-    hold(sorted.taken, pickProblems(sorted));
+  const add = useSteady(async (files: PickedFile[], source?: Source) => {
+    const offered = await agreedOf(files, source);
+    if (offered.length === 0) return;
+    const sorted = sortPicks(staging.picks.get().length, offered);
+    releasePicks(offered.filter(one => !sorted.taken.includes(one)));
+    staging.add(sorted.taken);
+    setProblem(pickProblems(sorted));
     setOpen(true);
   });
   useFocusEffect(useCallback(() => onFilesOffered(add), [add]));
@@ -105,17 +122,20 @@ export function useAttaching(): Attaching {
     problem,
     show: useSteady(() => setOpen(true)),
     pick: useSteady(source =>
-      PICKERS[source](LIMITS.attachmentsPerMessage - picks.length).then(
-        files => add(files, source === 'files'),
+      PICKERS[source](PICKS_AT_ONCE - picks.length).then(
+        files => add(files, source),
         error => {
           setProblem(errorText(error));
           setOpen(true);
         },
       ),
     ),
-    remove: pick => hold(held.current.filter(one => one !== pick)),
+    remove(pick) {
+      staging.remove([pick]);
+      setProblem('');
+    },
     async close() {
-      const count = held.current.length;
+      const count = staging.picks.get().length;
       const sure =
         count === 0 ||
         (await confirm({
@@ -126,10 +146,20 @@ export function useAttaching(): Attaching {
       if (sure) reset();
     },
     async send(message) {
-      const sent = dispatch(sendPicks(message, held.current));
-      copying.current = sent.catch(() => {});
-      await sent;
+      const asked = staging.picks
+        .get()
+        .map(({ id }) => id)
+        .join();
+      await staging.ready();
+      const ready = staging.picks.get();
+      // What was cancelled or added meanwhile makes it another message.
+      const same = ready.map(({ id }) => id).join() === asked;
+      if (!same || ready.some(isTooLarge)) return false;
+      await staging.send(attachments =>
+        dispatch(sendMessage({ ...message(), attachments })),
+      );
       reset();
+      return true;
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Attachment } from '@kith/protocol';
+import { type Attachment, UPLOAD_BYTES } from '@kith/protocol';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorCode, errorText } from '../../i18n/errorText';
@@ -9,9 +9,8 @@ import {
 } from '../../redux/features/media/mediaThunks';
 import type { PickedFile } from '../../services/device/pickedFile';
 import { type Chosen, releasePicks } from '../../services/media/keepPicks';
-import { sortPicks } from '../../utils/media/picks';
 import { useAppDispatch } from '../redux';
-import { pickProblems } from './pickProblems';
+import { tooLargeText } from './pickProblems';
 
 export interface PhotoChanges {
   /** Save its id. Null when the photo is removed. */
@@ -84,9 +83,10 @@ export function usePhotoUpload(given: PhotoChanges): PhotoUpload {
         files = await picking;
         const [file] = files;
         if (!file) return;
-        const sorted = sortPicks<Chosen>([], [{ ...file, kind: 'photo' }]);
-        setProblem(pickProblems(sorted));
-        if (sorted.taken[0]) await send(sorted.taken[0]);
+        const pick: Chosen = { ...file, kind: 'photo' };
+        const fits = pick.size <= UPLOAD_BYTES.photo;
+        setProblem(fits ? null : tooLargeText(pick));
+        if (fits) await send(pick);
       } catch (error) {
         const unreadable = isUnreadable(errorCode(error));
         setProblem(unreadable ? t('media.notAPhoto') : errorText(error));

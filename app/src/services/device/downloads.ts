@@ -9,9 +9,12 @@ import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { cachedDownload, type ServerFile } from './cachedDownload';
 import { DeviceError } from './deviceError';
+import type { PickedFile } from './pickedFile';
 
 /** `browser`: it has begun, and the browser shows how it goes. */
 export type Saved = 'gallery' | 'files' | 'browser' | 'cancelled';
+
+type Label = Pick<ServerFile, 'name' | 'mime'>;
 
 const codeOf = (error: unknown) => (isErrorWithCode(error) ? error.code : '');
 
@@ -22,7 +25,7 @@ function galleryKind(mime: string) {
   return /^video\/(mp4|quicktime)$/.test(mime) ? 'video' : null;
 }
 
-async function saveToFiles(uri: string, { name, mime }: ServerFile) {
+async function saveToFiles(uri: string, { name, mime }: Label) {
   const [saved] = await saveDocuments({
     sourceUris: [uri],
     fileName: name,
@@ -30,6 +33,20 @@ async function saveToFiles(uri: string, { name, mime }: ServerFile) {
     copy: true,
   });
   if (saved.error) throw new DeviceError('failed', saved.error);
+}
+
+async function saveLocal(uri: string, file: Label): Promise<Saved> {
+  const type = galleryKind(file.mime);
+  try {
+    if (type) await CameraRoll.saveAsset(uri, { type });
+    else await saveToFiles(uri, file);
+    return type ? 'gallery' : 'files';
+  } catch (error) {
+    const code = codeOf(error);
+    if (code === errorCodes.OPERATION_CANCELED) return 'cancelled';
+    const refused = code.startsWith('E_PHOTO_LIBRARY_AUTH');
+    throw refused ? new DeviceError('permission', 'photos') : error;
+  }
 }
 
 /** What a user can do with a file on our server. */
@@ -46,20 +63,11 @@ export const downloads = {
   },
 
   /** Photos and videos go to the gallery, the rest where the user chooses. */
-  async save(file: ServerFile): Promise<Saved> {
-    const uri = await cachedDownload(file);
-    const type = galleryKind(file.mime);
-    try {
-      if (type) await CameraRoll.saveAsset(uri, { type });
-      else await saveToFiles(uri, file);
-      return type ? 'gallery' : 'files';
-    } catch (error) {
-      const code = codeOf(error);
-      if (code === errorCodes.OPERATION_CANCELED) return 'cancelled';
-      const refused = code.startsWith('E_PHOTO_LIBRARY_AUTH');
-      throw refused ? new DeviceError('permission', 'photos') : error;
-    }
-  },
+  save: async (file: ServerFile): Promise<Saved> =>
+    saveLocal(await cachedDownload(file), file),
+
+  /** The same for what was taken in Kith and cannot be sent. */
+  savePicked: (file: PickedFile): Promise<Saved> => saveLocal(file.uri, file),
 
   canShare: true as boolean,
 

@@ -5,11 +5,13 @@ import { DeviceError } from './deviceError';
 import type * as Phone from './downloads';
 import { serverAccess } from './serverAccess';
 
+const saveAs = (href: string, name: string) =>
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+
 // The browser streams it to disk itself, and sends the cookie.
 async function download({ path, name }: ServerFile) {
   await checkDownload(path);
-  const href = serverAccess.source(path).uri;
-  Object.assign(document.createElement('a'), { href, download: name }).click();
+  saveAs(serverAccess.source(path).uri, name);
 }
 
 export const downloads: typeof Phone.downloads = {
@@ -17,6 +19,11 @@ export const downloads: typeof Phone.downloads = {
 
   async save(file) {
     await download(file);
+    return 'browser';
+  },
+
+  async savePicked({ uri, name }) {
+    saveAs(uri, name);
     return 'browser';
   },
 

@@ -1,8 +1,4 @@
-import {
-  CachesDirectoryPath,
-  stat,
-  TemporaryDirectoryPath,
-} from '@dr.pogodin/react-native-fs';
+import { stat } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -21,61 +17,65 @@ import { DeviceError } from './deviceError';
 import { pathOf, removeIfPresent } from './localPaths';
 import { askPermission } from './permissions';
 import { UNKNOWN_MIME, type PickedFile } from './pickedFile';
+import { dropSpareCopies, isOurCopy, takeCopy } from './pickerCopies';
 import { uuid } from './random';
 
 // Every picker answers [] when it is cancelled, and rejects with a DeviceError.
 // Not every system honours `limit`, so callers check how many came back.
 
-// iOS hands over HEIC unless it re-encodes, which spares GIFs. Android would
-// flatten them, so there the bytes go as they are and the server converts.
-const encoding = () =>
-  Platform.OS === 'ios'
-    ? ({
-        quality: 0.8,
-        maxWidth: 4096,
-        maxHeight: 4096,
-        assetRepresentationMode: 'compatible',
-      } as const)
-    : {};
+// iOS then hands over JPEG and H.264, at their full size.
+const ENCODING = { assetRepresentationMode: 'compatible' } as const;
+
+/** iOS takes about half a second to slide its photo picker away. */
+const DISMISSAL_MS = 650;
 
 const sizeOf = async (uri: string) => (await stat(pathOf(uri))).size;
 
 async function fromAsset(asset: Asset): Promise<PickedFile> {
   const { uri, duration } = asset;
   if (!uri) throw new DeviceError('failed');
+  const size = asset.fileSize ?? (await sizeOf(uri));
   return {
-    uri,
+    uri: await takeCopy(uri),
     name: asset.fileName ?? uri.slice(uri.lastIndexOf('/') + 1),
     mime: asset.type ?? UNKNOWN_MIME,
-    size: asset.fileSize ?? (await sizeOf(uri)),
+    size,
     durationMs: duration ? Math.round(duration * 1000) : undefined,
   };
 }
 
-function fromResponse(
+async function fromResponse(
   part: 'camera' | 'photos',
   response: ImagePickerResponse,
 ): Promise<PickedFile[]> {
   const { errorCode, errorMessage, assets = [] } = response;
-  if (errorCode === 'permission') throw new DeviceError('permission', part);
-  if (errorCode === 'camera_unavailable')
-    {throw new DeviceError('unavailable', 'camera');}
-  if (errorCode) throw new DeviceError('failed', errorMessage);
-  return Promise.all(assets.map(fromAsset));
+  try {
+    if (errorCode === 'permission') throw new DeviceError('permission', part);
+    if (errorCode === 'camera_unavailable') {
+      throw new DeviceError('unavailable', 'camera');
+    }
+    if (errorCode) throw new DeviceError('failed', errorMessage);
+    return await Promise.all(assets.map(fromAsset));
+  } finally {
+    await dropSpareCopies();
+  }
 }
 
 export async function pickMedia(options: {
   kind: 'photo' | 'video';
   limit: number;
 }): Promise<PickedFile[]> {
-  return fromResponse(
-    'photos',
-    await launchImageLibrary({
-      ...encoding(),
-      mediaType: options.kind,
-      selectionLimit: options.limit,
-    }),
-  );
+  const response = await launchImageLibrary({
+    ...ENCODING,
+    mediaType: options.kind,
+    selectionLimit: options.limit,
+  });
+  // The library answers as the picker begins to leave. A sheet that closed
+  // under it then would stay, unseen, and take every touch.
+  if (Platform.OS === 'ios') {
+    await new Promise(resolve => setTimeout(resolve, DISMISSAL_MS));
+  }
+  return fromResponse('photos', response);
 }
 
 /** False in a desktop browser, where takePhoto would only open a file dialog. */
@@ -85,10 +85,7 @@ async function capture(mediaType: 'photo' | 'video') {
   if ((await askPermission('camera')) !== 'granted') {
     throw new DeviceError('permission', 'camera');
   }
-  return fromResponse(
-    'camera',
-    await launchCamera({ ...encoding(), mediaType }),
-  );
+  return fromResponse('camera', await launchCamera({ mediaType }));
 }
 
 export const takePhoto = (): Promise<PickedFile[]> => capture('photo');
@@ -108,11 +105,12 @@ async function localCopyOf(uri: string) {
 async function fromDocument(picked: DocumentPickerResponse) {
   // Some Android providers state no size, and a copy is the only way to learn it.
   const uri = picked.size === null ? await localCopyOf(picked.uri) : picked.uri;
+  const size = picked.size ?? (await sizeOf(uri));
   return {
-    uri,
+    uri: await takeCopy(uri),
     name: picked.name ?? 'file',
     mime: picked.type ?? UNKNOWN_MIME,
-    size: picked.size ?? (await sizeOf(uri)),
+    size,
   };
 }
 
@@ -133,9 +131,7 @@ export async function pickDocuments(options: {
 
 /** Deletes the copy that a picker or the recorder made, and never the user's own file. */
 export async function releasePicked({ uri }: PickedFile): Promise<void> {
-  const path = pathOf(uri);
-  const ours = [CachesDirectoryPath, TemporaryDirectoryPath];
-  if (ours.some(folder => path.startsWith(folder))) await removeIfPresent(path);
+  if (isOurCopy(uri)) await removeIfPresent(pathOf(uri));
 }
 
 /** Hears of files pasted into, or dropped on, a browser's window. */

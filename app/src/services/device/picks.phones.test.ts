@@ -1,12 +1,15 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
+  TemporaryDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
-import { releasePicked } from './pickers';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { isOurCopy } from './pickerCopies';
+import { pickMedia, releasePicked } from './pickers';
 import { clearScratch } from './scratch';
 import { videoPoster } from './videoPoster';
 
@@ -50,4 +53,43 @@ test("a picker's copy is released, and a file elsewhere is not", async () => {
   const original = fileIn(DocumentDirectoryPath, 'Año 1.mov');
   await Promise.all([copy, original].map(releasePicked));
   expect([isThere(copy), isThere(original)]).toEqual([false, true]);
+});
+
+test("of a picker's copies one is left, and that goes at sign-out", async () => {
+  const folder = android ? CachesDirectoryPath : TemporaryDirectoryPath;
+  // Android's copies a video three times, and names the second.
+  const names = android
+    ? [1, 2, 3].map(n => `rn_image_picker_lib_temp_${n}.mp4`)
+    : ['IMG_1.mov'];
+  launchImageLibrary.mockImplementationOnce(async () => {
+    const copies = names.map(name => fileIn(folder, name));
+    return { assets: [{ ...(copies[1] ?? copies[0]), fileName: 'Beach.mp4' }] };
+  });
+  const [picked] = await pickMedia({ kind: 'video', limit: 1 });
+  expect(picked).toMatchObject({ name: 'Beach.mp4', size: 5 });
+  expect(readdirSync(folder).filter(name => names.includes(name))).toEqual([]);
+  expect(isThere(picked)).toBe(true);
+  await clearScratch();
+  expect(isThere(picked)).toBe(false);
+});
+
+test('a copy is known with and without the /private of an iPhone', () => {
+  const path = `${TemporaryDirectoryPath}/a.pdf`;
+  const elsewhere = `/private${DocumentDirectoryPath}/a.pdf`;
+  const known = [path, `/private${path}`, elsewhere].map(one =>
+    isOurCopy(`file://${one}`),
+  );
+  expect(known).toEqual([true, true, false]);
+});
+
+test('a picker answers once it has left the screen, so that a sheet may close', async () => {
+  let leaving = false;
+  // On iOS the library answers as the dismissal begins.
+  launchImageLibrary.mockImplementationOnce(async () => {
+    leaving = !android;
+    setTimeout(() => (leaving = false), 500);
+    return { didCancel: true };
+  });
+  expect(await pickMedia({ kind: 'photo', limit: 1 })).toEqual([]);
+  expect(leaving).toBe(false);
 });

@@ -9,13 +9,23 @@ import type { LocalAttachment } from '../uploadTypes';
 export interface Chosen extends PickedFile {
   kind: AttachmentKind;
   poster?: PickedFile | null;
+  /** It was taken in Kith, and is nowhere else. */
+  onlyCopy?: boolean;
 }
 
+/** As the uploader takes it, with its addresses for keys. */
+export const describePick = (pick: Chosen): LocalAttachment => ({
+  kind: pick.kind,
+  mime: pick.mime,
+  durationMs: pick.durationMs,
+  fileName: pick.name,
+  sizeBytes: pick.size,
+  key: pick.uri,
+  posterKey: pick.poster?.uri,
+});
+
 /** For picks that were kept, or are not wanted after all. */
-export function releasePicks(picks: Omit<Chosen, 'kind'>[]): void {
-  const files = picks.flatMap(pick =>
-    pick.poster ? [pick, pick.poster] : pick,
-  );
+export function releasePicks(files: PickedFile[]): void {
   void Promise.allSettled(files.map(releasePicked));
 }
 
@@ -29,15 +39,8 @@ export async function keepPicks(picks: Chosen[]): Promise<LocalAttachment[]> {
   const kept: LocalAttachment[] = [];
   try {
     for (const pick of picks) {
-      const { kind, name, size, mime, durationMs } = pick;
-      const file: LocalAttachment = {
-        kind,
-        mime,
-        durationMs,
-        key: await outboxFiles.keep(pick),
-        fileName: name,
-        sizeBytes: size,
-      };
+      const file = describePick({ ...pick, poster: null });
+      file.key = await outboxFiles.keep(pick);
       kept.push(file);
       if (pick.poster) file.posterKey = await outboxFiles.keep(pick.poster);
     }

@@ -9,7 +9,6 @@ interface Form {
   method: string;
   path: string;
   fields?: Record<string, string>;
-  /** Of `outboxFiles`. */
   key: string;
   mime: string;
 }
@@ -18,17 +17,14 @@ export function sendForm(
   { method, path, fields = {}, key, mime }: Form,
   context: UploadContext,
 ): Promise<Attachment> {
-  const { http } = context;
+  const { http, files = outboxFiles } = context;
   return http.authorized(async token => {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields)) {
       form.append(name, value);
     }
     // The real name is a field, as phones percent-encode this one.
-    form.append(
-      'file',
-      await outboxFiles.formPart(key, { name: 'file', mime }),
-    );
+    form.append('file', await files.formPart(key, { name: 'file', mime }));
     const { data } = await unlessStalled(context, ({ signal, moved }) =>
       axios
         .request<Attachment>({

@@ -38,10 +38,10 @@ async function isKnown({ http }: UploadContext, url: string): Promise<boolean> {
 async function sendBytes(
   { key, kind, fileName }: LocalAttachment,
   url: string | undefined,
-  { http, onResumeUrl }: UploadContext,
+  { http, files = outboxFiles, onResumeUrl }: UploadContext,
   { signal, moved }: Transfer,
 ): Promise<void> {
-  const source = await outboxFiles.tusSource(key);
+  const source = await files.tusSource(key);
   return new Promise((resolve, reject) => {
     const upload = new Upload(source.file, {
       chunkSize: CHUNK_BYTES,

@@ -1,4 +1,4 @@
-import { type AttachmentKind, LIMITS, UPLOAD_BYTES } from '@kith/protocol';
+import { type AttachmentKind, UPLOAD_BYTES } from '@kith/protocol';
 
 interface Named {
   name: string;
@@ -6,11 +6,21 @@ interface Named {
   size: number;
 }
 
-const PHOTO = /^image\/(jpe?g|png|gif|webp|avif|tiff|hei[cf])|\.hei[cf]$/i;
+const PHOTO =
+  /^image\/(jpe?g|a?png|gif|webp|avif|tiff|(x-ms-)?bmp|hei[cf])|\.hei[cf]$/i;
 const VIDEO = /^video\/(mp4|quicktime|webm|(x-)?matroska|x-m4v|3gpp)|\.mov$/i;
+const RAW = /\.(dng|cr[23w]|nef|nrw|arw|sr[2fw]|raf|orf|rw2|pef|x3f)$/i;
+
+export const PICKS_AT_ONCE = 50;
+
+/** Whether a camera may have made it, in whatever format. */
+export const isPicture = ({ name, mime }: Named): boolean =>
+  /^(image\/(?!svg)|video\/)/.test(mime) || RAW.test(name);
 
 /** How to send what was not chosen as a file. The server has the last word, by the bytes. */
 export function kindOf({ name, mime }: Named): AttachmentKind {
+  // Some systems label a raw photo as the TIFF that it is built on.
+  if (RAW.test(name)) return 'file';
   if (PHOTO.test(`${mime} ${name}`)) return 'photo';
   return VIDEO.test(`${mime} ${name}`) ? 'video' : 'file';
 }
@@ -18,21 +28,22 @@ export function kindOf({ name, mime }: Named): AttachmentKind {
 export interface Sorted<T> {
   taken: T[];
   tooLarge: T[];
-  /** Whether some that fit were left out, as the message is full. */
+  /** Whether some that fit were left out, as there were too many. */
   tooMany: boolean;
 }
 
-/** Adds to what a message already holds all that may join it. */
+/** What may join those already picked. A photo or video is measured once it is prepared. */
 export function sortPicks<T extends Named & { kind: AttachmentKind }>(
-  held: T[],
+  alreadyPicked: number,
   offered: T[],
 ): Sorted<T> {
-  const fits = ({ size, kind }: T) => size <= UPLOAD_BYTES[kind];
-  const all = [...held, ...offered.filter(fits)];
+  const fits = (one: T) => isVisual(one) || one.size <= UPLOAD_BYTES[one.kind];
+  const fitting = offered.filter(fits);
+  const room = PICKS_AT_ONCE - alreadyPicked;
   return {
-    taken: all.slice(0, LIMITS.attachmentsPerMessage),
+    taken: fitting.slice(0, room),
     tooLarge: offered.filter(one => !fits(one)),
-    tooMany: all.length > LIMITS.attachmentsPerMessage,
+    tooMany: fitting.length > room,
   };
 }
 

@@ -1,3 +1,4 @@
+import { countPackets } from '@kith/protocol/recordings';
 import {
   ALL_FORMATS,
   BufferSource,
@@ -10,7 +11,6 @@ import {
 } from 'mediabunny';
 import { expect, test } from 'vitest';
 import { movie } from '../testing/fixtures';
-import { countPackets } from './packets';
 
 async function packetsIn(bytes: Uint8Array | ArrayBuffer) {
   const source = new BufferSource(bytes);

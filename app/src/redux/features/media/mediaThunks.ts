@@ -1,34 +1,34 @@
 import { type Attachment, routes } from '@kith/protocol';
+import { pickedBytes } from '../../../services/device/pickedBytes';
+import type { Quality } from '../../../services/device/prepare/prepared';
+import { prepareMedia } from '../../../services/device/prepare/prepareMedia';
 import {
   type Chosen,
+  describePick,
   dropKept,
-  keepPicks,
+  releasePicks,
 } from '../../../services/media/keepPicks';
+import { madeFor, Staging, toSend } from '../../../services/media/staging';
 import { inBackground } from '../../../services/scheduling';
 import type { LocalAttachment } from '../../../services/uploadTypes';
 import type { AppThunk } from '../../thunk';
 import { returnToDraft } from '../drafts/draftThunks';
+import { keptValue } from '../kept/keptSlice';
 import type { PendingSend } from '../outbox/outboxItem';
 import { fileLeftOut, fileUpdated } from '../outbox/outboxSlice';
-import {
-  discardItem,
-  type Outgoing,
-  retryItem,
-  sendMessage,
-} from '../outbox/outboxThunks';
+import { discardItem, retryItem } from '../outbox/outboxThunks';
 
-/** Resolves once the files and their message are in the outbox. */
-export const sendPicks =
-  (message: Outgoing, picks: Chosen[]): AppThunk<Promise<void>> =>
-  async dispatch => {
-    const attachments = await keepPicks(picks);
-    try {
-      await dispatch(sendMessage({ ...message, attachments }));
-    } catch (error) {
-      await dropKept(attachments);
-      throw error;
-    }
-  };
+export const sendQuality = keptValue<Quality>('sendQuality', 'standard');
+
+export const newStaging: AppThunk<Staging> = (
+  _dispatch,
+  getState,
+  { http, platform },
+) =>
+  new Staging(
+    { http, upload: platform.upload },
+    sendQuality.select(getState()),
+  );
 
 export const isUnreadable = (code: string | undefined): boolean =>
   code === 'unreadable_media' || code === 'too_many_pixels';
@@ -75,9 +75,17 @@ export const sendAsFile =
 export const uploadPhoto =
   (pick: Chosen, signal: AbortSignal): AppThunk<Promise<Attachment>> =>
   async (_dispatch, _getState, { http, platform }) => {
-    const kept = await keepPicks([pick]);
+    const prepared = await prepareMedia(pick, 'photo', {
+      quality: 'standard',
+      signal,
+    });
     const context = { http, signal, onProgress() {}, onResumeUrl() {} };
-    return platform.upload(kept[0]!, context).finally(() => dropKept(kept));
+    return platform
+      .upload(describePick(toSend(pick, prepared)), {
+        ...context,
+        files: pickedBytes,
+      })
+      .finally(() => releasePicks(madeFor(pick, prepared)));
   };
 
 /** The server keeps what is in use, and clears the rest in a day even if this fails. */

@@ -77,15 +77,30 @@ const sendOf = (state: RootState, one: Outgoing): Unqueued<PendingSend> => ({
   attachments: one.attachments ?? [],
 });
 
+/** What a message cannot hold goes in further ones, with no words of their own. */
+function inAlbums(outgoing: Outgoing): Outgoing[] {
+  const { chatId, attachments = [] } = outgoing;
+  const most = LIMITS.attachmentsPerMessage;
+  const albums: Outgoing[] = [
+    { ...outgoing, attachments: attachments.slice(0, most) },
+  ];
+  for (let at = most; at < attachments.length; at += most) {
+    albums.push({ chatId, attachments: attachments.slice(at, at + most) });
+  }
+  return albums;
+}
+
 export const sendMessage =
   (outgoing: Outgoing): Queueing =>
   async (dispatch, getState, engine) => {
-    checkContent(outgoing);
+    const albums = inAlbums(outgoing);
+    albums.forEach(checkContent);
     const writes = storing.get(engine) ?? new Map<string, Promise<void>>();
     storing.set(engine, writes);
     const content = JSON.stringify(outgoing);
     if (!writes.has(content)) {
-      const write = dispatch(enqueue([sendOf(getState(), outgoing)]));
+      const sends = albums.map(one => sendOf(getState(), one));
+      const write = dispatch(enqueue(sends));
       writes.set(
         content,
         write.finally(() => writes.delete(content)),

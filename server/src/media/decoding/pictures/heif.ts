@@ -1,5 +1,5 @@
+import { requireWholeBoxes } from '@kith/protocol/recordings';
 import sharp from 'sharp';
-import { requireWholeBoxes } from '../boxes';
 import { withContent } from '../files';
 import { type DecodeTask, NeedsProcess } from '../task';
 import { type Picture, requireRoom } from './picture';
@@ -23,7 +23,7 @@ async function avifPixels(source: string): Promise<Pixels> {
 export async function openHeif(task: DecodeTask): Promise<Picture> {
   const [source] = task.sources;
   const fileBytes = await withContent(task.sources, async content => {
-    requireWholeBoxes(content);
+    await requireWholeBoxes(content);
     return content.size;
   });
   const { width, height, hasAlpha, compression } = await sharp(
