@@ -8,9 +8,18 @@ export const KITH = fileURLToPath(
 );
 
 /** `kith serve` from the build, with these flags. */
-export async function startKith(flags: string[]): Promise<Reachable> {
+export async function startKith(
+  flags: string[],
+  build = KITH,
+): Promise<Reachable> {
   const port = await freePort();
-  const command = [process.execPath, KITH, 'serve', `--port=${port}`, ...flags];
+  const command = [
+    process.execPath,
+    build,
+    'serve',
+    `--port=${port}`,
+    ...flags,
+  ];
   const service = await new Service(command, /Kith is running/).start();
   return Object.assign(service, { url: `http://127.0.0.1:${port}` });
 }

@@ -6,7 +6,7 @@ import { tooLargeText } from '../../hooks/media/pickProblems';
 import { toast, toastError } from '../../hooks/prompts';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { formatBytes } from '../../i18n/format';
-import { sendQuality } from '../../redux/features/media/mediaThunks';
+import { sendChoices } from '../../redux/features/media/mediaThunks';
 import { downloads } from '../../services/device/downloads';
 import { keepAwake } from '../../services/device/keepAwake';
 import { isTooLarge, type Staged } from '../../services/media/staging';
@@ -78,7 +78,7 @@ function TooLarge({
 export function Preparation({ picks, onRemove }: Props): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const original = useAppSelector(sendQuality.select) === 'original';
+  const original = useAppSelector(sendChoices.select).quality === 'original';
   const media = picks.filter(({ source }) => isVisual(source));
   if (media.length === 0) return null;
   const waiting = media.filter(({ prepared }) => !prepared);
@@ -102,7 +102,9 @@ export function Preparation({ picks, onRemove }: Props): ReactElement | null {
           note={t(`media.quality.${original ? 'on' : 'off'}`, { size })}
           checked={original}
           onPress={() =>
-            dispatch(sendQuality.set(original ? 'standard' : 'original'))
+            dispatch(
+              sendChoices.set({ quality: original ? 'standard' : 'original' }),
+            )
           }
         />
       </View>

@@ -4,7 +4,7 @@ import { useTranslate } from '../../context/LanguageContext';
 import { errorText } from '../../i18n/errorText';
 import {
   newStaging,
-  sendQuality,
+  sendChoices,
 } from '../../redux/features/media/mediaThunks';
 import {
   type Outgoing,
@@ -93,7 +93,7 @@ export function useAttaching(): Attaching {
     staging.picks.subscribe,
     staging.picks.get,
   );
-  const quality = useAppSelector(sendQuality.select);
+  const { quality } = useAppSelector(sendChoices.select);
   useEffect(() => staging.setQuality(quality), [staging, quality]);
   useEffect(() => () => staging.remove(staging.picks.get()), [staging]);
 

@@ -18,7 +18,9 @@ import type { PendingSend } from '../outbox/outboxItem';
 import { fileLeftOut, fileUpdated } from '../outbox/outboxSlice';
 import { discardItem, retryItem } from '../outbox/outboxThunks';
 
-export const sendQuality = keptValue<Quality>('sendQuality', 'standard');
+export const sendChoices = keptValue<{ quality: Quality }>('sending', {
+  quality: 'standard',
+});
 
 export const newStaging: AppThunk<Staging> = (
   _dispatch,
@@ -27,7 +29,7 @@ export const newStaging: AppThunk<Staging> = (
 ) =>
   new Staging(
     { http, upload: platform.upload },
-    sendQuality.select(getState()),
+    sendChoices.select(getState()).quality,
   );
 
 export const isUnreadable = (code: string | undefined): boolean =>
