@@ -3,7 +3,7 @@
 const SERVER = [
   ['cli'],
   ['lifecycle'],
-  ['wishes', 'goals', 'wallet', 'search', 'mail', 'host'],
+  ['wishes', 'goals', 'wallet', 'search', 'sealing', 'mail', 'host'],
   ['messages', 'invitations'],
   ['chats'],
   ['accounts'],
@@ -20,6 +20,7 @@ const APP = [
   ['hooks|context'],
   ['redux'],
   ['services'],
+  ['crypto'],
   ['theme|i18n|config|utils|types'],
 ];
 
@@ -52,6 +53,7 @@ module.exports = {
     { name: 'no circles', severity: 'error', from: {}, to: { circular: true } },
     ...floors('server/src', SERVER),
     ...floors('app/src', APP),
+    apart('app/src/crypto', 'app/src/(?!crypto)[^/]+'),
     apart('protocol', 'app|server'),
     apart('server', 'app'),
     apart('app', 'server'),

@@ -9,6 +9,7 @@ import { hostErrors } from './api/host';
 import { invitationErrors } from './api/invitations';
 import { mediaErrors } from './api/media';
 import { pollErrors, pollIssueTexts } from './api/polls';
+import { sealingErrors } from './api/sealing';
 import { wishErrors, wishIssueTexts } from './api/wishes';
 import { commonIssueTexts } from './fields';
 
@@ -72,6 +73,7 @@ export const ERRORS = {
   ...circleErrors,
   ...connectionErrors,
   ...mediaErrors,
+  ...sealingErrors,
   ...pollErrors,
   ...wishErrors,
   ...goalErrors,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { Mentions, type Message } from './api/messages';
 import { NewPoll } from './api/polls';
+import { SealedSend } from './api/sealing';
 import type { ApiError } from './errors';
 import { Count, Id, idList, StorableText } from './fields';
 import { LIMITS } from './limits';
@@ -16,6 +17,10 @@ export const SendMessage = v.object({
   /** The forwarded text as its sender saw it. Without it, the text as it stands is copied. */
   forwardedText: v.optional(StorableText),
   wishId: v.nullish(Id),
+  /** For a copy that the device made, as of a sealed message. */
+  forwarded: v.optional(v.literal(true)),
+  /** In a sealed chat, in place of all other content. */
+  sealed: v.optional(SealedSend),
   poll: v.nullish(NewPoll),
 });
 export type SendMessage = v.InferOutput<typeof SendMessage>;
@@ -74,6 +79,7 @@ export const TOPICS = [
   'wishes',
   'goals',
   'cards',
+  'keys',
   'saved',
   'invitations',
   'news',

@@ -13,6 +13,7 @@ export * from './api/messages';
 export * from './api/news';
 export * from './api/polls';
 export * from './api/routes';
+export * from './api/sealing';
 export * from './api/wishes';
 export * from './errors';
 export * from './events';

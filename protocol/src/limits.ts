@@ -92,6 +92,9 @@ export const RATES = {
   /** Roomy enough for a full group that signs up in one room. */
   asksPerAddress: { points: 150, seconds: HOUR },
   asksPerLink: { points: 200, seconds: DAY },
+  /** Keys that a user makes for sealed chats, and in place of their own. */
+  rosters: { points: 600, seconds: HOUR },
+  newKeys: { points: 10, seconds: DAY },
   exports: { points: 10, seconds: HOUR },
   messages: { points: 5, seconds: 1 },
   /** Spent only once `messages` is used up. */

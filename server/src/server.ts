@@ -17,6 +17,7 @@ import { type Api, createApi } from './platform/http/handle';
 import { serveWebApp } from './platform/http/webApp';
 import { serveMetrics } from './platform/metrics';
 import { guardSockets } from './platform/sockets';
+import { registerSealing } from './sealing/routes';
 import { registerSearch } from './search/routes';
 import { registerWallet } from './wallet/routes';
 import { registerWishes } from './wishes/routes';
@@ -29,6 +30,7 @@ const FEATURES: ((api: Api) => unknown)[] = [
   registerChats,
   registerMessages,
   registerMail,
+  registerSealing,
   registerSearch,
   registerWishes,
   registerGoals,

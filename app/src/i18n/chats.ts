@@ -128,6 +128,7 @@ export const chats = words(
       succeeded: '{{actor}} is now an admin',
       timerSet: '{{actor}} set new messages to disappear after {{timer}}',
       timerOff: '{{actor}} turned off disappearing messages',
+      sealed: '{{actor}} sealed this chat. Earlier messages stay as they were',
     },
     ownNotice: {
       created: 'You created the group',
@@ -142,6 +143,7 @@ export const chats = words(
       succeeded: 'You are now an admin',
       timerSet: 'You set new messages to disappear after {{timer}}',
       timerOff: 'You turned off disappearing messages',
+      sealed: 'You sealed this chat. Earlier messages stay as they were',
       steppedDown: 'You are no longer an admin',
     },
     noticeToMe: {
@@ -285,6 +287,8 @@ export const chats = words(
       timerSet:
         '{{actor}} hizo que los mensajes nuevos desaparezcan tras {{timer}}',
       timerOff: '{{actor}} desactivó los mensajes temporales',
+      sealed:
+        '{{actor}} selló este chat. Los mensajes anteriores quedan como estaban',
     },
     ownNotice: {
       created: 'Creaste el grupo',
@@ -299,6 +303,7 @@ export const chats = words(
       succeeded: 'Ahora eres admin',
       timerSet: 'Hiciste que los mensajes nuevos desaparezcan tras {{timer}}',
       timerOff: 'Desactivaste los mensajes temporales',
+      sealed: 'Sellaste este chat. Los mensajes anteriores quedan como estaban',
       steppedDown: 'Ya no eres admin',
     },
     noticeToMe: {

@@ -12,6 +12,13 @@ export const errors = words(
     app_fault: 'Something went wrong in the app. Try again.',
     rolled_back: 'The server went back to an earlier copy of its data.',
     invalid_address: 'No Kith server answers at this address.',
+    keys_locked: 'This device is locked, and cannot use sealed chats yet.',
+    keys_missing: 'Someone has yet to open Kith, which makes their keys.',
+    keys_changed: 'Someone has new keys, which you have yet to accept.',
+    file_damaged:
+      'This file was cut short or altered, so it cannot be opened. Ask for it again.',
+    recovery_mistyped: 'This code is mistyped. Check each character.',
+    recovery_wrong: 'This is not the latest recovery code of this account.',
     insecure_address: 'The address must start with https://',
     permission: {
       camera: 'Kith may not use the camera. You can allow it in the settings.',
@@ -49,6 +56,15 @@ export const errors = words(
     app_fault: 'Algo falló en la aplicación. Inténtalo de nuevo.',
     rolled_back: 'El servidor volvió a una copia anterior de sus datos.',
     invalid_address: 'Ningún servidor de Kith responde en esta dirección.',
+    keys_locked:
+      'Este dispositivo está bloqueado y aún no puede usar chats sellados.',
+    keys_missing: 'Alguien aún tiene que abrir Kith, que crea sus claves.',
+    keys_changed: 'Alguien tiene claves nuevas que aún no has aceptado.',
+    file_damaged:
+      'Este archivo está incompleto o alterado y no se puede abrir. Pídelo de nuevo.',
+    recovery_mistyped: 'El código está mal escrito. Revisa cada carácter.',
+    recovery_wrong:
+      'Este no es el último código de recuperación de esta cuenta.',
     insecure_address: 'La dirección debe empezar por https://',
     permission: {
       camera: 'Kith no puede usar la cámara. Puedes permitirlo en los ajustes.',

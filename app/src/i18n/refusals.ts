@@ -17,6 +17,11 @@ export const refusalsInSpanish: Partial<
   registration_closed:
     'Este servidor es por invitación. Pregunta a quien lo aloja',
   suspended: 'Esta cuenta está suspendida',
+  chat_sealed: 'Este chat está sellado y solo admite contenido sellado',
+  chat_not_sealed: 'Este chat no está sellado',
+  stale_key: 'La clave del chat no es la de sus miembros actuales',
+  not_let_in: 'Falta que un admin te deje entrar en este chat sellado',
+  keys_replaced: 'Tus claves cambiaron en otro dispositivo',
   hosts_only: 'Solo un anfitrión puede hacer esto',
   not_on_yourself: 'Un anfitrión no puede hacer esto con su propia cuenta',
   invitation_unknown: 'Este enlace está incompleto o es de otro servidor',

@@ -13,6 +13,12 @@ const DEVICE_FAILURES = {
   app_fault: 'Something went wrong in the app',
   rolled_back: 'The server went back to an earlier copy of its data',
   invalid_address: 'No Kith server answers at this address',
+  file_damaged: 'This file was cut short or altered',
+  keys_locked: 'This device is locked, and cannot use sealed chats yet',
+  keys_missing: 'Someone has yet to open Kith, which makes their keys',
+  keys_changed: 'Someone has new keys, which you have yet to accept',
+  recovery_mistyped: 'This code is mistyped. Check each character',
+  recovery_wrong: 'This is not the latest recovery code of this account',
   insecure_address: 'The address must start with https://',
 } as const;
 
@@ -21,16 +27,18 @@ export type FailureCode = ErrorCode | keyof typeof DEVICE_FAILURES;
 /** Why something did not work: the server's refusal, or trouble on the way to it. */
 export interface Failure extends Omit<ApiError, 'code'> {
   code: FailureCode;
+  /** Whom it is about. */
+  userIds?: string[];
 }
 
 export class FailureError extends Error {
   readonly failure: Failure;
   readonly code: FailureCode;
 
-  constructor(cause: Failure | FailureCode) {
+  constructor(cause: Failure | FailureCode, userIds?: string[]) {
     const failure = typeof cause === 'string' ? failureOf(cause) : cause;
     super(failure.message);
-    this.failure = failure;
+    this.failure = userIds ? { ...failure, userIds } : failure;
     this.code = failure.code;
   }
 }

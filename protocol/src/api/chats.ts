@@ -81,6 +81,8 @@ export const Chat = v.object({
   readSeq: Count,
   deliveredSeq: Count,
   tickGaps: v.optional(v.array(TickGap)),
+  /** Encrypted end to end, for good. */
+  sealed: v.optional(v.literal(true)),
 });
 export type Chat = v.InferOutput<typeof Chat>;
 

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ById, Count, Id, QueryCount } from '../fields';
 import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
+import type { FileSecret } from './sealing';
 
 export const mediaErrors = {
   upload_too_large: [
@@ -48,7 +49,11 @@ export const Attachment = v.object({
   /** A tiny picture, as a data URL, to show until the thumbnail loads. */
   placeholder: v.optional(v.string()),
 });
-export type Attachment = v.InferOutput<typeof Attachment>;
+/** The secrets are on a device alone, for a sealed message: the bytes at both URLs are then encrypted. */
+export type Attachment = v.InferOutput<typeof Attachment> & {
+  secret?: FileSecret;
+  thumbnail?: { id: string; secret: FileSecret };
+};
 
 export const mediaUrl = (id: string): string => `/media/${id}`;
 

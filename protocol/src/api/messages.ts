@@ -15,6 +15,7 @@ import type { RouteTable } from '../route';
 import { isOneEmoji } from '../rules/emoji';
 import { Attachment, AttachmentKind } from './media';
 import { Choice, Poll } from './polls';
+import { Sealed, SealedChange, type Seal } from './sealing';
 
 /** Where in the text a member is named, in UTF-16 units. */
 export const Mention = v.object({ userId: Id, start: Count, length: Count });
@@ -39,6 +40,7 @@ export const Notice = v.object({
     /** From here on messages disappear after `seconds`. */
     'timerSet',
     'timerOff',
+    'sealed',
   ]),
   userIds: v.optional(v.array(Id)),
   title: v.optional(v.string()),
@@ -74,6 +76,8 @@ export const Message = v.object({
   forwarded: v.optional(v.literal(true)),
   mentions: v.optional(Mentions),
   notice: v.optional(Notice),
+  /** With the kind `sealed`. Its attachments are then encrypted uploads, and its text a stand-in. */
+  sealed: v.optional(Sealed),
   editedAt: v.optional(Timestamp),
   /** When it disappears. A device drops its copy then, without being told. */
   expiresAt: v.optional(Timestamp),
@@ -82,7 +86,10 @@ export const Message = v.object({
   /** It stays at one tick, though later messages got through. */
   undelivered: v.optional(v.literal(true)),
 });
-export type Message = v.InferOutput<typeof Message>;
+export type Message = Omit<v.InferOutput<typeof Message>, 'attachments'> & {
+  attachments: Attachment[];
+  seal?: Seal;
+};
 
 /** The kinds that this release can show. A message without a kind is plain. */
 const MESSAGE_KINDS: readonly string[] = ['plain', 'poll'];
@@ -257,6 +264,15 @@ export const messageRoutes = {
     path: '/saved',
     summary: "One's saved messages, the last saved first",
     response: v.object({ messages: v.array(Message) }),
+  },
+  changeSealed: {
+    method: 'PUT',
+    path: '/messages/:id/sealed',
+    summary:
+      "Edit a sealed message, or set one's reaction, vote or closing of it",
+    params: ById,
+    body: SealedChange,
+    response: Message,
   },
   listReceipts: {
     method: 'GET',

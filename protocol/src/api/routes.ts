@@ -11,6 +11,7 @@ import { invitationRoutes } from './invitations';
 import { mediaRoutes } from './media';
 import { messageRoutes } from './messages';
 import { newsRoutes } from './news';
+import { sealingRoutes } from './sealing';
 import { wishRoutes } from './wishes';
 
 /** Every HTTP call, by name. */
@@ -23,6 +24,7 @@ export const routes = {
   ...connectionRoutes,
   ...messageRoutes,
   ...mediaRoutes,
+  ...sealingRoutes,
   ...wishRoutes,
   ...goalRoutes,
   ...cardRoutes,

@@ -113,6 +113,7 @@ export async function chatViews(
       'chats.created_at',
       'chats.last_seq',
       'chats.tick_gaps',
+      'chats.sealed_after',
       'chats.disappear_after',
       'chats.rev as chat_rev',
       'users.phone',
@@ -181,6 +182,7 @@ export async function chatViews(
       lastDeliveredSeq: row.delivered_seq,
       readSeq: row.others_read_seq,
       deliveredSeq: row.others_delivered_seq,
+      sealed: row.sealed_after !== null || undefined,
       tickGaps: row.tick_gaps ? parseGaps(row.tick_gaps) : undefined,
     };
   });

@@ -1,12 +1,14 @@
 import {
   type Attachment,
   type Content,
+  type Envelope,
   findLinks,
   isBlank,
   type Mention,
   kindFieldsOf,
   type Message,
   type NewPoll,
+  type Sealed,
   tally,
   textOf,
   type Vote,
@@ -21,38 +23,48 @@ const BIT_OF: Record<Attachment['kind'], number> = {
   voice: CONTENTS.voice,
 };
 
+export type StoredContent = Content<Attachment> & { envelope?: Envelope };
+
+/** For apps that know no sealed chats. */
+const SEALED_TEXT = '🔒 Sealed message';
+
 type ContentColumns = Pick<
   MessageRow,
-  'text' | 'folded' | 'mentions' | 'contents' | 'wish_id' | 'poll'
+  'text' | 'folded' | 'mentions' | 'contents' | 'wish_id' | 'poll' | 'envelope'
 >;
 
 /** The columns that follow from what a message says and carries. */
-export function contentColumns(content: Content<Attachment>): ContentColumns {
-  const { mentions, attachments = [] } = content;
+export function contentColumns(content: StoredContent): ContentColumns {
+  const { mentions, attachments = [], envelope } = content;
   const { wishId, poll } = kindFieldsOf(content);
   const given = textOf(content);
   const text = given && !isBlank(given) ? given : null;
   const links = text && findLinks(text).length > 0 ? CONTENTS.links : 0;
   return {
     text,
-    folded: searchedText({ text, attachments }),
+    folded: envelope ? null : searchedText({ text, attachments }),
     mentions: mentions?.length ? JSON.stringify(mentions) : null,
     contents: attachments.reduce(
-      (bits, { kind }) => bits | BIT_OF[kind],
+      (bits, { kind }) => bits | (envelope ? CONTENTS.sealed : BIT_OF[kind]),
       links,
     ),
     wish_id: wishId,
+    envelope: envelope ? JSON.stringify(envelope) : null,
     poll: poll ? JSON.stringify(poll) : null,
   };
 }
 
 type ContentView = Pick<
   Message,
-  'text' | 'mentions' | 'wishId' | 'kind' | 'poll'
+  'text' | 'mentions' | 'wishId' | 'kind' | 'poll' | 'sealed'
 >;
 
 /** The way back, from those columns to a message's fields. */
-export function contentView(row: MessageRow, votes: Vote[]): ContentView {
+export function contentView(
+  row: MessageRow,
+  votes: Vote[],
+  marks: Sealed['marks'],
+): ContentView {
   const view: ContentView = { text: row.text, wishId: row.wish_id };
   if (row.mentions) view.mentions = JSON.parse(row.mentions) as Mention[];
   if (row.poll) {
@@ -63,6 +75,11 @@ export function contentView(row: MessageRow, votes: Vote[]): ContentView {
       row.closed_at !== null,
     );
   }
+  if (row.envelope) {
+    view.kind = 'sealed';
+    view.text = SEALED_TEXT;
+    view.sealed = { envelope: JSON.parse(row.envelope) as Envelope, marks };
+  }
   return view;
 }
 
@@ -70,6 +87,7 @@ export function contentView(row: MessageRow, votes: Vote[]): ContentView {
 export const MESSAGE_PARTS = [
   'reactions',
   'votes',
+  'sealed_marks',
   'message_attachments',
 ] as const;
 

@@ -46,6 +46,14 @@ async function depart(
     .where('chat_id', '=', chatId)
     .where('user_id', '=', userId)
     .execute();
+  if (chat.key_id) {
+    // They hold this key, so nothing more is sent under it.
+    await tx.db
+      .updateTable('chats')
+      .set({ key_id: null })
+      .where('id', '=', chatId)
+      .execute();
+  }
   tx.emit([userId], 'member.changed', { chatId });
   await touchUsers(tx, [userId], ['chats']);
   if (chat.type === 'direct') {

@@ -23,6 +23,8 @@ export interface LockedChat {
   disappear_after: number | null;
   only_admins_post: Flag;
   only_admins_pin: Flag;
+  sealed_after: number | null;
+  key_id: string | null;
   members: LockedMember[];
 }
 
@@ -36,7 +38,7 @@ export const lockChatRows = listQuery((db, ids) =>
   db
     .selectFrom('chats')
     .select(['id', 'type', 'last_seq', 'rev', 'disappear_after'])
-    .select(['only_admins_post', 'only_admins_pin'])
+    .select(['only_admins_post', 'only_admins_pin', 'sealed_after', 'key_id'])
     .where('id', 'in', ids)
     .orderBy('id')
     .forUpdate(),

@@ -1,10 +1,12 @@
 import {
   type Attachment,
+  type Envelope,
   type Message,
   messageIdOf,
   type MessageKey,
   type Notice,
   type Reaction,
+  type Sealed,
   type Vote,
 } from '@kith/protocol';
 import { attachmentView } from '../media/attachments';
@@ -34,6 +36,7 @@ export function messageView(
   attachments: Attachment[],
   reactions: Reaction[],
   votes: Vote[] = [],
+  marks: Sealed['marks'] = [],
 ): Message {
   const message: Message = {
     id: idOf(row),
@@ -42,7 +45,7 @@ export function messageView(
     rev: row.rev,
     senderId: row.sender_id,
     clientId: row.client_id,
-    ...contentView(row, votes),
+    ...contentView(row, votes, marks),
     attachments,
     reactions,
     quotedMessageId: row.quoted_seq
@@ -94,6 +97,16 @@ export async function messageViews(
         .where(isAmong('votes', polls.map(keyOf)))
         .execute()
     : [];
+  const sealed = changed.filter(row => row.envelope);
+  const marks = sealed.length
+    ? await db
+        .selectFrom('sealed_marks')
+        .selectAll()
+        .where(isAmong('sealed_marks', sealed.map(keyOf)))
+        .orderBy('rev')
+        .execute()
+    : [];
+  const marksOf = groupBy(marks, idOf);
   const votesOf = groupBy(votes, idOf);
   const filesOf = groupBy(files, idOf);
   const reactionsOf = groupBy(reactions, idOf);
@@ -108,6 +121,13 @@ export async function messageViews(
         userId: one.user_id,
         options: JSON.parse(one.choice) as number[],
       })),
+      marksOf
+        .get(idOf(row))
+        ?.map(({ user_id, purpose, envelope }) => ({
+          userId: user_id,
+          purpose,
+          envelope: JSON.parse(envelope) as Envelope,
+        })),
     ),
   );
 }

@@ -1,15 +1,15 @@
-import type { Attachment, Content, Message, Notice } from '@kith/protocol';
+import type { Message, Notice } from '@kith/protocol';
 import { sql } from 'kysely';
 import { groupBy } from '../platform/collections';
 import { insertRows, listQuery } from '../platform/database/builtOnce';
 import { type MessageRow, WITHHELD } from '../platform/database/tables/chats';
 import { flag } from '../platform/database/tables/define';
 import type { Transaction } from '../platform/transaction';
-import { contentColumns } from './content';
+import { contentColumns, type StoredContent } from './content';
 import { type LockedChat, peerOf } from './lock';
 import { messageView } from './messageView';
 
-export interface Draft extends Content<Attachment> {
+export interface Draft extends StoredContent {
   senderId: string;
   clientId?: string;
   notice?: Notice;

@@ -1,4 +1,4 @@
-import { erasedColumns } from '../chats/content';
+import { erasedColumns, MESSAGE_PARTS } from '../chats/content';
 import { leaveAllChats } from '../chats/departure';
 import { lockChats } from '../chats/lock';
 import { eraseGoals } from '../goals/changes';
@@ -7,6 +7,7 @@ import { dropSaved } from '../messages/saved';
 import type { Context } from '../platform/context';
 import { invalidateChats } from '../platform/invalidate';
 import { lockKey, transact, type Transaction } from '../platform/transaction';
+import { eraseKeys } from '../sealing/accountKeys';
 import { eraseCards } from '../wallet/cards';
 import { eraseWishes } from '../wishes/erase';
 
@@ -28,16 +29,15 @@ async function eraseFromChat(
     .where('chat_id', '=', chatId)
     .where('seq', 'in', theirs)
     .execute();
-  const reactions = await db
-    .deleteFrom('reactions')
-    .where('chat_id', '=', chatId)
-    .where(eb => eb('user_id', '=', userId).or('seq', 'in', theirs))
-    .executeTakeFirst();
-  const votes = await db
-    .deleteFrom('votes')
-    .where('chat_id', '=', chatId)
-    .where(eb => eb('user_id', '=', userId).or('seq', 'in', theirs))
-    .executeTakeFirst();
+  let marks = 0n;
+  for (const table of ['reactions', 'votes', 'sealed_marks'] as const) {
+    const { numDeletedRows } = await db
+      .deleteFrom(table)
+      .where('chat_id', '=', chatId)
+      .where(eb => eb('user_id', '=', userId).or('seq', 'in', theirs))
+      .executeTakeFirst();
+    marks += numDeletedRows;
+  }
   await dropSaved(tx, eb =>
     eb('chat_id', '=', chatId).and('seq', 'in', theirs),
   );
@@ -49,10 +49,7 @@ async function eraseFromChat(
     // A notice holds only ids, unless it quotes a title that they wrote.
     .where(eb => eb('notice', 'is', null).or('notice', 'like', '%"title"%'))
     .executeTakeFirst();
-  if (
-    reactions.numDeletedRows + votes.numDeletedRows + messages.numUpdatedRows >
-    0
-  ) {
+  if (marks + messages.numUpdatedRows > 0) {
     await invalidateChats(tx, [chatId]);
   }
 }
@@ -63,6 +60,7 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
   await eraseWishes(tx, userId);
   await eraseGoals(tx, userId);
   await eraseCards(tx, userId);
+  await eraseKeys(tx, userId);
   await eraseInvitations(tx, userId);
   // Others' blocks of this person stay: they must outlast registering again.
   await db
@@ -153,11 +151,12 @@ export async function eraseAbandonedChats(ctx: Context): Promise<void> {
     await transact(ctx, async tx => {
       await lockChats(tx, [id]);
       for (const table of [
-        'message_attachments',
-        'reactions',
+        ...MESSAGE_PARTS,
         'hidden_messages',
         'messages',
         'applicants',
+        'key_boxes',
+        'rosters',
         'members',
       ] as const) {
         await tx.db.deleteFrom(table).where('chat_id', '=', id).execute();

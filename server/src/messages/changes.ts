@@ -21,6 +21,7 @@ export async function editMessage(
 ): Promise<Message> {
   const target = await lockTarget(tx, userId, messageId);
   const { message, chat } = target;
+  if (chat.sealed_after !== null) throw new Refusal('chat_sealed');
   const columns = contentColumns({
     ...message,
     text,
@@ -47,6 +48,7 @@ export async function react(
 ): Promise<Message> {
   const target = await lockTarget(tx, userId, messageId);
   const { message, row } = target;
+  if (row.envelope) throw new Refusal('chat_sealed');
   const current = message.reactions.find(one => one.userId === userId);
   if ((current?.emoji ?? null) === emoji) return message;
   const problem = rewriteProblem(target);

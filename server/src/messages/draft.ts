@@ -6,6 +6,7 @@ import {
   kindOf,
   ownTextOf,
   parseMessageId,
+  SEALED_MIME,
   type SendMessage,
 } from '@kith/protocol';
 import { findVisible } from '../access/chats';
@@ -18,6 +19,7 @@ import { requireOwnUploads } from '../media/attachments';
 import type { Db } from '../platform/database/tables';
 import { Refusal } from '../platform/refusal';
 import { mentionsIn } from './mentions';
+import { sealedDraftOf } from './sealed';
 
 function requireSound(content: Content): void {
   const problem = contentProblem(content);
@@ -47,7 +49,7 @@ async function forwardOf(
   textSeen: string | undefined,
 ): Promise<Omit<Draft, 'senderId'>> {
   const row = await findVisible(db, senderId, parseMessageId(sourceId));
-  if (!row || row.notice || row.deleted) {
+  if (!row || row.notice || row.deleted || row.envelope) {
     throw new Refusal('message_unavailable');
   }
   const source = await oneMessageView(db, row);
@@ -67,6 +69,9 @@ export async function draftOf(
   senderId: string,
   send: SendMessage,
 ): Promise<Draft> {
+  if (send.sealed || chat.sealed_after !== null) {
+    return sealedDraftOf(db, chat, senderId, send);
+  }
   const { clientId, attachmentIds, quotedMessageId } = send;
   const { forwardedFromId, forwardedText } = send;
   if (forwardedFromId) {
@@ -78,9 +83,18 @@ export async function draftOf(
   requireSound({ ...content, attachments: attachmentIds ?? [] });
 
   const mentions = await mentionsIn(db, chat, text, send.mentions);
-  const draft: Draft = { ...content, senderId, clientId, mentions };
+  const draft: Draft = {
+    ...content,
+    senderId,
+    clientId,
+    mentions,
+    forwarded: send.forwarded,
+  };
   if (attachmentIds?.length) {
     draft.attachments = await requireOwnUploads(db, senderId, attachmentIds);
+    if (draft.attachments.some(({ mime }) => mime === SEALED_MIME)) {
+      throw new Refusal('chat_not_sealed');
+    }
   }
   await requireOwnKind(db, senderId, content);
   if (quotedMessageId) {

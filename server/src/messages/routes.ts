@@ -12,6 +12,7 @@ import { listPins, setPinned } from './pins';
 import { closePoll, vote } from './polls';
 import { acceptReceipts, listReceipts } from './receipts';
 import { listSaved, saveMessage, unsaveMessage } from './saved';
+import { changeSealed } from './sealed';
 import { acceptSends } from './sending';
 import { relayTyping } from './typing';
 import { announceVotesTogether } from './voteAnnouncer';
@@ -63,6 +64,10 @@ export async function registerMessages({ ctx, handle }: Api): Promise<void> {
 
   handle(routes.closePoll, ({ userId, params }) =>
     transact(ctx, tx => closePoll(tx, userId, params.id)),
+  );
+
+  handle(routes.changeSealed, ({ userId, params, body }) =>
+    transact(ctx, tx => changeSealed(tx, userId, params.id, body)),
   );
 
   handle(routes.pinMessage, ({ userId, params }) =>

@@ -8,6 +8,7 @@ import { goalsCalls } from './calls/goals';
 import { hostCalls } from './calls/host';
 import { mediaCalls } from './calls/media';
 import { messagesCalls } from './calls/messages';
+import { sealingCalls } from './calls/sealing';
 import { walletCalls } from './calls/wallet';
 import { wishesCalls } from './calls/wishes';
 import { own } from './calls/kinds';
@@ -25,6 +26,7 @@ export const everyRoute = (world: World) => ({
   ...mediaCalls(world),
   ...wishesCalls(world),
   ...goalsCalls(world),
+  ...sealingCalls(world),
   ...walletCalls(world),
   ...hostCalls(world),
   // These end the sign-in, so they come last.

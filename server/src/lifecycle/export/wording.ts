@@ -55,6 +55,7 @@ const en = {
   succeeded: 'became an admin',
   timerSet: 'set messages to disappear after',
   timerOff: 'turned off disappearing messages',
+  sealed: 'sealed this chat',
   disappears: 'disappears',
 };
 
@@ -110,6 +111,7 @@ const es: Words = {
   succeeded: 'ahora es admin',
   timerSet: 'hizo que los mensajes desaparezcan tras',
   timerOff: 'desactivó los mensajes temporales',
+  sealed: 'selló este chat',
   disappears: 'desaparece',
 };
 

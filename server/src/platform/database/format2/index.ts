@@ -12,6 +12,7 @@ import { addPolls } from './polls';
 import { addExpiryAndArchive } from './expiry';
 import { plainNames } from './plainNames';
 import { addConnections } from './connections';
+import { addSealing } from './sealing';
 
 /** In order, a file each. A step names its tables itself, and imports no feature. */
 const STEPS: ((db: AnyDb) => Promise<void>)[] = [
@@ -28,6 +29,7 @@ const STEPS: ((db: AnyDb) => Promise<void>)[] = [
   addInvitations,
   addEmails,
   addExpiryAndArchive,
+  addSealing,
 ];
 
 export async function toFormat2(db: AnyDb): Promise<void> {

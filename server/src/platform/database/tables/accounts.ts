@@ -30,6 +30,7 @@ export interface AccountTables {
     created_at: number;
     last_used_at: number;
     ended_at: number | null;
+    holds_keys: Generated<0 | 1>;
   };
   spending: {
     name: string;

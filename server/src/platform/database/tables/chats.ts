@@ -3,7 +3,13 @@ import type { Generated } from 'kysely';
 import type { Flag } from './define';
 
 /** Bits of `messages.contents`. */
-export const CONTENTS = { media: 1, files: 2, links: 4, voice: 8 } as const;
+export const CONTENTS = {
+  media: 1,
+  files: 2,
+  links: 4,
+  voice: 8,
+  sealed: 16,
+} as const;
 
 /** A direct message from a blocked person is withheld for good. */
 export const WITHHELD = { no: 0, secretly: 1, openly: 2 } as const;
@@ -26,6 +32,8 @@ export interface MessageRow {
   mentions: string | null;
   /** JSON. */
   notice: string | null;
+  /** JSON: all the content of a sealed message. */
+  envelope: string | null;
   quoted_seq: number | null;
   wish_id: string | null;
   /** JSON: a poll as its author wrote it. */
@@ -60,6 +68,10 @@ export interface ChatTables {
     rev: Generated<number>;
     /** JSON: runs of messages whose ticks stay below what the marks say. */
     tick_gaps: string | null;
+    /** The last seq before it was sealed. */
+    sealed_after: number | null;
+    /** The roster whose key sends must use. Null while a sealed chat waits for the next. */
+    key_id: string | null;
     /** Seconds. */
     disappear_after: number | null;
   };

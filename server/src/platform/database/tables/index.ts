@@ -6,6 +6,7 @@ import type { InvitationTables } from './invitations';
 import type { EmailTables } from './emails';
 import type { MediaTables } from './media';
 import type { PersonalTables } from './personal';
+import type { SealingTables } from './sealing';
 
 /** The tables as the newest format leaves them. */
 export type Tables = AccountTables &
@@ -14,6 +15,7 @@ export type Tables = AccountTables &
   ConnectionTables &
   MediaTables &
   ChatTables &
+  SealingTables &
   PersonalTables;
 
 export type Db = Kysely<Tables>;
