@@ -9,11 +9,13 @@ import { LanguageProvider } from './src/context/LanguageContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { store } from './src/redux/appStore';
+import { startBackgroundWork } from './src/redux/backgroundWork';
 import { startSession } from './src/redux/features/session/sessionThunks';
 import { startNotifications } from './src/redux/notifications';
 import { AppRoot } from './src/services/device/AppRoot';
 
 startNotifications();
+startBackgroundWork();
 void store.dispatch(startSession());
 
 export function App(): ReactElement {

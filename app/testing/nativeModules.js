@@ -11,8 +11,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
+jest.mock('@notifee/react-native', () => require('./fakeNotifee'));
+jest.mock('react-native-background-fetch', () =>
+  require('./fakeBackgroundFetch'),
 );
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),

@@ -23,6 +23,9 @@ export const NEEDS = {
   '@react-native-documents/viewer': {},
   '@sayem314/react-native-keep-awake': {},
   '@sentry/react-native': {},
+  'react-native-background-fetch': {
+    android: ['RECEIVE_BOOT_COMPLETED', 'WAKE_LOCK'],
+  },
   'react-native-bootsplash': {},
   'react-native-compressor': {},
   'react-native-contacts': {

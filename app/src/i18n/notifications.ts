@@ -1,7 +1,9 @@
+import { reach } from './reach';
 import { words } from './words';
 
 export const notifications = words(
   {
+    reach: reach.en,
     title: 'Notifications',
     direct: 'Direct chats',
     groups: 'Groups',
@@ -14,6 +16,7 @@ export const notifications = words(
     },
     allow: 'Allow notifications',
     offer: 'Get notified',
+    offerLimit: 'While Kith is open',
     turnOn: 'Turn on',
     notNow: 'Not now',
     denied:
@@ -22,10 +25,16 @@ export const notifications = words(
     newMessages_one: 'New message',
     newMessages_other: '{{count}} new messages',
     counted: '{{title}} ({{count}})',
+    reply: 'Reply',
+    send: 'Send',
+    markRead: 'Mark as read',
+    replyWaits: 'Your reply is waiting for a connection.',
+    replyFailed: 'Your reply was not sent. Open the chat to try again.',
     connected: 'Kith is connected',
     connectedText: 'You will hear of new messages.',
   },
   {
+    reach: reach.es,
     title: 'Notificaciones',
     direct: 'Chats individuales',
     groups: 'Grupos',
@@ -38,6 +47,7 @@ export const notifications = words(
     },
     allow: 'Permitir notificaciones',
     offer: 'Recibe avisos',
+    offerLimit: 'Con Kith abierto',
     turnOn: 'Activar',
     notNow: 'Ahora no',
     denied:
@@ -46,6 +56,11 @@ export const notifications = words(
     newMessages_one: 'Mensaje nuevo',
     newMessages_other: '{{count}} mensajes nuevos',
     counted: '{{title}} ({{count}})',
+    reply: 'Responder',
+    send: 'Enviar',
+    markRead: 'Marcar como leído',
+    replyWaits: 'Tu respuesta espera a que haya conexión.',
+    replyFailed: 'Tu respuesta no se envió. Abre el chat para reintentarlo.',
     connected: 'Kith está conectado',
     connectedText: 'Recibirás aviso de los mensajes nuevos.',
   },

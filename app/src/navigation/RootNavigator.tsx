@@ -13,7 +13,8 @@ import { GuestNavigator } from './GuestNavigator';
 import { linkingFor } from './linking';
 import { MemberNavigator } from './MemberNavigator';
 
-const TITLE = { formatter: () => 'Kith' };
+/** The tab's title is the unread count's. */
+const TITLE = { enabled: false };
 
 export function RootNavigator(): ReactElement | null {
   useCrashReports();

@@ -21,12 +21,19 @@ export type OpenSocket = (
   address: string,
   token: string,
   handlers: SocketHandlers,
+  /** Nobody is looking, so the server does not take it for the user's return. */
+  unattended?: boolean,
 ) => Socket;
 
-export const openSocket: OpenSocket = (address, token, handlers) => {
+export const openSocket: OpenSocket = (
+  address,
+  token,
+  handlers,
+  unattended,
+) => {
   const socket = io(address || undefined, {
     transports: ['websocket'],
-    auth: { token },
+    auth: { token, unattended },
     reconnection: false,
     forceNew: true,
   });

@@ -1,6 +1,7 @@
 export type SettingsRoutes = {
   Settings: undefined;
   EditProfile: undefined;
+  Reach: undefined;
   Blocked: undefined;
   Sessions: undefined;
 };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { Section } from '../ui/Section';
 /** Browsers ask for permission only after a tap, and phones ask only once. */
 export function NotificationOffer(): ReactElement | null {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { permission, ask } = useNotificationPermission();
   const { choices, toggle } = useNotificationChoices();
   if (permission !== 'unasked' || choices.offerDeclined) return null;
@@ -21,6 +23,8 @@ export function NotificationOffer(): ReactElement | null {
         tint="amber"
         icon={BellRing}
         title={t('notifications.offer')}
+        note={t('notifications.offerLimit')}
+        onPress={() => navigate('Reach')}
         actions={
           <>
             <Button small title={t('notifications.turnOn')} onPress={ask} />

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Eye from 'lucide-react-native/icons/eye';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Users from 'lucide-react-native/icons/users';
@@ -7,11 +9,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotificationChoices } from '../../hooks/notifications/useNotificationChoices';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { background } from '../../services/device/background';
 import {
   canOpenSettings,
   openSystemSettings,
 } from '../../services/device/links';
-import { notifier } from '../../services/device/notifier';
+import { LinkRow } from '../settings/LinkRow';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { NoticeStrip } from '../ui/NoticeStrip';
 import { Row } from '../ui/Row';
@@ -26,10 +29,11 @@ const SWITCHES = [
 
 export function NotificationSettings(): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { permission, ask } = useNotificationPermission();
   const { choices, toggle } = useNotificationChoices();
   const offered = SWITCHES.filter(
-    ([name]) => name !== 'stayConnected' || notifier.canStayConnected,
+    ([name]) => name !== 'stayConnected' || background.canStayConnected,
   );
   const openSettings = {
     title: t('settings.title'),
@@ -68,6 +72,13 @@ export function NotificationSettings(): ReactElement {
           onPress={() => toggle(name)}
         />
       ))}
+      <LinkRow
+        icon={MailCheck}
+        tint="pink"
+        title={t('notifications.reach.title')}
+        note={t('notifications.reach.summary')}
+        onPress={() => navigate('Reach')}
+      />
     </Section>
   );
 }

@@ -15,6 +15,13 @@ export const settingsScreens: Entries = {
     ),
     path: 'settings/profile',
   },
+  Reach: {
+    component: later(
+      'ReachScreen',
+      () => import('../../screens/settings/ReachScreen'),
+    ),
+    path: 'settings/notifications',
+  },
   Blocked: {
     component: later(
       'BlockedScreen',

@@ -74,6 +74,11 @@ export function EnterCodeScreen({
         wrong={isBadCode(error)}
         onChange={type}
       />
+      {settings.data?.mail && request && (
+        <Text color="quiet" center>
+          {t('notifications.reach.email.codeToo')}
+        </Text>
+      )}
       {busy && <ActivityIndicator aria-label={t('common.loading')} />}
       {error ? (
         <Text role="alert" color="red" center>

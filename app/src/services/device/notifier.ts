@@ -16,10 +16,21 @@ interface Notice {
   channelName: string;
   /** Rewrites a notice without sounding again. */
   silent?: boolean;
+  /** The messages that it tells of. On a phone it then offers Reply and Mark as read. */
+  unread?: { count: number; seq: number; titles: ActionTitles };
 }
 
-const SERVICE_ID = 'stay-connected';
-const ANDROID_LOOK = {
+type ActionTitles = Record<'reply' | 'send' | 'markRead', string>;
+
+/** Either action reads up to `seq`. */
+export interface NoticeAction {
+  seq: number;
+  reply?: string;
+}
+
+const CATEGORY = 'message';
+export const SERVICE_ID = 'stay-connected';
+export const ANDROID_LOOK = {
   smallIcon: 'ic_notification',
   color: '#CC3E70',
   // Without a press action, a tap does not open the app.
@@ -27,6 +38,7 @@ const ANDROID_LOOK = {
 };
 
 let tapHandler: ((id: string) => void) | undefined;
+let actionHandler: (id: string, action: NoticeAction) => Promise<void>;
 let earlyTap: string | undefined;
 
 function reportTap(id: string | undefined) {
@@ -35,17 +47,38 @@ function reportTap(id: string | undefined) {
   else earlyTap = id;
 }
 
-async function handleEvent({ type, detail }: Event) {
-  if (type === EventType.PRESS) reportTap(detail.notification?.id);
+/** Android keeps the app running until this resolves. */
+async function handleEvent({ type, detail: { notification, input } }: Event) {
+  if (type === EventType.PRESS) reportTap(notification?.id);
+  if (type === EventType.ACTION_PRESS && notification?.id) {
+    const seq = Number(notification.data?.seq);
+    await actionHandler(notification.id, { seq, reply: input });
+  }
 }
+
+const androidActions = ({ reply, markRead }: ActionTitles) => [
+  { title: reply, pressAction: { id: 'reply' }, input: { placeholder: reply } },
+  { title: markRead, pressAction: { id: 'read' } },
+];
+
+const iosCategory = ({ reply, send, markRead }: ActionTitles) => ({
+  id: CATEGORY,
+  actions: [
+    {
+      id: 'reply',
+      title: reply,
+      input: { buttonText: send },
+      authenticationRequired: true,
+    },
+    { id: 'read', title: markRead },
+  ],
+});
 
 /** notifee wants its handlers in place before the app is registered. */
 export function registerNotifier(): void {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
   if (Platform.OS !== 'android') return;
-  // The service, and with it JavaScript's timers, runs while this is pending.
-  notifee.registerForegroundService(() => new Promise(() => {}));
   void notifee
     .getInitialNotification()
     .then(initial => reportTap(initial?.notification.id));
@@ -58,6 +91,7 @@ const asText = (text: string) =>
     : text;
 
 export const notifier = {
+  supported: true,
   permission: (): Promise<Permission> => checkPermission('notifications'),
   ask: (): Promise<Permission> => askPermission('notifications'),
 
@@ -68,6 +102,7 @@ export const notifier = {
     body,
     channelName,
     silent = false,
+    unread,
   }: Notice): Promise<void> {
     if ((await notifier.permission()) !== 'granted') return;
     const channelId = await notifee.createChannel({
@@ -76,8 +111,12 @@ export const notifier = {
       importance: AndroidImportance.HIGH,
       sound: 'default',
     });
+    if (unread) {
+      await notifee.setNotificationCategories([iosCategory(unread.titles)]);
+    }
     await notifee.displayNotification({
       id,
+      ...(unread && { data: { seq: String(unread.seq) } }),
       title: asText(title),
       body: asText(body),
       android: {
@@ -85,11 +124,25 @@ export const notifier = {
         channelId,
         visibility: AndroidVisibility.PRIVATE,
         onlyAlertOnce: silent,
+        ...(unread && {
+          badgeCount: unread.count,
+          actions: androidActions(unread.titles),
+        }),
       },
-      ios: silent
-        ? { threadId: id, interruptionLevel: 'passive' }
-        : { threadId: id, sound: 'default' },
+      ios: {
+        threadId: id,
+        ...(silent ? { interruptionLevel: 'passive' } : { sound: 'default' }),
+        ...(unread && { categoryId: CATEGORY }),
+      },
     });
+  },
+
+  /** The ids of the notices on show, also those of an earlier run. */
+  async displayed(): Promise<string[]> {
+    const notices = await notifee.getDisplayedNotifications();
+    return notices
+      .flatMap(({ notification }) => notification.id ?? [])
+      .filter(id => id !== SERVICE_ID);
   },
 
   cancel: (id: string): Promise<void> => notifee.cancelNotification(id),
@@ -106,31 +159,8 @@ export const notifier = {
     };
   },
 
-  canStayConnected: Platform.OS === 'android',
-
-  /** Keeps the app awake behind a lasting notice. Call it in the foreground. */
-  async stayConnected(notice: Omit<Notice, 'id'>): Promise<void> {
-    if (!notifier.canStayConnected) return;
-    const channelId = await notifee.createChannel({
-      id: SERVICE_ID,
-      name: notice.channelName,
-      importance: AndroidImportance.LOW,
-      badge: false,
-    });
-    await notifee.displayNotification({
-      id: SERVICE_ID,
-      title: notice.title,
-      body: notice.body,
-      android: {
-        ...ANDROID_LOOK,
-        channelId,
-        asForegroundService: true,
-        ongoing: true,
-      },
-    });
-  },
-
-  async stopStayingConnected(): Promise<void> {
-    if (notifier.canStayConnected) await notifee.stopForegroundService();
+  /** Call it as the bundle loads, since an action may be what starts the app. */
+  onAction(handler: typeof actionHandler): void {
+    actionHandler = handler;
   },
 };

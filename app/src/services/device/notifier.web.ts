@@ -4,6 +4,10 @@ import type { Permission } from './permissions';
 const shown = new Map<string, Notification>();
 let tapHandler: ((id: string) => void) | undefined;
 
+/** The tap that the service worker opened this page for. */
+let earlyTap = new URLSearchParams(location.search).get('notice');
+if (earlyTap) history.replaceState(history.state, '', location.pathname);
+
 function currentPermission(): Permission {
   if (!('Notification' in window)) return 'denied';
   const { permission } = Notification;
@@ -12,17 +16,20 @@ function currentPermission(): Permission {
 
 const worker = async () => navigator.serviceWorker?.getRegistration();
 
+const heldByWorker = async (tag?: string) =>
+  (await (await worker())?.getNotifications?.({ tag })) ?? [];
+
 async function close(id?: string) {
   for (const [tag, notice] of shown) {
     if (id !== undefined && tag !== id) continue;
     notice.close();
     shown.delete(tag);
   }
-  const held = await (await worker())?.getNotifications?.({ tag: id });
-  held?.forEach(notice => notice.close());
+  for (const notice of await heldByWorker(id)) notice.close();
 }
 
 export const notifier: typeof Phone.notifier = {
+  supported: 'Notification' in window,
   permission: async () => currentPermission(),
 
   async ask() {
@@ -30,23 +37,24 @@ export const notifier: typeof Phone.notifier = {
     return currentPermission();
   },
 
-  async show({ id, title, body, silent = false }) {
+  async show({ id, title, body, silent = false }): Promise<void> {
     if (currentPermission() !== 'granted') return;
     const options = { body, tag: id, renotify: !silent, silent };
-    try {
-      const notice = new Notification(title, options);
-      notice.onclick = () => {
-        window.focus();
-        notice.close();
-        tapHandler?.(id);
-      };
-      shown.set(id, notice);
-    } catch {
-      // Chrome on Android shows notices only through a service worker.
-      await (await worker())?.showNotification(title, options);
+    // Only the service worker's notices can be opened once the page has closed.
+    const registration = await worker();
+    if (registration?.active && registration.showNotification) {
+      return registration.showNotification(title, options);
     }
+    const notice = new Notification(title, options);
+    notice.onclick = () => {
+      window.focus();
+      notice.close();
+      tapHandler?.(id);
+    };
+    shown.set(id, notice);
   },
 
+  displayed: async () => (await heldByWorker()).map(notice => notice.tag),
   cancel: close,
   cancelAll: () => close(),
 
@@ -55,6 +63,8 @@ export const notifier: typeof Phone.notifier = {
       if (typeof data?.tappedNotice === 'string') handler(data.tappedNotice);
     };
     tapHandler = handler;
+    if (earlyTap) handler(earlyTap);
+    earlyTap = null;
     navigator.serviceWorker?.addEventListener('message', fromWorker);
     return () => {
       if (tapHandler === handler) tapHandler = undefined;
@@ -62,7 +72,5 @@ export const notifier: typeof Phone.notifier = {
     };
   },
 
-  canStayConnected: false,
-  stayConnected: async () => {},
-  stopStayingConnected: async () => {},
+  onAction: () => {},
 };

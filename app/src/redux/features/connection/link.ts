@@ -37,6 +37,11 @@ export class Link {
     return this.socket !== null;
   }
 
+  /** Open, and heard from since it was last checked. */
+  get answers(): boolean {
+    return this.isOpen && this.heard;
+  }
+
   /** Aborts when the present connection closes. */
   get signal(): AbortSignal {
     return this.attempt.signal;
@@ -118,6 +123,7 @@ export class Link {
       const socket = platform.openSocket(this.tokens.address, token, {
         opened: () => {
           this.socket = socket;
+          this.heard = true;
           this.tokens.share();
           this.announce('opened');
           void this.beat(attempt);

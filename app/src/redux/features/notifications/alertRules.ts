@@ -1,4 +1,9 @@
-import { type Chat, isMuted, mentionsUser, type Message } from '@kith/protocol';
+import {
+  alertLevel,
+  type Chat,
+  mentionsUser,
+  type Message,
+} from '@kith/protocol';
 import type { NotificationChoices } from './notificationChoices';
 
 interface Listener {
@@ -14,8 +19,9 @@ export function deservesAlert(
   chat: Chat,
   { userId, blockedIds, choices, now }: Listener,
 ): boolean {
-  if (chat.request || blockedIds.includes(message.senderId)) return false;
+  if (blockedIds.includes(message.senderId)) return false;
   if (message.deleted || message.seq <= chat.lastReadSeq) return false;
   if (!choices[chat.type === 'group' ? 'groups' : 'direct']) return false;
-  return !isMuted(chat, now) || mentionsUser(message, userId);
+  const mentioned = mentionsUser(message, userId);
+  return alertLevel(chat, { at: now, mentioned }) !== 'none';
 }

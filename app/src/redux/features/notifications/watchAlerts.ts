@@ -36,7 +36,9 @@ function stillDue(state: RootState, chat: Chat, messages: Message[]) {
     choices: notificationChoices.select(state),
     now: Date.now(),
   };
+  const readHere = state.chats.reading[chat.id] ?? 0;
   return messages.filter(message => {
+    if (message.seq <= readHere) return false;
     const copy = currentCopy(state, chat, message);
     return copy !== null && deservesAlert(copy ?? message, chat, listener);
   });

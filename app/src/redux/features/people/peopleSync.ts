@@ -27,7 +27,11 @@ export class PeopleSync {
   }
 
   resume(): void {
-    inBackground(this.jobs.run('people', 'look up', () => this.lookUp()));
+    inBackground(this.lookUpWanted());
+  }
+
+  lookUpWanted(): Promise<void> {
+    return this.jobs.run('people', 'look up', () => this.lookUp());
   }
 
   private async lookUp() {
