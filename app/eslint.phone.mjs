@@ -1,6 +1,11 @@
 // TypeScript checks the app against the DOM's types, since the same code runs in
 // browsers. These rules catch what would then compile, and crash on a phone.
 import globals from 'globals';
+import {
+  restricted,
+  SAFARI_PROPERTIES,
+  SAFARI_SYNTAX,
+} from './eslint.safari.mjs';
 
 /** The web APIs that React Native or Hermes provides. */
 const PROVIDED = new Set(
@@ -16,9 +21,8 @@ const MISSING_GLOBALS = [
   ...['Buffer', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer'],
 ];
 
+// Hermes also lacks the static methods that eslint.safari.mjs lists.
 const MISSING_STATICS = {
-  AbortSignal: ['any', 'timeout'],
-  Array: ['fromAsync'],
   Intl: [
     'DisplayNames',
     'DurationFormat',
@@ -28,20 +32,9 @@ const MISSING_STATICS = {
     'Segmenter',
     'supportedValuesOf',
   ],
-  Map: ['groupBy'],
-  Object: ['groupBy'],
-  Promise: ['try', 'withResolvers'],
-  Uint8Array: ['fromBase64', 'fromHex'],
-  URL: ['canParse', 'parse'],
 };
 
-const MISSING_METHODS = [
-  'arrayBuffer',
-  'throwIfAborted',
-  'toBase64',
-  'toHex',
-  'toSorted',
-];
+const MISSING_METHODS = ['arrayBuffer', 'throwIfAborted'];
 
 const MISSING_SYNTAX = {
   'Literal[regex.flags=/v/]': 'Hermes lacks the regular expression flag v.',
@@ -89,6 +82,14 @@ const message = 'Phones lack this. Use it only in a .web file.';
 
 export default [
   {
+    files: ['app/src/**/*.{ts,tsx}', 'app/web/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...SAFARI_PROPERTIES],
+      'no-restricted-syntax': ['error', ...SAFARI_SYNTAX],
+    },
+  },
+  {
     files: ['app/App.tsx', 'app/src/**/*.{ts,tsx}', 'protocol/src/**/*.ts'],
     ignores: [...TESTS, ...BROWSER_ONLY],
     rules: {
@@ -98,13 +99,12 @@ export default [
       ],
       'no-restricted-properties': [
         'error',
-        ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
-          properties.map(property => ({ object, property, message })),
-        ),
-        ...MISSING_METHODS.map(property => ({ property, message })),
+        ...SAFARI_PROPERTIES,
+        ...restricted(MISSING_STATICS, MISSING_METHODS, message),
       ],
       'no-restricted-syntax': [
         'error',
+        ...SAFARI_SYNTAX,
         ...Object.entries(MISSING_SYNTAX).map(([selector, why]) => ({
           selector,
           message: why,

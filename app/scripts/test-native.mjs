@@ -2,4 +2,5 @@
 import './native/linking.mjs';
 import './native/android.mjs';
 import './native/ios.mjs';
+import './native/lint.mjs';
 import './native/builds.mjs';

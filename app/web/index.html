@@ -26,6 +26,26 @@
         inset: 0;
         background: url('/icon.svg') center / 88px no-repeat #fff;
       }
+      #too-old {
+        position: fixed;
+        z-index: 10000;
+        top: 0;
+        right: 0;
+        bottom: 0;
+        left: 0;
+        margin: 0;
+        padding: 208px 24px 0;
+        background: url('/icon.svg') center 96px / 88px no-repeat #fff;
+        color: #0b0b0f;
+        font: 17px/1.4 sans-serif;
+        text-align: center;
+      }
+      /* A long press is for Kith's own menu. */
+      img {
+        -webkit-touch-callout: none;
+        -webkit-user-select: none;
+        user-select: none;
+      }
       @media (prefers-color-scheme: dark) {
         #splash {
           background-color: #0b0b0f;
@@ -61,6 +81,7 @@
   <body>
     <div id="root"></div>
     <div id="splash"></div>
+    <script defer src="/tooOld.js"></script>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -2,9 +2,11 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { i18n } from '../src/i18n';
+import { stayAboveKeyboard } from './aboveKeyboard';
 
 // Otherwise a tab that was left stays underneath, where the keyboard still reaches it.
 enableScreens();
+stayAboveKeyboard(window.visualViewport!);
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);
 

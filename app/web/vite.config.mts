@@ -51,7 +51,7 @@ export default defineConfig(({ mode }) => ({
         ],
       },
       workbox: {
-        globPatterns: ['**/*.{js,css,html,svg}'],
+        globPatterns: ['**/*.{js,css,html,svg}', 'assets/zxing_reader*.wasm'],
         navigateFallbackAllowlist: [/^\/app\//],
         importScripts: ['notifications.js', 'earlierBuilds.js'],
         skipWaiting: true,
@@ -61,6 +61,8 @@ export default defineConfig(({ mode }) => ({
   ],
   build: {
     outDir: here('../../dist/web'),
+    // public/tooOld.js tells older browsers so.
+    target: ['safari15.4', 'chrome98', 'firefox104'],
     emptyOutDir: true,
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,

@@ -5,6 +5,7 @@ import { host } from './host';
 import { invitations } from './invitations';
 import { settings } from './settings';
 import { notifications } from './notifications';
+import { homeScreen } from './homeScreen';
 import { chats } from './chats';
 import { groups } from './groups';
 import { tidying } from './tidying';
@@ -23,6 +24,7 @@ export const areas = {
   auth,
   settings,
   notifications,
+  homeScreen,
   chats,
   groups,
   search,

@@ -25,6 +25,7 @@ import {
   signedIn,
   userChanged,
 } from './features/session/sessionSlice';
+import { signInByCookie } from './features/session/signInByCookie';
 import { startLiveSession, type LiveSession } from './liveSession';
 import { Persistence } from './persistence';
 
@@ -212,13 +213,31 @@ export class Engine implements Caller {
       this.unread = true;
       return this.reset({ keepUnsent: true });
     }
-    const { user } = this.session.saved;
+    const { user, owner } = this.session.saved;
+    if (!owner) return this.startEmpty();
     if (tokens && user && !(await this.hasEnded(tokens))) {
       return this.run(tokens, user);
     }
     tokens?.end();
     await this.wipe(endingOf(tokens));
     inBackground(pendingSignOut.send(this.platform, address));
+  }
+
+  private async startEmpty() {
+    const { platform } = this;
+    const { address } = this.session;
+    const asking = signInByCookie(platform, address);
+    const waiting = new AbortController();
+    const patience = pause(
+      SIGN_IN_CHECK_MS * (platform.timeScale ?? 1),
+      waiting.signal,
+    );
+    const atOnce = await Promise.race([asking, patience]);
+    waiting.abort();
+    if (!atOnce) await this.wipe({ keepUnsent: true });
+    const found = await asking;
+    if (found) this.run(found.tokens, found.user);
+    else inBackground(pendingSignOut.send(platform, address));
   }
 
   private async hasEnded(tokens: Tokens) {
@@ -247,6 +266,7 @@ export class Engine implements Caller {
     this.tokens = tokens;
     this.live = startLiveSession(context, tokens);
     store.dispatch(signedIn(user));
+    platform.keepStorage?.().catch(reportIfFault);
   }
 
   private halt() {

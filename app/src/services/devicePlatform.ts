@@ -1,5 +1,6 @@
 import { Platform as System } from 'react-native';
 import { deviceName } from './device/deviceName';
+import { homeScreen, keepStorage } from './device/homeScreen';
 import { keychain } from './device/keychain';
 import { notifier } from './device/notifier';
 import { outboxFiles } from './device/outboxFiles';
@@ -43,6 +44,8 @@ export const devicePlatform: Platform = {
     ]);
   },
   shareAccess: serverAccess.set,
+  isInstalled: () => homeScreen.get() === 'installed',
+  keepStorage,
   deviceName,
   uuid,
 };

@@ -46,6 +46,10 @@ export interface Platform {
   wipe(what: { files: boolean }): Promise<void>;
   /** Hands the token to code that loads media by itself. */
   shareAccess(access: { address: string; accessToken: string | null }): void;
+  /** An app of its own, and not a browser's tab. */
+  isInstalled?(): boolean;
+  /** Asks the system not to clear the records. */
+  keepStorage?(): Promise<void>;
   deviceName(): string;
   uuid(): string;
   /** Tests shorten every wait with a factor below 1. */

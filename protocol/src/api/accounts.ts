@@ -118,6 +118,8 @@ export const accountRoutes = {
     auth: 'public',
     body: v.object({
       refreshToken: v.optional(v.pipe(v.string(), v.maxLength(512))),
+      /** Names an app that has a copy of a browser's cookie, and wants a sign-in of its own. */
+      copiedTo: signingIn.deviceName,
     }),
     response: v.object(tokens),
   },

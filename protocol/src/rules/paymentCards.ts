@@ -59,30 +59,36 @@ const MONTH = '(?:0?[1-9]|1[0-2])';
 const YEAR = '(?:20)?[2-4]\\d';
 const BETWEEN = '[^\\p{L}\\d]';
 
-/** Whatever on a bank card could be its number, its expiry or its security code. */
-const BANK_SECRETS = new RegExp(
-  [
-    // Twelve digits or more, however they are grouped, and whether or not they add up.
-    `\\d(?:\\D{0,3}\\d){11,}`,
-    // Three digits and nothing else.
-    '^\\d{3}$',
-    // Digits after a word that says what they are.
-    `(?<!\\p{L})(?:cv[vcn]2?|ccv|cid|csc|pin|(?:security )?code|c[oó]digo(?: de seguridad)?|exp(?:iry|ires|iration)?|valid (?:thru|until|to)|vence|vto|cad(?:uca|ucidad)?)${BETWEEN}*\\d(?:${BETWEEN}{0,3}\\d){2,}`,
-    `(?<!\\d)${MONTH} ?[/.\\\\–-] ?${YEAR}(?!\\d)(?:${BETWEEN}+\\d{3,4}(?!\\d))?`,
-    `(?<!\\d)20[2-4]\\d[/.-]${MONTH}(?!\\d)`,
-    `(?<!\\d)(?:0[1-9]|1[0-2]) ${YEAR}(?!\\d)`,
-    `(?<!\\p{L})${MONTH_NAME}${BETWEEN}*${YEAR}(?!\\d)`,
-  ].join('|'),
-  'giu',
-);
+// Safari 15 has no lookbehind, so each pattern captures what stands before it.
+const AFTER_NO_LETTER = '(^|\\P{L})';
+const AFTER_NO_DIGIT = '(^|\\D)';
 
-export const holdsBankSecret = (text: string): boolean =>
-  withPlainDigits(text).search(BANK_SECRETS) >= 0;
+/** Whatever on a bank card could be its number, its expiry or its security code. */
+const BANK_SECRETS = [
+  // Digits after a word that says what they are.
+  `${AFTER_NO_LETTER}(?:cv[vcn]2?|ccv|cid|csc|pin|(?:security )?code|c[oó]digo(?: de seguridad)?|exp(?:iry|ires|iration)?|valid (?:thru|until|to)|vence|vto|cad(?:uca|ucidad)?)${BETWEEN}*\\d(?:${BETWEEN}{0,3}\\d){2,}`,
+  // Twelve digits or more, however they are grouped, and whether or not they add up.
+  `()\\d(?:\\D{0,3}\\d){11,}`,
+  // Three digits and nothing else.
+  '(^)\\d{3}$',
+  `${AFTER_NO_LETTER}${MONTH_NAME}${BETWEEN}*${YEAR}(?!\\d)`,
+  `${AFTER_NO_DIGIT}20[2-4]\\d[/.-]${MONTH}(?!\\d)`,
+  `${AFTER_NO_DIGIT}${MONTH} ?[/.\\\\–-] ?${YEAR}(?!\\d)(?:${BETWEEN}+\\d{3,4}(?!\\d))?`,
+  `${AFTER_NO_DIGIT}(?:0[1-9]|1[0-2]) ${YEAR}(?!\\d)`,
+].map(pattern => new RegExp(pattern, 'giu'));
+
+export function holdsBankSecret(text: string): boolean {
+  const plain = withPlainDigits(text);
+  return BANK_SECRETS.some(secret => plain.search(secret) >= 0);
+}
 
 /** What is left of a text without them. One that holds none stays as it is. */
 export function withoutBankSecrets(text: string): string {
   if (!holdsBankSecret(text)) return text;
-  const rest = withPlainDigits(text).replace(BANK_SECRETS, ' ');
+  const rest = BANK_SECRETS.reduce(
+    (left, secret) => left.replace(secret, '$1 '),
+    withPlainDigits(text),
+  );
   // The digits that are left may be a security code with no word before it.
   return withoutBankSecrets(
     rest

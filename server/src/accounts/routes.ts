@@ -12,6 +12,7 @@ import { redeemCode, sendCode } from './codes';
 import { clearCookies, REFRESH_COOKIE, setCookies } from './cookies';
 import { proveNumber, sendNumberCode } from './numberProof';
 import {
+  branchSession,
   endSessions,
   type Grant,
   listSessions,
@@ -67,7 +68,10 @@ export function registerAccounts({ ctx, handle }: Api): void {
   handle(routes.refresh, async ({ body, request, reply }) => {
     const token = body.refreshToken ?? request.cookies[REFRESH_COOKIE] ?? '';
     const inCookie = !body.refreshToken;
-    const grant = await rotate(ctx, token, { inCookie });
+    const { copiedTo: name } = body;
+    const grant = await (inCookie && name !== undefined
+      ? branchSession(ctx, token, { name, address: request.ip })
+      : rotate(ctx, token, { inCookie }));
     return tokensFor(ctx, grant, inCookie ? reply : null);
   });
 

@@ -1,11 +1,13 @@
 import type { Session } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
+import { spend } from '../platform/allowance';
 import { touchUsers } from '../platform/announce';
 import type { Context } from '../platform/context';
 import type { Caller } from '../platform/realtime';
 import { Refusal, refusalFor } from '../platform/refusal';
 import { DAY_MS, isoTime } from '../platform/time';
 import { transact, type Transaction } from '../platform/transaction';
+import { byAddress } from './codes';
 
 /** A sign-in that is not used for this long has ended. */
 export const SESSION_IDLE_MS = 180 * DAY_MS;
@@ -98,6 +100,53 @@ async function whyEnded(ctx: Context, sessionId: string): Promise<Refusal> {
   });
 }
 
+function claimOf(ctx: Context, token: string): { id: string; next: number } {
+  const [id = '', generation = '', signature = ''] = token.split('.');
+  if (!ctx.secrets.verify('refresh', `${id}.${generation}`, signature)) {
+    throw new Refusal('unauthorized');
+  }
+  return { id, next: Number(generation) + 1 };
+}
+
+const standingSession = (tx: Transaction, id: string) =>
+  tx.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', id)
+    .where('ended_at', 'is', null)
+    .forUpdate()
+    .executeTakeFirst();
+
+const isSpent = (
+  tx: Transaction,
+  session: { last_used_at: number; generation: number },
+  next: number,
+): boolean =>
+  tx.now() - session.last_used_at > SESSION_IDLE_MS ||
+  next < session.generation;
+
+/**
+ * A new sign-in, announced like any other, for a home-screen app that was given
+ * a copy of Safari's cookie. Safari's stays as it is, even if the copy is too old.
+ */
+export function branchSession(
+  ctx: Context,
+  token: string,
+  device: { name: string; address: string },
+): Promise<Grant> {
+  const { id, next } = claimOf(ctx, token);
+  return transact(ctx, async tx => {
+    const session = await standingSession(tx, id);
+    if (!session || isSpent(tx, session, next)) {
+      throw new Refusal('unauthorized');
+    }
+    for (const cost of byAddress(tx, 'deviceLinksPerAddress', device.address)) {
+      await spend(tx, cost);
+    }
+    return startSession(tx, session.user_id, device.name);
+  });
+}
+
 /**
  * The newest token gets its successor. The one before gets the same answer
  * again, as its reply may have been lost. An older one means that two parties
@@ -108,23 +157,13 @@ export async function rotate(
   token: string,
   { inCookie }: { inCookie: boolean },
 ): Promise<Grant> {
-  const [id = '', generation = '', signature = ''] = token.split('.');
-  if (!ctx.secrets.verify('refresh', `${id}.${generation}`, signature)) {
-    throw new Refusal('unauthorized');
-  }
-  const next = Number(generation) + 1;
+  const { id, next } = claimOf(ctx, token);
   let current: Grant | undefined;
   const grant = await transact(ctx, async tx => {
-    const session = await tx.db
-      .selectFrom('sessions')
-      .selectAll()
-      .where('id', '=', id)
-      .where('ended_at', 'is', null)
-      .forUpdate()
-      .executeTakeFirst();
+    const session = await standingSession(tx, id);
     if (!session) return null;
     const idleMs = tx.now() - session.last_used_at;
-    if (idleMs > SESSION_IDLE_MS || next < session.generation) {
+    if (isSpent(tx, session, next)) {
       await endSessions(tx, session.user_id, id);
       return null;
     }

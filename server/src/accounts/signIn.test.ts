@@ -171,6 +171,24 @@ describe('tokens', () => {
     expect((await load(saved)).status).toBe(401);
   });
 
+  test("a home-screen app with a copy of Safari's cookie signs neither out", async () => {
+    const phone = freshPhone();
+    const code = await issueCode(server.ctx, phone);
+    const load = (headers, body = {}) =>
+      server.guest().try('refresh', { headers, body });
+    const copy = cookiesOf(await verify(phone, code, { cookie: true }));
+    const branch = () => load(copy, { copiedTo: 'Safari, iPhone' });
+    let jars = [copy, cookiesOf(await branch())];
+    for (const day of [1, 2, 3, 4]) {
+      server.advance(HOUR_MS);
+      const replies = await Promise.all(jars.map(jar => load(jar)));
+      expect(replies.map(({ status }) => status)).toEqual([200, 200]);
+      jars = replies.map(cookiesOf);
+      // A copy that has waited too long opens nothing, and ends nothing.
+      if (day > 1) expect((await branch()).status).toBe(401);
+    }
+  });
+
   test('a new sign-in is announced, and signing it out cuts its socket', async () => {
     const ana = await server.person('Ana');
     const announced = (await ana.line()).next('session.started');

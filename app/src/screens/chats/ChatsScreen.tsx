@@ -14,6 +14,7 @@ import { SearchPill } from '../../components/chats/SearchPill';
 import { StrandedSends } from '../../components/chats/StrandedSends';
 import { WaitingRows } from '../../components/invitations/WaitingRows';
 import { NotificationOffer } from '../../components/notifications/NotificationOffer';
+import { HomeScreenOffer } from '../../components/shell/HomeScreenOffer';
 import { Appear } from '../../components/ui/Appear';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
@@ -77,6 +78,7 @@ export function ChatsScreen(): ReactElement {
             <SearchPill onPress={search} />
             {hasChats && <FilterChips value={filter} onChange={setChosen} />}
             {hasChats && <NotificationOffer />}
+            {hasChats && <HomeScreenOffer unasked />}
             <StrandedSends />
             {filter === 'all' && <WaitingRows />}
             {filter === 'all' && <RequestsRow />}

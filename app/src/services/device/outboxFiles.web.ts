@@ -1,4 +1,4 @@
-import { openDB, type IDBPDatabase } from 'idb';
+import { databaseOf } from './browser/database';
 import {
   heldBlob,
   holdBlob,
@@ -9,28 +9,25 @@ import type * as Phone from './outboxFiles';
 import { uuid } from './random';
 
 const STORE = 'files';
-let opening: Promise<IDBPDatabase> | undefined;
+const using = databaseOf('kith-outbox-files', STORE);
 const previews = new Map<string, string>();
 
-const database = () =>
-  (opening ??= openDB('kith-outbox-files', 1, {
-    upgrade: db => void db.createObjectStore(STORE),
-  }));
+/** WebKit's private mode stores no Blob. Version 1 of the records holds Blobs. */
+type Kept = { bytes: ArrayBuffer; type: string } | Blob;
 
 async function stored(key: string): Promise<Blob> {
-  const blob: Blob | undefined = await (await database()).get(STORE, key);
-  if (!blob) throw new Error('The file is no longer in the outbox');
-  return blob;
+  const kept: Kept | undefined = await using(db => db.get(STORE, key));
+  if (!kept) throw new Error('The file is no longer in the outbox');
+  return kept instanceof Blob
+    ? kept
+    : new Blob([kept.bytes], { type: kept.type });
 }
 
 export const outboxFiles: typeof Phone.outboxFiles = {
-  async keep(file) {
+  async keep({ uri, mime }) {
     const key = uuid();
-    // Through a stream, so that the copy outlives a change to the original.
-    const copy = await new Response(heldBlob(file.uri).stream(), {
-      headers: { 'Content-Type': file.mime },
-    }).blob();
-    await (await database()).put(STORE, copy, key);
+    const kept: Kept = { bytes: await heldBlob(uri).arrayBuffer(), type: mime };
+    await using(db => db.put(STORE, kept, key));
     return key;
   },
 
@@ -47,14 +44,14 @@ export const outboxFiles: typeof Phone.outboxFiles = {
   tusSource: async key => ({ file: await stored(key), options: {} }),
 
   async remove(key) {
-    await (await database()).delete(STORE, key);
+    await using(db => db.delete(STORE, key));
     const uri = previews.get(key);
     if (uri) releaseBlob(uri);
     previews.delete(key);
   },
 
   async wipe() {
-    await (await database()).clear(STORE);
+    await using(db => db.clear(STORE));
     previews.clear();
     releaseAllBlobs();
   },

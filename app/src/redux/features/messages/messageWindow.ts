@@ -47,10 +47,12 @@ export function putMessages(
   for (const message of incoming) {
     const index = positionOf(messages, message.seq);
     const held = messages[index];
-    if (held?.seq === message.seq) {
-      if (message.rev > held.rev) messages = messages.with(index, message);
-    } else if (insert && covers(window, message.seq)) {
-      messages = messages.toSpliced(index, 0, message);
+    const replaces = held?.seq === message.seq;
+    if (
+      replaces ? message.rev > held.rev : insert && covers(window, message.seq)
+    ) {
+      if (messages === window.messages) messages = [...messages];
+      messages.splice(index, replaces ? 1 : 0, message);
     }
   }
   return messages === window.messages ? window : { ...window, messages };

@@ -15,18 +15,22 @@ export const pendingSignOut = {
     if (!platform.keychain) platform.preferences.set(KEY, 'yes');
   },
 
+  isOwed: (platform: Platform): boolean =>
+    Boolean(platform.preferences.get(KEY)),
+
   clear: (platform: Platform): void => platform.preferences.remove(KEY),
 
   async send(platform: Platform, address: string): Promise<void> {
-    if (!platform.preferences.get(KEY)) return;
+    if (!pendingSignOut.isOwed(platform)) return;
     const tokens = await Tokens.restore(platform, address);
     try {
       const source = { address: () => address, tokens: () => tokens };
       await createHttp(source).call(routes.signOut);
       pendingSignOut.clear(platform);
     } catch (error) {
-      if (toFailure(error).code === 'unauthorized')
+      if (toFailure(error).code === 'unauthorized') {
         pendingSignOut.clear(platform);
+      }
     } finally {
       tokens?.end();
     }

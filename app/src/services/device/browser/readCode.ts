@@ -20,13 +20,15 @@ const FORMATS = {
 } as const;
 type Format = keyof typeof FORMATS;
 
+const frame = document.createElement('canvas');
+
 export async function readCode(
   video: HTMLVideoElement,
 ): Promise<ScannedCode | undefined> {
   const { videoWidth: width, videoHeight: height } = video;
-  const frame = width ? new OffscreenCanvas(width, height) : undefined;
-  const context = frame?.getContext('2d', { willReadFrequently: true });
-  if (!context) return undefined;
+  const context = frame.getContext('2d', { willReadFrequently: true });
+  if (!context || !width) return undefined;
+  Object.assign(frame, { width, height });
   context.drawImage(video, 0, 0);
   const [code] = await readBarcodes(context.getImageData(0, 0, width, height), {
     formats: Object.keys(FORMATS) as Format[],

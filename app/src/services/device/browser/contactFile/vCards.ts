@@ -13,7 +13,9 @@ function valuesOf(card: VCard, field: string): string[] {
   });
 }
 
-const partsOf = (value = '') => value.split(/(?<!\\);/);
+/** Split at each semicolon that is not escaped. */
+const partsOf = (value = '') =>
+  [...`${value};`.matchAll(/((?:\\[^]|[^\\;])*);/g)].map(([, part]) => part);
 
 function nameOf(card: VCard) {
   const [family, given, middle] = partsOf(valuesOf(card, 'n')[0]);
@@ -44,8 +46,8 @@ export function readVCards(text: string): BookEntry[] {
   const cards = text.split(/^(?=BEGIN:VCARD)/im).filter(isVCard);
   return cards.map((source, index) => {
     try {
-      const [body] = source.split(/(?<=^END:VCARD)/im);
-      const card = new VCard().parse(withStandardLines(body!));
+      const body = source.replace(/^(END:VCARD)[^]*/im, '$1');
+      const card = new VCard().parse(withStandardLines(body));
       return { name: nameOf(card), numbers: valuesOf(card, 'tel') };
     } catch {
       throw new ContactFileError('brokenCard', index + 1);
