@@ -16,6 +16,9 @@ import { circle } from './circle';
 import { connect } from './connect';
 import { wishes } from './wishes';
 import { goals } from './goals';
+import { groupRules } from './groupRules';
+import { keeping } from './keeping';
+import { polls } from './polls';
 import { wallet } from './wallet';
 
 export const areas = {
@@ -36,6 +39,9 @@ export const areas = {
   wishes,
   goals,
   wallet,
+  groupRules,
+  keeping,
+  polls,
   invitations,
   host,
 };

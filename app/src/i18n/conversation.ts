@@ -62,6 +62,10 @@ export const conversation = words(
     },
     refused: {
       react: 'Your reaction was not saved. {{reason}}',
+      vote: 'Your vote was not counted. {{reason}}',
+      close: 'The poll was not closed. {{reason}}',
+      pin: 'The pins were not changed. {{reason}}',
+      save: 'Your saved messages were not changed. {{reason}}',
       edit: 'Your edit was not saved. {{reason}}',
       delete: 'The message was not deleted. {{reason}}',
       copy: 'Copy my text',
@@ -160,6 +164,10 @@ export const conversation = words(
     },
     refused: {
       react: 'Tu reacción no se guardó. {{reason}}',
+      vote: 'Tu voto no se contó. {{reason}}',
+      close: 'La encuesta no se cerró. {{reason}}',
+      pin: 'Los mensajes fijados no cambiaron. {{reason}}',
+      save: 'Tus mensajes guardados no cambiaron. {{reason}}',
       edit: 'Tu edición no se guardó. {{reason}}',
       delete: 'El mensaje no se eliminó. {{reason}}',
       copy: 'Copiar mi texto',

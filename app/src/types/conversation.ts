@@ -1,3 +1,5 @@
 export type ConversationRoutes = {
   Conversation: { chatId: string; seq?: number };
+  CreatePoll: { chatId: string };
+  Saved: undefined;
 };

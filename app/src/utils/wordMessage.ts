@@ -27,7 +27,14 @@ interface Voice {
 
 const NAMED = 3;
 
-const MARKS = { photo: '📷', video: '🎥', file: '📎', voice: '🎤', wish: '🎁' };
+const MARKS = {
+  photo: '📷',
+  video: '🎥',
+  file: '📎',
+  voice: '🎤',
+  wish: '🎁',
+  poll: '📊',
+};
 
 /** "Ana, Ben and Cy", or "Ana, Ben, Cy and 4 more". `total` may count people left unnamed. */
 export function listNames(
@@ -94,6 +101,7 @@ export function wordMessage(message: Wordable, voice: Voice): string {
     .replace(/\s+/g, ' ')
     .trim();
   const content = kindOf(message);
+  if (content.kind === 'poll') return `${MARKS.poll} ${content.poll.question}`;
   if (content.kind === 'wish') {
     return `${MARKS.wish} ${text || (voice.wishText ?? t('chats.content.wish'))}`;
   }

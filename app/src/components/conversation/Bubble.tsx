@@ -1,4 +1,4 @@
-import { isOfUnknownKind, kindOf } from '@kith/protocol';
+import { isOfUnknownKind, kindOf, ownTextOf } from '@kith/protocol';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import Forward from 'lucide-react-native/icons/forward';
@@ -21,14 +21,12 @@ import { albumWidth } from '../media/Album';
 import { MessageAlbum, MessageFiles } from '../media/MessageAttachments';
 import { PlainView } from '../ui/plain';
 import { RowText } from '../ui/Text';
-import { ContentCard } from './ContentCard';
+import { CARD_WIDTHS, ContentCard } from './ContentCard';
 import { MessageText } from './MessageText';
 import { Quote } from './Quote';
 import { Remark } from './Remark';
 import { SenderName } from './Sender';
 import { type Ground, Stamp } from './Stamp';
-
-const CARD_WIDTH = 240;
 
 export interface BubbleProps extends RunPlace {
   item: ThreadMessage;
@@ -50,8 +48,10 @@ export function Bubble({
   const t = useTranslate();
   const styles = useStyles();
   const { group } = useThreadScope();
-  const { text, quotedMessageId } = item;
-  const plain = kindOf(item).kind === 'plain';
+  const { quotedMessageId } = item;
+  const text = ownTextOf(item);
+  const { kind } = kindOf(item);
+  const plain = kind === 'plain';
   const stored = isStored(item) ? item : null;
   const deleted = stored?.deleted;
 
@@ -164,7 +164,7 @@ export function Bubble({
       </PlainView>
     );
   }
-  const width = pictures > 0 ? albumWidth(pictures) : CARD_WIDTH;
+  const width = pictures > 0 ? albumWidth(pictures) : CARD_WIDTHS[kind];
   return (
     <PlainView style={[styles.stack, { width }]}>
       {bareHead ? (

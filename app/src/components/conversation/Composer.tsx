@@ -187,7 +187,11 @@ export const Composer = memo(function Composer({
         />
       </PlainView>
       {attaching.open && (
-        <AttachmentSheet attaching={attaching} caption={composer.caption} />
+        <AttachmentSheet
+          chatId={chatId}
+          attaching={attaching}
+          caption={composer.caption}
+        />
       )}
     </>
   );

@@ -1,7 +1,13 @@
 import { kindOf } from '@kith/protocol';
 import type { ReactElement } from 'react';
-import type { ThreadMessage } from '../../redux/features/conversation/rows';
+import {
+  isStored,
+  type ThreadMessage,
+} from '../../redux/features/conversation/rows';
+import { Ballot } from '../polls/Ballot';
 import { WishMessageCard } from '../wishes/WishMessageCard';
+
+export const CARD_WIDTHS = { plain: undefined, wish: 240, poll: 280 };
 
 /** How each kind of content is drawn, apart from its words and files. */
 export function ContentCard({
@@ -18,6 +24,13 @@ export function ContentCard({
         <WishMessageCard wishId={content.wishId} onLongPress={onLongPress} />
       );
     case 'poll':
+      return (
+        <Ballot
+          messageId={isStored(item) ? item.id : null}
+          poll={content.poll}
+          onLongPress={onLongPress}
+        />
+      );
     case 'plain':
       return null;
   }

@@ -1,4 +1,4 @@
-import { type Chat, regionOf } from '@kith/protocol';
+import { type Chat, mayPost, regionOf } from '@kith/protocol';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
@@ -28,6 +28,7 @@ import type { ComposerHandle } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageSheets, type OpenSheet } from './MessageSheets';
 import { NotLoaded } from './NotLoaded';
+import { PinStrip } from './PinStrip';
 import { Refusals } from './Refusals';
 import { ThreadFoot } from './ThreadFoot';
 import { ThreadHeader } from './ThreadHeader';
@@ -57,6 +58,7 @@ export function Conversation({
     selectBlockedIds(state).includes(peer?.id ?? ''),
   );
   const canWrite = !request && !blocked && !peer?.deleted;
+  const canPost = canWrite && mayPost(chat);
   const group = chat.type === 'group';
   // At a desk, dragging across a bubble selects its text.
   const swipes = !(useWide() && enterSends());
@@ -67,6 +69,7 @@ export function Conversation({
       group,
       request,
       canWrite,
+      canPost,
       swipes,
       openMenu: (item, bubble) =>
         setSheet({
@@ -75,10 +78,11 @@ export function Conversation({
           place: bubble,
         }),
       showReactors: ({ id }) => setSheet({ kind: 'reactors', id }),
+      showVoters: id => setSheet({ kind: 'voters', id }),
       quote: message => composer.current?.quote(message),
       jumpTo: goTo,
     }),
-    [myId, phone, group, request, canWrite, swipes, goTo],
+    [myId, phone, group, request, canWrite, canPost, swipes, goTo],
   );
 
   return (
@@ -90,6 +94,7 @@ export function Conversation({
         style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
       >
         <ThreadHeader chat={chat} />
+        {!request && <PinStrip chatId={chat.id} />}
         <ConnectionStrip />
         <PlainView style={styles.thread}>
           {place && ready ? (

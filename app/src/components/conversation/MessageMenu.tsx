@@ -17,6 +17,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { copyAndSay } from '../../hooks/chats/copyAndSay';
 import { useExcerpt } from '../../hooks/conversation/useExcerpt';
+import { useKeepingActions } from '../../hooks/conversation/useKeepingActions';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';
 import {
   type BubblePlace,
@@ -87,10 +88,11 @@ export function MessageMenu({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { myId, canWrite, request, quote } = useThreadScope();
+  const { myId, canWrite, canPost, request, quote } = useThreadScope();
   const { name } = useExcerpt(message.id);
   const present = !message.deleted;
-  const answerable = present && canWrite;
+  const answerable = present && canPost;
+  const keeping = useKeepingActions(chat, message);
 
   async function remove(scope: 'me' | 'everyone'): Promise<void> {
     const sure = await confirm({
@@ -111,7 +113,8 @@ export function MessageMenu({
       label={name}
       item={message}
       pill={
-        answerable && (
+        present &&
+        canWrite && (
           <EmojiPill
             message={message}
             onReact={onReact}
@@ -132,6 +135,7 @@ export function MessageMenu({
             onPress: () => onShow('forward'),
           },
         copying(message.text),
+        ...keeping,
         answerable &&
           !editProblem(message, myId, Date.now()) && {
             title: t('common.edit'),

@@ -72,7 +72,7 @@ export const MessageRow = memo(function MessageRow({
   const { item, own, startsRun, endsRun } = bubble;
   const sentId = useJustSent(item);
   const stored = isStored(item) ? item : null;
-  const quotable = scope.canWrite && stored && !stored.deleted;
+  const quotable = scope.canPost && stored && !stored.deleted;
   const faced = scope.group && !own;
 
   function openMenu(): void {

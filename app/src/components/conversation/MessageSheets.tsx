@@ -7,6 +7,7 @@ import { selectQuoted } from '../../redux/features/messages/messageSelectors';
 import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
 import { queueReaction } from '../../redux/features/outbox/outboxThunks';
 import { haptic } from '../../services/device/haptics';
+import { VotersSheet } from '../polls/VotersSheet';
 import { EmojiSheet } from './EmojiPickers';
 import { ForwardSheet } from './ForwardSheet';
 import { MessageMenu, PendingMenu } from './MessageMenu';
@@ -15,7 +16,7 @@ import { ReactorsSheet, ReceiptsSheet } from './PeopleSheets';
 /** `id` is a message's, or for `pending` an outbox item's. */
 export type OpenSheet = { id: string } & (
   | { kind: 'pending' | 'menu'; place: BubblePlace }
-  | { kind: 'emoji' | 'forward' | 'receipts' | 'reactors' }
+  | { kind: 'emoji' | 'forward' | 'receipts' | 'reactors' | 'voters' }
 );
 
 interface Props {
@@ -63,6 +64,8 @@ export function MessageSheets({
       return <EmojiSheet {...shared} />;
     case 'reactors':
       return <ReactorsSheet {...shared} />;
+    case 'voters':
+      return <VotersSheet chat={chat} message={message} onClose={onClose} />;
     case 'receipts':
       return <ReceiptsSheet messageId={id} onClose={onClose} />;
     case 'forward':

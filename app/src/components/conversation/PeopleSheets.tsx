@@ -20,7 +20,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import type { ReactingProps } from './EmojiPickers';
 
-function RecipientRow({
+export function RecipientRow({
   userId,
   ...row
 }: Pick<RowProps, 'trailing' | 'actions'> & { userId: string }): ReactElement {

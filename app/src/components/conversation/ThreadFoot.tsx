@@ -37,6 +37,17 @@ function CannotWrite({ chat }: { chat: Chat }): ReactElement {
   );
 }
 
+function AdminsPost(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.reason}>
+      <Text color="quiet" center>
+        {t('groupRules.onlyAdminsPost')}
+      </Text>
+    </View>
+  );
+}
+
 /** The composer, or what stands in its place. */
 export function ThreadFoot({
   chat,
@@ -45,7 +56,8 @@ export function ThreadFoot({
   chat: Chat;
   composer: Ref<ComposerHandle>;
 }): ReactElement {
-  const { canWrite } = useThreadScope();
+  const { canWrite, canPost } = useThreadScope();
+  if (canWrite && !canPost) return <AdminsPost />;
   if (canWrite) {
     return (
       <>

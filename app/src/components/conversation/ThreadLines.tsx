@@ -28,6 +28,11 @@ export const Intro = memo(function Intro({ chatId }: { chatId: string }) {
       <Text variant="preview" color="quiet" center>
         {t(`conversation.intro.${chat?.type ?? 'direct'}`)}
       </Text>
+      {chat?.description && (
+        <Text selectable style={styles.description}>
+          {chat.description}
+        </Text>
+      )}
     </View>
   );
 });
@@ -126,6 +131,14 @@ const useStyles = makeStyles(colors => ({
     paddingBottom: space.sm,
   },
   name: { alignSelf: 'stretch', marginTop: space.sm },
+  description: {
+    maxWidth: '100%',
+    marginTop: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.canvas,
+  },
   day: { paddingTop: space.lg, paddingBottom: 2, fontWeight: '600' },
   notice: { paddingHorizontal: 32, paddingVertical: 6 },
   unread: {

@@ -1,4 +1,5 @@
 import { LIMITS } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import type { Caption } from '../../hooks/conversation/useComposer';
 import type { Attaching } from '../../hooks/media/useAttaching';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useSteady } from '../../hooks/useSteady';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { errorText } from '../../i18n/errorText';
 import { isTooLarge } from '../../services/media/staging';
 import { PICKS_AT_ONCE } from '../../utils/media/picks';
@@ -20,18 +22,27 @@ import { Preparation } from './Preparation';
 import { SourceGrid } from './SourceGrid';
 
 interface Props {
+  chatId: string;
   attaching: Attaching;
   /** It is the chat's draft, so closing the sheet loses none of it. */
   caption: Caption;
 }
 
 /** Where to pick from, then what was picked. It is one sheet, as iOS opens no picker over one that is closing. */
-export function AttachmentSheet({ attaching, caption }: Props): ReactElement {
+export function AttachmentSheet({
+  chatId,
+  attaching,
+  caption,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { picks, problem, pick, remove, close } = attaching;
   const { run, busy, error } = useAttempt();
   const [adding, setAdding] = useState(false);
   const count = picks.length;
+  const navigation = useNavigation();
+  const offersPoll = useServerHasLevel(2) && count === 0;
+  const createPoll = (): unknown =>
+    close().then(() => navigation.navigate('CreatePoll', { chatId }));
   const messages = Math.ceil(count / LIMITS.attachmentsPerMessage);
   // The caption can still be typed while a video is being prepared.
   const message = useSteady(caption.message);
@@ -47,6 +58,7 @@ export function AttachmentSheet({ attaching, caption }: Props): ReactElement {
         onClose={count > 0 ? () => setAdding(false) : close}
       >
         <SourceGrid
+          onPoll={offersPoll ? createPoll : undefined}
           onPick={source => pick(source).then(() => setAdding(false))}
         />
         <Text variant="caption" color="quiet" center>

@@ -1,4 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -33,29 +34,40 @@ const OFFERS: Offer[] = [
 /** Where an attachment can come from. */
 export function SourceGrid({
   onPick,
+  onPoll,
 }: {
   onPick(source: Source): void;
+  onPoll?: () => void;
 }): ReactElement {
   const t = useTranslate();
-  const columns = useLargeText() ? 2 : Math.min(4, OFFERS.length);
+  const offers = OFFERS.map(([source, icon, tint]) => ({
+    title: t(`media.sources.${source}`) as string,
+    icon,
+    tint,
+    onPress: () => onPick(source),
+  }));
+  if (onPoll)
+    {offers.push({
+      title: t('polls.poll'),
+      icon: ChartBar,
+      tint: 'amber',
+      onPress: onPoll,
+    });}
+  const columns = useLargeText() ? 2 : Math.min(4, offers.length);
   const cell = { width: `${100 / columns}%` } as const;
   return (
     <View style={styles.grid}>
-      {OFFERS.map(([source, icon, tint], index) => (
+      {offers.map(({ title, icon, tint, onPress }, index) => (
         <Appear
-          key={source}
+          key={title}
           grow={0.6}
           delay={index * motion.stagger}
           style={cell}
         >
-          <Touch
-            press="button"
-            onPress={() => onPick(source)}
-            style={styles.offer}
-          >
+          <Touch press="button" onPress={onPress} style={styles.offer}>
             <IconTile glow icon={icon} tint={tint} size={58} />
             <Text variant="caption" center style={styles.label}>
-              {t(`media.sources.${source}`)}
+              {title}
             </Text>
           </Touch>
         </Appear>

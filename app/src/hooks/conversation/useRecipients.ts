@@ -1,4 +1,4 @@
-import { foldText } from '@kith/protocol';
+import { foldText, mayPost } from '@kith/protocol';
 import { useMemo } from 'react';
 import { selectChatsByActivity } from '../../redux/features/chats/chatSelectors';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
@@ -37,7 +37,7 @@ export function useRecipients(search: string): Recipients {
     const needle = foldText(search.trim());
     return [
       ...chats
-        .filter(({ request, peer }) => !request && !peer?.deleted)
+        .filter(chat => !chat.request && !chat.peer?.deleted && mayPost(chat))
         .map(({ id, peer, title, photoUrl, memberCount }): Recipient =>
           peer
             ? {

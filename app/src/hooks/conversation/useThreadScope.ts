@@ -19,10 +19,13 @@ export interface ThreadScope {
   group: boolean;
   /** In a request, links cannot be tapped and no media loads unasked. */
   request: boolean;
+  /** To react and vote. Where only admins post, posting takes more. */
   canWrite: boolean;
+  canPost: boolean;
   swipes: boolean;
   openMenu(item: ThreadMessage, place: BubblePlace): void;
   showReactors(message: Message): void;
+  showVoters(messageId: string): void;
   quote(message: Message): void;
   jumpTo(seq: number): void;
 }

@@ -9,4 +9,18 @@ export const conversationScreens: Entries = {
     path: 'chat/:chatId',
     parse: { seq: Number },
   },
+  CreatePoll: {
+    component: later(
+      'CreatePollScreen',
+      () => import('../../screens/polls/CreatePollScreen'),
+    ),
+    path: 'chat/:chatId/poll',
+  },
+  Saved: {
+    component: later(
+      'SavedListScreen',
+      () => import('../../screens/saved/SavedListScreen'),
+    ),
+    path: 'saved',
+  },
 };

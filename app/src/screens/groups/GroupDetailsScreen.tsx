@@ -3,6 +3,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupAbout } from '../../components/groups/GroupAbout';
+import { GroupPermissions } from '../../components/groups/GroupPermissions';
 import { GroupOptions } from '../../components/groups/GroupOptions';
 import { GroupHeading } from '../../components/groups/GroupHeading';
 import { GroupScreen } from '../../components/groups/GroupScreen';
@@ -26,7 +28,9 @@ function GroupDetails({ chat }: { chat: Chat }): ReactElement {
     <Column>
       <GroupHeading chat={chat} />
       <GroupOptions chat={chat} />
+      <GroupAbout chat={chat} />
       <MemberList chat={chat} />
+      <GroupPermissions chat={chat} />
       <Section>
         <Row
           icon={LogOut}

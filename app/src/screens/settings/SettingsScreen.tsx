@@ -4,6 +4,7 @@ import { NotificationSettings } from '../../components/notifications/Notificatio
 import { AccountSettings } from '../../components/settings/AccountSettings';
 import { LookSettings } from '../../components/settings/LookSettings';
 import { OwnProfile } from '../../components/settings/OwnProfile';
+import { SavedLink } from '../../components/settings/SavedLink';
 import { Column } from '../../components/ui/Column';
 import { Screen } from '../../components/ui/Screen';
 
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
     <Screen canvas title={t('settings.title')}>
       <Column>
         <OwnProfile />
+        <SavedLink />
         <LookSettings />
         <NotificationSettings />
         <AccountSettings />

@@ -24,7 +24,7 @@ export interface History extends Revs {
   latest: MessageWindow;
   /** What the open chat shows. */
   view?: MessageWindow;
-  /** Quoted originals from outside the windows; null where unavailable. */
+  /** Quoted and pinned messages from outside the windows; null where unavailable. */
   quoted: Record<string, Message | null>;
 }
 
@@ -101,6 +101,9 @@ export function withoutView({ view: _, ...history }: History): History {
   const quoted: History['quoted'] = {};
   for (const { quotedMessageId: id } of history.latest.messages) {
     if (id && id in history.quoted) quoted[id] = history.quoted[id]!;
+  }
+  for (const message of Object.values(history.quoted)) {
+    if (message?.pinned) quoted[message.id] = message;
   }
   return { ...history, quoted };
 }

@@ -4,6 +4,7 @@ import {
   type Mention,
   type Message,
   NO_CONTENT,
+  withVote,
 } from '@kith/protocol';
 import type { Failure } from '../../../services/failure';
 import type { LocalAttachment } from '../../../services/uploadTypes';
@@ -47,6 +48,10 @@ export const EMPTY_SEND: Omit<PendingSend, keyof Queued> = {
 export type Change = { messageId: string } & (
   | { kind: 'react'; emoji: string | null }
   | { kind: 'edit'; text: string; mentions?: Mention[] }
+  | { kind: 'vote'; options: number[] }
+  | { kind: 'close' }
+  | { kind: 'pin'; pinned: boolean }
+  | { kind: 'save'; saved: boolean }
   | { kind: 'delete'; scope: 'me' | 'everyone' }
 );
 
@@ -62,6 +67,7 @@ export function withChange(
 ): Message | null {
   if (change.kind === 'delete' && change.scope === 'me') return null;
   if (message.deleted) return message;
+  const { poll } = message;
   switch (change.kind) {
     case 'react': {
       const { emoji } = change;
@@ -73,6 +79,16 @@ export function withChange(
       const { text, mentions, createdAt } = change;
       return { ...message, text, mentions, editedAt: createdAt };
     }
+    case 'vote': {
+      const vote = { userId, options: change.options };
+      return { ...message, poll: poll && withVote(poll, vote) };
+    }
+    case 'close':
+      return { ...message, poll: poll && { ...poll, closed: true } };
+    case 'pin':
+      return { ...message, pinned: change.pinned || undefined };
+    case 'save':
+      return message;
     case 'delete':
       return { ...message, ...NO_CONTENT, deleted: 'message' };
   }

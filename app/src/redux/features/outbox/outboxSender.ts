@@ -1,8 +1,7 @@
 import {
   kindFieldsOf,
   LIMITS,
-  routes,
-  type Message,
+  ownTextOf,
   type MessageAck,
   type SendMessage,
 } from '@kith/protocol';
@@ -17,11 +16,11 @@ import { backoffMs } from '../../../services/scheduling';
 import type { SyncContext } from '../../context';
 import type { SummarySync } from '../chats/summarySync';
 import type { Link } from '../connection/link';
-import { historyChanged } from '../messages/messagesSlice';
-import type { OutboxItem, PendingChange, PendingSend } from './outboxItem';
+import type { OutboxItem, PendingSend } from './outboxItem';
 import { selectOutbox } from './outboxSelectors';
 import { itemFailed } from './outboxSlice';
 import { removeItems } from './removeItems';
+import { sendChange } from './sendChange';
 import { uploadAttachments } from './uploads';
 
 /** A fault may never pass, and must not hold up its chat for good. */
@@ -29,7 +28,8 @@ const MAX_ATTEMPTS = 4;
 
 function payloadOf(item: PendingSend, attachmentIds: string[]): SendMessage {
   const { id: clientId, chatId, forwardedFromId } = item;
-  const { text, mentions, quotedMessageId } = item;
+  const { mentions, quotedMessageId } = item;
+  const text = ownTextOf(item);
   if (forwardedFromId) {
     return { clientId, chatId, forwardedFromId, forwardedText: text ?? '' };
   }
@@ -140,7 +140,7 @@ export class OutboxSender {
   private async attempt(item: OutboxItem): Promise<Failure | null> {
     try {
       if (item.kind === 'send') return await this.send(item);
-      await this.change(item);
+      await sendChange(this.context, this.summaries, item);
       removeItems(this.context, this.context.platform, [item.id]);
     } catch (error) {
       const failure = toFailure(error);
@@ -179,26 +179,5 @@ export class OutboxSender {
       return { ...answer.error, retryAfter: answer.retryAfter };
     }
     return answer || !isQueued() ? null : failureOf('timeout');
-  }
-
-  private async change(item: PendingChange) {
-    const { http, dispatch } = this.context;
-    const { chatId } = item;
-    const params = { id: item.messageId };
-    const show = (message: Message) =>
-      dispatch(historyChanged({ chatId, messages: [message], insert: false }));
-
-    if (item.kind === 'react') {
-      const body = { emoji: item.emoji };
-      show(await http.call(routes.react, { params, body }));
-    } else if (item.kind === 'edit') {
-      const body = { text: item.text, mentions: item.mentions };
-      show(await http.call(routes.editMessage, { params, body }));
-    } else {
-      const query = { for: item.scope };
-      await http.call(routes.deleteMessage, { params, query });
-      // The item hides the message until the cache has lost it too.
-      await this.summaries.refresh(chatId);
-    }
   }
 }

@@ -4,6 +4,7 @@ import {
   kindFieldsOf,
   LIMITS,
   parseMessageId,
+  textOf,
   type Mention,
   type Message,
 } from '@kith/protocol';
@@ -23,7 +24,7 @@ import { itemRetried, itemsQueued, itemsRemoved } from './outboxSlice';
 import { removeItems } from './removeItems';
 
 /** Resolves once the item is on the device. */
-type Queueing = AppThunk<Promise<void>>;
+export type Queueing = AppThunk<Promise<void>>;
 
 type Unqueued<T> = Omit<T, 'id' | 'order' | 'createdAt' | 'error'>;
 type Intent = Unqueued<PendingSend> | (Change & { chatId: string });
@@ -70,7 +71,7 @@ const sendOf = (state: RootState, one: Outgoing): Unqueued<PendingSend> => ({
   ...EMPTY_SEND,
   chatId: one.chatId,
   chatTitle: state.chats.byId[one.chatId]?.title ?? null,
-  text: one.text || null,
+  text: textOf(one) || null,
   mentions: one.mentions ?? [],
   quotedMessageId: one.quotedMessageId ?? null,
   ...kindFieldsOf(one),
@@ -124,7 +125,7 @@ export const forwardMessage =
     return dispatch(enqueue(copies));
   };
 
-const enqueueChange = (change: Change): Queueing =>
+export const enqueueChange = (change: Change): Queueing =>
   enqueue([{ ...change, chatId: parseMessageId(change.messageId).chatId }]);
 
 export const queueReaction = (

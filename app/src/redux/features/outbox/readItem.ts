@@ -1,4 +1,4 @@
-import { Attachment, AttachmentKind, Mention } from '@kith/protocol';
+import { Attachment, AttachmentKind, Mention, NewPoll } from '@kith/protocol';
 import * as v from 'valibot';
 import { failureOf } from '../../../services/failure';
 import { EMPTY_SEND, type OutboxItem } from './outboxItem';
@@ -38,10 +38,19 @@ const Sound = v.variant('kind', [
     mentions: Mentions,
     quotedMessageId: MaybeText,
     wishId: MaybeText,
+    poll: v.optional(NewPoll),
     forwardedFromId: MaybeText,
     forwardedAttachments: v.array(Attachment),
     attachments: v.array(HeldFile),
   }),
+  v.object({
+    ...change,
+    kind: v.literal('vote'),
+    options: v.array(v.number()),
+  }),
+  v.object({ ...change, kind: v.literal('close') }),
+  v.object({ ...change, kind: v.literal('pin'), pinned: v.boolean() }),
+  v.object({ ...change, kind: v.literal('save'), saved: v.boolean() }),
   v.object({ ...change, kind: v.literal('react'), emoji: MaybeText }),
   v.object({
     ...change,
