@@ -1,22 +1,8 @@
 import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import {
-  prepareZXingModule,
-  readBarcodes,
-  writeBarcode,
-} from 'zxing-wasm/full';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { answer, button, seen } from '../support/locators';
 import { pickPhoto } from '../support/pickPhoto';
-
-// Left alone, the library would fetch its WebAssembly from a CDN.
-const wasm = createRequire(import.meta.url).resolve(
-  'zxing-wasm/full/zxing_full.wasm',
-);
-prepareZXingModule({
-  overrides: { wasmBinary: new Uint8Array(readFileSync(wasm)).buffer },
-});
+import { readBarcodes, showToCamera, writeBarcode } from '../support/scanning';
 
 const EAN = '2001234567893';
 
@@ -156,21 +142,7 @@ for (const [format, text, kind, code = text] of [
   }) => {
     const page = await kith.open(await kith.person('Ana'), 'card-form');
     const { image } = await writeBarcode(text, { format, scale: 4 });
-    await page.evaluate(
-      async bytes => {
-        const picture = await createImageBitmap(
-          new Blob([new Uint8Array(bytes)]),
-        );
-        const { width, height } = picture;
-        const view = Object.assign(document.createElement('canvas'), {
-          width,
-          height,
-        });
-        setInterval(() => view.getContext('2d').drawImage(picture, 0, 0), 100);
-        navigator.mediaDevices.getUserMedia = async () => view.captureStream();
-      },
-      [...new Uint8Array(await image.arrayBuffer())],
-    );
+    await showToCamera(page, new Uint8Array(await image.arrayBuffer()));
     await radio(page, 'Text').click();
     await button(page, 'Scan a code').click();
     await expect(page.getByLabel('Code number')).toHaveValue(code);

@@ -14,6 +14,7 @@ import { conversation } from './conversation';
 import { media } from './media';
 import { circle } from './circle';
 import { connect } from './connect';
+import { linking } from './linking';
 import { wishes } from './wishes';
 import { goals } from './goals';
 import { groupRules } from './groupRules';
@@ -36,6 +37,7 @@ export const areas = {
   media,
   circle,
   connect,
+  linking,
   wishes,
   goals,
   wallet,

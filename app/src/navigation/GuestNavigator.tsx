@@ -17,6 +17,10 @@ const guestScreens = {
     'EnterCodeScreen',
     () => import('../screens/auth/EnterCodeScreen'),
   ),
+  ShowLinkCode: later(
+    'ShowLinkCodeScreen',
+    () => import('../screens/auth/ShowLinkCodeScreen'),
+  ),
   ProfileSetup: later(
     'ProfileSetupScreen',
     () => import('../screens/auth/ProfileSetupScreen'),
@@ -32,7 +36,12 @@ export function GuestNavigator({
   const link = useGuestLink();
   const names: (keyof AuthRoutes)[] = signedIn
     ? ['ProfileSetup']
-    : [...(link ? (['Invited'] as const) : []), 'SignIn', 'EnterCode'];
+    : [
+        ...(link ? (['Invited'] as const) : []),
+        'SignIn',
+        'EnterCode',
+        'ShowLinkCode',
+      ];
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}

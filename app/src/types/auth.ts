@@ -14,5 +14,6 @@ export type AuthRoutes = {
     request?: CodeRequest;
     invited?: { token: string; displayName: string };
   };
+  ShowLinkCode: undefined;
   ProfileSetup: undefined;
 };

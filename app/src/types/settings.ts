@@ -4,4 +4,6 @@ export type SettingsRoutes = {
   Reach: undefined;
   Blocked: undefined;
   Sessions: undefined;
+  LinkDevice: undefined;
+  ChangeNumber: undefined;
 };

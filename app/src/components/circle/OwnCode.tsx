@@ -2,13 +2,10 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnounceNewContacts } from '../../hooks/circle/useAnnounceNewContacts';
+import { useLinkOrigin } from '../../hooks/invitations/useLinkOrigin';
 import { useAppSelector } from '../../hooks/redux';
 import { connectionsApi } from '../../redux/features/circle/connectionsApi';
-import {
-  selectServerAddress,
-  selectUser,
-} from '../../redux/features/session/sessionSelectors';
-import { serverOrigin } from '../../services/device/serverOrigin';
+import { selectUser } from '../../redux/features/session/sessionSelectors';
 import { connectCodeIn, connectLink } from '../../utils/connectLinks';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -28,7 +25,7 @@ export function OwnCode({
 }): ReactElement {
   const { t } = useTranslation();
   const user = useAppSelector(selectUser);
-  const origin = serverOrigin(useAppSelector(selectServerAddress));
+  const origin = useLinkOrigin();
   const query = connectionsApi.useShowConnectCodeQuery(undefined, RENEWING);
   const [scanning, setScanning] = useState(false);
   useAnnounceNewContacts();

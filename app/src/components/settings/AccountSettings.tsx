@@ -3,10 +3,13 @@ import Ban from 'lucide-react-native/icons/ban';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Phone from 'lucide-react-native/icons/phone';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountActions } from '../../hooks/settings/useAccountActions';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { Section } from '../ui/Section';
 import { LinkRow } from './LinkRow';
 
@@ -14,6 +17,7 @@ export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { exporting, signingOut, deleting } = useAccountActions();
+  const links = useServerHasLevel(2);
   return (
     <>
       <Section title={t('settings.privacy')}>
@@ -29,6 +33,23 @@ export function AccountSettings(): ReactElement {
           title={t('settings.devices.title')}
           onPress={() => navigate('Sessions')}
         />
+        {links && (
+          <LinkRow
+            icon={QrCode}
+            tint="violet"
+            title={t('linking.title')}
+            note={t('linking.rowNote')}
+            onPress={() => navigate('LinkDevice')}
+          />
+        )}
+        {links && (
+          <LinkRow
+            icon={Phone}
+            tint="amber"
+            title={t('linking.number.title')}
+            onPress={() => navigate('ChangeNumber')}
+          />
+        )}
         <LinkRow
           icon={Download}
           tint="green"

@@ -29,6 +29,20 @@ export const settingsScreens: Entries = {
     ),
     path: 'settings/blocked',
   },
+  LinkDevice: {
+    component: later(
+      'LinkDeviceScreen',
+      () => import('../../screens/settings/LinkDeviceScreen'),
+    ),
+    path: 'settings/link',
+  },
+  ChangeNumber: {
+    component: later(
+      'ChangeNumberScreen',
+      () => import('../../screens/settings/ChangeNumberScreen'),
+    ),
+    path: 'settings/number',
+  },
   Sessions: {
     component: later(
       'SessionsScreen',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -58,11 +59,17 @@ export function SignInScreen(): ReactElement {
     });
   const submit = (): unknown => goOn({ ask: true });
 
+  const showLinkCode = (): unknown =>
+    run(async () => {
+      if (ASKS_FOR_SERVER) await dispatch(setServerAddress(address));
+      navigation.navigate('ShowLinkCode');
+    });
+
   function typeAddress(text: string): void {
     const pasted = text.length > address.length + 1 && joinLinkIn(text);
-    if (pasted && pasted.server)
-      {incomingLinks.hold(phonePath(pasted.server, pasted));}
-    else setAddress(text);
+    if (pasted && pasted.server) {
+      incomingLinks.hold(phonePath(pasted.server, pasted));
+    } else setAddress(text);
   }
 
   const code = errorCode(error);
@@ -138,6 +145,12 @@ export function SignInScreen(): ReactElement {
         kind="link"
         title={t('auth.haveCode')}
         onPress={() => goOn({ ask: false })}
+      />
+      <Button
+        kind="quiet"
+        icon={MonitorSmartphone}
+        title={t('linking.entry')}
+        onPress={showLinkCode}
       />
     </FormScreen>
   );
