@@ -19,7 +19,7 @@ export async function eraseOldInvitations({ db, now }: Context): Promise<void> {
     .execute();
 }
 
-/** Those that a deleted account made or used, and what it was told. */
+/** Those that a deleted account made or used, and what it was told. Whoever it approved, and has yet to come, waits again. */
 export async function eraseInvitations(
   { db }: Transaction,
   userId: string,
@@ -27,6 +27,16 @@ export async function eraseInvitations(
   await db
     .deleteFrom('invitations')
     .where(eb => eb.or({ inviter_id: userId, user_id: userId }))
+    .execute();
+  await db
+    .updateTable('invitations')
+    .set({ approver_id: null })
+    .where('approver_id', '=', userId)
+    .execute();
+  await db
+    .updateTable('news')
+    .set({ host_id: null })
+    .where('host_id', '=', userId)
     .execute();
   await db.deleteFrom('news').where('user_id', '=', userId).execute();
 }

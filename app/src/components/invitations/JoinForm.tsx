@@ -14,6 +14,7 @@ import { invitationsApi } from '../../redux/features/invitations/invitationsApi'
 import { joinByLink } from '../../redux/features/invitations/joinByLink';
 import { type Asked, rememberAsked, retryKey } from '../../services/joining';
 import type { JoinLink } from '../../utils/chats/inviteLinks';
+import { formatPhone } from '../../utils/formatPhone';
 import { callingCodeOf, typedPhone } from '../../utils/typedPhone';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/Field';
@@ -112,6 +113,13 @@ export function JoinForm({ link, preview, earlier }: Props): ReactElement {
           control={control}
           name="displayName"
           label={t('auth.name')}
+          hint={
+            preview.phone
+              ? t('invitations.link.yourNumber', {
+                  phone: formatPhone(preview.phone),
+                })
+              : undefined
+          }
           autoComplete="name"
           onSubmitEditing={() => submit(needs)}
         />

@@ -2,19 +2,19 @@ import type { LinkPreview } from '@kith/protocol';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '../../utils/formatPhone';
 import { Welcome } from '../auth/Welcome';
 import { Avatar } from '../ui/Avatar';
 import { NoticeStrip } from '../ui/NoticeStrip';
 
 function wordsOf(
-  { kind, inviter, phone, groups, ...rest }: LinkPreview,
+  { kind, inviter, groups, ...rest }: LinkPreview,
   t: TFunction,
 ): [title: string, text: string] {
   const name = inviter?.name ?? t('common.someone');
   const titles = { groups: groups.map(group => group.title).join(', ') };
-  if (kind === 'host')
-    {return [t('invitations.link.host'), t('invitations.link.hostText')];}
+  if (kind === 'host') {
+    return [t('invitations.link.host'), t('invitations.link.hostText')];
+  }
   if (kind === 'signIn') {
     return [
       t('invitations.link.signIn', { name: rest.name ?? t('common.someone') }),
@@ -30,14 +30,11 @@ function wordsOf(
       `${size}. ${t('invitations.link.groupText')}`,
     ];
   }
-  const number = phone
-    ? ` ${t('invitations.link.yourNumber', { phone: formatPhone(phone) })}`
-    : '';
   return [
     groups.length > 0
       ? t('invitations.link.toGroups', { name, ...titles })
       : t('invitations.link.toKith', { name }),
-    t('invitations.link.circleText') + number,
+    t('invitations.link.circleText'),
   ];
 }
 

@@ -49,13 +49,7 @@ export function SharedLink({
       )}
       <View style={styles.link}>
         <QrCard value={url} label={t('invitations.qr')} face={face} />
-        <Text
-          variant="section"
-          color="pink"
-          center
-          selectable
-          style={styles.text}
-        >
+        <Text variant="note" color="pink" center selectable style={styles.text}>
           {url}
         </Text>
         <Text variant="preview" color="quiet" center style={styles.text}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InvitationSettings } from '../../components/invitations/InvitationSettings';
 import { NotificationSettings } from '../../components/notifications/NotificationSettings';
 import { AccountSettings } from '../../components/settings/AccountSettings';
 import { LookSettings } from '../../components/settings/LookSettings';
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
     <Screen canvas title={t('settings.title')}>
       <Column>
         <OwnProfile />
+        <InvitationSettings />
         <SavedLink />
         <LookSettings />
         <NotificationSettings />

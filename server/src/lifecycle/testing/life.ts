@@ -43,6 +43,11 @@ export async function useEverything(
   const club = await other.group('Club', []);
   const { code } = await on(other, 'createInvite', club.id);
   await me.call('applyToJoin', { params: { code } });
+  await other.call('declineApplicant', {
+    params: { id: club.id, userId: me.id },
+  });
+  await me.call('applyToJoin', { params: { code } });
+  await me.call('createInvitation', { body: { name: `${mark} guest` } });
 
   for (const [owner, contact] of [
     [me, friend],
