@@ -47,6 +47,7 @@ export async function startFamily() {
   return {
     url,
     ana,
+    ben,
     /** A value for each parameter that a screen's address can hold. */
     params: {
       chatId: chat.id,

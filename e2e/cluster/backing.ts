@@ -21,7 +21,7 @@ export function useBacking() {
     ],
 
     /** Two servers that start at the same moment, and share no folder. */
-    async twoServers(redisUrl = backing.redis.url) {
+    async twoServers(redisUrl = backing.redis.url, flags: string[] = []) {
       const secret = join(tempFolder(), 'secret');
       writeFileSync(secret, randomBytes(32).toString('hex'));
       const shared = [
@@ -31,7 +31,7 @@ export function useBacking() {
       const start = () =>
         served(
           [...shared, `--data=${tempFolder()}`],
-          [`--redis-url=${redisUrl}`],
+          [`--redis-url=${redisUrl}`, ...flags],
         );
       const [east, west] = await Promise.all([start(), start()]);
       const [ana, ben, cy, dee] = await Promise.all([

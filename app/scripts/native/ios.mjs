@@ -42,6 +42,17 @@ test('iOS: a voice note records and plays on under a locked screen', () => {
   assert.ok(info.UIBackgroundModes.includes('audio'));
 });
 
+test('iOS: background checks are permitted and registered at launch', () => {
+  assert.ok(info.UIBackgroundModes.includes('fetch'));
+  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
+    'com.transistorsoft.fetch',
+  ]);
+  assert.match(
+    readText('ios/Kith/AppDelegate.swift'),
+    /TSBackgroundFetch\.sharedInstance\(\)\.didFinishLaunching\(\)/,
+  );
+});
+
 test('iOS: the scene delegate that Info.plist names exists', () => {
   const [{ UISceneDelegateClassName: name }] =
     info.UIApplicationSceneManifest.UISceneConfigurations

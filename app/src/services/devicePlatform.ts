@@ -32,7 +32,8 @@ export const devicePlatform: Platform = {
   online,
   foreground,
   tabs,
-  openSocket,
+  openSocket: (address, token, handlers) =>
+    openSocket(address, token, handlers, !foreground.now()),
   upload: uploader,
   removeFile: outboxFiles.remove,
   async wipe({ files }) {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Abilities } from '../../components/notifications/Abilities';
 import { EmailSection } from '../../components/notifications/EmailSection';
+import { HomeScreenOffer } from '../../components/shell/HomeScreenOffer';
 import { Column } from '../../components/ui/Column';
 import { Screen } from '../../components/ui/Screen';
 
@@ -12,6 +13,7 @@ export function ReachScreen(): ReactElement {
       <Column>
         <Abilities />
         <EmailSection />
+        <HomeScreenOffer />
       </Column>
     </Screen>
   );
