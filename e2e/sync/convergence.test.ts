@@ -24,6 +24,11 @@ vi.mock('node:crypto', async original => ({
   ...(await original<object>()),
   randomUUID: vi.fn(),
 }));
+// Its timer runs on the real clock, so the story says when the server erases what has disappeared.
+vi.mock('../../server/src/messages/expiry', async original => ({
+  ...(await original<object>()),
+  expireOnTime() {},
+}));
 // The server's short pauses cannot be on the clock, which stands still while it works.
 vi.mock('node:timers/promises', async original => {
   const timers = await original<any>();
@@ -130,6 +135,7 @@ async function assertStoredInOrder({ server, phones, chats, sent }) {
 /** Gives the devices two minutes. */
 async function assertConverges(simulation: Simulation, { phones, owners }) {
   for (let tries = 8; ; tries--) {
+    await STEPS.expire(simulation);
     await simulation.pass(15_000);
     try {
       for (const [at, phone] of phones.entries()) {

@@ -1,5 +1,6 @@
 // What people and networks do in the convergence test.
 import { deepStrictEqual } from 'node:assert';
+import { fileChat } from '../../../app/src/redux/features/chats/filing';
 import { circleApi } from '../../../app/src/redux/features/circle/circleApi';
 import { goalsApi } from '../../../app/src/redux/features/goals/goalsApi';
 import {
@@ -16,6 +17,7 @@ import {
   queueReaction,
 } from '../../../app/src/redux/features/outbox/outboxThunks';
 import { wishesApi } from '../../../app/src/redux/features/wishes/wishesApi';
+import { expireMessages } from '../../../server/src/messages/expiry';
 
 export const pickFrom = <T>(items: T[], pick: number) =>
   items[pick % items.length];
@@ -110,6 +112,18 @@ export const STEPS = {
       params: { id: chat.id },
       body: { pinned: pick % 2 === 0 },
     }),
+  file: ({ phone, chat, pick }) =>
+    phone.dispatch(
+      fileChat(chat.id, {
+        [pick % 2 ? 'archived' : 'markedUnread']: pick % 3 > 0,
+      }),
+    ),
+  timer: ({ ana, owner, chat, group, pick }) =>
+    (chat === group ? ana : owner).try('updateGroup', {
+      params: { id: chat.id },
+      body: { disappearAfter: pickFrom([5, 10, 3600, null], pick) },
+    }),
+  expire: ({ server }) => expireMessages(server.ctx),
   block: ({ owner, people, pick }) =>
     owner.try(pick % 2 ? 'block' : 'unblock', {
       params: { userId: pickFrom<any>(people, pick).id },
@@ -172,6 +186,8 @@ export const STEPS = {
 /** How many times as often as the others a step is taken. */
 export const OFTEN = {
   send: 10,
+  timer: 2,
+  expire: 2,
   heal: 5,
   react: 3,
   edit: 2,
