@@ -35,5 +35,11 @@ module.exports = {
     fs.writeSync(fd, text, position, encoding);
     fs.closeSync(fd);
   },
+  readDir: async folder =>
+    fs.readdirSync(folder).map(name => fs.statSync(`${folder}/${name}`)),
+  touch: async (file, time) => fs.utimesSync(file, time, time),
+  appendFile: async (file, text, encoding) =>
+    fs.appendFileSync(file, text, encoding),
   downloadFile: jest.fn(),
+  stopDownload: jest.fn(),
 };

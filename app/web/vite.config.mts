@@ -40,6 +40,28 @@ export default defineConfig(({ mode }) => ({
         description: 'A private messenger for friends and family',
         theme_color: '#D62A68',
         background_color: '#FFFFFF',
+        share_target: {
+          action: '/app/share',
+          method: 'POST',
+          enctype: 'multipart/form-data',
+          params: {
+            title: 'title',
+            text: 'text',
+            url: 'url',
+            files: [
+              {
+                name: 'files',
+                accept: [
+                  'image/*',
+                  'video/*',
+                  'audio/*',
+                  'text/*',
+                  'application/*',
+                ],
+              },
+            ],
+          },
+        },
         icons: [
           { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },
           {
@@ -53,7 +75,11 @@ export default defineConfig(({ mode }) => ({
       workbox: {
         globPatterns: ['**/*.{js,css,html,svg}', 'assets/zxing_reader*.wasm'],
         navigateFallbackAllowlist: [/^\/app\//],
-        importScripts: ['notifications.js', 'earlierBuilds.js'],
+        importScripts: [
+          'notifications.js',
+          'earlierBuilds.js',
+          'shareTarget.js',
+        ],
         skipWaiting: true,
         clientsClaim: true,
       },

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ShareHost } from '../components/media/ShareHost';
 import { ViewerHost } from '../components/media/ViewerHost';
 import type { StackRoutes } from '../types/routes';
 import { Panes } from './Panes';
@@ -23,6 +24,7 @@ export function MemberNavigator(): ReactElement {
           <Panes state={state}>{children}</Panes>
           <WhileSignedIn />
           <ViewerHost />
+          <ShareHost />
         </NavigationContext>
       )}
     >

@@ -4,7 +4,6 @@ import { homeScreen, keepStorage } from './device/homeScreen';
 import { keychain } from './device/keychain';
 import { notifier } from './device/notifier';
 import { outboxFiles } from './device/outboxFiles';
-import { clearPictureCache } from './device/Picture';
 import { preferences } from './device/preferences';
 import { foreground, online } from './device/presence';
 import { uuid } from './device/random';
@@ -12,6 +11,7 @@ import { recordStore } from './device/recordStore';
 import { clearScratch } from './device/scratch';
 import { serverAccess } from './device/serverAccess';
 import { tabs } from './device/tabs';
+import { mediaCache } from './media/mediaCache';
 import type { Platform } from './platform';
 import { openSocket } from './socket';
 import { uploader } from './uploader';
@@ -38,7 +38,7 @@ export const devicePlatform: Platform = {
   removeFile: outboxFiles.remove,
   async wipe({ files }) {
     await Promise.allSettled([
-      clearPictureCache(),
+      mediaCache.clear(),
       clearScratch(),
       notifier.cancelAll(),
       files && outboxFiles.wipe(),

@@ -4,8 +4,11 @@
 const PREFIX = 28;
 const SEQ_DIGITS = 8;
 
+/** What the ids of all its messages start with. */
+export const chatPrefixOf = (chatId: string): string => chatId.slice(0, PREFIX);
+
 export const messageIdOf = (chatId: string, seq: number): string =>
-  chatId.slice(0, PREFIX) + seq.toString(16).padStart(SEQ_DIGITS, '0');
+  chatPrefixOf(chatId) + seq.toString(16).padStart(SEQ_DIGITS, '0');
 
 /** Turns a random UUID into the id of a new chat. */
 export const chatIdFrom = (uuid: string): string => messageIdOf(uuid, 0);

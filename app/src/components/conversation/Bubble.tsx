@@ -164,7 +164,8 @@ export function Bubble({
       </PlainView>
     );
   }
-  const width = pictures > 0 ? albumWidth(pictures) : CARD_WIDTHS[kind];
+  const width =
+    pictures > 0 ? albumWidth(attachments.filter(isVisual)) : CARD_WIDTHS[kind];
   return (
     <PlainView style={[styles.stack, { width }]}>
       {bareHead ? (

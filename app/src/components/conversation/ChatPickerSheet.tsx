@@ -18,24 +18,29 @@ import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Empty } from '../ui/Empty';
 import { FieldError } from '../ui/Field';
+import { Row } from '../ui/Row';
 import { SearchBox } from '../ui/SearchBox';
 import { List } from '../ui/List';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-interface Props {
+type Props = {
   title: string;
   /** What is being sent. */
   excerpt?: string;
-  onSend(chatIds: string[]): Promise<unknown>;
   onClose(): void;
-}
+} & (
+  | { onSend(chatIds: string[]): Promise<unknown>; onPick?: undefined }
+  /** One tap chooses one chat, and the caller closes the sheet. */
+  | { onPick(chatId: string): void; onSend?: undefined }
+);
 
 /** Chooses a few chats to send something to. It closes once that is queued, or says why not. */
 export function ChatPickerSheet({
   title,
   excerpt,
   onSend,
+  onPick,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -49,22 +54,27 @@ export function ChatPickerSheet({
   const full = count >= LIMITS.forwardTargets;
 
   async function send(): Promise<void> {
-    if (await run(async () => onSend(await chatIdsOf(chosen)))) onClose();
+    if (await run(async () => onSend?.(await chatIdsOf(chosen)))) onClose();
   }
 
   function renderRow({ item }: { item: Recipient }): ReactElement {
     const { id, chatId, name, avatarUrl, memberCount } = item;
     const checked = chosen.some(one => one.id === id);
+    const row = {
+      title: name,
+      note: memberCount
+        ? t('conversation.members', { count: memberCount })
+        : !chatId && t('conversation.picker.newChat'),
+      leading: <Avatar id={id} name={name} url={avatarUrl} size={48} />,
+    };
+    if (onPick) {
+      const pick = async () => onPick((await chatIdsOf([item]))[0]!);
+      return <Row {...row} chevron disabled={busy} onPress={() => run(pick)} />;
+    }
     return (
       <ChoiceRow
+        {...row}
         role="checkbox"
-        title={name}
-        note={
-          memberCount
-            ? t('conversation.members', { count: memberCount })
-            : !chatId && t('conversation.picker.newChat')
-        }
-        leading={<Avatar id={id} name={name} url={avatarUrl} size={48} />}
         checked={checked}
         disabled={full && !checked}
         onPress={() =>
@@ -112,17 +122,19 @@ export function ChatPickerSheet({
             {t('conversation.picker.limit', { count })}
           </Text>
         )}
-        <Button
-          title={
-            count > 0
-              ? t('conversation.picker.sendTo', { count })
-              : t('conversation.picker.choose')
-          }
-          icon={count > 0 ? SendHorizontal : undefined}
-          disabled={count === 0}
-          busy={busy}
-          onPress={send}
-        />
+        {onSend && (
+          <Button
+            title={
+              count > 0
+                ? t('conversation.picker.sendTo', { count })
+                : t('conversation.picker.choose')
+            }
+            icon={count > 0 ? SendHorizontal : undefined}
+            disabled={count === 0}
+            busy={busy}
+            onPress={send}
+          />
+        )}
       </View>
     </Sheet>
   );

@@ -61,7 +61,13 @@ export function Quote({ messageId, own, onLongPress }: Props): ReactElement {
       style={look}
     >
       {words}
-      {picture && <AttachmentThumbnail attachment={picture} size={48} />}
+      {picture && (
+        <AttachmentThumbnail
+          attachment={picture}
+          messageId={messageId}
+          size={48}
+        />
+      )}
     </Touch>
   );
 }

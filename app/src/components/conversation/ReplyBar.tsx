@@ -47,7 +47,13 @@ export const ReplyBar = memo(function ReplyBar({
           {text}
         </Text>
       </View>
-      {picture && <AttachmentThumbnail attachment={picture} size={38} />}
+      {picture && (
+        <AttachmentThumbnail
+          attachment={picture}
+          messageId={messageId}
+          size={38}
+        />
+      )}
       <IconButton
         icon={X}
         size={16}

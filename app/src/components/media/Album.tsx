@@ -1,6 +1,8 @@
+import { CROPPED_RATIO } from '@kith/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { isTall, type Sized } from '../../services/media/renditions';
 import { radius } from '../../theme';
 import { ALBUM_TILES, albumRows } from '../../utils/media/picks';
 import { PlainView } from '../ui/plain';
@@ -8,7 +10,12 @@ import { RowText } from '../ui/Text';
 
 const GAP = 2;
 
-export const albumWidth = (count: number): number => (count > 1 ? 260 : 210);
+/** A long screenshot by itself gets a larger tile, in which its top can be read. */
+const isPage = (items: Sized[]): boolean =>
+  items.length === 1 && isTall(items[0]!);
+
+export const albumWidth = (items: Sized[]): number =>
+  items.length > 1 || isPage(items) ? 260 : 210;
 
 export interface AlbumCell {
   /** The play button that suits it. */
@@ -24,15 +31,20 @@ interface Props<T> {
   children?: ReactNode;
 }
 
-/** One picture is a square, and several are rows. Only their number decides the size. */
-export function Album<T>({ items, cell, children }: Props<T>): ReactElement {
+/** One picture is a square, and several are rows. The size is known before any has loaded. */
+export function Album<T extends Sized>({
+  items,
+  cell,
+  children,
+}: Props<T>): ReactElement {
   const styles = useStyles();
+  const alone = isPage(items) ? styles.page : styles.square;
   return (
     <PlainView style={styles.album}>
       {albumRows(items).map((row, rowIndex) => (
         <PlainView
           key={rowIndex}
-          style={[styles.row, items.length > 1 ? styles.wide : styles.square]}
+          style={[styles.row, items.length > 1 ? styles.wide : alone]}
         >
           {row.map((item, index) => {
             const last = rowIndex === 1 && index === 1;
@@ -70,6 +82,7 @@ const useStyles = makeStyles(colors => ({
   },
   row: { flexDirection: 'row', gap: GAP },
   square: { aspectRatio: 1 },
+  page: { aspectRatio: 1 / CROPPED_RATIO },
   wide: { aspectRatio: 2 },
   cell: { position: 'relative', flex: 1 },
   more: {

@@ -1,14 +1,17 @@
 import type { Attachment } from '@kith/protocol';
 import type { ReactElement } from 'react';
+import { tileOf } from '../../services/media/renditions';
 import { isVisual } from '../../utils/media/picks';
 import { Tile } from './Tile';
 
 /** For a quote. A file or a voice note has none. */
 export function AttachmentThumbnail({
   attachment,
+  messageId,
   size,
 }: {
   attachment: Attachment;
+  messageId: string;
   size: number;
 }): ReactElement | null {
   if (!isVisual(attachment)) return null;
@@ -16,7 +19,7 @@ export function AttachmentThumbnail({
   return (
     <Tile
       item={attachment}
-      uri={attachment.thumbnailUrl}
+      uri={tileOf(attachment, messageId)}
       disc={22}
       style={shape}
     />

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { useFileActions } from '../../hooks/media/useFileActions';
-import { Icon } from '../ui/Icon';
+import { originalOf } from '../../services/media/renditions';
+import { type Glyph, Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
 import { Touch } from '../ui/Touch';
@@ -33,25 +34,35 @@ export function SaveButton({
   );
 }
 
-interface Props {
+export interface FileProps {
+  icon?: Glyph;
   item: Attachment;
+  messageId: string;
   own?: boolean;
   onLongPress?: () => void;
 }
 
 /** A file in a bubble. Key it by its file, since it follows a download. */
-export function FileItem({ item, own, onLongPress }: Props): ReactElement {
+export function FileItem({
+  item,
+  messageId,
+  icon,
+  own,
+  onLongPress,
+}: FileProps): ReactElement {
   const { run, progress } = useFileActions();
   const name = item.fileName;
+  const file = originalOf(item, messageId);
   const ink = own ? 'onFill' : 'pink';
   return (
     <PlainView style={styles.row}>
       <Touch
         style={styles.file}
-        onPress={() => run('open', item)}
+        onPress={() => run('open', file)}
         onLongPress={onLongPress}
       >
         <FileLabel
+          icon={icon}
           name={name}
           bytes={item.sizeBytes}
           own={own}
@@ -63,7 +74,7 @@ export function FileItem({ item, own, onLongPress }: Props): ReactElement {
           </ProgressRing>
         )}
       </Touch>
-      <SaveButton name={name} own={own} onPress={() => run('save', item)} />
+      <SaveButton name={name} own={own} onPress={() => run('save', file)} />
     </PlainView>
   );
 }

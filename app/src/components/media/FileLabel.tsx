@@ -12,6 +12,7 @@ interface Props {
   bytes: number;
   /** In an own bubble. */
   own?: boolean;
+  icon?: Glyph;
   /** Of a download, from 0 to 1. */
   progress?: number | null;
 }
@@ -51,7 +52,7 @@ export function FileLabel(file: Props): ReactElement {
   const { name, own } = file;
   return (
     <PlainView style={styles.file}>
-      <FileIcon own={own} />
+      <FileIcon icon={file.icon} own={own} />
       <PlainView style={styles.texts}>
         <RowText
           variant="pill"

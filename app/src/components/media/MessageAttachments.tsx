@@ -10,22 +10,17 @@ import {
   type ThreadMessage,
 } from '../../redux/features/conversation/rows';
 import { viewed, viewInChat } from '../../redux/features/media/viewerSlice';
+import { bubbleOf, originalOf } from '../../services/media/renditions';
+import { isAudio } from '../../utils/media/audio';
 import { isVisual } from '../../utils/media/picks';
 import { PlainView } from '../ui/plain';
 import { Touch } from '../ui/Touch';
 import { Album, type AlbumCell } from './Album';
+import { AudioItem } from './AudioItem';
 import { FileItem } from './FileItem';
 import { PendingAlbum, PendingFiles } from './PendingAttachments';
 import { Tile, tileLabel } from './Tile';
 import { VoicePlayer } from './VoicePlayer';
-
-/** A GIF moves in its bubble unless it is larger than this. */
-const MOVING_BYTES = 8 * 1024 * 1024;
-
-const bubbleUri = (item: Attachment): string | undefined =>
-  item.mime === 'image/gif' && item.sizeBytes <= MOVING_BYTES
-    ? item.url
-    : item.thumbnailUrl;
 
 /** The message, if what it carries is still on this device. */
 const uploadOf = (item: ThreadMessage) =>
@@ -33,6 +28,10 @@ const uploadOf = (item: ThreadMessage) =>
 
 const onServer = (item: ThreadMessage): Attachment[] =>
   isStored(item) ? item.attachments : item.forwardedAttachments;
+
+/** A forward that is not yet sent shows the files of its original. */
+const holderOf = (item: ThreadMessage): string =>
+  (!isStored(item) && item.forwardedFromId) || item.id;
 
 interface Props {
   item: ThreadMessage;
@@ -51,6 +50,7 @@ export function MessageAlbum({
   const upload = uploadOf(item);
   if (upload) return <PendingAlbum send={upload}>{children}</PendingAlbum>;
   const message = isStored(item) ? item : undefined;
+  const messageId = holderOf(item);
   const pictures = onServer(item).filter(isVisual);
 
   function draw(picture: Attachment, { disc, more }: AlbumCell): ReactElement {
@@ -67,11 +67,13 @@ export function MessageAlbum({
             viewed({
               pictures: pictures
                 .slice(at, at + 1 + more)
-                .map(one => ({ item: one, message })),
+                .map(one => ({ item: one, message, messageId })),
               index: 0,
             }),
           )
-        : dispatch(viewInChat(item.chatId, item.id, picture));
+        : dispatch(
+            viewInChat(item.chatId, { item: picture, message, messageId }),
+          );
     return (
       <Touch
         label={tileLabel(name, picture, heldBack)}
@@ -82,7 +84,7 @@ export function MessageAlbum({
       >
         <Tile
           item={picture}
-          uri={bubbleUri(picture)}
+          uri={bubbleOf(picture, messageId)}
           disc={disc}
           heldBackBytes={heldBack}
         />
@@ -108,18 +110,22 @@ export function MessageFiles({
   // A voice note by itself has a last line to share.
   const inVoice = all.length === 1 && all[0]!.kind === 'voice';
   const voiceStamp = inVoice ? stamp : null;
-  const draw = (file: Attachment): ReactElement =>
-    file.kind === 'voice' ? (
-      <VoicePlayer
-        key={file.id}
-        {...shared}
-        uri={file.url}
-        note={file}
-        stamp={voiceStamp}
-      />
-    ) : (
-      <FileItem key={file.id} {...shared} item={file} />
-    );
+  const messageId = holderOf(item);
+  function draw(file: Attachment): ReactElement {
+    if (file.kind === 'voice') {
+      return (
+        <VoicePlayer
+          key={file.id}
+          {...shared}
+          uri={originalOf(file, messageId)}
+          note={file}
+          stamp={voiceStamp}
+        />
+      );
+    }
+    const Item = isAudio(file) ? AudioItem : FileItem;
+    return <Item key={file.id} {...shared} item={file} messageId={messageId} />;
+  }
   return (
     <PlainView style={styles.files}>
       {upload ? (

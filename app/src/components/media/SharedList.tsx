@@ -11,6 +11,7 @@ import { useWide } from '../../hooks/useWide';
 import { formatDate } from '../../i18n/format';
 import type { SharedKind } from '../../redux/features/media/sharedApi';
 import { viewed } from '../../redux/features/media/viewerSlice';
+import { tileOf } from '../../services/media/renditions';
 import { radius, space } from '../../theme';
 import { Empty } from '../ui/Empty';
 import { List } from '../ui/List';
@@ -37,11 +38,13 @@ export function SharedList({
   const grid = kind === 'media';
 
   function view(index: number) {
-    const pictures =
-      shared.currentData?.filter(entry => entry.item !== undefined) ?? [];
+    const pictures = (shared.currentData ?? []).flatMap(({ item, message }) =>
+      item ? { item, message, messageId: message.id } : [],
+    );
+    const among = { chatId, newestFirst: true };
     // In a request, not even the neighbours load unasked.
     const alone = { pictures: pictures.slice(index, index + 1), index: 0 };
-    dispatch(viewed(request ? alone : { pictures, index }));
+    dispatch(viewed(request ? alone : { pictures, index, among }));
   }
 
   function draw({ item: entry, index }: { item: SharedEntry; index: number }) {
@@ -58,7 +61,7 @@ export function SharedList({
         >
           <Tile
             item={item}
-            uri={item.thumbnailUrl}
+            uri={tileOf(item, message.id)}
             heldBackBytes={heldBack}
             disc={36}
             style={styles.tile}

@@ -9,6 +9,7 @@ import type { SharedEntry } from '../../hooks/media/useShared';
 import { toastError } from '../../hooks/prompts';
 import { formatDate } from '../../i18n/format';
 import { openLink } from '../../services/device/links';
+import { originalOf } from '../../services/media/renditions';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { SaveButton } from './FileItem';
@@ -37,6 +38,7 @@ function FileRow({
 }): ReactElement {
   const { run, progress } = useFileActions();
   const name = item.fileName;
+  const file = originalOf(item, message.id);
   return (
     <Row
       title={name}
@@ -44,11 +46,11 @@ function FileRow({
       leading={<FileIcon />}
       actions={
         <>
-          <SaveButton name={name} onPress={() => run('save', item)} />
+          <SaveButton name={name} onPress={() => run('save', file)} />
           <ShowInChat message={message} />
         </>
       }
-      onPress={() => run('open', item)}
+      onPress={() => run('open', file)}
     />
   );
 }

@@ -7,6 +7,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { formatBytes, formatDuration } from '../../i18n/format';
 import { Picture } from '../../services/device/Picture';
+import { addressOf, type Media } from '../../services/media/mediaFile';
 import { radius } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { IconDisc } from '../ui/IconButton';
@@ -15,7 +16,7 @@ import { RowText } from '../ui/Text';
 
 interface Props {
   item: Pick<Attachment, 'kind' | 'durationMs' | 'placeholder'>;
-  uri: string | undefined;
+  uri: Media | undefined;
   /** The size of an item that is not loaded until it is tapped. */
   heldBackBytes?: number;
   /** The play button's width; 0 for none. */
@@ -51,7 +52,8 @@ export function Tile({
   const { kind, placeholder } = item;
   // What stands in would show through the clear parts of a picture.
   const [loaded, setLoaded] = useState<string>();
-  const waiting = !uri || loaded !== uri;
+  const address = uri && addressOf(uri);
+  const waiting = !address || loaded !== address;
   const video = kind === 'video';
   const held = heldBackBytes !== undefined;
   const tag = tagOf(item, heldBackBytes);
@@ -74,7 +76,7 @@ export function Tile({
       {uri && !held && (
         <Picture
           uri={uri}
-          onLoad={() => setLoaded(uri)}
+          onLoad={() => setLoaded(address)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -15,21 +15,24 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { makeStyles } from '../../context/ThemeContext';
 import { useFileActions } from '../../hooks/media/useFileActions';
+import { useScreenCopy } from '../../hooks/media/useScreenCopy';
 import type { Pictures } from '../../hooks/media/useViewing';
 import { useAppDispatch } from '../../hooks/redux';
+import { errorText } from '../../i18n/errorText';
 import { viewed } from '../../redux/features/media/viewerSlice';
 import { downloads } from '../../services/device/downloads';
 import { SystemBars } from '../../services/device/SystemBars';
+import { originalOf } from '../../services/media/renditions';
+import { useLocalUri } from '../../services/media/useLocalUri';
 import { radius, space, TOUCH } from '../../theme';
 import { Appear } from '../ui/Appear';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 import { Text } from '../ui/Text';
 import { formatPercent } from './FileLabel';
-import { ViewerPage } from './ViewerPage';
+import { type Stepper, ViewerGallery } from './ViewerGallery';
 import { ViewerVideo } from './ViewerVideo';
 
 const DISC = { color: 'white', disc: 'toast', discSize: 38 } as const;
@@ -38,9 +41,9 @@ const BAR = TOUCH + 2 * space.sm;
 
 /** Photos and videos on the whole screen: pinch or double-tap to zoom, swipe for the next. */
 export function Viewer({
-  items,
-  index: opening,
-  onShow,
+  counted,
+  error,
+  ...pictures
 }: Pictures): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -48,31 +51,28 @@ export function Viewer({
   const navigation = use(NavigationContainerRefContext);
   const { top, bottom } = useSafeAreaInsets();
   const { run, progress } = useFileActions();
-  const gallery = useRef<GalleryRefType>(null);
-  const [first] = useState(opening);
-  const [index, setIndex] = useState(first);
-  const [moved, setMoved] = useState(false);
-  const item = items[index]!;
+  const gallery = useRef<Stepper>(null);
+  const { places, index, itemAt } = pictures;
+  const place = places[index]!;
+  const item = itemAt(place);
+  const original = item && originalOf(item, place.messageId);
+  const sharp = useScreenCopy(item, place.messageId);
+  const { failure } = useLocalUri(sharp);
+  const problem = item ? failure : error;
+  // A video plays by itself only if it is the one that was tapped.
+  const [tapped, setTapped] = useState<string | null>(place.key);
+  if (tapped && tapped !== place.key) setTapped(null);
 
   const close = useCallback(() => void dispatch(viewed(null)), [dispatch]);
   // The browser's Back button changes the screen underneath.
   useEffect(() => navigation?.addListener('state', close), [navigation, close]);
 
-  // The gallery keeps the first of these, so it must not read state.
-  function show(next: number) {
-    setIndex(next);
-    onShow(next);
-    if (next !== first) setMoved(true);
-  }
-  function step(by: number) {
-    if (items[index + by]) gallery.current?.setIndex(index + by);
-  }
+  const step = (by: number) => gallery.current?.step(by);
   const inBrowsers = {
     onKeyDown({ key, target }: KeyboardEvent) {
+      const by = KEY_STEPS[key];
       // In a video the arrows seek.
-      if ((target as HTMLElement).tagName !== 'VIDEO') {
-        step(KEY_STEPS[key] ?? 0);
-      }
+      if (by && (target as HTMLElement).tagName !== 'VIDEO') step(by);
     },
   };
 
@@ -81,24 +81,15 @@ export function Viewer({
       <SystemBars content="light" navigationContent="light" />
       <Appear style={[StyleSheet.absoluteFill, styles.backdrop]} />
       <View {...inBrowsers} tabIndex={-1} style={styles.grow}>
-        <Gallery
-          ref={gallery}
-          data={items}
-          initialIndex={first}
-          windowSize={3}
-          tapOnEdgeToItem={false}
-          onIndexChange={show}
-          renderItem={(one, at) => (
-            <ViewerPage item={one} current={at === index} />
-          )}
-        />
-        {item.kind === 'video' && (
+        <ViewerGallery {...pictures} ref={gallery} sharp={sharp} />
+        {original && item.kind === 'video' && (
           <ViewerVideo
-            key={index}
-            item={item}
-            autoPlay={!moved}
+            key={place.key}
+            file={original}
+            autoPlay={tapped !== null}
             margins={{ paddingTop: top + BAR, paddingBottom: bottom + BAR }}
-            onDownload={() => run('save', item)}
+            onDownload={() => run('save', original)}
+            onSwipe={step}
           />
         )}
         <View style={[styles.bar, { top }]}>
@@ -114,22 +105,37 @@ export function Viewer({
               {formatPercent(progress)}
             </Text>
           ) : null}
-          {downloads.canShare && (
+          {original && downloads.canShare && (
             <IconButton
               {...DISC}
               icon={Share}
               label={t('common.share')}
-              onPress={() => run('share', item)}
+              onPress={() => run('share', original)}
             />
           )}
-          <IconButton
-            {...DISC}
-            icon={Download}
-            label={t('common.save')}
-            onPress={() => run('save', item)}
-          />
+          {original && (
+            <IconButton
+              {...DISC}
+              icon={Download}
+              label={t('common.save')}
+              onPress={() => run('save', original)}
+            />
+          )}
         </View>
-        {items.length > 1 && (
+        {problem ? (
+          <View style={[styles.bar, { bottom: bottom + BAR }]}>
+            <Text
+              role="alert"
+              variant="section"
+              color="white"
+              center
+              style={styles.tag}
+            >
+              {errorText(problem)}
+            </Text>
+          </View>
+        ) : null}
+        {places.length > 1 && (
           <View style={[styles.bar, { bottom }]}>
             <IconButton
               {...DISC}
@@ -142,17 +148,20 @@ export function Viewer({
               role="status"
               variant="section"
               color="white"
-              style={styles.tag}
+              center
+              style={[styles.tag, styles.count]}
             >
-              {t('media.position', {
-                number: index + 1,
-                total: items.length,
-              })}
+              {counted
+                ? t('media.position', {
+                    number: index + 1,
+                    total: places.length,
+                  })
+                : '…'}
             </Text>
             <IconButton
               {...DISC}
               icon={ChevronRight}
-              color={index < items.length - 1 ? 'white' : 'prompt'}
+              color={index < places.length - 1 ? 'white' : 'prompt'}
               label={t('media.next')}
               onPress={() => step(1)}
             />
@@ -165,7 +174,12 @@ export function Viewer({
 
 const useStyles = makeStyles(colors => ({
   backdrop: { backgroundColor: colors.black },
-  grow: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  grow: {
+    flex: 1,
+    overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   gap: { flex: 1, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
@@ -179,10 +193,13 @@ const useStyles = makeStyles(colors => ({
     pointerEvents: 'box-none',
   },
   tag: {
+    flexShrink: 1,
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: radius.card,
     overflow: 'hidden',
     backgroundColor: colors.toast,
   },
+  // The arrows beside it stay under the thumb as its digits change.
+  count: { minWidth: 104 },
 }));

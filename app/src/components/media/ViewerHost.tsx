@@ -12,8 +12,7 @@ const Viewer = lazy(async () => ({
 
 function Open(viewing: Viewing): ReactElement | null {
   const pictures = useViewing(viewing);
-  // The gallery holds its place by index, so it starts anew when a picture goes.
-  return pictures && <Viewer key={pictures.items.length} {...pictures} />;
+  return pictures && <Viewer {...pictures} />;
 }
 
 /** Outside any list, so that the viewer stays open while its bubble scrolls away. */

@@ -1,30 +1,36 @@
-import type { Attachment } from '@kith/protocol';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { VideoPlayer } from '../../services/device/VideoPlayer';
+import type { MediaFile } from '../../services/media/mediaFile';
 import { voiceNotes } from '../../services/media/voiceNotes';
 import { radius, space } from '../../theme';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { SwipePast } from './SwipePast';
+
+/** The height of a player's row of controls. */
+const CONTROLS = 96;
 
 interface Props {
-  item: Attachment;
+  file: MediaFile;
   autoPlay: boolean;
   /** What the viewer's buttons take, above and below. */
   margins: { paddingTop: number; paddingBottom: number };
   onDownload(): void;
+  onSwipe(by: number): void;
 }
 
 /** It lies over the gallery, whose gestures would swallow those of a player's controls. */
 export function ViewerVideo({
-  item,
+  file,
   autoPlay,
   margins,
   onDownload,
+  onSwipe,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -39,13 +45,19 @@ export function ViewerVideo({
   if (state === 'playing') {
     return (
       <View style={[StyleSheet.absoluteFill, styles.stage, margins]}>
-        <VideoPlayer
-          uri={item.url}
-          label={t('media.kinds.video')}
+        <SwipePast
+          spared={margins.paddingBottom + CONTROLS}
           style={styles.player}
-          onUnsupported={() => setState('noCodec')}
-          onError={() => setState('failed')}
-        />
+          onSwipe={onSwipe}
+        >
+          <VideoPlayer
+            uri={file.path}
+            label={t('media.kinds.video')}
+            style={styles.player}
+            onUnsupported={() => setState('noCodec')}
+            onError={() => setState('failed')}
+          />
+        </SwipePast>
       </View>
     );
   }

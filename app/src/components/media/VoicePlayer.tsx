@@ -7,6 +7,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { useVoiceNote } from '../../hooks/media/useVoiceNote';
 import { toast } from '../../hooks/prompts';
 import { formatDuration, formatNumber } from '../../i18n/format';
+import { addressOf, type Media } from '../../services/media/mediaFile';
 import { voiceNotes } from '../../services/media/voiceNotes';
 import { radius, space, TOUCH } from '../../theme';
 import { IconDisc } from '../ui/IconButton';
@@ -16,8 +17,10 @@ import { Touch } from '../ui/Touch';
 import { SeekBar } from './SeekBar';
 
 interface Props {
-  uri: string;
-  note: Pick<Attachment, 'mime' | 'durationMs'>;
+  uri: Media;
+  note: Pick<Attachment, 'durationMs'>;
+  /** An audio file's name. Without one it is a voice note. */
+  name?: string;
   own?: boolean;
   /** Shares the line of the note's length. */
   stamp?: ReactNode;
@@ -26,26 +29,31 @@ interface Props {
 
 /** It loads nothing until it is played. */
 export function VoicePlayer({
-  uri,
+  uri: media,
   note,
+  name,
   own,
   stamp,
   onLongPress,
 }: Props): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const { playing, positionMs, speed } = useVoiceNote(uri);
-  const onFailed = () => toast(t('media.notPlayed'), { failed: true });
-  const durationMs = note.durationMs ?? 0;
+  const uri = addressOf(media);
+  const { playing, positionMs, speed, ...heard } = useVoiceNote(uri);
+  const onFailed = () =>
+    toast(t(name ? 'media.audioNotPlayed' : 'media.notPlayed'), {
+      failed: true,
+    });
+  const durationMs = note.durationMs ?? heard.durationMs ?? 0;
   const ink = own ? 'onFill' : 'pink';
   const times = `${formatNumber(speed)}×`;
   return (
-    <PlainView role="group" aria-label={t('media.kinds.voice')}>
+    <PlainView role="group" aria-label={name ?? t('media.kinds.voice')}>
       <PlainView style={styles.controls}>
         <Touch
           label={t(playing ? 'media.pause' : 'media.play')}
           press="icon"
-          onPress={() => voiceNotes.toggle(uri, note.mime, onFailed)}
+          onPress={() => voiceNotes.toggle(media, onFailed)}
           onLongPress={onLongPress}
         >
           <IconDisc
@@ -85,7 +93,7 @@ export function VoicePlayer({
           color={own ? 'onFill' : 'quiet'}
           style={styles.length}
         >
-          {formatDuration(positionMs || durationMs)}
+          {name && !durationMs ? '' : formatDuration(positionMs || durationMs)}
         </RowText>
         {stamp}
       </PlainView>

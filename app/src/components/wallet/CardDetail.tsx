@@ -1,4 +1,4 @@
-import { type Card, mediaUrl } from '@kith/protocol';
+import type { Card } from '@kith/protocol';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
@@ -8,6 +8,7 @@ import { succeeds } from '../../hooks/chats/succeeds';
 import { cardsApi } from '../../redux/features/wallet/cardsApi';
 import { keepAwake } from '../../services/device/keepAwake';
 import { Picture } from '../../services/device/Picture';
+import { CARDS, detailOf } from '../../services/media/renditions';
 import { GUTTER, radius, space } from '../../theme';
 import { OwnerActions } from '../personal/OwnerActions';
 import { ChoiceRow } from '../ui/ChoiceRow';
@@ -44,7 +45,7 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
           )}
           {card.photoId !== null && (
             <Picture
-              uri={mediaUrl(card.photoId)}
+              uri={detailOf(card.photoId, CARDS)}
               label={t('wallet.photo')}
               fit="contain"
               style={styles.photo}

@@ -1,13 +1,14 @@
-import { mediaUrl, type Wish } from '@kith/protocol';
+import { thumbnailUrl, type Wish } from '@kith/protocol';
 import LinkIcon from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { toastError } from '../../hooks/prompts';
 import { useIsMine } from '../../hooks/wishes/useIsMine';
 import { openLink } from '../../services/device/links';
 import { Picture } from '../../services/device/Picture';
+import { detailOf } from '../../services/media/renditions';
 import { radius, space } from '../../theme';
 import { layout } from '../personal/layout';
 import { Card } from '../ui/Card';
@@ -33,12 +34,17 @@ export function WishDetail({ wish }: { wish: Wish }): ReactElement {
         {photoId === null ? (
           <WishPhoto url={null} />
         ) : (
-          <Picture
-            uri={mediaUrl(photoId)}
-            label={t('wishes.photo')}
-            fit="contain"
-            style={styles.photo}
-          />
+          <View style={styles.photo}>
+            {[thumbnailUrl(photoId), detailOf(photoId)].map((copy, sharper) => (
+              <Picture
+                key={sharper}
+                uri={copy}
+                label={sharper ? t('wishes.photo') : undefined}
+                fit="contain"
+                style={StyleSheet.absoluteFill}
+              />
+            ))}
+          </View>
         )}
         <View style={styles.heading}>
           <Text variant="name">{wish.title}</Text>
@@ -75,6 +81,7 @@ const useStyles = makeStyles(colors => ({
   photo: {
     width: '100%',
     aspectRatio: 4 / 3,
+    overflow: 'hidden',
     borderRadius: radius.media,
     backgroundColor: colors.canvas,
   },

@@ -31,6 +31,7 @@ import { useAppDispatch, useAppSelector } from '../redux';
 import { useKeepEdits } from '../useKeepEdits';
 import { useSteady } from '../useSteady';
 import { agreesToSendWhole, pickProblems } from './pickProblems';
+import { useSharedFiles } from './useSharedFiles';
 
 const PICKERS = {
   photos: (limit: number) => pickMedia({ kind: 'photo', limit }),
@@ -115,6 +116,7 @@ export function useAttaching(): Attaching {
     setOpen(true);
   });
   useFocusEffect(useCallback(() => onFilesOffered(add), [add]));
+  useSharedFiles(add);
 
   return {
     open,

@@ -1,12 +1,12 @@
-import type { Attachment } from '@kith/protocol';
 import { useState } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
 import { downloads } from '../../services/device/downloads';
+import type { NamedFile } from '../../services/media/mediaFile';
 import { toast, toastError } from '../prompts';
 
 interface FileActions {
-  run(action: 'open' | 'save' | 'share', item: Attachment): Promise<void>;
-  /** From 0 to 1 while a phone downloads the file. */
+  run(action: 'open' | 'save' | 'share', file: NamedFile): Promise<void>;
+  /** From 0 to 1 while the app itself downloads the file. */
   progress: number | null;
 }
 
@@ -15,12 +15,13 @@ export function useFileActions(): FileActions {
   const [progress, setProgress] = useState<number | null>(null);
   return {
     progress,
-    async run(action, { url, fileName, mime }) {
+    async run(action, file) {
       if (progress !== null) return;
       setProgress(0);
-      const file = { path: url, name: fileName, mime, onProgress: setProgress };
       try {
-        const place = await downloads[action](file);
+        const place = await downloads[action](file, {
+          onProgress: setProgress,
+        });
         if (place === 'gallery') toast(t('media.savedToGallery'));
       } catch (error) {
         toastError(error);

@@ -1,11 +1,11 @@
 import FastImage from '@d11/react-native-fast-image';
 import type { ComponentProps, ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useAuthorizedSource } from './useAuthorizedSource';
+import type { Media } from '../media/mediaFile';
+import { useLocalUri } from '../media/useLocalUri';
 
 interface Props {
-  /** A path on our server, or a file:, blob: or data: URI. */
-  uri: string;
+  uri: Media;
   /** It must give a size: a picture does not size itself. */
   style?: StyleProp<ViewStyle>;
   fit?: 'cover' | 'contain';
@@ -15,17 +15,17 @@ interface Props {
 }
 
 export function Picture({
-  uri,
+  uri: media,
   style,
   fit = 'cover',
   label,
   onLoad,
 }: Props): ReactElement {
-  const { source, failed, fail } = useAuthorizedSource(uri);
-  if (failed) return <View style={style} />;
+  const { uri, fail } = useLocalUri(media);
+  if (!uri) return <View style={style} />;
   return (
     <FastImage
-      source={source}
+      source={{ uri }}
       style={style as ComponentProps<typeof FastImage>['style']}
       resizeMode={fit}
       accessible={label !== undefined}
@@ -35,9 +35,4 @@ export function Picture({
       onError={fail}
     />
   );
-}
-
-/** The disk cache is keyed by address alone, so it must not outlast a sign-in. */
-export async function clearPictureCache(): Promise<void> {
-  await Promise.all([FastImage.clearMemoryCache(), FastImage.clearDiskCache()]);
 }

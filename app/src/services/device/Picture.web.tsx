@@ -1,22 +1,22 @@
 import { StyleSheet, View } from 'react-native';
+import { useLocalUri } from '../media/useLocalUri';
 import type * as Phone from './Picture';
-import { useAuthorizedSource } from './useAuthorizedSource';
 
 export const Picture: typeof Phone.Picture = function Picture({
-  uri,
+  uri: media,
   style,
   fit = 'cover',
   label = '',
   onLoad,
 }) {
-  const { source, failed, fail } = useAuthorizedSource(uri);
+  const { uri, fail } = useLocalUri(media);
   return (
     <View style={[styles.frame, style]}>
-      {!failed && (
+      {uri && (
         <img
           // A recycled row must not show its last picture while the next loads.
-          key={source.uri}
-          src={source.uri}
+          key={uri}
+          src={uri}
           alt={label}
           draggable={false}
           decoding="async"
@@ -33,8 +33,5 @@ export const Picture: typeof Phone.Picture = function Picture({
     </View>
   );
 };
-
-/** A page cannot reach the browser's HTTP cache. */
-export const clearPictureCache: typeof Phone.clearPictureCache = async () => {};
 
 const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

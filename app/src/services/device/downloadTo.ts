@@ -1,17 +1,22 @@
-import { downloadFile } from '@dr.pogodin/react-native-fs';
-import { DeviceError } from './deviceError';
+import { downloadFile, stopDownload } from '@dr.pogodin/react-native-fs';
+import { FailureError } from '../failure';
+import { downloadRefusal } from '../media/mediaFile';
 import type { AuthorizedSource } from './serverAccess';
 
 const STALL_MS = 30_000;
+const NO_ROOM = /ENOSPC|no space left/i;
 
 /** Rejects if the server refuses or the link is lost, and may then leave part of a file. */
 export function downloadTo(
   toFile: string,
   { uri, headers }: AuthorizedSource,
   onProgress?: (fraction: number) => void,
+  signal?: AbortSignal,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
-    downloadFile({
+    const lost = () => reject(new FailureError('offline'));
+    if (signal?.aborted) return lost();
+    const { jobId, promise } = downloadFile({
       fromUrl: uri,
       toFile,
       headers,
@@ -25,10 +30,19 @@ export function downloadTo(
         if (contentLength > 0) onProgress?.(bytesWritten / contentLength);
       },
       // iOS tells of a break in mid-file only here, and leaves the promise open.
-      resumable: () => reject(new DeviceError('failed', 'interrupted')),
-    }).promise.then(({ statusCode }) => {
-      if (statusCode === 200) resolve();
-      else reject(new DeviceError('failed', `${statusCode}`));
-    }, reject);
+      resumable: lost,
+    });
+    const stop = () => stopDownload(jobId);
+    signal?.addEventListener('abort', stop);
+    promise
+      .finally(() => signal?.removeEventListener('abort', stop))
+      .then(
+        ({ statusCode }) =>
+          statusCode === 200 ? resolve() : reject(downloadRefusal(statusCode)),
+        (error: unknown) =>
+          NO_ROOM.test(String(error))
+            ? reject(new FailureError('device_storage'))
+            : lost(),
+      );
   });
 }

@@ -7,14 +7,15 @@ import {
 import { viewDocument } from '@react-native-documents/viewer';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
-import { cachedDownload, type ServerFile } from './cachedDownload';
+import { mediaCache, type Wish } from '../media/mediaCache';
+import type { NamedFile } from '../media/mediaFile';
 import { DeviceError } from './deviceError';
 import type { PickedFile } from './pickedFile';
 
 /** `browser`: it has begun, and the browser shows how it goes. */
 export type Saved = 'gallery' | 'files' | 'browser' | 'cancelled';
 
-type Label = Pick<ServerFile, 'name' | 'mime'>;
+type Label = Pick<NamedFile, 'name' | 'mime'>;
 
 const codeOf = (error: unknown) => (isErrorWithCode(error) ? error.code : '');
 
@@ -52,8 +53,8 @@ async function saveLocal(uri: string, file: Label): Promise<Saved> {
 /** What a user can do with a file on our server. */
 export const downloads = {
   /** In the system's viewer. A browser downloads it instead. */
-  async open(file: ServerFile): Promise<void> {
-    const uri = await cachedDownload(file);
+  async open(file: NamedFile, wish?: Wish): Promise<void> {
+    const uri = await mediaCache.fetch(file, wish);
     try {
       await viewDocument({ uri, mimeType: file.mime, headerTitle: file.name });
     } catch (error) {
@@ -63,16 +64,16 @@ export const downloads = {
   },
 
   /** Photos and videos go to the gallery, the rest where the user chooses. */
-  save: async (file: ServerFile): Promise<Saved> =>
-    saveLocal(await cachedDownload(file), file),
+  save: async (file: NamedFile, wish?: Wish): Promise<Saved> =>
+    saveLocal(await mediaCache.fetch(file, wish), file),
 
   /** The same for what was taken in Kith and cannot be sent. */
   savePicked: (file: PickedFile): Promise<Saved> => saveLocal(file.uri, file),
 
   canShare: true as boolean,
 
-  async share(file: ServerFile): Promise<void> {
-    const url = await cachedDownload(file);
+  async share(file: NamedFile, wish?: Wish): Promise<void> {
+    const url = await mediaCache.fetch(file, wish);
     await Share.open({ url, type: file.mime, failOnCancel: false });
   },
 };

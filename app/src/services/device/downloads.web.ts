@@ -1,17 +1,19 @@
+import { mediaCache } from '../media/mediaCache';
+import type { NamedFile } from '../media/mediaFile';
 import { openShareSheet } from './browser/shareSheet';
-import type { ServerFile } from './cachedDownload';
 import { checkDownload } from './checkDownload';
-import { DeviceError } from './deviceError';
 import type * as Phone from './downloads';
 import { serverAccess } from './serverAccess';
 
 const saveAs = (href: string, name: string) =>
   Object.assign(document.createElement('a'), { href, download: name }).click();
 
-// The browser streams it to disk itself, and sends the cookie.
-async function download({ path, name }: ServerFile) {
-  await checkDownload(path);
-  saveAs(serverAccess.source(path).uri, name);
+async function download(file: NamedFile) {
+  const held = mediaCache.peek(file);
+  if (held) return saveAs(held, file.name);
+  // The browser streams it to disk itself, and sends the cookie.
+  await checkDownload(file.path);
+  saveAs(serverAccess.source(file.path).uri, file.name);
 }
 
 export const downloads: typeof Phone.downloads = {
@@ -29,10 +31,8 @@ export const downloads: typeof Phone.downloads = {
 
   canShare: 'canShare' in navigator,
 
-  async share(file) {
-    const { uri, headers } = serverAccess.source(file.path);
-    const response = await fetch(uri, { headers });
-    if (!response.ok) throw new DeviceError('failed', `${response.status}`);
+  async share(file, wish) {
+    const response = await fetch(await mediaCache.fetch(file, wish));
     const files = [
       new File([await response.blob()], file.name, { type: file.mime }),
     ];

@@ -102,7 +102,9 @@ async function localCopyOf(uri: string) {
   return copy.localUri;
 }
 
-async function fromDocument(picked: DocumentPickerResponse) {
+export async function fromDocument(
+  picked: Pick<DocumentPickerResponse, 'uri' | 'name' | 'type' | 'size'>,
+): Promise<PickedFile> {
   // Some Android providers state no size, and a copy is the only way to learn it.
   const uri = picked.size === null ? await localCopyOf(picked.uri) : picked.uri;
   const size = picked.size ?? (await sizeOf(uri));

@@ -3,7 +3,7 @@ import { withVideo } from './browser/withVideo';
 import type { PickedFile } from './pickedFile';
 import type * as Phone from './pickers';
 
-async function fromFile(file: File): Promise<PickedFile> {
+export async function fromFile(file: File): Promise<PickedFile> {
   const picked = holdBlob(file, file.name);
   if (!file.type.startsWith('video/')) return picked;
   const durationMs = await withVideo(picked.uri, ({ duration }) =>

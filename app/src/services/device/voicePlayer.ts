@@ -1,16 +1,15 @@
 import { createSound } from 'react-native-nitro-sound';
-import { cachedDownload } from './cachedDownload';
+import { mediaCache } from '../media/mediaCache';
+import { addressOf, fileOf, type Media } from '../media/mediaFile';
 import { keepAwake } from './keepAwake';
 
 interface Options {
-  /** A path on our server, or a local URI. */
-  uri: string;
-  mime: string;
+  media: Media;
   fromMs: number;
   speed: number;
-  onProgress(positionMs: number): void;
+  onProgress(positionMs: number, durationMs?: number): void;
   /** Called once, however it ends. */
-  onEnd(how: 'finished' | 'stopped' | 'failed'): void;
+  onEnd(how: 'finished' | 'stopped' | 'failed', error?: unknown): void;
 }
 
 /** To pause, stop it, and later play from the last position. */
@@ -20,33 +19,30 @@ export interface Playback {
   stop(): void;
 }
 
-// On iOS the library drops a request's headers, so a note is downloaded first.
-async function localUri({ uri, mime }: Options) {
-  if (!uri.startsWith('/')) return uri;
-  const name = mime === 'audio/mpeg' ? 'voice.mp3' : 'voice.m4a';
-  return cachedDownload({ path: uri, name });
-}
-
 export function playVoice(options: Options): Playback {
   const sound = createSound();
   const letSleep = keepAwake();
+  const download = new AbortController();
   let ended = false;
   let inPlace = false;
   let steps: Promise<unknown> = Promise.resolve();
 
-  function end(how: Parameters<Options['onEnd']>[0]) {
+  function end(how: Parameters<Options['onEnd']>[0], error?: unknown) {
     if (ended) return;
     ended = true;
+    download.abort();
     letSleep();
     sound.removePlayBackListener();
     sound.removePlaybackEndListener();
     steps.then(() => sound.stopPlayer()).catch(() => {});
-    options.onEnd(how);
+    options.onEnd(how, error);
   }
 
   // The native calls run on threads of their own, so they are put in line.
   function next(step: () => Promise<unknown>) {
-    steps = steps.then(() => ended || step()).catch(() => end('failed'));
+    steps = steps
+      .then(() => ended || step())
+      .catch(error => end('failed', error));
   }
 
   const playback: Playback = {
@@ -57,15 +53,19 @@ export function playVoice(options: Options): Playback {
 
   sound.setSubscriptionDuration(0.1);
   // On iOS the first tick that finds no listener is the last.
-  sound.addPlayBackListener(({ currentPosition }) => {
-    if (inPlace && !ended) options.onProgress(currentPosition);
+  sound.addPlayBackListener(({ currentPosition, duration }) => {
+    if (inPlace && !ended) options.onProgress(currentPosition, duration);
   });
   // It ends early when a call or another app takes the sound.
   sound.addPlaybackEndListener(({ currentPosition, duration }) =>
     end(currentPosition < duration ? 'stopped' : 'finished'),
   );
   next(async () => {
-    const uri = await localUri(options);
+    const file = fileOf(options.media);
+    // On iOS the library drops a request's headers, so a sound is downloaded first.
+    const uri = file
+      ? await mediaCache.fetch(file, { signal: download.signal })
+      : addressOf(options.media);
     if (!ended) await sound.startPlayer(uri);
   });
   if (options.fromMs > 0) playback.seek(options.fromMs);

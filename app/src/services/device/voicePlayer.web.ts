@@ -1,8 +1,9 @@
+import { addressOf } from '../media/mediaFile';
 import { serverAccess } from './serverAccess';
 import type * as Phone from './voicePlayer';
 
 export const playVoice: typeof Phone.playVoice = options => {
-  const audio = new Audio(serverAccess.source(options.uri).uri);
+  const audio = new Audio(serverAccess.source(addressOf(options.media)).uri);
   let ended = false;
 
   const end: typeof options.onEnd = how => {
@@ -15,7 +16,9 @@ export const playVoice: typeof Phone.playVoice = options => {
     options.onEnd(how);
   };
   audio.ontimeupdate = () => {
-    if (!ended) options.onProgress(audio.currentTime * 1000);
+    const { currentTime, duration } = audio;
+    const durationMs = Number.isFinite(duration) ? duration * 1000 : undefined;
+    if (!ended) options.onProgress(currentTime * 1000, durationMs);
   };
   // The system's media keys pause it too.
   audio.onpause = () => end(audio.ended ? 'finished' : 'stopped');

@@ -25,8 +25,8 @@ downloadFile.mockImplementation(({ toFile }) => {
 const onFailed = jest.fn();
 const onAndroid = Platform.OS === 'android' ? test : test.skip;
 
-async function play(uri) {
-  voiceNotes.toggle(uri, 'audio/mpeg', onFailed);
+async function play(path) {
+  voiceNotes.toggle({ path, name: 'voice.mp3' }, onFailed);
   await waitFor(() => expect(sound.doing).toBe('play'));
 }
 
@@ -96,7 +96,7 @@ test('a download that breaks off fails, and can be tried again', async () => {
       ),
     ),
   }));
-  voiceNotes.toggle('/files/3', 'audio/mpeg', onFailed);
+  voiceNotes.toggle('/files/3', onFailed);
   await waitFor(() => expect(onFailed).toHaveBeenCalledTimes(1));
   await play('/files/3');
   voiceNotes.pause();

@@ -6,7 +6,7 @@ jest.mock('../device/voicePlayer', () => ({
 }));
 
 const onFailed = jest.fn();
-const toggle = uri => voiceNotes.toggle(uri, 'audio/mpeg', onFailed);
+const toggle = uri => voiceNotes.toggle(uri, onFailed);
 const playing = () => playVoice.mock.lastCall[0];
 
 test('a note pauses for the next, and later goes on from there', () => {
@@ -15,11 +15,11 @@ test('a note pauses for the next, and later goes on from there', () => {
   playing().onProgress(700);
   toggle('/b');
   expect(voiceNotes.stateOf('/a').playing).toBe(false);
-  expect(playing()).toMatchObject({ uri: '/b', fromMs: 0, speed: 1 });
+  expect(playing()).toMatchObject({ media: '/b', fromMs: 0, speed: 1 });
 
   toggle('/a');
   expect(voiceNotes.stateOf('/b').playing).toBe(false);
-  expect(playing()).toMatchObject({ uri: '/a', fromMs: 700, speed: 1.5 });
+  expect(playing()).toMatchObject({ media: '/a', fromMs: 700, speed: 1.5 });
   playing().onEnd('finished');
   expect(voiceNotes.stateOf('/a')).toMatchObject({
     playing: false,

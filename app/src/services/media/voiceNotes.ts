@@ -1,9 +1,12 @@
 import { type Playback, playVoice } from '../device/voicePlayer';
+import { addressOf, type Media } from './mediaFile';
 
 export interface NoteState {
   playing: boolean;
   positionMs: number;
   speed: number;
+  /** Known once it has played. */
+  durationMs?: number;
 }
 
 const SPEEDS = [1, 1.5, 2];
@@ -48,25 +51,26 @@ export const voiceNotes = {
     return () => void listeners.delete(listener);
   },
 
-  toggle(uri: string, mime: string, onFailed: () => void): void {
+  toggle(media: Media, onFailed: (error?: unknown) => void): void {
     if (refusePlaying) return refusePlaying();
+    const uri = addressOf(media);
     const { playing, positionMs: fromMs, speed } = stateOf(uri);
     pause();
     if (playing) return;
     change(uri, { playing: true });
     const playback = playVoice({
-      uri,
-      mime,
+      media,
       speed,
       fromMs,
-      onProgress: positionMs => change(uri, { positionMs }),
-      onEnd(how) {
+      onProgress: (positionMs, durationMs) =>
+        change(uri, { positionMs, durationMs }),
+      onEnd(how, error) {
         current = undefined;
         change(uri, {
           playing: false,
           ...(how === 'finished' && { positionMs: 0 }),
         });
-        if (how === 'failed') onFailed();
+        if (how === 'failed') onFailed(error);
       },
     });
     current = { uri, playback };

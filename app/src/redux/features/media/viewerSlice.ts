@@ -5,10 +5,18 @@ import { rootReducer } from '../../state';
 import type { AppThunk } from '../../thunk';
 import { selectThread } from '../messages/messageSelectors';
 
+export interface Shown {
+  item: Attachment;
+  messageId: string;
+  /** Missing for a forward that is not yet sent. */
+  message?: Message;
+}
+
 export interface Viewing {
-  /** Each goes with the message that carries it, if that is stored. */
-  pictures: { item: Attachment; message?: Message }[];
+  pictures: Shown[];
   index: number;
+  /** They are some of this chat's, and the viewer goes on to the rest. */
+  among?: { chatId: string; newestFirst?: boolean };
 }
 
 const slice = createSlice({
@@ -26,16 +34,25 @@ export const { viewed } = slice.actions;
 export const selectViewing = (state: object): Viewing | null =>
   slice.selectSlice(state).viewing;
 
-/** Opens a photo or video among all those of the chat that are loaded. */
+/** Opens a photo or video among all those of its chat. */
 export const viewInChat =
-  (chatId: string, messageId: string, item: Attachment): AppThunk =>
+  (chatId: string, shown: Shown): AppThunk =>
   (dispatch, getState) => {
-    const all = selectThread(getState(), chatId).messages.flatMap(message =>
-      message.attachments.filter(isVisual).map(one => ({ message, item: one })),
+    const pictures = selectThread(getState(), chatId).messages.flatMap(
+      message =>
+        message.attachments
+          .filter(isVisual)
+          .map(item => ({ item, message, messageId: message.id })),
     );
-    const index = all.findIndex(
-      one => one.message.id === messageId && one.item.id === item.id,
+    const index = pictures.findIndex(
+      ({ item, messageId }) =>
+        messageId === shown.message?.id && item.id === shown.item.id,
     );
-    const pictures = index < 0 ? [{ item }] : all;
-    dispatch(viewed({ pictures, index: Math.max(index, 0) }));
+    dispatch(
+      viewed(
+        index < 0
+          ? { pictures: [shown], index: 0 }
+          : { pictures, index, among: { chatId } },
+      ),
+    );
   };
