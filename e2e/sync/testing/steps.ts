@@ -16,6 +16,13 @@ import {
   forwardMessage,
   queueReaction,
 } from '../../../app/src/redux/features/outbox/outboxThunks';
+import {
+  queueClosing,
+  queuePin,
+  queueSave,
+  queueVote,
+} from '../../../app/src/redux/features/outbox/changeThunks';
+import { savedApi } from '../../../app/src/redux/features/saved/savedApi';
 import { wishesApi } from '../../../app/src/redux/features/wishes/wishesApi';
 import { expireMessages } from '../../../server/src/messages/expiry';
 
@@ -26,6 +33,7 @@ const quietly = (work: Promise<unknown>) => void work.catch(() => {});
 const ENDPOINTS = {
   ...circleApi.endpoints,
   ...goalsApi.endpoints,
+  ...savedApi.endpoints,
   ...wishesApi.endpoints,
 };
 const LISTS = [
@@ -37,7 +45,11 @@ const LISTS = [
 ] as const;
 
 export const showLists = phone =>
-  Promise.all(LISTS.map(name => phone.dispatch(ENDPOINTS[name].initiate())));
+  Promise.all(
+    [...LISTS, 'listSaved'].map(name =>
+      phone.dispatch(ENDPOINTS[name].initiate()),
+    ),
+  );
 
 /** On the screens that show them, and in the cache. */
 export async function assertListsAgree({ state }, owner) {
@@ -50,6 +62,12 @@ export async function assertListsAgree({ state }, owner) {
       { name, shown: fresh, cached: fresh },
     );
   }
+  // The saved list is kept for its words. Reactions and votes are read from the chat.
+  const words = ({ messages }) => messages.map(({ id, text }) => [id, text]);
+  deepStrictEqual(
+    words(state.cache['listSaved(undefined)'].data),
+    words(await owner.call('listSaved')),
+  );
 }
 
 const wishOf = (people, pick: number) => ({
@@ -81,11 +99,42 @@ export const STEPS = {
       queueReaction(message.id, pickFrom(['👍', '❤️', null], pick)),
     ),
   edit: ({ phone, message, pick }) =>
-    message && phone.dispatch(editMessage(message.id, `edit ${pick}`)),
+    message &&
+    !message.poll &&
+    phone.dispatch(editMessage(message.id, `edit ${pick}`)),
   hide: ({ phone, message }) =>
     message && phone.dispatch(deleteMessage(message.id, 'me')),
   delete: ({ phone, message }) =>
     message && phone.dispatch(deleteMessage(message.id, 'everyone')),
+  poll: ({ phone, chat, pick }) =>
+    phone.send(chat, {
+      poll: {
+        question: `poll ${pick}`,
+        options: ['a', 'b', 'c'],
+        multiple: pick % 2 === 0,
+      },
+    }),
+  vote({ phone, chat, pick }) {
+    const poll = phone.thread(chat).messages.findLast(one => one.poll);
+    if (!poll) return;
+    const options = pickFrom([[0], [1], [0, 2], []], pick);
+    return phone.dispatch(
+      pick % 9 ? queueVote(poll.id, options) : queueClosing(poll.id),
+    );
+  },
+  pinMessage: ({ phone, message }) =>
+    message && quietly(phone.dispatch(queuePin(message.id, !message.pinned))),
+  save: ({ phone, message, pick }) =>
+    message && phone.dispatch(queueSave(message.id, pick % 4 > 0)),
+  groupRules: ({ ana, group, pick }) =>
+    ana.try('updateGroup', {
+      params: { id: group.id },
+      body: {
+        description: `about ${pick}`,
+        onlyAdminsPost: pick % 5 === 0,
+        onlyAdminsPin: pick % 3 === 0,
+      },
+    }),
   read: ({ phone, chat, message }) =>
     message &&
     phone.dispatch(markSeen(chat.id, { seq: message.seq, atBottom: true })),
@@ -190,6 +239,10 @@ export const OFTEN = {
   expire: 2,
   heal: 5,
   react: 3,
+  poll: 2,
+  vote: 5,
+  pinMessage: 2,
+  save: 2,
   edit: 2,
   hide: 2,
   delete: 2,
