@@ -18,6 +18,8 @@ export interface SyncContext extends StoreAccess {
   signal: AbortSignal;
   /** Resolves after the time, or as soon as the signal aborts. */
   wait(ms: number, signal?: AbortSignal): Promise<void>;
+  /** Resolves once the store, as it now stands, is on the device. */
+  save(): Promise<void>;
   /** Runs when the sign-in ends. */
   onEnd(cleanUp: () => void): void;
 }

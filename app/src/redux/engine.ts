@@ -56,7 +56,7 @@ const LINK_RECOVERY_MS = 1500;
 
 /** Starts and ends sign-ins. Thunks get it as their extra argument. */
 export class Engine implements Caller {
-  readonly http: Http;
+  private readonly plainHttp: Http;
   persistence!: Persistence;
   live: LiveSession | null = null;
   private store!: StoreAccess;
@@ -67,10 +67,15 @@ export class Engine implements Caller {
   private readonly watchers: (() => void)[] = [];
 
   constructor(readonly platform: Platform) {
-    this.http = createHttp({
+    this.plainHttp = createHttp({
       address: () => this.session.address,
       tokens: () => this.tokens,
     });
+  }
+
+  /** While someone is signed in, it seals and opens what it carries. */
+  get http(): Http {
+    return this.live?.context.http ?? this.plainHttp;
   }
 
   attach(store: StoreAccess): void {
@@ -258,6 +263,7 @@ export class Engine implements Caller {
       http: createHttp({ address: () => tokens.address, tokens: () => tokens }),
       userId: user.id,
       signal,
+      save: () => this.persistence.flush(),
       wait: (ms, until = signal) =>
         pause(ms * (platform.timeScale ?? 1), until),
       onEnd: cleanUp => signal.addEventListener('abort', () => cleanUp()),

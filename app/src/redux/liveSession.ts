@@ -16,10 +16,13 @@ import { RecentBatches } from './features/messages/recentBatches';
 import { OutboxSender } from './features/outbox/outboxSender';
 import { removeItems } from './features/outbox/removeItems';
 import { PeopleSync } from './features/people/peopleSync';
+import { Sealing } from './features/sealing/sealing';
 import { TypingSync } from './features/typing/typingSync';
 
 /** All that runs while a user is signed in. */
 export interface LiveSession {
+  context: SyncContext;
+  sealing: Sealing;
   link: Link;
   account: AccountSync;
   summaries: SummarySync;
@@ -34,9 +37,11 @@ const hasChanged = ({ editedAt, deleted, reactions }: Message) =>
 
 /** Builds the parts and routes each of the server's events to them. */
 export function startLiveSession(
-  context: SyncContext,
+  plain: SyncContext,
   tokens: Tokens,
 ): LiveSession {
+  const sealing = new Sealing(plain, chatId => summaries.refresh(chatId));
+  const context = { ...plain, http: sealing.http };
   const { dispatch, getState, platform, userId } = context;
 
   /** However one's own message arrives, it has left the outbox. */
@@ -52,14 +57,14 @@ export function startLiveSession(
   const link = new Link(context, tokens);
   const recent = new RecentBatches();
   const histories = new HistorySync(context, recent, removeEchoed);
-  const summaries = new SummarySync(context, recent, histories);
-  const outbox = new OutboxSender(context, link, summaries);
+  const summaries: SummarySync = new SummarySync(context, recent, histories);
+  const outbox = new OutboxSender(context, link, summaries, sealing);
   const marks = new Marks(context, link);
   const people = new PeopleSync(context);
   const typing = new TypingSync(context, link);
   const expiry = new Expiry(context);
   sendFilings(context, summaries);
-  const parts = { link, expiry, summaries, histories, marks, people };
+  const parts = { link, expiry, summaries, histories, marks, people, sealing };
   const account = new AccountSync(context, parts);
 
   function receiveBatch(batch: LiveBatch) {
@@ -88,17 +93,25 @@ export function startLiveSession(
     outbox.pump();
   });
   link.on('message.ack', ack =>
-    ack.status === 'sent' ? receiveSent(ack) : outbox.receiveAck(ack),
+    ack.status === 'sent'
+      ? sealing.receive(ack.message.chatId, [ack.message], () =>
+          receiveSent(ack),
+        )
+      : outbox.receiveAck(ack),
   );
-  link.on('message.new', batch => {
-    receiveBatch({ ...batch, kind: 'new' });
-    removeEchoed(batch.messages);
-    for (const { chatId, senderId } of batch.messages) {
-      typing.stop({ chatId, userId: senderId });
-    }
-  });
+  link.on('message.new', batch =>
+    sealing.receive(batch.chatId, batch.messages, () => {
+      receiveBatch({ ...batch, kind: 'new' });
+      removeEchoed(batch.messages);
+      for (const { chatId, senderId } of batch.messages) {
+        typing.stop({ chatId, userId: senderId });
+      }
+    }),
+  );
   link.on('message.changed', batch =>
-    receiveBatch({ ...batch, kind: 'changed' }),
+    sealing.receive(batch.chatId, batch.messages, () =>
+      receiveBatch({ ...batch, kind: 'changed' }),
+    ),
   );
   link.on('read.update', ticks => summaries.receiveTicks(ticks));
   link.on('read.own', mark => summaries.receiveOwnMark(mark));
@@ -110,5 +123,15 @@ export function startLiveSession(
   link.on('typing', typist => void typing.receive(typist));
   link.start();
 
-  return { link, expiry, account, summaries, histories, people, typing };
+  return {
+    context,
+    sealing,
+    link,
+    expiry,
+    account,
+    summaries,
+    histories,
+    people,
+    typing,
+  };
 }

@@ -30,12 +30,18 @@ const TABLES: Record<string, Table> = {
   session: { rows: state => state.session.saved },
   outbox: { rows: state => state.outbox.items, shared: true },
   drafts: { rows: state => state.drafts, shared: true },
+  'sealing.keys': { rows: state => state.sealing.keys, shared: true },
+  'sealing.pins': { rows: state => state.sealing.pins, shared: true },
+  'sealing.chats': { rows: state => state.sealing.chats, shared: true },
+  'sealing.choices': { rows: state => state.sealing.choices, shared: true },
   kept: { rows: state => state.kept, shared: true },
   cache: { rows: state => state.cache, shared: true },
   history: { rows: state => state.messages.byChat, encode: withoutView },
   chats: { rows: state => state.chats.byId },
   reading: { rows: state => state.chats.reading },
   account: { rows: state => state.chats.account },
+  'sealing.account': { rows: state => state.sealing.account },
+  'sealing.keyrings': { rows: state => state.sealing.keyrings },
   people: { rows: state => state.people },
 };
 

@@ -9,6 +9,7 @@ import { keptSlice } from './features/kept/keptSlice';
 import { messagesSlice } from './features/messages/messagesSlice';
 import { itemsQueued, outboxSlice } from './features/outbox/outboxSlice';
 import { peopleSlice } from './features/people/peopleSlice';
+import { sealingSlice } from './features/sealing/sealingSlice';
 import { sessionSlice } from './features/session/sessionSlice';
 import { typingSlice } from './features/typing/typingSlice';
 
@@ -23,6 +24,7 @@ export const rootReducer = combineSlices(
   messagesSlice,
   outboxSlice,
   peopleSlice,
+  sealingSlice,
   sessionSlice,
   typingSlice,
 );
@@ -45,6 +47,8 @@ function survivors(state: RootState, ending: Ending): Partial<RootState> {
     ...(owner && {
       outbox: { items: state.outbox.items, progress: {} },
       drafts: state.drafts,
+      // This may be the only copy of the keys.
+      sealing: { ...state.sealing, keyrings: {}, account: {} },
     }),
   };
 }

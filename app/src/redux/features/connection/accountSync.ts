@@ -21,6 +21,7 @@ import type { SummarySync } from '../chats/summarySync';
 import type { Expiry } from '../messages/expiry';
 import type { HistorySync } from '../messages/historySync';
 import type { PeopleSync } from '../people/peopleSync';
+import type { Sealing } from '../sealing/sealing';
 import { userChanged } from '../session/sessionSlice';
 import { connectionChanged } from './connectionSlice';
 import type { Link } from './link';
@@ -32,6 +33,7 @@ interface Parts {
   marks: Marks;
   expiry: Expiry;
   people: PeopleSync;
+  sealing: Sealing;
 }
 
 /** No chat has this stamp, so the server sends the chat. */
@@ -122,8 +124,9 @@ export class AccountSync {
       summaries.forget();
       dispatch(epochChanged());
     }
-    if (answer.now)
-      {this.parts.expiry.compareClock(Date.parse(answer.now), askedAt);}
+    if (answer.now) {
+      this.parts.expiry.compareClock(Date.parse(answer.now), askedAt);
+    }
     const held = getState().chats.account.synced;
     const userRev = Math.max(answer.userRev, held?.userRev ?? 0);
     summaries.accept(answer.chats, answer.removedChatIds);
@@ -139,6 +142,10 @@ export class AccountSync {
     this.context.dispatch(api.util.invalidateTags([...topics]));
     this.refreshCache();
     if (topics.includes('people')) this.parts.people.refresh();
+    // A sign-in that ends may have held the keys.
+    if (topics.includes('keys') || topics.includes('sessions')) {
+      inBackground(this.parts.sealing.keysChanged());
+    }
     if (topics.includes('me')) {
       this.userIsStale = true;
       this.refreshUser();
@@ -150,6 +157,7 @@ export class AccountSync {
     this.parts.histories.catchUpAll();
     this.parts.marks.resend();
     this.parts.people.resume();
+    inBackground(this.parts.sealing.resume());
     this.refreshUser();
     this.refreshCache();
   }

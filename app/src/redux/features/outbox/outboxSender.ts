@@ -1,10 +1,4 @@
-import {
-  kindFieldsOf,
-  LIMITS,
-  ownTextOf,
-  type MessageAck,
-  type SendMessage,
-} from '@kith/protocol';
+import { LIMITS, type MessageAck, type SendMessage } from '@kith/protocol';
 import {
   failureOf,
   isFault,
@@ -16,33 +10,17 @@ import { backoffMs } from '../../../services/scheduling';
 import type { SyncContext } from '../../context';
 import type { SummarySync } from '../chats/summarySync';
 import type { Link } from '../connection/link';
+import type { Sealing } from '../sealing/sealing';
+import { waitOrNewKeys, waitsForKey } from '../sealing/waiting';
 import type { OutboxItem, PendingSend } from './outboxItem';
 import { selectOutbox } from './outboxSelectors';
 import { itemFailed } from './outboxSlice';
+import { prepareSend } from './payload';
 import { removeItems } from './removeItems';
 import { sendChange } from './sendChange';
-import { uploadAttachments } from './uploads';
 
 /** A fault may never pass, and must not hold up its chat for good. */
 const MAX_ATTEMPTS = 4;
-
-function payloadOf(item: PendingSend, attachmentIds: string[]): SendMessage {
-  const { id: clientId, chatId, forwardedFromId } = item;
-  const { mentions, quotedMessageId } = item;
-  const text = ownTextOf(item);
-  if (forwardedFromId) {
-    return { clientId, chatId, forwardedFromId, forwardedText: text ?? '' };
-  }
-  return {
-    clientId,
-    chatId,
-    text,
-    mentions,
-    attachmentIds,
-    quotedMessageId,
-    ...kindFieldsOf(item),
-  };
-}
 
 /**
  * Sends the outbox: one item at a time within a chat, every chat by itself.
@@ -57,6 +35,7 @@ export class OutboxSender {
     private readonly context: SyncContext,
     private readonly link: Link,
     private readonly summaries: SummarySync,
+    private readonly sealing: Sealing,
   ) {
     const { getState, subscribe, onEnd, platform, signal } = context;
     let seen = getState();
@@ -93,10 +72,15 @@ export class OutboxSender {
   }
 
   receiveAck(ack: MessageAck): void {
-    if (ack.status === 'failed' && ack.clientId) {
-      this.fail(ack.clientId, ack.error);
+    const item = this.context.getState().outbox.items[ack.clientId ?? ''];
+    if (!item) return;
+    if (
+      ack.status === 'failed' &&
+      !waitsForKey(this.context, item.chatId, ack.error)
+    ) {
+      this.fail(item.id, ack.error);
     }
-    if (ack.clientId) this.awaited.get(ack.clientId)?.(ack);
+    this.awaited.get(item.id)?.(ack);
   }
 
   private fail(id: string, error: Failure) {
@@ -105,12 +89,9 @@ export class OutboxSender {
 
   private next(chatId: string) {
     const state = this.context.getState();
-    const item = selectOutbox(state).find(
-      one => one.chatId === chatId && !one.error,
-    );
-    // A change waits for the sync, which may say that the server has lost its message.
-    const ready = item?.kind === 'send' || state.connection.status === 'online';
-    return ready ? item : undefined;
+    // The sync may say that the chat has been sealed, or that the server has lost a message to change.
+    if (state.connection.status !== 'online') return undefined;
+    return selectOutbox(state).find(one => one.chatId === chatId && !one.error);
   }
 
   private async drain(chatId: string) {
@@ -124,6 +105,8 @@ export class OutboxSender {
       if (tried.id !== id) tried = { id, failures: 0, faults: 0 };
       const failure = await this.attempt(item);
       if (!failure) continue;
+      // The next key can be made at once.
+      if (failure.code === 'stale_key' && tried.failures++ === 0) continue;
       if (isFault(failure) && ++tried.faults >= MAX_ATTEMPTS) {
         this.fail(id, failure);
         continue;
@@ -131,36 +114,48 @@ export class OutboxSender {
       const asked = (failure.retryAfter ?? 0) * 1000;
       const own = failure.code === 'rate_limited' && asked > 0;
       const ms = own ? asked : Math.max(asked, backoffMs(tried.failures++));
-      await this.context.wait(ms, signal);
+      await waitOrNewKeys(this.context, chatId, ms, signal);
     }
     this.busyChats.delete(chatId);
   }
 
   /** Answers a failure if the item is to be tried again. */
   private async attempt(item: OutboxItem): Promise<Failure | null> {
+    const { context } = this;
+    let uploading = item.kind === 'send';
     try {
-      if (item.kind === 'send') return await this.send(item);
-      await sendChange(this.context, this.summaries, item);
-      removeItems(this.context, this.context.platform, [item.id]);
+      if (item.kind === 'send') {
+        const payload = await prepareSend(context, this.sealing, item);
+        uploading = false;
+        return this.isWaiting(item)
+          ? await this.send(item, await payload())
+          : null;
+      }
+      await sendChange(context, this.summaries, item);
+      removeItems(context, context.platform, [item.id]);
     } catch (error) {
       const failure = toFailure(error);
       // A failed upload waits for Retry, unless the network itself has gone.
-      const retry =
-        item.kind === 'send'
-          ? !this.context.platform.online.now()
-          : isRetryable(failure);
+      const retry = uploading
+        ? !context.platform.online.now()
+        : isRetryable(failure) || waitsForKey(context, item.chatId, failure);
       if (retry) return failure;
       this.fail(item.id, failure);
     }
     return null;
   }
 
-  private async send(item: PendingSend): Promise<Failure | null> {
-    const { getState, wait } = this.context;
-    const isQueued = () => item.id in getState().outbox.items;
-    const attachmentIds = await uploadAttachments(this.context, item);
-    if (!isQueued()) return null;
+  /** Neither discarded nor failed. */
+  private isWaiting({ id }: OutboxItem) {
+    return this.context.getState().outbox.items[id]?.error === null;
+  }
 
+  private async send(
+    item: PendingSend,
+    payload: SendMessage,
+  ): Promise<Failure | null> {
+    if (!this.isWaiting(item)) return null;
+    const { wait } = this.context;
     const { signal } = this.link;
     const waiting = new AbortController();
     const stopWaiting = () => waiting.abort();
@@ -170,14 +165,16 @@ export class OutboxSender {
       stopWaiting();
     });
     signal.addEventListener('abort', stopWaiting);
-    this.link.emit('message.send', payloadOf(item, attachmentIds));
+    this.link.emit('message.send', payload);
     if (this.link.isOpen) await wait(LIMITS.requestTimeoutMs, waiting.signal);
     signal.removeEventListener('abort', stopWaiting);
     this.awaited.delete(item.id);
 
+    if (!this.isWaiting(item)) return null;
+    if (answer?.status === 'failed') return answer.error;
     if (answer?.status === 'retry') {
       return { ...answer.error, retryAfter: answer.retryAfter };
     }
-    return answer || !isQueued() ? null : failureOf('timeout');
+    return failureOf('timeout');
   }
 }

@@ -1,0 +1,82 @@
+// What an envelope holds. Another member wrote it, so it is checked like any outside input.
+import {
+  type Attachment,
+  AttachmentKind,
+  Choice,
+  Count,
+  contentProblem,
+  Id,
+  isOneEmoji,
+  kindFieldsOf,
+  LIMITS,
+  mediaUrl,
+  Mentions,
+  type Message,
+  NewPoll,
+  ownTextOf,
+} from '@kith/protocol';
+import * as v from 'valibot';
+
+const Secret = v.object({
+  key: v.string(),
+  digests: v.pipe(v.array(v.string()), v.minLength(1)),
+});
+
+/** An attachment as its sender describes it. `id` names the encrypted upload. */
+const SealedFile = v.object({
+  id: Id,
+  kind: AttachmentKind,
+  fileName: v.pipe(v.string(), v.maxLength(1000)),
+  sizeBytes: Count,
+  mime: v.pipe(v.string(), v.regex(/^[\w.+-]+\/[\w.+-]+$/)),
+  width: v.optional(Count),
+  height: v.optional(Count),
+  durationMs: v.optional(Count),
+  placeholder: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^data:image\/(jpeg|png|webp);base64,[\w+/=]+$/),
+    ),
+  ),
+  secret: Secret,
+  thumbnail: v.optional(v.object({ id: Id, secret: Secret })),
+});
+export type SealedFile = v.InferOutput<typeof SealedFile>;
+
+export const SealedContent = v.pipe(
+  v.object({
+    text: v.nullable(v.string()),
+    mentions: v.optional(Mentions),
+    attachments: v.pipe(
+      v.array(SealedFile),
+      v.maxLength(LIMITS.attachmentsPerMessage),
+    ),
+    quotedMessageId: v.nullable(Id),
+    forwarded: v.optional(v.literal(true)),
+    wishId: v.nullable(Id),
+    poll: v.optional(NewPoll),
+  }),
+  v.check(content => !contentProblem(content)),
+);
+export type SealedContent = v.InferOutput<typeof SealedContent>;
+
+/** The content of each kind of mark. */
+export const MARKS = {
+  reaction: v.nullable(v.pipe(v.string(), v.check(isOneEmoji))),
+  vote: Choice,
+  close: v.literal(true),
+};
+
+export const attachmentOf = (file: SealedFile): Attachment => ({
+  ...file,
+  url: mediaUrl(file.id),
+  ...(file.thumbnail && { thumbnailUrl: mediaUrl(file.thumbnail.id) }),
+});
+
+/** The way back from an opened message, for an edit. */
+export const contentOf = (message: Message): SealedContent =>
+  v.parse(SealedContent, {
+    ...message,
+    ...kindFieldsOf(message),
+    text: ownTextOf(message),
+  });

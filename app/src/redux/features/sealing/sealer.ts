@@ -1,0 +1,121 @@
+import {
+  type Message,
+  parseMessageId,
+  type SealedChange,
+  type SealedSend,
+} from '@kith/protocol';
+import { sealEnvelope } from '../../../crypto';
+import {
+  FailureError,
+  isRetryable,
+  toFailure,
+} from '../../../services/failure';
+import type { SyncContext } from '../../context';
+import type { Amendment } from './amendments';
+import { contentOf, type SealedContent } from './content';
+import { heldMessages } from './heldMessages';
+import { Keyrings } from './keyrings';
+import { counterKey, openMessage } from './opening';
+import { requireOwnKeys } from './ownKeys';
+
+export { reconcileKeys } from './ownKeys';
+
+const mentionedIn = ({ mentions = [] }: SealedContent): string[] => [
+  ...new Set(mentions.map(one => one.userId)),
+];
+
+/** Seals and opens messages. This and the cryptography are loaded when first needed. */
+export class Sealer {
+  readonly keyrings: Keyrings;
+
+  constructor(private readonly context: SyncContext) {
+    this.keyrings = new Keyrings(context);
+  }
+
+  /** Only a bad link makes it reject. What does not open becomes a message that says why. */
+  async open(
+    chatId: string,
+    messages: Message[],
+    { afterLoss = false } = {},
+  ): Promise<Message[]> {
+    const { getState } = this.context;
+    const keys = getState().sealing.keyrings[chatId]?.keys;
+    const keyIds = messages.flatMap(({ sealed }) =>
+      sealed ? [sealed, ...sealed.marks].map(one => one.envelope.keyId) : [],
+    );
+    if (!keys || keyIds.some(id => !(id in keys))) {
+      await this.keyrings.refresh(chatId).catch((error: unknown) => {
+        if (isRetryable(toFailure(error))) throw error;
+      });
+    }
+    const state = getState();
+    const known = [
+      ...(afterLoss ? [] : heldMessages(state, chatId)),
+      ...messages.map(one => ({ ...one, seal: undefined })),
+    ];
+    return Promise.all(
+      messages.map(message => openMessage(state, message, known)),
+    );
+  }
+
+  async seal(
+    chatId: string,
+    clientId: string,
+    content: SealedContent,
+  ): Promise<SealedSend> {
+    const { userId } = this.context;
+    const key = await this.keyrings.keyForSending(chatId);
+    const address = {
+      purpose: 'message',
+      chatId,
+      authorId: userId,
+      message: { senderId: userId, clientId },
+    } as const;
+    return {
+      envelope: await sealEnvelope(requireOwnKeys(this.context), key, address, {
+        counter: 0,
+        content,
+      }),
+      mentionedIds: mentionedIn(content),
+      uploadIds: content.attachments.flatMap(({ id, thumbnail }) =>
+        thumbnail ? [id, thumbnail.id] : id,
+      ),
+    };
+  }
+
+  /** Seals an edit, a reaction, a vote or a closing, for a message as it now stands. */
+  async amend(message: Message, amendment: Amendment): Promise<SealedChange> {
+    const { userId: authorId } = this.context;
+    if (!message.seal || message.seal.problem) {
+      throw new FailureError('cannot_change');
+    }
+    const { purpose } = amendment;
+    const { chatId } = parseMessageId(message.id);
+    const key = await this.keyrings.keyForSending(chatId);
+    const counter =
+      (message.seal.counters[counterKey(purpose, authorId)] ?? 0) + 1;
+    const envelopeOf = (content: unknown) =>
+      sealEnvelope(
+        requireOwnKeys(this.context),
+        key,
+        { purpose, chatId, authorId, message },
+        { counter, content },
+      );
+    if (amendment.purpose !== 'message') {
+      return {
+        purpose: amendment.purpose,
+        envelope: await envelopeOf(amendment.value),
+      };
+    }
+    const content = {
+      ...contentOf(message),
+      text: amendment.text || null,
+      mentions: amendment.mentions,
+    };
+    return {
+      purpose: 'message',
+      envelope: await envelopeOf(content),
+      mentionedIds: mentionedIn(content),
+    };
+  }
+}

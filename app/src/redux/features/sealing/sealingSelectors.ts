@@ -1,0 +1,87 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { AccountKeys } from '../../../crypto';
+import type { RootState } from '../../state';
+import { selectUserId } from '../session/sessionSelectors';
+import { idsIn, type Trust } from './trust';
+
+/** Once true, no answer of the server makes it false. */
+export const selectIsSealed = (state: RootState, chatId: string): boolean =>
+  chatId in state.sealing.chats;
+
+export const selectSealsNewChats = (state: RootState): boolean =>
+  state.sealing.choices.sealNew?.on ?? false;
+
+export const selectTrust = createSelector(
+  [
+    (state: RootState) => state.sealing.pins,
+    (state: RootState) => state.sealing.chats,
+    (state: RootState) => state.sealing.choices,
+  ],
+  (pins, chats, choices): Trust => ({ pins, chats, choices }),
+);
+
+/** The account's present keys; undefined on a locked device. */
+export const selectOwnKeys = ({
+  sealing,
+}: RootState): AccountKeys | undefined =>
+  sealing.keys[sealing.account.own?.identity ?? ''];
+
+/** The keys that the user takes to be someone's, the present one first. */
+export const selectIdentities = (state: RootState, userId: string): string[] =>
+  userId === selectUserId(state)
+    ? Object.keys(state.sealing.keys)
+    : (state.sealing.pins[userId]?.identities ?? []);
+
+/** Rises whenever a message that would not open may have come to. */
+export const selectKeyCount = ({ sealing }: RootState): number =>
+  Object.values(sealing.pins).reduce(
+    (sum, pin) => sum + pin.identities.length,
+    Object.keys(sealing.keys).length,
+  );
+
+/** Who stands where in a sealed chat. All are present members. */
+export interface Standing {
+  /** Those for whom the next message is sealed, the user among them. */
+  readerIds: string[];
+  /** Readers who have yet to make keys, and readers whose new keys the user has yet to accept. */
+  keylessIds: string[];
+  changedIds: string[];
+  /** The server lists them, but no one whom the user trusts has let them in. They can read nothing. */
+  outsiderIds: string[];
+  /** False while the user waits to be let in. */
+  isLetIn: boolean;
+}
+
+/** Null until the chat's keys have been fetched. */
+export const selectStanding = createSelector(
+  [
+    selectUserId,
+    (state: RootState, chatId: string) => state.sealing.keyrings[chatId],
+    (state: RootState, chatId: string) => state.sealing.chats[chatId],
+    (state: RootState, chatId: string) => state.chats.byId[chatId]?.peer?.id,
+    (state: RootState) => state.sealing.pins,
+  ],
+  (me, keyring, trust, peerId, pins): Standing | null => {
+    if (!keyring || !trust) return null;
+    const { members, head, headId } = keyring;
+    const trustedIds = [me, ...(peerId ? [peerId] : trust.memberIds)];
+    const readers = members.filter(one => trustedIds.includes(one.userId));
+    const others = readers.filter(one => one.userId !== me);
+    const idsOf = (people: typeof members): string[] =>
+      people.map(one => one.userId);
+    return {
+      readerIds: idsOf(readers),
+      keylessIds: idsOf(others.filter(one => !one.identity)),
+      changedIds: idsOf(
+        others.filter(
+          ({ userId, identity }) =>
+            identity && identity !== (pins[userId]?.identities[0] ?? identity),
+        ),
+      ),
+      outsiderIds: idsOf(members.filter(one => !readers.includes(one))),
+      isLetIn: head
+        ? idsIn(head).includes(me ?? '')
+        : headId === null || Object.keys(keyring.keys).length > 0,
+    };
+  },
+);

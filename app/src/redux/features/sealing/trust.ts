@@ -1,0 +1,126 @@
+// Whom an account trusts. The server can change none of it: it follows from
+// the user's own acts and from signed rosters, and is shared through the vault.
+import type { Roster } from '@kith/protocol';
+
+export interface Pin {
+  /** The keys that the user has accepted for someone, the present one first. */
+  identities: string[];
+  /** The user has compared the present one's safety number. */
+  verified: boolean;
+}
+
+/** To have one is to remember that the chat is sealed. */
+export interface ChatTrust {
+  /** Null until a roster says. */
+  sealedAfter: number | null;
+  /** Those who may be given the next key. */
+  memberIds: string[];
+  /** Of those, the ones whom this user has let in, and no roster lists yet. */
+  pendingIds: string[];
+  /** Each roster counts once, so that an old one cannot bring anyone back. */
+  rosterIds: string[];
+  /** Of two copies, the one that was changed more often wins. */
+  changes: number;
+}
+
+export interface Trust {
+  pins: Record<string, Pin>;
+  chats: Record<string, ChatTrust>;
+  choices: { sealNew?: { on: boolean; changes: number } };
+}
+
+export const NO_ROSTER: ChatTrust = {
+  sealedAfter: null,
+  memberIds: [],
+  pendingIds: [],
+  rosterIds: [],
+  changes: 0,
+};
+
+const union = (...lists: string[][]): string[] =>
+  [...new Set(lists.flat())].sort();
+
+export const idsIn = (roster: Roster): string[] =>
+  roster.members.map(({ userId }) => userId);
+
+export const withNewcomers = (
+  trust: ChatTrust,
+  userIds: string[],
+): ChatTrust => ({
+  ...trust,
+  memberIds: union(trust.memberIds, userIds),
+  pendingIds: union(trust.pendingIds, userIds),
+  changes: trust.changes + 1,
+});
+
+export const withoutMember = (trust: ChatTrust, userId: string): ChatTrust => ({
+  ...trust,
+  memberIds: trust.memberIds.filter(id => id !== userId),
+  pendingIds: trust.pendingIds.filter(id => id !== userId),
+  changes: trust.changes + 1,
+});
+
+/** For a roster that is forged, or signed by no one whom the user trusts. */
+export const passingOver = (trust: ChatTrust, roster: Roster): ChatTrust => ({
+  ...trust,
+  rosterIds: union(trust.rosterIds, [
+    roster.id,
+    roster.previousId ?? roster.id,
+  ]),
+  changes: trust.changes + 1,
+});
+
+/**
+ * Whoever a trusted roster leaves out is out, and whoever it adds is in. One
+ * who is only listed gains nothing, unless the user sees the chat for the first time.
+ */
+export function following(
+  trust: ChatTrust,
+  roster: Roster,
+  firstSight: boolean,
+): ChatTrust {
+  const listed = idsIn(roster);
+  const pendingIds = trust.pendingIds.filter(id => !listed.includes(id));
+  const kept = listed.filter(
+    id =>
+      firstSight ||
+      trust.memberIds.includes(id) ||
+      roster.addedIds.includes(id),
+  );
+  return {
+    ...passingOver(trust, roster),
+    sealedAfter: Math.min(roster.sealedAfter, trust.sealedAfter ?? Infinity),
+    memberIds: union(kept, pendingIds),
+    pendingIds,
+  };
+}
+
+function mergedRows<T>(
+  own: Record<string, T>,
+  vault: Record<string, T>,
+  ownWins: (own: T, vault: T) => boolean,
+): Record<string, T> {
+  const rows = { ...own, ...vault };
+  for (const [id, row] of Object.entries(own)) {
+    if (ownWins(row, rows[id] as T)) rows[id] = row;
+  }
+  return rows;
+}
+
+const changedMore = (
+  own: { changes: number },
+  vault: { changes: number },
+): boolean => own.changes > vault.changes;
+
+/** Where two devices differ for no deed of the user's, the vault wins: it was there first. */
+export const merged = (own: Trust, vault: Trust): Trust => ({
+  pins: mergedRows(
+    own.pins,
+    vault.pins,
+    (mine, theirs) =>
+      mine.identities.length > theirs.identities.length ||
+      (mine.verified && mine.identities.join() === theirs.identities.join()),
+  ),
+  chats: mergedRows(own.chats, vault.chats, changedMore),
+  choices: mergedRows(own.choices, vault.choices, changedMore),
+});
