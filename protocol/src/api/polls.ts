@@ -19,7 +19,7 @@ export const pollIssueTexts = {
   'invalid.sameOption': 'Another option says the same',
 } as const;
 
-const PollOption = nameText(LIMITS.pollOption);
+const OptionText = nameText(LIMITS.pollOption);
 
 /** Whether an earlier option reads the same. */
 const repeatsOption = (option: string, at: number, all: string[]): boolean =>
@@ -30,7 +30,7 @@ const repeatsOption = (option: string, at: number, all: string[]): boolean =>
 export const NewPoll = v.object({
   question: nameText(LIMITS.pollQuestion),
   options: v.pipe(
-    v.array(PollOption),
+    v.array(OptionText),
     v.minLength(LIMITS.pollOptionsMinimum, 'invalid.pollOptions'),
     v.maxLength(LIMITS.pollOptions, 'invalid.pollOptions'),
     v.checkItems((...item) => !repeatsOption(...item), 'invalid.sameOption'),
