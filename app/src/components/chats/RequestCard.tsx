@@ -10,6 +10,7 @@ export function RequestCard({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   request: {
     gap: 0,
+    overflow: 'hidden',
     marginHorizontal: GUTTER,
     marginBottom: space.md,
     paddingHorizontal: 0,
