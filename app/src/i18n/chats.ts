@@ -95,7 +95,7 @@ export const chats = words(
       message: 'Message',
       media: 'Media',
       blocked: 'You blocked this person.',
-      notInCircle: 'Not in your Circle. Add their number to write to them.',
+      notInCircle: 'Not in your Circle, so you cannot write to them.',
       unknown: 'This person is not available',
     },
     content: {
@@ -253,7 +253,7 @@ export const chats = words(
       message: 'Mensaje',
       media: 'Archivos',
       blocked: 'Bloqueaste a esta persona.',
-      notInCircle: 'No está en tu Círculo. Añade su número para escribirle.',
+      notInCircle: 'No está en tu Círculo, así que no puedes escribirle.',
       unknown: 'Esta persona no está disponible',
     },
     content: {
