@@ -33,8 +33,9 @@ async function inChat(kith) {
     const { send } = XMLHttpRequest.prototype;
     const files = ((window as any).sentFiles = []);
     XMLHttpRequest.prototype.send = function (body) {
-      if (body instanceof FormData && body.has('kind'))
-        {files.push(body.get('file'));}
+      if (body instanceof FormData && body.has('kind')) {
+        files.push(body.get('file'));
+      }
       send.call(this, body);
     };
   });
@@ -171,4 +172,27 @@ test('a raw photo leaves with its location only after a yes', async ({
   await button(page, 'Send with location').click();
   await page.getByLabel('Caption').press('Enter');
   await expect.poll(carried).toMatchObject([{ kind: 'file' }]);
+});
+
+test('texts behind an upload say so, and can go ahead of it', async ({
+  kith,
+}) => {
+  const { ben, chat, page } = await inChat(kith);
+  let letThrough;
+  const held = new Promise(resolve => (letThrough = resolve));
+  await page.route('**/uploads', route => held.then(() => route.continue()));
+  await attachAndSend(page, 'Photos', [jpeg(await photo())]);
+  const composer = page.getByRole('textbox', { name: 'Message' });
+  for (const text of ['one', 'two']) {
+    await composer.fill(text);
+    await button(page, 'Send').click();
+    await expect(composer).toHaveValue('');
+  }
+  await expect(seen(page, 'Waiting for the upload above')).toHaveCount(1);
+  await button(page, 'Send now').click();
+  await expect.poll(() => ben.texts(chat)).toEqual(['Show me', 'one', 'two']);
+  letThrough();
+  await expect
+    .poll(() => ben.texts(chat))
+    .toEqual(['Show me', 'one', 'two', null]);
 });

@@ -23,6 +23,7 @@ import { haptic } from '../../services/device/haptics';
 import { space, TOUCH } from '../../theme';
 import { Appear } from '../ui/Appear';
 import { PlainButton, PlainView } from '../ui/plain';
+import { BehindUpload } from './BehindUpload';
 import { Bubble, type BubbleProps } from './Bubble';
 import { Reactions } from './Reactions';
 import { FACE, SenderFace } from './Sender';
@@ -139,6 +140,7 @@ export const MessageRow = memo(function MessageRow({
         />
       )}
       {!isStored(item) && item.error && <SendFailure send={item} />}
+      {!isStored(item) && <BehindUpload send={item} />}
     </PlainView>
   );
 });

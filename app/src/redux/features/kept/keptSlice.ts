@@ -30,10 +30,7 @@ interface KeptValue<T> {
  * sign out, through any upgrade, so it is no place for what the server said.
  * A bare string would be read back as damage.
  */
-export const keptValue = <T>(
-  name: string,
-  fallback: T,
-): KeptValue<T> => ({
+export const keptValue = <T>(name: string, fallback: T): KeptValue<T> => ({
   select: state => (state.kept[name] as T | undefined) ?? fallback,
   set: value => keptSlice.actions.valueKept({ name, value }),
 });

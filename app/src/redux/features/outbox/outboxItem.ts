@@ -31,6 +31,8 @@ export interface PendingSend extends Queued, KindFields {
   /** Only to show: the server copies a forward's content itself. */
   forwardedAttachments: Attachment[];
   attachments: LocalAttachment[];
+  /** Its writer would not have it wait for an upload. */
+  overtakes?: boolean;
 }
 
 export const EMPTY_SEND: Omit<PendingSend, keyof Queued> = {

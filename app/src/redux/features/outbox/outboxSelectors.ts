@@ -51,6 +51,20 @@ export const selectUploadProgress = (
   itemId: string,
 ): number | undefined => state.outbox.progress[itemId];
 
+/** The ids of a chat's messages that carry nothing, and wait for an upload that is under way. */
+export const selectBehindUpload = createListSelector(
+  [selectPendingSends, (state: RootState) => state.outbox.progress],
+  (sends, progress) => {
+    const upload = sends.findIndex(({ id }) => id in progress);
+    const waiting = sends
+      .slice(upload < 0 ? sends.length : upload)
+      .filter(
+        one => !one.error && !one.overtakes && one.attachments.length === 0,
+      );
+    return orNone(waiting.map(({ id }) => id));
+  },
+);
+
 export const selectPendingChanges = createListSelector([selectOutbox], items =>
   orNone(items.filter(isChange).filter(({ error }) => !error)),
 );

@@ -22,13 +22,17 @@ import { sendChange } from './sendChange';
 /** A fault may never pass, and must not hold up its chat for good. */
 const MAX_ATTEMPTS = 4;
 
+/** A chat has one lane, and a second for texts that overtake an upload. */
+const laneOf = (item: OutboxItem): string =>
+  item.kind === 'send' && item.overtakes ? `${item.chatId} ahead` : item.chatId;
+
 /**
- * Sends the outbox: one item at a time within a chat, every chat by itself.
+ * Sends the outbox: one item at a time within a lane, every lane by itself.
  * Of several tabs, only the one that holds the lock sends.
  */
 export class OutboxSender {
   private leading = false;
-  private readonly busyChats = new Set<string>();
+  private readonly busyLanes = new Set<string>();
   private readonly awaited = new Map<string, (ack?: MessageAck) => void>();
 
   constructor(
@@ -66,8 +70,9 @@ export class OutboxSender {
       if (!state.outbox.items[id]) resolve();
     }
     if (!this.leading || !this.link.isOpen) return;
-    for (const { chatId, error } of selectOutbox(state)) {
-      if (!error && !this.busyChats.has(chatId)) void this.drain(chatId);
+    for (const item of selectOutbox(state)) {
+      const lane = laneOf(item);
+      if (!item.error && !this.busyLanes.has(lane)) void this.drain(lane);
     }
   }
 
@@ -87,19 +92,19 @@ export class OutboxSender {
     this.context.dispatch(itemFailed({ id, error }));
   }
 
-  private next(chatId: string) {
+  private next(lane: string) {
     const state = this.context.getState();
     // The sync may say that the chat has been sealed, or that the server has lost a message to change.
     if (state.connection.status !== 'online') return undefined;
-    return selectOutbox(state).find(one => one.chatId === chatId && !one.error);
+    return selectOutbox(state).find(one => laneOf(one) === lane && !one.error);
   }
 
-  private async drain(chatId: string) {
-    this.busyChats.add(chatId);
+  private async drain(lane: string) {
+    this.busyLanes.add(lane);
     // Lets the write to the device start first.
     await Promise.resolve();
     let tried = { id: '', failures: 0, faults: 0 };
-    for (let item; this.link.isOpen && (item = this.next(chatId));) {
+    for (let item; this.link.isOpen && (item = this.next(lane));) {
       const { signal } = this.link;
       const { id } = item;
       if (tried.id !== id) tried = { id, failures: 0, faults: 0 };
@@ -114,9 +119,9 @@ export class OutboxSender {
       const asked = (failure.retryAfter ?? 0) * 1000;
       const own = failure.code === 'rate_limited' && asked > 0;
       const ms = own ? asked : Math.max(asked, backoffMs(tried.failures++));
-      await waitOrNewKeys(this.context, chatId, ms, signal);
+      await waitOrNewKeys(this.context, item.chatId, ms, signal);
     }
-    this.busyChats.delete(chatId);
+    this.busyLanes.delete(lane);
   }
 
   /** Answers a failure if the item is to be tried again. */

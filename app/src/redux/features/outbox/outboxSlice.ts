@@ -47,6 +47,12 @@ export const outboxSlice = createSlice({
       }
       item.error = null;
     },
+    sentAhead(state, { payload }: PayloadAction<string[]>) {
+      for (const id of payload) {
+        const item = state.items[id];
+        if (item?.kind === 'send') item.overtakes = true;
+      }
+    },
     fileLeftOut(state, { payload }: ForItem<{ key: string }>) {
       const item = state.items[payload.id];
       if (item?.kind !== 'send') return;
@@ -88,5 +94,6 @@ export const {
   itemRetried,
   itemsQueued,
   itemsRemoved,
+  sentAhead,
   uploadProgressed,
 } = outboxSlice.actions;
