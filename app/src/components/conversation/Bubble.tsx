@@ -60,8 +60,14 @@ export function Bubble({
     stored?.editedAt && !deleted
       ? `${t('conversation.edited')} · ${sentAt}`
       : sentAt;
+  const timed = Boolean(stored?.expiresAt);
   const stampOn = (ground: Ground): ReactElement => (
-    <Stamp time={time} sent={own && !deleted ? item : null} ground={ground} />
+    <Stamp
+      time={time}
+      timed={timed}
+      sent={own && !deleted ? item : null}
+      ground={ground}
+    />
   );
   const name = group && startsRun && stored && !own && (
     <SenderName userId={stored.senderId} />
@@ -147,7 +153,7 @@ export function Bubble({
           mentions={item.mentions}
           own={own}
           stamp={stamp}
-          stampDigits={time.length + (own ? 4 : 1)}
+          stampDigits={time.length + (own ? 4 : 1) + (timed ? 2 : 0)}
           onLongPress={onLongPress}
         />
       ) : null}

@@ -7,24 +7,34 @@ import { useAppDispatch } from '../../hooks/redux';
 import { forwardMessage } from '../../redux/features/outbox/outboxThunks';
 import { ChatPickerSheet } from './ChatPickerSheet';
 
-/** Forwards the message as it was when it was chosen: an edit since then is hidden behind this sheet. */
+/** Forwards messages as they were when they were chosen: an edit since then is hidden behind this sheet. */
 export function ForwardSheet({
-  message,
+  messages,
+  onSent,
   onClose,
 }: {
-  message: Message;
+  messages: Message[];
+  onSent?(): void;
   onClose(): void;
 }): ReactElement {
   const t = useTranslate();
   const dispatch = useAppDispatch();
-  const [seen] = useState(message);
+  const [seen] = useState(messages);
+  const first = useMessageWording(seen[0]);
   return (
     <ChatPickerSheet
       title={t('conversation.menu.forward')}
-      excerpt={useMessageWording(seen)}
+      excerpt={
+        seen.length > 1
+          ? t('tidying.select.messages', { count: seen.length })
+          : first
+      }
       onClose={onClose}
       onSend={async chatIds => {
-        await dispatch(forwardMessage(seen, chatIds));
+        await Promise.all(
+          seen.map(one => dispatch(forwardMessage(one, chatIds))),
+        );
+        onSent?.();
         toast(t('conversation.forwardedTo', { count: chatIds.length }));
       }}
     />

@@ -41,6 +41,7 @@ import {
 import { List } from '../ui/List';
 import { JumpButton } from './JumpButton';
 import { MessageRow } from './MessageRow';
+import { Selectable } from './Selectable';
 import { SwipeToQuote } from './SwipeToQuote';
 import {
   DayLine,
@@ -163,13 +164,15 @@ function Messages({
           return <FoldedLine messageIds={row.messageIds} onShow={unfold} />;
         default:
           return (
-            <MessageRow
-              item={row.item}
-              own={row.type === 'own'}
-              startsRun={row.startsRun}
-              endsRun={row.endsRun}
-              flashing={row.key === flashingKey}
-            />
+            <Selectable item={row.item} own={row.type === 'own'}>
+              <MessageRow
+                item={row.item}
+                own={row.type === 'own'}
+                startsRun={row.startsRun}
+                endsRun={row.endsRun}
+                flashing={row.key === flashingKey}
+              />
+            </Selectable>
           );
       }
     },

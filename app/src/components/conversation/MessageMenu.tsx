@@ -6,6 +6,7 @@ import {
   type Message,
 } from '@kith/protocol';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Forward from 'lucide-react-native/icons/forward';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -15,6 +16,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelectedMessages } from '../../context/SelectedMessages';
 import { copyAndSay } from '../../hooks/chats/copyAndSay';
 import { useExcerpt } from '../../hooks/conversation/useExcerpt';
 import { useKeepingActions } from '../../hooks/conversation/useKeepingActions';
@@ -90,6 +92,7 @@ export function MessageMenu({
   const dispatch = useAppDispatch();
   const { myId, canWrite, canPost, request, quote } = useThreadScope();
   const { name } = useExcerpt(message.id);
+  const { toggle } = useSelectedMessages();
   const present = !message.deleted;
   const answerable = present && canPost;
   const keeping = useKeepingActions(chat, message);
@@ -148,6 +151,11 @@ export function MessageMenu({
             icon: CheckCheck,
             onPress: () => onShow('receipts'),
           },
+        present && {
+          title: t('tidying.select.action'),
+          icon: CircleCheck,
+          onPress: () => toggle(message),
+        },
         {
           title: t('conversation.menu.deleteForMe'),
           icon: Trash,

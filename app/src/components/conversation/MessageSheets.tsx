@@ -69,7 +69,7 @@ export function MessageSheets({
     case 'receipts':
       return <ReceiptsSheet messageId={id} onClose={onClose} />;
     case 'forward':
-      return <ForwardSheet message={message} onClose={onClose} />;
+      return <ForwardSheet messages={[message]} onClose={onClose} />;
     default:
       return (
         <MessageMenu

@@ -1,4 +1,5 @@
 import { tickOf } from '@kith/protocol';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
@@ -10,6 +11,7 @@ import {
 } from '../../redux/features/conversation/rows';
 import { radius } from '../../theme';
 import { StatusMark } from '../chats/StatusMark';
+import { Icon } from '../ui/Icon';
 import { PlainView } from '../ui/plain';
 import { RowText } from '../ui/Text';
 
@@ -50,18 +52,21 @@ function Ticks({
 
 interface Props {
   time: string;
+  /** The message will disappear. */
+  timed: boolean;
   /** One's own message, whose ticks follow the time. */
   sent: ThreadMessage | null;
   ground: Ground;
 }
 
 /** A message's time and ticks, at its bottom right. */
-export function Stamp({ time, sent, ground }: Props): ReactElement {
+export function Stamp({ time, timed, sent, ground }: Props): ReactElement {
+  const t = useTranslate();
   const styles = useStyles();
   const light = ground !== 'plain';
   const color = light ? 'onFill' : 'quiet';
   const place = [styles.stamp, ground === 'photo' && styles.onPhoto];
-  if (!sent) {
+  if (!sent && !timed) {
     return (
       <RowText variant="time" color={color} style={place}>
         {time}
@@ -70,10 +75,19 @@ export function Stamp({ time, sent, ground }: Props): ReactElement {
   }
   return (
     <PlainView style={[place, styles.row]}>
+      {timed && (
+        <PlainView
+          accessible
+          role="img"
+          aria-label={t('tidying.timer.disappears')}
+        >
+          <Icon of={Timer} size={11} color={color} />
+        </PlainView>
+      )}
       <RowText variant="time" color={color} style={styles.shrink}>
         {time}
       </RowText>
-      <Ticks item={sent} light={light} />
+      {sent && <Ticks item={sent} light={light} />}
     </PlainView>
   );
 }

@@ -10,6 +10,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelectedMessages } from '../../context/SelectedMessages';
 import { makeStyles } from '../../context/ThemeContext';
 import {
   type ChatFace,
@@ -34,9 +35,13 @@ import { IconButton } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
 import { RowText, Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
+import { SelectionBar } from './SelectionBar';
 
 type Heading = ChatFace &
-  Pick<Chat, 'id' | 'type' | 'memberCount' | 'mutedUntil' | 'disappearAfter'>;
+  Pick<
+    Chat,
+    'id' | 'type' | 'role' | 'memberCount' | 'mutedUntil' | 'disappearAfter'
+  >;
 
 /** Who is typing, or else a group's size. Here it moves no message. */
 function Subtitle({ chat }: { chat: Heading }): ReactElement | null {
@@ -86,14 +91,20 @@ const Header = memo(function Header(chat: Heading) {
       ? navigation.navigate('Person', { userId: peer.id })
       : navigation.navigate('GroupDetails', { chatId });
 
+  const frame = [
+    styles.header,
+    beside && styles.beside,
+    { paddingTop: top + space.xs },
+  ];
+  if (useSelectedMessages().messages.length > 0) {
+    return (
+      <PlainView style={frame}>
+        <SelectionBar chat={chat} />
+      </PlainView>
+    );
+  }
   return (
-    <PlainView
-      style={[
-        styles.header,
-        beside && styles.beside,
-        { paddingTop: top + space.xs },
-      ]}
-    >
+    <PlainView style={frame}>
       {!beside && (
         <IconButton
           icon={ChevronLeft}
@@ -182,6 +193,7 @@ export function ThreadHeader({ chat }: { chat: Chat }): ReactElement {
   return (
     <Header
       {...{ id, type, peer, request, title, photoUrl, memberCount, mutedUntil }}
+      role={chat.role}
       disappearAfter={chat.disappearAfter}
     />
   );

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionDiscs } from '../chats/ActionDiscs';
 import { MuteRow } from '../chats/MuteRow';
+import { TimerRow } from '../chats/TimerRow';
 import { Section } from '../ui/Section';
 import { SharingSwitch } from './SharingSwitch';
 
@@ -32,6 +33,7 @@ export function GroupOptions({ chat }: { chat: Chat }): ReactElement | null {
       <ActionDiscs actions={actions} />
       <Section>
         <MuteRow chat={chat} />
+        <TimerRow chat={chat} />
       </Section>
       {chat.sharesNumber !== undefined && <SharingSwitch chat={chat} />}
     </>

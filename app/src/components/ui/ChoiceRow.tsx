@@ -14,6 +14,15 @@ interface Props extends Omit<RowProps, 'role' | 'trailing'> {
   onPress(): void;
 }
 
+export function CheckRing({ checked }: { checked: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.ring, checked && styles.filled]}>
+      {checked && <Icon of={Check} size={14} color="onFill" bold />}
+    </View>
+  );
+}
+
 /** A row that is, as a whole, a check circle, a radio or a switch. */
 export function ChoiceRow({
   role,
@@ -23,11 +32,7 @@ export function ChoiceRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const marks = {
-    checkbox: (
-      <View style={[styles.ring, checked && styles.filled]}>
-        {checked && <Icon of={Check} size={14} color="onFill" bold />}
-      </View>
-    ),
+    checkbox: <CheckRing checked={checked} />,
     radio: (
       <View style={[styles.ring, checked && styles.chosenRing]}>
         {checked && <View style={styles.dot} />}

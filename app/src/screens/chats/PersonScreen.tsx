@@ -9,6 +9,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MuteRow } from '../../components/chats/MuteRow';
+import { TimerRow } from '../../components/chats/TimerRow';
 import { ProfileHeading } from '../../components/chats/ProfileHeading';
 import { AddNumberSheet } from '../../components/circle/AddNumberSheet';
 import { Column } from '../../components/ui/Column';
@@ -98,6 +99,7 @@ function Profile({ userId }: { userId: string }): ReactElement {
       {accepted && (
         <Section>
           <MuteRow chat={accepted} />
+          <TimerRow chat={accepted} />
         </Section>
       )}
       {other && (

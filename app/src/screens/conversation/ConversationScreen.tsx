@@ -3,6 +3,7 @@ import { ChatGone } from '../../components/chats/ChatGone';
 import { Conversation } from '../../components/conversation/Conversation';
 import { NotLoaded } from '../../components/conversation/NotLoaded';
 import { Screen } from '../../components/ui/Screen';
+import { SelectedMessages } from '../../context/SelectedMessages';
 import { useChat } from '../../hooks/chats/useChat';
 import { useIsGone } from '../../hooks/conversation/useIsGone';
 import { useStopGoneNote } from '../../hooks/media/useStopGoneNote';
@@ -28,7 +29,13 @@ export function ConversationScreen({
   usePauseOnLeaving(chatId);
   useStopGoneNote(chatId);
 
-  if (chat) return <Conversation key={chatId} chat={chat} asked={asked} />;
+  if (chat) {
+    return (
+      <SelectedMessages key={chatId}>
+        <Conversation chat={chat} asked={asked} />
+      </SelectedMessages>
+    );
+  }
   return (
     <Screen title="">
       {gone ? <ChatGone /> : <NotLoaded chatId={chatId} />}
