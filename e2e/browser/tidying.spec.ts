@@ -34,7 +34,9 @@ test('a timer is set with a notice, and its messages leave a chat and a search o
   ).toBeVisible();
   for (const one of [page, search]) await one.context().setOffline(true);
   for (const one of [page, search]) {
-    await expect(one.getByText('4711')).toHaveCount(0, { timeout: 20_000 });
+    await expect(one.getByText('The code is')).toHaveCount(0, {
+      timeout: 20_000,
+    });
   }
 });
 
