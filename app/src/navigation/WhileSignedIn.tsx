@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookSync } from '../hooks/circle/useBookSync';
 import { useOpenNotice } from '../hooks/invitations/useOpenNotice';
@@ -19,10 +19,13 @@ export function WhileSignedIn(): null {
   useBookSync();
   usePreloading();
 
-  useEffect(
-    () => pushGateway.onMessage(({ chatId }) => openNotice(chatId)),
-    [openNotice],
-  );
+  // The tap that started the app is reported at once, and the stack mounts after this.
+  const root = useContext(NavigationContainerRefContext);
+  const [ready, setReady] = useState(() => root?.isReady());
+  useEffect(() => root?.addListener('ready', () => setReady(true)), [root]);
+  useEffect(() => {
+    if (ready) return pushGateway.onMessage(({ chatId }) => openNotice(chatId));
+  }, [ready, openNotice]);
 
   useEffect(
     () =>

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +47,7 @@ export function Abilities(): ReactElement {
         />
         {remedy && (
           <Row
+            icon={CornerDownRight}
             chevron
             color="pink"
             title={t(`notifications.reach.remedies.${remedy}`)}
