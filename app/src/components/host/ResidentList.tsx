@@ -91,7 +91,6 @@ export function ResidentList(): ReactElement {
 const styles = StyleSheet.create({
   search: {
     ...columns.rows,
-    flexDirection: 'row',
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,
   },

@@ -53,7 +53,7 @@ export function ResidentSheet({ person, onClose }: Props): ReactElement {
       emblem={<Avatar id={id} name={name} size={64} />}
       onClose={onClose}
     >
-      <Section close>
+      <Section>
         <Row title={t('auth.phone')} note={formatPhone(person.phone)} />
         <Row
           title={t('host.people.joined')}
