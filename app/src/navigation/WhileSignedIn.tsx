@@ -1,4 +1,7 @@
-import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookSync } from '../hooks/circle/useBookSync';
