@@ -1,0 +1,98 @@
+import { writeFileSync } from 'node:fs';
+import { Key } from 'selenium-webdriver';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { photo } from '../../server/src/media/testing/fixtures';
+import { Person } from '../../server/src/testing/client';
+import { startKith } from '../../server/src/testing/command';
+import { scratchFolder } from '../../server/src/testing/processes';
+import { ENGINES, startEngine } from './engines';
+import { Tab } from './tab';
+
+const CODE = '123456';
+const COMPOSER = 'textarea[aria-label=Message]';
+const PHOTO = `${scratchFolder('photo')}/beach.jpg`;
+let server;
+let phones = 0;
+
+const person = (name: string) =>
+  Person.signIn(server.url, name, `+1202555010${phones++}`, CODE);
+
+beforeAll(async () => {
+  writeFileSync(PHOTO, await photo());
+  server = await startKith(['--stand-in', '--reserve-mb=0']);
+});
+afterAll(() => server.stop());
+
+// Each test goes on from the one before, as a browser takes seconds to start.
+describe.each(Object.keys(ENGINES))('%s', (name: any) => {
+  let engine, tab: Tab, ana, ben, chat;
+  const openChat = () => tab.browser.get(`${server.url}/app/chat/${chat.id}`);
+  const carried = async () =>
+    (await ben.messages(chat)).flatMap(message => message.attachments);
+
+  beforeAll(async () => {
+    [ana, ben] = [await person('Ana'), await person('Ben')];
+    await ana.save(ben);
+    await ben.save(ana);
+    chat = await ben.direct(ana);
+    await ben.say(chat, 'Show me the beach');
+    engine = await startEngine(name);
+    tab = new Tab(engine.browser);
+  });
+
+  afterAll(async () => {
+    ana.close();
+    ben.close();
+    await engine?.stop();
+  });
+
+  test('a person signs in', async () => {
+    await tab.browser.get(`${server.url}/app/`);
+    await tab.type('[aria-label="Phone number"]', ana.phone, Key.ENTER);
+    await tab.type('[autocomplete=one-time-code]', CODE);
+    await tab.shows('Show me the beach');
+  });
+
+  test('they chat, and the composer grows with wrapped text', async () => {
+    await openChat();
+    const oneLine = await tab.read(COMPOSER, 'offsetHeight');
+    const words = 'On my way to the water with everyone. '.repeat(5).trim();
+    await tab.type(COMPOSER, words);
+    await expect
+      .poll(() => tab.read(COMPOSER, 'offsetHeight'))
+      .toBeGreaterThan(oneLine);
+    expect(await tab.read(COMPOSER, 'scrollTop')).toBe(0);
+    await tab.tap('Send');
+    await expect.poll(() => ben.texts(chat)).toContain(words);
+    await ben.say(chat, 'See you there');
+    await tab.shows('See you there');
+  });
+
+  test('they send a photo, and see it', async () => {
+    await tab.attach('Photos', PHOTO);
+    await tab.type('[aria-label=Caption]', 'At the beach');
+    await tab.tap('Send');
+    await expect.poll(carried).toMatchObject([{ kind: 'photo' }]);
+    await expect
+      .poll(() => tab.read('article img', 'naturalWidth'))
+      .toBeGreaterThan(0);
+  });
+
+  test('they record a voice note, send it and play it', async () => {
+    await tab.tap('Record a voice note');
+    await expect
+      .poll(() => tab.read('[role=timer]', 'textContent'))
+      .toMatch(/0:(0[3-9]|[1-5])/);
+    await tab.tap('Send voice note');
+    await expect.poll(carried).toHaveLength(2);
+    const note = (await carried()).find(({ kind }) => kind === 'voice');
+    expect(note.durationMs).toBeGreaterThan(1000);
+    console.log(note.mime);
+
+    await openChat();
+    await tab.tap('Play');
+    await expect
+      .poll(() => tab.read('[role=slider]', 'getAttribute("aria-valuenow")'))
+      .not.toBe('0');
+  });
+});
