@@ -87,7 +87,6 @@ describe.each(Object.keys(ENGINES))('%s', (name: any) => {
     await expect.poll(carried).toHaveLength(2);
     const note = (await carried()).find(({ kind }) => kind === 'voice');
     expect(note.durationMs).toBeGreaterThan(1000);
-    console.log(note.mime);
 
     await openChat();
     await tab.tap('Play');

@@ -19,14 +19,18 @@ function watchLevel(stream: MediaStream, onLevel: (level: number) => void) {
   };
 }
 
-/** Safari's own format, which everything plays. Before 16.4 it could not run the encoder. */
-const isAac = ({ type }: Blob) => /^audio\/mp4(;.*mp4a.*)?$/.test(type);
+// A module whose one function returns a vector.
+const SIMD_PROBE = Uint8Array.of(0, 97, 115, 109, 1, 0, 0, 0, 1, 5, 1, 96, 0, 1, 123, 3, 2, 1, 0, 10, 10, 1, 8, 0, 65, 0, 253, 15, 253, 98, 11);
+
+/** The MP3 encoder needs SIMD, which came with Safari 16.4. Safari's own AAC goes instead. */
+const goesAsItIs = ({ type }: Blob) =>
+  type.startsWith('audio/mp4') && !WebAssembly.validate(SIMD_PROBE);
 
 export const recordVoice: typeof Phone.recordVoice = async (
   onProgress,
   onInterrupted,
 ) => {
-  // Most browsers record in formats that others cannot play, so it is re-encoded.
+  // Browsers record in formats that others cannot play, so it is re-encoded.
   // The encoder loads first, so that no recording is made only to be lost.
   const { encodeMp3 } = await import('./browser/encodeMp3');
   const stream = await openStream({ audio: { channelCount: 1 } });
@@ -55,7 +59,7 @@ export const recordVoice: typeof Phone.recordVoice = async (
       const decoder = new OfflineAudioContext(1, 1, SAMPLE_RATE);
       const original = await recorded;
       const sound = await decoder.decodeAudioData(await original.arrayBuffer());
-      const note = isAac(original)
+      const note = goesAsItIs(original)
         ? holdBlob(new Blob([original], { type: 'audio/mp4' }), 'voice.m4a')
         : holdBlob(await encodeMp3(sound), 'voice.mp3');
       return {
