@@ -9,7 +9,11 @@ export class Tab {
     this.browser.executeScript(`return (${script})`, ...values);
 
   /** The last match that shows: sheets and the top screen come last. */
-  private on<T>(selector: string, act: (element: any) => Promise<T>, name?: string) {
+  private on<T>(
+    selector: string,
+    act: (element: any) => Promise<T>,
+    name?: string,
+  ) {
     return vi.waitFor(
       async () => {
         const element = await this.run(
@@ -19,7 +23,8 @@ export class Tab {
           selector,
           name ?? '',
         );
-        if (!element) throw new Error(`No ${name ?? selector} in: ${await this.text()}`);
+        if (!element)
+          {throw new Error(`No ${name ?? selector} in: ${await this.text()}`);}
         return act(element);
       },
       { timeout: 20_000, interval: 200 },
@@ -41,7 +46,9 @@ export class Tab {
     );
 
   read = (selector: string, expression: string) =>
-    this.on(selector, element => this.run(`arguments[0].${expression}`, element));
+    this.on(selector, element =>
+      this.run(`arguments[0].${expression}`, element),
+    );
 
   /** WebDriver cannot answer the system's dialog, so it fills the input instead. */
   async attach(source: string, path: string) {
