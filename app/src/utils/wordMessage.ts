@@ -94,7 +94,8 @@ export function wordMessage(message: Wordable, voice: Voice): string {
       deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted',
     );
   }
-  if (isOfUnknownKind(message)) return t('common.updateToSee');
+  // What waits in the outbox has no sender yet, and a kind of the outbox's own.
+  if (senderId && isOfUnknownKind(message)) return t('common.updateToSee');
   if (notice && senderId) return wordNotice(notice, senderId, voice);
 
   const text = withoutMarkers(message.text ?? '')
