@@ -15,6 +15,8 @@ const UNCOMPILED = [
   'react-redux',
   '@bwip-js',
   'uuid',
+  'hpke',
+  '@scure',
 ];
 
 const phone = (platform, testMatch) => ({

@@ -18,7 +18,15 @@ import {
 
 vi.mock('../../app/src/services/request', async original => {
   const { overSimulatedLink } = await import('./testing/simulatedLink');
-  return { request: overSimulatedLink((await original<any>()).request) };
+  const request = overSimulatedLink((await original<any>()).request);
+  // Keys are made on real threads, which no seed repeats. Sealed chats have a test of their own.
+  const noKeys = { code: 'not_found', message: 'Not found' };
+  return {
+    request: (route, ...rest) =>
+      route.path === '/me/keys'
+        ? Promise.reject(noKeys)
+        : request(route, ...rest),
+  };
 });
 vi.mock('node:crypto', async original => ({
   ...(await original<object>()),

@@ -1,4 +1,3 @@
-import { cpSync, rmSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import {
   markSeen,
@@ -41,18 +40,6 @@ test('a device that is ahead of a restored backup resyncs, and sends what it had
 
 const world = useWorld();
 
-/** Copies the data folder as a VM snapshot would, and answers what puts it back. */
-function snapshotData() {
-  const [{ dataDir }, copy] = [world.server.config, tempFolder()];
-  cpSync(dataDir, copy, { recursive: true });
-  return async () => {
-    await world.server.ctx.close();
-    rmSync(dataDir, { recursive: true });
-    cpSync(copy, dataDir, { recursive: true });
-    await world.server.restart();
-  };
-}
-
 test.for([
   { lost: 'messages', fresh: [] },
   { lost: 'messages', fresh: ['New 1', 'New 2'] },
@@ -66,12 +53,13 @@ test.for([
     const phone = await world.phoneOf(ana);
     await phone.open(chat);
     await eventually(() => expect(phone.chat(chat).lastDeliveredSeq).toBe(1));
-    const putBack = snapshotData();
+    const putBack = await world.snapshotData();
 
     for (const emoji of ['👍', '❤️']) {
       if (lost === 'messages') await ben.say(chat, 'Lost');
-      else
-        {await ben.call('react', { params: { id: first.id }, body: { emoji } });}
+      else {
+        await ben.call('react', { params: { id: first.id }, body: { emoji } });
+      }
     }
     await eventually(() => assertAgrees(phone, ana));
     phone.setAirplaneMode(true);

@@ -1,7 +1,10 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, rmSync } from 'node:fs';
 import { afterEach, expect } from 'vitest';
 import { openChat } from '../../../app/src/redux/features/messages/messageThunks';
 import type { Platform } from '../../../app/src/services/platform';
 import { issueCode } from '../../../server/src/accounts/codes';
+import { tempFolder } from '../../../server/src/cli/testing/kith';
 import type { Person } from '../../../server/src/testing/client';
 import { useServer } from '../../../server/src/testing/server';
 import { eventually } from './agreement';
@@ -77,6 +80,20 @@ export function useWorld(rates: object = { messages: UNLIMITED }) {
     signIn,
     phoneOf: async (person: Person, overrides?: Partial<Platform>) =>
       signIn(await (await newPhone(overrides)).start(), person),
+    /** Copies the data folder as a VM snapshot would, and answers what puts it back. */
+    async snapshotData() {
+      const [{ dataDir }, copy] = [server.config, tempFolder()];
+      // With the connection in hand, nothing is being written. A copy from this process would drop its locks.
+      await server.ctx.db
+        .connection()
+        .execute(async () => execFileSync('cp', ['-a', `${dataDir}/.`, copy]));
+      return async () => {
+        await server.ctx.close();
+        rmSync(dataDir, { recursive: true });
+        cpSync(copy, dataDir, { recursive: true });
+        await server.restart();
+      };
+    },
     async pair() {
       const [ana, ben] = await server.family('Ana', 'Ben');
       return { ana, ben, chat: await ana.direct(ben) };
