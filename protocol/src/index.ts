@@ -27,6 +27,7 @@ export * from './rules/alerts';
 export * from './rules/content';
 export * from './rules/expiry';
 export * from './rules/emoji';
+export * from './rules/fileNames';
 export * from './rules/folding';
 export * from './rules/linkCodes';
 export * from './rules/links';

@@ -1,6 +1,7 @@
-import type { Attachment } from '@kith/protocol';
+import type { Attachment, UploadKind } from '@kith/protocol';
 import type { Upload, UploadOptions } from 'tus-js-client';
 import type { Http } from './http';
+import type { MediaFile } from './media/mediaFile';
 
 export interface TusSource {
   /** The first argument of tus's Upload. */
@@ -12,16 +13,35 @@ export interface TusSource {
 /** A picked file that waits in the outbox. */
 export interface LocalAttachment extends Pick<
   Attachment,
-  'kind' | 'fileName' | 'sizeBytes' | 'mime' | 'durationMs'
+  'kind' | 'fileName' | 'sizeBytes' | 'mime' | 'durationMs' | 'width' | 'height'
 > {
   /** Its key in `outboxFiles`. */
   key: string;
+  /** Of its thumbnail. */
   posterKey?: string;
+  /** It is a photo or video that has lost its location on this device. */
+  stripped?: boolean;
+  /** Where its bytes are, if they are another message's and not in the outbox. */
+  forwarded?: {
+    original: MediaFile;
+    thumbnail?: MediaFile;
+    placeholder?: string;
+  };
   /** Where an interrupted upload goes on. */
   resumeUrl?: string;
+  /** With which that upload is encrypted. */
+  fileKey?: string;
   /** Set once the server has it. */
   uploadedId?: string;
+  /** What it then is, if it went up encrypted. */
+  sealed?: Attachment;
 }
+
+/** Bytes on their way to the server. */
+export type UploadItem = { kind: UploadKind } & Pick<
+  LocalAttachment,
+  'key' | 'fileName' | 'sizeBytes' | 'mime' | 'resumeUrl'
+>;
 
 export interface FileSource {
   formPart(key: string, label: { name: string; mime: string }): Promise<Blob>;
@@ -32,9 +52,11 @@ export interface UploadContext {
   http: Http;
   /** Where the file's keys point, if not into the outbox. */
   files?: FileSource;
+  /** It is for a sealed chat. */
+  sealed?: boolean;
   signal: AbortSignal;
   onProgress(fraction: number): void;
-  onResumeUrl(url: string): void;
+  onResumeUrl(url: string, fileKey?: string): void;
 }
 
 export type Uploader = (

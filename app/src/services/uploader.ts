@@ -1,22 +1,10 @@
-import { type Attachment, pathOf, routes } from '@kith/protocol';
+import { pathOf, routes } from '@kith/protocol';
+import { pickedBytes } from './device/pickedBytes';
 import { HeadStart } from './media/headStart';
+import { withLocalBytes } from './media/localBytes';
 import { sendForm } from './media/sendForm';
-import type { LocalAttachment, UploadContext, Uploader } from './uploadTypes';
-
-const RESUMABLE_FROM_BYTES = 5 * 1024 * 1024;
-
-async function sendItem(
-  file: LocalAttachment,
-  context: UploadContext,
-): Promise<Attachment> {
-  if (file.sizeBytes > RESUMABLE_FROM_BYTES) {
-    const { sendResumable } = await import('./media/sendResumable');
-    return sendResumable(file, context);
-  }
-  const { kind, fileName, key, mime } = file;
-  const form = { ...routes.upload, fields: { kind, fileName }, key, mime };
-  return sendForm(form, context);
-}
+import { sendItem } from './media/sendItem';
+import type { Uploader } from './uploadTypes';
 
 const sendWithPoster: Uploader = async (file, context) => {
   const item = await sendItem(file, context);
@@ -31,5 +19,26 @@ const sendWithPoster: Uploader = async (file, context) => {
   return sendForm(poster, { ...context, onProgress() {} }).catch(() => item);
 };
 
-export const uploader: Uploader = (file, context) =>
-  HeadStart.takeOver(file.key, context) ?? sendWithPoster(file, context);
+const sendCopy: Uploader = (file, context) =>
+  withLocalBytes(file, context, ({ whole, thumbnail }) =>
+    sendWithPoster(
+      {
+        ...file,
+        key: whole.uri,
+        sizeBytes: whole.size,
+        posterKey: thumbnail?.uri,
+      },
+      { ...context, files: pickedBytes },
+    ),
+  );
+
+export const uploader: Uploader = async (file, context) => {
+  if (context.sealed) {
+    const { sendSealed } = await import('./media/sendSealed');
+    return withLocalBytes(file, context, bytes =>
+      sendSealed(file, bytes, context),
+    );
+  }
+  if (file.forwarded) return sendCopy(file, context);
+  return HeadStart.takeOver(file.key, context) ?? sendWithPoster(file, context);
+};

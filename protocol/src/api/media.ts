@@ -22,11 +22,19 @@ export const mediaErrors = {
 export const AttachmentKind = v.picklist(['photo', 'video', 'file', 'voice']);
 export type AttachmentKind = v.InferOutput<typeof AttachmentKind>;
 
-export const UPLOAD_BYTES: Record<AttachmentKind, number> = {
+/** `sealed` is what a device has encrypted. It is stored as a file, of which only the size is known. */
+export const UploadKind = v.picklist([...AttachmentKind.options, 'sealed']);
+export type UploadKind = v.InferOutput<typeof UploadKind>;
+
+/** Encrypting adds 16 bytes to each megabyte. */
+const SEALING_BYTES = 4096;
+
+export const UPLOAD_BYTES: Record<UploadKind, number> = {
   photo: LIMITS.photoBytes,
   video: LIMITS.videoBytes,
   file: LIMITS.fileBytes,
   voice: LIMITS.fileBytes,
+  sealed: Math.max(LIMITS.photoBytes, LIMITS.videoBytes) + SEALING_BYTES,
 };
 
 /** An upload may take any time, but not this long without a byte. */

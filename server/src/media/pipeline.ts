@@ -1,4 +1,4 @@
-import type { Attachment, AttachmentKind } from '@kith/protocol';
+import { type Attachment, SEALED_MIME, type UploadKind } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { sizeOf, withScratch, writeTo } from '../platform/blobs/scratch';
@@ -30,14 +30,24 @@ export interface Arrival {
 
 /** A video is written anew anyway, so it is read where it lies. All else is first made one file. */
 async function sourcesOf(
-  kind: AttachmentKind,
+  kind: UploadKind,
   { bytes, files }: Arrival,
   file: string,
 ): Promise<Sources> {
   if (files && kind === 'video' && isVideo(await sniff(files[0]))) return files;
-  await writeTo(file, bytes, { paced: kind === 'file' });
+  await writeTo(file, bytes, { paced: kind === 'file' || kind === 'sealed' });
   return [file];
 }
+
+const factsOfFile = (name: string, mime: string): Facts => ({
+  kind: 'file',
+  file_name: name,
+  mime,
+  width: null,
+  height: null,
+  duration_ms: null,
+  placeholder: null,
+});
 
 /** The one way in which bytes become an attachment, whichever route brought them. */
 export class Pipeline {
@@ -108,7 +118,7 @@ export class Pipeline {
   }
 
   private receive<T>(
-    kind: AttachmentKind,
+    kind: UploadKind,
     arrival: Arrival,
     job: (paths: Paths) => Promise<T>,
   ): Promise<T> {
@@ -122,17 +132,10 @@ export class Pipeline {
   }
 
   private async examine(offer: Offer, paths: Paths): Promise<Facts> {
+    if (offer.kind === 'sealed') return factsOfFile('sealed', SEALED_MIME);
     const mime = await sniff(paths.sources[0]);
     if (offer.kind === 'file') {
-      return {
-        kind: 'file',
-        file_name: offer.fileName,
-        mime: mimeOfFile(mime, offer.fileName),
-        width: null,
-        height: null,
-        duration_ms: null,
-        placeholder: null,
-      };
+      return factsOfFile(offer.fileName, mimeOfFile(mime, offer.fileName));
     }
     const kind = kindOfMedia(offer.kind, mime);
     await requireDiskRoom(this.ctx, await sizeOf(paths.sources));

@@ -1,3 +1,4 @@
+import { safeFileName } from '@kith/protocol';
 import fc from 'fast-check';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { randomBytes } from 'node:crypto';
@@ -5,7 +6,6 @@ import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { Person } from '../testing/client';
 import { useServer } from '../testing/server';
-import { safeFileName } from './offer';
 import * as made from './testing/fixtures';
 import {
   download,

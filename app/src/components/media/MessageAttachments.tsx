@@ -107,8 +107,10 @@ export function MessageFiles({
 }: Props & { own: boolean; stamp: ReactNode }): ReactElement {
   const all = attachmentsOf(item);
   const upload = uploadOf(item);
-  // A voice note by itself has a last line to share.
-  const inVoice = all.length === 1 && all[0]!.kind === 'voice';
+  // A player by itself has a last line to share.
+  const inVoice =
+    all.length === 1 &&
+    (all[0]!.kind === 'voice' || onServer(item).some(isAudio));
   const voiceStamp = inVoice ? stamp : null;
   const messageId = holderOf(item);
   function draw(file: Attachment): ReactElement {
@@ -123,8 +125,12 @@ export function MessageFiles({
         />
       );
     }
-    const Item = isAudio(file) ? AudioItem : FileItem;
-    return <Item key={file.id} {...shared} item={file} messageId={messageId} />;
+    const props = { ...shared, item: file, messageId };
+    return isAudio(file) ? (
+      <AudioItem key={file.id} {...props} stamp={voiceStamp} />
+    ) : (
+      <FileItem key={file.id} {...props} />
+    );
   }
   return (
     <PlainView style={styles.files}>

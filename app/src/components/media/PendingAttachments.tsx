@@ -23,9 +23,11 @@ import { Tile } from './Tile';
 import { VoicePlayer } from './VoicePlayer';
 
 function LocalTile({ file }: { file: LocalAttachment }): ReactElement {
-  const uri = useOutboxPreview(
-    file.kind === 'photo' ? file.key : file.posterKey,
+  const { kind, key, posterKey, forwarded } = file;
+  const kept = useOutboxPreview(
+    forwarded ? undefined : kind === 'photo' ? key : posterKey,
   );
+  const uri = forwarded?.thumbnail ?? kept;
   return <Tile item={file} uri={uri} disc={0} />;
 }
 
@@ -36,7 +38,9 @@ function LocalVoice({
   file: LocalAttachment;
   stamp: ReactNode;
 }): ReactElement {
-  const uri = useOutboxPreview(file.key) ?? '';
+  const { key, forwarded } = file;
+  const kept = useOutboxPreview(forwarded ? undefined : key);
+  const uri = forwarded?.original ?? kept ?? '';
   return <VoicePlayer own uri={uri} note={file} stamp={stamp} />;
 }
 

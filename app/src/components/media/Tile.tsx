@@ -7,15 +7,20 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { formatBytes, formatDuration } from '../../i18n/format';
 import { Picture } from '../../services/device/Picture';
-import { addressOf, type Media } from '../../services/media/mediaFile';
+import { addressOf, fileOf, type Media } from '../../services/media/mediaFile';
+import { isTall } from '../../services/media/renditions';
 import { radius } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { IconDisc } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
 import { RowText } from '../ui/Text';
+import { DamagedMark } from './DamagedMark';
 
 interface Props {
-  item: Pick<Attachment, 'kind' | 'durationMs' | 'placeholder'>;
+  item: Pick<
+    Attachment,
+    'kind' | 'durationMs' | 'placeholder' | 'width' | 'height'
+  >;
   uri: Media | undefined;
   /** The size of an item that is not loaded until it is tapped. */
   heldBackBytes?: number;
@@ -54,6 +59,9 @@ export function Tile({
   const [loaded, setLoaded] = useState<string>();
   const address = uri && addressOf(uri);
   const waiting = !address || loaded !== address;
+  const file = uri ? fileOf(uri) : null;
+  // A screenshot shows from its top, and the tile cuts off the rest.
+  const fromTop = isTall(item) && !file?.cropped;
   const video = kind === 'video';
   const held = heldBackBytes !== undefined;
   const tag = tagOf(item, heldBackBytes);
@@ -77,7 +85,11 @@ export function Tile({
         <Picture
           uri={uri}
           onLoad={() => setLoaded(address)}
-          style={StyleSheet.absoluteFill}
+          style={
+            fromTop
+              ? [styles.fromTop, { aspectRatio: item.width! / item.height! }]
+              : StyleSheet.absoluteFill
+          }
         />
       )}
       {(video || held) && disc > 0 && (
@@ -92,6 +104,7 @@ export function Tile({
           />
         </PlainView>
       )}
+      {file?.secret && !held && <DamagedMark file={file} worded={disc > 24} />}
       {tag && disc > 24 && (
         <RowText
           variant="time"
@@ -117,6 +130,7 @@ const useStyles = makeStyles(colors => ({
   },
   // In a browser, what has no position is painted under the picture.
   over: { position: 'relative' },
+  fromTop: { position: 'absolute', top: 0, left: 0, width: '100%' },
   video: { backgroundColor: colors.toast },
   loaded: { backgroundColor: colors.matte },
   tag: {

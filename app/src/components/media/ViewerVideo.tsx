@@ -1,8 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { errorText } from '../../i18n/errorText';
 import { VideoPlayer } from '../../services/device/VideoPlayer';
 import type { MediaFile } from '../../services/media/mediaFile';
 import { voiceNotes } from '../../services/media/voiceNotes';
@@ -10,6 +11,7 @@ import { radius, space } from '../../theme';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { SealedVideo } from './SealedVideo';
 import { SwipePast } from './SwipePast';
 
 /** The height of a player's row of controls. */
@@ -37,11 +39,25 @@ export function ViewerVideo({
   const [state, setState] = useState<
     'poster' | 'playing' | 'noCodec' | 'failed'
   >(autoPlay ? 'playing' : 'poster');
+  const [failure, setFailure] = useState<unknown>();
+  const fail = useCallback((why?: unknown) => {
+    setFailure(why);
+    setState('failed');
+  }, []);
   const play = () => setState('playing');
   useEffect(() => {
     if (state === 'playing') voiceNotes.pause();
   }, [state]);
 
+  const player = (uri: string) => (
+    <VideoPlayer
+      uri={uri}
+      label={t('media.kinds.video')}
+      style={styles.player}
+      onUnsupported={() => setState('noCodec')}
+      onError={fail}
+    />
+  );
   if (state === 'playing') {
     return (
       <View style={[StyleSheet.absoluteFill, styles.stage, margins]}>
@@ -50,18 +66,19 @@ export function ViewerVideo({
           style={styles.player}
           onSwipe={onSwipe}
         >
-          <VideoPlayer
-            uri={file.path}
-            label={t('media.kinds.video')}
-            style={styles.player}
-            onUnsupported={() => setState('noCodec')}
-            onError={() => setState('failed')}
-          />
+          {file.secret ? (
+            <SealedVideo file={file} onFail={fail}>
+              {player}
+            </SealedVideo>
+          ) : (
+            player(file.path)
+          )}
         </SwipePast>
       </View>
     );
   }
   const noCodec = state === 'noCodec';
+  const why = failure ? errorText(failure) : t('common.notLoaded');
   return (
     <View style={[StyleSheet.absoluteFill, styles.centre]}>
       {state === 'poster' ? (
@@ -78,7 +95,7 @@ export function ViewerVideo({
       ) : (
         <View style={styles.notice}>
           <Text role="alert" color="onToast" center>
-            {t(noCodec ? 'media.noCodec' : 'common.notLoaded')}
+            {noCodec ? t('media.noCodec') : why}
           </Text>
           <Button
             title={t(noCodec ? 'media.download' : 'common.retry')}

@@ -5,8 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useVoiceNote } from '../../hooks/media/useVoiceNote';
-import { toast } from '../../hooks/prompts';
+import { toast, toastError } from '../../hooks/prompts';
 import { formatDuration, formatNumber } from '../../i18n/format';
+import { FailureError } from '../../services/failure';
 import { addressOf, type Media } from '../../services/media/mediaFile';
 import { voiceNotes } from '../../services/media/voiceNotes';
 import { radius, space, TOUCH } from '../../theme';
@@ -40,10 +41,12 @@ export function VoicePlayer({
   const styles = useStyles();
   const uri = addressOf(media);
   const { playing, positionMs, speed, ...heard } = useVoiceNote(uri);
-  const onFailed = () =>
-    toast(t(name ? 'media.audioNotPlayed' : 'media.notPlayed'), {
-      failed: true,
-    });
+  const onFailed = (error: unknown) =>
+    error instanceof FailureError
+      ? toastError(error)
+      : toast(t(name ? 'media.audioNotPlayed' : 'media.notPlayed'), {
+          failed: true,
+        });
   const durationMs = note.durationMs ?? heard.durationMs ?? 0;
   const ink = own ? 'onFill' : 'pink';
   const times = `${formatNumber(speed)}×`;

@@ -84,12 +84,12 @@ async function agreedOf(
 }
 
 /** What has been chosen for the next message. It also takes what is pasted or dropped while its chat is in front. */
-export function useAttaching(): Attaching {
+export function useAttaching(chatId: string): Attaching {
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
   const [problem, setProblem] = useState('');
-  const [staging] = useState(() => dispatch(newStaging));
+  const [staging] = useState(() => dispatch(newStaging(chatId)));
   const picks = useSyncExternalStore(
     staging.picks.subscribe,
     staging.picks.get,
@@ -116,7 +116,7 @@ export function useAttaching(): Attaching {
     setOpen(true);
   });
   useFocusEffect(useCallback(() => onFilesOffered(add), [add]));
-  useSharedFiles(add);
+  useSharedFiles(chatId, add);
 
   return {
     open,

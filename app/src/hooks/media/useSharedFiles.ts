@@ -1,7 +1,6 @@
-import { useFocusEffect, useRoute } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { PickedFile } from '../../services/device/pickedFile';
-import type { StackRoutes } from '../../types/routes';
 import { observable } from '../../utils/observable';
 
 const waiting = observable<{ chatId: string; files: PickedFile[] } | null>(
@@ -12,9 +11,11 @@ const waiting = observable<{ chatId: string; files: PickedFile[] } | null>(
 export const offerInChat = (chatId: string, files: PickedFile[]): void =>
   waiting.set(() => ({ chatId, files }));
 
-/** Takes the files that another app shared into this screen's chat. */
-export function useSharedFiles(take: (files: PickedFile[]) => void): void {
-  const { chatId } = useRoute().params as StackRoutes['Conversation'];
+/** Takes the files that another app shared into this chat. */
+export function useSharedFiles(
+  chatId: string,
+  take: (files: PickedFile[]) => void,
+): void {
   useFocusEffect(
     useCallback(() => {
       const look = () => {

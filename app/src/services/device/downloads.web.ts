@@ -1,4 +1,4 @@
-import { mediaCache } from '../media/mediaCache';
+import { mediaCache, type Wish } from '../media/mediaCache';
 import type { NamedFile } from '../media/mediaFile';
 import { openShareSheet } from './browser/shareSheet';
 import { checkDownload } from './checkDownload';
@@ -8,9 +8,10 @@ import { serverAccess } from './serverAccess';
 const saveAs = (href: string, name: string) =>
   Object.assign(document.createElement('a'), { href, download: name }).click();
 
-async function download(file: NamedFile) {
-  const held = mediaCache.peek(file);
-  if (held) return saveAs(held, file.name);
+async function download(file: NamedFile, wish?: Wish) {
+  if (file.secret || mediaCache.peek(file)) {
+    return saveAs(await mediaCache.fetch(file, wish), file.name);
+  }
   // The browser streams it to disk itself, and sends the cookie.
   await checkDownload(file.path);
   saveAs(serverAccess.source(file.path).uri, file.name);
@@ -19,8 +20,8 @@ async function download(file: NamedFile) {
 export const downloads: typeof Phone.downloads = {
   open: download,
 
-  async save(file) {
-    await download(file);
+  async save(file, wish) {
+    await download(file, wish);
     return 'browser';
   },
 

@@ -11,6 +11,7 @@ import {
 import type { CacheEntry } from '../media/cacheLimits';
 import type { MediaFile } from '../media/mediaFile';
 import { downloadTo } from './downloadTo';
+import { type Append, withLocalFile, withNewFile } from './localFiles';
 import {
   extensionOf,
   pathOf,
@@ -18,10 +19,20 @@ import {
   SCRATCH,
   uriOf,
 } from './localPaths';
+import { pickedBytes } from './pickedBytes';
 import { uuid } from './random';
 import { serverAccess } from './serverAccess';
 
+/** Checks and decrypts a sealed file. Both calls throw if it is not the one that was sent. */
+export interface Opener {
+  pieceBytes: number;
+  /** Takes the pieces in order. */
+  open(piece: Uint8Array): Promise<Uint8Array>;
+  end(): void;
+}
+
 export interface Saving {
+  opener?: Opener;
   signal: AbortSignal;
   onProgress(fraction: number): void;
 }
@@ -49,6 +60,15 @@ async function entryOf(key: string): Promise<CacheEntry> {
   return { key, bytes: file?.size ?? 0, usedAt: Number(file?.mtime ?? 0) };
 }
 
+const open = (uri: string, opener: Opener, append: Append): Promise<void> =>
+  withLocalFile(uri, async sealed => {
+    for (let at = 0; at < sealed.size; at += opener.pieceBytes) {
+      const piece = await pickedBytes.read(sealed, at, at + opener.pieceBytes);
+      await append(await opener.open(piece));
+    }
+    opener.end();
+  });
+
 /** Where `mediaCache` keeps its files. A file is only ever here whole. */
 export const mediaStore = {
   keys,
@@ -70,7 +90,7 @@ export const mediaStore = {
   async save(
     key: string,
     file: MediaFile,
-    { signal, onProgress }: Saving,
+    { signal, onProgress, opener }: Saving,
   ): Promise<{ uri: string; bytes: number }> {
     const path = pathFor(key, file);
     const partial = `${SCRATCH}/${uuid()}.part`;
@@ -82,9 +102,14 @@ export const mediaStore = {
         onProgress,
         signal,
       );
-      await mkdir(`${FOLDER}/${key}`);
-      await removeIfPresent(path);
-      await moveFile(partial, path);
+      const place = async ({ uri }: { uri: string }) => {
+        await mkdir(`${FOLDER}/${key}`);
+        await removeIfPresent(path);
+        await moveFile(pathOf(uri), path);
+      };
+      const uri = uriOf(partial);
+      if (opener) await withNewFile(append => open(uri, opener, append), place);
+      else await place({ uri });
     } finally {
       await removeIfPresent(partial);
     }

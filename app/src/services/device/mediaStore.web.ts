@@ -1,13 +1,19 @@
 import { FailureError } from '../failure';
 import { downloadRefusal, type MediaFile } from '../media/mediaFile';
-import { mediaDatabase } from './browser/mediaDatabase';
-import { Spool } from './browser/spool';
+import { databaseOf } from './browser/database';
+import { clearSpools, withSpool } from './browser/spool';
 import type * as Phone from './mediaStore';
+import { UNKNOWN_MIME } from './pickedFile';
 import { serverAccess } from './serverAccess';
 
+const FILES = 'files';
+/** Apart from the files, so that a use does not write one again. */
+const ENTRIES = 'entries';
 const PIECE_BYTES = 1024 * 1024;
 /** A blob: address has the page's origin, so it gets no type in which a browser would run script. */
 const HARMLESS = /^(image\/(jpeg|png|gif|webp|avif)|(video|audio)\/[\w.-]+)$/;
+
+const using = databaseOf('kith-media', FILES, ENTRIES);
 
 const lostLink = () => Promise.reject(new FailureError('offline'));
 
@@ -18,7 +24,7 @@ async function request({ path }: MediaFile, signal: AbortSignal) {
   return response;
 }
 
-/** Hands on the body in pieces of one size. The last is shorter, and may be empty. */
+/** Hands on the body in pieces of one size, but for the last. */
 async function readPieces(
   { body, headers }: Response,
   pieceBytes: number,
@@ -32,83 +38,90 @@ async function readPieces(
   try {
     for (;;) {
       let { value: rest } = await reader.read().catch(lostLink);
-      if (!rest) return await take(piece.subarray(0, filled));
-      onProgress(Math.floor((100 * (loaded += rest.length)) / total) / 100);
+      if (!rest) break;
+      loaded += rest.length;
+      onProgress(Math.min(1, Math.floor((100 * loaded) / total) / 100));
       while (rest.length > 0) {
-        const count = Math.min(rest.length, piece.length - filled);
+        const count = Math.min(rest.length, pieceBytes - filled);
         piece.set(rest.subarray(0, count), filled);
         rest = rest.subarray(count);
-        filled = (filled + count) % piece.length;
+        filled = (filled + count) % pieceBytes;
         if (filled === 0) await take(piece);
       }
     }
+    if (filled > 0) await take(piece.subarray(0, filled));
   } finally {
     reader.cancel().catch(() => {});
   }
 }
 
+const entryOf = (key: string, { size }: Blob) => ({
+  key,
+  bytes: size,
+  usedAt: Date.now(),
+});
+
 /** Answers the stored copy, which takes no memory. */
-async function keep(key: string, blob: Blob): Promise<Blob> {
-  const db = await mediaDatabase();
-  const tx = db.transaction(['files', 'entries'], 'readwrite');
-  await Promise.all([
-    tx.objectStore('files').put(blob, key),
-    tx
-      .objectStore('entries')
-      .put({ key, bytes: blob.size, usedAt: Date.now() }),
-    tx.done,
-  ]);
-  return (await db.get('files', key)) ?? blob;
-}
+const keep = (key: string, blob: Blob): Promise<Blob> =>
+  using(async db => {
+    const tx = db.transaction([FILES, ENTRIES], 'readwrite');
+    await Promise.all([
+      tx.objectStore(FILES).put(blob, key),
+      tx.objectStore(ENTRIES).put(entryOf(key, blob), key),
+      tx.done,
+    ]);
+    return (await db.get(FILES, key)) ?? blob;
+  });
 
 export const mediaStore: typeof Phone.mediaStore = {
-  keys: async () => (await mediaDatabase()).getAllKeys('entries'),
+  keys: () => using(db => db.getAllKeys(ENTRIES)) as Promise<string[]>,
 
-  entries: async () => (await mediaDatabase()).getAll('entries'),
+  entries: () => using(db => db.getAll(ENTRIES)),
 
   async find(key) {
-    const db = await mediaDatabase();
-    const blob = await db.get('files', key);
+    const blob: Blob | undefined = await using(db => db.get(FILES, key));
     if (!blob) return undefined;
-    const entry = { key, bytes: blob.size, usedAt: Date.now() };
     // On a full disk it only seems less used than it is.
-    db.put('entries', entry).catch(console.warn);
+    using(db => db.put(ENTRIES, entryOf(key, blob), key)).catch(console.warn);
     return URL.createObjectURL(blob);
   },
 
   isReadable: async () => true,
 
-  async save(key, file, { signal, onProgress }) {
+  async save(key, file, { signal, onProgress, opener }) {
     const response = await request(file, signal);
-    const type = file.mime ?? response.headers.get('content-type') ?? '';
-    const spool = new Spool();
-    try {
-      await readPieces(
-        response,
-        PIECE_BYTES,
-        one => spool.add(one),
-        onProgress,
-      );
-      const whole = spool.whole(
-        HARMLESS.test(type) ? type : 'application/octet-stream',
-      );
-      // With no room on the disk, or in a private window, it is still shown.
-      const blob = await keep(key, whole).catch(() => whole);
-      return { uri: URL.createObjectURL(blob), bytes: blob.size };
-    } finally {
-      await spool.drop();
-    }
+    const said = file.mime ?? response.headers.get('content-type') ?? '';
+    const type = HARMLESS.test(said) ? said : UNKNOWN_MIME;
+    return withSpool(
+      async append => {
+        await readPieces(
+          response,
+          opener?.pieceBytes ?? PIECE_BYTES,
+          async piece => append(opener ? await opener.open(piece) : piece),
+          onProgress,
+        );
+        opener?.end();
+      },
+      async untyped => {
+        const whole = untyped.slice(0, untyped.size, type);
+        // With no room on the disk, or in a private window, it is still shown.
+        const blob = await keep(key, whole).catch(() => whole);
+        return { uri: URL.createObjectURL(blob), bytes: blob.size };
+      },
+    );
   },
 
   release: uri => URL.revokeObjectURL(uri),
 
   async remove(keys) {
-    const db = await mediaDatabase();
-    const tx = db.transaction(['files', 'entries'], 'readwrite');
-    await Promise.all([
-      ...keys.map(key => tx.objectStore('files').delete(key)),
-      ...keys.map(key => tx.objectStore('entries').delete(key)),
-      tx.done,
-    ]);
+    await using(db => {
+      const tx = db.transaction([FILES, ENTRIES], 'readwrite');
+      return Promise.all([
+        ...keys.map(key => tx.objectStore(FILES).delete(key)),
+        ...keys.map(key => tx.objectStore(ENTRIES).delete(key)),
+        tx.done,
+      ]);
+    });
+    await clearSpools();
   },
 };

@@ -5,14 +5,16 @@ import {
   releaseAllBlobs,
   releaseBlob,
 } from './browser/heldBlobs';
+import { withSpool } from './browser/spool';
 import type * as Phone from './outboxFiles';
 import { uuid } from './random';
 
 const STORE = 'files';
+const PIECE_BYTES = 4 * 1024 * 1024;
 const using = databaseOf('kith-outbox-files', STORE);
 const previews = new Map<string, string>();
 
-/** WebKit's private mode stores no Blob. Version 1 of the records holds Blobs. */
+/** A Blob takes no memory, but WebKit's private mode stores none. */
 type Kept = { bytes: ArrayBuffer; type: string } | Blob;
 
 async function stored(key: string): Promise<Blob> {
@@ -26,8 +28,21 @@ async function stored(key: string): Promise<Blob> {
 export const outboxFiles: typeof Phone.outboxFiles = {
   async keep({ uri, mime }) {
     const key = uuid();
-    const kept: Kept = { bytes: await heldBlob(uri).arrayBuffer(), type: mime };
-    await using(db => db.put(STORE, kept, key));
+    const picked = heldBlob(uri);
+    const put = (kept: Kept) => using(db => db.put(STORE, kept, key));
+    // A copy outlives a change to the original.
+    await withSpool(
+      async append => {
+        for (let at = 0; at < picked.size; at += PIECE_BYTES) {
+          const piece = picked.slice(at, at + PIECE_BYTES);
+          await append(new Uint8Array(await piece.arrayBuffer()));
+        }
+      },
+      copy =>
+        put(copy.slice(0, copy.size, mime)).catch(async () =>
+          put({ bytes: await copy.arrayBuffer(), type: mime }),
+        ),
+    );
     return key;
   },
 

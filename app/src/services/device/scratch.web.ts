@@ -1,4 +1,5 @@
+import { clearSpools } from './browser/spool';
 import type * as Phone from './scratch';
 
-/** A browser's downloads are its user's own files. */
-export const clearScratch: typeof Phone.clearScratch = async () => {};
+/** A browser's downloads are its user's own files, so only unfinished ones go. */
+export const clearScratch: typeof Phone.clearScratch = () => clearSpools(0);

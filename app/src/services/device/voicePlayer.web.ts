@@ -1,19 +1,22 @@
-import { addressOf } from '../media/mediaFile';
+import { mediaCache } from '../media/mediaCache';
+import { addressOf, fileOf } from '../media/mediaFile';
 import { serverAccess } from './serverAccess';
 import type * as Phone from './voicePlayer';
 
 export const playVoice: typeof Phone.playVoice = options => {
-  const audio = new Audio(serverAccess.source(addressOf(options.media)).uri);
+  const audio = new Audio();
+  const download = new AbortController();
   let ended = false;
 
-  const end: typeof options.onEnd = how => {
+  const end: typeof options.onEnd = (how, error) => {
     if (ended) return;
     ended = true;
+    download.abort();
     audio.pause();
     // Else it goes on downloading.
     audio.removeAttribute('src');
     audio.load();
-    options.onEnd(how);
+    options.onEnd(how, error);
   };
   audio.ontimeupdate = () => {
     const { currentTime, duration } = audio;
@@ -29,8 +32,22 @@ export const playVoice: typeof Phone.playVoice = options => {
     setSpeed: speed => void (audio.playbackRate = speed),
     stop: () => end('stopped'),
   };
+  function play(src: string) {
+    if (ended) return;
+    // A new source resets both.
+    const { currentTime, playbackRate } = audio;
+    Object.assign(audio, { src, currentTime, playbackRate });
+    audio.play().catch(() => end('failed'));
+  }
+  // Safari lets it play later only if it was loaded at the tap.
+  audio.load();
   playback.seek(options.fromMs);
   playback.setSpeed(options.speed);
-  audio.play().catch(() => end('failed'));
+  const file = fileOf(options.media);
+  if (file?.secret) {
+    mediaCache
+      .fetch(file, { signal: download.signal })
+      .then(play, error => end('failed', error));
+  } else play(serverAccess.source(addressOf(options.media)).uri);
   return playback;
 };

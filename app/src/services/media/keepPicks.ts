@@ -6,7 +6,8 @@ import { FailureError } from '../failure';
 import type { LocalAttachment } from '../uploadTypes';
 
 /** A picked file, and how it is to be sent. */
-export interface Chosen extends PickedFile {
+export interface Chosen
+  extends PickedFile, Pick<LocalAttachment, 'width' | 'height' | 'stripped'> {
   kind: AttachmentKind;
   poster?: PickedFile | null;
   /** It was taken in Kith, and is nowhere else. */
@@ -18,6 +19,9 @@ export const describePick = (pick: Chosen): LocalAttachment => ({
   kind: pick.kind,
   mime: pick.mime,
   durationMs: pick.durationMs,
+  width: pick.width,
+  height: pick.height,
+  stripped: pick.stripped,
   fileName: pick.name,
   sizeBytes: pick.size,
   key: pick.uri,

@@ -59,13 +59,19 @@ function forgetKeys(isGone: (key: string) => boolean): Promise<void> {
   return remove(async () => (await mediaStore.keys()).filter(isGone));
 }
 
+async function save(file: MediaFile, how: Required<Wish>) {
+  const opener =
+    file.secret && (await import('./sealedBytes')).openerOf(file.secret);
+  return mediaStore.save(keyOf(file), file, { ...how, opener });
+}
+
 async function load(file: MediaFile, how: Required<Wish>): Promise<string> {
   const key = keyOf(file);
   await removing;
   const found = await mediaStore.find(key, file);
   const { uri, bytes } = found
     ? { uri: found, bytes: 0 }
-    : await mediaStore.save(key, file, how);
+    : await save(file, how);
   if (how.signal.aborted) {
     mediaStore.release(uri);
     // It may have been stored just after its holder went.

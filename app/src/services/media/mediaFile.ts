@@ -1,3 +1,4 @@
+import type { FileSecret } from '@kith/protocol';
 import { FailureError } from '../failure';
 
 /** Bytes on our server. */
@@ -8,6 +9,10 @@ export interface MediaFile {
   /** A phone's players and other apps choose their decoder by it. */
   name?: string;
   mime?: string;
+  /** It is a sealed chat's, and opens with this. */
+  secret?: FileSecret;
+  /** It is only a long picture's top or middle. */
+  cropped?: true;
 }
 
 export type NamedFile = MediaFile & { name: string; mime: string };

@@ -1,14 +1,18 @@
 // Which bytes of an attachment suit which place.
 import {
   type Attachment,
+  type FileSecret,
   SCALED_SIDES,
   THUMBNAIL_SIDE,
   thumbnailUrl,
 } from '@kith/protocol';
 import type { MediaFile, NamedFile } from './mediaFile';
 
+const MB = 1024 * 1024;
+/** The most that loads for a sealed picture's tile. */
+const UNASKED_BYTES = 3 * MB;
 /** A GIF moves in its bubble unless it is larger than this. */
-const MOVING_BYTES = 8 * 1024 * 1024;
+const MOVING_BYTES = 8 * MB;
 /** A scaled copy would be no quicker than this. */
 const FEW_BYTES = 300_000;
 /** Beyond this, a thumbnail is too narrow to fill a tile. */
@@ -35,13 +39,23 @@ export const originalOf = (item: Attachment, holder: string): NamedFile => ({
   path: item.url,
   name: item.fileName,
   mime: item.mime,
+  secret: item.secret,
   holder,
 });
 
-export const thumbnailOf = (
-  { thumbnailUrl: path }: Attachment,
+/** A sealed file's stated size is its sender's word, but it cannot have more pieces than digests. */
+const isAtMost = (bytes: number, secret?: FileSecret, stated = 0): boolean =>
+  (secret ? secret.digests.length * MB : stated) <= bytes;
+
+export function thumbnailOf(
+  { thumbnailUrl: path, thumbnail }: Attachment,
   holder: string,
-): MediaFile | undefined => (path ? { path, holder } : undefined);
+): MediaFile | undefined {
+  const secret = thumbnail?.secret;
+  return path && isAtMost(UNASKED_BYTES, secret)
+    ? { path, holder, secret }
+    : undefined;
+}
 
 /** For a tile, which it must cover. */
 export function tileOf(
@@ -49,12 +63,17 @@ export function tileOf(
   holder: string,
 ): MediaFile | undefined {
   if (!isLong(item)) return thumbnailOf(item, holder);
+  if (item.secret) {
+    const readable = isTall(item) && isAtMost(UNASKED_BYTES, item.secret);
+    return readable ? originalOf(item, holder) : thumbnailOf(item, holder);
+  }
   const path = `${thumbnailUrl(item.id)}?side=${SCALED_SIDES[0]}&crop=true`;
-  return { path, holder };
+  return { path, holder, cropped: true };
 }
 
 export const bubbleOf: typeof tileOf = (item, holder) =>
-  item.mime === 'image/gif' && item.sizeBytes <= MOVING_BYTES
+  item.mime === 'image/gif' &&
+  isAtMost(MOVING_BYTES, item.secret, item.sizeBytes)
     ? originalOf(item, holder)
     : tileOf(item, holder);
 
@@ -67,7 +86,7 @@ export function screenCopyOf(
   const wanted = Math.min(ENOUGH * pixels, longSide(item));
   const side = SCALED_SIDES.find(one => one >= wanted) ?? SCALED_SIDES.at(-1);
   const mayMove = item.mime === 'image/gif' || item.mime === 'image/webp';
-  return mayMove || item.sizeBytes <= FEW_BYTES
+  return mayMove || item.secret || item.sizeBytes <= FEW_BYTES
     ? originalOf(item, holder)
     : { path: `${thumbnailUrl(item.id)}?side=${side}`, holder };
 }

@@ -3,7 +3,7 @@ import { type DetailedError, Upload } from 'tus-js-client';
 import { outboxFiles } from '../device/outboxFiles';
 import { FailureError, toFailure } from '../failure';
 import { request } from '../request';
-import type { LocalAttachment, UploadContext } from '../uploadTypes';
+import type { UploadContext, UploadItem } from '../uploadTypes';
 import { type Transfer, unlessStalled } from './stallGuard';
 
 /** What a server that dies can lose. Phones send less at a time. */
@@ -36,7 +36,7 @@ async function isKnown({ http }: UploadContext, url: string): Promise<boolean> {
 }
 
 async function sendBytes(
-  { key, kind, fileName }: LocalAttachment,
+  { key, kind, fileName }: UploadItem,
   url: string | undefined,
   { http, files = outboxFiles, onResumeUrl }: UploadContext,
   { signal, moved }: Transfer,
@@ -77,7 +77,7 @@ async function sendBytes(
 
 /** Sends by tus, from where an earlier try stopped. */
 export async function sendResumable(
-  file: LocalAttachment,
+  file: UploadItem,
   context: UploadContext,
 ): Promise<Attachment> {
   const { http, signal } = context;

@@ -40,12 +40,13 @@ const untouched = (file: Chosen): Prepared => ({
 /** What goes out for a pick. */
 export const toSend = (
   source: Chosen,
-  { file, thumbnail }: Prepared,
+  { file, thumbnail, ...facts }: Prepared,
 ): Chosen => ({
   ...file,
+  ...facts,
   kind: source.kind,
-  // The server makes a photo's thumbnail.
-  poster: source.kind === 'video' ? thumbnail : null,
+  // A photo's is used only in a sealed chat, which this may be by the time it goes.
+  poster: thumbnail,
 });
 
 /** The files that preparing made. */
@@ -75,6 +76,8 @@ export class Staging {
   constructor(
     private readonly uplink: Uplink,
     private quality: Quality,
+    /** Whether the server may see them. */
+    private readonly mayUpload: () => boolean,
   ) {}
 
   add(sources: Chosen[]): void {
@@ -178,9 +181,13 @@ export class Staging {
         return untouched(source);
       });
       if (signal.aborted) return prepared;
-      if (!isTooLarge({ source, prepared })) {
+      if (this.mayUpload() && !isTooLarge({ source, prepared })) {
         const file = describePick(toSend(source, prepared));
-        work.headStart = new HeadStart(this.uplink, file, this.uploading);
+        // By its turn the chat may have been sealed.
+        const turn = this.uploading.then(
+          () => this.mayUpload() || work.headStart?.cancel(),
+        );
+        work.headStart = new HeadStart(this.uplink, file, turn);
         this.uploading = work.headStart.ended;
       }
       this.update(id, { prepared });

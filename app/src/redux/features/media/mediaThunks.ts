@@ -17,20 +17,23 @@ import { keptValue } from '../kept/keptSlice';
 import type { PendingSend } from '../outbox/outboxItem';
 import { fileLeftOut, fileUpdated } from '../outbox/outboxSlice';
 import { discardItem, retryItem } from '../outbox/outboxThunks';
+import { selectIsSealed } from '../sealing/sealingSelectors';
 
 export const sendChoices = keptValue<{ quality: Quality }>('sending', {
   quality: 'standard',
 });
 
-export const newStaging: AppThunk<Staging> = (
-  _dispatch,
-  getState,
-  { http, platform },
-) =>
-  new Staging(
-    { http, upload: platform.upload },
-    sendChoices.select(getState()).quality,
-  );
+export const newStaging =
+  (chatId: string): AppThunk<Staging> =>
+  (_dispatch, getState, { http, platform }) =>
+    new Staging(
+      { http, upload: platform.upload },
+      sendChoices.select(getState()).quality,
+      // Until it has caught up, the device may not know that the chat is sealed.
+      () =>
+        getState().connection.status === 'online' &&
+        !selectIsSealed(getState(), chatId),
+    );
 
 export const isUnreadable = (code: string | undefined): boolean =>
   code === 'unreadable_media' || code === 'too_many_pixels';

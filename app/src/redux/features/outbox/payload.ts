@@ -6,8 +6,10 @@ import {
 } from '@kith/protocol';
 import { FailureError } from '../../../services/failure';
 import type { SyncContext } from '../../context';
+import { sealedFileOf } from '../sealing/content';
 import type { Sealing } from '../sealing/sealing';
 import { selectIsSealed } from '../sealing/sealingSelectors';
+import { takeOverFiles } from './forwardedFiles';
 import type { PendingSend } from './outboxItem';
 import { uploadAttachments } from './uploads';
 
@@ -28,13 +30,11 @@ export async function prepareSend(
     selectIsSealed(context.getState(), chatIdFrom(id));
   const involvesSealed = () =>
     isSealed(chatId) || isSealed(forwardedFromId ?? chatId);
-  const hasFiles =
-    item.attachments.length + item.forwardedAttachments.length > 0;
-  if (hasFiles && involvesSealed()) throw new FailureError('chat_sealed');
-  const attachmentIds = await uploadAttachments(context, item);
+  const own = involvesSealed() ? takeOverFiles(context, item) : item;
+  const files = await uploadAttachments(context, own);
 
   return async () => {
-    if (forwardedFromId && !involvesSealed()) {
+    if (forwardedFromId && files.length === 0 && !involvesSealed()) {
       return {
         clientId,
         chatId,
@@ -50,16 +50,20 @@ export async function prepareSend(
       ...(forwardedFromId && { forwarded: true as const }),
     };
     if (!isSealed(chatId)) {
+      const attachmentIds = files.map(file => file.uploadedId!);
       return { clientId, chatId, ...content, attachmentIds };
     }
-    if (hasFiles) throw new FailureError('chat_sealed');
+    const attachments = files.flatMap(({ sealed }) => sealed ?? []);
+    const wanted = own.attachments.length + own.forwardedAttachments.length;
+    // The chat was sealed meanwhile, so its files go again.
+    if (attachments.length < wanted) throw new FailureError('stale_key');
     const sealer = await sealing.sealer();
     return {
       clientId,
       chatId,
       sealed: await sealer.seal(chatId, clientId, {
         ...content,
-        attachments: [],
+        attachments: attachments.map(sealedFileOf),
       }),
     };
   };

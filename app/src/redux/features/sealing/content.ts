@@ -14,6 +14,7 @@ import {
   type Message,
   NewPoll,
   ownTextOf,
+  safeFileName,
 } from '@kith/protocol';
 import * as v from 'valibot';
 
@@ -22,6 +23,8 @@ const Secret = v.object({
   digests: v.pipe(v.array(v.string()), v.minLength(1)),
 });
 
+const Side = v.pipe(Count, v.minValue(1));
+
 /** An attachment as its sender describes it. `id` names the encrypted upload. */
 const SealedFile = v.object({
   id: Id,
@@ -29,8 +32,8 @@ const SealedFile = v.object({
   fileName: v.pipe(v.string(), v.maxLength(1000)),
   sizeBytes: Count,
   mime: v.pipe(v.string(), v.regex(/^[\w.+-]+\/[\w.+-]+$/)),
-  width: v.optional(Count),
-  height: v.optional(Count),
+  width: v.optional(Side),
+  height: v.optional(Side),
   durationMs: v.optional(Count),
   placeholder: v.optional(
     v.pipe(
@@ -69,9 +72,13 @@ export const MARKS = {
 
 export const attachmentOf = (file: SealedFile): Attachment => ({
   ...file,
+  fileName: safeFileName(file.fileName),
   url: mediaUrl(file.id),
   ...(file.thumbnail && { thumbnailUrl: mediaUrl(file.thumbnail.id) }),
 });
+
+export const sealedFileOf = (item: Attachment): SealedFile =>
+  v.parse(SealedFile, item);
 
 /** The way back from an opened message, for an edit. */
 export const contentOf = (message: Message): SealedContent =>

@@ -6,15 +6,16 @@ type Using = <T>(work: (database: IDBPDatabase) => Promise<T>) => Promise<T>;
 const CONNECTION_LOST = ['InvalidStateError', 'UnknownError'];
 
 /**
- * An IndexedDB database of one store. Safari drops connections while a page
+ * An IndexedDB database of these stores. Safari drops connections while a page
  * sleeps, often with no event, so work that meets that runs again on a new one.
  */
-export function databaseOf(name: string, store: string): Using {
+export function databaseOf(name: string, ...stores: string[]): Using {
   let opened: Promise<IDBPDatabase> | undefined;
 
   const attempt: Using = async work => {
     const opening = (opened ??= openDB(name, 1, {
-      upgrade: database => void database.createObjectStore(store),
+      upgrade: database =>
+        stores.forEach(one => database.createObjectStore(one)),
     }));
     let database: IDBPDatabase | undefined;
     try {

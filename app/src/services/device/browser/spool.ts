@@ -1,42 +1,45 @@
 import { uuid } from '../random';
-import { mediaDatabase } from './mediaDatabase';
+import { databaseOf } from './database';
 
+const STORE = 'pieces';
 const IN_MEMORY_BYTES = 4 * 1024 * 1024;
+/** No file is in the making for this long, so its page was closed. */
+const ABANDONED_MS = 6 * 3_600_000;
 
-/** Builds a Blob piece by piece. One that is read back from IndexedDB lies on disk, so memory does not grow with it. */
-export class Spool {
-  private readonly name = [Date.now(), uuid()] as const;
-  private readonly pieces: Blob[] = [];
-  private bytes = 0;
+const using = databaseOf('kith-pieces', STORE);
 
-  async add(bytes: Uint8Array): Promise<void> {
-    const piece = new Blob([bytes as Uint8Array<ArrayBuffer>]);
-    this.bytes += piece.size;
-    this.pieces.push(
-      this.bytes > IN_MEMORY_BYTES
-        ? // Safari's private windows store no Blob.
-          await this.onDisk(piece).catch(() => piece)
-        : piece,
-    );
-  }
+/** A Blob that is read back from IndexedDB lies on disk. */
+const onDisk = (piece: Blob, key: IDBValidKey): Promise<Blob> =>
+  using(async db => db.get(STORE, await db.put(STORE, piece, key))).catch(
+    // WebKit's private mode stores no Blob, and a full disk takes none.
+    () => piece,
+  );
 
-  /** It can be read until `drop`. */
-  whole(type?: string): Blob {
-    return new Blob(this.pieces, { type });
-  }
-
-  async drop(): Promise<void> {
-    if (this.bytes <= IN_MEMORY_BYTES) return;
-    const own = IDBKeyRange.bound([...this.name], [...this.name, Infinity]);
-    await (await mediaDatabase()).delete('pieces', own);
-  }
-
-  private async onDisk(piece: Blob): Promise<Blob> {
-    const db = await mediaDatabase();
-    const key = await db.put('pieces', piece, [
-      ...this.name,
-      this.pieces.length,
-    ]);
-    return (await db.get('pieces', key)) ?? piece;
+/** Lends a Blob of what `fill` appends. Memory does not grow with it. */
+export async function withSpool<T>(
+  fill: (append: (bytes: Uint8Array) => Promise<void>) => Promise<void>,
+  work: (whole: Blob) => Promise<T>,
+): Promise<T> {
+  const name = [Date.now(), uuid()];
+  const pieces: Blob[] = [];
+  let size = 0;
+  try {
+    await fill(async bytes => {
+      const piece = new Blob([bytes as Uint8Array<ArrayBuffer>]);
+      const fits = (size += piece.size) <= IN_MEMORY_BYTES;
+      pieces.push(fits ? piece : await onDisk(piece, [...name, pieces.length]));
+    });
+    return await work(new Blob(pieces));
+  } finally {
+    if (size > IN_MEMORY_BYTES) {
+      const own = IDBKeyRange.bound(name, [...name, Infinity]);
+      await using(db => db.delete(STORE, own));
+    }
   }
 }
+
+/** Removes what closed pages left, or with no age, all. */
+export const clearSpools = (olderThanMs = ABANDONED_MS): Promise<void> =>
+  using(db =>
+    db.delete(STORE, IDBKeyRange.upperBound([Date.now() - olderThanMs + 1])),
+  );

@@ -1,13 +1,11 @@
 import { stat, write } from '@dr.pogodin/react-native-fs';
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { StreamTarget, type StreamTargetChunk, type Target } from 'mediabunny';
+import type { Target } from 'mediabunny';
 import { Video } from 'react-native-compressor';
 import { pathOf, removeIfPresent } from '../localPaths';
 import { pickedBytes } from '../pickedBytes';
 import type { PickedFile } from '../pickedFile';
-import { stoppable, type VideoPlan, type Watching } from './videoJob';
-
-const CHUNK_BYTES = 1024 * 1024;
+import { stoppable, targetOf, type VideoPlan, type Watching } from './videoJob';
 
 /** A new file of what the job writes. */
 export async function writeVideo(
@@ -17,14 +15,9 @@ export async function writeVideo(
   // iOS writes at a position only in a file that exists.
   const file = await pickedBytes.create(new Uint8Array(), label);
   const path = pathOf(file.uri);
-  // eslint-disable-next-line no-restricted-globals -- hermes.ts provides it
-  const stream = new WritableStream<StreamTargetChunk>({
-    write: ({ data, position }) =>
-      write(path, toBase64(data), position, 'base64'),
-  });
   try {
     await job(
-      new StreamTarget(stream, { chunked: true, chunkSize: CHUNK_BYTES }),
+      targetOf((bytes, at) => write(path, toBase64(bytes), at, 'base64')),
     );
     return { ...file, size: (await stat(path)).size };
   } catch (error) {

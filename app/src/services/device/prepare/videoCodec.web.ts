@@ -1,24 +1,20 @@
 import { mainTracks } from '@kith/protocol/recordings';
 import {
-  BufferTarget,
   canEncodeAudio,
   type InputAudioTrack,
   Mp4OutputFormat,
   Output,
   Quality,
 } from 'mediabunny';
-import { pickedBytes } from '../pickedBytes';
+import { writeBlob } from '../browser/writeBlob';
 import type * as Phone from './videoCodec';
-import { convert, withVideoInput } from './videoJob';
+import { convert, targetOf, withVideoInput } from './videoJob';
 
 const FRAMES_A_SECOND = 30;
 const SAMPLED_FRAMES = 100;
 
-export const writeVideo: typeof Phone.writeVideo = async (label, job) => {
-  const target = new BufferTarget();
-  await job(target);
-  return pickedBytes.create(new Uint8Array(target.buffer!), label);
-};
+export const writeVideo: typeof Phone.writeVideo = (label, job) =>
+  writeBlob(label, write => job(targetOf(write)));
 
 /** AAC plays everywhere, but not every browser encodes it. */
 async function soundOf(track: InputAudioTrack) {

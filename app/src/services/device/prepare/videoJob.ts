@@ -1,5 +1,12 @@
 import { requireWholeBoxes, VIDEO_FORMATS } from '@kith/protocol/recordings';
-import { type Conversion, CustomSource, Input } from 'mediabunny';
+import {
+  type Conversion,
+  CustomSource,
+  Input,
+  StreamTarget,
+  type StreamTargetChunk,
+  type Target,
+} from 'mediabunny';
 import { pickedBytes } from '../pickedBytes';
 import type { PickedFile } from '../pickedFile';
 import type { Preparing, Size } from './prepared';
@@ -53,4 +60,17 @@ export function convert(
     () => conversion.execute(),
     () => void conversion.cancel(),
   );
+}
+
+const WRITE_BYTES = 1024 * 1024;
+
+/** Hands on a video as it is made, so that it is never in memory whole. */
+export function targetOf(
+  write: (bytes: Uint8Array, position: number) => Promise<void>,
+): Target {
+  // eslint-disable-next-line no-restricted-globals -- hermes.ts provides it
+  const stream = new WritableStream<StreamTargetChunk>({
+    write: ({ data, position }) => write(data, position),
+  });
+  return new StreamTarget(stream, { chunked: true, chunkSize: WRITE_BYTES });
 }

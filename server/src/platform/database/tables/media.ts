@@ -1,4 +1,4 @@
-import type { AttachmentKind } from '@kith/protocol';
+import type { AttachmentKind, UploadKind } from '@kith/protocol';
 
 export interface AttachmentRow {
   id: string;
@@ -20,7 +20,7 @@ export interface AttachmentRow {
 export interface ResumableRow {
   id: string;
   owner_id: string;
-  kind: AttachmentKind;
+  kind: UploadKind;
   file_name: string;
   size_bytes: number;
   received_bytes: number;
