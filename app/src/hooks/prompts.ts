@@ -6,12 +6,22 @@ import { errorText } from '../i18n/errorText';
 import { reportIfFault } from '../services/failure';
 import { observable } from '../utils/observable';
 
-const toasts = observable<{ text: string; failed: boolean }[]>([]);
+interface Toast {
+  text: string;
+  failed: boolean;
+  /** What `text` tells of. The host adds the names of those whom it is about. */
+  error?: unknown;
+}
+
+const toasts = observable<Toast[]>([]);
 export const useToasts = () =>
   useSyncExternalStore(toasts.subscribe, toasts.get);
 
-export function toast(text: string, { failed = false } = {}): void {
-  const shown = { text, failed };
+export function toast(
+  text: string,
+  { failed = false, error }: Partial<Toast> = {},
+): void {
+  const shown = { text, failed, error };
   toasts.set(all => [...all.filter(one => one.text !== text), shown].slice(-3));
   // Elsewhere the toasts stand in a live region, which iOS lacks.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
@@ -25,12 +35,13 @@ export function toast(text: string, { failed = false } = {}): void {
 
 export function toastError(error: unknown): void {
   reportIfFault(error);
-  toast(errorText(error), { failed: true });
+  toast(errorText(error), { failed: true, error });
 }
 
 export interface Question {
   title: string;
   text?: string;
+  smallPrint?: string;
   /** The button that says yes. */
   action: string;
   destructive?: boolean;

@@ -20,6 +20,7 @@ import { goals } from './goals';
 import { groupRules } from './groupRules';
 import { keeping } from './keeping';
 import { polls } from './polls';
+import { sealing } from './sealing';
 import { wallet } from './wallet';
 
 export const areas = {
@@ -46,6 +47,7 @@ export const areas = {
   polls,
   invitations,
   host,
+  sealing,
 };
 
 export const LANGUAGES = ['en', 'es'] as const;

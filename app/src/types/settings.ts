@@ -6,4 +6,8 @@ export type SettingsRoutes = {
   Sessions: undefined;
   LinkDevice: undefined;
   ChangeNumber: undefined;
+  SealedChats: undefined;
+  RecoveryCode: undefined;
+  Unlock: undefined;
+  Verify: { userId: string };
 };

@@ -13,7 +13,9 @@ import { withoutMarkers } from './conversation/textSpans';
 /** A stored message, or one that waits in the outbox. */
 export type Wordable = Pick<Message, 'text'> &
   KindFields &
-  Partial<Pick<Message, 'kind' | 'senderId' | 'notice' | 'deleted'>> & {
+  Partial<
+    Pick<Message, 'kind' | 'senderId' | 'notice' | 'deleted' | 'seal'>
+  > & {
     attachments: Pick<Attachment, 'kind' | 'fileName'>[];
   };
 
@@ -94,6 +96,8 @@ export function wordMessage(message: Wordable, voice: Voice): string {
       deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted',
     );
   }
+  const problem = message.seal?.problem;
+  if (problem) return t(`sealing.unopened.${problem}`);
   // What waits in the outbox has no sender yet, and a kind of the outbox's own.
   if (senderId && isOfUnknownKind(message)) return t('common.updateToSee');
   if (notice && senderId) return wordNotice(notice, senderId, voice);

@@ -13,6 +13,7 @@ import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useChatBeside } from '../../hooks/useChatBeside';
 import { formatNumber, formatListTime } from '../../i18n/format';
 import { useLargeText } from '../../theme/useLargeText';
+import { SealMark } from '../sealing/SealMark';
 import { Avatar } from '../ui/Avatar';
 import { Badge, Tag } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -60,6 +61,7 @@ function Summary({
       onLongPress={onMenu && (() => onMenu(id))}
       avatar={<Avatar id={avatarId} name={title} url={avatarUrl} size={54} />}
       title={title}
+      badge={<SealMark chatId={id} />}
       stressed={unread}
       marks={
         <>

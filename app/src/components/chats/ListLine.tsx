@@ -9,6 +9,8 @@ import { Touch, type TouchProps } from '../ui/Touch';
 interface Props extends TouchProps {
   avatar: ReactNode;
   title: string;
+  /** Next to the title: a lock. */
+  badge?: ReactNode;
   /** At the title's right: a time. */
   corner?: ReactNode;
   /** At the second line's right: icons and counts. */
@@ -22,6 +24,7 @@ interface Props extends TouchProps {
 export function ListLine({
   avatar,
   title,
+  badge,
   corner,
   marks,
   selected,
@@ -43,6 +46,7 @@ export function ListLine({
           >
             {title}
           </RowText>
+          {badge}
           {!stacked && corner}
         </PlainView>
         <PlainView style={styles.line}>

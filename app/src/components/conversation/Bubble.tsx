@@ -2,6 +2,7 @@ import { isOfUnknownKind, kindOf, ownTextOf } from '@kith/protocol';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import Forward from 'lucide-react-native/icons/forward';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
@@ -73,17 +74,20 @@ export function Bubble({
     <SenderName userId={stored.senderId} />
   );
 
-  if (deleted || (stored && isOfUnknownKind(stored))) {
+  const problem = stored?.seal?.problem;
+  if (deleted || problem || (stored && isOfUnknownKind(stored))) {
     const gone =
       deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted';
+    const remark = deleted
+      ? { icon: Ban, text: t(gone) }
+      : problem
+        ? { icon: Lock, text: t(`sealing.unopened.${problem}`) }
+        : { icon: CircleArrowUp, text: t('common.updateToSee') };
     return (
       <PlainView style={[styles.bubble, styles.outlined]}>
         {name}
         <PlainView style={styles.beside}>
-          <Remark
-            icon={deleted ? Ban : CircleArrowUp}
-            text={t(deleted ? gone : 'common.updateToSee')}
-          />
+          <Remark {...remark} />
           {stampOn('plain')}
         </PlainView>
       </PlainView>

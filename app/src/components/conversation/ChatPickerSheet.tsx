@@ -9,8 +9,9 @@ import {
   type Recipient,
   useRecipients,
 } from '../../hooks/conversation/useRecipients';
+import { useAppSelector } from '../../hooks/redux';
 import { useAttempt } from '../../hooks/useAttempt';
-import { errorText } from '../../i18n/errorText';
+import { selectIsSealed } from '../../redux/features/sealing/sealingSelectors';
 import { radius, space } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { Avatar } from '../ui/Avatar';
@@ -28,6 +29,8 @@ type Props = {
   title: string;
   /** What is being sent. */
   excerpt?: string;
+  /** It comes out of a sealed chat. */
+  sealed?: boolean;
   onClose(): void;
 } & (
   | { onSend(chatIds: string[]): Promise<unknown>; onPick?: undefined }
@@ -39,6 +42,7 @@ type Props = {
 export function ChatPickerSheet({
   title,
   excerpt,
+  sealed,
   onSend,
   onPick,
   onClose,
@@ -50,6 +54,9 @@ export function ChatPickerSheet({
   const [chosen, setChosen] = useState<Recipient[]>([]);
   const { found, chatIdsOf } = useRecipients(search);
   const { run, busy, error } = useAttempt();
+  const staysSealed = useAppSelector(state =>
+    chosen.every(({ chatId }) => chatId && selectIsSealed(state, chatId)),
+  );
   const count = chosen.length;
   const full = count >= LIMITS.forwardTargets;
 
@@ -116,7 +123,12 @@ export function ChatPickerSheet({
         />
       )}
       <View style={styles.block}>
-        <FieldError>{error ? errorText(error) : null}</FieldError>
+        <FieldError of={error} />
+        {sealed && !staysSealed && (
+          <Text role="status" variant="preview" color="amber" center>
+            {t('sealing.forward')}
+          </Text>
+        )}
         {full && (
           <Text role="status" variant="caption" color="quiet" center>
             {t('conversation.picker.limit', { count })}

@@ -23,6 +23,7 @@ import { enterSends } from '../../services/device/enterSends';
 import { KeyboardAvoidingView } from '../../services/device/keyboard';
 import { isStored } from '../../redux/features/conversation/rows';
 import { ConnectionStrip } from '../chats/ConnectionStrip';
+import { SealStrip } from '../sealing/SealStrip';
 import { PlainView } from '../ui/plain';
 import type { ComposerHandle } from './Composer';
 import { MessageList } from './MessageList';
@@ -96,6 +97,7 @@ export function Conversation({
         <ThreadHeader chat={chat} />
         {!request && <PinStrip chatId={chat.id} />}
         <ConnectionStrip />
+        {!request && <SealStrip chat={chat} />}
         <PlainView style={styles.thread}>
           {place && ready ? (
             <MessageList

@@ -29,6 +29,7 @@ export function ForwardSheet({
           ? t('tidying.select.messages', { count: seen.length })
           : first
       }
+      sealed={seen.some(one => one.seal)}
       onClose={onClose}
       onSend={async chatIds => {
         await Promise.all(

@@ -26,10 +26,11 @@ import {
   useThreadScope,
 } from '../../hooks/conversation/useThreadScope';
 import { confirm, toastError } from '../../hooks/prompts';
-import { useAppDispatch } from '../../hooks/redux';
+import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { i18n } from '../../i18n';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { deleteMessage } from '../../redux/features/outbox/outboxThunks';
+import { selectIsSealed } from '../../redux/features/sealing/sealingSelectors';
 import type { Action } from '../ui/ActionSheet';
 import { EmojiPill, type ReactingProps } from './EmojiPickers';
 import { LiftedMenu } from './LiftedMenu';
@@ -94,7 +95,10 @@ export function MessageMenu({
   const { name } = useExcerpt(message.id);
   const { toggle } = useSelectedMessages();
   const present = !message.deleted;
-  const answerable = present && canPost;
+  const readable = present && !message.seal?.problem;
+  const answerable = readable && canPost;
+  const beforeSeal =
+    useAppSelector(state => selectIsSealed(state, chat.id)) && !message.seal;
   const keeping = useKeepingActions(chat, message);
 
   async function remove(scope: 'me' | 'everyone'): Promise<void> {
@@ -116,7 +120,7 @@ export function MessageMenu({
       label={name}
       item={message}
       pill={
-        present &&
+        readable &&
         canWrite && (
           <EmojiPill
             message={message}
@@ -131,7 +135,7 @@ export function MessageMenu({
           icon: Reply,
           onPress: () => quote(message),
         },
-        present &&
+        readable &&
           !request && {
             title: t('conversation.menu.forward'),
             icon: Forward,
@@ -140,6 +144,7 @@ export function MessageMenu({
         copying(message.text),
         ...keeping,
         answerable &&
+          !beforeSeal &&
           !editProblem(message, myId, Date.now()) && {
             title: t('common.edit'),
             icon: Pencil,
@@ -151,7 +156,7 @@ export function MessageMenu({
             icon: CheckCheck,
             onPress: () => onShow('receipts'),
           },
-        present && {
+        readable && {
           title: t('tidying.select.action'),
           icon: CircleCheck,
           onPress: () => toggle(message),

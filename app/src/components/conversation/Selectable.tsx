@@ -57,7 +57,7 @@ export function Selectable({
       <PlainView style={selecting && [styles.covered, !own && styles.aside]}>
         {children}
       </PlainView>
-      {selecting && isStored(item) && !item.deleted && (
+      {selecting && isStored(item) && !item.deleted && !item.seal?.problem && (
         <Tick message={item} checked={checked} />
       )}
     </PlainView>

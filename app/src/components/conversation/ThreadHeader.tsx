@@ -20,6 +20,7 @@ import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useMuteAction } from '../../hooks/chats/useMuteAction';
 import { useNames } from '../../hooks/chats/useNames';
 import { useAppSelector } from '../../hooks/redux';
+import { useSealAction } from '../../hooks/sealing/useSealAction';
 import { useChatBeside } from '../../hooks/useChatBeside';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServerHasLevel } from '../../hooks/useServerHasLevel';
@@ -29,6 +30,7 @@ import { listNames, wordTimer } from '../../utils/wordMessage';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { MuteSheet } from '../chats/MuteSheet';
 import { TimerSheet } from '../chats/TimerSheet';
+import { SealMark } from '../sealing/SealMark';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -84,6 +86,7 @@ const Header = memo(function Header(chat: Heading) {
   const [sheet, setSheet] = useState<'menu' | 'mute' | 'timer' | null>(null);
   const timed = useServerHasLevel(2) && !chat.request && !chat.peer?.deleted;
   const mute = useMuteAction(chat, () => setSheet('mute'));
+  const seal = useSealAction(chat);
   const close = (): void => setSheet(null);
   const { id: chatId, peer } = chat;
   const openInfo = (): void =>
@@ -126,6 +129,7 @@ const Header = memo(function Header(chat: Heading) {
             >
               {title}
             </Text>
+            <SealMark chatId={chatId} />
             {muted && (
               <PlainView role="img" aria-label={t('chats.row.muted')}>
                 <Icon of={BellOff} size={13} color="quiet" />
@@ -176,6 +180,7 @@ const Header = memo(function Header(chat: Heading) {
               icon: Timer,
               onPress: () => setSheet('timer'),
             },
+            seal,
             !chat.request && mute,
           ]}
         />

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionDiscs } from '../chats/ActionDiscs';
 import { MuteRow } from '../chats/MuteRow';
 import { TimerRow } from '../chats/TimerRow';
+import { SealRow } from '../sealing/SealRow';
 import { Section } from '../ui/Section';
 import { SharingSwitch } from './SharingSwitch';
 
@@ -34,6 +35,7 @@ export function GroupOptions({ chat }: { chat: Chat }): ReactElement | null {
       <Section>
         <MuteRow chat={chat} />
         <TimerRow chat={chat} />
+        <SealRow chat={chat} />
       </Section>
       {chat.sharesNumber !== undefined && <SharingSwitch chat={chat} />}
     </>

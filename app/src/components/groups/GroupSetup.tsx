@@ -1,10 +1,13 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../hooks/circle/useShownName';
 import type { CreateGroup } from '../../hooks/groups/useCreateGroup';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { listNames } from '../../utils/wordMessage';
 import { PhotoField } from '../media/PhotoField';
 import { Button } from '../ui/Button';
+import { ChoiceRow } from '../ui/ChoiceRow';
 import { FieldError } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 import { Text } from '../ui/Text';
@@ -14,6 +17,7 @@ export function GroupSetup({ group }: { group: CreateGroup }): ReactElement {
   const nameOf = useNameOf();
   const [uploading, setUploading] = useState(false);
   const { form, memberIds, photo, setPhoto, create, busy, error } = group;
+  const seals = useServerHasLevel(2);
   const names = listNames(
     t,
     memberIds.map(id => nameOf(id)),
@@ -38,6 +42,17 @@ export function GroupSetup({ group }: { group: CreateGroup }): ReactElement {
       <Text color="quiet" center>
         {names ? t('groups.with', { names }) : t('groups.alone')}
       </Text>
+      {seals && (
+        <ChoiceRow
+          role="switch"
+          icon={Lock}
+          tint="green"
+          title={t('sealing.seal.newGroup')}
+          note={t('sealing.seal.newGroupNote')}
+          checked={group.seal}
+          onPress={() => group.setSeal(!group.seal)}
+        />
+      )}
       <FieldError of={error} />
       <Button
         title={t('groups.create')}

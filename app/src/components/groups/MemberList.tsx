@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/redux';
+import { useReaders } from '../../hooks/sealing/useReaders';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { inListOrder } from '../../utils/chats/memberOrder';
@@ -20,7 +21,8 @@ export function MemberList({ chat }: { chat: Chat }): ReactElement {
   const myId = useAppSelector(selectUserId);
   const query = groupsApi.useListMembersQuery({ params: { id: chat.id } });
   const [unfolded, setUnfolded] = useState(false);
-  const members = inListOrder(query.currentData?.members ?? [], myId);
+  const readers = useReaders(chat.id, query.currentData?.members);
+  const members = inListOrder(readers.members, myId);
   // The row that shows the rest would take the place of a single one.
   const folded = !unfolded && members.length > AT_FIRST + 1;
   return (
@@ -28,7 +30,12 @@ export function MemberList({ chat }: { chat: Chat }): ReactElement {
       {chat.role === 'admin' && <AdminRows chat={chat} />}
       <Loaded query={query}>{() => null}</Loaded>
       {(folded ? members.slice(0, AT_FIRST) : members).map(member => (
-        <MemberRow key={member.id} chat={chat} member={member} />
+        <MemberRow
+          key={member.id}
+          chat={chat}
+          member={member}
+          outsider={readers.isOutsider(member.id)}
+        />
       ))}
       {folded && (
         <Row

@@ -1,6 +1,7 @@
 import type { Chat, Member } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
@@ -8,7 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { useMemberActions } from '../../hooks/groups/useMemberActions';
+import { toastError } from '../../hooks/prompts';
 import { useAppSelector } from '../../hooks/redux';
+import { useSealing } from '../../hooks/sealing/useSealing';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Avatar } from '../ui/Avatar';
@@ -18,9 +21,12 @@ import { Row } from '../ui/Row';
 export function MemberRow({
   chat,
   member,
+  outsider,
 }: {
   chat: Chat;
   member: Member;
+  /** Of a sealed group, who has no key to it. */
+  outsider: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,6 +35,7 @@ export function MemberRow({
   const name = useShownName(userId, member);
   const { toggleAdmin, remove } = useMemberActions(chat.id, member, name);
   const block = useBlockAction(userId, name);
+  const act = useSealing();
   const [choosing, setChoosing] = useState(false);
 
   const admin = member.role === 'admin';
@@ -43,6 +50,11 @@ export function MemberRow({
     icon: UserMinus,
     destructive: true,
     onPress: remove,
+  };
+  const admission = outsider && {
+    title: t('sealing.strip.letIn'),
+    icon: LockOpen,
+    onPress: () => act(all => all.letIn(chat.id, [userId])).catch(toastError),
   };
   const profile = {
     title: t('groups.viewProfile'),
@@ -64,7 +76,9 @@ export function MemberRow({
         }
         title={me ? t('common.you') : name}
         trailing={
-          member.invited ? (
+          outsider ? (
+            <Tag color="amber" title={t('sealing.outsider')} />
+          ) : member.invited ? (
             <Tag color="quiet" title={t('groups.invited')} />
           ) : (
             admin && <Tag title={t('groups.admin')} />
@@ -77,7 +91,15 @@ export function MemberRow({
         <ActionSheet
           title={name}
           actions={
-            me ? [role] : [profile, managed && role, managed && removal, block]
+            me
+              ? [role]
+              : [
+                  profile,
+                  managed && admission,
+                  managed && role,
+                  managed && removal,
+                  block,
+                ]
           }
           onClose={() => setChoosing(false)}
         />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Phone from 'lucide-react-native/icons/phone';
@@ -21,6 +22,15 @@ export function AccountSettings(): ReactElement {
   return (
     <>
       <Section title={t('settings.privacy')}>
+        {links && (
+          <LinkRow
+            icon={Lock}
+            tint="green"
+            title={t('sealing.title')}
+            note={t('sealing.rowNote')}
+            onPress={() => navigate('SealedChats')}
+          />
+        )}
         <LinkRow
           icon={Ban}
           tint="grey"

@@ -15,7 +15,8 @@ export function ConfirmHost(): ReactElement | null {
   const { t } = useTranslation();
   const question = useQuestion();
   if (!question) return null;
-  const { title, text, action, icon, destructive, answer } = question;
+  const { title, text, smallPrint, action, icon, destructive, answer } =
+    question;
   const emblem = (
     <IconTile
       glow
@@ -29,6 +30,11 @@ export function ConfirmHost(): ReactElement | null {
       {text ? (
         <Text color="quiet" center>
           {text}
+        </Text>
+      ) : null}
+      {smallPrint ? (
+        <Text variant="caption" color="quiet" center>
+          {smallPrint}
         </Text>
       ) : null}
       <View style={styles.buttons}>

@@ -10,7 +10,7 @@ import { Text } from './Text';
 interface Props {
   icon: Glyph;
   title: string;
-  text?: string;
+  text?: ReactNode;
   action?: { title: string; busy?: boolean; onPress(): void };
   children?: ReactNode;
 }

@@ -7,8 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { errorText } from '../../i18n/errorText';
 import { radius, space } from '../../theme';
+import { ErrorWords } from './ErrorWords';
 import { Icon } from './Icon';
 import { Input } from './Input';
 import { useSurface } from './Surface';
@@ -22,7 +22,7 @@ interface ErrorProps {
 
 export function FieldError({ of, children }: ErrorProps): ReactElement | null {
   const styles = useStyles();
-  const text = of ? errorText(of) : children;
+  const text = of ? <ErrorWords of={of} /> : children;
   if (!text) return null;
   return (
     <View style={styles.error}>

@@ -2,8 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorCode, errorText } from '../../i18n/errorText';
+import { errorCode } from '../../i18n/errorText';
 import { Empty } from './Empty';
+import { ErrorWords } from './ErrorWords';
 import { NoticeStrip } from './NoticeStrip';
 import { Skeleton } from './Skeleton';
 
@@ -20,7 +21,7 @@ export function Failed({
     <Empty
       icon={offline ? WifiOff : CircleAlert}
       title={t(offline ? 'common.offline' : 'common.notLoaded')}
-      text={errorText(error)}
+      text={<ErrorWords of={error} />}
       action={{ title: t('common.retry'), onPress: onRetry }}
     />
   );

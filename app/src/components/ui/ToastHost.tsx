@@ -13,6 +13,7 @@ import { useToasts } from '../../hooks/prompts';
 import { FLOATING, radius, space } from '../../theme';
 import { observable } from '../../utils/observable';
 import { Appear } from './Appear';
+import { ErrorWords } from './ErrorWords';
 import { IconDisc } from './IconButton';
 import { Text } from './Text';
 
@@ -36,7 +37,7 @@ export function ToastHost(): ReactElement {
   const shown = useIsInFront() ? toasts : [];
   return (
     <View aria-live="polite" style={[styles.stack, { top }]}>
-      {shown.map(({ text, failed }) => (
+      {shown.map(({ text, failed, error }) => (
         <Appear
           key={text}
           rise={-24}
@@ -51,7 +52,7 @@ export function ToastHost(): ReactElement {
             size={17}
           />
           <Text variant="preview" style={styles.text}>
-            {text}
+            {error ? <ErrorWords of={error} /> : text}
           </Text>
         </Appear>
       ))}

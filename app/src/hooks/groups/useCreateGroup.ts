@@ -1,8 +1,10 @@
 import type { Attachment } from '@kith/protocol';
 import { useState } from 'react';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
+import { selectSealsNewChats } from '../../redux/features/sealing/sealingSelectors';
 import { uuid } from '../../services/device/random';
 import { useGoToChat } from '../chats/useGoToChat';
+import { useAppSelector } from '../redux';
 import { useKeepEdits } from '../useKeepEdits';
 import { useReportLeftOut } from './useReportLeftOut';
 import { type TitleForm, useTitleForm } from './useTitleForm';
@@ -13,6 +15,8 @@ export interface CreateGroup {
   setMemberIds(ids: string[]): void;
   photo: Attachment | null;
   setPhoto(photo: Attachment | null): void;
+  seal: boolean;
+  setSeal(on: boolean): void;
   create(): void;
   busy: boolean;
   error: unknown;
@@ -27,15 +31,17 @@ export function useCreateGroup(stepBack?: () => void): CreateGroup {
   const [clientId] = useState(() => uuid());
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const [photo, setPhoto] = useState<Attachment | null>(null);
+  const [seal, setSeal] = useState(useAppSelector(selectSealsNewChats));
   const [createChat, { isLoading, error }] = groupsApi.useCreateChatMutation();
   const saved = useKeepEdits(
     form.formState.isDirty || memberIds.length > 0 || photo !== null,
     stepBack,
   );
   const submit = form.handleSubmit(async ({ title }) => {
-    const { data } = await createChat({
-      body: { type: 'group', title, memberIds, photoId: photo?.id, clientId },
-    });
+    const body = { title, memberIds, photoId: photo?.id, clientId };
+    // The engine reads `seal`, and the server never sees it.
+    const input = { body: { type: 'group' as const, ...body }, seal };
+    const { data } = await createChat(input);
     if (!data) return;
     saved();
     openChat(data.id);
@@ -49,6 +55,8 @@ export function useCreateGroup(stepBack?: () => void): CreateGroup {
     setMemberIds,
     photo,
     setPhoto,
+    seal,
+    setSeal,
     create: () => submit(),
     busy: isLoading,
     error,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { exportData } from '../../redux/features/account/exportData';
 import { selectHoldsImports } from '../../redux/features/circle/bookThunks';
 import { selectUnsentCount } from '../../redux/features/outbox/outboxSelectors';
+import { selectHoldsLastKeys } from '../../redux/features/sealing/sealingSelectors';
 import {
   deleteAccount,
   signOut,
@@ -38,6 +39,7 @@ export function useAccountActions(
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUnsentCount);
   const holdsImports = useAppSelector(selectHoldsImports);
+  const holdsLastKeys = useAppSelector(selectHoldsLastKeys);
   return {
     exporting: useAction(async () => {
       const saved = await dispatch(exportData());
@@ -54,11 +56,14 @@ export function useAccountActions(
       {
         title: t('settings.signOutTitle'),
         text: [
+          holdsLastKeys && t('sealing.signOut'),
           count > 0
             ? t('settings.unsent', { count })
-            : t('settings.signOutText'),
-          ...(holdsImports ? [t('circle.importsLost')] : []),
-        ].join(' '),
+            : !holdsLastKeys && t('settings.signOutText'),
+          holdsImports && t('circle.importsLost'),
+        ]
+          .filter(Boolean)
+          .join(' '),
         action: t('settings.signOut'),
       },
     ),

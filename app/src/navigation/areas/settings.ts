@@ -43,6 +43,34 @@ export const settingsScreens: Entries = {
     ),
     path: 'settings/number',
   },
+  SealedChats: {
+    component: later(
+      'SealedChatsScreen',
+      () => import('../../screens/sealing/SealedChatsScreen'),
+    ),
+    path: 'settings/sealed',
+  },
+  RecoveryCode: {
+    component: later(
+      'RecoveryCodeScreen',
+      () => import('../../screens/sealing/RecoveryCodeScreen'),
+    ),
+    path: 'settings/recovery',
+  },
+  Unlock: {
+    component: later(
+      'UnlockScreen',
+      () => import('../../screens/sealing/UnlockScreen'),
+    ),
+    path: 'settings/unlock',
+  },
+  Verify: {
+    component: later(
+      'VerifyScreen',
+      () => import('../../screens/sealing/VerifyScreen'),
+    ),
+    path: 'verify/:userId',
+  },
   Sessions: {
     component: later(
       'SessionsScreen',

@@ -12,6 +12,8 @@ import { MuteRow } from '../../components/chats/MuteRow';
 import { TimerRow } from '../../components/chats/TimerRow';
 import { ProfileHeading } from '../../components/chats/ProfileHeading';
 import { AddNumberSheet } from '../../components/circle/AddNumberSheet';
+import { SealRow } from '../../components/sealing/SealRow';
+import { VerifyRow } from '../../components/sealing/VerifyRow';
 import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
 import { Row } from '../../components/ui/Row';
@@ -100,8 +102,10 @@ function Profile({ userId }: { userId: string }): ReactElement {
         <Section>
           <MuteRow chat={accepted} />
           <TimerRow chat={accepted} />
+          <SealRow chat={accepted} />
         </Section>
       )}
+      {other && <VerifyRow userId={userId} />}
       {other && (
         <Section>
           {connects && phone ? (

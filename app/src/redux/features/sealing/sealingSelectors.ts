@@ -26,6 +26,36 @@ export const selectOwnKeys = ({
 }: RootState): AccountKeys | undefined =>
   sealing.keys[sealing.account.own?.identity ?? ''];
 
+/** The account has keys, and this device lacks them. */
+export const selectIsLocked = (state: RootState): boolean =>
+  Boolean(state.sealing.account.own?.identity) && !selectOwnKeys(state);
+
+export const selectLacksRecovery = (state: RootState): boolean =>
+  state.sealing.account.own?.backup === null;
+
+/** Signing out would lose sealed messages for good. */
+export const selectHoldsLastKeys = (state: RootState): boolean =>
+  selectOwnKeys(state) !== undefined &&
+  selectLacksRecovery(state) &&
+  state.sealing.account.own?.otherHolders === 0 &&
+  Object.keys(state.sealing.chats).some(id => id in state.chats.byId);
+
+/** The user has compared someone's keys, and no chat shows newer ones. */
+export function selectIsVerified(
+  { sealing }: RootState,
+  userId: string,
+): boolean {
+  const pin = sealing.pins[userId];
+  return (
+    pin?.verified === true &&
+    Object.values(sealing.keyrings).every(({ members }) =>
+      members.every(
+        one => one.userId !== userId || one.identity === pin.identities[0],
+      ),
+    )
+  );
+}
+
 /** The keys that the user takes to be someone's, the present one first. */
 export const selectIdentities = (state: RootState, userId: string): string[] =>
   userId === selectUserId(state)

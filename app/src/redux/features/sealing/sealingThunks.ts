@@ -84,6 +84,9 @@ export const safetyNumberWith = (
     };
   });
 
+export const makeRecoveryCode = (): AppThunk<Promise<string>> =>
+  crypto.newRecoveryCode;
+
 /** Call it once the user has kept the code. It takes the place of any earlier one. */
 export const saveRecoveryCode = (code: string): AppThunk<Promise<void>> =>
   act(async context => {

@@ -1,0 +1,108 @@
+import type { Chat } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { type ComponentProps, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslate } from '../../context/LanguageContext';
+import { useNames } from '../../hooks/chats/useNames';
+import { toastError } from '../../hooks/prompts';
+import { useAppSelector } from '../../hooks/redux';
+import { useSealing } from '../../hooks/sealing/useSealing';
+import {
+  selectIsLocked,
+  selectIsSealed,
+  selectLacksRecovery,
+  selectStanding,
+} from '../../redux/features/sealing/sealingSelectors';
+import { listNames } from '../../utils/wordMessage';
+import { NoticeStrip } from '../ui/NoticeStrip';
+
+/** The first thing that stands in a sealed chat's way, and what to do about it. */
+function useNotice({
+  id: chatId,
+  role,
+}: Chat): ComponentProps<typeof NoticeStrip> | null {
+  const t = useTranslate();
+  const { navigate } = useNavigation();
+  const act = useSealing();
+  const locked = useAppSelector(selectIsLocked);
+  const lacksRecovery = useAppSelector(selectLacksRecovery);
+  const standing = useAppSelector(state => selectStanding(state, chatId));
+  const members = useAppSelector(
+    state => state.sealing.keyrings[chatId]?.members,
+  );
+  const { changedIds = [], keylessIds = [], outsiderIds = [] } = standing ?? {};
+  const nameOf = useNames([...changedIds, ...keylessIds, ...outsiderIds]);
+  const about = (ids: string[]) => ({
+    count: ids.length,
+    names: listNames(t, ids.map(nameOf)),
+  });
+
+  if (locked) {
+    return {
+      text: t('sealing.strip.locked'),
+      action: {
+        title: t('sealing.unlock.action'),
+        onPress: () => navigate('Unlock'),
+      },
+    };
+  }
+  if (standing?.isLetIn === false) return { text: t('sealing.strip.notLetIn') };
+  // One at a time, so that the user accepts no one whom the strip did not name.
+  const changed = members?.find(one => one.userId === changedIds[0]);
+  if (changed?.identity) {
+    const { userId, identity } = changed;
+    return {
+      text: `${t('sealing.keys_changed', about([userId]))} ${t('sealing.strip.waits')} ${t('sealing.changed.why')}`,
+      action: {
+        title: t('sealing.verify.action'),
+        onPress: () => navigate('Verify', { userId }),
+      },
+      otherAction: {
+        title: t('sealing.changed.accept'),
+        onPress: () =>
+          act(all => all.acceptKeys(userId, identity)).catch(toastError),
+      },
+    };
+  }
+  if (keylessIds.length > 0) {
+    return {
+      text: `${t('sealing.keys_missing', about(keylessIds))} ${t('sealing.strip.waits')}`,
+    };
+  }
+  const next = outsiderIds.slice(0, 1);
+  if (role === 'admin' && next.length > 0) {
+    return {
+      text: t('sealing.strip.outsiders', about(next)),
+      action: {
+        title: t('sealing.strip.letIn'),
+        onPress: () => act(all => all.letIn(chatId, next)).catch(toastError),
+      },
+    };
+  }
+  if (!lacksRecovery) return null;
+  return {
+    text: t('sealing.strip.recovery'),
+    action: {
+      title: t('sealing.strip.getCode'),
+      onPress: () => navigate('RecoveryCode'),
+    },
+  };
+}
+
+function Strip({ chat }: { chat: Chat }): ReactElement | null {
+  const notice = useNotice(chat);
+  return (
+    notice && (
+      <ScrollView style={styles.room} keyboardShouldPersistTaps="handled">
+        <NoticeStrip {...notice} />
+      </ScrollView>
+    )
+  );
+}
+
+export function SealStrip({ chat }: { chat: Chat }): ReactElement | null {
+  const sealed = useAppSelector(state => selectIsSealed(state, chat.id));
+  return sealed ? <Strip chat={chat} /> : null;
+}
+
+const styles = StyleSheet.create({ room: { flexGrow: 0, maxHeight: 200 } });
