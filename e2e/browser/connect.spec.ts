@@ -102,6 +102,8 @@ test('a device is linked by its QR code or its letters, and follows a change of 
   await shown(laptop, /Check your connection/);
   await laptop.context().setOffline(false);
   await laptop.getByRole('tablist').waitFor();
+  // The device that let it in raises no alarm.
+  expect(await phone.getByText(/^New sign-in/).count()).toBe(0);
 
   await laptop.goto('./settings');
   await press(phone, 'Change number');

@@ -9,6 +9,7 @@ import { useOpenNotice } from '../hooks/invitations/useOpenNotice';
 import { toast } from '../hooks/prompts';
 import { useAppDispatch } from '../hooks/redux';
 import { sessionStarted } from '../redux/events';
+import { reviewedSessions } from '../redux/features/account/reviewedSessions';
 import { addAppListener } from '../redux/listeners';
 import { pushGateway } from '../redux/notifications';
 import { usePreloading } from './usePreloading';
@@ -35,7 +36,8 @@ export function WhileSignedIn(): null {
       dispatch(
         addAppListener({
           actionCreator: sessionStarted,
-          effect({ payload }) {
+          effect({ payload }, { getState }) {
+            if (reviewedSessions.select(getState()).includes(payload.id)) return;
             // The tabs have a strip that says so.
             if (!navigation.getState()?.index) return;
             const name = payload.deviceName || t('settings.devices.unnamed');

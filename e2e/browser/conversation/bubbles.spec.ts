@@ -26,6 +26,7 @@ test('eleven one-word replies by turns fit on a phone', async ({ kith }) => {
     last = await (n % 2 ? ben : cy).say(chat, `Yes${n}`);
   }
   await ana.read(last);
+  await ana.call('setSharing', { params: chat, body: { share: true } });
   const page = await open();
   for (let n = 4; n <= 14; n++) {
     await expect(bubble(page, `Yes${n}`)).toBeInViewport({ ratio: 1 });

@@ -23,6 +23,7 @@ const jpeg = async (name: string) => named(name, 'image/jpeg', await photo());
 async function searchInChat(page: Page) {
   await button(page, 'Chat options').click();
   await answer(page, 'Search in chat');
+  await expect(page.getByRole('searchbox')).toBeFocused();
 }
 
 test('the field grows with wrapped text, up to a limit, and shrinks again', async ({

@@ -34,8 +34,8 @@ export async function startSession(
   tx: Transaction,
   userId: string,
   deviceName: string,
+  id: string = randomUUID(),
 ): Promise<Grant> {
-  const id = randomUUID();
   const now = tx.now();
   await tx.db
     .insertInto('sessions')

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { toast } from '../../hooks/prompts';
+import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { accountApi } from '../../redux/features/account/accountApi';
+import { reviewedSessions } from '../../redux/features/account/reviewedSessions';
 import { space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -28,10 +30,14 @@ export function LinkQuestion({
   const { t } = useTranslation();
   const [confirmLink, confirming] = accountApi.useConfirmLinkMutation();
   const [declineLink] = accountApi.useDeclineLinkMutation();
+  const dispatch = useAppDispatch();
+  const reviewed = useAppSelector(reviewedSessions.select);
   const name = link.deviceName || t('settings.devices.unnamed');
   const params = { id: link.id };
 
   async function confirm(): Promise<void> {
+    // The sign-in has the link's id, and may be announced before this is answered.
+    dispatch(reviewedSessions.set([...reviewed, link.id]));
     const { error } = await confirmLink({ params, body: {} });
     if (error) return;
     toast(t('linking.take.done', { name }));

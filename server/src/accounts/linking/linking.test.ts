@@ -33,7 +33,10 @@ test('a device is let in once its owner confirms, and a lost answer makes no sec
   await laptop.finish();
   const { user, refreshToken } = (await laptop.finish()).body;
   expect(user.id).toBe(ana.id);
-  expect((await ana.call('listSessions')).sessions).toHaveLength(2);
+  const { sessions } = await ana.call('listSessions');
+  expect(sessions.filter(one => !one.current)).toMatchObject([
+    { id: params.id },
+  ]);
   await server.guest().call('refresh', { body: { refreshToken } });
   expect((await laptop.finish()).code).toBe('spent_code');
 });

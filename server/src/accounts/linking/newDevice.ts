@@ -108,6 +108,7 @@ export async function pollLink(
   return { state, displayName: display_name, challenge, box };
 }
 
+/** The sign-in takes the link's id, by which the device that confirmed it knows it. */
 export async function finishLink(
   tx: Transaction,
   id: string,
@@ -117,7 +118,7 @@ export async function finishLink(
   if (state !== 'confirmed' || !user_id) throw new Refusal('link_unconfirmed');
   const grant = await (session_id
     ? unusedGrant(tx, session_id)
-    : startSession(tx, user_id, device_name));
+    : startSession(tx, user_id, device_name, id));
   if (!grant) throw new Refusal('spent_code');
   await tx.db
     .updateTable('device_links')

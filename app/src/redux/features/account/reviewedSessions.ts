@@ -1,7 +1,7 @@
 import type { Session } from '@kith/protocol';
 import { keptValue } from '../kept/keptSlice';
 
-/** Sign-ins that this device has shown in its list. */
+/** Sign-ins that this device has shown in its list, or has let in itself. */
 export const reviewedSessions = keptValue<string[]>('reviewedSessions', []);
 
 /** A sign-in that came after this device's own, even while it was offline. */
