@@ -88,14 +88,20 @@ test('an admin describes the group and keeps posting to admins', async ({
   const chat = await ana.group('Birthday', [ben]);
   const page = await kith.open(ana, `group/${chat.id}`);
   await button(page, 'Add a description').click();
-  await page.getByRole('textbox', { name: 'Description' }).fill('Cake at six');
+  await page
+    .getByRole('textbox', { name: 'Description' })
+    .fill('Cake at six: https://example.org/map');
   await answer(page, 'Save');
   const rule = page.getByRole('switch', { name: 'Only admins can post' });
   await rule.click();
   await expect(rule).toBeChecked();
 
   const bens = await kith.open(ben, `chat/${chat.id}`);
-  await expect(seen(bens, 'Cake at six')).toBeVisible();
+  await expect(
+    seen(bens, 'Cake at six: https://example.org/map'),
+  ).toBeVisible();
+  await bens.getByRole('link', { name: 'https://example.org/map' }).click();
+  await answer(bens, 'Cancel');
   await expect(seen(bens, 'Only admins can post')).toBeVisible();
   await rule.click();
   await expect(composer(bens)).toBeVisible();

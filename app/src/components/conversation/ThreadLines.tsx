@@ -13,6 +13,7 @@ import { radius, space, TOUCH } from '../../theme';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
+import { Description } from './Description';
 
 export const Intro = memo(function Intro({ chatId }: { chatId: string }) {
   const t = useTranslate();
@@ -29,9 +30,7 @@ export const Intro = memo(function Intro({ chatId }: { chatId: string }) {
         {t(`conversation.intro.${chat?.type ?? 'direct'}`)}
       </Text>
       {chat?.description && (
-        <Text selectable style={styles.description}>
-          {chat.description}
-        </Text>
+        <Description chat={chat} style={styles.description} />
       )}
     </View>
   );

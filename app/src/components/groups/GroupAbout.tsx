@@ -9,11 +9,11 @@ import * as v from 'valibot';
 import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { GUTTER } from '../../theme';
+import { Description } from '../conversation/Description';
 import { FormField } from '../ui/FormField';
 import { FormSheet } from '../ui/FormSheet';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
 
 const resolver = valibotResolver(v.object({ description: GroupDescription }));
 
@@ -33,8 +33,9 @@ function DescriptionSheet({
   const [update, { isLoading, error }] = groupsApi.useUpdateGroupMutation();
   const edited = formState.isDirty;
   const save = handleSubmit(async body => {
-    if (!edited || !(await update({ params: { id: chat.id }, body })).error)
-      {onClose();}
+    if (!edited || !(await update({ params: { id: chat.id }, body })).error) {
+      onClose();
+    }
   });
   return (
     <FormSheet
@@ -68,9 +69,7 @@ export function GroupAbout({ chat }: { chat: Chat }): ReactElement {
       {(description || editable) && (
         <Section title={description && t('groupRules.description')}>
           {description && (
-            <Text selectable style={styles.description}>
-              {description}
-            </Text>
+            <Description chat={chat} style={styles.description} />
           )}
           {editable && (
             <Row
