@@ -88,19 +88,29 @@ export function startLiveSession(
     removeEchoed(messages);
   }
 
+  /** What opens only after its connection has closed is left to the next sync. */
+  function whenOpened(
+    chatId: string,
+    messages: Message[],
+    receive: () => void,
+  ) {
+    const { signal } = link;
+    sealing.receive(chatId, messages, () => signal.aborted || receive());
+  }
+
   link.on('opened', () => {
+    // They may be of a past that the server has lost since.
+    recent.clear();
     account.connected();
     outbox.pump();
   });
   link.on('message.ack', ack =>
     ack.status === 'sent'
-      ? sealing.receive(ack.message.chatId, [ack.message], () =>
-          receiveSent(ack),
-        )
+      ? whenOpened(ack.message.chatId, [ack.message], () => receiveSent(ack))
       : outbox.receiveAck(ack),
   );
   link.on('message.new', batch =>
-    sealing.receive(batch.chatId, batch.messages, () => {
+    whenOpened(batch.chatId, batch.messages, () => {
       receiveBatch({ ...batch, kind: 'new' });
       removeEchoed(batch.messages);
       for (const { chatId, senderId } of batch.messages) {
@@ -109,7 +119,7 @@ export function startLiveSession(
     }),
   );
   link.on('message.changed', batch =>
-    sealing.receive(batch.chatId, batch.messages, () =>
+    whenOpened(batch.chatId, batch.messages, () =>
       receiveBatch({ ...batch, kind: 'changed' }),
     ),
   );

@@ -26,6 +26,7 @@ test('a sync says so when a device knows what the data does not', async () => {
     { stamps: { [chatId]: stamp + 1 } },
     { heads: [{ ...head, lastMessage: another }] },
     { heads: [{ ...head, rev: rev + 1 }] },
+    { heads: [{ ...head, lastMessage: { seq: 9, createdAt } }] },
     { heads: [{ chatId, rev: rev + 5, lastSeq: 9, lastMessage: null }] },
   ]) {
     expect(await sync(ana, known)).toMatchObject({

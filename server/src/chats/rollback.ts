@@ -19,7 +19,7 @@ export async function contradictsHistory(
   const visible = memberships(db, userId);
   const chats = await visible
     .innerJoin('chats', 'chats.id', 'me.chat_id')
-    .select(['chats.id', 'chats.rev'])
+    .select(['chats.id', 'chats.rev', 'chats.last_seq'])
     .where(
       'me.chat_id',
       'in',
@@ -34,7 +34,11 @@ export async function contradictsHistory(
     .execute();
   return heads.some(
     ({ chatId, rev, lastSeq, lastMessage }) =>
-      chats.some(chat => chat.id === chatId && chat.rev < rev) ||
+      chats.some(
+        chat =>
+          chat.id === chatId &&
+          (chat.rev < rev || chat.last_seq < (lastMessage?.seq ?? 0)),
+      ) ||
       messages.some(
         row =>
           row.chat_id === chatId &&

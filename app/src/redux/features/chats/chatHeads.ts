@@ -1,20 +1,18 @@
-import {
-  lastActiveAt,
-  SYNC_HEADS,
-  type Chat,
-  type ChatHead,
-} from '@kith/protocol';
+import { lastActiveAt, SYNC_HEADS, type ChatHead } from '@kith/protocol';
+import type { RootState } from '../../state';
 
-export const headsOf = (chats: Record<string, Chat>): ChatHead[] =>
-  Object.values(chats)
+export const headsOf = ({ chats, messages }: RootState): ChatHead[] =>
+  Object.values(chats.byId)
     .sort((a, b) => Date.parse(lastActiveAt(b)) - Date.parse(lastActiveAt(a)))
     .slice(0, SYNC_HEADS)
-    .map(({ id, rev, lastSeq, lastMessage }) => ({
-      chatId: id,
-      rev,
-      lastSeq,
-      lastMessage: lastMessage && {
-        seq: lastMessage.seq,
-        createdAt: lastMessage.createdAt,
-      },
-    }));
+    .map(({ id, rev, lastSeq, lastMessage }) => {
+      // A page or an ack can be ahead of the summary.
+      const held = messages.byChat[id]?.latest.messages.at(-1);
+      const last = held && held.seq > lastSeq ? held : lastMessage;
+      return {
+        chatId: id,
+        rev,
+        lastSeq,
+        lastMessage: last && { seq: last.seq, createdAt: last.createdAt },
+      };
+    });

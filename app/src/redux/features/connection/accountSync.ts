@@ -94,7 +94,7 @@ export class AccountSync {
   }
 
   private noteHeads() {
-    this.heads ??= headsOf(this.context.getState().chats.byId);
+    this.heads ??= headsOf(this.context.getState());
   }
 
   private async pull() {
