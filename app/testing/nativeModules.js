@@ -4,6 +4,9 @@ require('@shopify/flash-list/jestSetup');
 
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-quick-crypto', () => ({
+  install: () => (globalThis.crypto = require('node:crypto').webcrypto),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -53,6 +53,8 @@ export const NEEDS = {
     handlers: ['Microphone'],
   },
   'react-native-permissions': {},
+  'react-native-quick-base64': {},
+  'react-native-quick-crypto': {},
   'react-native-reanimated': {},
   'react-native-safe-area-context': {},
   'react-native-screens': {},
