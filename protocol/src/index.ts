@@ -31,6 +31,7 @@ export * from './rules/fileNames';
 export * from './rules/folding';
 export * from './rules/linkCodes';
 export * from './rules/links';
+export * from './rules/mentions';
 export * from './rules/messageId';
 export * from './rules/messages';
 export * from './rules/phone';

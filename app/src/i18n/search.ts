@@ -16,6 +16,10 @@ export const search = words(
     noneTitle: 'No results',
     noneText: 'No message contains “{{query}}”.',
     noMessages: 'No messages match.',
+    onDevice: 'What you search for in a sealed chat stays on this device.',
+    toServer:
+      'The server sees what you search for here. To keep it private, search inside a sealed chat.',
+    locked: 'Sealed messages are left out until you unlock this device.',
   },
   {
     inChat: 'Buscar en {{title}}',
@@ -32,5 +36,10 @@ export const search = words(
     noneTitle: 'Sin resultados',
     noneText: 'Ningún mensaje contiene «{{query}}».',
     noMessages: 'Ningún mensaje coincide.',
+    onDevice: 'Lo que buscas en un chat sellado no sale de este dispositivo.',
+    toServer:
+      'El servidor ve lo que buscas aquí. Para que sea privado, busca dentro de un chat sellado.',
+    locked:
+      'Los mensajes sellados no aparecen hasta que desbloquees este dispositivo.',
   },
 );

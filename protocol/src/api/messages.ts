@@ -168,10 +168,11 @@ export const messageRoutes = {
   listShared: {
     method: 'GET',
     path: '/chats/:id/shared',
-    summary: 'Messages with media, files or links, newest first',
+    summary:
+      'Messages with media, files, links or sealed uploads, newest first',
     params: ById,
     query: v.object({
-      kind: v.picklist(['media', 'files', 'links']),
+      kind: v.picklist(['media', 'files', 'links', 'sealed']),
       before: v.optional(QueryCount),
       limit: v.optional(PageSize, 60),
     }),

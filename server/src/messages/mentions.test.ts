@@ -1,6 +1,6 @@
+import { mentionsAmong } from '@kith/protocol';
 import { expect, test } from 'vitest';
 import { useServer } from '../testing/server';
-import { typedMentions } from './mentions';
 
 const server = useServer();
 
@@ -14,7 +14,7 @@ test.each([
   ['@Ben Li but not @Ben', ['Ben Li']],
   ['@Anabel, me@Ana, example.com/@Ana, @ Ana', []],
 ])('"%s" names %j', (text, named) => {
-  expect(typedMentions(text, PEOPLE).map(one => one.userId)).toEqual(named);
+  expect(mentionsAmong(PEOPLE, text).map(one => one.userId)).toEqual(named);
 });
 
 test('a name typed out or added by an edit is a mention, until it is read or edited away', async () => {

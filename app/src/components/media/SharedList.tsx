@@ -5,11 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChat } from '../../hooks/chats/useChat';
-import { type SharedEntry, useShared } from '../../hooks/media/useShared';
+import { useShared } from '../../hooks/media/useShared';
 import { useAppDispatch } from '../../hooks/redux';
 import { useWide } from '../../hooks/useWide';
 import { formatDate } from '../../i18n/format';
-import type { SharedKind } from '../../redux/features/media/sharedApi';
+import type {
+  SharedEntry,
+  SharedKind,
+} from '../../redux/features/media/sharedEntries';
 import { viewed } from '../../redux/features/media/viewerSlice';
 import { tileOf } from '../../services/media/renditions';
 import { radius, space } from '../../theme';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
 import { useShowMessage } from '../../hooks/chats/useShowMessage';
 import { useFileActions } from '../../hooks/media/useFileActions';
-import type { SharedEntry } from '../../hooks/media/useShared';
+import type { SharedEntry } from '../../redux/features/media/sharedEntries';
 import { toastError } from '../../hooks/prompts';
 import { formatDate } from '../../i18n/format';
 import { openLink } from '../../services/device/links';

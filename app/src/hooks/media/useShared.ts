@@ -1,26 +1,13 @@
-import { type Attachment, findLinks, type Message } from '@kith/protocol';
 import { useEffect, useMemo, useRef } from 'react';
+import { useSharedInfiniteQuery } from '../../redux/features/media/sharedApi';
 import {
+  entriesOf,
+  type SharedEntry,
   type SharedKind,
-  useSharedInfiniteQuery,
-} from '../../redux/features/media/sharedApi';
-import { isVisual } from '../../utils/media/picks';
+} from '../../redux/features/media/sharedEntries';
+import { useFirstPageFilled } from '../useFirstPageFilled';
 import { useChat } from '../chats/useChat';
 import { useCurrentMessages } from '../useCurrentMessages';
-
-export type SharedEntry = { key: string; message: Message } & (
-  { item: Attachment; href?: undefined } | { item?: undefined; href: string }
-);
-
-function entriesOf(message: Message, kind: SharedKind): SharedEntry[] {
-  if (kind === 'links') {
-    const hrefs = new Set(findLinks(message.text ?? '').map(link => link.href));
-    return [...hrefs].map(href => ({ key: message.id + href, message, href }));
-  }
-  return message.attachments
-    .filter(item => (kind === 'media' ? isVisual(item) : item.kind === 'file'))
-    .map(item => ({ key: message.id + item.id, message, item }));
-}
 
 interface Shared {
   currentData?: SharedEntry[];
@@ -32,6 +19,7 @@ interface Shared {
 
 /** A chat's media, files or links, newest first, kept up with the chat. */
 export function useShared(chatId: string, kind: SharedKind): Shared {
+  const shared = useSharedInfiniteQuery({ chatId, kind });
   const {
     currentData,
     error,
@@ -39,7 +27,7 @@ export function useShared(chatId: string, kind: SharedKind): Shared {
     refetch,
     hasNextPage,
     fetchNextPage,
-  } = useSharedInfiniteQuery({ chatId, kind });
+  } = shared;
 
   const rev = useChat(chatId)?.rev;
   const fetchedRev = useRef(rev);
@@ -52,6 +40,7 @@ export function useShared(chatId: string, kind: SharedKind): Shared {
   const messages = useCurrentMessages(
     currentData?.pages.flatMap(page => page.messages) ?? [],
   );
+  useFirstPageFilled(shared, messages.length);
   const entries = useMemo(
     () => currentData && messages.flatMap(message => entriesOf(message, kind)),
     [currentData, messages, kind],

@@ -15,7 +15,6 @@ import {
   useRecheckMessagesQuery,
 } from '../../redux/features/messages/copies';
 import { selectConfirmed } from '../../redux/features/messages/messageSelectors';
-import { selectIsSealed } from '../../redux/features/sealing/sealingSelectors';
 import { isVisual } from '../../utils/media/picks';
 import { toast } from '../prompts';
 import { useAppDispatch, useAppSelector } from '../redux';
@@ -123,11 +122,7 @@ export function useViewing({
   const changeCount = useAppSelector(state =>
     selectChangeCount(state, given.first),
   );
-  // The server cannot tell a sealed chat's pictures from its other files.
-  const sealed = useAppSelector(state =>
-    selectIsSealed(state, among?.chatId ?? ''),
-  );
-  const canCount = useServerHasLevel(2) && !sealed && among;
+  const canCount = useServerHasLevel(2) && among;
   const { data: seqs, isLoading } = usePictureSeqsQuery(
     canCount ? { chatId: among.chatId, changeCount } : skipToken,
   );

@@ -3,6 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { searchApi } from '../../redux/features/search/searchApi';
 import { useCurrentMessages } from '../useCurrentMessages';
+import { useFirstPageFilled } from '../useFirstPageFilled';
 
 const DEBOUNCE_MS = 300;
 
@@ -34,6 +35,7 @@ export function useMessageSearch(
   const found = useCurrentMessages(
     search.currentData?.pages.flatMap(page => page.results) ?? [],
   );
+  useFirstPageFilled(search, found.length);
   const loading = search.isFetching || debounced !== wanted;
   const next = (): void => void search.fetchNextPage();
   return {

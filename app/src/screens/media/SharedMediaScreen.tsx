@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SharedList } from '../../components/media/SharedList';
 import { Chip } from '../../components/ui/Chip';
 import { Screen } from '../../components/ui/Screen';
-import { SHARED_KINDS } from '../../redux/features/media/sharedApi';
+import { SHARED_KINDS } from '../../redux/features/media/sharedEntries';
 import { space } from '../../theme';
 import type { MediaRoutes } from '../../types/media';
 import type { ScreenProps } from '../../types/routes';

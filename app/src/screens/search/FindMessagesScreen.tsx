@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SealedSearchNote } from '../../components/search/SealedSearchNote';
 import { SearchResults } from '../../components/search/SearchResults';
 import { SenderFilter } from '../../components/search/SenderFilter';
 import { Empty } from '../../components/ui/Empty';
@@ -46,6 +47,7 @@ export function FindMessagesScreen({
           onChange={setSenderId}
         />
       )}
+      <SealedSearchNote chatId={chatId} />
       {search.query ? (
         <SearchResults search={search} chatIds={chatIds} />
       ) : (

@@ -1,7 +1,10 @@
 import { routes } from '@kith/protocol';
-import { toFailure } from '../../../services/failure';
 import { api } from '../../api';
-import type { Engine } from '../../engine';
+import type { SyncContext } from '../../context';
+import { lookingIn } from '../sealing/looking';
+
+const unsealedSeqs = async ({ http }: SyncContext, id: string) =>
+  (await http.call(routes.listPictures, { params: { id } })).seqs;
 
 export const { usePictureSeqsQuery } = api.injectEndpoints({
   endpoints: build => ({
@@ -10,12 +13,17 @@ export const { usePictureSeqsQuery } = api.injectEndpoints({
       {
         keepUnusedDataFor: 0,
         queryFn: ({ chatId }, { extra }) =>
-          (extra as Engine).http
-            .call(routes.listPictures, { params: { id: chatId } })
-            .then(
-              ({ seqs }) => ({ data: seqs }),
-              error => ({ error: toFailure(error) }),
-            ),
+          lookingIn(extra, chatId, {
+            onServer: context => unsealedSeqs(context, chatId),
+            async onDevice(context) {
+              const { sealedPictureSeqs } = await import('./sealedShared');
+              const parts = await Promise.all([
+                unsealedSeqs(context, chatId),
+                sealedPictureSeqs(context, chatId),
+              ]);
+              return parts.flat();
+            },
+          }),
       },
     ),
   }),

@@ -1,9 +1,7 @@
 import { type RouteResponse, routes } from '@kith/protocol';
-import { toFailure } from '../../../services/failure';
-import { api, type Caller } from '../../api';
-
-export const SHARED_KINDS = ['media', 'files', 'links'] as const;
-export type SharedKind = (typeof SHARED_KINDS)[number];
+import { api } from '../../api';
+import { lookingIn } from '../sealing/looking';
+import type { SharedKind } from './sharedEntries';
 
 type Page = RouteResponse<typeof routes.listShared>;
 type Wanted = { chatId: string; kind: SharedKind };
@@ -18,13 +16,21 @@ export const { useSharedInfiniteQuery } = api.injectEndpoints({
       },
       // What was deleted meanwhile must not show again from a cache.
       keepUnusedDataFor: 0,
-      queryFn({ queryArg: { chatId, kind }, pageParam }, { extra }) {
-        const input = { params: { id: chatId }, query: { kind, ...pageParam } };
-        return (extra as Caller).call(routes.listShared, input, []).then(
-          data => ({ data: data as Page }),
-          error => ({ error: toFailure(error) }),
-        );
-      },
+      queryFn: ({ queryArg: { chatId, kind }, pageParam }, { extra }) =>
+        lookingIn(extra, chatId, {
+          onServer: ({ http }) =>
+            http.call(routes.listShared, {
+              params: { id: chatId },
+              query: { kind, ...pageParam },
+            }),
+          onDevice: async context =>
+            (await import('./sealedShared')).listShared(
+              context,
+              chatId,
+              kind,
+              pageParam.before,
+            ),
+        }),
     }),
   }),
 });

@@ -15,6 +15,7 @@ import type { Amendment } from './amendments';
 import { contentOf, type SealedContent } from './content';
 import { heldMessages } from './heldMessages';
 import { Keyrings } from './keyrings';
+import { withMentions } from './mentioning';
 import { counterKey, openMessage } from './opening';
 import { requireOwnKeys } from './ownKeys';
 
@@ -61,10 +62,11 @@ export class Sealer {
   async seal(
     chatId: string,
     clientId: string,
-    content: SealedContent,
+    written: SealedContent,
   ): Promise<SealedSend> {
     const { userId } = this.context;
     const key = await this.keyrings.keyForSending(chatId);
+    const content = await withMentions(this.context, chatId, written);
     const address = {
       purpose: 'message',
       chatId,
@@ -107,11 +109,11 @@ export class Sealer {
         envelope: await envelopeOf(amendment.value),
       };
     }
-    const content = {
+    const content = await withMentions(this.context, chatId, {
       ...contentOf(message),
       text: amendment.text || null,
       mentions: amendment.mentions,
-    };
+    });
     return {
       purpose: 'message',
       envelope: await envelopeOf(content),

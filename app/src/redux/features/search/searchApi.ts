@@ -1,34 +1,32 @@
-import { routes, type RouteResponse } from '@kith/protocol';
-import { toFailure } from '../../../services/failure';
-import { api, type Caller } from '../../api';
-
-type Page = RouteResponse<typeof routes.search>;
+import { routes } from '@kith/protocol';
+import { api } from '../../api';
+import { lookingIn } from '../sealing/looking';
+import { type Place, type SearchPage, START, type Wanted } from './searchPage';
 
 export const searchApi = api.injectEndpoints({
   endpoints: build => ({
-    search: build.infiniteQuery<
-      Page,
-      { q: string; chatId?: string; senderId?: string },
-      string | null
-    >({
+    search: build.infiniteQuery<SearchPage, Wanted, Place>({
       infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
+        initialPageParam: START,
+        getNextPageParam: page => page.next,
       },
-      async queryFn({ queryArg, pageParam }, { extra }) {
-        const query = { ...queryArg, cursor: pageParam ?? undefined };
-        try {
-          return {
-            data: (await (extra as Caller).call(
+      queryFn: ({ queryArg: wanted, pageParam: place }, { extra }) =>
+        lookingIn<SearchPage>(extra, wanted.chatId, {
+          async onServer({ http }) {
+            const query = { ...wanted, cursor: place.cursor ?? undefined };
+            const { results, nextCursor: cursor } = await http.call(
               routes.search,
               { query },
-              [],
-            )) as Page,
-          };
-        } catch (error) {
-          return { error: toFailure(error) };
-        }
-      },
+            );
+            return { results, next: cursor ? { ...START, cursor } : null };
+          },
+          onDevice: async context =>
+            (await import('./sealedSearch')).searchSealed(
+              context,
+              wanted,
+              place,
+            ),
+        }),
       // A result can be edited or deleted at any time, so none is kept.
       keepUnusedDataFor: 0,
     }),
