@@ -86,6 +86,7 @@ test('a device is linked by its QR code or its letters, and follows a change of 
   await shown(phone, /There is no such code/);
   await phone.getByLabel('Or type its letters').fill(letters.toLowerCase());
   await press(phone, 'Continue');
+  await press(laptop, 'They match');
   await shown(laptop, 'Confirm on Ana’s device');
   await expectAccessible(phone);
   await press(phone, 'Do not link');

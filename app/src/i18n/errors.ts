@@ -17,6 +17,10 @@ export const errors = words(
     keys_changed: 'Someone has new keys, which you have yet to accept.',
     file_damaged:
       'This file was cut short or altered, so it cannot be opened. Ask for it again.',
+    link_altered:
+      'What the devices sent each other was altered on its way, so no keys were taken. Try again with the QR code.',
+    link_keyless:
+      'That device does not have your keys. Use one that opens your sealed chats.',
     recovery_mistyped: 'This code is mistyped. Check each character.',
     recovery_wrong: 'This is not the latest recovery code of this account.',
     insecure_address: 'The address must start with https://',
@@ -62,6 +66,10 @@ export const errors = words(
     keys_changed: 'Alguien tiene claves nuevas que aún no has aceptado.',
     file_damaged:
       'Este archivo está incompleto o alterado y no se puede abrir. Pídelo de nuevo.',
+    link_altered:
+      'Lo que se enviaron los dispositivos se alteró por el camino, así que no se tomó ninguna clave. Prueba con el código QR.',
+    link_keyless:
+      'Ese dispositivo no tiene tus claves. Usa uno que abra tus chats sellados.',
     recovery_mistyped: 'El código está mal escrito. Revisa cada carácter.',
     recovery_wrong:
       'Este no es el último código de recuperación de esta cuenta.',

@@ -106,6 +106,7 @@ export const sealing = words(
     },
     link: {
       compare: 'Does your other device show these digits?',
+      digits: 'Digits to compare',
       match: 'They match',
       differ: 'They differ',
       compareHere: 'Go on only if the new device shows these digits:',
@@ -220,6 +221,7 @@ export const sealing = words(
     },
     link: {
       compare: '¿Tu otro dispositivo muestra estos dígitos?',
+      digits: 'Dígitos para comparar',
       match: 'Coinciden',
       differ: 'No coinciden',
       compareHere: 'Sigue solo si el dispositivo nuevo muestra estos dígitos:',

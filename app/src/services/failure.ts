@@ -17,6 +17,8 @@ const DEVICE_FAILURES = {
   keys_locked: 'This device is locked, and cannot use sealed chats yet',
   keys_missing: 'Someone has yet to open Kith, which makes their keys',
   keys_changed: 'Someone has new keys, which you have yet to accept',
+  link_altered: 'What the devices sent each other was altered on its way',
+  link_keyless: 'The other device does not have the keys of this account',
   recovery_mistyped: 'This code is mistyped. Check each character',
   recovery_wrong: 'This is not the latest recovery code of this account',
   insecure_address: 'The address must start with https://',

@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import { ById, Id, Timestamp } from '../fields';
 import type { RouteTable } from '../route';
-import { LINK_CODE_LENGTH, tidyLinkCode } from '../rules/linkCodes';
+import {
+  LINK_CODE_LENGTH,
+  LINK_VALUE_LENGTH,
+  tidyLinkCode,
+} from '../rules/linkCodes';
 import { SignedIn, signingIn } from './accounts';
 
 export const deviceLinkErrors = {
@@ -26,7 +30,7 @@ export const LinkCode = v.pipe(
  * one's `challenge`, the new one's `reveal`, and the `box` on confirming.
  */
 const Opaque = v.optional(
-  v.pipe(v.string(), v.maxLength(8192), v.regex(/^[\w-]+$/)),
+  v.pipe(v.string(), v.maxLength(LINK_VALUE_LENGTH), v.regex(/^[\w-]+$/)),
 );
 const Passed = v.nullable(v.string());
 const secret = v.pipe(v.string(), v.maxLength(128));

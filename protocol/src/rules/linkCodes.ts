@@ -1,6 +1,8 @@
 /** No vowels and no digits, so that a code spells nothing and has no look-alikes (RFC 8628). */
 export const LINK_CODE_LETTERS = 'BCDFGHJKLMNPQRSTVWXZ';
 export const LINK_CODE_LENGTH = 8;
+/** Of each value that one device hands the other. */
+export const LINK_VALUE_LENGTH = 8192;
 
 /** A code however it was typed: in either case, with any spaces or dashes. */
 export const tidyLinkCode = (typed: string): string =>

@@ -1,12 +1,16 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { type DeviceLink, LinkCode, readLinkQr } from '@kith/protocol';
+import { LinkCode, type LinkQr, readLinkQr } from '@kith/protocol';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { useAppDispatch } from '../../hooks/redux';
 import { useAttempt } from '../../hooks/useAttempt';
-import { accountApi } from '../../redux/features/account/accountApi';
+import {
+  type ClaimedLink,
+  claimLink,
+} from '../../redux/features/account/approveLink';
 import { Button } from '../ui/Button';
 import { CameraSheet } from '../ui/CameraSheet';
 import { FieldError } from '../ui/Field';
@@ -19,18 +23,18 @@ const resolver = valibotResolver(v.object({ code: LinkCode }));
 export function LinkCodeForm({
   onClaimed,
 }: {
-  onClaimed(link: DeviceLink): void;
+  onClaimed(link: ClaimedLink): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const [claimLink] = accountApi.useClaimLinkMutation();
+  const dispatch = useAppDispatch();
   const [scanning, setScanning] = useState(false);
   const { run, busy, error } = useAttempt();
   const { control, handleSubmit } = useForm({
     resolver,
     defaultValues: { code: '' },
   });
-  const claim = ({ code }: { code: string }): unknown =>
-    run(() => claimLink({ body: { code } }).unwrap().then(onClaimed));
+  const claim = (read: LinkQr): unknown =>
+    run(() => dispatch(claimLink(read)).then(onClaimed));
   const submit = (): unknown => handleSubmit(claim)();
 
   return (

@@ -1,14 +1,21 @@
-import type { DeviceLink } from '@kith/protocol';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { toast } from '../../hooks/prompts';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import { useAnswer } from '../../hooks/sealing/useAnswer';
+import { useAttempt } from '../../hooks/useAttempt';
 import { accountApi } from '../../redux/features/account/accountApi';
+import {
+  type ClaimedLink,
+  confirmLink,
+  recipientOf,
+} from '../../redux/features/account/approveLink';
 import { reviewedSessions } from '../../redux/features/account/reviewedSessions';
 import { space } from '../../theme';
+import { CodeCells } from '../sealing/CodeCells';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/Field';
@@ -16,7 +23,7 @@ import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 
 interface Props {
-  link: DeviceLink;
+  link: ClaimedLink;
   onConfirmed(): void;
   onDeclined(): void;
 }
@@ -28,18 +35,25 @@ export function LinkQuestion({
   onDeclined,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [confirmLink, confirming] = accountApi.useConfirmLinkMutation();
-  const [declineLink] = accountApi.useDeclineLinkMutation();
   const dispatch = useAppDispatch();
+  const { run, busy, error } = useAttempt();
+  const asking = useAnswer(
+    useCallback(
+      signal => dispatch(recipientOf(link, signal)),
+      [dispatch, link],
+    ),
+  );
+  const recipient = asking.currentData;
+  const [declineLink] = accountApi.useDeclineLinkMutation();
   const reviewed = useAppSelector(reviewedSessions.select);
   const name = link.deviceName || t('settings.devices.unnamed');
   const params = { id: link.id };
 
   async function confirm(): Promise<void> {
+    if (!recipient) return asking.refetch();
     // The sign-in has the link's id, and may be announced before this is answered.
     dispatch(reviewedSessions.set([...reviewed, link.id]));
-    const { error } = await confirmLink({ params, body: {} });
-    if (error) return;
+    if (!(await run(() => dispatch(confirmLink(link, recipient))))) return;
     toast(t('linking.take.done', { name }));
     onConfirmed();
   }
@@ -68,19 +82,37 @@ export function LinkQuestion({
           {t(link.sameNetwork ? 'linking.take.near' : 'linking.take.far')}
         </Text>
       </Card>
+      {recipient?.digits && (
+        <>
+          <Text center>{t('sealing.link.compareHere')}</Text>
+          <CodeCells
+            groups={recipient.digits}
+            label={t('sealing.link.digits')}
+          />
+        </>
+      )}
       <Text color="quiet" center>
-        {t('linking.take.warning')}
+        {t('linking.take.warning')}{' '}
+        {t(
+          `sealing.link.${link.key || link.challenge ? 'withKeys' : 'withoutKeys'}`,
+        )}
       </Text>
-      <FieldError of={confirming.error} />
+      <FieldError of={error ?? asking.error} />
       <Button
-        title={t('linking.take.confirm')}
-        busy={confirming.isLoading}
+        title={t(
+          asking.isFetching
+            ? 'sealing.link.waiting'
+            : recipient
+              ? 'linking.take.confirm'
+              : 'common.retry',
+        )}
+        busy={busy || asking.isFetching}
         onPress={confirm}
       />
       <Button
         kind="quiet"
         title={t('linking.take.decline')}
-        disabled={confirming.isLoading}
+        disabled={busy}
         onPress={decline}
       />
     </>

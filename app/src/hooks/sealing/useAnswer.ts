@@ -9,24 +9,26 @@ interface Answer<T> {
 }
 
 /** The result of a job, for `Loaded`. It is kept out of the store, and runs again whenever `job` changes. */
-export function useAnswer<T>(job: () => Promise<T>): Answer<T> {
+export function useAnswer<T>(
+  job: (signal: AbortSignal) => Promise<T>,
+): Answer<T> {
   const [tries, setTries] = useState(0);
   const [state, setState] = useState<Omit<Answer<T>, 'refetch'>>({
     isFetching: true,
   });
   useEffect(() => {
-    let wanted = true;
+    const shown = new AbortController();
+    const { signal } = shown;
     setState({ isFetching: true });
-    job().then(
-      currentData => wanted && setState({ currentData, isFetching: false }),
+    job(signal).then(
+      currentData =>
+        signal.aborted || setState({ currentData, isFetching: false }),
       (error: unknown) => {
         reportIfFault(error);
-        if (wanted) setState({ error, isFetching: false });
+        if (!signal.aborted) setState({ error, isFetching: false });
       },
     );
-    return () => {
-      wanted = false;
-    };
+    return () => shown.abort();
   }, [job, tries]);
   return { ...state, refetch: () => setTries(tries + 1) };
 }

@@ -1,6 +1,8 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LinkCode } from '../../components/auth/LinkCode';
 import { Button } from '../../components/ui/Button';
 import { Empty } from '../../components/ui/Empty';
 import { Field } from '../../components/ui/Field';
@@ -21,6 +23,7 @@ export function UnlockScreen(): ReactElement {
   const act = useSealing();
   const unlocked = useAppSelector(state => Boolean(selectOwnKeys(state)));
   const [typed, setTyped] = useState('');
+  const [linking, setLinking] = useState(false);
   const { run, busy, error } = useAttempt();
   const startOver = useStartOver();
   const title = t('sealing.unlock.title');
@@ -38,9 +41,21 @@ export function UnlockScreen(): ReactElement {
       </Screen>
     );
   }
+  if (linking) {
+    return (
+      <Screen title={title} onBack={() => setLinking(false)}>
+        <LinkCode area="sealing.unlock" />
+      </Screen>
+    );
+  }
   return (
     <FormScreen title={title}>
       <Text color="quiet">{t('sealing.unlock.explain')}</Text>
+      <Button
+        icon={MonitorSmartphone}
+        title={t('linking.entry')}
+        onPress={() => setLinking(true)}
+      />
       <Field
         label={t('sealing.unlock.field')}
         value={typed}

@@ -26,7 +26,7 @@ export const linkView = (
   reveal: link.reveal,
 });
 
-/** The sign-in that has claimed a code may do so again, until it answers. */
+/** The sign-in that has claimed a code may do so again, until it answers: with its first challenge, or to give one. */
 export const claimLink = (
   ctx: Context,
   { userId, sessionId }: Caller,
@@ -43,7 +43,7 @@ export const claimLink = (
     const again =
       link.state === 'claimed' &&
       link.approver_id === sessionId &&
-      link.challenge === (challenge ?? null);
+      (link.challenge === null || link.challenge === challenge);
     if (link.state !== 'waiting' && !again) return new Refusal('spent_code');
     if (link.expires_at <= tx.now()) return new Refusal('lapsed_code');
     await tx.db

@@ -45,8 +45,9 @@ test('values pass between the devices in order, and none can be replaced', async
   const ana = await server.person('Ana');
   const laptop = await newDevice({ commitment: 'hash' });
   await laptop.poll({ reveal: 'early' });
-  const { body: params } = await claim(ana, laptop.code, { challenge: 'one' });
+  const { body: params } = await claim(ana, laptop.code);
   expect(params).toMatchObject({ commitment: 'hash', reveal: null });
+  await claim(ana, laptop.code, { challenge: 'one' });
   const second = await claim(ana, laptop.code, { challenge: 'two' });
   expect(second.code).toBe('spent_code');
   await laptop.poll({ reveal: 'key' });

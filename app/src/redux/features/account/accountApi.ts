@@ -8,8 +8,6 @@ export const accountApi = api.injectEndpoints({
     updateMe: mutation(build, routes.updateMe),
     requestNumberCode: mutation(build, routes.requestNumberCode),
     changeNumber: mutation(build, routes.changeNumber),
-    claimLink: mutation(build, routes.claimLink),
-    confirmLink: mutation(build, routes.confirmLink),
     declineLink: mutation(build, routes.declineLink),
     listSessions: query(build, routes.listSessions, ['sessions']),
     endSession: mutation(build, routes.endSession, ['sessions']),
