@@ -28,6 +28,23 @@ async function addChats(me: Person, [wolf, layla]: Person[], eve: Person) {
     quotedMessageId: asked.id,
   });
   await me.call('react', { params: told, body: { emoji: '👍' } });
+  const poll = await layla.say(group, {
+    poll: { question: LONG_TITLE, options: [UNBROKEN, ARABIC, LONG_NAME] },
+  });
+  await me.call('pinMessage', { params: poll });
+  for (const params of [asked, told, poll]) {
+    await me.call('saveMessage', { params });
+  }
+  await me.call('updateGroup', {
+    params: group,
+    body: { description: `${LONG_TITLE}: https://example.org/${UNBROKEN}` },
+  });
+  const filed = await wolf.direct(me);
+  await wolf.say(filed, UNBROKEN);
+  await me.call('updateChatSettings', {
+    params: filed,
+    body: { archived: true },
+  });
 
   const invite = await me.call('createInvite', { params: group });
   await eve.call('applyToJoin', { params: invite });
@@ -79,6 +96,23 @@ async function addLists(me: Person, [wolf]: Person[]) {
       favourite: true,
     }),
   };
+}
+
+/** Gives a host someone who waits, and answers the tokens of an invitation for a number and one for anyone. */
+export async function addInvitations(host: Person, group: { id: string }) {
+  const invite = (body: object) => host.call('createInvitation', { body });
+  const chatIds = [group.id];
+  const named = await invite({
+    phone: '+13035550101',
+    name: UNBROKEN,
+    chatIds,
+  });
+  const open = await invite({ chatIds });
+  const { code } = await host.call('createInvite', { params: group });
+  await host.call('askHost', {
+    body: { token: code, phone: '+13035550102', displayName: LONG_NAME },
+  });
+  return [named.token, open.token];
 }
 
 export async function awkwardFamily(person: NewPerson) {

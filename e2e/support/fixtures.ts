@@ -13,7 +13,7 @@ import { Link } from './link';
 
 export { expect };
 
-const CODE = '123456';
+export const CODE = '123456';
 let phones = 0;
 
 export const freshPhone = () => `+1202${2_000_000 + phones++}`;
