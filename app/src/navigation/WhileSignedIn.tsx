@@ -38,7 +38,7 @@ export function WhileSignedIn(): null {
           actionCreator: sessionStarted,
           effect({ payload }, { getState }) {
             if (reviewedSessions.select(getState()).includes(payload.id))
-              return;
+              {return;}
             // The tabs have a strip that says so.
             if (!navigation.getState()?.index) return;
             const name = payload.deviceName || t('settings.devices.unnamed');

@@ -115,7 +115,8 @@ function Messages({
     dividerIndex,
   });
 
-  const surveySoon = useThrottled(() => {
+  const surveyedHeight = useRef(0);
+  const surveySoon: () => void = useThrottled(() => {
     const view = list.current;
     if (!view || moving) return;
     const { startIndex, endIndex } = view.computeVisibleIndices();
@@ -125,11 +126,18 @@ function Messages({
     // A thread shorter than the screen never scrolls.
     if (atBottom && distance <= 0) following.current = true;
     setFar(!following.current && distance > FAR_FROM_END);
+    // While rows are measured, the list's offset lags behind their places,
+    // and what it takes for the lower half may lie below the screen.
+    const { height } = view.getChildContainerDimensions();
+    const settled = following.current || height === surveyedHeight.current;
+    surveyedHeight.current = height;
+    if (!settled) surveySoon();
+    const sureIndex = settled ? endIndex : Math.floor((startIndex + endIndex) / 2);
     if (watching) {
       markSeen({
         from: oldestSeqFrom(rows, startIndex),
-        seq: newestSeqUpTo(rows, endIndex),
-        atBottom,
+        seq: newestSeqUpTo(rows, sureIndex),
+        atBottom: atBottom && settled,
       });
     }
     if (hasOlder && !older.failed && startIndex < PAGE_AHEAD) older.load();
