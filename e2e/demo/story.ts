@@ -49,6 +49,9 @@ export class Story {
     const chat = await founder.call('createChat', {
       body: { type: 'group', title, memberIds, photoId },
     });
+    for (const one of members) {
+      await one.call('setSharing', { params: chat, body: { share: true } });
+    }
     this.members.set(chat.id, members);
     return chat;
   }

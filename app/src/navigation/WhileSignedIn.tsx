@@ -37,8 +37,9 @@ export function WhileSignedIn(): null {
         addAppListener({
           actionCreator: sessionStarted,
           effect({ payload }, { getState }) {
-            if (reviewedSessions.select(getState()).includes(payload.id))
-              {return;}
+            if (reviewedSessions.select(getState()).includes(payload.id)) {
+              return;
+            }
             // The tabs have a strip that says so.
             if (!navigation.getState()?.index) return;
             const name = payload.deviceName || t('settings.devices.unnamed');

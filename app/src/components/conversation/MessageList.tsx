@@ -132,7 +132,9 @@ function Messages({
     const settled = following.current || height === surveyedHeight.current;
     surveyedHeight.current = height;
     if (!settled) surveySoon();
-    const sureIndex = settled ? endIndex : Math.floor((startIndex + endIndex) / 2);
+    const sureIndex = settled
+      ? endIndex
+      : Math.floor((startIndex + endIndex) / 2);
     if (watching) {
       markSeen({
         from: oldestSeqFrom(rows, startIndex),
