@@ -2,22 +2,22 @@ const path = require('node:path');
 
 const packages = path.resolve(__dirname, '../node_modules');
 
-// Packages that ship only ES modules, JSX or Flow to React Native.
-const UNCOMPILED = [
-  '(@[^/]+/)?react-native',
-  '@react-native',
-  '@react-navigation',
-  '@shopify/flash-list',
-  '@exodus/bytes',
-  '@reduxjs',
-  'country-to-currency',
-  'immer',
-  'react-redux',
+// Packages that ship ES modules or JSX, and nothing else that Node lacks.
+const MODULES = [
   '@bwip-js',
-  'uuid',
-  'hpke',
+  '@exodus/bytes',
+  '@react-navigation',
+  '@reduxjs',
   '@scure',
-];
+  '@shopify/flash-list',
+  'country-to-currency',
+  'hpke',
+  'immer',
+  'react-native-screens',
+  'react-native-svg',
+  'react-redux',
+  'uuid',
+].join('|');
 
 const phone = (platform, testMatch) => ({
   displayName: platform,
@@ -36,8 +36,10 @@ const phone = (platform, testMatch) => ({
     '^mediabunny$': `${packages}/mediabunny/dist/bundles/mediabunny.cjs`,
     '^lucide-react-native/icons/(.*)$': `${packages}/lucide-react-native/dist/cjs/icons/$1.js`,
   },
-  transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  transform: {
+    [`node_modules/(${MODULES}).*\\.m?js$`]: '<rootDir>/testing/toCommonJs.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(@[^/]+/)?react-native|@react-native|${MODULES})`],
 });
 
 module.exports = {

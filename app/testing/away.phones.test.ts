@@ -31,9 +31,14 @@ async function until(holds) {
   while (!(await holds())) await new Promise(done => setTimeout(done, 50));
 }
 
+const timers = jest.spyOn(globalThis, 'setTimeout');
+
+/** The end of a process takes its timers with it. */
 function kill() {
   app?.store.dispatch((_dispatch, _getState, engine) => engine.stop());
   if (app) globalThis.notifeeSystem.service = null;
+  for (const { value } of timers.mock.results) clearTimeout(value);
+  timers.mockClear();
 }
 
 /** As index.js and App.tsx do. */
@@ -82,6 +87,9 @@ const saved = () =>
   app.store.dispatch((_dispatch, _getState, engine) =>
     engine.persistence.flush(),
   );
+
+// Compiled here, where a cold cache counts against no test's time.
+require('../src/redux/backgroundWork');
 
 beforeAll(async () => {
   family = await startFamily();

@@ -112,6 +112,9 @@ describe('signed in', () => {
     await screen.findByText('Picnic', {}, PATIENCE);
   });
 
+  // Screens that piled up would make every later search of the tree slower.
+  afterEach(() => tapLink(screens.Chats.path));
+
   test("a key renders none of the composer's buttons again", async () => {
     await followLink(screens.Conversation.path);
     const drawn = () =>

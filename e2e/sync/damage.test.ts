@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { retryItem } from '../../app/src/redux/features/outbox/outboxThunks';
 import { readItem } from '../../app/src/redux/features/outbox/readItem';
 import { selectStrandedSends } from '../../app/src/redux/features/outbox/outboxSelectors';
+import { expectErrors } from '../../server/src/testing/logged';
 import { eventually } from './testing/agreement';
 import { useWorld } from './testing/world';
 
@@ -62,6 +63,7 @@ test('whatever is read becomes an item that reads back as itself, with its text'
 
 test('after a start that could read nothing, the same user gets their outbox back', async () => {
   const { ana, chat, phone } = await withUnsent('kept');
+  expectErrors(console, 'The disk is locked');
   phone.disk.locked = true;
   expect((await phone.start()).state.session.status).toBe('signedOut');
   phone.disk.locked = false;
@@ -74,6 +76,7 @@ test.each([true, false])(
   'and another user gets none of it (still unreadable: %s)',
   async stillLocked => {
     const { ben, phone } = await withUnsent('secret');
+    expectErrors(console, 'The disk is locked');
     phone.disk.locked = true;
     await phone.start();
     phone.disk.locked = stillLocked;

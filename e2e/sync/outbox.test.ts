@@ -8,6 +8,7 @@ import {
 } from '../../app/src/redux/features/outbox/outboxThunks';
 import { FailureError } from '../../app/src/services/failure';
 import { backoffMs } from '../../app/src/services/scheduling';
+import { expectErrors } from '../../server/src/testing/logged';
 import { eventually } from './testing/agreement';
 import { ScriptedSocket } from './testing/scriptedSocket';
 import { useWorld } from './testing/world';
@@ -21,7 +22,8 @@ async function setUp() {
   const upload = (file, context) =>
     new Promise<any>((resolve, reject) => {
       uploads.push({ file, ...context, resolve, reject });
-      context.signal.addEventListener('abort', reject);
+      // As unlessStalled does.
+      context.signal.addEventListener('abort', () => reject(new FailureError('timeout')));
     });
   const phone = await phoneOf(ana, { openSocket: socket.open, upload });
   return { ana, ben, chat, socket, phone, uploads };
@@ -86,6 +88,7 @@ test('a send resolves only once it is on the device, and rejects if it cannot be
   await phone.send(chat, 'kept');
   expect(phone.disk.text).toContain('kept');
 
+  expectErrors(console, 'The disk is full');
   phone.disk.full = true;
   await expect(phone.send(chat, 'no room')).rejects.toMatchObject({
     code: 'device_storage',
@@ -152,7 +155,8 @@ describe('a photo queued offline before two texts', () => {
     await eventually(() => expect(uploads[1].file.resumeUrl).toBe('/tus/1'));
   });
 
-  test('can be cancelled', async () => {
+  test('can be cancelled, which is no fault', async () => {
+    expectErrors(console);
     const { phone, socket, uploads, id } = await queued();
     phone.dispatch(discardItem(id));
     expect(uploads[0].signal.aborted).toBe(true);

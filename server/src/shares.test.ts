@@ -8,6 +8,7 @@ import { json } from 'node:stream/consumers';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { upload } from './media/testing/uploads';
 import type { Client } from './testing/client';
+import { expectErrors } from './testing/logged';
 import { useServer } from './testing/server';
 
 const server = useServer();
@@ -63,6 +64,7 @@ test('a call whose body does not come in time is refused, and its link closed', 
   );
   await calls[2]!.answer;
   await ana.call('getMe');
+  expectErrors(server.ctx.log, 'A call failed');
   vi.advanceTimersByTime(LIMITS.callMs);
   const answers = await Promise.all(calls.map(call => call.answer));
   expect(answers.map(answer => answer.statusCode)).toEqual([503, 503, 401]);

@@ -6,6 +6,7 @@ import { download, upload } from '../media/testing/uploads';
 import { newSnapshotFolder } from '../platform/database/snapshot';
 import { DAY_MS } from '../platform/time';
 import { hashOf } from '../testing/client';
+import { expectErrors } from '../testing/logged';
 import { freshPhone, useServer } from '../testing/server';
 import { purge } from './purge';
 import { dump, filesHolding, useEverything } from './testing/life';
@@ -25,6 +26,8 @@ const ID_STAYS_IN = [
   'members.user_id',
   'messages.notice',
   'messages.sender_id',
+  // Signed and chained, so the other members' devices would refuse a change.
+  'rosters.roster',
   'users.id',
 ];
 
@@ -159,6 +162,7 @@ describe('the purge', () => {
       (await dump(server.ctx)).users.filter(
         user => user.deletion_requested_at && !user.purged_at,
       );
+    expectErrors(server.ctx.log, 'The purge of an account failed');
     vi.spyOn(server.ctx.effects, 'carryOut').mockImplementationOnce(() => {
       throw new Error('Broken');
     });

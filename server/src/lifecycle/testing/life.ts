@@ -5,7 +5,40 @@ import { join } from 'node:path';
 import { photo } from '../../media/testing/fixtures';
 import { download, Resumable, upload } from '../../media/testing/uploads';
 import { tableNames } from '../../platform/database/copy';
+import { addKey, publishKeys } from '../../sealing/testing/pretend';
 import type { Person } from '../../testing/client';
+
+const on = (who: Person, name, id: string, body?: object) =>
+  who.call(name, { params: { id }, body });
+
+/** Each of the two posts a poll, on which the other votes, and which the other saves. */
+async function usePolls(mark: string, me: Person, friend: Person) {
+  const chat = await me.group('Outing', [friend]);
+  for (const [author, voter, question] of [
+    [me, friend, `${mark} asks`],
+    [friend, me, 'When?'],
+  ] as const) {
+    const poll = { question, options: ['Now', 'Later'] };
+    const { id } = await author.say(chat, { poll });
+    await on(voter, 'vote', id, { options: [1] });
+    await on(voter, 'saveMessage', id);
+    await on(me, 'pinMessage', id);
+  }
+}
+
+async function useSealing(mark: string, me: Person, friend: Person) {
+  const [{ identity }] = await Promise.all([me, friend].map(publishKeys));
+  await me.call('updateOwnKeys', {
+    body: { identity, backup: mark, vault: { box: mark, rev: 0 } },
+  });
+  const chat = await me.group('Secrets', [friend]);
+  const seal = await addKey(me, chat);
+  const mine = await me.say(chat, { sealed: seal(mark) });
+  const theirs = await friend.say(chat, { sealed: seal('noted') });
+  const purpose = 'reaction';
+  await on(friend, 'changeSealed', mine.id, { purpose, ...seal('heart') });
+  await on(me, 'changeSealed', theirs.id, { purpose, ...seal(mark) });
+}
 
 /**
  * Has `me` use every feature, so that every table holds something of theirs.
@@ -16,8 +49,6 @@ export async function useEverything(
   [me, friend, other]: Person[],
   stranger: Person,
 ) {
-  const on = (who: Person, name, id: string, body?: object) =>
-    who.call(name, { params: { id }, body });
   const picture = async () =>
     (await upload(me, 'photo', await photo(), `${mark}.jpg`)).id;
   await me.call('updateMe', {
@@ -40,6 +71,9 @@ export async function useEverything(
   await on(me, 'deleteMessage', (await other.say(group, 'Hidden')).id);
   await on(me, 'updateChatSettings', direct.id, { pinned: true, mute: 'week' });
   await me.say(await me.group(`${mark} alone`, []), `${mark} note`);
+  await usePolls(mark, me, friend);
+  await useSealing(mark, me, friend);
+  await me.call('updateReminders', { body: { afterSeconds: 3600 } });
   const club = await other.group('Club', []);
   const { code } = await on(other, 'createInvite', club.id);
   await me.call('applyToJoin', { params: { code } });
@@ -118,21 +152,27 @@ export async function everythingSeenBy(person: Person) {
     const messages = [];
     for (const message of await person.messages(chat)) {
       const { id, senderId, text, reactions, notice = null } = message;
+      const { poll, sealed } = message;
       const files = [];
       for (const { url, fileName } of message.attachments) {
         const { status, bytes } = await download(person, url);
         const digest = createHash('sha256').update(bytes).digest('hex');
         files.push({ fileName, status, digest });
       }
-      messages.push({ id, senderId, text, reactions, notice, files });
+      messages.push({ id, senderId, text, reactions, notice, poll, sealed, files });
     }
-    chats.push({ title: chat.title, pinned: chat.pinned, messages });
+    const { rosters } = await on(person, 'listRosters', chat.id);
+    chats.push({ title: chat.title, pinned: chat.pinned, messages, rosters });
   }
   const { goals } = await person.call('listGoals');
   const { contacts, groups } = await person.call('getCircle');
+  const { identity, backup, vault } = await person.call('getOwnKeys');
   return {
     me: await person.call('getMe'),
+    email: await person.call('getEmail'),
+    keys: { identity, backup, vault },
     chats,
+    saved: (await person.call('listSaved')).messages.map(one => one.id),
     contacts: contacts.sort((a, b) => a.phone.localeCompare(b.phone)),
     groups,
     blocked: (await person.call('listBlocks')).people,

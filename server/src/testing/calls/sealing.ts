@@ -1,8 +1,6 @@
+import { identityOf } from '../../sealing/testing/pretend';
 import type { World } from '../world';
 import { hidden, own } from './kinds';
-
-export const identityOf = (letter: string) =>
-  `${letter.repeat(87)}.${letter.repeat(87)}`;
 
 export function sealingCalls({ ana, group, message }: World) {
   const identity = identityOf('a');
