@@ -39,7 +39,9 @@ const phone = (platform, testMatch) => ({
   transform: {
     [`node_modules/(${MODULES}).*\\.m?js$`]: '<rootDir>/testing/toCommonJs.js',
   },
-  transformIgnorePatterns: [`node_modules/(?!(@[^/]+/)?react-native|@react-native|${MODULES})`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(@[^/]+/)?react-native|@react-native|${MODULES})`,
+  ],
 });
 
 module.exports = {

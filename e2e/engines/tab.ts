@@ -23,8 +23,9 @@ export class Tab {
           selector,
           name ?? '',
         );
-        if (!element)
-          {throw new Error(`No ${name ?? selector} in: ${await this.text()}`);}
+        if (!element) {
+          throw new Error(`No ${name ?? selector} in: ${await this.text()}`);
+        }
         return act(element);
       },
       { timeout: 20_000, interval: 200 },

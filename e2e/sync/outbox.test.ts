@@ -23,7 +23,9 @@ async function setUp() {
     new Promise<any>((resolve, reject) => {
       uploads.push({ file, ...context, resolve, reject });
       // As unlessStalled does.
-      context.signal.addEventListener('abort', () => reject(new FailureError('timeout')));
+      context.signal.addEventListener('abort', () =>
+        reject(new FailureError('timeout')),
+      );
     });
   const phone = await phoneOf(ana, { openSocket: socket.open, upload });
   return { ana, ben, chat, socket, phone, uploads };

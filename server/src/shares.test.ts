@@ -156,14 +156,12 @@ test('a goal with many entries comes whole, also among the achievements', async 
   await ana.call('addGoalEntry', { params, body: { amount: '1', note: '0' } });
   const entries = server.ctx.db.selectFrom('goal_entries').selectAll();
   const first = await entries.executeTakeFirstOrThrow();
-  const rest = notes
-    .slice(1)
-    .map(note => ({
-      ...first,
-      id: crypto.randomUUID(),
-      note,
-      sort_order: +note,
-    }));
+  const rest = notes.slice(1).map(note => ({
+    ...first,
+    id: crypto.randomUUID(),
+    note,
+    sort_order: +note,
+  }));
   await server.ctx.db.insertInto('goal_entries').values(rest).execute();
   const { goals } = await ana.call('listAchievements');
   for (const goal of [goals[0], await ana.call('getGoal', { params })]) {

@@ -68,8 +68,9 @@ function followReply(chatId: string, itemId: string): void {
   const itemIn = (state: RootState) => state.outbox.items[itemId];
   function say(): void {
     const item = itemIn(store.getState());
-    if (item)
-      {return sayOfReply(chatId, item.error ? 'replyFailed' : 'replyWaits');}
+    if (item) {
+      return sayOfReply(chatId, item.error ? 'replyFailed' : 'replyWaits');
+    }
     stop();
     if (!hasAlert(chatId)) pushGateway.deliver(chatId, null);
   }

@@ -1,4 +1,3 @@
-import { hex } from '@scure/base';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import * as sealing from '../../../app/src/crypto';
@@ -11,7 +10,8 @@ import {
   verify,
 } from '../../../app/src/crypto/primitives';
 
-const bytes = hex.decode;
+const bytes = (hex: string) => new Uint8Array(Buffer.from(hex, 'hex'));
+const hexOf = (data: Uint8Array) => Buffer.from(data).toString('hex');
 const keyOf = (digits: string) => toText(bytes(digits));
 const ascii = (text: string) => new TextEncoder().encode(text);
 
@@ -50,7 +50,7 @@ describe('published vectors', () => {
   test("AES-256-GCM, from McGrew and Viega's test case 14", async () => {
     const zeros = (count: number) => new Uint8Array(count);
     expect(
-      hex.encode(
+      hexOf(
         await aesGcm(
           'encrypt',
           toText(zeros(32)),
@@ -66,7 +66,7 @@ describe('published vectors', () => {
     expect(await deriveKey(bytes('0b'.repeat(22)), new Uint8Array())).toBe(
       keyOf('8da4e775a563c18f715f802a063c5a31b8a11f5c5ee1879ec3454e5f3c738d2d'),
     );
-    expect(hex.encode(await hash(ascii('abc')))).toBe(
+    expect(hexOf(await hash(ascii('abc')))).toBe(
       'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
     );
   });

@@ -77,8 +77,9 @@ export class Simulation {
         await this.serverIdle();
       }
       const answers = this.answers.splice(0);
-      for (const { carry } of answers.sort((a, b) => a.order - b.order))
-        {carry();}
+      for (const { carry } of answers.sort((a, b) => a.order - b.order)) {
+        carry();
+      }
       if (reached()) return;
       vi.advanceTimersToNextTimer();
     }

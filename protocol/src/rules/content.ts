@@ -70,8 +70,9 @@ export function contentProblem(content: Content): ErrorCode | null {
   if (
     content.poll &&
     (content.wishId || content.attachments?.length || !isBlank(text))
-  )
-    {return 'poll_not_alone';}
+  ) {
+    return 'poll_not_alone';
+  }
   const bare = kindOf(content).kind === 'plain' && !content.attachments?.length;
   return bare && isBlank(text) ? 'empty_message' : null;
 }

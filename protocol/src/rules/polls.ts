@@ -24,8 +24,9 @@ export function choiceProblem(
   poll: NewPoll | Poll,
   options: number[],
 ): ErrorCode | null {
-  if (options.some(index => poll.options[index] === undefined))
-    {return 'no_such_option';}
+  if (options.some(index => poll.options[index] === undefined)) {
+    return 'no_such_option';
+  }
   return options.length > 1 && !poll.multiple ? 'one_choice_only' : null;
 }
 

@@ -45,7 +45,7 @@ const isInReachAfter = (
 )`;
 
 /** Whether `me` may see `m`: it is in their reach, and has not disappeared. */
-export const isVisibleAfter = (
+const isVisibleAfter = (
   after: RawBuilder<unknown> | number,
 ): RawBuilder<SqlBool> =>
   sql`((m.expires_at is null or m.expires_at > ${NOW}) and ${isInReachAfter(after)})`;

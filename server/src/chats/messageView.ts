@@ -23,7 +23,7 @@ import { contentView } from './content';
 
 type Keyed = Pick<MessageRow, 'chat_id' | 'seq'>;
 
-export const keyOf = (row: Keyed): MessageKey => ({
+const keyOf = (row: Keyed): MessageKey => ({
   chatId: row.chat_id,
   seq: row.seq,
 });
@@ -121,13 +121,11 @@ export async function messageViews(
         userId: one.user_id,
         options: JSON.parse(one.choice) as number[],
       })),
-      marksOf
-        .get(idOf(row))
-        ?.map(({ user_id, purpose, envelope }) => ({
-          userId: user_id,
-          purpose,
-          envelope: JSON.parse(envelope) as Envelope,
-        })),
+      marksOf.get(idOf(row))?.map(({ user_id, purpose, envelope }) => ({
+        userId: user_id,
+        purpose,
+        envelope: JSON.parse(envelope) as Envelope,
+      })),
     ),
   );
 }

@@ -15,8 +15,9 @@ function timerProblem(
   chat: LockedChat,
   member: LockedMember,
 ): ErrorCode | null {
-  if (chat.type === 'group')
-    {return member.role === 'admin' ? null : 'admins_only';}
+  if (chat.type === 'group') {
+    return member.role === 'admin' ? null : 'admins_only';
+  }
   const peer = peerOf(chat, member.user_id);
   if (!peer) return 'account_deleted';
   if (member.blocks) return 'you_blocked';

@@ -11,7 +11,7 @@ export type Link = InvitationRow | { kind: 'group'; group_code: string };
 
 const GROUP_CODE = /^[\w-]{22}$/;
 
-export const chatIdsOf = (link: Link): string[] =>
+const chatIdsOf = (link: Link): string[] =>
   link.kind === 'group' ? [] : JSON.parse(link.chat_ids);
 
 /** Those that its holder can still get into, if they have room. */

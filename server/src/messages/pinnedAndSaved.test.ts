@@ -118,8 +118,9 @@ test('the export holds all of it, and the purge takes what was a deleted account
     await ben.say(group, { poll }),
   ];
   for (const person of [ana, ben]) {
-    for (const params of [hers, his])
-      {await person.call('vote', { params, body: { options: [0] } });}
+    for (const params of [hers, his]) {
+      await person.call('vote', { params, body: { options: [0] } });
+    }
     await person.call('saveMessage', { params: notes[0] });
   }
   await ben.call('saveMessage', { params: hers });

@@ -64,8 +64,9 @@ export async function closePoll(
 ): Promise<Message> {
   const target = await lockTarget(tx, userId, messageId);
   const { closed } = pollIn(target);
-  if (!mayClosePoll(target.message, userId, target.member))
-    {throw new Refusal('cannot_close');}
+  if (!mayClosePoll(target.message, userId, target.member)) {
+    throw new Refusal('cannot_close');
+  }
   if (closed) return target.message;
   const problem = rewriteProblem(target);
   if (problem) throw new Refusal(problem);

@@ -54,8 +54,9 @@ export async function acceptByActing(
   tx: Transaction,
   { chat, member }: Target,
 ): Promise<void> {
-  if (member.request && chat.type === 'group')
-    {await takePart(tx, chat, member.user_id);}
+  if (member.request && chat.type === 'group') {
+    await takePart(tx, chat, member.user_id);
+  }
 }
 
 /** Gives the message the chat's next rev. The caller must have it announced. */

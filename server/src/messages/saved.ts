@@ -67,8 +67,9 @@ export async function saveMessage(
   const others = (await savedIds(tx.db, userId)).filter(
     ({ id }) => id !== messageId,
   );
-  if (others.length >= LIMITS.savedMessages)
-    {throw new Refusal('too_many_saved');}
+  if (others.length >= LIMITS.savedMessages) {
+    throw new Refusal('too_many_saved');
+  }
   await tx.db
     .insertInto('saved_messages')
     .values({

@@ -32,8 +32,9 @@ export function TimerSheet({
       await succeeds(
         update({ params: { id: chatId }, body: { disappearAfter } }),
       )
-    )
-      {onClose();}
+    ) {
+      onClose();
+    }
   }
 
   return (

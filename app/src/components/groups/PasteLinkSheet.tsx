@@ -20,9 +20,9 @@ export function PasteLinkSheet({ onClose }: { onClose(): void }): ReactElement {
     const { kind, token } = link;
     // Only a phone can turn to another server.
     const server = Platform.OS === 'web' ? undefined : link.server;
-    if (kind === 'group')
-      {navigation.navigate('InviteLanding', { code: token, server });}
-    else navigation.navigate('Invitation', { token, server });
+    if (kind === 'group') {
+      navigation.navigate('InviteLanding', { code: token, server });
+    } else navigation.navigate('Invitation', { token, server });
   }
 
   return (

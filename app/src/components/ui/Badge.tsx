@@ -22,8 +22,9 @@ export function Badge({
 }): ReactElement | null {
   const styles = useStyles();
   if (count === 0) return null;
-  if (count === null)
-    {return <PlainView style={[styles.dot, muted && styles.mutedDot]} />;}
+  if (count === null) {
+    return <PlainView style={[styles.dot, muted && styles.mutedDot]} />;
+  }
   return (
     <PlainView
       style={[styles.badge, muted && styles.muted, small && styles.small]}

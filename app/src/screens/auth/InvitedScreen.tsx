@@ -39,12 +39,13 @@ function Trouble({
 }): ReactElement {
   const { t } = useTranslation();
   const signIn = { title: t('auth.signIn'), onPress: dropLink };
-  if (isDead(error))
-    {return (
+  if (isDead(error)) {
+    return (
       <Screen>
         <DeadLink error={error} action={signIn} />
       </Screen>
-    );}
+    );
+  }
   return (
     <Screen>
       {error ? <Failed error={error} onRetry={onRetry} /> : <Skeleton />}
@@ -76,8 +77,9 @@ function Landing({
     if (tooOld) navigation.dispatch(StackActions.replace('SignIn'));
   }, [tooOld, navigation]);
 
-  if (!preview || isDead(error))
-    {return <Trouble error={error} onRetry={refetch} />;}
+  if (!preview || isDead(error)) {
+    return <Trouble error={error} onRetry={refetch} />;
+  }
   const { server = '' } = link;
   const full = preview.kind === 'group' && preview.groups[0]?.full;
   return (
@@ -118,8 +120,9 @@ export function InvitedScreen(): ReactElement | null {
   const server = useLinkServer(link?.server);
   const [correcting, setCorrecting] = useState<Asked>();
   if (!link) return null;
-  if (!server.ready)
-    {return <Trouble error={server.error} onRetry={server.retry} />;}
+  if (!server.ready) {
+    return <Trouble error={server.error} onRetry={server.retry} />;
+  }
   if (asked?.link.token !== link.token) return <Landing link={link} />;
   if (asked === correcting) return <Landing link={link} earlier={asked} />;
   return (

@@ -159,7 +159,16 @@ export async function everythingSeenBy(person: Person) {
         const digest = createHash('sha256').update(bytes).digest('hex');
         files.push({ fileName, status, digest });
       }
-      messages.push({ id, senderId, text, reactions, notice, poll, sealed, files });
+      messages.push({
+        id,
+        senderId,
+        text,
+        reactions,
+        notice,
+        poll,
+        sealed,
+        files,
+      });
     }
     const { rosters } = await on(person, 'listRosters', chat.id);
     chats.push({ title: chat.title, pinned: chat.pinned, messages, rosters });

@@ -19,8 +19,9 @@ export function sendFilings(
 
   function next(): [string, Filing] | undefined {
     const state = getState();
-    if (signal.aborted || state.connection.status !== 'online')
-      {return undefined;}
+    if (signal.aborted || state.connection.status !== 'online') {
+      return undefined;
+    }
     return Object.entries(unsentFilings.select(state))[0];
   }
 

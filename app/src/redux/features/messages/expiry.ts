@@ -41,8 +41,9 @@ export class Expiry {
     if (expiredUpTo <= this.now()) return;
     // Our clock ran ahead, so what it took too early is fetched again.
     dispatch(messagesExpired(this.now()));
-    for (const chatId of Object.keys(byChat))
-      {dispatch(historyDropped({ chatId }));}
+    for (const chatId of Object.keys(byChat)) {
+      dispatch(historyDropped({ chatId }));
+    }
   }
 
   private get offset() {

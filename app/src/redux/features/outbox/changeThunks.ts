@@ -14,8 +14,9 @@ export const queuePin =
   (messageId: string, pinned: boolean): Queueing =>
   async (dispatch, getState) => {
     const pins = selectPins(getState(), parseMessageId(messageId).chatId);
-    if (pinned && pins.length >= LIMITS.pins)
-      {throw new FailureError('too_many_pins');}
+    if (pinned && pins.length >= LIMITS.pins) {
+      throw new FailureError('too_many_pins');
+    }
     return dispatch(enqueueChange({ kind: 'pin', messageId, pinned }));
   };
 

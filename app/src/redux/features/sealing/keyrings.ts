@@ -8,7 +8,6 @@ import * as crypto from '../../../crypto';
 import { FailureError, toFailure } from '../../../services/failure';
 import { JobQueue } from '../../../services/scheduling';
 import type { SyncContext } from '../../context';
-import { requireKeysOf } from './membership';
 import { requireOwnKeys } from './ownKeys';
 import {
   selectIdentities,
@@ -27,6 +26,7 @@ import {
   NO_ROSTER,
   passingOver,
   type Pin,
+  requireKeysOf,
 } from './trust';
 
 /** Each lost race means that another member has made a key, which will most likely do. */

@@ -1,11 +1,5 @@
 // Only the user's own acts, and signed rosters, change who may read a sealed chat. This notes the acts.
-import {
-  type Chat,
-  type PersonKeys,
-  type Roster,
-  type Route,
-  routes,
-} from '@kith/protocol';
+import { type Chat, type Route, routes } from '@kith/protocol';
 import { FailureError, reportIfFault } from '../../../services/failure';
 import type { SyncContext } from '../../context';
 import type { Sealer } from './sealer';
@@ -18,6 +12,7 @@ import { chatTrusted } from './sealingSlice';
 import {
   type ChatTrust,
   NO_ROSTER,
+  requireKeysOf,
   withNewcomers,
   withoutMember,
 } from './trust';
@@ -37,12 +32,6 @@ interface People {
   userId?: string;
   userIds?: string[];
   memberIds?: string[];
-}
-
-export function requireKeysOf(people: PersonKeys[]): Roster['members'] {
-  const keyless = people.filter(one => !one.identity).map(one => one.userId);
-  if (keyless.length > 0) throw new FailureError('keys_missing', keyless);
-  return people as Roster['members'];
 }
 
 /** Before anything changes, so that no one is added who could read nothing. */

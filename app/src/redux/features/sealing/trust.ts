@@ -1,6 +1,7 @@
 // Whom an account trusts. The server can change none of it: it follows from
 // the user's own acts and from signed rosters, and is shared through the vault.
-import type { Roster } from '@kith/protocol';
+import type { PersonKeys, Roster } from '@kith/protocol';
+import { FailureError } from '../../../services/failure';
 
 export interface Pin {
   /** The keys that the user has accepted for someone, the present one first. */
@@ -124,3 +125,9 @@ export const merged = (own: Trust, vault: Trust): Trust => ({
   chats: mergedRows(own.chats, vault.chats, changedMore),
   choices: mergedRows(own.choices, vault.choices, changedMore),
 });
+
+export function requireKeysOf(people: PersonKeys[]): Roster['members'] {
+  const keyless = people.filter(one => !one.identity).map(one => one.userId);
+  if (keyless.length > 0) throw new FailureError('keys_missing', keyless);
+  return people as Roster['members'];
+}

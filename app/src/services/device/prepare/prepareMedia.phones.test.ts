@@ -47,8 +47,9 @@ beforeEach(async () => {
           withoutEnlargement: true,
         })
         .jpeg({ quality: Math.round(quality * 100) });
-      if (Platform.OS === 'ios')
-        {return (await image.keepExif().toBuffer()).toString('base64');}
+      if (Platform.OS === 'ios') {
+        return (await image.keepExif().toBuffer()).toString('base64');
+      }
       return (await image.toBuffer())
         .toString('base64')
         .replace(/.{76}/g, '$&\n');

@@ -101,8 +101,9 @@ export function openBmp(task: DecodeTask): Promise<Picture> {
       const colour =
         bits > 8 ? value : file.readUInt32LE(INFO_AT + infoBytes + value * 4);
       let at = ((fromTop ? y : height - 1 - y) * width + x) * channels;
-      for (const mask of masks)
-        {pixels[at++] = (((colour & mask) >>> 0) / mask) * 255;}
+      for (const mask of masks) {
+        pixels[at++] = (((colour & mask) >>> 0) / mask) * 255;
+      }
     };
     const inRuns = [COMPRESSION.runs8, COMPRESSION.runs4].includes(compression);
     (inRuns ? readRuns : readRows)(file, header, paint);

@@ -22,8 +22,9 @@ function memoryFor(about: Metadata, fileBytes: number, scale: number): number {
     const samples = about.chromaSubsampling === '4:2:0' ? 1.5 : channels;
     return turned + (isProgressive ? pixels * samples * 2 : 0);
   }
-  if (format === 'png')
-    {return turned + (isProgressive ? pixels * pixelBytes : 0);}
+  if (format === 'png') {
+    return turned + (isProgressive ? pixels * pixelBytes : 0);
+  }
   // A TIFF may be one strip, of any depth.
   return turned + fileBytes + pixels * (FRAME_BYTES[format] ?? pixelBytes * 2);
 }
