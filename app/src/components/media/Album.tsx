@@ -40,7 +40,7 @@ export function Album<T extends Sized>({
   const styles = useStyles();
   const alone = isPage(items) ? styles.page : styles.square;
   return (
-    <PlainView style={styles.album}>
+    <PlainView style={[styles.album, isPage(items) && styles.edged]}>
       {albumRows(items).map((row, rowIndex) => (
         <PlainView
           key={rowIndex}
@@ -80,6 +80,8 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.media,
     overflow: 'hidden',
   },
+  // Most screenshots have the colour of the page.
+  edged: { borderWidth: 1, borderColor: colors.line },
   row: { flexDirection: 'row', gap: GAP },
   square: { aspectRatio: 1 },
   page: { aspectRatio: 1 / CROPPED_RATIO },
