@@ -1,7 +1,7 @@
 import type { Send } from './store';
 
 const CROWD = 24;
-const MAX_BATCH = 256;
+export const MAX_BATCH = 256;
 
 type Backlog = readonly { send: Send }[];
 

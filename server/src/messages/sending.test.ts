@@ -2,7 +2,7 @@ import { RATES } from '@kith/protocol';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { TestServer, useServer } from '../testing/server';
 import { serverForTest } from '../testing/serverForTest';
 
@@ -192,4 +192,27 @@ test('a reply keeps a quote that its writer has deleted only for themselves', as
   await ana.call('deleteMessage', { params: asked, query: { for: 'me' } });
   const reply = await ana.say(chat, { text: 'Yes', quotedMessageId: asked.id });
   expect(reply.quotedMessageId).toBe(asked.id);
+});
+
+test('a burst to many chats keeps its order in each, and its text as typed', async () => {
+  const [ana, ben] = await server.family('Ana', 'Ben');
+  const chats = [];
+  for (let n = 0; n < 8; n++) chats.push(await ana.group(`Group ${n}`, [ben]));
+  const line = await ana.line();
+  const texts = Array.from({ length: 12 }, (_, n) => `${n} "\\u0000" \\ 🎁\n'`);
+  for (const text of texts) {
+    for (const { id: chatId } of chats) {
+      line.socket.emit('message.send', {
+        chatId,
+        clientId: randomUUID(),
+        text,
+      });
+    }
+    await new Promise(setImmediate);
+  }
+  await vi.waitFor(
+    () => expect(line.heard('message.ack')).toHaveLength(96),
+    20_000,
+  );
+  for (const chat of chats) expect(await ben.texts(chat)).toEqual(texts);
 });

@@ -1,4 +1,5 @@
 import { SendMessage } from '@kith/protocol';
+import { crc32 } from 'node:zlib';
 import { Batcher } from '../platform/batcher';
 import type { Context } from '../platform/context';
 import type { UserSocket } from '../platform/realtime';
@@ -8,10 +9,10 @@ import {
   Refusal,
   refusalFor,
 } from '../platform/refusal';
-import { batchSizeFor, isCrowd } from './crowd';
+import { batchSizeFor, isCrowd, MAX_BATCH } from './crowd';
 import { ackOf } from './commit';
 import type { Send } from './store';
-import { openWriter, type Writer } from './writer';
+import { BATCHES_AT_ONCE, openWriter, type Writer } from './writer';
 
 const MAX_BACKLOG = 20_000;
 
@@ -31,22 +32,31 @@ function clientIdIn(input: unknown): string | null {
 
 /** Takes the sends that are waiting in batches: one commit, then their acks. */
 export async function acceptSends(ctx: Context): Promise<void> {
-  const write: Writer = await openWriter(ctx, () => isCrowd(batcher.backlog));
-  const batcher = new Batcher<Waiting>(
-    batch =>
-      write(
-        batch.map(({ send }) => send),
-        ({ result: acks, effects }) =>
-          inTurn(() => {
-            ctx.effects.carryOut(effects);
-            acks.forEach((ack, at) =>
-              batch[at]?.socket.emit('message.ack', ack),
-            );
-          }),
-      ),
-    batchSizeFor,
+  const write: Writer = await openWriter(ctx, () =>
+    lanes.some(lane => isCrowd(lane.backlog)),
   );
-  ctx.onClose(() => batcher.drain());
+  const store = (batch: Waiting[]): Promise<void> =>
+    write(
+      batch.map(({ send }) => send),
+      ({ result: acks, effects }) =>
+        inTurn(() => {
+          ctx.effects.carryOut(effects);
+          acks.forEach((ack, at) => batch[at]?.socket.emit('message.ack', ack));
+        }),
+    );
+  // PostgreSQL stores several batches at once. A chat keeps to one lane, and so keeps its order.
+  const lanes =
+    ctx.dialect === 'postgres'
+      ? Array.from(
+          { length: BATCHES_AT_ONCE },
+          () => new Batcher(store, () => MAX_BATCH),
+        )
+      : [new Batcher(store, batchSizeFor)];
+  const laneOf = ({ send }: Waiting): Batcher<Waiting> =>
+    lanes[crc32(send.payload.chatId) % lanes.length] as Batcher<Waiting>;
+  const backlog = (): number =>
+    lanes.reduce((sum, lane) => sum + lane.backlog.length, 0);
+  ctx.onClose(() => Promise.all(lanes.map(lane => lane.drain())));
 
   const untold: (() => void)[] = [];
   const tellAll = (): void => untold.splice(0).forEach(tell => tell());
@@ -56,7 +66,7 @@ export async function acceptSends(ctx: Context): Promise<void> {
    */
   function inTurn(tell: () => void): void {
     untold.push(tell);
-    if (batcher.backlog.length > 0) setImmediate(tellAll);
+    if (backlog() > 0) setImmediate(tellAll);
     else tellAll();
   }
 
@@ -67,7 +77,7 @@ export async function acceptSends(ctx: Context): Promise<void> {
     const seconds = await ctx.throttle.wait('messages', waiting.send.senderId);
     await before;
     if (seconds) refuse(waiting, rateRefusal('messages', seconds));
-    else if (batcher.backlog.length < MAX_BACKLOG) batcher.add(waiting);
+    else if (backlog() < MAX_BACKLOG) laneOf(waiting).add(waiting);
     else refuse(waiting, new Refusal('unavailable'));
   }
 

@@ -58,7 +58,13 @@ class Link {
       if (this.unread > MAX_UNREAD_BYTES) this.cut();
       this.unread += PACKET_BYTES + (data?.length ?? 0);
     });
-    engine.on('flush', () => (this.unread = 0));
+    engine.on('flush', (packets: unknown[]) => {
+      this.unread = 0;
+      if (packets.length === 1) return;
+      // Else each is a system call of its own.
+      socket.cork();
+      process.nextTick(() => socket.uncork());
+    });
   }
 
   cut(): void {

@@ -1,10 +1,11 @@
 // Building a query takes longer than the database does to answer a small one,
 // so those on a message's way are built once.
-import type {
-  Compilable,
+import {
+  type Compilable,
   CompiledQuery,
-  DialectAdapter,
-  InsertObject,
+  type DialectAdapter,
+  type InsertObject,
+  PostgresAdapter,
 } from 'kysely';
 import type { Db, Tables } from './tables';
 
@@ -43,6 +44,13 @@ export async function insertRows<T extends keyof Tables>(
   rows: (Tables[T] & InsertObject<Tables, T>)[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[T])[];
+  // PostgreSQL parses each statement anew, and one value takes less than hundreds.
+  if (db.getExecutor().adapter instanceof PostgresAdapter) {
+    const names = columns.join();
+    const text = `insert into ${table} (${names}) select ${names} from json_populate_recordset(null::${table}, $1)`;
+    await db.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows)]));
+    return;
+  }
   const query = once(db, `${table} ${rows.length} ${columns.join()}`, () =>
     db.insertInto(table).orFail().values(rows),
   );

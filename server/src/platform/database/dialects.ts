@@ -4,7 +4,6 @@ import {
   type DatabaseConnection,
   type Driver,
   OperatorNode,
-  type OrActionNode,
   PostgresDialect,
   PostgresQueryCompiler,
   PrimitiveValueListNode,
@@ -20,8 +19,7 @@ import type { WatchedPostgresDriver } from './postgres';
 
 // These let one query serve both databases. `where(column, 'in', list)` binds
 // the list as one parameter, so that it may be empty or huge and the statement
-// stays the same; `forUpdate()` is dropped for SQLite, which has one writer,
-// and `orFail()` for PostgreSQL.
+// stays the same; `forUpdate()` is dropped for SQLite, which has one writer.
 
 export type Clock = () => number;
 
@@ -77,10 +75,6 @@ class PostgresCompiler extends PostgresQueryCompiler {
     this.append(' = any(');
     this.appendValue(list);
     this.append(')');
-  }
-
-  protected override visitOrAction(node: OrActionNode): void {
-    if (node.action !== 'fail') super.visitOrAction(node);
   }
 }
 
