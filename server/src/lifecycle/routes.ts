@@ -1,4 +1,5 @@
 import { AT_ONCE, routes } from '@kith/protocol';
+import { wordingFor } from '@kith/protocol/export';
 import { Readable } from 'node:stream';
 import { clearCookies } from '../accounts/cookies';
 import { checkAllowance, spend } from '../platform/allowance';
@@ -11,7 +12,6 @@ import { Turns } from '../platform/turns';
 import { deleteAccount } from './deletion';
 import { zipOf } from './export/archive';
 import { exportEntries } from './export/entries';
-import { wordingFor } from './export/wording';
 import { purge } from './purge';
 
 export function registerLifecycle({ ctx, handle }: Api): void {

@@ -9,15 +9,18 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/redux';
 import { useAccountActions } from '../../hooks/settings/useAccountActions';
 import { useServerHasLevel } from '../../hooks/useServerHasLevel';
+import { selectSealedIds } from '../../redux/features/sealing/looking';
 import { Section } from '../ui/Section';
 import { LinkRow } from './LinkRow';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { exporting, signingOut, deleting } = useAccountActions();
+  const { exporting, exportingSealed, signingOut, deleting } = useAccountActions();
+  const hasSealed = useAppSelector(state => selectSealedIds(state).length > 0);
   const links = useServerHasLevel(2);
   return (
     <>
@@ -67,6 +70,9 @@ export function AccountSettings(): ReactElement {
           note={t('settings.exportNote')}
           {...exporting}
         />
+        {hasSealed && (
+          <LinkRow icon={Download} tint="green" title={t('settings.exportSealed')} note={t('settings.exportSealedNote')} {...exportingSealed} />
+        )}
       </Section>
       <Section>
         <LinkRow

@@ -7,6 +7,7 @@ import {
   deleteAccount,
   signOut,
 } from '../../redux/features/session/sessionThunks';
+import type { Saved } from '../../services/device/downloads';
 import { confirm, type Question, toast, toastError } from '../prompts';
 import { useAppDispatch, useAppSelector } from '../redux';
 import { useAttempt } from '../useAttempt';
@@ -34,19 +35,21 @@ function useAction(
 
 export function useAccountActions(
   beforeSignOut?: () => void,
-): Record<'exporting' | 'signingOut' | 'deleting', Action> {
+): Record<'exporting' | 'exportingSealed' | 'signingOut' | 'deleting', Action> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUnsentCount);
   const holdsImports = useAppSelector(selectHoldsImports);
   const holdsLastKeys = useAppSelector(selectHoldsLastKeys);
+  function sayOf(saved: Saved) {
+    if (saved === 'cancelled') return;
+    toast(t(saved === 'browser' ? 'settings.exporting' : 'settings.exported'));
+  }
   return {
-    exporting: useAction(async () => {
-      const saved = await dispatch(exportData());
-      if (saved === 'cancelled') return;
-      toast(
-        t(saved === 'browser' ? 'settings.exporting' : 'settings.exported'),
-      );
+    exporting: useAction(() => dispatch(exportData()).then(sayOf)),
+    exportingSealed: useAction(async () => {
+      const { exportSealed } = await import('../../redux/features/account/exportSealed');
+      sayOf(await dispatch(exportSealed()));
     }),
     signingOut: useAction(
       () => {

@@ -3,7 +3,9 @@ import {
   type Chat,
   LIMITS,
   type Message,
+  type Person,
 } from '@kith/protocol';
+import { chatEntries, exportedChats, mediaPath, type Wording } from '@kith/protocol/export';
 import { visibleMessages } from '../../access/chats';
 import { personColumns, personView } from '../../access/people';
 import { listNews } from '../../accounts/news';
@@ -25,11 +27,8 @@ import type { Db } from '../../platform/database/tables';
 import { jsonOf } from '../../platform/pages';
 import { listCards } from '../../wallet/cards';
 import { listOwnWishes } from '../../wishes/views';
-import { type Entry, safeName } from './archive';
-import { mediaPath, messageHtml } from './chatPage';
-import { pageStart, paragraph } from './html';
+import type { Entry } from './archive';
 import { indexPage } from './indexPage';
-import type { Wording } from './wording';
 
 const jsonEntry = (path: string, value: object): Entry => ({
   path,
@@ -58,65 +57,14 @@ async function* messagesOf(
   }
 }
 
-/** Writes a chat as JSON and as a page, and notes the files that it carries. */
-async function* chatEntries(
-  db: Db,
-  userId: string,
-  { chat, title, stem }: { chat: Chat; title: string; stem: string },
-  files: Map<string, Attachment>,
-  words: Wording,
-): AsyncGenerator<Entry> {
+async function peopleOf(db: Db, userId: string, chat: Chat): Promise<Person[]> {
   const members = await db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.user_id')
     .select(personColumns(userId))
     .where('chat_id', '=', chat.id)
     .execute();
-  const people = members.map(personView);
-  const names = new Map(people.map(one => [one.id, one.displayName ?? '']));
-  for (const one of people) {
-    if (one.deleted) names.set(one.id, words.deletedAccount);
-  }
-
-  async function* json(): AsyncGenerator<string> {
-    const { id, type, description } = chat;
-    const { archived, markedUnread, disappearAfter } = chat;
-    const head = {
-      id,
-      type,
-      title,
-      description,
-      people,
-      archived,
-      markedUnread,
-      disappearAfter,
-    };
-    yield `${JSON.stringify(head).slice(0, -1)},"messages":[`;
-    let comma = '\n';
-    for await (const page of messagesOf(db, userId, chat)) {
-      const lines = page.map(message => {
-        const attachments = message.attachments.map(one => {
-          files.set(one.id, one);
-          return { ...one, path: mediaPath(one) };
-        });
-        return JSON.stringify({ ...message, attachments });
-      });
-      yield comma + lines.join(',\n');
-      comma = ',\n';
-    }
-    yield '\n]}\n';
-  }
-  async function* html(): AsyncGenerator<string> {
-    yield pageStart(title, words).markup + paragraph(chat.description).markup;
-    const nameOf = (id: string): string => names.get(id) ?? '';
-    for await (const page of messagesOf(db, userId, chat)) {
-      yield page
-        .map(one => messageHtml(one, userId, nameOf, words).markup)
-        .join('');
-    }
-  }
-  yield { path: `${stem}.json`, content: json() };
-  yield { path: `${stem}.html`, content: html() };
+  return members.map(personView);
 }
 
 /** The user's avatar, and the photos of their wishes and cards. */
@@ -161,13 +109,7 @@ export async function* exportEntries(
   const cards = await listCards(db, userId);
   const saved = await listSaved(db, userId);
   const photos = await ownPhotos(db, userId);
-  const chats = (await chatViews(db, userId)).map((chat, index) => {
-    const title = chat.peer?.deleted
-      ? words.deletedAccount
-      : (chat.title ?? 'Chat');
-    const stem = `chats/${index + 1}-${safeName(title)}`;
-    return { chat, title, stem, path: `${stem}.html` };
-  });
+  const chats = exportedChats(await chatViews(db, userId), words);
 
   const paths = new Map(photos.map(one => [one.id, mediaPath(one)]));
   const lists = { chats, contacts, waiting, blocked, wishes, goals, cards };
@@ -193,7 +135,16 @@ export async function* exportEntries(
   });
 
   const files = new Map(photos.map(one => [one.id, one]));
-  for (const chat of chats) yield* chatEntries(db, userId, chat, files, words);
+  for (const exported of chats) {
+    const { chat } = exported;
+    yield* chatEntries(exported, words, {
+      viewerId: userId,
+      note: chat.sealed && words.sealedElsewhere,
+      pages: () => messagesOf(db, userId, chat),
+      people: () => peopleOf(db, userId, chat),
+      carries: file => files.set(file.id, file),
+    });
+  }
   for (const file of files.values()) {
     const bytes = await ctx.blobs.read(file.id);
     // Its message may have been deleted since.

@@ -7,14 +7,13 @@ import type {
   WaitingNumber,
   Wish,
 } from '@kith/protocol';
+import { chatLink, type ExportedChat, href, type Html, pageStart, paragraph, tags, type Wording } from '@kith/protocol/export';
 import type { History } from '../../goals/views';
 import { type List, pagesIn } from '../../platform/pages';
-import { href, type Html, pageStart, paragraph, tags } from './html';
-import type { Wording } from './wording';
 
 interface Contents {
   user: User & { email: string | null };
-  chats: { chat: { id: string }; title: string; path: string }[];
+  chats: ExportedChat[];
   saved: List<Message>;
   contacts: Contact[];
   waiting: WaitingNumber[];
@@ -83,15 +82,15 @@ export async function* indexPage(
     const path = photos.get(id);
     return tags`${path && tags`<img src="${href(path)}" alt="">`}`;
   };
-  const chats = each(lists.chats, ({ title, path }) =>
-    paragraph(tags`<a href="${href(path)}">${title}</a>`),
+  const chats = each(lists.chats, one =>
+    tags`${chatLink(one)}${one.chat.sealed && paragraph(tags`<small>${words.sealedElsewhere}</small>`)}`,
   );
   const chatsById = new Map(lists.chats.map(one => [one.chat.id, one]));
-  const saved = each(lists.saved, ({ id, chatId, text, createdAt }) => {
+  const saved = each(lists.saved, ({ id, chatId, kind, text, createdAt }) => {
     const { title = null, path = '' } = chatsById.get(chatId) ?? {};
     return item(
       title,
-      paragraph(text),
+      paragraph(kind === 'sealed' ? words.unopened : text),
       tags`<a href="${href(path)}#${id}">${words.timeOf(createdAt)}</a>`,
     );
   });

@@ -3,7 +3,7 @@ import {
   type RouteRequest,
   type routes,
   timerLength,
-} from '@kith/protocol';
+} from '../index';
 
 const en = {
   title: 'Your Kith data',
@@ -57,6 +57,12 @@ const en = {
   timerOff: 'turned off disappearing messages',
   sealed: 'sealed this chat',
   disappears: 'disappears',
+
+  unopened: 'Sealed message, not opened',
+  sealedChats: 'Your sealed chats',
+  sealedLead: 'These copies are not encrypted. Keep them where only you can read them.',
+  sealedElsewhere: 'This chat is sealed, so the server cannot read its messages or files. To export them, choose “Export sealed chats” in Settings on an unlocked device.',
+  missingFiles: 'Files that were gone or damaged',
 };
 
 type Words = Record<keyof typeof en, string>;
@@ -113,6 +119,12 @@ const es: Words = {
   timerOff: 'desactivó los mensajes temporales',
   sealed: 'selló este chat',
   disappears: 'desaparece',
+
+  unopened: 'Mensaje sellado, sin abrir',
+  sealedChats: 'Tus chats sellados',
+  sealedLead: 'Estas copias no están cifradas. Guárdalas donde solo tú puedas leerlas.',
+  sealedElsewhere: 'Este chat está sellado, así que el servidor no puede leer sus mensajes ni sus archivos. Para exportarlos, elige «Exportar chats sellados» en Ajustes, en un dispositivo desbloqueado.',
+  missingFiles: 'Archivos que ya no estaban o estaban dañados',
 };
 
 /** The pages' texts and times, for the person who will read them. */

@@ -3,15 +3,12 @@ import {
   type Message,
   ownTextOf,
   type Poll,
-} from '@kith/protocol';
-import { safeName } from './archive';
+} from '../index';
 import { href, type Html, paragraph, tags, time } from './html';
+import { mediaPath } from './paths';
 import type { Wording } from './wording';
 
-export type NameOf = (userId: string) => string;
-
-export const mediaPath = ({ id, fileName }: Attachment): string =>
-  `media/${id}-${safeName(fileName)}`;
+type NameOf = (userId: string) => string;
 
 function attachmentHtml(attachment: Attachment): Html {
   const { kind, fileName } = attachment;
@@ -61,13 +58,14 @@ export function messageHtml(
     message.wishId && words.hint,
     ...message.reactions.map(one => `${one.emoji} ${nameOf(one.userId)}`),
   ].filter(Boolean);
-  const gone =
-    deleted === 'account' ? words.deletedAccount : words.deletedMessage;
+  const missing = deleted
+    ? { account: words.deletedAccount, message: words.deletedMessage }[deleted]
+    : message.kind === 'sealed' && words.unopened;
   return tags`<article id="${id}" class="${message.senderId === viewerId && 'mine'}">
 <b>${sender}</b> <small>${time(message.createdAt, words)}</small>
 ${quotedMessageId && tags`<small><a href="#${quotedMessageId}">${words.reply}</a></small>`}
 ${message.attachments.map(attachmentHtml)}
-${paragraph(deleted ? tags`<i>${gone}</i>` : ownTextOf(message))}${message.poll && pollHtml(message.poll, nameOf, words)}
+${paragraph(missing ? tags`<i>${missing}</i>` : ownTextOf(message))}${message.poll && pollHtml(message.poll, nameOf, words)}
 <small>${remarks.join(' · ')}</small>
 </article>\n`;
 }
