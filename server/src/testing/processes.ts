@@ -48,6 +48,13 @@ export class Service {
     return this.child?.pid as number;
   }
 
+  /** For all that it prints from here on. */
+  listen(hear: (text: string) => void): void {
+    for (const stream of [this.child?.stdout, this.child?.stderr]) {
+      stream?.on('data', (data: Buffer) => hear(data.toString()));
+    }
+  }
+
   start(): Promise<this> {
     const [program = '', ...args] = this.command;
     const child = (this.child = spawn(program, args, this.options));
