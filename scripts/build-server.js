@@ -26,6 +26,7 @@ await build({
   packages: 'external',
   alias: {
     '@kith/protocol': './protocol/src/index.ts',
+    '@kith/protocol/export': './protocol/src/export/index.ts',
     '@kith/protocol/recordings': './protocol/src/recordings/index.ts',
   },
   logLevel: 'warning',

@@ -13,7 +13,13 @@ import { photo } from '../../server/src/media/testing/fixtures';
 import { KITH, startKith } from '../../server/src/testing/command';
 import { MailServer } from '../../server/src/testing/mailServer';
 import { scratchFolder } from '../../server/src/testing/processes';
-import { attach, attachAndSend, downloadedBy, named, recordWebm } from '../support/attachments';
+import {
+  attach,
+  attachAndSend,
+  downloadedBy,
+  named,
+  recordWebm,
+} from '../support/attachments';
 import { test as base, expect } from '../support/fixtures';
 import { answer, button, seen } from '../support/locators';
 import { bubble, choose, composer, write } from './conversation/locators';
@@ -95,16 +101,22 @@ test('after every feature in a sealed group, nothing of it is on the server or o
   const [ana, ben] = await kith.family('Ana', 'Ben');
   const chat = await ana.group('Trip', [ben]);
   const path = `./chat/${chat.id}`;
-  const wish = await ana.call('createWish', { body: { title: 'Kite', visibility: 'circle' } });
+  const wish = await ana.call('createWish', {
+    body: { title: 'Kite', visibility: 'circle' },
+  });
   const email = await smtp.enrol(ben, 2);
   const [anas, bens] = await Promise.all([kith.open(ana), kith.open(ben)]);
   for (const page of [anas, bens]) {
     // On the wire these are masked.
     page.on('websocket', socket => {
-      socket.on('framesent', ({ payload }) => traffic.push([Buffer.from(payload)]));
+      socket.on('framesent', ({ payload }) =>
+        traffic.push([Buffer.from(payload)]),
+      );
     });
   }
-  await expect.poll(async () => (await ben.call('getOwnKeys')).identity).toBeTruthy();
+  await expect
+    .poll(async () => (await ben.call('getOwnKeys')).identity)
+    .toBeTruthy();
   await Promise.all([anas.goto(path), bens.goto(path)]);
   await write(anas, OPEN);
   await shows(bens, OPEN);
@@ -112,7 +124,10 @@ test('after every feature in a sealed group, nothing of it is on the server or o
   await answer(anas, 'Seal this chat');
   await answer(anas, 'Seal');
   await shows(bens, /sealed this chat/);
-  await ana.call('updateGroup', { params: chat, body: { disappearAfter: 86_400 } });
+  await ana.call('updateGroup', {
+    params: chat,
+    body: { disappearAfter: 86_400 },
+  });
 
   await test.step('texts and all that is done to them', async () => {
     await anas.context().setOffline(true);
@@ -128,7 +143,10 @@ test('after every feature in a sealed group, nothing of it is on the server or o
     await button(anas, 'Save edit').click();
     await shows(bens, `${WORD} two`);
     await choose(bens, `${WORD} two`, 'Forward');
-    await bens.getByRole('dialog').getByRole('checkbox', { name: /Trip/ }).click();
+    await bens
+      .getByRole('dialog')
+      .getByRole('checkbox', { name: /Trip/ })
+      .click();
     await button(bens, /^Send to/).click();
     await shows(anas, 'Forwarded');
 
@@ -151,13 +169,21 @@ test('after every feature in a sealed group, nothing of it is on the server or o
     await anas.getByLabel('Caption').fill(`Dawn in ${WORD}`);
     await answer(anas, 'Send');
     await expect(bubble(bens, `Dawn in ${WORD}`)).toBeVisible();
-    await attachAndSend(anas, 'Videos', [named(`${WORD}.webm`, 'video/webm', video)]);
-    await attachAndSend(anas, 'Files', [named(`${WORD}.bin`, 'application/octet-stream', file)]);
+    await attachAndSend(anas, 'Videos', [
+      named(`${WORD}.webm`, 'video/webm', video),
+    ]);
+    await attachAndSend(anas, 'Files', [
+      named(`${WORD}.bin`, 'application/octet-stream', file),
+    ]);
     await button(anas, 'Record a voice note').click();
     await expect(anas.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5])/);
     await button(anas, 'Send voice note').click();
     await expect
-      .poll(async () => (await ben.messages(chat)).filter(one => one.attachments.length), { timeout: 60_000 })
+      .poll(
+        async () =>
+          (await ben.messages(chat)).filter(one => one.attachments.length),
+        { timeout: 60_000 },
+      )
       .toHaveLength(4);
     await bens.goto(`${path}/shared`);
     await button(bens, /^Photo/).click();
@@ -178,17 +204,24 @@ test('after every feature in a sealed group, nothing of it is on the server or o
     await anas.screenshot({ path: '/tmp/finder-search.png' }); // SHOT
     await anas.getByRole('searchbox').fill(WORD);
     await expect(button(anas, /^Trip.*two/)).toHaveCount(2);
-    await anas.evaluate(`onerror('Boom', location.href, 1, 1, new Error('Boom'))`);
+    await anas.evaluate(
+      `onerror('Boom', location.href, 1, 1, new Error('Boom'))`,
+    );
     await expect.poll(() => reports.join()).toContain('Boom');
 
     await bens.goto('./settings');
     const zip = await downloadedBy(bens, /^Export sealed chats/);
     await bens.screenshot({ path: '/tmp/finder-export.png' }); // SHOT
-    const exported = Object.entries(unzipSync(zip.bytes)).map(([name, bytes]) => ({ name, bytes: Buffer.from(bytes) }));
-    const ending = (end: string) => exported.find(one => one.name.endsWith(end)).bytes;
+    const exported = Object.entries(unzipSync(zip.bytes)).map(
+      ([name, bytes]) => ({ name, bytes: Buffer.from(bytes) }),
+    );
+    const ending = (end: string) =>
+      exported.find(one => one.name.endsWith(end)).bytes;
     expect(ending(`${WORD}.bin`).equals(file)).toBe(true);
     expect(ending('Trip.html').toString()).toContain(`Dawn in ${WORD}`);
-    expect(exported.filter(one => one.name.startsWith('media/'))).toHaveLength(4);
+    expect(exported.filter(one => one.name.startsWith('media/'))).toHaveLength(
+      4,
+    );
     await bens.close();
 
     await anas.goto(`./wish/${wish.id}`);
@@ -196,11 +229,18 @@ test('after every feature in a sealed group, nothing of it is on the server or o
     await anas.getByRole('checkbox', { name: 'Trip' }).click();
     await button(anas, /^Send/).click();
     await expect(seen(anas, 'Your hint is on its way')).toBeVisible();
-    await expect.poll(() => smtp.remindersTo(email).length, { timeout: 60_000 }).toBeGreaterThan(0);
+    await expect
+      .poll(() => smtp.remindersTo(email).length, { timeout: 60_000 })
+      .toBeGreaterThan(0);
   });
 
   const backup = join(scratchFolder('backups'), 'today');
-  await promisify(execFile)(process.execPath, [KITH, 'backup', backup, `--data=${dataDir}`]);
+  await promisify(execFile)(process.execPath, [
+    KITH,
+    'backup',
+    backup,
+    `--data=${dataDir}`,
+  ]);
   const places = {
     data: bytesIn(dataDir),
     backup: bytesIn(backup),
@@ -211,9 +251,13 @@ test('after every feature in a sealed group, nothing of it is on the server or o
   };
   const holding = (part: string | Buffer) =>
     Object.keys(places).filter(name => places[name].includes(part));
-  expect(holding(OPEN)).toEqual(expect.arrayContaining(['data', 'backup', 'traffic']));
+  expect(holding(OPEN)).toEqual(
+    expect.arrayContaining(['data', 'backup', 'traffic']),
+  );
   expect(places.traffic.length).toBeGreaterThan(file.length);
-  const middles = [picture, video, file].map(bytes => bytes.subarray(bytes.length >> 1).subarray(0, 24));
+  const middles = [picture, video, file].map(bytes =>
+    bytes.subarray(bytes.length >> 1).subarray(0, 24),
+  );
   const kinds = ['❤️', 'image/jpeg', 'video/webm', 'audio/mpeg', 'WEBPVP8'];
   for (const part of [WORD, ...kinds, ...middles]) {
     expect(holding(part), `${part}`).toEqual([]);

@@ -46,7 +46,8 @@ export const settings = words(
     exportNote:
       'Your chats, media, wishes, goals, contacts and cards, as a zip',
     exportSealed: 'Export sealed chats',
-    exportSealedNote: 'The server cannot read them, so this device makes their zip. It is not encrypted',
+    exportSealedNote:
+      'The server cannot read them, so this device makes their zip. It is not encrypted',
     exporting: 'Your export is on its way to the browser’s downloads',
     exported: 'Your export was saved',
     signOut: 'Sign out',
@@ -113,7 +114,8 @@ export const settings = words(
     exportNote:
       'Tus chats, archivos, deseos, metas, contactos y tarjetas, en un zip',
     exportSealed: 'Exportar chats sellados',
-    exportSealedNote: 'El servidor no puede leerlos, así que este dispositivo crea su zip, que no va cifrado',
+    exportSealedNote:
+      'El servidor no puede leerlos, así que este dispositivo crea su zip, que no va cifrado',
     exporting: 'Tu exportación va camino de las descargas del navegador',
     exported: 'Tu exportación se guardó',
     signOut: 'Cerrar sesión',

@@ -1,9 +1,4 @@
-import {
-  type Attachment,
-  type Message,
-  ownTextOf,
-  type Poll,
-} from '../index';
+import { type Attachment, type Message, ownTextOf, type Poll } from '../index';
 import { href, type Html, paragraph, tags, time } from './html';
 import { mediaPath } from './paths';
 import type { Wording } from './wording';

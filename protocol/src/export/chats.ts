@@ -14,7 +14,9 @@ export interface ExportedChat {
 
 export const exportedChats = (chats: Chat[], words: Wording): ExportedChat[] =>
   chats.map((chat, index) => {
-    const title = chat.peer?.deleted ? words.deletedAccount : (chat.title ?? 'Chat');
+    const title = chat.peer?.deleted
+      ? words.deletedAccount
+      : (chat.title ?? 'Chat');
     const stem = chatStem(index, title);
     return { chat, title, stem, path: `${stem}.html` };
   });
@@ -53,13 +55,25 @@ export function chatEntries(
   async function* json(): AsyncGenerator<string> {
     const { id, type, description, sealed } = chat;
     const { archived, markedUnread, disappearAfter } = chat;
-    const head = { id, type, title, description, sealed, archived, markedUnread, disappearAfter };
+    const head = {
+      id,
+      type,
+      title,
+      description,
+      sealed,
+      archived,
+      markedUnread,
+      disappearAfter,
+    };
     yield `${JSON.stringify(head).slice(0, -1)},"messages":[`;
     let comma = '\n';
     for await (const page of source.pages()) {
       const lines = page.map(readable).map(message => {
         for (const file of message.attachments) source.carries(file, message);
-        return JSON.stringify({ ...message, attachments: message.attachments.map(withPath) });
+        return JSON.stringify({
+          ...message,
+          attachments: message.attachments.map(withPath),
+        });
       });
       yield comma + lines.join(',\n');
       comma = ',\n';
@@ -70,13 +84,20 @@ export function chatEntries(
 
   async function* html(): AsyncGenerator<string> {
     const names = new Map(
-      people.map(one => [one.id, one.deleted ? words.deletedAccount : one.displayName]),
+      people.map(one => [
+        one.id,
+        one.deleted ? words.deletedAccount : one.displayName,
+      ]),
     );
     const nameOf = (id: string): string => names.get(id) ?? '';
-    yield tags`${pageStart(title, words)}${[chat.description, source.note].map(paragraph)}`.markup;
+    yield tags`${pageStart(title, words)}${[chat.description, source.note].map(paragraph)}`
+      .markup;
     for await (const page of source.pages()) {
       yield page
-        .map(one => messageHtml(readable(one), source.viewerId, nameOf, words).markup)
+        .map(
+          one =>
+            messageHtml(readable(one), source.viewerId, nameOf, words).markup,
+        )
         .join('');
     }
   }

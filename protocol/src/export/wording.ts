@@ -60,8 +60,10 @@ const en = {
 
   unopened: 'Sealed message, not opened',
   sealedChats: 'Your sealed chats',
-  sealedLead: 'These copies are not encrypted. Keep them where only you can read them.',
-  sealedElsewhere: 'This chat is sealed, so the server cannot read its messages or files. To export them, choose “Export sealed chats” in Settings on an unlocked device.',
+  sealedLead:
+    'These copies are not encrypted. Keep them where only you can read them.',
+  sealedElsewhere:
+    'This chat is sealed, so the server cannot read its messages or files. To export them, choose “Export sealed chats” in Settings on an unlocked device.',
   missingFiles: 'Files that were gone or damaged',
 };
 
@@ -122,8 +124,10 @@ const es: Words = {
 
   unopened: 'Mensaje sellado, sin abrir',
   sealedChats: 'Tus chats sellados',
-  sealedLead: 'Estas copias no están cifradas. Guárdalas donde solo tú puedas leerlas.',
-  sealedElsewhere: 'Este chat está sellado, así que el servidor no puede leer sus mensajes ni sus archivos. Para exportarlos, elige «Exportar chats sellados» en Ajustes, en un dispositivo desbloqueado.',
+  sealedLead:
+    'Estas copias no están cifradas. Guárdalas donde solo tú puedas leerlas.',
+  sealedElsewhere:
+    'Este chat está sellado, así que el servidor no puede leer sus mensajes ni sus archivos. Para exportarlos, elige «Exportar chats sellados» en Ajustes, en un dispositivo desbloqueado.',
   missingFiles: 'Archivos que ya no estaban o estaban dañados',
 };
 

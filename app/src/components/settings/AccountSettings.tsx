@@ -19,7 +19,8 @@ import { LinkRow } from './LinkRow';
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { exporting, exportingSealed, signingOut, deleting } = useAccountActions();
+  const { exporting, exportingSealed, signingOut, deleting } =
+    useAccountActions();
   const hasSealed = useAppSelector(state => selectSealedIds(state).length > 0);
   const links = useServerHasLevel(2);
   return (
@@ -71,7 +72,13 @@ export function AccountSettings(): ReactElement {
           {...exporting}
         />
         {hasSealed && (
-          <LinkRow icon={Download} tint="green" title={t('settings.exportSealed')} note={t('settings.exportSealedNote')} {...exportingSealed} />
+          <LinkRow
+            icon={Download}
+            tint="green"
+            title={t('settings.exportSealed')}
+            note={t('settings.exportSealedNote')}
+            {...exportingSealed}
+          />
         )}
       </Section>
       <Section>

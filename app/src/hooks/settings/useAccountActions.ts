@@ -48,7 +48,8 @@ export function useAccountActions(
   return {
     exporting: useAction(() => dispatch(exportData()).then(sayOf)),
     exportingSealed: useAction(async () => {
-      const { exportSealed } = await import('../../redux/features/account/exportSealed');
+      const { exportSealed } =
+        await import('../../redux/features/account/exportSealed');
       sayOf(await dispatch(exportSealed()));
     }),
     signingOut: useAction(

@@ -5,7 +5,12 @@ import {
   type Message,
   type Person,
 } from '@kith/protocol';
-import { chatEntries, exportedChats, mediaPath, type Wording } from '@kith/protocol/export';
+import {
+  chatEntries,
+  exportedChats,
+  mediaPath,
+  type Wording,
+} from '@kith/protocol/export';
 import { visibleMessages } from '../../access/chats';
 import { personColumns, personView } from '../../access/people';
 import { listNews } from '../../accounts/news';

@@ -7,7 +7,16 @@ import type {
   WaitingNumber,
   Wish,
 } from '@kith/protocol';
-import { chatLink, type ExportedChat, href, type Html, pageStart, paragraph, tags, type Wording } from '@kith/protocol/export';
+import {
+  chatLink,
+  type ExportedChat,
+  href,
+  type Html,
+  pageStart,
+  paragraph,
+  tags,
+  type Wording,
+} from '@kith/protocol/export';
 import type { History } from '../../goals/views';
 import { type List, pagesIn } from '../../platform/pages';
 
@@ -82,8 +91,10 @@ export async function* indexPage(
     const path = photos.get(id);
     return tags`${path && tags`<img src="${href(path)}" alt="">`}`;
   };
-  const chats = each(lists.chats, one =>
-    tags`${chatLink(one)}${one.chat.sealed && paragraph(tags`<small>${words.sealedElsewhere}</small>`)}`,
+  const chats = each(
+    lists.chats,
+    one =>
+      tags`${chatLink(one)}${one.chat.sealed && paragraph(tags`<small>${words.sealedElsewhere}</small>`)}`,
   );
   const chatsById = new Map(lists.chats.map(one => [one.chat.id, one]));
   const saved = each(lists.saved, ({ id, chatId, kind, text, createdAt }) => {

@@ -2,7 +2,10 @@ import type { Attachment } from '@kith/protocol';
 import { wordingFor } from '@kith/protocol/export';
 import { i18n } from '../../../i18n';
 import { downloads, type Saved } from '../../../services/device/downloads';
-import { withLocalFile, withNewFile } from '../../../services/device/localFiles';
+import {
+  withLocalFile,
+  withNewFile,
+} from '../../../services/device/localFiles';
 import { pickedBytes } from '../../../services/device/pickedBytes';
 import { FailureError } from '../../../services/failure';
 import { mediaCache } from '../../../services/media/mediaCache';
@@ -17,7 +20,9 @@ const PIECE_BYTES = 4 * 1024 * 1024;
 
 async function* piecesAt(uri: string): AsyncGenerator<Uint8Array> {
   for (let start = 0; ; start += PIECE_BYTES) {
-    const piece = await withLocalFile(uri, file => pickedBytes.read(file, start, start + PIECE_BYTES));
+    const piece = await withLocalFile(uri, file =>
+      pickedBytes.read(file, start, start + PIECE_BYTES),
+    );
     yield piece;
     if (piece.length < PIECE_BYTES) return;
   }
@@ -42,7 +47,8 @@ export const exportSealed =
       let isLast = false;
       const saved = await withNewFile(
         async append => void (isLast = await writeZip(entries, append)),
-        file => downloads.savePicked({ ...file, name, mime: 'application/zip' }),
+        file =>
+          downloads.savePicked({ ...file, name, mime: 'application/zip' }),
       );
       if (isLast || saved === 'cancelled') return saved;
     }

@@ -1,6 +1,20 @@
-import { type Attachment, type Chat, LIMITS, type Message, type Person, routes } from '@kith/protocol';
 import {
-  chatEntries, chatLink, exportedChats, mediaPath, pageStart, paragraph, tags, type Wording,
+  type Attachment,
+  type Chat,
+  LIMITS,
+  type Message,
+  type Person,
+  routes,
+} from '@kith/protocol';
+import {
+  chatEntries,
+  chatLink,
+  exportedChats,
+  mediaPath,
+  pageStart,
+  paragraph,
+  tags,
+  type Wording,
 } from '@kith/protocol/export';
 import { toFailure } from '../../../services/failure';
 import type { Http } from '../../../services/http';
@@ -9,12 +23,19 @@ import type { SyncContext } from '../../context';
 import { selectSealedIds } from '../sealing/looking';
 
 /** Resolves once the whole file is at hand. */
-type BytesOf = (file: Attachment, messageId: string) => Promise<AsyncIterable<Uint8Array>>;
+type BytesOf = (
+  file: Attachment,
+  messageId: string,
+) => Promise<AsyncIterable<Uint8Array>>;
 
 const LOST: readonly string[] = ['attachment_unavailable', 'file_damaged'];
 
-async function* pagesOf(http: Http, { id }: Chat, peopleIds: Set<string>): AsyncGenerator<Message[]> {
-  for (let after = 0; ; ) {
+async function* pagesOf(
+  http: Http,
+  { id }: Chat,
+  peopleIds: Set<string>,
+): AsyncGenerator<Message[]> {
+  for (let after = 0; ;) {
     const { messages, hasNewer } = await http.call(routes.listMessages, {
       params: { id },
       query: { after, limit: LIMITS.page },
@@ -51,7 +72,10 @@ export async function* sealedEntries(
   bytesOf: BytesOf,
 ): AsyncGenerator<ZipEntry> {
   const state = getState();
-  const chats = exportedChats(selectSealedIds(state).map(id => state.chats.byId[id]!), words);
+  const chats = exportedChats(
+    selectSealedIds(state).map(id => state.chats.byId[id]!),
+    words,
+  );
   const files = new Map<string, [Attachment, string]>();
   for (const exported of chats) {
     const peopleIds = new Set([userId]);
