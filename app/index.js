@@ -1,3 +1,4 @@
+import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import './src/services/device/hermes';
 import './src/services/device/webCrypto';

@@ -6,10 +6,10 @@ import type { Plugin } from 'vite';
 
 const packers = {
   gz: (bytes: Buffer) => promisify(gzip)(bytes),
-  // The top quality saves little more, and is far slower.
-  br: (bytes: Buffer) =>
+  // The top quality is far slower, so only what a first visit waits for gets it.
+  br: (bytes: Buffer, first: boolean) =>
     promisify(brotliCompress)(bytes, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: 9 },
+      params: { [constants.BROTLI_PARAM_QUALITY]: first ? 11 : 9 },
     }),
 };
 
@@ -25,8 +25,12 @@ export const precompress: Plugin = {
         const bytes = Buffer.from(
           file.type === 'chunk' ? file.code : file.source,
         );
+        const first = file.type === 'chunk' && file.isEntry;
         return Object.entries(packers).map(async ([ending, pack]) =>
-          writeFile(join(dir, `${file.fileName}.${ending}`), await pack(bytes)),
+          writeFile(
+            join(dir, `${file.fileName}.${ending}`),
+            await pack(bytes, first),
+          ),
         );
       }),
     );

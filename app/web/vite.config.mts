@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { compileAhead } from './compileAhead.mts';
 import { plainIcons } from './plainIcons.mts';
 import { precompress } from './precompress.mts';
 import { reactNativeSources } from './reactNativeSources.mts';
@@ -31,9 +32,11 @@ export default defineConfig(({ mode }) => ({
   plugins: [
     reactNativeSources,
     plainIcons,
+    compileAhead,
     precompress,
     VitePWA({
-      injectRegister: 'script-defer',
+      // main.tsx registers the worker.
+      injectRegister: false,
       manifest: {
         name: 'Kith',
         short_name: 'Kith',

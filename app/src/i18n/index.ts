@@ -1,4 +1,3 @@
-import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { type Language, LANGUAGES, type Words, wordsIn } from './areas';

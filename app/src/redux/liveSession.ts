@@ -98,6 +98,8 @@ export function startLiveSession(
     sealing.receive(chatId, messages, () => signal.aborted || receive());
   }
 
+  // A socket takes two round trips to open, in which the chats can be brought up to date.
+  link.on('returned', () => inBackground(account.sync()));
   link.on('opened', () => {
     // They may be of a past that the server has lost since.
     recent.clear();

@@ -1,4 +1,4 @@
-import type { Mention } from '@kith/protocol';
+import { findLinks, type Mention } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
@@ -6,6 +6,9 @@ import { isRightToLeft } from '../../utils/conversation/textSpans';
 import { RowText, Text } from '../ui/Text';
 import { StampedText, type StampedTextProps } from './StampedText';
 import { useMarkedText } from './useMarkedText';
+
+// The parser builds its tables at its first link: as this code loads ahead, not as a chat opens.
+findLinks('example.org');
 
 interface Props extends Pick<StampedTextProps, 'stamp' | 'stampDigits'> {
   text: string;

@@ -112,6 +112,8 @@ export class AccountSync {
       heads: this.heads,
     };
     const askedAt = Date.now();
+    // A socket that opens later is followed by a sync of its own.
+    const wasOpen = link.isOpen;
     const answer = await http.call(routes.sync, { body });
     this.owed = false;
     if (this.heads === body.heads) this.heads = undefined;
@@ -133,7 +135,7 @@ export class AccountSync {
     const synced = { epoch, userRev, blockedIds };
     dispatch(accountSynced(copyWithStructuralSharing(held, synced)));
     if (account.synced && userRev !== held?.userRev) this.refetch(TOPICS);
-    if (link.isOpen) dispatch(connectionChanged('online'));
+    if (wasOpen && link.isOpen) dispatch(connectionChanged('online'));
     this.resume();
   }
 

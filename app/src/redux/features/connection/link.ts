@@ -14,9 +14,13 @@ import { connectionChanged, foregroundChanged } from './connectionSlice';
 const HEARTBEAT_MS = 10_000;
 const BACKGROUND_HEARTBEAT_MS = 45_000;
 const ANSWER_MS = 8000;
+/** A longer silence means that the app was not running, or had no connection. */
+const AWAY_MS = 60_000;
 
 type LinkEvents = { [K in keyof ServerEvents]: ServerEvent<K> } & {
   opened: undefined;
+  /** The user is back after a while away, and the socket has yet to open or answer. */
+  returned: undefined;
 };
 
 /** Keeps one socket open: reconnects with backoff, and distrusts a silent one. */
@@ -27,6 +31,7 @@ export class Link {
   private sleep = new AbortController();
   private failures = 0;
   private heard = false;
+  private heardAt = -Infinity;
 
   constructor(
     private readonly context: SyncContext,
@@ -64,12 +69,12 @@ export class Link {
     onEnd(
       platform.foreground.watch(foreground => {
         dispatch(foregroundChanged(foreground));
-        if (foreground) this.wake();
+        if (foreground) this.comeBack();
       }),
     );
     onEnd(
       platform.online.watch(online =>
-        online ? this.wake() : this.attempt.abort(),
+        online ? this.comeBack() : this.attempt.abort(),
       ),
     );
     onEnd(() => {
@@ -77,11 +82,23 @@ export class Link {
       this.wake();
     });
     void this.stayConnected();
+    this.comeBack();
   }
 
   /** Checks an open socket, or tries a closed one, without further waiting. */
   wake(): void {
     this.sleep.abort();
+  }
+
+  private comeBack() {
+    const { foreground, online } = this.context.platform;
+    this.wake();
+    const wasAway = Date.now() - this.heardAt > AWAY_MS;
+    if (!wasAway || !foreground.now() || !online.now()) return;
+    // A token that has run out would cost a round trip to be refused.
+    inBackground(
+      this.tokens.renewIfOld().then(() => this.announce('returned')),
+    );
   }
 
   private rest(ms: number) {
@@ -123,7 +140,7 @@ export class Link {
       const socket = platform.openSocket(this.tokens.address, token, {
         opened: () => {
           this.socket = socket;
-          this.heard = true;
+          this.hear();
           this.tokens.share();
           this.announce('opened');
           void this.beat(attempt);
@@ -133,7 +150,7 @@ export class Link {
           attempt.abort();
         },
         received: (event, payload) => {
-          this.heard = true;
+          this.hear();
           this.failures = 0;
           this.announce(event, payload);
         },
@@ -164,6 +181,11 @@ export class Link {
       this.emit('heartbeat', {});
       void wait(ANSWER_MS, signal).then(() => this.heard || attempt.abort());
     }
+  }
+
+  private hear() {
+    this.heard = true;
+    this.heardAt = Date.now();
   }
 
   private announce(event: string, payload?: unknown) {
