@@ -42,6 +42,8 @@ export const sealing = words(
     strip: {
       locked:
         'This device is locked, so it cannot read or send sealed messages.',
+      changed:
+        '{{name}} has new keys, as after starting over. Your messages wait until you accept them.',
       waits: 'Your messages wait until then.',
       notLetIn:
         'An admin has yet to let you in. Until then you cannot read here, and your messages wait.',
@@ -155,6 +157,8 @@ export const sealing = words(
     strip: {
       locked:
         'Este dispositivo está bloqueado y no puede leer ni enviar mensajes sellados.',
+      changed:
+        '{{name}} tiene claves nuevas, como al empezar de cero. Tus mensajes esperan hasta que las aceptes.',
       waits: 'Tus mensajes esperan hasta entonces.',
       notLetIn:
         'Un administrador aún tiene que darte acceso. Hasta entonces no puedes leer aquí y tus mensajes esperan.',

@@ -52,7 +52,7 @@ function useNotice({
   if (changed?.identity) {
     const { userId, identity } = changed;
     return {
-      text: `${t('sealing.keys_changed', about([userId]))} ${t('sealing.strip.waits')} ${t('sealing.changed.why')}`,
+      text: t('sealing.strip.changed', { name: nameOf(userId) }),
       action: {
         title: t('sealing.verify.action'),
         onPress: () => navigate('Verify', { userId }),
