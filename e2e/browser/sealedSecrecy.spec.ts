@@ -201,17 +201,15 @@ test('after every feature in a sealed group, nothing of it is on the server or o
     await shows(anas, /stays on this device/);
     await anas.getByRole('searchbox').fill(`${WORD} dawn`);
     await expect(button(anas, /^Trip.*Dawn/)).toBeVisible();
-    await anas.screenshot({ path: '/tmp/finder-search.png' }); // SHOT
     await anas.getByRole('searchbox').fill(WORD);
     await expect(button(anas, /^Trip.*two/)).toHaveCount(2);
     await anas.evaluate(
-      `onerror('Boom', location.href, 1, 1, new Error('Boom'))`,
+      `onerror('Boom', location.href, 1, 1, new Error('Boom in /media/${WORD}.jpg'))`,
     );
     await expect.poll(() => reports.join()).toContain('Boom');
 
     await bens.goto('./settings');
     const zip = await downloadedBy(bens, /^Export sealed chats/);
-    await bens.screenshot({ path: '/tmp/finder-export.png' }); // SHOT
     const exported = Object.entries(unzipSync(zip.bytes)).map(
       ([name, bytes]) => ({ name, bytes: Buffer.from(bytes) }),
     );

@@ -1,3 +1,5 @@
+import type { CrashEvent } from './sentry';
+
 type Sdk = typeof import('./sentry');
 
 let sdk: Sdk | undefined;
@@ -10,6 +12,16 @@ const MOST_EARLY = 10;
 
 /** An error may be caught at each level on its way up. */
 const captured = new WeakSet<object>();
+
+/** From the first quotation or path on. A parser quotes its input, and a file's path ends in its name. */
+const USERS_WORDS = /(["“«]|[\w.-]*\/).*/s;
+
+function withoutUsersWords<Sent extends CrashEvent>(event: Sent): Sent {
+  for (const error of event.exception?.values ?? []) {
+    error.value = error.value?.replace(USERS_WORDS, '…');
+  }
+  return event;
+}
 
 /** Sentry, tagged with the user's id alone. It never throws. */
 export const crashReports = {
@@ -30,6 +42,7 @@ export const crashReports = {
         maxBreadcrumbs: 0,
         sendDefaultPii: false,
         sendClientReports: false,
+        beforeSend: withoutUsersWords,
       });
       loaded.setSentryUser(userId);
       sdk = loaded;

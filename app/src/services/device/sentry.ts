@@ -1,9 +1,13 @@
 import * as Sentry from '@sentry/react-native';
 
+export interface CrashEvent {
+  exception?: { values?: { value?: string }[] };
+}
+
 export type PrivacyOptions = Pick<
   Sentry.ReactNativeOptions,
   'dsn' | 'maxBreadcrumbs' | 'sendDefaultPii' | 'sendClientReports'
->;
+> & { beforeSend<Sent extends CrashEvent>(event: Sent): Sent };
 
 export function startSentry(options: PrivacyOptions): void {
   Sentry.init({
