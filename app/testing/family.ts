@@ -1,6 +1,11 @@
+import { setMaxListeners } from 'node:events';
 import { resolve } from 'node:path';
+import { publishKeys } from '../../server/src/sealing/testing/pretend';
 import { freePort, Service } from '../../server/src/testing/processes';
 import { Person } from '../../server/src/testing/client';
+
+// Many parts of the app listen for the end of their sign-in, which Node takes for a leak.
+setMaxListeners(100);
 
 export const CODE = '123456';
 const KITH = resolve(__dirname, '../../dist/kith.js');
@@ -18,6 +23,7 @@ export async function startFamily() {
   const ben = await Person.signIn(url, 'Ben', '+12025550102', CODE);
   await ana.save(ben);
   await ben.save(ana);
+  await publishKeys(ben);
   const make = (name, body) => ana.call(name, { body });
   const chat = await make('createChat', {
     type: 'group',

@@ -6,6 +6,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native/pure';
+import { readdirSync } from 'node:fs';
 import { BackHandler, Linking } from 'react-native';
 import Contacts from 'react-native-contacts';
 import { check } from 'react-native-permissions';
@@ -24,6 +25,12 @@ jest.mock('../src/services/devicePlatform', () => {
   );
   return { devicePlatform: { ...devicePlatform, defaultAddress: '' } };
 });
+
+// Compiling a screen on a cold cache blocks for so long that a request under way would time out.
+const SCREENS = `${__dirname}/../src/screens`;
+for (const file of readdirSync(SCREENS, { recursive: true })) {
+  if (file.endsWith('Screen.tsx')) require(`${SCREENS}/${file}`);
+}
 
 // A real server answers when it likes, not inside act().
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -76,7 +83,7 @@ test('a new user signs in, refuses the address book, and later allows it', async
   await type('Your name', 'Cy');
 
   check.mockResolvedValue('granted');
-  Contacts.getAllWithoutPhotos.mockResolvedValueOnce([
+  Contacts.getAllWithoutPhotos.mockResolvedValue([
     { givenName: 'Aunt Ana', phoneNumbers: [{ number: '(202) 555-0101' }] },
     { givenName: 'Dentist', phoneNumbers: [{ number: '(202) 555-0199' }] },
   ]);
@@ -85,6 +92,7 @@ test('a new user signs in, refuses the address book, and later allows it', async
   fireEvent.press(screen.getByRole('tab', { name: 'Circle' }));
   await screen.findByText('Aunt Ana', {}, PATIENCE);
   expect(screen.getAllByTestId('contact')).toHaveLength(1);
+  Contacts.getAllWithoutPhotos.mockResolvedValue([]);
 });
 
 test('an invite link that is tapped during sign-in names its server and group', async () => {
