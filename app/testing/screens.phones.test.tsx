@@ -35,6 +35,8 @@ for (const file of readdirSync(SCREENS, { recursive: true })) {
 // A real server answers when it likes, not inside act().
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
+// A test waits several times, each with this patience.
+jest.setTimeout(180_000);
 const PATIENCE = { timeout: 30_000 };
 const crashes = jest.spyOn(crashReports, 'capture');
 const backHandlers = jest.spyOn(BackHandler, 'addEventListener');

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { upload } from '../media/testing/uploads';
 import { Refusal } from '../platform/refusal';
 import { arrive, makeHost } from '../testing/host';
+import { expectErrors } from '../testing/logged';
 import { freshPhone, useServer } from '../testing/server';
 
 const server = useServer();
@@ -84,6 +85,7 @@ test('the status follows the last SMS', async () => {
   const { courier } = server.ctx;
   courier.delivery = 'sms';
   states.push((await sam.call('getHostStatus')).sms);
+  expectErrors(server.ctx.log, 'A call failed');
   const fail = () => Promise.reject(new Refusal('sms_unavailable'));
   for (const send of [fail, courier.send]) {
     courier.send = send;

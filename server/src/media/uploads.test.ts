@@ -8,6 +8,7 @@ import { copyBlobs, openBlobs } from '../platform/blobs';
 import { defaultConfig } from '../platform/config';
 import { DAY_MS } from '../platform/time';
 import type { Person } from '../testing/client';
+import { expectErrors } from '../testing/logged';
 import { useServer } from '../testing/server';
 import { sweepMedia } from './sweep';
 import { keysOf } from './testing/blobs';
@@ -193,6 +194,7 @@ test('a quota holds for uploads at once, and for unfinished ones', async () => {
 
 test('a nearly full disk refuses uploads while text still flows', async () => {
   const [ana, ben] = (await server.family('Ana', 'Ben')) as [Person, Person];
+  expectErrors(server.ctx.log, 'A call failed');
   server.config.reserveBytes = Number.MAX_SAFE_INTEGER;
   const refused = await tryUpload(ana, 'file', randomBytes(9));
   expect(refused.code).toBe('storage_full');
