@@ -10,6 +10,7 @@ import { promisify } from 'node:util';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { photo } from '../../server/src/media/testing/fixtures';
+import { Person } from '../../server/src/testing/client';
 import { KITH, startKith } from '../../server/src/testing/command';
 import { MailServer } from '../../server/src/testing/mailServer';
 import { scratchFolder } from '../../server/src/testing/processes';
@@ -20,7 +21,7 @@ import {
   named,
   recordWebm,
 } from '../support/attachments';
-import { test as base, expect } from '../support/fixtures';
+import { test as base, expect, freshPhone } from '../support/fixtures';
 import { answer, button, seen } from '../support/locators';
 import { bubble, choose, composer, write } from './conversation/locators';
 
@@ -62,10 +63,10 @@ const test = base.extend({
     async ({}, use) => {
       await smtp.start();
       const server = await startKith([
-        '--stand-in',
-        '--reserve-mb=0',
-        '--log-level=debug',
         `--data=${dataDir}`,
+        '--reserve-mb=0',
+        '--limits=codeResend=9/60',
+        '--log-level=debug',
         `--smtp-url=${smtp.url}`,
         '--mail-from=kith@example.org',
         `--sentry-dsn=http://key@127.0.0.1:${await portOf(sentry)}/1`,
@@ -91,6 +92,31 @@ const bytesIn = (folder: string) =>
       .map(one => readFileSync(join(one.parentPath, one.name))),
   );
 
+const command = (...words: string[]) =>
+  promisify(execFile)(process.execPath, [KITH, ...words, `--data=${dataDir}`]);
+
+/** A server that keeps its data on disk takes no fixed code. */
+const codeFor = async (phone: string) =>
+  /\b\d{6}\b/.exec((await command('code', phone)).stdout)[0];
+
+async function joining(kith, name: string) {
+  const phone = freshPhone();
+  const person = await Person.signIn(
+    kith.url,
+    name,
+    phone,
+    await codeFor(phone),
+  );
+  const page: Page = await kith.open(null);
+  await page.getByLabel('Phone number').fill(phone);
+  await button(page, 'Send code').click();
+  const digits = page.getByLabel('Six-digit code');
+  await digits.waitFor();
+  await digits.fill(await codeFor(phone));
+  await page.getByRole('tablist').waitFor();
+  return [person, page] as const;
+}
+
 const shows = (page: Page, said: string | RegExp) =>
   expect(page.getByText(said).filter({ visible: true }).first()).toBeVisible();
 
@@ -98,14 +124,17 @@ test('after every feature in a sealed group, nothing of it is on the server or o
   kith,
 }) => {
   test.slow();
-  const [ana, ben] = await kith.family('Ana', 'Ben');
+  const [[ana, anas], [ben, bens]] = await Promise.all([
+    joining(kith, 'Ana'),
+    joining(kith, 'Ben'),
+  ]);
+  await Promise.all([ana.save(ben), ben.save(ana)]);
   const chat = await ana.group('Trip', [ben]);
   const path = `./chat/${chat.id}`;
   const wish = await ana.call('createWish', {
     body: { title: 'Kite', visibility: 'circle' },
   });
   const email = await smtp.enrol(ben, 2);
-  const [anas, bens] = await Promise.all([kith.open(ana), kith.open(ben)]);
   for (const page of [anas, bens]) {
     // On the wire these are masked.
     page.on('websocket', socket => {
@@ -233,12 +262,7 @@ test('after every feature in a sealed group, nothing of it is on the server or o
   });
 
   const backup = join(scratchFolder('backups'), 'today');
-  await promisify(execFile)(process.execPath, [
-    KITH,
-    'backup',
-    backup,
-    `--data=${dataDir}`,
-  ]);
+  await command('backup', backup);
   const places = {
     data: bytesIn(dataDir),
     backup: bytesIn(backup),

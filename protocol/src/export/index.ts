@@ -1,5 +1,5 @@
 // An export's pages and words. The server writes them, and for sealed chats the device.
 export * from './chats';
 export * from './html';
-export { mediaPath } from './paths';
+export { mediaPath, safeName } from './paths';
 export * from './wording';

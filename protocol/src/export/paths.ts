@@ -6,7 +6,7 @@ const NAME_CHARACTERS = 40;
  * A user's text as the end of a file name that is safe on every system. What
  * goes before it keeps it apart from others, and from names such as `CON`.
  */
-function safeName(text: string): string {
+export function safeName(text: string): string {
   const plain = text.replace(/[^\p{L}\p{M}\p{N}._-]+/gu, '_');
   return [...plain].slice(-NAME_CHARACTERS).join('').replace(/\.+$/, '');
 }

@@ -1,3 +1,4 @@
+import { safeName } from '@kith/protocol/export';
 import { RATES } from '@kith/protocol';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
@@ -9,7 +10,7 @@ import { expect, test } from 'vitest';
 import { upload } from '../../media/testing/uploads';
 import { useServer } from '../../testing/server';
 import { useEverything } from '../testing/life';
-import { safeName, zipOf } from './archive';
+import { zipOf } from './archive';
 
 const server = useServer();
 
