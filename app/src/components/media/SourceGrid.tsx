@@ -46,13 +46,14 @@ export function SourceGrid({
     tint,
     onPress: () => onPick(source),
   }));
-  if (onPoll)
-    {offers.push({
+  if (onPoll) {
+    offers.push({
       title: t('polls.poll'),
       icon: ChartBar,
       tint: 'amber',
       onPress: onPoll,
-    });}
+    });
+  }
   const columns = useLargeText() ? 2 : Math.min(4, offers.length);
   const cell = { width: `${100 / columns}%` } as const;
   return (

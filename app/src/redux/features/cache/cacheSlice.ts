@@ -51,8 +51,9 @@ export const cacheSlice = createSlice({
         for (const answer of Object.values(state)) {
           const held = messagesIn(answer);
           const messages = held.filter(one => expiryOf(one) > now);
-          if (messages.length < held.length)
-            {Object.assign(answer.data as object, { messages });}
+          if (messages.length < held.length) {
+            Object.assign(answer.data as object, { messages });
+          }
         }
       })
       .addCase(recordsRead, (state, { payload }) =>

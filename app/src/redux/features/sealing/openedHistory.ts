@@ -22,7 +22,7 @@ const newestFirst = (messages: Message[]): Message[] =>
     (a, b) => b.seq - a.seq,
   );
 
-export class OpenedHistory {
+class OpenedHistory {
   /** Newest first, and with no gap down to `oldestSeq`. */
   private messages: Message[] = [];
   /** 0 once there is nothing older. */
