@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { resolve } from 'node:path';
-import { publishKeys } from '../../server/src/sealing/testing/pretend';
+import { registerKeys } from '../../server/src/sealing/testing/pretend';
 import { freePort, Service } from '../../server/src/testing/processes';
 import { Person } from '../../server/src/testing/client';
 
@@ -23,7 +23,7 @@ export async function startFamily() {
   const ben = await Person.signIn(url, 'Ben', '+12025550102', CODE);
   await ana.save(ben);
   await ben.save(ana);
-  await publishKeys(ben);
+  await registerKeys(ben);
   const make = (name, body) => ana.call(name, { body });
   const chat = await make('createChat', {
     type: 'group',

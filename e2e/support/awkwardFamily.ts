@@ -33,7 +33,7 @@ async function addChats(me: Person, [wolf, layla]: Person[], eve: Person) {
   });
   await me.call('pinMessage', { params: poll });
   for (const params of [asked, told, poll]) {
-    await me.call('saveMessage', { params });
+    await me.call('addToSaved', { params });
   }
   await me.call('updateGroup', {
     params: group,

@@ -40,14 +40,14 @@ test('a poll, a vote, a pin and a save made offline outlast a restart', async ()
     },
     { poll: { question: 'Tea?' } },
   ]);
-  expect((await ana.call('listSaved')).messages).toHaveLength(1);
+  expect((await ana.call('listSavedMessages')).messages).toHaveLength(1);
   await eventually(() => assertAgrees(phone, ana));
 });
 
 test('a vote that comes too late is taken back, with the reason', async () => {
   const { ben, chat, poll, phone } = await offline();
   await phone.dispatch(queueVote(poll.id, [0]));
-  const closed = await ben.call('closePoll', { params: poll });
+  const closed = await ben.call('endPoll', { params: poll });
   phone.setAirplaneMode(false);
   await eventually(() => {
     expect(phone.outbox[0].error?.code).toBe('poll_closed');

@@ -37,20 +37,20 @@ export async function newAccountKeys(
 }
 
 /** The vault is what an account's devices tell each other by way of the server. */
-export const sealVault = (
+export const encryptVault = (
   keys: AccountKeys,
   content: unknown,
 ): Promise<string> =>
   encrypt(keys.vaultKey, labelled('vault'), toJson(content));
 
-export const openVault = async (
+export const decryptVault = async (
   keys: AccountKeys,
   box: string,
 ): Promise<unknown> =>
   fromJson(await decrypt(keys.vaultKey, labelled('vault'), box));
 
 /** Twelve groups of five digits, the same for both people: six for each one's keys. */
-export async function safetyNumber(
+export async function safetyDigits(
   ...people: { userId: string; identity: string }[]
 ): Promise<string[]> {
   const inOrder = [...people].sort((a, b) => (a.userId < b.userId ? -1 : 1));

@@ -28,7 +28,7 @@ function cipher(
 const digestOf = async (sealed: Bytes): Promise<string> =>
   toText(await hash(sealed));
 
-export async function sealPiece(
+export async function encryptPiece(
   key: string,
   index: number,
   count: number,
@@ -39,7 +39,7 @@ export async function sealPiece(
 }
 
 /** A file is whole only when as many pieces have opened as it has digests. */
-export async function openPiece(
+export async function decryptPiece(
   { key, digests }: FileSecret,
   index: number,
   sealed: Bytes,

@@ -22,5 +22,5 @@ function pairOf(id: string): (typeof PEOPLE_COLORS)[number] {
 export const avatarColor = (id: string): string => pairOf(id).deep;
 
 /** A person's name, on a page or in an incoming bubble. */
-export const nameColor = (id: string, dark: boolean): string =>
+export const senderTextColor = (id: string, dark: boolean): string =>
   pairOf(id)[dark ? 'bright' : 'deep'];

@@ -1,5 +1,5 @@
 import { themes } from '.';
-import { avatarColor, nameColor, PEOPLE_COLORS } from './people';
+import { avatarColor, senderTextColor, PEOPLE_COLORS } from './people';
 
 function luminance(hex: string): number {
   const [red, green, blue] = [1, 3, 5]
@@ -42,7 +42,7 @@ describe.each(Object.entries(themes))('%s', (_, { colors, dark }) => {
 
   test('a name is readable in a bubble, and an initial on its avatar', () => {
     for (const id of ids) {
-      expect(isReadable(nameColor(id, dark), colors.bubble)).toBe(true);
+      expect(isReadable(senderTextColor(id, dark), colors.bubble)).toBe(true);
       expect(isReadable(colors.onFill, avatarColor(id))).toBe(true);
     }
   });

@@ -70,7 +70,7 @@ test('pins lead far back, and a saved message leaves the list when it is deleted
 
   await choose(page, hall.text, 'Save');
   await expect
-    .poll(async () => (await ana.call('listSaved')).messages)
+    .poll(async () => (await ana.call('listSavedMessages')).messages)
     .toHaveLength(1);
   await page.goto('./settings');
   await button(page, 'Saved messages').click();

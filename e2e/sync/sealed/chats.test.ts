@@ -67,7 +67,7 @@ test('texts, quotes, mentions, edits, reactions and polls work, and the server h
   });
   await callOn(cys, 'vote', { params, body: { options: [0] } });
   await callOn(cys, 'vote', { params, body: { options: [1] } });
-  await callOn(anas, 'closePoll', { params });
+  await callOn(anas, 'endPoll', { params });
 
   for (const phone of [anas, bens, cys]) {
     await eventually(() =>

@@ -185,22 +185,24 @@ test("a file's pieces cannot be reordered, cut short, or replaced by one who has
   const key = sealing.newFileKey();
   const pieces = await Promise.all(
     ['one', 'two'].map((text, at) =>
-      sealing.sealPiece(key, at, 2, ascii(text)),
+      sealing.encryptPiece(key, at, 2, ascii(text)),
     ),
   );
   const secret = { key, digests: pieces.map(piece => piece.digest) };
-  expect(await sealing.openPiece(secret, 1, pieces[1].sealed)).toEqual(
+  expect(await sealing.decryptPiece(secret, 1, pieces[1].sealed)).toEqual(
     ascii('two'),
   );
   await expect(
-    sealing.openPiece(secret, 0, pieces[1].sealed),
+    sealing.decryptPiece(secret, 0, pieces[1].sealed),
   ).rejects.toThrow();
   const shorter = { key, digests: secret.digests.slice(0, 1) };
   await expect(
-    sealing.openPiece(shorter, 0, pieces[0].sealed),
+    sealing.decryptPiece(shorter, 0, pieces[0].sealed),
   ).rejects.toThrow();
-  const replaced = await sealing.sealPiece(key, 0, 2, ascii('won'));
-  await expect(sealing.openPiece(secret, 0, replaced.sealed)).rejects.toThrow();
+  const replaced = await sealing.encryptPiece(key, 0, 2, ascii('won'));
+  await expect(
+    sealing.decryptPiece(secret, 0, replaced.sealed),
+  ).rejects.toThrow();
 });
 
 test('a recovery code works as people type it, and a slip is noticed', async () => {
@@ -223,11 +225,11 @@ test('a recovery code works as people type it, and a slip is noticed', async () 
 });
 
 test('both people see one safety number, which changes with either key', async () => {
-  const number = await sealing.safetyNumber(...members);
+  const number = await sealing.safetyDigits(...members);
   expect(number.join(' ')).toMatch(/^(\d{5} ){11}\d{5}$/);
-  expect(await sealing.safetyNumber(members[1], members[0])).toEqual(number);
+  expect(await sealing.safetyDigits(members[1], members[0])).toEqual(number);
   expect(
-    await sealing.safetyNumber(members[0], {
+    await sealing.safetyDigits(members[0], {
       userId: 'ben',
       identity: max.identity,
     }),

@@ -34,13 +34,15 @@ test('pinned and saved messages open, and follow an edit', async () => {
   await expectSeen(bens, chat, ['Door code 12']);
   const params = { id: messagesOn(bens, chat)[0].id };
   await callOn(anas, 'pinMessage', { params });
-  await callOn(bens, 'saveMessage', { params });
+  await callOn(bens, 'addToSaved', { params });
   await callOn(anas, 'editMessage', { params, body: { text: 'Door code 34' } });
   const pinned = [{ text: 'Door code 34', pinned: true }];
   expect(
     (await callOn(bens, 'listPins', { params: chat })).messages,
   ).toMatchObject(pinned);
-  expect((await callOn(bens, 'listSaved')).messages).toMatchObject(pinned);
+  expect((await callOn(bens, 'listSavedMessages')).messages).toMatchObject(
+    pinned,
+  );
   await eventually(() => expect(messagesOn(bens, chat)).toMatchObject(pinned));
 });
 

@@ -46,7 +46,7 @@ const LISTS = [
 
 export const showLists = phone =>
   Promise.all(
-    [...LISTS, 'listSaved'].map(name =>
+    [...LISTS, 'listSavedMessages'].map(name =>
       phone.dispatch(ENDPOINTS[name].initiate()),
     ),
   );
@@ -65,8 +65,8 @@ export async function assertListsAgree({ state }, owner) {
   // The saved list is kept for its words. Reactions and votes are read from the chat.
   const words = ({ messages }) => messages.map(({ id, text }) => [id, text]);
   deepStrictEqual(
-    words(state.cache['listSaved(undefined)'].data),
-    words(await owner.call('listSaved')),
+    words(state.cache['listSavedMessages(undefined)'].data),
+    words(await owner.call('listSavedMessages')),
   );
 }
 

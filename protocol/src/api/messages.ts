@@ -220,7 +220,7 @@ export const messageRoutes = {
     body: v.object({ options: Choice }),
     response: Message,
   },
-  closePoll: {
+  endPoll: {
     method: 'POST',
     path: '/messages/:id/close',
     summary: 'For its author or an admin: end the voting in a poll',
@@ -248,19 +248,19 @@ export const messageRoutes = {
     params: ById,
     response: v.object({ messages: v.array(Message) }),
   },
-  saveMessage: {
+  addToSaved: {
     method: 'PUT',
     path: '/saved/:id',
     summary: "Add a message to one's private list",
     params: ById,
   },
-  unsaveMessage: {
+  removeFromSaved: {
     method: 'DELETE',
     path: '/saved/:id',
     summary: "Take a message off one's private list",
     params: ById,
   },
-  listSaved: {
+  listSavedMessages: {
     method: 'GET',
     path: '/saved',
     summary: "One's saved messages, the last saved first",

@@ -101,7 +101,7 @@ export type Roster = v.InferOutput<typeof Roster>;
 const PersonKeys = v.object({ userId: Id, identity: v.nullable(Identity) });
 export type PersonKeys = v.InferOutput<typeof PersonKeys>;
 
-const ChatKeys = v.object({
+const RosterChain = v.object({
   /** Oldest first, from the caller's first. `box` is the key, wrapped for the caller. */
   rosters: v.array(v.object({ roster: Roster, box: v.nullable(v.string()) })),
   /** The newest roster, also if the caller is in none. */
@@ -112,7 +112,7 @@ const ChatKeys = v.object({
   lastSeq: Count,
   memberRev: Count,
 });
-export type ChatKeys = v.InferOutput<typeof ChatKeys>;
+export type RosterChain = v.InferOutput<typeof RosterChain>;
 
 const OwnKeys = v.object({
   identity: v.nullable(Identity),
@@ -136,7 +136,7 @@ export const sealingRoutes = {
     summary: "One's public keys, and what is kept encrypted with them",
     response: OwnKeys,
   },
-  publishKeys: {
+  registerKeys: {
     method: 'PUT',
     path: '/me/keys',
     summary:
@@ -170,7 +170,7 @@ export const sealingRoutes = {
       "A chat's rosters after the one named, or all, and its members' public keys",
     params: ById,
     query: v.object({ after: v.optional(Digest) }),
-    response: ChatKeys,
+    response: RosterChain,
   },
   addRoster: {
     method: 'POST',

@@ -4,7 +4,7 @@ const NAME_LENGTH = 255;
 const EXTENSION_LENGTH = 16;
 
 /** The name as it was given, unless it is a path, too long, or holds what no name can. */
-export function safeFileName(given: string): string {
+export function storableFileName(given: string): string {
   // An override would show "gpj.exe" as "exe.jpg".
   const fit = withoutControls(given.replace(/\p{Cs}/gu, ''));
   const name = fit.split(/[/\\]/).at(-1) ?? '';

@@ -1,4 +1,4 @@
-import { safeFileName, UploadKind } from '@kith/protocol';
+import { storableFileName, UploadKind } from '@kith/protocol';
 import * as v from 'valibot';
 import { parseInput } from '../platform/refusal';
 
@@ -14,14 +14,14 @@ export function withExtension(name: string, extension: string): string {
   const old = /\.[a-z][a-z0-9]{1,4}$|\.3gp$/i.exec(name)?.[0] ?? '';
   const same = old.toLowerCase().replace('jpeg', 'jpg') === `.${extension}`;
   if (same) return name;
-  return safeFileName(
+  return storableFileName(
     `${name.slice(0, name.length - old.length)}.${extension}`,
   );
 }
 
 const Fields = v.object({
   kind: UploadKind,
-  fileName: v.pipe(v.nullish(v.string(), ''), v.transform(safeFileName)),
+  fileName: v.pipe(v.nullish(v.string(), ''), v.transform(storableFileName)),
 });
 
 export const offerOf = (ownerId: string, fields: object): Offer => ({

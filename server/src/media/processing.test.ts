@@ -1,4 +1,4 @@
-import { safeFileName } from '@kith/protocol';
+import { storableFileName } from '@kith/protocol';
 import fc from 'fast-check';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { randomBytes } from 'node:crypto';
@@ -194,9 +194,9 @@ describe('a file', () => {
     );
     fc.assert(
       fc.property(fc.array(piece), pieces => {
-        const name = safeFileName(pieces.join(''));
+        const name = storableFileName(pieces.join(''));
         expect(name).toMatch(/^[^/\\\p{Cc}\u202e]{1,255}$/u);
-        expect(safeFileName(name)).toBe(name);
+        expect(storableFileName(name)).toBe(name);
       }),
       { seed: 1 },
     );

@@ -36,14 +36,14 @@ test('on time a message is in no answer, and then its bytes go', async () => {
   expect(Date.parse(sent.expiresAt) - Date.parse(sent.createdAt)).toBe(60_000);
   await setTimer(ana, chat, null);
   await ana.call('pinMessage', { params: sent });
-  await ben.call('saveMessage', { params: sent });
+  await ben.call('addToSaved', { params: sent });
   const params = { id: chat.id };
   const answers = async () =>
     (
       await Promise.all([
         ben.messages(chat),
         ben.call('listPins', { params }),
-        ben.call('listSaved'),
+        ben.call('listSavedMessages'),
         ben.call('search', { query: { q: 'surprise' } }),
         ben.call('lookUpMessages', { body: { ids: [sent.id] } }),
         ben.call('listShared', { params, query: { kind: 'files' } }),

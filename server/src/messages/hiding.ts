@@ -4,7 +4,7 @@ import { lockAsMember } from '../chats/lock';
 import { touchMemberships } from '../platform/announce';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import { unsaveMessage } from './saved';
+import { removeFromSaved } from './saved';
 
 /** Delete for me. Doing it twice is fine, as an outbox may have lost the answer. */
 export async function hideMessage(
@@ -22,7 +22,7 @@ export async function hideMessage(
     .executeTakeFirst();
   if (hidden) return;
   found(await findVisible(tx.db, userId, { chatId, seq }));
-  await unsaveMessage(tx, userId, messageId);
+  await removeFromSaved(tx, userId, messageId);
   await touchMemberships(tx, eb => eb.and(member));
   const { rev } = await requireMembership(tx.db, userId, chatId);
   await tx.db

@@ -16,7 +16,7 @@ async function trio() {
 const texts = ({ messages }) => messages.map(one => one.text).join('');
 const pins = async (person, params) =>
   texts(await person.call('listPins', { params }));
-const saved = async person => texts(await person.call('listSaved'));
+const saved = async person => texts(await person.call('listSavedMessages'));
 const pin = (person, params) => person.try('pinMessage', { params });
 const remove = (person, params, scope) =>
   person.call('deleteMessage', { params, query: { for: scope } });
@@ -95,13 +95,13 @@ test('saved messages are private, and last only while they can be seen', async (
   const { rev } = await ben.chat(group);
   for (const params of [...notes.slice(0, 4), notes[0], direct]) {
     server.advance(1000);
-    await cy.call('saveMessage', { params });
+    await cy.call('addToSaved', { params });
   }
   expect([await saved(cy), await saved(ben)]).toEqual(['zdcba', '']);
   expect((await ben.chat(group)).rev).toBe(rev);
   await remove(ben, notes[0], 'everyone');
   await remove(cy, notes[1], 'me');
-  await cy.call('unsaveMessage', { params: notes[2] });
+  await cy.call('removeFromSaved', { params: notes[2] });
   expect(await saved(cy)).toBe('zd');
   await cy.call('block', { params: { userId: ben.id } });
   expect(await saved(cy)).toBe('z');
@@ -121,9 +121,9 @@ test('the export holds all of it, and the purge takes what was a deleted account
     for (const params of [hers, his]) {
       await person.call('vote', { params, body: { options: [0] } });
     }
-    await person.call('saveMessage', { params: notes[0] });
+    await person.call('addToSaved', { params: notes[0] });
   }
-  await ben.call('saveMessage', { params: hers });
+  await ben.call('addToSaved', { params: hers });
   await pin(ana, notes[0]);
   await ana.call('updateGroup', {
     params: group,

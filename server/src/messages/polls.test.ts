@@ -56,10 +56,10 @@ test('its author or an admin closes it, and no one edits it', async () => {
   const { ana, ben, cy, message } = await trio({ ...DATES, multiple: true });
   await vote(cy, message, 2, 0, 2);
   const params = message;
-  expect((await cy.try('closePoll', { params })).code).toBe('cannot_close');
-  const closed = await ana.call('closePoll', { params });
+  expect((await cy.try('endPoll', { params })).code).toBe('cannot_close');
+  const closed = await ana.call('endPoll', { params });
   expect(voters(closed)).toEqual([[cy.id], [], [cy.id]]);
-  expect(await ben.call('closePoll', { params })).toEqual(closed);
+  expect(await ben.call('endPoll', { params })).toEqual(closed);
   expect((await vote(cy, message, 1)).code).toBe('poll_closed');
   expect((await vote(cy, message, 0, 2)).status).toBe(200);
   const edit = await ben.try('editMessage', { params, body: { text: 'No' } });
@@ -85,7 +85,7 @@ test.each([
 test('a forward starts with no votes, and a deleted poll leaves nothing', async () => {
   const { ana, ben, group, message } = await trio();
   await vote(ana, message, 0);
-  await ben.call('closePoll', { params: message });
+  await ben.call('endPoll', { params: message });
   const copy = await ana.say(group, {
     forwardedFromId: message.id,
     forwardedText: 'Other words',

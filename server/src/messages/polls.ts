@@ -57,7 +57,7 @@ export async function vote(
   return message;
 }
 
-export async function closePoll(
+export async function endPoll(
   tx: Transaction,
   userId: string,
   messageId: string,

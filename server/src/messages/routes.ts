@@ -9,9 +9,9 @@ import { hideMessage } from './hiding';
 import { listChanges, listMessages, listShared } from './history';
 import { listPictures } from './pictures';
 import { listPins, setPinned } from './pins';
-import { closePoll, vote } from './polls';
+import { endPoll, vote } from './polls';
 import { acceptReceipts, listReceipts } from './receipts';
-import { listSaved, saveMessage, unsaveMessage } from './saved';
+import { listSavedMessages, addToSaved, removeFromSaved } from './saved';
 import { changeSealed } from './sealed';
 import { acceptSends } from './sending';
 import { relayTyping } from './typing';
@@ -62,8 +62,8 @@ export async function registerMessages({ ctx, handle }: Api): Promise<void> {
     transact(ctx, tx => vote(tx, userId, params.id, body.options)),
   );
 
-  handle(routes.closePoll, ({ userId, params }) =>
-    transact(ctx, tx => closePoll(tx, userId, params.id)),
+  handle(routes.endPoll, ({ userId, params }) =>
+    transact(ctx, tx => endPoll(tx, userId, params.id)),
   );
 
   handle(routes.changeSealed, ({ userId, params, body }) =>
@@ -82,16 +82,16 @@ export async function registerMessages({ ctx, handle }: Api): Promise<void> {
     messages: await listPins(ctx.db, userId, params.id),
   }));
 
-  handle(routes.saveMessage, ({ userId, params }) =>
-    transact(ctx, tx => saveMessage(tx, userId, params.id)),
+  handle(routes.addToSaved, ({ userId, params }) =>
+    transact(ctx, tx => addToSaved(tx, userId, params.id)),
   );
 
-  handle(routes.unsaveMessage, ({ userId, params }) =>
-    transact(ctx, tx => unsaveMessage(tx, userId, params.id)),
+  handle(routes.removeFromSaved, ({ userId, params }) =>
+    transact(ctx, tx => removeFromSaved(tx, userId, params.id)),
   );
 
-  handle(routes.listSaved, async ({ userId }) => ({
-    messages: await listSaved(ctx.db, userId),
+  handle(routes.listSavedMessages, async ({ userId }) => ({
+    messages: await listSavedMessages(ctx.db, userId),
   }));
 
   handle(routes.deleteMessage, ({ userId, params, query }) => {

@@ -46,7 +46,7 @@ async function savedIds(db: Db, userId: string): Promise<{ id: string }[]> {
   return rows.map(row => ({ id: messageIdOf(row.chat_id, row.seq) }));
 }
 
-export const listSaved = async (
+export const listSavedMessages = async (
   db: Db,
   userId: string,
 ): Promise<List<Message>> =>
@@ -54,7 +54,7 @@ export const listSaved = async (
     messageViews(db, await visibleAmong(db, userId, ids.map(parseMessageId))),
   );
 
-export async function saveMessage(
+export async function addToSaved(
   tx: Transaction,
   userId: string,
   messageId: string,
@@ -102,7 +102,7 @@ export async function dropSaved(
   );
 }
 
-export function unsaveMessage(
+export function removeFromSaved(
   tx: Transaction,
   userId: string,
   messageId: string,

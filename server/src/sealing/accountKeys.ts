@@ -67,10 +67,10 @@ async function retireChatKeys(tx: Transaction, userId: string): Promise<void> {
   await touchMemberships(tx, eb => eb('chat_id', 'in', ids));
 }
 
-export async function publishKeys(
+export async function registerKeys(
   tx: Transaction,
   caller: Caller,
-  { identity, replaces }: RouteRequest<typeof routes.publishKeys>['body'],
+  { identity, replaces }: RouteRequest<typeof routes.registerKeys>['body'],
 ): Promise<OwnKeys> {
   const { userId, sessionId } = caller;
   const before = await lockOwnKeys(tx, caller);

@@ -1,5 +1,5 @@
 // Devices check every roster for themselves. These checks only keep honest ones in step.
-import type { ChatKeys, Roster, RouteRequest, routes } from '@kith/protocol';
+import type { RosterChain, Roster, RouteRequest, routes } from '@kith/protocol';
 import { requireMembership } from '../access/chats';
 import {
   lockAsMember,
@@ -33,7 +33,7 @@ export async function listRosters(
   userId: string,
   chatId: string,
   after: string | undefined,
-): Promise<ChatKeys> {
+): Promise<RosterChain> {
   // Read first, so that a change while the rest is read leaves the device behind, and not wrong.
   const me = await requireMembership(db, userId, chatId);
   const head = await headOf(db, chatId);

@@ -1,14 +1,14 @@
 import { routes } from '@kith/protocol';
 import type { Api } from '../platform/http/handle';
 import { transact } from '../platform/transaction';
-import { keysOf, ownKeys, publishKeys, updateOwnKeys } from './accountKeys';
+import { keysOf, ownKeys, registerKeys, updateOwnKeys } from './accountKeys';
 import { addRoster, listRosters } from './rosters';
 
 export function registerSealing({ ctx, handle }: Api): void {
   handle(routes.getOwnKeys, caller => ownKeys(ctx.db, caller));
 
-  handle(routes.publishKeys, call =>
-    transact(ctx, tx => publishKeys(tx, call, call.body)),
+  handle(routes.registerKeys, call =>
+    transact(ctx, tx => registerKeys(tx, call, call.body)),
   );
 
   handle(routes.updateOwnKeys, call =>

@@ -2,13 +2,18 @@
 import { expect, test } from 'vitest';
 import { purge } from '../lifecycle/purge';
 import { useServer } from '../testing/server';
-import { addKey, identityOf, nextRoster, publishKeys } from './testing/pretend';
+import {
+  addKey,
+  identityOf,
+  nextRoster,
+  registerKeys,
+} from './testing/pretend';
 
 const server = useServer();
 
 async function sealedGroup() {
   const [ana, ben, cy] = await server.family('Ana', 'Ben', 'Cy');
-  await Promise.all([ana, ben, cy].map(publishKeys));
+  await Promise.all([ana, ben, cy].map(registerKeys));
   const chat = await ana.group('Ours', [ben]);
   const seal = await addKey(ana, chat);
   return { ana, ben, cy, chat, params: { id: chat.id }, seal };
@@ -30,7 +35,7 @@ test('of two devices that publish or write at once, one wins and the other is to
   const devices = [first, await server.person('Ana', first.phone)];
   const published = await Promise.all(
     devices.map((device, at) =>
-      device.call('publishKeys', {
+      device.call('registerKeys', {
         body: { identity: identityOf(`${at}`), replaces: null },
       }),
     ),
@@ -57,7 +62,7 @@ test('of two devices that publish or write at once, one wins and the other is to
 test('keys are told only of people whom one knows', async () => {
   const [ana, ben, cy] = await server.family('Ana', 'Ben', 'Cy');
   const stranger = await server.person('Max');
-  await Promise.all([ben, stranger].map(publishKeys));
+  await Promise.all([ben, stranger].map(registerKeys));
   const body = { ids: [ben.id, cy.id, stranger.id] };
   const { people } = await ana.call('lookUpKeys', { body });
   expect(new Set(people)).toEqual(
@@ -129,7 +134,7 @@ test.each([
   [
     'has new keys',
     ben =>
-      ben.call('publishKeys', {
+      ben.call('registerKeys', {
         body: { identity: identityOf('new'), replaces: identityOf(ben.id) },
       }),
   ],

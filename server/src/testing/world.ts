@@ -32,7 +32,7 @@ export async function furnish(server: TestServer) {
     body: { description: SECRET },
   });
   for (const saver of [ana, removed]) {
-    await saver.call('saveMessage', { params: message });
+    await saver.call('addToSaved', { params: message });
   }
   await ana.call('removeMember', {
     params: { id: group.id, userId: removed.id },

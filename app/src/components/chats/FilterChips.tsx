@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/redux';
 import {
   CHAT_FILTERS,
-  type ChatFilter,
+  type ChatListFilter,
   selectFiltered,
 } from '../../redux/features/chats/chatFilters';
 import { space } from '../../theme';
 import { Chip } from '../ui/Chip';
 
 interface Props {
-  value: ChatFilter;
-  onChange(filter: ChatFilter): void;
+  value: ChatListFilter;
+  onChange(filter: ChatListFilter): void;
 }
 
 export function FilterChips({ value, onChange }: Props): ReactElement {

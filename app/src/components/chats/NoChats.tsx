@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/redux';
 import {
-  type ChatFilter,
+  type ChatListFilter,
   selectFiltered,
 } from '../../redux/features/chats/chatFilters';
 import { selectChatsLoaded } from '../../redux/features/chats/chatSelectors';
@@ -14,7 +14,7 @@ import { Empty } from '../ui/Empty';
 import { Skeleton } from '../ui/Skeleton';
 
 interface Props {
-  filter: ChatFilter;
+  filter: ChatListFilter;
   onShowAll(): void;
 }
 

@@ -5,7 +5,7 @@ import { useBlocking } from '../../hooks/circle/useBlocking';
 import { useConnecting } from '../../hooks/circle/useConnecting';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { AnswerPanel } from '../chats/AnswerPanel';
-import { RequestCard } from '../chats/RequestCard';
+import { RequestSummary } from '../chats/RequestSummary';
 import { Avatar } from '../ui/Avatar';
 import { Row } from '../ui/Row';
 
@@ -19,7 +19,7 @@ export function ConnectionRequestCard({
   const { accept, decline, busy } = useConnecting(id, name);
   const { block } = useBlocking();
   return (
-    <RequestCard>
+    <RequestSummary>
       <Row
         leading={<Avatar id={id} name={name} url={avatarUrl} size={54} />}
         title={name}
@@ -33,6 +33,6 @@ export function ConnectionRequestCard({
         refuse={decline}
         block={() => block(id, name)}
       />
-    </RequestCard>
+    </RequestSummary>
   );
 }

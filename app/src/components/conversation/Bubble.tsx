@@ -29,7 +29,7 @@ import { Remark } from './Remark';
 import { SenderName } from './Sender';
 import { type Ground, Stamp } from './Stamp';
 
-export interface BubbleProps extends RunPlace {
+export interface MessageBubbleProps extends RunPlace {
   item: ThreadMessage;
   own: boolean;
   onLongPress?: () => void;
@@ -45,7 +45,7 @@ export function Bubble({
   startsRun,
   endsRun,
   onLongPress,
-}: BubbleProps): ReactElement {
+}: MessageBubbleProps): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
   const { group } = useThreadScope();

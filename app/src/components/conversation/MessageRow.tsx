@@ -24,7 +24,7 @@ import { space, TOUCH } from '../../theme';
 import { Appear } from '../ui/Appear';
 import { PlainButton, PlainView } from '../ui/plain';
 import { BehindUpload } from './BehindUpload';
-import { Bubble, type BubbleProps } from './Bubble';
+import { Bubble, type MessageBubbleProps } from './Bubble';
 import { Reactions } from './Reactions';
 import { FACE, SenderFace } from './Sender';
 import { SendFailure } from './SendFailure';
@@ -57,7 +57,7 @@ const MENU_MARK = { 'data-menu': '' };
 const FACE_ROOM = FACE + 6;
 const SENT_RISE = 36;
 
-interface Props extends Omit<BubbleProps, 'onLongPress'> {
+interface Props extends Omit<MessageBubbleProps, 'onLongPress'> {
   flashing: boolean;
 }
 

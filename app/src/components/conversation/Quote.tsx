@@ -5,7 +5,7 @@ import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { useExcerpt } from '../../hooks/conversation/useExcerpt';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { radius, space } from '../../theme';
-import { nameColor } from '../../theme/people';
+import { senderTextColor } from '../../theme/people';
 import { AttachmentThumbnail } from '../media/AttachmentThumbnail';
 import { PlainView } from '../ui/plain';
 import { RowText } from '../ui/Text';
@@ -24,7 +24,9 @@ export function Quote({ messageId, own, onLongPress }: Props): ReactElement {
   const { jumpTo } = useThreadScope();
   const { message, name, text, picture } = useExcerpt(messageId);
   const { dark, colors } = useTheme();
-  const authors = message ? nameColor(message.senderId, dark) : colors.quiet;
+  const authors = message
+    ? senderTextColor(message.senderId, dark)
+    : colors.quiet;
   const color = own ? colors.onFill : authors;
   const look = [
     styles.quote,

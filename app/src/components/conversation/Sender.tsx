@@ -6,14 +6,14 @@ import { useShownName } from '../../hooks/circle/useShownName';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { useAppSelector } from '../../hooks/redux';
 import { selectPerson } from '../../redux/features/people/peopleSlice';
-import { nameColor } from '../../theme/people';
+import { senderTextColor } from '../../theme/people';
 import { Avatar } from '../ui/Avatar';
 import { RowText } from '../ui/Text';
 
 export const FACE = 28;
 
 export function SenderName({ userId }: { userId: string }): ReactElement {
-  const color = nameColor(userId, useTheme().dark);
+  const color = senderTextColor(userId, useTheme().dark);
   return (
     <RowText
       variant="section"

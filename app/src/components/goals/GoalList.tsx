@@ -9,7 +9,7 @@ import { space } from '../../theme';
 import { layout } from '../personal/layout';
 import { Card } from '../ui/Card';
 import { Empty } from '../ui/Empty';
-import { IconTile } from '../ui/IconTile';
+import { TintedIcon } from '../ui/TintedIcon';
 import { List } from '../ui/List';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
@@ -54,7 +54,7 @@ export function GoalList({ goals }: { goals: Goal[] }): ReactElement {
         >
           <Card>
             <View style={[layout.line, styles.heading]}>
-              <IconTile
+              <TintedIcon
                 icon={Target}
                 size={44}
                 tint={goal.state === 'abandoned' ? 'grey' : 'violet'}

@@ -11,7 +11,7 @@ import { formatAmount } from '../../utils/decimals';
 import { dayOf } from '../../utils/goals/deadlines';
 import { layout } from '../personal/layout';
 import { SectionSlice } from '../personal/SectionSlice';
-import { IconTile } from '../ui/IconTile';
+import { TintedIcon } from '../ui/TintedIcon';
 import { List } from '../ui/List';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -28,7 +28,7 @@ function TimelineStop({ goal, entry }: Stop): ReactElement {
   if (!entry) {
     return (
       <Row
-        leading={<IconTile icon={Trophy} tint="amber" size={44} />}
+        leading={<TintedIcon icon={Trophy} tint="amber" size={44} />}
         title={goal.title}
         note={t('goals.reachedOn', {
           amount: formatAmount(goal.current, goal.unit),

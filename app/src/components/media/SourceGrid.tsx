@@ -13,7 +13,7 @@ import { motion, radius, space, type Tint } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { Appear } from '../ui/Appear';
 import type { Glyph } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
+import { TintedIcon } from '../ui/TintedIcon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
@@ -66,7 +66,7 @@ export function SourceGrid({
           style={cell}
         >
           <Touch press="button" onPress={onPress} style={styles.offer}>
-            <IconTile glow icon={icon} tint={tint} size={58} />
+            <TintedIcon glow icon={icon} tint={tint} size={58} />
             <Text variant="caption" center style={styles.label}>
               {title}
             </Text>

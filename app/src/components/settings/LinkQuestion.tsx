@@ -19,7 +19,7 @@ import { CodeCells } from '../sealing/CodeCells';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/Field';
-import { IconTile } from '../ui/IconTile';
+import { TintedIcon } from '../ui/TintedIcon';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -70,7 +70,7 @@ export function LinkQuestion({
         {t('linking.take.question')}
       </Text>
       <Card style={styles.device}>
-        <IconTile icon={MonitorSmartphone} tint="blue" size={56} glow />
+        <TintedIcon icon={MonitorSmartphone} tint="blue" size={56} glow />
         <Text variant="header" center style={styles.name}>
           {name}
         </Text>

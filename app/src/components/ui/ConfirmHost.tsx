@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useQuestion } from '../../hooks/prompts';
 import { space } from '../../theme';
 import { Button } from './Button';
-import { IconTile } from './IconTile';
+import { TintedIcon } from './TintedIcon';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -18,7 +18,7 @@ export function ConfirmHost(): ReactElement | null {
   const { title, text, smallPrint, action, icon, destructive, answer } =
     question;
   const emblem = (
-    <IconTile
+    <TintedIcon
       glow
       size={64}
       icon={icon ?? (destructive ? TriangleAlert : CircleQuestionMark)}

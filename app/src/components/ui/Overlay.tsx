@@ -15,7 +15,7 @@ import {
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { observable } from '../../utils/observable';
-import { OverlayContent } from './OverlayContent';
+import { OverlayBody } from './OverlayBody';
 
 export interface OverlayProps {
   label: string;
@@ -41,7 +41,7 @@ export function Overlay({
   useLayoutEffect(() => {
     const content = (
       <Bridge>
-        <OverlayContent>{children}</OverlayContent>
+        <OverlayBody>{children}</OverlayBody>
       </Bridge>
     );
     const layer = { id, label, onClose, children: content };

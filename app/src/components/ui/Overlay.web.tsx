@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 import type * as Phone from './Overlay';
-import { OverlayContent } from './OverlayContent';
+import { OverlayBody } from './OverlayBody';
 import { useReturnFocus } from './useReturnFocus';
 
 // A page can hold any number of modals, and each traps the focus while it is on top.
@@ -21,7 +21,7 @@ export const Overlay: typeof Phone.Overlay = function Overlay({
       aria-label={label}
       onRequestClose={() => onClose()}
     >
-      <OverlayContent>{children}</OverlayContent>
+      <OverlayBody>{children}</OverlayBody>
     </Modal>
   );
 };

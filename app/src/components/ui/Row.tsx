@@ -5,7 +5,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { type ColorName, GUTTER, radius, space, type Tint } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { type Glyph, Icon } from './Icon';
-import { IconTile } from './IconTile';
+import { TintedIcon } from './TintedIcon';
 import { useSurface } from './Surface';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
@@ -48,7 +48,7 @@ export function Row({
   const symbol =
     icon &&
     (tint ? (
-      <IconTile icon={icon} tint={tint} />
+      <TintedIcon icon={icon} tint={tint} />
     ) : (
       <View style={styles.bare}>
         <Icon of={icon} color={color} />

@@ -13,7 +13,7 @@ import { radius, space } from '../../theme';
 import { layout } from '../personal/layout';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
-import { IconTile } from '../ui/IconTile';
+import { TintedIcon } from '../ui/TintedIcon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { AudienceNote } from './AudienceNote';
@@ -57,7 +57,7 @@ export function WishDetail({ wish }: { wish: Wish }): ReactElement {
             style={layout.line}
             onPress={() => openLink(link).catch(toastError)}
           >
-            <IconTile icon={LinkIcon} tint="blue" />
+            <TintedIcon icon={LinkIcon} tint="blue" />
             <Text color="pink" numberOfLines={3} style={styles.link}>
               {link}
             </Text>

@@ -2,7 +2,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Picture } from '../../services/device/Picture';
-import { IconTile } from '../ui/IconTile';
+import { TintedIcon } from '../ui/TintedIcon';
 
 interface Props {
   url: string | null | undefined;
@@ -13,7 +13,7 @@ interface Props {
 export function WishPhoto({ url, size = 64 }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.frame, { borderRadius: size * 0.3 }]}>
-      <IconTile icon={Gift} size={size} />
+      <TintedIcon icon={Gift} size={size} />
       {url ? <Picture uri={url} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );

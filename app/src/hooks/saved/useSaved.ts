@@ -22,7 +22,9 @@ interface Saved {
 
 export function useSaved(): Saved {
   const offered = useServerHasLevel(2);
-  const query = savedApi.useListSavedQuery(undefined, { skip: !offered });
+  const query = savedApi.useListSavedMessagesQuery(undefined, {
+    skip: !offered,
+  });
   const listed = query.currentData?.messages ?? NONE;
   const saved = useAppSelector(
     state => selectSaved(state, listed),

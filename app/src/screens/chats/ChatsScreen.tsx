@@ -19,7 +19,7 @@ import { Appear } from '../../components/ui/Appear';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/redux';
-import type { ChatFilter } from '../../redux/features/chats/chatFilters';
+import type { ChatListFilter } from '../../redux/features/chats/chatFilters';
 import { selectChatIds } from '../../redux/features/chats/chatSelectors';
 import { TOUCH } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
@@ -28,7 +28,7 @@ export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasChats = useAppSelector(state => selectChatIds(state).length > 0);
-  const [chosen, setChosen] = useState<ChatFilter>('all');
+  const [chosen, setChosen] = useState<ChatListFilter>('all');
   const filter = hasChats ? chosen : 'all';
   // Once the search pill has scrolled away, an icon stands for it, where there is room.
   const [folded, setFolded] = useState(false);

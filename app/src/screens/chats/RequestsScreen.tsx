@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChatRow } from '../../components/chats/ChatRow';
 import { RequestAnswers } from '../../components/chats/RequestAnswers';
-import { RequestCard } from '../../components/chats/RequestCard';
+import { RequestSummary } from '../../components/chats/RequestSummary';
 import { ConnectionRequestCard } from '../../components/circle/ConnectionRequestCard';
 import { Empty } from '../../components/ui/Empty';
 import { List } from '../../components/ui/List';
@@ -22,13 +22,13 @@ function Request({ id }: { id: string }): ReactElement | null {
   const chat = useChat(id);
   if (!chat) return null;
   return (
-    <RequestCard>
+    <RequestSummary>
       <ChatRow
         chatId={id}
         onOpen={chatId => navigation.navigate('Conversation', { chatId })}
       />
       <RequestAnswers key={id} chat={chat} />
-    </RequestCard>
+    </RequestSummary>
   );
 }
 

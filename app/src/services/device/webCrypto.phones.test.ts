@@ -1,8 +1,12 @@
 test('a phone can seal once it has been given WebCrypto', async () => {
   delete globalThis.crypto;
   require('./webCrypto');
-  const { newAccountKeys, openVault, sealVault } = require('../../crypto');
+  const {
+    newAccountKeys,
+    decryptVault,
+    encryptVault,
+  } = require('../../crypto');
   const keys = await newAccountKeys(null);
-  const box = await sealVault(keys, { note: 'ñandú' });
-  expect(await openVault(keys, box)).toEqual({ note: 'ñandú' });
+  const box = await encryptVault(keys, { note: 'ñandú' });
+  expect(await decryptVault(keys, box)).toEqual({ note: 'ñandú' });
 });

@@ -1,11 +1,11 @@
 // A sealed chat's files, piece by piece. This and the cryptography are loaded when first needed.
 import type { FileSecret } from '@kith/protocol';
 import {
-  openPiece,
+  decryptPiece,
   PIECE_BYTES,
   pieceCount,
   SEALED_PIECE_BYTES,
-  sealPiece,
+  encryptPiece,
 } from '../../crypto';
 import { withNewFile } from '../device/localFiles';
 import type { Opener } from '../device/mediaStore';
@@ -22,7 +22,7 @@ export function openerOf(secret: FileSecret): Opener {
   return {
     pieceBytes: SEALED_PIECE_BYTES,
     open: piece =>
-      openPiece(secret, opened++, piece as Bytes).catch(() =>
+      decryptPiece(secret, opened++, piece as Bytes).catch(() =>
         Promise.reject(new FailureError('file_damaged')),
       ),
     end() {
@@ -48,7 +48,7 @@ export function withSealedCopy<T>(
         if (signal.aborted) throw new FailureError('timeout');
         const start = index * PIECE_BYTES;
         const piece = await pickedBytes.read(plain, start, start + PIECE_BYTES);
-        const { sealed, digest } = await sealPiece(
+        const { sealed, digest } = await encryptPiece(
           key,
           index,
           count,

@@ -1,4 +1,4 @@
-import { type Attachment, mediaUrl, safeFileName } from '@kith/protocol';
+import { type Attachment, mediaUrl, storableFileName } from '@kith/protocol';
 import { pickedBytes } from '../device/pickedBytes';
 import { type PickedFile, UNKNOWN_MIME } from '../device/pickedFile';
 import type { LocalAttachment, UploadContext } from '../uploadTypes';
@@ -55,7 +55,7 @@ export async function sendSealed(
     id,
     url: mediaUrl(id),
     kind,
-    fileName: safeFileName(file.fileName),
+    fileName: storableFileName(file.fileName),
     mime: bareMime(file.mime),
     sizeBytes: bytes.whole.size,
     width,

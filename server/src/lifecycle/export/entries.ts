@@ -26,7 +26,7 @@ import { listGoalHistories } from '../../goals/views';
 import { invitationView, sentBy } from '../../invitations/inviting';
 import { emailSettings } from '../../mail/addresses';
 import { attachmentView } from '../../media/attachments';
-import { listSaved } from '../../messages/saved';
+import { listSavedMessages } from '../../messages/saved';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
 import { jsonOf } from '../../platform/pages';
@@ -112,7 +112,7 @@ export async function* exportEntries(
   const wishes = await listOwnWishes(db, userId);
   const goals = await listGoalHistories(ctx, userId);
   const cards = await listCards(db, userId);
-  const saved = await listSaved(db, userId);
+  const saved = await listSavedMessages(db, userId);
   const photos = await ownPhotos(db, userId);
   const chats = exportedChats(await chatViews(db, userId), words);
 

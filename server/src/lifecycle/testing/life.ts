@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { photo } from '../../media/testing/fixtures';
 import { download, Resumable, upload } from '../../media/testing/uploads';
 import { tableNames } from '../../platform/database/copy';
-import { addKey, publishKeys } from '../../sealing/testing/pretend';
+import { addKey, registerKeys } from '../../sealing/testing/pretend';
 import type { Person } from '../../testing/client';
 
 const on = (who: Person, name, id: string, body?: object) =>
@@ -21,13 +21,13 @@ async function usePolls(mark: string, me: Person, friend: Person) {
     const poll = { question, options: ['Now', 'Later'] };
     const { id } = await author.say(chat, { poll });
     await on(voter, 'vote', id, { options: [1] });
-    await on(voter, 'saveMessage', id);
+    await on(voter, 'addToSaved', id);
     await on(me, 'pinMessage', id);
   }
 }
 
 async function useSealing(mark: string, me: Person, friend: Person) {
-  const [{ identity }] = await Promise.all([me, friend].map(publishKeys));
+  const [{ identity }] = await Promise.all([me, friend].map(registerKeys));
   await me.call('updateOwnKeys', {
     body: { identity, backup: mark, vault: { box: mark, rev: 0 } },
   });
@@ -181,7 +181,7 @@ export async function everythingSeenBy(person: Person) {
     email: await person.call('getEmail'),
     keys: { identity, backup, vault },
     chats,
-    saved: (await person.call('listSaved')).messages.map(one => one.id),
+    saved: (await person.call('listSavedMessages')).messages.map(one => one.id),
     contacts: contacts.sort((a, b) => a.phone.localeCompare(b.phone)),
     groups,
     blocked: (await person.call('listBlocks')).people,

@@ -7,8 +7,8 @@ export const identityOf = (seed: string) => {
   return `${key}.${key}`;
 };
 
-export const publishKeys = (person: Person) =>
-  person.call('publishKeys', {
+export const registerKeys = (person: Person) =>
+  person.call('registerKeys', {
     body: { identity: identityOf(person.id), replaces: null },
   });
 

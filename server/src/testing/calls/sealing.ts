@@ -17,7 +17,7 @@ export function sealingCalls({ ana, group, message }: World) {
   const envelope = { keyId: 'id', box: 'box' };
   return {
     getOwnKeys: own(),
-    publishKeys: own({ body: { identity, replaces: null } }),
+    registerKeys: own({ body: { identity, replaces: null } }),
     updateOwnKeys: own({ body: { identity, backup: 'backup' } }),
     lookUpKeys: own({ body: { ids: [ana.id] } }),
     listRosters: hidden(group),

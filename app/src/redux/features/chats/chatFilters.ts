@@ -4,7 +4,7 @@ import { createListSelector } from '../../stableList';
 import { selectChatIds, selectChatsById, unreadAfter } from './chatSelectors';
 
 export const CHAT_FILTERS = ['all', 'unread', 'groups'] as const;
-export type ChatFilter = (typeof CHAT_FILTERS)[number];
+export type ChatListFilter = (typeof CHAT_FILTERS)[number];
 
 const selectReading = (state: RootState) => state.chats.reading;
 

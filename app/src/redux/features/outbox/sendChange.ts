@@ -30,18 +30,18 @@ export async function sendChange(
       return show(await http.call(routes.vote, { params, body }));
     }
     case 'close':
-      return show(await http.call(routes.closePoll, { params }));
+      return show(await http.call(routes.endPoll, { params }));
     case 'pin':
       await http.call(item.pinned ? routes.pinMessage : routes.unpinMessage, {
         params,
       });
       return summaries.refresh(chatId);
     case 'save':
-      await http.call(item.saved ? routes.saveMessage : routes.unsaveMessage, {
+      await http.call(item.saved ? routes.addToSaved : routes.removeFromSaved, {
         params,
       });
       return dispatch(
-        savedApi.endpoints.listSaved.initiate(undefined, {
+        savedApi.endpoints.listSavedMessages.initiate(undefined, {
           subscribe: false,
           forceRefetch: true,
         }),

@@ -3,8 +3,13 @@ import { api, query } from '../../api';
 
 export const savedApi = api.injectEndpoints({
   endpoints: build => ({
-    listSaved: query(build, routes.listSaved, ['saved', 'chats', 'blocks'], {
-      keep: true,
-    }),
+    listSavedMessages: query(
+      build,
+      routes.listSavedMessages,
+      ['saved', 'chats', 'blocks'],
+      {
+        keep: true,
+      },
+    ),
   }),
 });

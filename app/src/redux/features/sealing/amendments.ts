@@ -26,7 +26,7 @@ export function amendmentOf(route: Route, given: unknown): Amendment | null {
       return { purpose: 'reaction', value: body.emoji };
     case routes.vote:
       return { purpose: 'vote', value: body.options };
-    case routes.closePoll:
+    case routes.endPoll:
       return { purpose: 'close', value: true };
     default:
       return null;

@@ -14,7 +14,7 @@ import {
   type Message,
   NewPoll,
   ownTextOf,
-  safeFileName,
+  storableFileName,
 } from '@kith/protocol';
 import * as v from 'valibot';
 
@@ -26,7 +26,7 @@ const Secret = v.object({
 const Side = v.pipe(Count, v.minValue(1));
 
 /** An attachment as its sender describes it. `id` names the encrypted upload. */
-const SealedFile = v.object({
+const EnvelopeFile = v.object({
   id: Id,
   kind: AttachmentKind,
   fileName: v.pipe(v.string(), v.maxLength(1000)),
@@ -44,14 +44,14 @@ const SealedFile = v.object({
   secret: Secret,
   thumbnail: v.optional(v.object({ id: Id, secret: Secret })),
 });
-export type SealedFile = v.InferOutput<typeof SealedFile>;
+export type EnvelopeFile = v.InferOutput<typeof EnvelopeFile>;
 
 export const SealedContent = v.pipe(
   v.object({
     text: v.nullable(v.string()),
     mentions: v.optional(Mentions),
     attachments: v.pipe(
-      v.array(SealedFile),
+      v.array(EnvelopeFile),
       v.maxLength(LIMITS.attachmentsPerMessage),
     ),
     quotedMessageId: v.nullable(Id),
@@ -70,15 +70,15 @@ export const MARKS = {
   close: v.literal(true),
 };
 
-export const attachmentOf = (file: SealedFile): Attachment => ({
+export const attachmentOf = (file: EnvelopeFile): Attachment => ({
   ...file,
-  fileName: safeFileName(file.fileName),
+  fileName: storableFileName(file.fileName),
   url: mediaUrl(file.id),
   ...(file.thumbnail && { thumbnailUrl: mediaUrl(file.thumbnail.id) }),
 });
 
-export const sealedFileOf = (item: Attachment): SealedFile =>
-  v.parse(SealedFile, item);
+export const sealedFileOf = (item: Attachment): EnvelopeFile =>
+  v.parse(EnvelopeFile, item);
 
 /** The way back from an opened message, for an edit. */
 export const contentOf = (message: Message): SealedContent =>

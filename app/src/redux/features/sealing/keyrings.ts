@@ -1,5 +1,5 @@
 import {
-  type ChatKeys,
+  type RosterChain,
   type PersonKeys,
   type Roster,
   routes,
@@ -182,7 +182,7 @@ export class Keyrings {
 
   private async post(
     chatId: string,
-    seen: Omit<ChatKeys, 'rosters'>,
+    seen: Omit<RosterChain, 'rosters'>,
     readers: PersonKeys[],
     addedIds: string[],
   ) {
@@ -244,7 +244,7 @@ export class Keyrings {
 
   private async absorb(
     chatId: string,
-    { rosters, ...rest }: ChatKeys,
+    { rosters, ...rest }: RosterChain,
   ): Promise<void> {
     const { dispatch, getState } = this.context;
     const heldKeys = getState().sealing.keys;

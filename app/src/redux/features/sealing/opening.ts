@@ -152,7 +152,7 @@ async function opened(
 }
 
 /** `known` are other copies at hand. They show up an envelope that is sent twice, or an older one in a newer one's place. */
-export async function openMessage(
+export async function unsealMessage(
   state: RootState,
   message: Message,
   known: readonly Message[],

@@ -72,12 +72,12 @@ async function syncVault(
     // One that does not open is written anew.
     const opened =
       own.vault &&
-      (await crypto.openVault(keys, own.vault).catch(reportIfFault));
+      (await crypto.decryptVault(keys, own.vault).catch(reportIfFault));
     const vault = (opened || NO_TRUST) as Trust;
     dispatch(trustReceived(vault));
     const trust = selectTrust(getState());
     if (copyWithStructuralSharing(vault, trust) === vault) return;
-    const box = await crypto.sealVault(keys, trust);
+    const box = await crypto.encryptVault(keys, trust);
     const body = { identity: keys.identity, vault: { box, rev: own.vaultRev } };
     own = await http.call(routes.updateOwnKeys, { body });
     if (own.vault === box) return;
@@ -92,7 +92,7 @@ export async function reconcileKeys(
   const wanted = await keysToPublish(context, own);
   if (wanted && (wanted.identity !== own.identity || !own.held)) {
     const body = { identity: wanted.identity, replaces: own.identity };
-    own = await context.http.call(routes.publishKeys, { body });
+    own = await context.http.call(routes.registerKeys, { body });
   }
   context.dispatch(ownKeysFetched(own));
   const keys = selectOwnKeys(context.getState());

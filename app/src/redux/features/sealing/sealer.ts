@@ -16,7 +16,7 @@ import { contentOf, type SealedContent } from './content';
 import { heldMessages } from './heldMessages';
 import { Keyrings } from './keyrings';
 import { withMentions } from './mentioning';
-import { counterKey, openMessage } from './opening';
+import { counterKey, unsealMessage } from './opening';
 import { requireOwnKeys } from './ownKeys';
 
 export { reconcileKeys } from './ownKeys';
@@ -55,7 +55,7 @@ export class Sealer {
       ...messages.map(one => ({ ...one, seal: undefined })),
     ];
     return Promise.all(
-      messages.map(message => openMessage(state, message, known)),
+      messages.map(message => unsealMessage(state, message, known)),
     );
   }
 

@@ -1,4 +1,4 @@
-import type { ChatKeys, OwnKeys, Roster } from '@kith/protocol';
+import type { RosterChain, OwnKeys, Roster } from '@kith/protocol';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { AccountKeys } from '../../../crypto';
@@ -17,7 +17,7 @@ import {
 } from './trust';
 
 /** What the server last said of a sealed chat, and the keys that came with it. */
-export interface Keyring extends Omit<ChatKeys, 'rosters'> {
+export interface Keyring extends Omit<RosterChain, 'rosters'> {
   /** By roster. Null for one whose key this account was not given. */
   keys: Record<string, string | null>;
   /** The newest roster, if it is signed and the user may see it. */

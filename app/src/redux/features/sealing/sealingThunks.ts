@@ -80,7 +80,7 @@ export const safetyNumberWith = (
     if (!identity) throw new FailureError('keys_missing', [userId]);
     return {
       identity,
-      groups: await crypto.safetyNumber(own, { userId, identity }),
+      groups: await crypto.safetyDigits(own, { userId, identity }),
     };
   });
 

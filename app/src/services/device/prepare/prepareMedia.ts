@@ -12,6 +12,6 @@ export async function prepareMedia(
   how: Preparing,
 ): Promise<Prepared> {
   return kind === 'photo'
-    ? (await import('./preparePhoto')).preparePhoto(picked, how)
+    ? (await import('./prepareStill')).prepareStill(picked, how)
     : (await import('./prepareVideo')).prepareVideo(picked, how);
 }

@@ -15,7 +15,7 @@ interface Props {
 const SHEEN = 'rgba(255, 255, 255, 0.26)';
 
 /** A white icon on a coloured square. Decoration only. */
-export function IconTile({
+export function TintedIcon({
   icon,
   tint = 'pink',
   size = 32,

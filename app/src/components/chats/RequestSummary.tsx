@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GUTTER, space } from '../../theme';
 import { Card } from '../ui/Card';
 
-export function RequestCard({ children }: PropsWithChildren): ReactElement {
+export function RequestSummary({ children }: PropsWithChildren): ReactElement {
   return <Card style={styles.request}>{children}</Card>;
 }
 

@@ -88,7 +88,7 @@ const fileOf = ({ bytes, format }: Stripped, name: string) =>
     mime: `image/${format}`,
   });
 
-export async function preparePhoto(
+export async function prepareStill(
   picked: PickedFile,
   { quality }: Preparing,
 ): Promise<Prepared> {

@@ -5,7 +5,7 @@ import { TabBarInset } from './tabBarInset';
 import { ToastHost } from './ToastHost';
 
 /** An overlay owes nothing to the card or tab that opened it, and shows toasts above itself. */
-export function OverlayContent({ children }: PropsWithChildren): ReactElement {
+export function OverlayBody({ children }: PropsWithChildren): ReactElement {
   useCovering();
   return (
     <TabBarInset value={0}>
