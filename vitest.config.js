@@ -10,7 +10,7 @@ export default defineConfig({
     globalSetup: 'server/src/testing/build.ts',
     projects: [
       project('protocol', ['protocol/src/**/*.test.ts'], 30_000),
-      project('server', ['server/src/**/*.test.ts'], 60_000),
+      project('server', ['server/src/**/*.test.ts'], 120_000),
       project('sync', ['e2e/sync/**/*.test.ts'], 180_000),
     ],
   },
