@@ -170,6 +170,8 @@ test('a lost answer strands no one, and a person is told what a host did', async
   );
   await button(page, 'Join').click();
   await expect(seen(page, /^Check your connection/)).toBeVisible();
+  // Playwright has kept the cookie of the answer that was to be lost.
+  await page.context().clearCookies();
   await page.reload();
   await button(page, 'Join').click();
   await expect(composer(page)).toBeVisible();
