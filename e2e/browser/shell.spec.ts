@@ -114,10 +114,12 @@ test('an invitation outlasts signing up', async ({ kith }) => {
   const params = { id: (await ana.group('Cousins', [ben])).id };
   const { code } = await ana.call('createInvite', { params });
   const page = await kith.open(null, `join/${code}`);
-  await signIn(page, freshPhone());
   await page.getByLabel('Your name').fill('Cy');
-  await button(page, 'Continue').click();
-  await expect(seen(page, 'Cousins')).toBeVisible();
+  await signIn(page, freshPhone());
+  await expect
+    .poll(async () => (await ana.call('getInvite', { params })).applicants)
+    .toMatchObject([{ displayName: 'Cy' }]);
+  await expect(seen(page, /Cousins/).first()).toBeVisible();
 });
 
 test('a wide window shows the chat list beside the conversation', async ({

@@ -50,6 +50,8 @@ export const PlainButton: typeof Phone.PlainButton = ({
   <button
     {...rest}
     type="button"
+    // Without one, a modal that gives the focus back takes it out of the tab order.
+    tabIndex={0}
     aria-label={label}
     onClick={() => onPress?.()}
     {...looking(styles.view$raw, styles.button, style)}
