@@ -53,7 +53,7 @@ test('a large body from someone who is not signed in is refused at its headers',
 
 test('a call whose body does not come in time is refused, and its link closed', async () => {
   const ana = await server.person('Ana');
-  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   const calls = [
     open(ana, 'PATCH', '/me', 100),
     open(server.guest(), 'POST', '/auth/code', 100),
