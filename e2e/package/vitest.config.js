@@ -4,5 +4,5 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   root: fileURLToPath(new URL('../..', import.meta.url)),
   // An install may compile SQLite, and one from git builds the app as well.
-  test: { include: ['e2e/package/*.test.ts'], testTimeout: 900_000 },
+  test: { include: ['e2e/package/*.test.ts'], testTimeout: 1_500_000 },
 });
