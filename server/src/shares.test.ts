@@ -6,6 +6,7 @@ import { request } from 'node:http';
 import { connect } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { purge } from './lifecycle/purge';
 import { upload } from './media/testing/uploads';
 import type { Client } from './testing/client';
 import { expectErrors } from './testing/logged';
@@ -53,6 +54,8 @@ test('a large body from someone who is not signed in is refused at its headers',
 
 test('a call whose body does not come in time is refused, and its link closed', async () => {
   const ana = await server.person('Ana');
+  // Outlasts the start's own purge, whose queries would be timed out too.
+  await purge(server.ctx);
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   const calls = [
     open(ana, 'PATCH', '/me', 100),
