@@ -1,6 +1,8 @@
 import { routes } from '@kith/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { ownBook } from '../../app/src/redux/features/circle/ownBook';
 import { draftChanged } from '../../app/src/redux/features/drafts/draftsSlice';
+import { notificationChoices } from '../../app/src/redux/features/notifications/notificationChoices';
 import { selectSessionExpired } from '../../app/src/redux/features/session/sessionSelectors';
 import {
   deleteAccount,
@@ -129,16 +131,35 @@ test('an expired sign-in drops the cache and keeps the outbox for the same user'
   expect(phone.wipes).toEqual([{ files: false }]);
 });
 
-test("another user never gets an expired sign-in's outbox", async () => {
+test('an expired sign-in keeps imported names, and previews stay off', async () => {
+  const ana = await server.person('Ana');
+  const phone = await phoneOf(ana);
+  const choices = {
+    ...notificationChoices.select(phone.state),
+    previews: false,
+  };
+  const book = { hash: { name: 'Aunt Cleo' } };
+  phone.dispatch(notificationChoices.set(choices));
+  phone.dispatch(ownBook.set(book));
+  await expire(phone, ana);
+  await phone.engine.persistence.flush();
+
+  await signIn(await phone.restart(), ana);
+  expect(notificationChoices.select(phone.state)).toEqual(choices);
+  expect(ownBook.select(phone.state)).toEqual(book);
+});
+
+test("another user never gets an expired sign-in's outbox or names", async () => {
   const { ana, ben, chat } = await pair();
   const phone = await phoneOf(ana);
+  phone.dispatch(ownBook.set({ hash: { name: 'Aunt Cleo' } }));
   phone.setAirplaneMode(true);
   await phone.send(chat, 'unsent');
   await expire(phone, ana);
 
   await signIn(phone, ben);
   expect(phone.outbox).toEqual([]);
-  expect(phone.disk.text).not.toContain('unsent');
+  expect(phone.disk.text).not.toMatch(/unsent|Aunt Cleo/);
   expect(await ben.texts(chat)).toEqual([]);
 });
 

@@ -29,6 +29,9 @@ test("a newer app's caches are dropped, and the user's own work stays", async ()
     'outbox/1': {},
     'drafts/a': {},
     'kept/ownBook': {},
+    'sealing.keys/a': {},
+    'sealing.pins/a': {},
+    'sealing.chats/a': {},
   };
   const store = await storeWith({
     'meta/version': 9,

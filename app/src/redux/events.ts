@@ -33,7 +33,7 @@ export const messagesExpired = createAction<number>('events/messagesExpired');
 export const epochChanged = createAction('events/epochChanged');
 
 export interface Ending {
-  /** An expired sign-in keeps what its user has yet to send. */
+  /** An expired sign-in keeps what its user made or chose, and no server has. */
   keepUnsent: boolean;
   accountDeleted?: true;
   accountSuspended?: true;

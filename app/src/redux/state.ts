@@ -47,6 +47,7 @@ function survivors(state: RootState, ending: Ending): Partial<RootState> {
     ...(owner && {
       outbox: { items: state.outbox.items, progress: {} },
       drafts: state.drafts,
+      kept: state.kept,
       // This may be the only copy of the keys.
       sealing: { ...state.sealing, keyrings: {}, account: {} },
     }),

@@ -11,7 +11,16 @@ export const VERSION_KEY = 'meta/version';
 export const STORAGE_VERSION = MIGRATIONS.length + 1;
 
 /** What no server can give back. */
-const IRREPLACEABLE = ['session', 'outbox', 'drafts', 'kept'];
+const IRREPLACEABLE = [
+  'session',
+  'outbox',
+  'drafts',
+  'kept',
+  'sealing.keys',
+  'sealing.pins',
+  'sealing.chats',
+  'sealing.choices',
+];
 
 const withoutCaches: Migration = records =>
   Object.fromEntries(

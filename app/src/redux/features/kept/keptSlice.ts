@@ -27,7 +27,7 @@ interface KeptValue<T> {
 
 /**
  * The user's own work or choice, as JSON. It stays on the device until they
- * sign out, through any upgrade, so it is no place for what the server said.
+ * sign out, through any upgrade or expiry, so it is no place for what the server said.
  * A bare string would be read back as damage.
  */
 export const keptValue = <T>(name: string, fallback: T): KeptValue<T> => ({
