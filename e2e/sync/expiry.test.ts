@@ -1,11 +1,13 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { selectFiltered } from '../../app/src/redux/features/chats/chatFilters';
 import {
   fileChat,
   unsentFilings,
 } from '../../app/src/redux/features/chats/filing';
 import { answerCached } from '../../app/src/redux/features/cache/cacheSlice';
+import { needQuoted } from '../../app/src/redux/features/messages/messageThunks';
 import { historyDropped } from '../../app/src/redux/features/messages/messagesSlice';
+import { selectPins } from '../../app/src/redux/features/messages/pins';
 import { watchAlerts } from '../../app/src/redux/features/notifications/watchAlerts';
 import { assertAgrees, eventually } from './testing/agreement';
 import { useWorld } from './testing/world';
@@ -56,6 +58,35 @@ test('offline, and with its clock a day ahead, a device drops a message on time'
     phone.setAirplaneMode(false);
     await eventually(() => assertAgrees(phone, ben));
   }
+});
+
+test('offline, a pin and hundreds of unread messages go when their time has come', async () => {
+  const { ana, ben, chat } = await pair();
+  await ana.say(chat, 'stays');
+  await ana.call('updateGroup', {
+    params: chat,
+    body: { disappearAfter: 3600 },
+  });
+  await ana.call('pinMessage', { params: await ana.say(chat, 'pinned') });
+  for (let left = 210; left > 0; left--) await ana.say(chat, 'more');
+  const phone = await phoneOf(ben);
+  await ana.say(chat, 'live');
+  phone.dispatch(needQuoted(phone.chat(chat).pinnedIds[0]));
+  const counts = () => [
+    phone.chat(chat).unreadCount,
+    selectPins(phone.state, chat.id).length,
+  ];
+  await eventually(() => expect(counts()).toEqual([213, 1]));
+  expect(phone.chat(chat).unreadExpiries).toHaveLength(200);
+  await eventually(() => assertAgrees(phone, ben));
+
+  phone.setAirplaneMode(true);
+  await phone.engine.persistence.flush();
+  phone.kill();
+  onTestFinished(() => void vi.useRealTimers());
+  vi.setSystemTime(Date.now() + 2 * 3_600_000);
+  await phone.start();
+  expect(counts()).toEqual([1, 0]);
 });
 
 test('archiving and marking unread wait offline through a restart, and reach the other device', async () => {

@@ -51,9 +51,11 @@ export const Chat = v.object({
   /** Of the unread messages: the first, and the last that mentions the caller. */
   firstUnreadSeq: v.optional(Count),
   mentionSeq: v.optional(Count),
-  /** The first 200 unread messages that will disappear, so that a device counts right offline. */
+  /** The unread messages that will disappear, so that a device counts right offline. The 200th may stand for a `count` of them. */
   unreadExpiries: v.optional(
-    v.array(v.object({ seq: Count, expiresAt: Timestamp })),
+    v.array(
+      v.object({ seq: Count, expiresAt: Timestamp, count: v.optional(Count) }),
+    ),
   ),
   lastMessage: v.nullable(Message),
   createdAt: Timestamp,

@@ -1,9 +1,9 @@
 import {
   type Chat,
   DELETED_ACCOUNT,
-  LIMITS,
   type Message,
   messageIdOf,
+  packExpiries,
   type Unread,
 } from '@kith/protocol';
 import { sql } from 'kysely';
@@ -35,12 +35,13 @@ const UNREAD = sql<string>`(
 )`;
 
 const expiriesView = (packed: string): Unread['unreadExpiries'] =>
-  packed
-    .split(',')
-    .map(pair => pair.split(':').map(Number) as [number, number])
-    .sort(([a], [b]) => a - b)
-    .slice(0, LIMITS.page)
-    .map(([seq, at]) => ({ seq, expiresAt: isoTime(at) }));
+  packExpiries(
+    packed
+      .split(',')
+      .map(pair => pair.split(':').map(Number) as [number, number])
+      .sort(([a], [b]) => a - b)
+      .map(([seq, at]) => ({ seq, expiresAt: isoTime(at) })),
+  );
 
 function unreadView(packed: string): Unread {
   const parts = packed.split(' ');

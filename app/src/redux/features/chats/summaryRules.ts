@@ -1,8 +1,8 @@
 import {
   chatStamp,
   countsAsUnread,
-  LIMITS,
   mentionsUser,
+  packExpiries,
   type Chat,
   type Message,
   type MessageBatch,
@@ -40,7 +40,7 @@ export function withArrival<T extends Unread>(
     firstUnreadSeq: unreadCount === 0 ? message.seq : firstUnreadSeq,
     mentionSeq: mentionsUser(message, userId) ? message.seq : mentionSeq,
     unreadExpiries: expiresAt
-      ? [...(unreadExpiries ?? []), { seq, expiresAt }].slice(0, LIMITS.page)
+      ? packExpiries([...(unreadExpiries ?? []), { seq, expiresAt }])
       : unreadExpiries,
   };
 }

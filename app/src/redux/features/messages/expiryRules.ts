@@ -1,4 +1,9 @@
-import { type Chat, expiryOf, type Message } from '@kith/protocol';
+import {
+  type Chat,
+  countExpiries,
+  expiryOf,
+  type Message,
+} from '@kith/protocol';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../../state';
 import { messagesIn } from '../cache/cacheSlice';
@@ -55,8 +60,10 @@ export function summaryAt(
   if (firstInSummary(chat) > now) return null;
   const stays = (one: NonNullable<Expiring>) => expiryOf(one) > now;
   const { lastMessage, mentionSeq, unreadExpiries = [] } = chat;
-  const gone = unreadExpiries.filter(one => !stays(one)).map(one => one.seq);
-  const unreadCount = chat.unreadCount - gone.length;
+  const gone = unreadExpiries.filter(one => !stays(one));
+  const unreadCount = chat.unreadCount - countExpiries(gone);
+  const mentionStays =
+    unreadCount > 0 && gone.every(({ seq }) => seq !== mentionSeq);
   const left = unreadExpiries.filter(stays);
   return {
     ...chat,
@@ -66,7 +73,7 @@ export function summaryAt(
         : (history?.latest.messages.findLast(stays) ?? null),
     unreadCount,
     firstUnreadSeq: unreadCount > 0 ? chat.firstUnreadSeq : undefined,
-    mentionSeq: gone.includes(mentionSeq ?? 0) ? undefined : mentionSeq,
+    mentionSeq: mentionStays ? mentionSeq : undefined,
     unreadExpiries: left.length > 0 ? left : undefined,
   };
 }
