@@ -1,4 +1,9 @@
+import { routes } from '@kith/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import {
+  fileChat,
+  unsentFilings,
+} from '../../app/src/redux/features/chats/filing';
 import {
   queueReaction,
   retryItem,
@@ -40,4 +45,25 @@ test('a reaction that the server keeps failing on gives way, and Retry sends it'
   phone.dispatch(retryItem(phone.outbox[0].id));
   await phone.hasSentAll();
   expect(phone.thread(chat).messages[0].reactions).toHaveLength(1);
+});
+
+test('an archiving that the server keeps failing on is taken back, and holds up no other', async () => {
+  const [ana, ben, cleo] = await server.family('Ana', 'Ben', 'Cleo');
+  const [broken, sound] = [await ana.direct(ben), await ana.direct(cleo)];
+  for (const chat of [broken, sound]) await ana.say(chat, 'Hello');
+  const phone = await phoneOf(ana);
+  const { http } = phone.engine.live.context;
+  const call = http.call;
+  vi.spyOn(http, 'call').mockImplementation((route, input) =>
+    route === routes.updateChatSettings && input.params.id === broken.id
+      ? Promise.reject(new FailureError('internal'))
+      : call(route, input),
+  );
+
+  for (const { id } of [broken, sound]) {
+    phone.dispatch(fileChat(id, { archived: true }));
+  }
+  await eventually(() => expect(unsentFilings.select(phone.state)).toEqual({}));
+  expect(phone.chat(broken).archived).toBeFalsy();
+  expect((await ana.chat(sound)).archived).toBe(true);
 });

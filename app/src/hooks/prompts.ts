@@ -56,6 +56,8 @@ export const useQuestion = () =>
 
 export const confirm = (asked: Question): Promise<boolean> =>
   new Promise(resolve => {
+    // Whoever asked the one that this replaces must not wait for good.
+    question.get()?.answer(false);
     const answer = (yes: boolean): void => {
       question.set(() => null);
       resolve(yes);

@@ -51,6 +51,7 @@ export const media = words(
     discardPicks_other: 'Discard the {{count}} chosen items?',
     uploading: 'Uploading',
     cancelUpload: 'Cancel upload',
+    onlyCopyLost: 'What you took or recorded in Kith is saved nowhere else.',
     sendAsFile: 'Send as a file',
     leaveOut: 'Leave it out',
     unreadable: '{{name}}: {{reason}}',
@@ -144,6 +145,8 @@ export const media = words(
     discardPicks_other: '¿Descartar los {{count}} elementos elegidos?',
     uploading: 'Subiendo',
     cancelUpload: 'Cancelar la subida',
+    onlyCopyLost:
+      'Lo que capturaste o grabaste en Kith no está guardado en ningún otro sitio.',
     sendAsFile: 'Enviar como archivo',
     leaveOut: 'Dejarlo fuera',
     unreadable: '{{name}}: {{reason}}',

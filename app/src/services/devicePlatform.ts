@@ -11,6 +11,7 @@ import { recordStore } from './device/recordStore';
 import { clearScratch } from './device/scratch';
 import { serverAccess } from './device/serverAccess';
 import { tabs } from './device/tabs';
+import { reportIfFault } from './failure';
 import { mediaCache } from './media/mediaCache';
 import type { Platform } from './platform';
 import { openSocket } from './socket';
@@ -37,12 +38,9 @@ export const devicePlatform: Platform = {
   upload: uploader,
   removeFile: outboxFiles.remove,
   async wipe({ files }) {
-    await Promise.allSettled([
-      mediaCache.clear(),
-      clearScratch(),
-      notifier.cancelAll(),
-      files && outboxFiles.wipe(),
-    ]);
+    const steps = [mediaCache.clear(), clearScratch(), notifier.cancelAll()];
+    if (files) steps.push(outboxFiles.wipe());
+    await Promise.all(steps.map(step => step.catch(reportIfFault)));
   },
   shareAccess: serverAccess.set,
   isInstalled: () => homeScreen.get() === 'installed',

@@ -92,6 +92,9 @@ export function toFailure(error: unknown): Failure {
 export const isFault = ({ code }: Failure): boolean =>
   code === 'internal' || code === 'app_fault';
 
+/** A fault may never pass, and must not hold up what waits behind it for good. */
+export const MAX_ATTEMPTS = 4;
+
 const RETRYABLE: readonly FailureCode[] = [
   'offline',
   'timeout',

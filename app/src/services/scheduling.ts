@@ -43,9 +43,9 @@ export class JobQueue {
       this.waiting.delete(id);
       return job();
     });
-    const tail: Promise<unknown> = done
-      .catch(() => {})
-      .then(() => this.tails.get(key) === tail && this.tails.delete(key));
+    const tail: Promise<unknown> = Promise.allSettled([done]).then(
+      () => this.tails.get(key) === tail && this.tails.delete(key),
+    );
     this.waiting.set(id, done);
     this.tails.set(key, tail);
     return done;

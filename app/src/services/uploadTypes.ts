@@ -21,6 +21,8 @@ export interface LocalAttachment extends Pick<
   posterKey?: string;
   /** It is a photo or video that has lost its location on this device. */
   stripped?: boolean;
+  /** It was taken or recorded in Kith, and is nowhere else. */
+  onlyCopy?: boolean;
   /** Where its bytes are, if they are another message's and not in the outbox. */
   forwarded?: {
     original: MediaFile;

@@ -1,5 +1,6 @@
 import { pathOf, routes } from '@kith/protocol';
 import { pickedBytes } from './device/pickedBytes';
+import { reportIfFault } from './failure';
 import { HeadStart } from './media/headStart';
 import { withLocalBytes } from './media/localBytes';
 import { sendForm } from './media/sendForm';
@@ -16,7 +17,10 @@ const sendWithPoster: Uploader = async (file, context) => {
     mime: 'image/jpeg',
   };
   // A video is still worth sending without its poster.
-  return sendForm(poster, { ...context, onProgress() {} }).catch(() => item);
+  const posted = await sendForm(poster, { ...context, onProgress() {} }).catch(
+    reportIfFault,
+  );
+  return posted ?? item;
 };
 
 const sendCopy: Uploader = (file, context) =>

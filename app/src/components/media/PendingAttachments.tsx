@@ -4,10 +4,11 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
+import { usePendingActions } from '../../hooks/conversation/usePendingActions';
 import { useOutboxPreview } from '../../hooks/media/useOutboxPreview';
-import { useAppDispatch, useAppSelector } from '../../hooks/redux';
+import { useAppSelector } from '../../hooks/redux';
 import {
-  cancelUpload,
+  isUploading,
   unreadableIn,
 } from '../../redux/features/media/mediaThunks';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
@@ -44,16 +45,19 @@ function LocalVoice({
   return <VoicePlayer own uri={uri} note={file} stamp={stamp} />;
 }
 
-const isUploading = ({ error, attachments }: PendingSend): boolean =>
-  !error && attachments.some(file => !file.uploadedId);
-
 /** Alone in following the progress, so that the pictures are not drawn again. */
-function Upload({ id, size }: { id: string; size: number }): ReactElement {
+function Upload({
+  send,
+  size,
+}: {
+  send: PendingSend;
+  size: number;
+}): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
+  const { withdraw } = usePendingActions(send);
   const fraction =
-    useAppSelector(state => selectUploadProgress(state, id)) ?? 0;
+    useAppSelector(state => selectUploadProgress(state, send.id)) ?? 0;
   return (
     <View style={styles.centre}>
       <View
@@ -72,7 +76,7 @@ function Upload({ id, size }: { id: string; size: number }): ReactElement {
         size={18}
         color="white"
         label={t('media.cancelUpload')}
-        onPress={() => dispatch(cancelUpload(id))}
+        onPress={withdraw}
       />
     </View>
   );
@@ -99,7 +103,7 @@ export function PendingAlbum({
       {isUploading(send) && (
         <View style={[StyleSheet.absoluteFill, styles.centre]}>
           <View style={styles.disc}>
-            <Upload id={send.id} size={44} />
+            <Upload send={send} size={44} />
           </View>
         </View>
       )}
@@ -134,7 +138,7 @@ export function PendingFiles({
           ),
         )}
       </View>
-      {!withAlbum && isUploading(send) && <Upload id={send.id} size={32} />}
+      {!withAlbum && isUploading(send) && <Upload send={send} size={32} />}
     </View>
   );
 }

@@ -1,6 +1,9 @@
 import { useTranslate } from '../../context/LanguageContext';
 import { errorText } from '../../i18n/errorText';
-import { unreadableIn } from '../../redux/features/media/mediaThunks';
+import {
+  unreadableIn,
+  withdrawUpload,
+} from '../../redux/features/media/mediaThunks';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import {
   discardItem,
@@ -20,6 +23,8 @@ export function usePendingActions(send: PendingSend): {
   reason: string | null;
   retry(): void;
   discard(): Promise<void>;
+  /** Asks first if a file would be lost for good. */
+  withdraw(): Promise<void>;
 } {
   const t = useTranslate();
   const store = useAppStore();
@@ -56,6 +61,19 @@ export function usePendingActions(send: PendingSend): {
       if (!sure) return;
       if (id in store.getState().outbox.items) store.dispatch(discardItem(id));
       else toast(t('chats.stranded.alreadySent'), { failed: true });
+    },
+    async withdraw() {
+      const sure =
+        !send.attachments.some(file => file.onlyCopy) ||
+        (await confirm({
+          title: t('chats.stranded.discardTitle'),
+          text: t('media.onlyCopyLost'),
+          action: t('common.discard'),
+          destructive: true,
+        }));
+      if (sure && !store.dispatch(withdrawUpload(id))) {
+        toast(t('chats.stranded.alreadySent'), { failed: true });
+      }
     },
   };
 }

@@ -14,6 +14,7 @@ import { leastUsedColour } from '../../utils/wallet/colours';
 import { type Saving, useSaveAndLeave } from '../personal/useSave';
 import { confirm } from '../prompts';
 import { useChanges } from '../useChanges';
+import { useServerHasLevel } from '../useServerHasLevel';
 
 type Typed = InferInput<typeof CardDraft>;
 
@@ -41,6 +42,7 @@ export function useCardForm(card?: Card): [CardFormState, Saving] {
   const [create] = cardsApi.useCreateCardMutation();
   const [update] = cardsApi.useUpdateCardMutation();
   const others = cardsApi.useListCardsQuery().data?.cards ?? [];
+  const takesDoubtful = useServerHasLevel(2);
   const form = useForm({
     resolver,
     defaultValues: {
@@ -60,7 +62,7 @@ export function useCardForm(card?: Card): [CardFormState, Saving] {
     const { code } = values;
     const doubtful =
       code !== null && code !== card?.code && holdsPaymentCard(code);
-    if (doubtful && !(await confirmNoPaymentCard())) {
+    if (doubtful && !(takesDoubtful && (await confirmNoPaymentCard()))) {
       form.setError('code', { message: 'invalid.paymentCard' });
       return null;
     }

@@ -1,6 +1,7 @@
 import { createSound } from 'react-native-nitro-sound';
 import { mediaCache } from '../media/mediaCache';
 import { addressOf, fileOf, type Media } from '../media/mediaFile';
+import { inBackground } from '../scheduling';
 import { keepAwake } from './keepAwake';
 
 interface Options {
@@ -34,7 +35,7 @@ export function playVoice(options: Options): Playback {
     letSleep();
     sound.removePlayBackListener();
     sound.removePlaybackEndListener();
-    steps.then(() => sound.stopPlayer()).catch(() => {});
+    inBackground(steps.then(() => sound.stopPlayer()));
     options.onEnd(how, error);
   }
 

@@ -2,16 +2,16 @@ import type { AttachmentKind } from '@kith/protocol';
 import { outboxFiles } from '../device/outboxFiles';
 import type { PickedFile } from '../device/pickedFile';
 import { releasePicked } from '../device/pickers';
-import { FailureError } from '../failure';
+import { FailureError, reportIfFault } from '../failure';
 import type { LocalAttachment } from '../uploadTypes';
 
 /** A picked file, and how it is to be sent. */
 export interface Chosen
-  extends PickedFile, Pick<LocalAttachment, 'width' | 'height' | 'stripped'> {
+  extends
+    PickedFile,
+    Pick<LocalAttachment, 'width' | 'height' | 'stripped' | 'onlyCopy'> {
   kind: AttachmentKind;
   poster?: PickedFile | null;
-  /** It was taken in Kith, and is nowhere else. */
-  onlyCopy?: boolean;
 }
 
 /** As the uploader takes it, with its addresses for keys. */
@@ -22,6 +22,7 @@ export const describePick = (pick: Chosen): LocalAttachment => ({
   width: pick.width,
   height: pick.height,
   stripped: pick.stripped,
+  onlyCopy: pick.onlyCopy,
   fileName: pick.name,
   sizeBytes: pick.size,
   key: pick.uri,
@@ -30,12 +31,14 @@ export const describePick = (pick: Chosen): LocalAttachment => ({
 
 /** For picks that were kept, or are not wanted after all. */
 export function releasePicks(files: PickedFile[]): void {
-  void Promise.allSettled(files.map(releasePicked));
+  for (const file of files) releasePicked(file).catch(reportIfFault);
 }
 
 export async function dropKept(files: LocalAttachment[]): Promise<void> {
   const keys = files.flatMap(({ key, posterKey }) => [key, posterKey ?? []]);
-  await Promise.allSettled(keys.flat().map(outboxFiles.remove));
+  await Promise.all(
+    keys.flat().map(key => outboxFiles.remove(key).catch(reportIfFault)),
+  );
 }
 
 /** Copies them into the outbox: all, or none. */

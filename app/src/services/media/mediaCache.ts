@@ -38,7 +38,7 @@ function remove(choose: () => Promise<string[]>): Promise<void> {
     await mediaStore.remove(keys);
     keys.forEach(release);
   });
-  removing = removed.catch(() => {});
+  removing = Promise.allSettled([removed]);
   return removed;
 }
 

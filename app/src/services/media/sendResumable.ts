@@ -3,6 +3,7 @@ import { type DetailedError, Upload } from 'tus-js-client';
 import { outboxFiles } from '../device/outboxFiles';
 import { FailureError, toFailure } from '../failure';
 import { request } from '../request';
+import { inBackground } from '../scheduling';
 import type { UploadContext, UploadItem } from '../uploadTypes';
 import { type Transfer, unlessStalled } from './stallGuard';
 
@@ -113,12 +114,12 @@ export async function sendResumable(
 
 /** Frees the quota now. If this fails, the server does so within a day. */
 function giveUp({ http }: UploadContext, url: string): void {
-  http
-    .authorized(token =>
+  inBackground(
+    http.authorized(token =>
       Upload.terminate(url, {
         headers: { Authorization: `Bearer ${token}` },
         retryDelays: null,
-      }),
-    )
-    .catch(() => {});
+      }).catch(error => Promise.reject(failureOf(error))),
+    ),
+  );
 }

@@ -45,6 +45,7 @@ export const toSend = (
   ...file,
   ...facts,
   kind: source.kind,
+  onlyCopy: source.onlyCopy,
   // A photo's is used only in a sealed chat, which this may be by the time it goes.
   poster: thumbnail,
 });
@@ -127,7 +128,7 @@ export class Staging {
   /** Copies the prepared picks to the outbox for `queue`. They stay here if that fails. */
   send(queue: (files: LocalAttachment[]) => Promise<void>): Promise<void> {
     const sent = this.handOver(this.picks.get(), queue);
-    this.sending = sent.catch(() => {});
+    this.sending = Promise.allSettled([sent]);
     return sent;
   }
 

@@ -1,7 +1,8 @@
 import { routes } from '@kith/protocol';
 import {
+  isFault,
   isRetryable,
-  reportIfFault,
+  MAX_ATTEMPTS,
   toFailure,
 } from '../../../services/failure';
 import { backoffMs, inBackground } from '../../../services/scheduling';
@@ -16,6 +17,7 @@ export function sendFilings(
 ): void {
   const { dispatch, getState, http, signal } = context;
   let sending = false;
+  let faults = 0;
 
   function next(): [string, Filing] | undefined {
     const state = getState();
@@ -34,9 +36,11 @@ export function sendFilings(
       });
       if (id in getState().chats.byId) summaries.accept([chat]);
     } catch (error) {
-      reportIfFault(error);
-      if (isRetryable(toFailure(error))) return false;
+      const failure = toFailure(error);
+      if (isFault(failure)) faults++;
+      if (isRetryable(failure) && faults < MAX_ATTEMPTS) return false;
     }
+    faults = 0;
     const { [id]: latest, ...others } = unsentFilings.select(getState());
     if (latest === body) dispatch(unsentFilings.set(others));
     return true;

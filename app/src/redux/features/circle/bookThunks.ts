@@ -4,6 +4,7 @@ import {
   addressBook,
   type BookEntry,
 } from '../../../services/device/addressBook';
+import { reportIfFault } from '../../../services/failure';
 import { api } from '../../api';
 import type { RootState } from '../../state';
 import type { AppThunk } from '../../thunk';
@@ -59,8 +60,10 @@ const handOverTyped =
     for (const [hash, { phone, name }] of entries) {
       if (!phone) continue;
       const body = { phone, localName: name || undefined };
-      await http.call(routes.addNumber, { body });
-      dispatch(forgetWaiting([hash]));
+      // One that is refused stays here, and is matched like the rest.
+      await http
+        .call(routes.addNumber, { body })
+        .then(() => dispatch(forgetWaiting([hash])), reportIfFault);
     }
   };
 

@@ -29,7 +29,9 @@ const replaceVoiceNote =
 export const keepVoiceNote =
   (chatId: string, note: PickedFile): Step =>
   async dispatch => {
-    const [kept] = await keepPicks([{ ...note, kind: 'voice' }]);
+    const [kept] = await keepPicks([
+      { ...note, kind: 'voice', onlyCopy: true },
+    ]);
     await dispatch(replaceVoiceNote(chatId, kept!));
   };
 

@@ -55,17 +55,25 @@ export const leaveOut =
     void dropKept([file]);
   };
 
-/** What was written with it goes back to the composer. */
-export const cancelUpload =
-  (id: string): AppThunk =>
+export const isUploading = ({ error, attachments }: PendingSend): boolean =>
+  !error && attachments.some(file => !file.uploadedId);
+
+/** What the user wrote with it goes back to the composer. Answers false once its files are up. */
+export const withdrawUpload =
+  (id: string): AppThunk<boolean> =>
   (dispatch, getState) => {
     const send = getState().outbox.items[id];
-    if (send?.kind !== 'send') return;
+    if (send?.kind !== 'send' || !(send.error || isUploading(send))) {
+      return false;
+    }
     const { chatId, text, mentions, quotedMessageId } = send;
     dispatch(discardItem(id));
-    dispatch(
-      returnToDraft(chatId, { text: text ?? '', mentions, quotedMessageId }),
-    );
+    if (!send.forwardedFromId) {
+      dispatch(
+        returnToDraft(chatId, { text: text ?? '', mentions, quotedMessageId }),
+      );
+    }
+    return true;
   };
 
 export const sendAsFile =

@@ -3,6 +3,7 @@ import {
   failureOf,
   isFault,
   isRetryable,
+  MAX_ATTEMPTS,
   toFailure,
   type Failure,
 } from '../../../services/failure';
@@ -18,9 +19,6 @@ import { itemFailed } from './outboxSlice';
 import { prepareSend } from './payload';
 import { removeItems } from './removeItems';
 import { sendChange } from './sendChange';
-
-/** A fault may never pass, and must not hold up its chat for good. */
-const MAX_ATTEMPTS = 4;
 
 /** A chat has one lane, and a second for texts that overtake an upload. */
 const laneOf = (item: OutboxItem): string =>
