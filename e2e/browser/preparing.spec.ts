@@ -11,6 +11,7 @@ import { download } from '../../server/src/media/testing/uploads';
 import {
   attach,
   attachAndSend,
+  holdUploads,
   named,
   recordWebm,
   watchRequests,
@@ -178,9 +179,7 @@ test('texts behind an upload say so, and can go ahead of it', async ({
   kith,
 }) => {
   const { ben, chat, page } = await inChat(kith);
-  let letThrough;
-  const held = new Promise(resolve => (letThrough = resolve));
-  await page.route('**/uploads', route => held.then(() => route.continue()));
+  const letThrough = await holdUploads(page);
   await attachAndSend(page, 'Photos', [jpeg(await photo())]);
   const composer = page.getByRole('textbox', { name: 'Message' });
   for (const text of ['one', 'two']) {

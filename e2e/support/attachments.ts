@@ -26,6 +26,14 @@ export async function attachAndSend(...picking: Parameters<typeof attach>) {
   await picking[0].getByRole('dialog').waitFor({ state: 'detached' });
 }
 
+/** Call it before picking, which starts a photo's upload. Answers what lets them through. */
+export async function holdUploads(page: Page) {
+  let letThrough!: () => void;
+  const held = new Promise<void>(resolve => (letThrough = resolve));
+  await page.route('**/uploads', route => held.then(() => route.continue()));
+  return letThrough;
+}
+
 export async function downloadedBy(page: Page, name: string | RegExp) {
   const starting = page.waitForEvent('download');
   await button(page, name).click();

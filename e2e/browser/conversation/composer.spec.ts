@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 import { photo, silence } from '../../../server/src/media/testing/fixtures';
 import { upload } from '../../../server/src/media/testing/uploads';
-import { attach, attachAndSend, named } from '../../support/attachments';
+import {
+  attach,
+  attachAndSend,
+  holdUploads,
+  named,
+} from '../../support/attachments';
 import { chatRow } from '../../support/chatList';
 import { expect, expectAccessible, test } from '../../support/fixtures';
 import { answer, button, seen } from '../../support/locators';
@@ -89,7 +94,8 @@ test('an edit made while chats are being chosen is not forwarded', async ({
 test('picks and their caption outlast a stray tap, a drag and a cancelled upload', async ({
   kith,
 }) => {
-  const { ben, page, link, latest } = await inChat(kith);
+  const { ben, page, latest } = await inChat(kith);
+  const letThrough = await holdUploads(page);
   await composer(page).pressSequentially('@B');
   await button(page, 'Ben').click();
   await attach(page, 'Photos', [await jpeg('a.jpg')]);
@@ -104,12 +110,11 @@ test('picks and their caption outlast a stray tap, a drag and a cancelled upload
   await answer(page, 'Cancel');
   await expect(page.getByLabel('Caption')).toHaveValue('Look, @Ben ');
 
-  link.stall();
   await answer(page, 'Send');
   await expect(composer(page)).toHaveValue('');
   await button(page, 'Cancel upload').click();
   await expect(composer(page)).toHaveValue('Look, @Ben');
-  link.mend();
+  letThrough();
   await attachAndSend(page, 'Photos', [await jpeg('b.jpg')]);
   await expect.poll(latest).toMatchObject({
     text: 'Look, @Ben',
