@@ -2,26 +2,26 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useGuestLink } from '../hooks/invitations/useGuestLink';
 import type { AuthRoutes } from '../types/auth';
-import { later } from './entry';
+import { lazyScreen } from './entry';
 import { screenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<AuthRoutes>();
 
 const guestScreens = {
-  Invited: later(
+  Invited: lazyScreen(
     'InvitedScreen',
     () => import('../screens/auth/InvitedScreen'),
   ),
-  SignIn: later('SignInScreen', () => import('../screens/auth/SignInScreen')),
-  EnterCode: later(
+  SignIn: lazyScreen('SignInScreen', () => import('../screens/auth/SignInScreen')),
+  EnterCode: lazyScreen(
     'EnterCodeScreen',
     () => import('../screens/auth/EnterCodeScreen'),
   ),
-  ShowLinkCode: later(
+  ShowLinkCode: lazyScreen(
     'ShowLinkCodeScreen',
     () => import('../screens/auth/ShowLinkCodeScreen'),
   ),
-  ProfileSetup: later(
+  ProfileSetup: lazyScreen(
     'ProfileSetupScreen',
     () => import('../screens/auth/ProfileSetupScreen'),
   ),

@@ -19,14 +19,14 @@ export interface Entry {
 export type Entries = Partial<Record<keyof StackRoutes | TabName, Entry>>;
 
 /** A screen whose code is loaded when it is first shown, unless it was preloaded. */
-export function later<Name extends string>(
+export function lazyScreen<Name extends string>(
   name: Name,
   load: () => Promise<Record<NoInfer<Name>, Screen>>,
 ): Entry['component'] {
   let loaded: Screen | undefined;
   const preload = async (): Promise<Screen> => (loaded = (await load())[name]);
   // Not React's lazy: once Suspense shows a spinner, it keeps it for 300 ms.
-  function Later(props: object) {
+  function LazyScreen(props: object) {
     const [screen, setScreen] = useState(() => loaded);
     useEffect(() => {
       if (screen) return;
@@ -47,5 +47,5 @@ export function later<Name extends string>(
       />
     );
   }
-  return Object.assign(Later, { preload });
+  return Object.assign(LazyScreen, { preload });
 }

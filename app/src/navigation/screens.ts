@@ -2,7 +2,6 @@ import { chatsScreens } from './areas/chats';
 import { circleScreens } from './areas/circle';
 import { conversationScreens } from './areas/conversation';
 import { invitationScreens } from './areas/invitations';
-import { mediaScreens } from './areas/media';
 import { personalScreens } from './areas/personal';
 import { settingsScreens } from './areas/settings';
 import { type StackRoutes, TAB_NAMES, type TabName } from '../types/routes';
@@ -12,7 +11,6 @@ import type { Entries, Entry } from './entry';
 export const screens: Entries = {
   ...chatsScreens,
   ...conversationScreens,
-  ...mediaScreens,
   ...circleScreens,
   ...personalScreens,
   ...settingsScreens,

@@ -12,7 +12,7 @@ import {
   fetchNews,
   markReadUpTo,
   queueReply,
-  settle,
+  waitUntilIdle,
 } from './features/notifications/whileAway';
 import { alertTitle } from './features/notifications/wordAlert';
 import { startSession } from './features/session/sessionThunks';
@@ -47,7 +47,7 @@ async function check(timersRun: boolean): Promise<void> {
   await started();
   await planBackground().catch(reportIfFault);
   await store.dispatch(fetchNews()).catch(reportIfFault);
-  if (timersRun) await store.dispatch(settle());
+  if (timersRun) await store.dispatch(waitUntilIdle());
   await pushGateway.flush();
   await showIconCount(unreadCount(store.getState()) ?? 0);
 }
@@ -85,10 +85,10 @@ async function act(chatId: string, { seq, reply }: NoticeAction) {
   } catch (error) {
     reportIfFault(error);
     sayOfReply(chatId, 'replyFailed');
-    return store.dispatch(settle());
+    return store.dispatch(waitUntilIdle());
   }
   store.dispatch(markReadUpTo(chatId, seq));
-  await store.dispatch(settle());
+  await store.dispatch(waitUntilIdle());
   if (itemId) followReply(chatId, itemId);
 }
 

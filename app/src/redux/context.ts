@@ -1,6 +1,8 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { Http } from '../services/http';
+import { createHttp, type Http } from '../services/http';
 import type { Platform } from '../services/platform';
+import { pause } from '../services/scheduling';
+import type { Tokens } from '../services/tokens';
 import type { RootState } from './state';
 
 export interface StoreAccess {
@@ -22,4 +24,23 @@ export interface SyncContext extends StoreAccess {
   save(): Promise<void>;
   /** Runs when the sign-in ends. */
   onEnd(cleanUp: () => void): void;
+}
+
+export function createContext(
+  store: StoreAccess,
+  tokens: Tokens,
+  given: Pick<SyncContext, 'platform' | 'userId' | 'save'>,
+): SyncContext {
+  const { signal } = tokens;
+  const guarded = (action: never) => signal.aborted || store.dispatch(action);
+  return {
+    ...given,
+    getState: store.getState,
+    subscribe: store.subscribe,
+    dispatch: guarded as StoreAccess['dispatch'],
+    http: createHttp({ address: () => tokens.address, tokens: () => tokens }),
+    signal,
+    wait: (ms, until = signal) => pause(ms * (given.platform.timeScale ?? 1), until),
+    onEnd: cleanUp => signal.addEventListener('abort', () => cleanUp()),
+  };
 }

@@ -7,18 +7,19 @@ import {
   type RouteResponse,
   type Topic,
 } from '@kith/protocol';
-import { FailureError, reportIfFault } from '../services/failure';
+import { reportIfFault } from '../services/failure';
 import { createHttp, type Http } from '../services/http';
 import type { Platform } from '../services/platform';
 import { request } from '../services/request';
 import { inBackground, JobQueue, pause } from '../services/scheduling';
-import { parseServerAddress } from '../services/serverAddress';
+import { parseServerAddress, requireKithAt } from '../services/serverAddress';
 import type { Records } from '../services/storage/records';
 import { Tokens } from '../services/tokens';
 import { api, type Caller } from './api';
-import type { StoreAccess, SyncContext } from './context';
+import { createContext, type StoreAccess } from './context';
 import { accountCleared, type Ending } from './events';
 import { uploadProgressed } from './features/outbox/outboxSlice';
+import { DELETED, deleteOnServer, endingOf, signOutOnServer } from './features/session/endSignIn';
 import { pendingSignOut } from './features/session/pendingSignOut';
 import {
   addressSet,
@@ -41,18 +42,9 @@ type SignInRoute = Route & {
   response: { entries: typeof routes.verifyCode.response.entries };
 };
 
-const DELETED: Ending = { keepUnsent: false, accountDeleted: true };
-const endingOf = (tokens: Tokens | null): Ending =>
-  tokens?.accountDeleted
-    ? DELETED
-    : { keepUnsent: true, accountSuspended: tokens?.accountSuspended };
 const ADDRESS_KEY = 'serverAddress';
-/** Signing out does not wait long for a server that is out of reach. */
-const SIGN_OUT_MS = 4000;
 /** How long a start waits to hear that the sign-in has ended, before it shows what the device holds. */
 const SIGN_IN_CHECK_MS = 1200;
-/** A link that has just lost an answer gets this long before the next question. */
-const LINK_RECOVERY_MS = 1500;
 
 /** Starts and ends sign-ins. Thunks get it as their extra argument. */
 export class Engine implements Caller {
@@ -107,10 +99,7 @@ export class Engine implements Caller {
   async setAddress(text: string): Promise<void> {
     const address = parseServerAddress(text, this.platform.allowsPlainHttp);
     if (address === this.session.address) return;
-    const answer = await request(routes.getSettings, {}, { address }).catch(
-      () => null,
-    );
-    if (!answer?.codeDelivery) throw new FailureError('invalid_address');
+    await requireKithAt(address);
     if (this.tokens) await this.signOut();
     this.platform.preferences.set(ADDRESS_KEY, address);
     this.store.dispatch(addressSet(address));
@@ -147,35 +136,13 @@ export class Engine implements Caller {
   }
 
   async signOut(): Promise<void> {
-    const { tokens, platform } = this;
-    if (tokens) {
-      // The server cuts the socket, which must not look like an expiry.
-      tokens.onExpired = () => {};
-      pendingSignOut.save(platform);
-      await Promise.race([
-        this.http
-          .call(routes.signOut)
-          .then(() => pendingSignOut.clear(platform)),
-        pause(SIGN_OUT_MS, tokens.signal),
-      ]).catch(reportIfFault);
-    }
+    const { tokens, http, platform } = this;
+    if (tokens) await signOutOnServer(http, tokens, platform);
     await this.end({ keepUnsent: false });
   }
 
   async deleteAccount(): Promise<void> {
-    const { tokens, http } = this;
-    try {
-      // Not tied to the sign-in, whose end can be heard before this answer.
-      await http.authorized(token =>
-        request(routes.deleteMe, {}, { address: tokens!.address, token }),
-      );
-    } catch (error) {
-      // Only the answer may be lost, so ask whether the account still stands.
-      await pause(LINK_RECOVERY_MS, tokens!.signal);
-      const stands = await http.call(routes.getMe).then(Boolean, () => false);
-      if (stands) throw error;
-      if (!tokens!.accountDeleted) throw new FailureError('deletion_unknown');
-    }
+    await deleteOnServer(this.http, this.tokens!);
     await this.end(DELETED);
   }
 
@@ -253,21 +220,8 @@ export class Engine implements Caller {
 
   private run(tokens: Tokens, user: User) {
     const { store, platform } = this;
-    const { signal } = tokens;
-    const guarded = (action: never) => signal.aborted || store.dispatch(action);
-    const context: SyncContext = {
-      getState: store.getState,
-      subscribe: store.subscribe,
-      dispatch: guarded as StoreAccess['dispatch'],
-      platform,
-      http: createHttp({ address: () => tokens.address, tokens: () => tokens }),
-      userId: user.id,
-      signal,
-      save: () => this.persistence.flush(),
-      wait: (ms, until = signal) =>
-        pause(ms * (platform.timeScale ?? 1), until),
-      onEnd: cleanUp => signal.addEventListener('abort', () => cleanUp()),
-    };
+    const save = () => this.persistence.flush();
+    const context = createContext(store, tokens, { platform, save, userId: user.id });
     tokens.onExpired = () => inBackground(this.end(endingOf(tokens)));
     this.tokens = tokens;
     this.live = startLiveSession(context, tokens);

@@ -1,4 +1,6 @@
+import { routes } from '@kith/protocol';
 import { FailureError } from './failure';
+import { request } from './request';
 
 // React Native's URL accepts most junk, so the address is matched by hand.
 const ADDRESS =
@@ -16,4 +18,9 @@ export function parseServerAddress(
     throw new FailureError('insecure_address');
   }
   return `${scheme}://${host}${port}`;
+}
+
+export async function requireKithAt(address: string): Promise<void> {
+  const answer = await request(routes.getSettings, {}, { address }).catch(() => null);
+  if (!answer?.codeDelivery) throw new FailureError('invalid_address');
 }

@@ -4,13 +4,6 @@ import type {
   RouteProp,
 } from '@react-navigation/native';
 import type { AuthRoutes } from './auth';
-import type { ChatsRoutes } from './chats';
-import type { CircleRoutes } from './circle';
-import type { ConversationRoutes } from './conversation';
-import type { InvitationRoutes } from './invitations';
-import type { MediaRoutes } from './media';
-import type { PersonalRoutes } from './personal';
-import type { SettingsRoutes } from './settings';
 
 export const TAB_NAMES = [
   'Chats',
@@ -30,16 +23,57 @@ export type TabRoutes = {
   Wallet: undefined;
 };
 
-export type StackRoutes = {
+export type StackRoutes = AuthRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-} & AuthRoutes &
-  SettingsRoutes &
-  ChatsRoutes &
-  ConversationRoutes &
-  InvitationRoutes &
-  MediaRoutes &
-  CircleRoutes &
-  PersonalRoutes;
+
+Requests: undefined;
+  ChatArchive: undefined;
+  StartChat: undefined;
+  CreateGroup: undefined;
+  GroupDetails: { chatId: string };
+  InviteLink: { chatId: string };
+  AddMembers: { chatId: string };
+  Person: { userId: string };
+  FindMessages: { chatId?: string } | undefined;
+  InviteLanding: { code: string; server?: string };
+
+Conversation: { chatId: string; seq?: number };
+  CreatePoll: { chatId: string };
+  Saved: undefined;
+
+SharedMedia: { chatId: string; kind?: string };
+
+Archived: undefined;
+  /** With a token, someone else's code; with none, the user's own. */
+  Connect: { token?: string } | undefined;
+
+/** `server` comes with a link that opens the phone app. */
+  Invitation: { token?: string; server?: string } | undefined;
+  Invitations: undefined;
+  Host: undefined;
+  Residents: undefined;
+
+Wish: { wishId: string };
+  /** A form without an id adds a new item. */
+  WishForm: { wishId?: string } | undefined;
+  Goal: { goalId: string };
+  GoalForm: { goalId?: string } | undefined;
+  Achievements: undefined;
+  Card: { cardId: string };
+  CardForm: { cardId?: string } | undefined;
+
+Settings: undefined;
+  EditProfile: undefined;
+  Reach: undefined;
+  Blocked: undefined;
+  Sessions: undefined;
+  LinkDevice: undefined;
+  ChangeNumber: undefined;
+  SealedChats: undefined;
+  RecoveryCode: undefined;
+  Unlock: undefined;
+  Verify: { userId: string };
+};
 
 export interface ScreenProps<Name extends keyof StackRoutes> {
   route: RouteProp<StackRoutes, Name>;

@@ -1,73 +1,73 @@
 import { ChatsScreen } from '../../screens/chats/ChatsScreen';
-import { type Entries, later } from '../entry';
+import { type Entries, lazyScreen } from '../entry';
 
 export const chatsScreens: Entries = {
   Chats: { component: ChatsScreen, path: '' },
   Requests: {
-    component: later(
+    component: lazyScreen(
       'RequestsScreen',
       () => import('../../screens/chats/RequestsScreen'),
     ),
     path: 'requests',
   },
   ChatArchive: {
-    component: later(
+    component: lazyScreen(
       'ChatArchiveScreen',
       () => import('../../screens/chats/ChatArchiveScreen'),
     ),
     path: 'archived-chats',
   },
   StartChat: {
-    component: later(
+    component: lazyScreen(
       'StartChatScreen',
       () => import('../../screens/chats/StartChatScreen'),
     ),
     path: 'new-chat',
   },
   Person: {
-    component: later(
+    component: lazyScreen(
       'PersonScreen',
       () => import('../../screens/chats/PersonScreen'),
     ),
     path: 'person/:userId',
   },
   FindMessages: {
-    component: later(
+    component: lazyScreen(
       'FindMessagesScreen',
       () => import('../../screens/search/FindMessagesScreen'),
     ),
     path: 'search',
   },
   CreateGroup: {
-    component: later(
+    component: lazyScreen(
       'CreateGroupScreen',
       () => import('../../screens/groups/CreateGroupScreen'),
     ),
     path: 'new-group',
   },
   GroupDetails: {
-    component: later(
+    component: lazyScreen(
       'GroupDetailsScreen',
       () => import('../../screens/groups/GroupDetailsScreen'),
     ),
     path: 'group/:chatId',
   },
   AddMembers: {
-    component: later(
+    component: lazyScreen(
       'AddMembersScreen',
       () => import('../../screens/groups/AddMembersScreen'),
     ),
     path: 'group/:chatId/add',
   },
   InviteLink: {
-    component: later(
+    component: lazyScreen(
       'InviteLinkScreen',
       () => import('../../screens/groups/InviteLinkScreen'),
     ),
     path: 'group/:chatId/invite',
   },
   InviteLanding: {
-    component: later(
+    component: lazyScreen(
       'InviteLandingScreen',
       () => import('../../screens/groups/InviteLandingScreen'),
     ),

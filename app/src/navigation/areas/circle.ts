@@ -1,15 +1,15 @@
-import { type Entries, later } from '../entry';
+import { type Entries, lazyScreen } from '../entry';
 
 export const circleScreens: Entries = {
   Circle: {
-    component: later(
+    component: lazyScreen(
       'CircleScreen',
       () => import('../../screens/circle/CircleScreen'),
     ),
     path: 'circle',
   },
   Connect: {
-    component: later(
+    component: lazyScreen(
       'ConnectScreen',
       () => import('../../screens/circle/ConnectScreen'),
     ),
@@ -17,7 +17,7 @@ export const circleScreens: Entries = {
     tab: 'Circle',
   },
   Archived: {
-    component: later(
+    component: lazyScreen(
       'ArchivedScreen',
       () => import('../../screens/circle/ArchivedScreen'),
     ),

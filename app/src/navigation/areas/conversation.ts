@@ -1,8 +1,8 @@
-import { type Entries, later } from '../entry';
+import { type Entries, lazyScreen } from '../entry';
 
 export const conversationScreens: Entries = {
   Conversation: {
-    component: later(
+    component: lazyScreen(
       'ConversationScreen',
       () => import('../../screens/conversation/ConversationScreen'),
     ),
@@ -10,14 +10,21 @@ export const conversationScreens: Entries = {
     parse: { seq: Number },
   },
   CreatePoll: {
-    component: later(
+    component: lazyScreen(
       'CreatePollScreen',
       () => import('../../screens/polls/CreatePollScreen'),
     ),
     path: 'chat/:chatId/poll',
   },
+  SharedMedia: {
+    component: lazyScreen(
+      'SharedMediaScreen',
+      () => import('../../screens/media/SharedMediaScreen'),
+    ),
+    path: 'chat/:chatId/shared',
+  },
   Saved: {
-    component: later(
+    component: lazyScreen(
       'SavedListScreen',
       () => import('../../screens/saved/SavedListScreen'),
     ),

@@ -1,29 +1,29 @@
-import { type Entries, later } from '../entry';
+import { type Entries, lazyScreen } from '../entry';
 
 export const invitationScreens: Entries = {
   Invitation: {
-    component: later(
+    component: lazyScreen(
       'InvitationScreen',
       () => import('../../screens/invitations/InvitationScreen'),
     ),
     path: 'invitation',
   },
   Invitations: {
-    component: later(
+    component: lazyScreen(
       'InvitationsScreen',
       () => import('../../screens/invitations/InvitationsScreen'),
     ),
     path: 'settings/invitations',
   },
   Host: {
-    component: later(
+    component: lazyScreen(
       'HostScreen',
       () => import('../../screens/host/HostScreen'),
     ),
     path: 'settings/host',
   },
   Residents: {
-    component: later(
+    component: lazyScreen(
       'ResidentsScreen',
       () => import('../../screens/host/ResidentsScreen'),
     ),

@@ -1,15 +1,15 @@
-import { type Entries, later } from '../entry';
+import { type Entries, lazyScreen } from '../entry';
 
 export const personalScreens: Entries = {
   Wishes: {
-    component: later(
+    component: lazyScreen(
       'WishesScreen',
       () => import('../../screens/wishes/WishesScreen'),
     ),
     path: 'wishes',
   },
   Wish: {
-    component: later(
+    component: lazyScreen(
       'WishScreen',
       () => import('../../screens/wishes/WishScreen'),
     ),
@@ -17,7 +17,7 @@ export const personalScreens: Entries = {
     tab: 'Wishes',
   },
   WishForm: {
-    component: later(
+    component: lazyScreen(
       'WishFormScreen',
       () => import('../../screens/wishes/WishFormScreen'),
     ),
@@ -25,14 +25,14 @@ export const personalScreens: Entries = {
     tab: 'Wishes',
   },
   Goals: {
-    component: later(
+    component: lazyScreen(
       'GoalsScreen',
       () => import('../../screens/goals/GoalsScreen'),
     ),
     path: 'goals',
   },
   Goal: {
-    component: later(
+    component: lazyScreen(
       'GoalScreen',
       () => import('../../screens/goals/GoalScreen'),
     ),
@@ -40,7 +40,7 @@ export const personalScreens: Entries = {
     tab: 'Goals',
   },
   GoalForm: {
-    component: later(
+    component: lazyScreen(
       'GoalFormScreen',
       () => import('../../screens/goals/GoalFormScreen'),
     ),
@@ -48,7 +48,7 @@ export const personalScreens: Entries = {
     tab: 'Goals',
   },
   Achievements: {
-    component: later(
+    component: lazyScreen(
       'AchievementsScreen',
       () => import('../../screens/goals/AchievementsScreen'),
     ),
@@ -56,14 +56,14 @@ export const personalScreens: Entries = {
     tab: 'Goals',
   },
   Wallet: {
-    component: later(
+    component: lazyScreen(
       'WalletScreen',
       () => import('../../screens/wallet/WalletScreen'),
     ),
     path: 'wallet',
   },
   Card: {
-    component: later(
+    component: lazyScreen(
       'CardScreen',
       () => import('../../screens/wallet/CardScreen'),
     ),
@@ -71,7 +71,7 @@ export const personalScreens: Entries = {
     tab: 'Wallet',
   },
   CardForm: {
-    component: later(
+    component: lazyScreen(
       'CardFormScreen',
       () => import('../../screens/wallet/CardFormScreen'),
     ),

@@ -1,78 +1,78 @@
-import { type Entries, later } from '../entry';
+import { type Entries, lazyScreen } from '../entry';
 
 export const settingsScreens: Entries = {
   Settings: {
-    component: later(
+    component: lazyScreen(
       'SettingsScreen',
       () => import('../../screens/settings/SettingsScreen'),
     ),
     path: 'settings',
   },
   EditProfile: {
-    component: later(
+    component: lazyScreen(
       'EditProfileScreen',
       () => import('../../screens/settings/EditProfileScreen'),
     ),
     path: 'settings/profile',
   },
   Reach: {
-    component: later(
+    component: lazyScreen(
       'ReachScreen',
       () => import('../../screens/settings/ReachScreen'),
     ),
     path: 'settings/notifications',
   },
   Blocked: {
-    component: later(
+    component: lazyScreen(
       'BlockedScreen',
       () => import('../../screens/settings/BlockedScreen'),
     ),
     path: 'settings/blocked',
   },
   LinkDevice: {
-    component: later(
+    component: lazyScreen(
       'LinkDeviceScreen',
       () => import('../../screens/settings/LinkDeviceScreen'),
     ),
     path: 'settings/link',
   },
   ChangeNumber: {
-    component: later(
+    component: lazyScreen(
       'ChangeNumberScreen',
       () => import('../../screens/settings/ChangeNumberScreen'),
     ),
     path: 'settings/number',
   },
   SealedChats: {
-    component: later(
+    component: lazyScreen(
       'SealedChatsScreen',
       () => import('../../screens/sealing/SealedChatsScreen'),
     ),
     path: 'settings/sealed',
   },
   RecoveryCode: {
-    component: later(
+    component: lazyScreen(
       'RecoveryCodeScreen',
       () => import('../../screens/sealing/RecoveryCodeScreen'),
     ),
     path: 'settings/recovery',
   },
   Unlock: {
-    component: later(
+    component: lazyScreen(
       'UnlockScreen',
       () => import('../../screens/sealing/UnlockScreen'),
     ),
     path: 'settings/unlock',
   },
   Verify: {
-    component: later(
+    component: lazyScreen(
       'VerifyScreen',
       () => import('../../screens/sealing/VerifyScreen'),
     ),
     path: 'verify/:userId',
   },
   Sessions: {
-    component: later(
+    component: lazyScreen(
       'SessionsScreen',
       () => import('../../screens/settings/SessionsScreen'),
     ),

@@ -7,15 +7,14 @@ import { Chip } from '../../components/ui/Chip';
 import { Screen } from '../../components/ui/Screen';
 import { SHARED_KINDS } from '../../redux/features/media/sharedEntries';
 import { space } from '../../theme';
-import type { MediaRoutes } from '../../types/media';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps, StackRoutes } from '../../types/routes';
 
 export function SharedMediaScreen({
   route,
 }: ScreenProps<'SharedMedia'>): ReactElement {
   const { t } = useTranslation();
   const navigation =
-    useNavigation<NavigationProp<MediaRoutes, 'SharedMedia'>>();
+    useNavigation<NavigationProp<StackRoutes, 'SharedMedia'>>();
   const kind = SHARED_KINDS.find(one => one === route.params.kind) ?? 'media';
   const title = t('chats.sharedMedia');
   return (

@@ -7,7 +7,7 @@ import {
 import { viewDocument } from '@react-native-documents/viewer';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
-import { mediaCache, type Wish } from '../media/mediaCache';
+import { mediaCache, type FetchOptions } from '../media/mediaCache';
 import type { NamedFile } from '../media/mediaFile';
 import { DeviceError } from './deviceError';
 import type { PickedFile } from './pickedFile';
@@ -53,8 +53,8 @@ async function saveLocal(uri: string, file: Label): Promise<Saved> {
 /** What a user can do with a file on our server. */
 export const downloads = {
   /** In the system's viewer. A browser downloads it instead. */
-  async open(file: NamedFile, wish?: Wish): Promise<void> {
-    const uri = await mediaCache.fetch(file, wish);
+  async open(file: NamedFile, options?: FetchOptions): Promise<void> {
+    const uri = await mediaCache.fetch(file, options);
     try {
       await viewDocument({ uri, mimeType: file.mime, headerTitle: file.name });
     } catch (error) {
@@ -64,16 +64,16 @@ export const downloads = {
   },
 
   /** Photos and videos go to the gallery, the rest where the user chooses. */
-  save: async (file: NamedFile, wish?: Wish): Promise<Saved> =>
-    saveLocal(await mediaCache.fetch(file, wish), file),
+  save: async (file: NamedFile, options?: FetchOptions): Promise<Saved> =>
+    saveLocal(await mediaCache.fetch(file, options), file),
 
   /** The same for what was taken in Kith and cannot be sent. */
   savePicked: (file: PickedFile): Promise<Saved> => saveLocal(file.uri, file),
 
   canShare: true as boolean,
 
-  async share(file: NamedFile, wish?: Wish): Promise<void> {
-    const url = await mediaCache.fetch(file, wish);
+  async share(file: NamedFile, options?: FetchOptions): Promise<void> {
+    const url = await mediaCache.fetch(file, options);
     await Share.open({ url, type: file.mime, failOnCancel: false });
   },
 };

@@ -1,4 +1,4 @@
-import { mediaCache, type Wish } from '../media/mediaCache';
+import { mediaCache, type FetchOptions } from '../media/mediaCache';
 import type { NamedFile } from '../media/mediaFile';
 import { openShareSheet } from './browser/shareSheet';
 import { checkDownload } from './checkDownload';
@@ -8,9 +8,9 @@ import { serverAccess } from './serverAccess';
 const saveAs = (href: string, name: string) =>
   Object.assign(document.createElement('a'), { href, download: name }).click();
 
-async function download(file: NamedFile, wish?: Wish) {
+async function download(file: NamedFile, options?: FetchOptions) {
   if (file.secret || mediaCache.peek(file)) {
-    return saveAs(await mediaCache.fetch(file, wish), file.name);
+    return saveAs(await mediaCache.fetch(file, options), file.name);
   }
   // The browser streams it to disk itself, and sends the cookie.
   await checkDownload(file.path);
@@ -20,8 +20,8 @@ async function download(file: NamedFile, wish?: Wish) {
 export const downloads: typeof Phone.downloads = {
   open: download,
 
-  async save(file, wish) {
-    await download(file, wish);
+  async save(file, options) {
+    await download(file, options);
     return 'browser';
   },
 
@@ -32,8 +32,8 @@ export const downloads: typeof Phone.downloads = {
 
   canShare: 'canShare' in navigator,
 
-  async share(file, wish) {
-    const response = await fetch(await mediaCache.fetch(file, wish));
+  async share(file, options) {
+    const response = await fetch(await mediaCache.fetch(file, options));
     const files = [
       new File([await response.blob()], file.name, { type: file.mime }),
     ];

@@ -1,3 +1,5 @@
+import { observable } from '../../utils/observable';
+
 interface Access {
   /** The server's origin, with no slash at the end. Empty in a browser. */
   address: string;
@@ -10,24 +12,18 @@ export interface AuthorizedSource {
 }
 
 let access: Access = { address: '', accessToken: null };
-let version = 0;
-const listeners = new Set<() => void>();
+const version = observable(0);
 
 /** What native image, video and download code needs to reach our server. */
 export const serverAccess = {
   /** Each call also makes media that failed to load try again. */
   set(next: Access): void {
     access = next;
-    version += 1;
-    listeners.forEach(listener => listener());
+    version.set(count => count + 1);
   },
 
-  version: (): number => version,
-
-  subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  },
+  version: version.get,
+  subscribe: version.subscribe,
 
   /** A path is on our server and gets the token. A local URI never does. */
   source(pathOrUri: string): AuthorizedSource {

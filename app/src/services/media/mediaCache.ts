@@ -4,7 +4,7 @@ import { inBackground } from '../scheduling';
 import { overLimit } from './cacheLimits';
 import type { MediaFile } from './mediaFile';
 
-export interface Wish {
+export interface FetchOptions {
   /** A download stops once all who asked for it have given up. */
   signal?: AbortSignal;
   /** From 0 to 1. */
@@ -14,7 +14,7 @@ export interface Wish {
 interface Download {
   done: Promise<string>;
   stop: AbortController;
-  wishes: Set<Wish>;
+  askers: Set<FetchOptions>;
 }
 
 /** The limits are checked at the first download, and after this much more. */
@@ -59,13 +59,13 @@ function forgetKeys(isGone: (key: string) => boolean): Promise<void> {
   return remove(async () => (await mediaStore.keys()).filter(isGone));
 }
 
-async function save(file: MediaFile, how: Required<Wish>) {
+async function save(file: MediaFile, how: Required<FetchOptions>) {
   const opener =
     file.secret && (await import('./sealedBytes')).openerOf(file.secret);
   return mediaStore.save(keyOf(file), file, { ...how, opener });
 }
 
-async function load(file: MediaFile, how: Required<Wish>): Promise<string> {
+async function load(file: MediaFile, how: Required<FetchOptions>): Promise<string> {
   const key = keyOf(file);
   await removing;
   const found = await mediaStore.find(key, file);
@@ -88,13 +88,13 @@ async function load(file: MediaFile, how: Required<Wish>): Promise<string> {
 
 function begin(file: MediaFile): Download {
   const key = keyOf(file);
-  const wishes = new Set<Wish>();
+  const askers = new Set<FetchOptions>();
   const controller = new AbortController();
   const done = load(file, {
     signal: controller.signal,
-    onProgress: fraction => wishes.forEach(one => one.onProgress?.(fraction)),
+    onProgress: fraction => askers.forEach(one => one.onProgress?.(fraction)),
   }).finally(() => controller.signal.aborted || downloads.delete(key));
-  const download = { done, wishes, stop: controller };
+  const download = { done, askers, stop: controller };
   downloads.set(key, download);
   return download;
 }
@@ -105,27 +105,27 @@ export const mediaCache = {
   peek: (file: MediaFile): string | undefined => uris.get(keyOf(file)),
 
   /** Answers a local URI of the whole file, and downloads it only if the device lacks it. */
-  async fetch(file: MediaFile, wish: Wish = {}): Promise<string> {
+  async fetch(file: MediaFile, options: FetchOptions = {}): Promise<string> {
     const key = keyOf(file);
     const known = uris.get(key);
     if (known && (await mediaStore.isReadable(known))) return known;
     const download = downloads.get(key) ?? begin(file);
     const giveUp = () => {
-      download.wishes.delete(wish);
+      download.askers.delete(options);
       // A row that is only drawn anew asks again at once.
       setTimeout(() => {
-        const wanted = download.wishes.size > 0;
+        const wanted = download.askers.size > 0;
         if (!wanted && downloads.get(key) === download) stop(key);
       }, 0);
     };
-    download.wishes.add(wish);
-    if (wish.signal?.aborted) giveUp();
-    else wish.signal?.addEventListener('abort', giveUp);
+    download.askers.add(options);
+    if (options.signal?.aborted) giveUp();
+    else options.signal?.addEventListener('abort', giveUp);
     return download.done.catch(error => {
       // Its chat's files were dropped under what is still on screen.
       const dropped = download.stop.signal.aborted;
-      if (!dropped || wish.signal?.aborted !== false) throw error;
-      return mediaCache.fetch(file, wish);
+      if (!dropped || options.signal?.aborted !== false) throw error;
+      return mediaCache.fetch(file, options);
     });
   },
 

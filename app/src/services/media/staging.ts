@@ -23,7 +23,7 @@ export interface Staged {
   progress: number;
 }
 
-interface Work {
+interface PickJob {
   stop: AbortController;
   prepared: Promise<Prepared | null>;
   headStart?: HeadStart;
@@ -68,7 +68,7 @@ export const isTooLarge = ({
  */
 export class Staging {
   readonly picks = observable<Staged[]>([]);
-  private readonly work = new Map<number, Work>();
+  private readonly jobs = new Map<number, PickJob>();
   private preparing: Promise<unknown> = Promise.resolve();
   private uploading: Promise<unknown> = Promise.resolve();
   private sending: Promise<unknown> = Promise.resolve();
@@ -96,7 +96,7 @@ export class Staging {
     if (quality === this.quality) return;
     this.quality = quality;
     for (const pick of this.picks.get()) {
-      if (!this.work.has(pick.id)) continue;
+      if (!this.jobs.has(pick.id)) continue;
       void this.end(pick);
       this.update(pick.id, { prepared: null, progress: 0 });
       this.begin(pick);
@@ -136,7 +136,7 @@ export class Staging {
     picks: Staged[],
     queue: (files: LocalAttachment[]) => Promise<void>,
   ): Promise<void> {
-    const works = picks.map(({ id }) => this.work.get(id));
+    const jobs = picks.map(({ id }) => this.jobs.get(id));
     const kept = await keepPicks(
       picks.map(one => toSend(one.source, one.prepared!)),
     );
@@ -144,14 +144,14 @@ export class Staging {
       await queue(
         kept.map((file, at) => ({
           ...file,
-          ...works[at]?.headStart?.handOver(file.key),
+          ...jobs[at]?.headStart?.handOver(file.key),
         })),
       );
     } catch (error) {
       await dropKept(kept);
       throw error;
     }
-    for (const work of works) if (work) work.sent = true;
+    for (const job of jobs) if (job) job.sent = true;
     this.remove(picks);
   }
 
@@ -186,28 +186,28 @@ export class Staging {
         const file = describePick(toSend(source, prepared));
         // By its turn the chat may have been sealed.
         const turn = this.uploading.then(
-          () => this.mayUpload() || work.headStart?.cancel(),
+          () => this.mayUpload() || job.headStart?.cancel(),
         );
-        work.headStart = new HeadStart(this.uplink, file, turn);
-        this.uploading = work.headStart.ended;
+        job.headStart = new HeadStart(this.uplink, file, turn);
+        this.uploading = job.headStart.ended;
       }
       this.update(id, { prepared });
       return prepared;
     };
-    const work: Work = { stop, prepared: this.preparing.then(prepare) };
-    this.preparing = work.prepared;
-    this.work.set(id, work);
+    const job: PickJob = { stop, prepared: this.preparing.then(prepare) };
+    this.preparing = job.prepared;
+    this.jobs.set(id, job);
   }
 
   /** Resolves once nothing reads the pick's files, and those made from it are released. */
   private async end({ id, source }: Staged) {
-    const work = this.work.get(id);
-    this.work.delete(id);
-    work?.stop.abort();
+    const job = this.jobs.get(id);
+    this.jobs.delete(id);
+    job?.stop.abort();
     // The sheet can be closed while its picks are being copied to the outbox.
     await this.sending;
-    if (!work?.sent) work?.headStart?.cancel();
-    await work?.headStart?.ended;
-    releasePicks(madeFor(source, (await work?.prepared) ?? null));
+    if (!job?.sent) job?.headStart?.cancel();
+    await job?.headStart?.ended;
+    releasePicks(madeFor(source, (await job?.prepared) ?? null));
   }
 }

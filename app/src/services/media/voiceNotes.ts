@@ -1,3 +1,4 @@
+import { observable } from '../../utils/observable';
 import { type Playback, playVoice } from '../device/voicePlayer';
 import { addressOf, type Media } from './mediaFile';
 
@@ -13,7 +14,7 @@ const SPEEDS = [1, 1.5, 2];
 const UNTOUCHED: NoteState = { playing: false, positionMs: 0, speed: 1 };
 
 const states = new Map<string, NoteState>();
-const listeners = new Set<() => void>();
+const changeCount = observable(0);
 let current: { uri: string; playback: Playback } | undefined;
 let refusePlaying: (() => void) | undefined;
 
@@ -24,7 +25,7 @@ const playbackOf = (uri: string): Playback | undefined =>
 
 function change(uri: string, next: Partial<NoteState>): void {
   states.set(uri, { ...stateOf(uri), ...next });
-  listeners.forEach(listener => listener());
+  changeCount.set(count => count + 1);
 }
 
 function pause(): void {
@@ -46,10 +47,7 @@ export const voiceNotes = {
     return () => (refusePlaying = undefined);
   },
 
-  subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  },
+  subscribe: changeCount.subscribe,
 
   toggle(media: Media, onFailed: (error?: unknown) => void): void {
     if (refusePlaying) return refusePlaying();

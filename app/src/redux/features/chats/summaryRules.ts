@@ -46,7 +46,7 @@ export function withArrival<T extends Unread>(
 }
 
 /** Whether a change to a message past the read mark may have changed what is unread. */
-function unsettles(chat: Chat, message: Message, { userId }: Reader): boolean {
+function mayChangeUnread(chat: Chat, message: Message, { userId }: Reader): boolean {
   if (chat.unreadCount === 0) return false;
   if (message.deleted) return true;
   return mentionsUser(message, userId)
@@ -69,7 +69,7 @@ export function applyBatch(
       next.lastSeq = message.seq;
       next.lastMessage = message;
       if (unseen) next = withArrival(next, message, reader);
-    } else if (unseen && unsettles(chat, message, reader)) {
+    } else if (unseen && mayChangeUnread(chat, message, reader)) {
       return null;
     } else if (message.id === next.lastMessage?.id) {
       next.lastMessage = message;

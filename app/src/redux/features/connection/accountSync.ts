@@ -42,7 +42,7 @@ const UNKNOWN_STAMP = -1;
 /** The one catch-up routine, for a first connect, a reconnect and a heartbeat that shows a gap. */
 export class AccountSync {
   private readonly jobs = new JobQueue();
-  private owed = true;
+  private syncIsDue = true;
   private userIsStale = true;
   /** As they stood before this connection could change them, until the server has checked them. */
   private heads: ChatHead[] | undefined;
@@ -56,7 +56,7 @@ export class AccountSync {
 
   /** Resolves once the chat list holds all that happened before the call. */
   sync(): Promise<void> {
-    this.owed = true;
+    this.syncIsDue = true;
     return this.jobs.run('account', 'sync', () => this.pull());
   }
 
@@ -78,7 +78,7 @@ export class AccountSync {
       server.epoch === account.synced?.epoch &&
       server.userRev === account.synced.userRev &&
       server.stamp === stamp;
-    if (this.owed || !agrees || this.parts.marks.inDoubt()) {
+    if (this.syncIsDue || !agrees || this.parts.marks.inDoubt()) {
       inBackground(this.sync());
     } else this.resume();
   }
@@ -115,7 +115,7 @@ export class AccountSync {
     // A socket that opens later is followed by a sync of its own.
     const wasOpen = link.isOpen;
     const answer = await http.call(routes.sync, { body });
-    this.owed = false;
+    this.syncIsDue = false;
     if (this.heads === body.heads) this.heads = undefined;
 
     const { epoch, blockedIds } = answer;

@@ -3,12 +3,13 @@ import { pause } from '../../../services/scheduling';
 import type { AppThunk } from '../../thunk';
 import { readLocally } from '../chats/chatsSlice';
 import { selectConnection } from '../connection/connectionSlice';
-import { draftChanged, selectDraft } from '../drafts/draftsSlice';
+import { NO_DRAFT } from '../drafts/draftsSlice';
+import { returnToDraft } from '../drafts/draftThunks';
 import { selectOutbox, selectPendingSends } from '../outbox/outboxSelectors';
 import { sendMessage } from '../outbox/outboxThunks';
 
 /** iOS allows 15 seconds for a notification's action. */
-const SETTLE_MS = 12_000;
+const LONGEST_WAIT_MS = 12_000;
 const LOOK_MS = 300;
 
 /** Resolves once what has come is announced. It waits on no timer. */
@@ -26,12 +27,12 @@ export const fetchNews =
   };
 
 /** Resolves once the link has answered and nothing waits to go out, or the time is up. */
-export const settle =
+export const waitUntilIdle =
   (): AppThunk<Promise<void>> => async (_dispatch, getState, engine) => {
     const { live, persistence } = engine;
     const { signal } = new AbortController();
-    const until = Date.now() + SETTLE_MS * (engine.platform.timeScale ?? 1);
-    const settled = () =>
+    const until = Date.now() + LONGEST_WAIT_MS * (engine.platform.timeScale ?? 1);
+    const isIdle = () =>
       live?.link.answers &&
       selectConnection(getState()) === 'online' &&
       Object.keys(getState().chats.reading).length === 0 &&
@@ -40,7 +41,7 @@ export const settle =
     // Twice in a row, so that delivered marks have been gathered and sent.
     for (let quiet = 0; quiet < 2 && engine.live && Date.now() < until;) {
       await pause(LOOK_MS, signal);
-      quiet = settled() ? quiet + 1 : 0;
+      quiet = isIdle() ? quiet + 1 : 0;
     }
     await persistence.flush();
   };
@@ -63,9 +64,7 @@ export const queueReply =
     try {
       await dispatch(sendMessage({ chatId, text }));
     } catch (error) {
-      const begun = selectDraft(getState(), chatId)?.text;
-      const draft = { text: begun ? `${begun}\n${text}` : text };
-      dispatch(draftChanged({ chatId, draft }));
+      dispatch(returnToDraft(chatId, { ...NO_DRAFT, text }));
       throw error;
     }
     return selectPendingSends(getState(), chatId).at(-1)?.id;

@@ -15,13 +15,13 @@ export const pendingSignOut = {
     if (!platform.keychain) platform.preferences.set(KEY, 'yes');
   },
 
-  isOwed: (platform: Platform): boolean =>
+  isSaved: (platform: Platform): boolean =>
     Boolean(platform.preferences.get(KEY)),
 
   clear: (platform: Platform): void => platform.preferences.remove(KEY),
 
   async send(platform: Platform, address: string): Promise<void> {
-    if (!pendingSignOut.isOwed(platform)) return;
+    if (!pendingSignOut.isSaved(platform)) return;
     const tokens = await Tokens.restore(platform, address);
     try {
       const source = { address: () => address, tokens: () => tokens };

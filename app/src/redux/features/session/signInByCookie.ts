@@ -13,7 +13,7 @@ export async function signInByCookie(
   platform: Platform,
   address: string,
 ): Promise<{ tokens: Tokens; user: User } | null> {
-  if (platform.keychain || pendingSignOut.isOwed(platform)) return null;
+  if (platform.keychain || pendingSignOut.isSaved(platform)) return null;
   // Two that went on renewing one cookie would look like a theft, and end the sign-in.
   const body = platform.isInstalled?.()
     ? { copiedTo: platform.deviceName() }

@@ -1,9 +1,9 @@
-import { recordKey, type Records } from '../records';
+import { recordKey, type Records } from './records';
 
 const QUERY = /^kept\/query ((\w+)\((.*)\))$/;
 
 /** Version 1 has the server's answers among what the user keeps. */
-export function partCacheFromKept(records: Records): Records {
+export function toVersion2(records: Records): Records {
   const changes: Records = {};
   for (const [key, data] of Object.entries(records)) {
     const [, id, routeName, input] = QUERY.exec(key) ?? [];

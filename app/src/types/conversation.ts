@@ -1,5 +1,0 @@
-export type ConversationRoutes = {
-  Conversation: { chatId: string; seq?: number };
-  CreatePoll: { chatId: string };
-  Saved: undefined;
-};

@@ -1,1 +1,0 @@
-export type MediaRoutes = { SharedMedia: { chatId: string; kind?: string } };
