@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { api, mutation, query } from '../../app/src/redux/api';
 import { needPeople } from '../../app/src/redux/features/people/peopleThunks';
 import { selectTypists } from '../../app/src/redux/features/typing/typingSlice';
-import { notifyTyping } from '../../app/src/redux/features/typing/typingThunks';
+import { notifyTyping } from '../../app/src/redux/features/drafts/draftThunks';
 import { eventually } from './testing/agreement';
 import { useWorld } from './testing/world';
 

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
-import { accountApi } from '../../app/src/redux/features/account/accountApi';
-import { selectServerHasLevel } from '../../app/src/redux/features/account/serverLevel';
+import {
+  accountApi,
+  selectServerHasLevel,
+} from '../../app/src/redux/features/account/accountApi';
 import { wishesApi } from '../../app/src/redux/features/wishes/wishesApi';
 import { version } from '../../package.json';
 import { eventually } from './testing/agreement';

@@ -2,7 +2,7 @@ import { routes } from '@kith/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { ownBook } from '../../app/src/redux/features/circle/ownBook';
 import { draftChanged } from '../../app/src/redux/features/drafts/draftsSlice';
-import { notificationChoices } from '../../app/src/redux/features/notifications/notificationChoices';
+import { notificationChoices } from '../../app/src/redux/features/notifications/alertRules';
 import { selectSessionExpired } from '../../app/src/redux/features/session/sessionSelectors';
 import {
   deleteAccount,

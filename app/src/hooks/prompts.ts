@@ -2,7 +2,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { i18n } from '../i18n';
 import { errorText } from '../i18n/errorText';
+import { writeClipboard } from '../services/device/clipboard';
 import { reportIfFault } from '../services/failure';
 import { observable } from '../utils/observable';
 
@@ -64,3 +66,6 @@ export const confirm = (asked: Question): Promise<boolean> =>
     };
     question.set(() => ({ ...asked, answer }));
   });
+
+export const copyAndSay = (text: string): Promise<void> =>
+  writeClipboard(text).then(() => toast(i18n.t('common.copied')), toastError);

@@ -21,3 +21,9 @@ export function useInSight(): boolean {
   const covered = useSyncExternalStore(overlays.subscribe, overlays.get) > 0;
   return focused && foreground && !covered;
 }
+
+/** Whether this screen is on top, and the app in front. */
+export function useWatching(): boolean {
+  const focused = useIsFocused();
+  return useAppSelector(selectIsForeground) && focused;
+}

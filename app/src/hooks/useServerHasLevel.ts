@@ -1,6 +1,8 @@
 import type { Level } from '@kith/protocol';
-import { useGetSettingsQuery } from '../redux/features/account/accountApi';
-import { selectServerHasLevel } from '../redux/features/account/serverLevel';
+import {
+  selectServerHasLevel,
+  useGetSettingsQuery,
+} from '../redux/features/account/accountApi';
 import { useAppSelector } from './redux';
 
 /** Ask before offering anything that an older server would refuse, or drop in silence. */

@@ -12,7 +12,10 @@ const guestScreens = {
     'InvitedScreen',
     () => import('../screens/auth/InvitedScreen'),
   ),
-  SignIn: lazyScreen('SignInScreen', () => import('../screens/auth/SignInScreen')),
+  SignIn: lazyScreen(
+    'SignInScreen',
+    () => import('../screens/auth/SignInScreen'),
+  ),
   EnterCode: lazyScreen(
     'EnterCodeScreen',
     () => import('../screens/auth/EnterCodeScreen'),

@@ -7,7 +7,7 @@ import { reportIfFault } from '../services/failure';
 import { inBackground, JobQueue } from '../services/scheduling';
 import { store } from './appStore';
 import { selectIsForeground } from './features/connection/connectionSlice';
-import { notificationChoices } from './features/notifications/notificationChoices';
+import { notificationChoices } from './features/notifications/alertRules';
 import {
   fetchNews,
   markReadUpTo,

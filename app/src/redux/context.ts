@@ -40,7 +40,8 @@ export function createContext(
     dispatch: guarded as StoreAccess['dispatch'],
     http: createHttp({ address: () => tokens.address, tokens: () => tokens }),
     signal,
-    wait: (ms, until = signal) => pause(ms * (given.platform.timeScale ?? 1), until),
+    wait: (ms, until = signal) =>
+      pause(ms * (given.platform.timeScale ?? 1), until),
     onEnd: cleanUp => signal.addEventListener('abort', () => cleanUp()),
   };
 }

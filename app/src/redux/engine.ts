@@ -19,7 +19,12 @@ import { api, type Caller } from './api';
 import { createContext, type StoreAccess } from './context';
 import { accountCleared, type Ending } from './events';
 import { uploadProgressed } from './features/outbox/outboxSlice';
-import { DELETED, deleteOnServer, endingOf, signOutOnServer } from './features/session/endSignIn';
+import {
+  DELETED,
+  deleteOnServer,
+  endingOf,
+  signOutOnServer,
+} from './features/session/endSignIn';
 import { pendingSignOut } from './features/session/pendingSignOut';
 import {
   addressSet,
@@ -221,7 +226,11 @@ export class Engine implements Caller {
   private run(tokens: Tokens, user: User) {
     const { store, platform } = this;
     const save = () => this.persistence.flush();
-    const context = createContext(store, tokens, { platform, save, userId: user.id });
+    const context = createContext(store, tokens, {
+      platform,
+      save,
+      userId: user.id,
+    });
     tokens.onExpired = () => inBackground(this.end(endingOf(tokens)));
     this.tokens = tokens;
     this.live = startLiveSession(context, tokens);

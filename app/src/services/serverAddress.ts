@@ -21,6 +21,8 @@ export function parseServerAddress(
 }
 
 export async function requireKithAt(address: string): Promise<void> {
-  const answer = await request(routes.getSettings, {}, { address }).catch(() => null);
+  const answer = await request(routes.getSettings, {}, { address }).catch(
+    () => null,
+  );
   if (!answer?.codeDelivery) throw new FailureError('invalid_address');
 }

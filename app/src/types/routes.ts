@@ -26,7 +26,7 @@ export type TabRoutes = {
 export type StackRoutes = AuthRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-Requests: undefined;
+  Requests: undefined;
   ChatArchive: undefined;
   StartChat: undefined;
   CreateGroup: undefined;
@@ -37,23 +37,23 @@ Requests: undefined;
   FindMessages: { chatId?: string } | undefined;
   InviteLanding: { code: string; server?: string };
 
-Conversation: { chatId: string; seq?: number };
+  Conversation: { chatId: string; seq?: number };
   CreatePoll: { chatId: string };
   Saved: undefined;
 
-SharedMedia: { chatId: string; kind?: string };
+  SharedMedia: { chatId: string; kind?: string };
 
-Archived: undefined;
+  Archived: undefined;
   /** With a token, someone else's code; with none, the user's own. */
   Connect: { token?: string } | undefined;
 
-/** `server` comes with a link that opens the phone app. */
+  /** `server` comes with a link that opens the phone app. */
   Invitation: { token?: string; server?: string } | undefined;
   Invitations: undefined;
   Host: undefined;
   Residents: undefined;
 
-Wish: { wishId: string };
+  Wish: { wishId: string };
   /** A form without an id adds a new item. */
   WishForm: { wishId?: string } | undefined;
   Goal: { goalId: string };
@@ -62,7 +62,7 @@ Wish: { wishId: string };
   Card: { cardId: string };
   CardForm: { cardId?: string } | undefined;
 
-Settings: undefined;
+  Settings: undefined;
   EditProfile: undefined;
   Reach: undefined;
   Blocked: undefined;

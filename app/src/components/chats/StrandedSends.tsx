@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { copyAndSay } from '../../hooks/chats/copyAndSay';
+import { copyAndSay } from '../../hooks/prompts';
 import { wordableOf } from '../../hooks/chats/useChatPreview';
 import { useMessageWording } from '../../hooks/chats/useMessageWording';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';

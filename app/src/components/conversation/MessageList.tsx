@@ -27,7 +27,7 @@ import { useRows } from '../../hooks/conversation/useRows';
 import type { Place, Target } from '../../hooks/conversation/useThreadPlace';
 import { useThrottled } from '../../hooks/conversation/useThrottled';
 import type { UnreadMark } from '../../hooks/conversation/useUnreadMark';
-import { useWatching } from '../../hooks/conversation/useWatching';
+import { useWatching } from '../../hooks/useInSight';
 import { useAppSelector } from '../../hooks/redux';
 import { useSteady } from '../../hooks/useSteady';
 import { selectChat } from '../../redux/features/chats/chatSelectors';

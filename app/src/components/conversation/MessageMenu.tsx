@@ -17,7 +17,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelectedMessages } from '../../context/SelectedMessages';
-import { copyAndSay } from '../../hooks/chats/copyAndSay';
+import { confirm, copyAndSay, toastError } from '../../hooks/prompts';
 import { useExcerpt } from '../../hooks/conversation/useExcerpt';
 import { useKeepingActions } from '../../hooks/conversation/useKeepingActions';
 import { usePendingActions } from '../../hooks/conversation/usePendingActions';
@@ -25,7 +25,6 @@ import {
   type BubblePlace,
   useThreadScope,
 } from '../../hooks/conversation/useThreadScope';
-import { confirm, toastError } from '../../hooks/prompts';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { i18n } from '../../i18n';
 import type { PendingSend } from '../../redux/features/outbox/outboxItem';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
-import { copyAndSay } from '../../hooks/chats/copyAndSay';
+import { copyAndSay } from '../../hooks/prompts';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { errorText } from '../../i18n/errorText';
 import { selectRefusals } from '../../redux/features/outbox/outboxSelectors';

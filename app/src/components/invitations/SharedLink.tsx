@@ -3,9 +3,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { copyAndSay } from '../../hooks/chats/copyAndSay';
+import { copyAndSay, toast, toastError } from '../../hooks/prompts';
 import { useLinkOrigin } from '../../hooks/invitations/useLinkOrigin';
-import { toast, toastError } from '../../hooks/prompts';
 import { shareText } from '../../services/device/shareText';
 import { space } from '../../theme';
 import {

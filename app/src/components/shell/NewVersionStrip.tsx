@@ -3,7 +3,7 @@ import { useTranslate } from '../../context/LanguageContext';
 import { toastError } from '../../hooks/prompts';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { selectConnection } from '../../redux/features/connection/connectionSlice';
-import { saveAll } from '../../redux/features/session/saveAll';
+import { saveAll } from '../../redux/features/session/sessionThunks';
 import { watchForNewVersion } from '../../services/device/newVersion';
 import { NoticeStrip } from '../ui/NoticeStrip';
 import { restartApp } from './restartApp';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { toastError } from '../../hooks/prompts';
 import { useAppDispatch } from '../../hooks/redux';
-import { swapCards } from '../../redux/features/wallet/swapCards';
+import { swapCards } from '../../redux/features/wallet/cardsApi';
 import { SectionSlice } from '../personal/SectionSlice';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';

@@ -1,13 +1,15 @@
 import { contentProblem, isBlank, type Message } from '@kith/protocol';
 import { useEffect } from 'react';
 import { type Edit, NO_DRAFT } from '../../redux/features/drafts/draftsSlice';
-import { returnToDraft } from '../../redux/features/drafts/draftThunks';
+import {
+  notifyTyping,
+  returnToDraft,
+} from '../../redux/features/drafts/draftThunks';
 import {
   editMessage,
   type Outgoing,
   sendMessage,
 } from '../../redux/features/outbox/outboxThunks';
-import { notifyTyping } from '../../redux/features/typing/typingThunks';
 import {
   rewrite,
   trimWriting,

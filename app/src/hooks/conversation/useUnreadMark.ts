@@ -2,7 +2,7 @@ import type { Chat } from '@kith/protocol';
 import { useState } from 'react';
 import { unreadFrom } from '../../redux/features/messages/reading';
 import { useAppSelector } from '../redux';
-import { useWatching } from './useWatching';
+import { useWatching } from '../useInSight';
 
 export interface UnreadMark {
   after: number;

@@ -1,7 +1,7 @@
 import {
   type NotificationChoices,
   notificationChoices,
-} from '../../redux/features/notifications/notificationChoices';
+} from '../../redux/features/notifications/alertRules';
 import { useAppDispatch, useAppSelector } from '../redux';
 
 export function useNotificationChoices(): {

@@ -1,7 +1,6 @@
 import type { Message } from '@kith/protocol';
 import { shallowEqual } from 'react-redux';
-import { savedApi } from '../../redux/features/saved/savedApi';
-import { selectSaved } from '../../redux/features/saved/savedSelectors';
+import { savedApi, selectSaved } from '../../redux/features/saved/savedApi';
 import { useAppSelector } from '../redux';
 import { useServerHasLevel } from '../useServerHasLevel';
 

@@ -65,7 +65,10 @@ async function save(file: MediaFile, how: Required<FetchOptions>) {
   return mediaStore.save(keyOf(file), file, { ...how, opener });
 }
 
-async function load(file: MediaFile, how: Required<FetchOptions>): Promise<string> {
+async function load(
+  file: MediaFile,
+  how: Required<FetchOptions>,
+): Promise<string> {
   const key = keyOf(file);
   await removing;
   const found = await mediaStore.find(key, file);

@@ -1,5 +1,6 @@
-import { routes } from '@kith/protocol';
+import { FIRST_LEVEL, type Level, routes } from '@kith/protocol';
 import { api, mutation, query } from '../../api';
+import type { RootState } from '../../state';
 
 export const accountApi = api.injectEndpoints({
   endpoints: build => ({
@@ -21,3 +22,9 @@ export const {
   useListSessionsQuery,
   useEndSessionMutation,
 } = accountApi;
+
+const selectSettings = accountApi.endpoints.getSettings.select();
+
+/** Whether the server has all that this level added. Until it has said so, it has not. */
+export const selectServerHasLevel = (state: RootState, level: Level): boolean =>
+  (selectSettings(state).data?.level ?? FIRST_LEVEL) >= level;

@@ -46,7 +46,11 @@ export function withArrival<T extends Unread>(
 }
 
 /** Whether a change to a message past the read mark may have changed what is unread. */
-function mayChangeUnread(chat: Chat, message: Message, { userId }: Reader): boolean {
+function mayChangeUnread(
+  chat: Chat,
+  message: Message,
+  { userId }: Reader,
+): boolean {
   if (chat.unreadCount === 0) return false;
   if (message.deleted) return true;
   return mentionsUser(message, userId)

@@ -8,7 +8,7 @@ import { reportIfFault } from '../../../services/failure';
 import { api } from '../../api';
 import type { RootState } from '../../state';
 import type { AppThunk } from '../../thunk';
-import { selectServerHasLevel } from '../account/serverLevel';
+import { selectServerHasLevel } from '../account/accountApi';
 import { selectUser, selectUserId } from '../session/sessionSelectors';
 import { circleApi } from './circleApi';
 import { bookNames, selectContactsById } from './circleSelectors';

@@ -11,3 +11,9 @@ export const returnToDraft =
     const draft = { ...joinWritings(unsent, since), quotedMessageId };
     dispatch(draftChanged({ chatId, draft }));
   };
+
+/** Cheap enough for every keystroke. */
+export const notifyTyping =
+  (chatId: string): AppThunk =>
+  (_dispatch, _getState, { live }) =>
+    void live?.typing.notify(chatId);

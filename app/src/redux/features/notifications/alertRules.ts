@@ -4,7 +4,7 @@ import {
   mentionsUser,
   type Message,
 } from '@kith/protocol';
-import type { NotificationChoices } from './notificationChoices';
+import { keptValue } from '../kept/keptSlice';
 
 interface Listener {
   userId: string | null;
@@ -25,3 +25,14 @@ export function deservesAlert(
   const mentioned = mentionsUser(message, userId);
   return alertLevel(chat, { at: now, mentioned }) !== 'none';
 }
+
+/** What this device tells its user of. */
+export const notificationChoices = keptValue('notifications', {
+  direct: true,
+  groups: true,
+  previews: true,
+  stayConnected: false,
+  offerDeclined: false,
+});
+
+export type NotificationChoices = ReturnType<typeof notificationChoices.select>;

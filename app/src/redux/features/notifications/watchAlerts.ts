@@ -8,8 +8,7 @@ import { selectIsForeground } from '../connection/connectionSlice';
 import { selectIsChatOpen, selectQuoted } from '../messages/messageSelectors';
 import { needPeople } from '../people/peopleThunks';
 import { selectBlockedIds, selectUserId } from '../session/sessionSelectors';
-import { deservesAlert } from './alertRules';
-import { notificationChoices } from './notificationChoices';
+import { deservesAlert, notificationChoices } from './alertRules';
 
 /** What one chat's notification has to say. */
 export interface Alert {

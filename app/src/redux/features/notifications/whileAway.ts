@@ -31,7 +31,8 @@ export const waitUntilIdle =
   (): AppThunk<Promise<void>> => async (_dispatch, getState, engine) => {
     const { live, persistence } = engine;
     const { signal } = new AbortController();
-    const until = Date.now() + LONGEST_WAIT_MS * (engine.platform.timeScale ?? 1);
+    const until =
+      Date.now() + LONGEST_WAIT_MS * (engine.platform.timeScale ?? 1);
     const isIdle = () =>
       live?.link.answers &&
       selectConnection(getState()) === 'online' &&

@@ -22,7 +22,11 @@ export const endingOf = (tokens: Tokens | null): Ending =>
     : { keepUnsent: true, accountSuspended: tokens?.accountSuspended };
 
 /** It never rejects, since a device signs out offline too. */
-export async function signOutOnServer(http: Http, tokens: Tokens, platform: Platform): Promise<void> {
+export async function signOutOnServer(
+  http: Http,
+  tokens: Tokens,
+  platform: Platform,
+): Promise<void> {
   // The server cuts the socket, which must not look like an expiry.
   tokens.onExpired = () => {};
   pendingSignOut.save(platform);
@@ -33,7 +37,10 @@ export async function signOutOnServer(http: Http, tokens: Tokens, platform: Plat
 }
 
 /** Resolves only if the account is known to be deleted. */
-export async function deleteOnServer(http: Http, tokens: Tokens): Promise<void> {
+export async function deleteOnServer(
+  http: Http,
+  tokens: Tokens,
+): Promise<void> {
   try {
     // Not tied to the sign-in, whose end can be heard before this answer.
     await http.authorized(token =>

@@ -1,3 +1,4 @@
+import { FailureError } from '../../../services/failure';
 import type { AppThunk } from '../../thunk';
 
 type Step = AppThunk<Promise<void>>;
@@ -23,3 +24,11 @@ export const signOut = (): Step => (_dispatch, _getState, engine) =>
 
 export const deleteAccount = (): Step => (_dispatch, _getState, engine) =>
   engine.deleteAccount();
+
+/** Resolves once the app could end and lose nothing that the store holds. */
+export const saveAll =
+  (): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, { persistence }) =>
+    persistence
+      .flush()
+      .catch(() => Promise.reject(new FailureError('device_storage')));

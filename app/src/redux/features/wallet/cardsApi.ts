@@ -1,5 +1,6 @@
-import { routes, type Topic } from '@kith/protocol';
+import { type Card, routes, type Topic } from '@kith/protocol';
 import { api, mutation, query } from '../../api';
+import type { AppThunk } from '../../thunk';
 
 const CARDS: Topic[] = ['cards'];
 
@@ -22,3 +23,19 @@ export const cardsApi = api.injectEndpoints({
     deleteCard: mutation(build, routes.deleteCard, CARDS),
   }),
 });
+
+/** Puts a card before the one above it. It shows at once, and a failure's refetch takes it back. */
+export const swapCards =
+  (upper: Card, lower: Card): AppThunk<Promise<unknown>> =>
+  dispatch => {
+    dispatch(
+      cardsApi.util.updateQueryData('listCards', undefined, list => {
+        list.cards = list.cards.map(card =>
+          card.id === upper.id ? lower : card.id === lower.id ? upper : card,
+        );
+      }),
+    );
+    const body = { ids: [lower.id, upper.id] };
+    const { initiate } = cardsApi.endpoints.orderCards;
+    return dispatch(initiate({ body })).unwrap();
+  };
