@@ -44,6 +44,8 @@ const MISSING_SYNTAX = {
     'Hermes on iOS ignores this option.',
   'JSXElement[openingElement.name.name=/^(View|ScrollView|Touch)$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type="Literal"])':
     'On a phone, text and spaces must stand inside <Text>.',
+  'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer[expression.value=" "]':
+    'On a phone, a space must stand inside <Text>.',
 };
 
 /** services/device/ wraps each of these once. */

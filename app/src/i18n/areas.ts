@@ -1,27 +1,28 @@
-import { common } from './common';
-import { errors } from './errors';
 import { auth } from './auth';
-import { host } from './host';
-import { invitations } from './invitations';
-import { settings } from './settings';
-import { notifications } from './notifications';
-import { homeScreen } from './homeScreen';
 import { chats } from './chats';
-import { groups } from './groups';
-import { tidying } from './tidying';
-import { search } from './search';
-import { conversation } from './conversation';
-import { media } from './media';
 import { circle } from './circle';
+import { common } from './common';
 import { connect } from './connect';
-import { linking } from './linking';
-import { wishes } from './wishes';
+import { conversation } from './conversation';
+import { errors } from './errors';
 import { goals } from './goals';
 import { groupRules } from './groupRules';
+import { groups } from './groups';
+import { homeScreen } from './homeScreen';
+import { host } from './host';
+import { invitations } from './invitations';
 import { keeping } from './keeping';
+import { linking } from './linking';
+import { media } from './media';
+import { notices } from './notices';
+import { notifications } from './notifications';
 import { polls } from './polls';
 import { sealing } from './sealing';
+import { search } from './search';
+import { settings } from './settings';
+import { tidying } from './tidying';
 import { wallet } from './wallet';
+import { wishes } from './wishes';
 
 export const areas = {
   common,
@@ -31,6 +32,7 @@ export const areas = {
   notifications,
   homeScreen,
   chats,
+  notices,
   groups,
   search,
   tidying,

@@ -42,7 +42,7 @@ export const auth = words(
   },
   {
     welcome: 'Te damos la bienvenida a Kith',
-    welcomeText: 'Un lugar privado para la gente cercana a ti.',
+    welcomeText: 'Un lugar privado para ti y los tuyos.',
     expired: 'Tu sesión terminó.',
     expiredWithUnsent_one:
       'Tu sesión terminó. Entra en la misma cuenta para enviar tu mensaje pendiente.',
@@ -58,17 +58,17 @@ export const auth = words(
     codeTitle: 'Escribe tu código',
     code: 'Código de seis dígitos',
     delivery: {
-      sms: 'Espera un SMS en el {{phone}}. Si no llega, pregunta a quien aloja este servidor.',
+      sms: 'Te llegará un SMS al {{phone}}. Si no llega, pregunta al anfitrión de este servidor.',
       tooSoon:
         'No se envió otro SMS, porque se pidió un código para el {{phone}} hace menos de un minuto. Escribe ese si no lo usaste, o espera para reenviar.',
-      host: 'Este servidor no envía SMS. Pide a quien lo aloja el código del {{phone}}.',
+      host: 'Este servidor no envía SMS. Pide al anfitrión el código del {{phone}}.',
       fixed:
         'Este servidor es para probar Kith. El código del {{phone}} es 123456.',
       unknown: 'Tiene seis dígitos y es para el {{phone}}.',
     },
     newCode: {
       here: 'Un código sirve una vez, durante 10 minutos y cinco intentos. Puedes pedir otro aquí abajo.',
-      host: 'Un código sirve una vez, durante 10 minutos y cinco intentos. Quien aloja el servidor puede darte otro.',
+      host: 'Un código sirve una vez, durante 10 minutos y cinco intentos. El anfitrión puede darte otro.',
     },
     resendIn: 'Reenviar en {{time}}',
     resend: 'Reenviar código',

@@ -166,7 +166,7 @@ export const circle = words(
     renameGroup: 'Cambiar el nombre del grupo',
     deleteGroup: 'Eliminar el grupo',
     deleteGroupTitle: '¿Eliminar {{name}}?',
-    deleteGroupText: 'Sus personas siguen en tu Círculo.',
+    deleteGroupText: 'Sus miembros siguen en tu Círculo.',
     emptyGroup: 'No hay nadie en este grupo',
     options: 'Opciones de {{name}}',
     assign: 'Asignar a grupos',

@@ -52,18 +52,18 @@ export const connect = words(
       explain:
         'Quienes compartan el suyo, ahora o después, entran en tu Círculo. Verán tu número y tus deseos.',
       yes: 'Compartir mi número',
-      no: 'Mantenerlo oculto',
+      no: 'No compartirlo',
       note: 'Quienes compartan el suyo entran en tu Círculo, y ven tu número y tus deseos. Desactivarlo no quita a nadie.',
     },
-    ask: 'Pedir conectar',
-    askTitle: '¿Pedir conectar a {{name}}?',
+    ask: 'Enviar solicitud',
+    askTitle: '¿Enviar una solicitud a {{name}}?',
     askText:
       'Si acepta, cada uno verá el número y los deseos del otro, y podrá escribirle.',
-    askConfirm: 'Pedir',
+    askConfirm: 'Enviar',
     noGroup: 'Solo puedes pedírselo a quien ya esté contigo en un grupo.',
-    asked: 'Pediste conectar',
-    asks: 'Pide conectar',
-    asksFrom: 'Pide conectar, desde {{title}}',
+    asked: 'Le enviaste una solicitud',
+    asks: 'Quiere conectar contigo',
+    asksFrom: 'Quiere conectar contigo desde {{title}}',
     exchange:
       'Cada uno verá el número y los deseos del otro, y podrá escribirle.',
     decline: 'Rechazar',
@@ -71,10 +71,10 @@ export const connect = words(
     remove: 'Quitar del Círculo',
     removeTitle: '¿Quitar a {{name}} de tu Círculo?',
     removeText:
-      'Dejará de ver tus deseos, y no se le avisa. Tu agenda no lo deshará. Podrá seguir escribiéndote, salvo que bloquees a esta persona.',
+      'Dejará de ver tus deseos, y no se le avisa. No volverá a entrar aunque esté en tu agenda. Podrá seguir escribiéndote, salvo que bloquees a esta persona.',
     removeConfirm: 'Quitar',
     removed: '{{name}} no está en tu Círculo',
-    restore: 'Devolver al Círculo',
+    restore: 'Volver a añadir',
     code: {
       title: 'Mi código QR',
       row: 'Mostrar o escanear un QR',

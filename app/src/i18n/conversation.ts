@@ -5,9 +5,6 @@ export const conversation = words(
     messages: 'Messages',
     chatMenu: 'Chat options',
     searchInChat: 'Search in chat',
-    groupInfo: 'Group info',
-    members_one: '{{count}} member',
-    members_other: '{{count}} members',
     intro: {
       direct: 'This is the start of your chat.',
       group: 'You see what is written from when you joined.',
@@ -107,9 +104,6 @@ export const conversation = words(
     messages: 'Mensajes',
     chatMenu: 'Opciones del chat',
     searchInChat: 'Buscar en el chat',
-    groupInfo: 'Información del grupo',
-    members_one: '{{count}} miembro',
-    members_other: '{{count}} miembros',
     intro: {
       direct: 'Aquí empieza este chat.',
       group: 'Ves lo que se escribe desde que te uniste.',
@@ -144,7 +138,7 @@ export const conversation = words(
       cancelQuote: 'Quitar la cita',
       tooLong: '{{reason}}. Quita {{excess}} para enviarlo.',
       mention: 'Mencionar a un miembro',
-      blocked: 'Bloqueaste a {{name}}. Desbloquea para escribir.',
+      blocked: 'Bloqueaste a {{name}}. Para escribirle, quita el bloqueo.',
       deleted: 'Esta cuenta se eliminó, así que no puedes escribir aquí.',
     },
     menu: {
@@ -184,7 +178,7 @@ export const conversation = words(
       faces: 'Caras',
       gestures: 'Manos y corazones',
       nature: 'Naturaleza y comida',
-      things: 'Ocasiones y signos',
+      things: 'Fiestas y símbolos',
     },
     receipts: {
       read: 'Leído por',

@@ -62,12 +62,13 @@ export const errors = words(
     invalid_address: 'Ningún servidor de Kith responde en esta dirección.',
     keys_locked:
       'Este dispositivo está bloqueado y aún no puede usar chats sellados.',
-    keys_missing: 'Alguien aún tiene que abrir Kith, que crea sus claves.',
+    keys_missing:
+      'Alguien aún tiene que abrir Kith para que se creen sus claves.',
     keys_changed: 'Alguien tiene claves nuevas que aún no has aceptado.',
     file_damaged:
       'Este archivo está incompleto o alterado y no se puede abrir. Pídelo de nuevo.',
     link_altered:
-      'Lo que se enviaron los dispositivos se alteró por el camino, así que no se tomó ninguna clave. Prueba con el código QR.',
+      'Lo que se enviaron los dispositivos se alteró por el camino, así que no se aceptó ninguna clave. Prueba con el código QR.',
     link_keyless:
       'Ese dispositivo no tiene tus claves. Usa uno que abra tus chats sellados.',
     recovery_mistyped: 'El código está mal escrito. Revisa cada carácter.',

@@ -57,6 +57,9 @@ export const formatNumber = (
   options?: Intl.NumberFormatOptions,
 ): string => value.toLocaleString(currentLocale(), options);
 
+export const formatPercent = (fraction: number): string =>
+  formatNumber(fraction, { style: 'percent' });
+
 export function formatBytes(bytes: number): string {
   const step = Math.min(3, Math.floor(Math.log2(Math.max(bytes, 1)) / 10));
   const size = formatNumber(bytes / 1024 ** step, {

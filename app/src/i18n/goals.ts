@@ -47,7 +47,7 @@ export const goals = words(
     goal: 'Meta',
     add: 'Añadir una meta',
     edit: 'Editar meta',
-    gone: 'Esta meta fue eliminada',
+    gone: 'Esta meta se eliminó',
     none: 'Aún no hay metas',
     noneText: 'Fija un objetivo y una fecha, y anota tus avances.',
     allDone: 'Has alcanzado todas tus metas',

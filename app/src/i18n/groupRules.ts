@@ -17,8 +17,8 @@ export const groupRules = words(
     edit: 'Editar descripción',
     hint: 'Quienes se unan más tarde también la verán.',
     permissions: 'Permisos',
-    onlyAdminsPost: 'Solo los administradores escriben',
-    onlyAdminsPin: 'Solo los administradores fijan',
+    onlyAdminsPost: 'Solo los admins pueden escribir',
+    onlyAdminsPin: 'Solo los admins pueden fijar mensajes',
     note: 'Todos pueden seguir reaccionando y votando.',
   },
 );

@@ -153,8 +153,8 @@ export const groups = words(
       pasteHint: 'Pega el enlace que te enviaron.',
       notALink: 'No es un enlace de invitación de Kith',
       look: 'Continuar',
-      open: 'Un admin aprueba a cada persona nueva, y ve tu nombre y las tres últimas cifras de tu número. Verás los mensajes desde entonces.',
-      ask: 'Pedir unirse',
+      open: 'Un admin aprueba a cada persona nueva, y ve tu nombre y las tres últimas cifras de tu número. Verás los mensajes a partir de ese momento.',
+      ask: 'Pedir unirme',
       pending:
         'Pediste unirte. El grupo aparecerá en tus chats cuando un admin lo apruebe.',
       member: 'Estás en este grupo.',

@@ -85,7 +85,8 @@ export const host = words(
     title: 'Anfitrión',
     note: 'Personas, invitaciones y este servidor',
     onlyTitle: 'Solo para anfitriones',
-    onlyText: 'Un anfitrión cuida de este servidor. Esta cuenta no lo es.',
+    onlyText:
+      'Los anfitriones se encargan de este servidor, y tú no eres uno de ellos.',
     privacy: 'Aquí no se ven los chats, deseos, metas ni tarjetas de nadie.',
     waiting: {
       title: 'Esperan para entrar',
@@ -98,7 +99,7 @@ export const host = words(
     people: {
       title: 'Personas',
       search: 'Buscar personas',
-      none: 'Nadie coincide',
+      none: 'No se encontró a nadie',
       suspended: 'Suspendida',
       joined: 'Se unió',
       lastSeen: 'Última vez',
@@ -123,14 +124,14 @@ export const host = words(
       action: 'Cambiar el número',
       title: 'Nuevo número de {{name}}',
       label: 'Nuevo número de teléfono',
-      hint: 'Respondes de que es suyo. Conserva su cuenta y se avisa a sus dispositivos.',
+      hint: 'Garantizas que es suyo. Conserva su cuenta y se avisa a sus dispositivos.',
       done: 'Número cambiado',
     },
     suspend: {
       action: 'Suspender',
       question: '¿Suspender a {{name}}?',
       warning:
-        'Se cierran todas sus sesiones y no podrá entrar hasta que lo levantes. Sus datos se conservan.',
+        'Se cierran todas sus sesiones y no podrá entrar hasta que levantes la suspensión. Sus datos se conservan.',
       lift: 'Levantar la suspensión',
     },
     registration: {
@@ -138,7 +139,7 @@ export const host = words(
       open: 'Cualquiera que reciba un código para su número',
       closed: 'Solo con una invitación o el enlace de un grupo',
       listed:
-        'Solo los números de --allowed-numbers y aquellos por los que responda un anfitrión',
+        'Solo los números de --allowed-numbers y los que garantice un anfitrión',
     },
     server: {
       title: 'Este servidor',
@@ -156,7 +157,7 @@ export const host = words(
       health: {
         off: 'Sin configurar',
         untried: 'Configurado y aún sin usar',
-        working: 'El último salió',
+        working: 'El último se envió bien',
         failing: 'El último falló. El registro del servidor dice por qué.',
       },
     },

@@ -22,7 +22,7 @@ test('every refusal of the protocol has Spanish', () => {
 
 test('a name stays as it was typed, and a right-to-left one is set apart', async () => {
   await i18n.changeLanguage('en');
-  const left = actor => i18n.t('chats.notice.left', { actor });
+  const left = actor => i18n.t('notices.other.left', { actor });
   expect(left("<O'Neil & {{actor}}>")).toBe("<O'Neil & {{actor}}> left");
   expect(left('ليلى')).toBe('\u200e\u2068ليلى\u2069 left');
 });

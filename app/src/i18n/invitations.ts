@@ -106,7 +106,8 @@ export const invitations = words(
     form: {
       name: 'Su nombre (opcional)',
       phone: 'Su número de teléfono (opcional)',
-      phoneHint: 'Si pones un número, respondes por él y no hará falta código.',
+      phoneHint:
+        'Si pones su número, garantizas que es suyo y no necesitará código.',
       unvouched:
         'Confirmará su número por SMS o esperará a que un anfitrión lo apruebe.',
       groups: 'Añadir a',
@@ -116,7 +117,7 @@ export const invitations = words(
     for: 'Invitación para {{name}}',
     forAnyone: 'Invitación',
     explain:
-      'Sirve una vez, hasta el {{date}}. Envíala solo a esa persona: cada cual estará en el Círculo del otro.',
+      'Sirve una vez, hasta el {{date}}. Envíala solo a esa persona: entrará en tu Círculo, y tú en el suyo.',
     message: 'Únete a Kith conmigo: {{link}}',
     qr: 'Código QR del enlace',
     local:
@@ -132,13 +133,13 @@ export const invitations = words(
       toGroups: '{{name}} te invita a {{groups}}',
       toKith: '{{name}} te invita a Kith',
       group: 'Únete a {{groups}}',
-      host: 'Sé el anfitrión',
+      host: 'Hazte anfitrión',
       signIn: 'Entrar como {{name}}',
       hostText:
-        'Invitarás a la gente y cuidarás de este servidor desde la app.',
+        'Invitarás a los demás y te encargarás de este servidor desde la app.',
       signInText: '{{name}} creó este enlace para ti. Sirve una vez.',
       circleText:
-        'Cada cual estará en el Círculo del otro, y verá su número y sus deseos.',
+        'Entrará en tu Círculo, y tú en el suyo. Cada uno verá el número y los deseos del otro.',
       groupText:
         'Un admin aprueba a cada persona, y ve tu nombre y las tres últimas cifras de tu número.',
       yourNumber:
@@ -151,7 +152,7 @@ export const invitations = words(
       accept: 'Aceptar',
       ask: 'Pedir unirme',
       askHint: 'Un anfitrión comprobará este número antes de dejarte entrar.',
-      askInstead: '¿No llega el SMS? Pide paso a un anfitrión',
+      askInstead: '¿No llega el SMS? Pide a un anfitrión que te deje entrar',
       haveAccount: 'Ya tengo una cuenta',
       openApp: 'Abrir en la app de Kith',
       deadText: 'Pide otro a quien te lo envió.',
@@ -163,16 +164,16 @@ export const invitations = words(
       otherAccount: 'Ya tienes una sesión abierta',
       signOutText: 'Cierra la sesión para usar el enlace en este dispositivo.',
       ownTitle: 'Este enlace es tuyo',
-      ownText: 'Sigue sin usar. Envíalo a la persona para quien es.',
+      ownText: 'Sigue sin usar. Envíaselo a quien quieres invitar.',
       isHost: 'Eres el anfitrión. Busca Anfitrión en Ajustes.',
     },
     wait: {
       title: 'Esperando al anfitrión',
-      text: 'Pediste unirte como {{name}}, {{phone}}. Esto sigue solo en cuanto un anfitrión lo apruebe. Puedes cerrar y volver en este dispositivo durante 14 días.',
-      approved: 'Te han aprobado',
+      text: 'Pediste unirte como {{name}}, {{phone}}. Entrarás en cuanto un anfitrión lo apruebe. Puedes cerrar Kith y volver desde este dispositivo durante 14 días.',
+      approved: 'Ya puedes entrar',
       signingIn: 'Iniciando tu sesión…',
       change: 'Cambiar nombre o número',
-      offline: 'No se llega al servidor. Kith sigue intentándolo.',
+      offline: 'No hay conexión con el servidor. Kith sigue intentándolo.',
     },
     applicant: 'Su número acaba en {{ending}} · {{when}}',
     applying: 'Falta que un admin lo apruebe',
@@ -189,7 +190,7 @@ export const invitations = words(
         '{{from}} cambió el número de tu cuenta ({{date}}). Es el {{phone}}.',
       approved: 'Ya estás en {{from}}.',
       declined: 'No se aprobó tu solicitud para unirte a {{from}}.',
-      waits: '{{name}} espera que le dejes entrar.',
+      waits: '{{name}} espera a que le dejes entrar.',
       applied: '{{name}} pide unirse.',
     },
   },

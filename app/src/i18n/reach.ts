@@ -100,24 +100,25 @@ export const reach = words(
     answers: {
       notifies: 'Te avisa de cada mensaje al llegar.',
       unasked: 'Aún no has permitido los avisos.',
-      denied: 'Los avisos de Kith están apagados en los ajustes del teléfono.',
+      denied:
+        'Los avisos de Kith están desactivados en los ajustes del teléfono.',
       deniedInBrowser:
         'Este navegador los bloquea. Permítelos en sus ajustes para este sitio.',
       unsupported:
         'Este navegador no los muestra. En un iPhone, añade Kith a la pantalla de inicio.',
-      needsLeave: 'Hacen falta los avisos.',
+      needsLeave: 'Hay que permitir los avisos.',
       openTab:
-        'Un ordenador te avisa mientras la pestaña siga abierta. Un teléfono la duerme enseguida.',
+        'Un ordenador te avisa mientras la pestaña siga abierta. Un teléfono la suspende enseguida.',
       closedBrowser:
         'Una página cerrada no recibe nada. Solo un correo puede avisarte.',
       iosChecks:
-        'Kith busca mensajes cuando iOS lo permite, y pueden pasar horas. Un correo es más seguro.',
+        'Kith busca mensajes cuando iOS lo permite, y pueden pasar horas. Un correo es más fiable.',
       iosClosed:
         'Si cierras Kith deslizando, iOS deja de despertarlo. Solo un correo puede avisarte.',
       iosRefreshOff:
-        'La actualización en segundo plano está apagada para Kith.',
+        'La actualización en segundo plano está desactivada para Kith.',
       androidChecks:
-        'Kith busca mensajes cada 15 minutos, y menos si el teléfono está en reposo.',
+        'Kith busca mensajes cada 15 minutos, y con menos frecuencia si el teléfono está en reposo.',
       androidRestricted: 'Android restringe el uso de batería de Kith.',
       connected: 'Kith mantiene la conexión.',
       batterySaving:
@@ -145,7 +146,7 @@ export const reach = words(
       about:
         'Un correo dice cuántos mensajes te esperan, sin nombres ni texto. Los chats silenciados y las solicitudes no lo envían. Ahí llegan también tus códigos de acceso.',
       off: 'Este servidor no envía correo',
-      offText: 'Pide a quien lo aloja que lo configure.',
+      offText: 'Pide al anfitrión que lo configure.',
       add: 'Añadir un correo',
       yours: 'Tu correo',
       address: 'Dirección de correo',

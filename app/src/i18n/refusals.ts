@@ -14,8 +14,7 @@ export const refusalsInSpanish: Partial<
   storage_full: 'El servidor se quedó sin espacio',
   incorrect_code: 'Código incorrecto',
   code_expired: 'Este código caducó o se probó demasiadas veces',
-  registration_closed:
-    'Este servidor es por invitación. Pregunta a quien lo aloja',
+  registration_closed: 'Este servidor es por invitación. Pregunta al anfitrión',
   suspended: 'Esta cuenta está suspendida',
   chat_sealed: 'Este chat está sellado y solo admite contenido sellado',
   chat_not_sealed: 'Este chat no está sellado',
@@ -44,7 +43,7 @@ export const refusalsInSpanish: Partial<
   'invalid.email': 'No es una dirección de correo',
   not_in_circle: 'Solo puedes escribir a personas de tu Círculo',
   you_blocked: 'Desbloquea a esta persona para escribirle',
-  account_deleted: 'Esta cuenta fue eliminada',
+  account_deleted: 'Esta cuenta se eliminó',
   timer_unavailable:
     'Ahora no se pueden cambiar los mensajes temporales de este chat',
   request_pending: 'Puedes enviar 10 mensajes hasta que acepte tu solicitud',

@@ -119,7 +119,7 @@ export const sealing = words(
   },
   {
     title: 'Chats sellados',
-    rowNote: 'Privados también ante el anfitrión',
+    rowNote: 'Ni el anfitrión puede leerlos',
     sealed: 'Sellado',
     sealedNote: 'Solo pueden leerlo quienes están en este chat.',
     seal: {
@@ -130,7 +130,7 @@ export const sealing = words(
       confirm: 'Sellar',
       newGroup: 'Sellar este grupo',
       newGroupNote: 'El anfitrión no podrá leerlo. No se puede deshacer.',
-      newChats: 'Sellar cada chat que inicie',
+      newChats: 'Sellar todos los chats que yo empiece',
       accept: 'Aceptar y sellar',
     },
     limits:
@@ -163,9 +163,9 @@ export const sealing = words(
       notLetIn:
         'Un administrador aún tiene que darte acceso. Hasta entonces no puedes leer aquí y tus mensajes esperan.',
       outsiders_one:
-        '{{names}} aún no puede leer nada aquí. Da acceso solo a quien esperes.',
+        '{{names}} aún no puede leer nada aquí. Da acceso solo a quien conozcas.',
       outsiders_other:
-        '{{names}} aún no pueden leer nada aquí. Da acceso solo a quien esperes.',
+        '{{names}} aún no pueden leer nada aquí. Da acceso solo a quien conozcas.',
       letIn: 'Dar acceso',
       recovery:
         'Guarda un código de recuperación por si pierdes tus dispositivos.',
@@ -213,7 +213,7 @@ export const sealing = words(
       title: 'Número de seguridad',
       rowNote: 'Comprueba que nadie se interpone',
       explain:
-        'Compáralo con el número que {{name}} ve para ti, en persona o por llamada. Si son iguales, nadie ha cambiado vuestras claves.',
+        'Compáralo con el número que {{name}} ve para ti, en persona o por llamada. Si son iguales, nadie ha suplantado las claves.',
       qr: 'Código QR del número de seguridad',
       scan: 'Escanear su código',
       scanHint: 'Apunta la cámara al código de su pantalla.',

@@ -96,10 +96,10 @@ export const settings = words(
       done: '{{name}} puede volver a escribirte',
     },
     devices: {
-      title: 'Dispositivos con sesión',
+      title: 'Sesiones abiertas',
       current: 'Este dispositivo',
       others: 'Otros dispositivos',
-      none: 'No tienes sesión en ningún otro sitio.',
+      none: 'No tienes ninguna otra sesión abierta.',
       unnamed: 'Dispositivo desconocido',
       signedIn: 'Sesión iniciada el {{date}}',
       lastActive: 'Última actividad: {{when}}',
@@ -107,7 +107,8 @@ export const settings = words(
       confirm: '¿Cerrar la sesión de {{name}}?',
       confirmText:
         'Pierde el acceso al instante y necesitará un código nuevo para volver a entrar.',
-      newSignIn: 'Nuevo inicio de sesión en {{name}}. ¿No fuiste tú? Ciérrala.',
+      newSignIn:
+        'Nuevo inicio de sesión en {{name}}. ¿No fuiste tú? Cierra esa sesión.',
       review: 'Revisar',
     },
     export: 'Exportar mis datos',
@@ -116,7 +117,7 @@ export const settings = words(
     exportSealed: 'Exportar chats sellados',
     exportSealedNote:
       'El servidor no puede leerlos, así que este dispositivo crea su zip, que no va cifrado',
-    exporting: 'Tu exportación va camino de las descargas del navegador',
+    exporting: 'Tu exportación aparecerá en las descargas del navegador',
     exported: 'Tu exportación se guardó',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',

@@ -77,7 +77,7 @@ export const wallet = words(
     card: 'Tarjeta',
     add: 'Añadir una tarjeta',
     edit: 'Editar tarjeta',
-    gone: 'Esta tarjeta fue eliminada',
+    gone: 'Esta tarjeta se eliminó',
     none: 'Aún no hay tarjetas',
     noneText:
       'Guarda aquí tus tarjetas y muéstralas en caja, incluso sin conexión.',
@@ -109,7 +109,7 @@ export const wallet = words(
     formats: { ...KINDS, text: 'Texto' },
     barcode: 'Código de barras',
     qrCode: 'Código QR',
-    photo: 'Foto del frente',
+    photo: 'Foto del anverso',
     colour: 'Color',
     colours: {
       pink: 'Rosa',

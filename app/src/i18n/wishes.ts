@@ -113,7 +113,7 @@ export const wishes = words(
     fulfilled: 'Cumplido',
     secret: 'Nadie ve quién reservó un deseo.',
     hint: 'Dar una pista',
-    hintAWish: 'Sugerir un deseo',
+    hintAWish: 'Dar una pista de un deseo',
     hinted: 'Tu pista va en camino',
     lost: '«{{title}}», que reservaste para {{name}}, ya no está disponible.',
     dismiss: 'Descartar',

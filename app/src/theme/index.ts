@@ -9,8 +9,8 @@ const shared = {
   /** Only for graphics with no text. */
   accent: '#FF4E8C',
   /** Controls and placeholders on the black behind media. */
-  toast: '#24242B',
-  onToast: '#F2F2F2',
+  slate: '#24242B',
+  onSlate: '#F2F2F2',
   /** Behind a picture's clear parts, where both dark and light strokes show. */
   matte: '#B4B7C2',
   scrim: 'rgba(0, 0, 0, 0.45)',

@@ -32,7 +32,7 @@ test('a wish reads as its viewer may see it', () => {
 test.each([
   ['Ana', 'added', ['Ben'], 'Ana added Ben'],
   ['Ana', 'added', ['me'], 'Ana added you'],
-  ['Ana', 'added', ['Ben', 'me'], 'Ana added you and Ben'],
+  ['Ana', 'added', ['Ben', 'me'], 'Ana added you along with Ben'],
   ['me', 'added', ['A', 'B', 'C', 'D', 'E'], 'You added A, B, C and 2 more'],
   ['Ana', 'promoted', ['me'], 'Ana made you an admin'],
   ['Ana', 'demoted', ['Ana'], 'Ana is no longer an admin'],
@@ -44,6 +44,10 @@ test.each([
 test('Spanish bends the verb to the reader', () => {
   const notice = { kind: 'added', userIds: ['me'] };
   expect(word({ notice }, null, 'es')).toBe('Ana te añadió');
+  notice.userIds.push('Ben', 'Inés');
+  expect(word({ notice }, null, 'es')).toBe(
+    'Ana te añadió junto con Ben e Inés',
+  );
 });
 
 test('a title that looks like a template stays text', () => {

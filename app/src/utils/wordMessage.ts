@@ -8,6 +8,7 @@ import {
   timerLength,
 } from '@kith/protocol';
 import type { TFunction } from 'i18next';
+import { notices } from '../i18n/notices';
 import { withoutMarkers } from './conversation/textSpans';
 
 /** A stored message, or one that waits in the outbox. */
@@ -29,7 +30,10 @@ interface Voice {
 
 const NAMED = 3;
 
-const MARKS = {
+/** Spanish has "Ana e Inés", but "Ana y Hierro". */
+const SOUNDS_LIKE_I = /^h?[ií](?![aeou])/i;
+
+export const MARKS = {
   photo: '📷',
   video: '🎥',
   file: '📎',
@@ -37,6 +41,12 @@ const MARKS = {
   wish: '🎁',
   poll: '📊',
 };
+
+export interface Wording {
+  /** What the message carries besides words. */
+  mark?: keyof typeof MARKS;
+  text: string;
+}
 
 /** "Ana, Ben and Cy", or "Ana, Ben, Cy and 4 more". `total` may count people left unnamed. */
 export function listNames(
@@ -50,9 +60,9 @@ export function listNames(
     return t('chats.names.more', { names: shown.join(', '), count });
   }
   const last = shown.pop() ?? '';
-  return shown.length > 0
-    ? t('chats.names.and', { names: shown.join(', '), last })
-    : last;
+  if (shown.length === 0) return last;
+  const and = SOUNDS_LIKE_I.test(last) ? 'andBeforeI' : 'and';
+  return t(`chats.names.${and}`, { names: shown.join(', '), last });
 }
 
 export function wordTimer(t: TFunction, seconds: number): string {
@@ -67,30 +77,26 @@ function wordNotice(
 ): string {
   const others = userIds.filter(id => id !== myId).map(nameOf);
   const aboutMe = others.length < userIds.length;
-  const names = listNames(
-    t,
-    aboutMe ? [t('chats.names.you'), ...others] : others,
-  );
+  const names = listNames(t, others);
   const timer = seconds && wordTimer(t, seconds);
   const values = { actor: nameOf(senderId), names, title, timer };
+  const whose = senderId === myId ? 'own' : 'other';
   if (kind === 'demoted' && userIds.includes(senderId)) {
-    return t(
-      aboutMe ? 'chats.ownNotice.steppedDown' : 'chats.steppedDown',
-      values,
-    );
+    return t(`notices.${whose}.steppedDown`, values);
   }
-  if (senderId === myId) return t(`chats.ownNotice.${kind}`, values);
-  const onlyMe = aboutMe && others.length === 0;
-  return onlyMe &&
-    (kind === 'added' || kind === 'promoted' || kind === 'demoted')
-    ? t(`chats.noticeToMe.${kind}`, values)
-    : t(`chats.notice.${kind}`, values);
+  if (aboutMe && whose === 'other') {
+    if (kind === 'added' && names) return t('notices.toMe.addedWith', values);
+    if (kind in notices.en.toMe) {
+      return t(`notices.toMe.${kind as 'added'}`, values);
+    }
+  }
+  return t(`notices.${whose}.${kind}`, values);
 }
 
-/** A message in one line, for a preview, a quote, a notice or a notification. */
-export function wordMessage(message: Wordable, voice: Voice): string {
+/** What Kith says in place of a message that has no words to show. */
+function wordStandIn(message: Wordable, voice: Voice): string | undefined {
   const { t } = voice;
-  const { notice, senderId, deleted, attachments } = message;
+  const { notice, senderId, deleted } = message;
   if (deleted) {
     return t(
       deleted === 'account' ? 'common.deletedAccount' : 'chats.content.deleted',
@@ -99,25 +105,44 @@ export function wordMessage(message: Wordable, voice: Voice): string {
   const problem = message.seal?.problem;
   if (problem) return t(`sealing.unopened.${problem}`);
   // What waits in the outbox has no sender yet, and a kind of the outbox's own.
-  if (senderId && isOfUnknownKind(message)) return t('common.updateToSee');
-  if (notice && senderId) return wordNotice(notice, senderId, voice);
+  if (!senderId) return undefined;
+  if (isOfUnknownKind(message)) return t('common.updateToSee');
+  return notice ? wordNotice(notice, senderId, voice) : undefined;
+}
 
+/** A message's line, with its mark apart. */
+export function wordingOf(message: Wordable, voice: Voice): Wording {
+  const standIn = wordStandIn(message, voice);
+  if (standIn) return { text: standIn };
+
+  const { t } = voice;
   const text = withoutMarkers(message.text ?? '')
     .replace(/\s+/g, ' ')
     .trim();
   const content = kindOf(message);
-  if (content.kind === 'poll') return `${MARKS.poll} ${content.poll.question}`;
-  if (content.kind === 'wish') {
-    return `${MARKS.wish} ${text || (voice.wishText ?? t('chats.content.wish'))}`;
+  if (content.kind === 'poll') {
+    return { mark: 'poll', text: content.poll.question };
   }
+  if (content.kind === 'wish') {
+    const title = voice.wishText ?? t('chats.content.wish');
+    return { mark: 'wish', text: text || title };
+  }
+  const { attachments } = message;
   const [first] = attachments;
-  if (!first) return text;
+  if (!first) return { text };
   const count = attachments.length;
   const mixed = attachments.some(({ kind }) => kind !== first.kind);
-  const kind = mixed ? 'file' : first.kind;
+  const mark = mixed ? 'file' : first.kind;
   const what =
-    kind === 'file' && count === 1
+    mark === 'file' && count === 1
       ? first.fileName
-      : t(`chats.content.${kind}`, { count });
-  return `${MARKS[kind]} ${text || what}`;
+      : t(`chats.content.${mark}`, { count });
+  return { mark, text: text || what };
 }
+
+export const lineOf = ({ mark, text }: Wording): string =>
+  mark ? `${MARKS[mark]} ${text}` : text;
+
+/** A message in one line, for a quote, a notice or a notification. */
+export const wordMessage = (message: Wordable, voice: Voice): string =>
+  lineOf(wordingOf(message, voice));

@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { GUTTER, space } from '../../theme';
 import { formatPhone } from '../../utils/formatPhone';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+
+export function RequestSummary({ children }: PropsWithChildren): ReactElement {
+  return <Card style={styles.request}>{children}</Card>;
+}
 
 interface Props {
   phone?: string | null;
@@ -63,6 +68,15 @@ export function AnswerPanel({
 }
 
 const styles = StyleSheet.create({
+  request: {
+    gap: 0,
+    overflow: 'hidden',
+    marginHorizontal: GUTTER,
+    marginBottom: space.md,
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
+  },
+
   panel: { gap: space.xs, paddingHorizontal: space.lg },
   number: { writingDirection: 'ltr' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },

@@ -1,18 +1,26 @@
 import { type Chat, lastActiveAt } from '@kith/protocol';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import FileText from 'lucide-react-native/icons/file-text';
+import Film from 'lucide-react-native/icons/film';
+import Gift from 'lucide-react-native/icons/gift';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Mic from 'lucide-react-native/icons/mic';
 import Pin from 'lucide-react-native/icons/pin';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslate } from '../../context/LanguageContext';
 import { StyleSheet } from 'react-native';
+import { useTranslate } from '../../context/LanguageContext';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useChatPreview } from '../../hooks/chats/useChatPreview';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useChatBeside } from '../../hooks/useChatBeside';
-import { formatNumber, formatListTime } from '../../i18n/format';
+import { formatListTime, formatNumber } from '../../i18n/format';
+import { radius, tints } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
+import { MARKS } from '../../utils/wordMessage';
 import { SealMark } from '../sealing/SealMark';
 import { Avatar } from '../ui/Avatar';
 import { Badge, Tag } from '../ui/Badge';
@@ -39,6 +47,29 @@ function Mark({
   );
 }
 
+const DISCS = {
+  photo: [ImageIcon, tints.green],
+  video: [Film, tints.violet],
+  file: [FileText, tints.blue],
+  voice: [Mic, tints.pink],
+  wish: [Gift, tints.pink],
+  poll: [ChartBar, tints.amber],
+} as const;
+
+/** What the latest message carries, in the colour of its tile under Attach. */
+function ContentDisc({ mark }: { mark: keyof typeof MARKS }): ReactElement {
+  const [icon, backgroundColor] = DISCS[mark];
+  return (
+    <PlainView
+      role="img"
+      aria-label={MARKS[mark]}
+      style={[styles.disc, { backgroundColor }]}
+    >
+      <Icon of={icon} size={12} color="white" />
+    </PlainView>
+  );
+}
+
 function Summary({
   chat,
   onOpen,
@@ -46,7 +77,7 @@ function Summary({
 }: Handlers & { chat: Chat }): ReactElement {
   const t = useTranslate();
   const { title, avatarId, avatarUrl } = useChatIdentity(chat);
-  const { kind, text, status } = useChatPreview(chat);
+  const { kind, mark, text, status } = useChatPreview(chat);
   const muted = useIsMuted(chat);
   const selected = useChatBeside() === chat.id;
   const { id, unreadCount, applicantCount, pinned } = chat;
@@ -117,6 +148,7 @@ function Summary({
           <StatusMark status={status} size={14} />
         </Mark>
       )}
+      {mark && <ContentDisc mark={mark} />}
       {kind === 'draft' && (
         <RowText variant="preview" color="pink">
           {t('chats.row.draft')}
@@ -144,6 +176,13 @@ export const ChatRow = memo(function ChatRow({
 });
 
 const styles = StyleSheet.create({
+  disc: {
+    width: 21,
+    height: 21,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
   preview: { flex: 1, textAlign: 'left' },
   unread: { fontWeight: '500' },
 });

@@ -1,9 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import { type ReactElement, useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBlockAction } from '../../hooks/chats/useBlockAction';
 import { useChat } from '../../hooks/chats/useChat';
@@ -18,7 +18,7 @@ import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { ActionDiscs } from './ActionDiscs';
-import { MuteSheet } from './MuteSheet';
+import { MuteSheet } from './Muting';
 
 interface Props {
   chatId: string;
@@ -68,7 +68,7 @@ export function ChatSheet({ chatId, onClose }: Props): ReactElement | null {
     destructive: true,
     onPress: () => leave(chat),
   };
-  const { destructive, ...last } = closing(peer ? block : leaving);
+
   return (
     <Sheet title={title} onClose={onClose}>
       <ActionDiscs
@@ -83,7 +83,7 @@ export function ChatSheet({ chatId, onClose }: Props): ReactElement | null {
       )}
       {!peer?.deleted && (
         <Section close>
-          <Row {...last} color={destructive ? 'red' : undefined} />
+          <Row {...closing(peer ? block : leaving)} />
         </Section>
       )}
     </Sheet>

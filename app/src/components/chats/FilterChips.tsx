@@ -1,42 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useConnections } from '../../hooks/circle/useConnections';
 import { useAppSelector } from '../../hooks/redux';
 import {
   CHAT_FILTERS,
   type ChatListFilter,
   selectFiltered,
 } from '../../redux/features/chats/chatFilters';
+import { selectRequestIds } from '../../redux/features/chats/chatSelectors';
 import { space } from '../../theme';
 import { Chip } from '../ui/Chip';
 
+/** It leads to a screen of its own, where each request has its answers. */
+function RequestsChip(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const chats = useAppSelector(state => selectRequestIds(state).length);
+  const count = chats + useConnections().requests.length;
+  if (count === 0) return null;
+  return (
+    <Chip
+      calling
+      title={t('chats.requests.title')}
+      count={count}
+      onPress={() => navigation.navigate('Requests')}
+    />
+  );
+}
+
+function Filter({
+  filter,
+  ...chip
+}: {
+  filter: ChatListFilter;
+  active: boolean;
+  onPress(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const count = useAppSelector(state =>
+    filter === 'all' ? 0 : selectFiltered[filter](state).length,
+  );
+  return <Chip {...chip} title={t(`chats.filter.${filter}`)} count={count} />;
+}
+
 interface Props {
-  value: ChatListFilter;
+  /** Null where there are no chats to narrow. */
+  value: ChatListFilter | null;
   onChange(filter: ChatListFilter): void;
 }
 
 export function FilterChips({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const counts = {
-    all: 0,
-    unread: useAppSelector(state => selectFiltered.unread(state).length),
-    groups: useAppSelector(state => selectFiltered.groups(state).length),
-  };
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('chats.filter.label')}
-      style={styles.chips}
-    >
-      {CHAT_FILTERS.map(filter => (
-        <Chip
-          key={filter}
-          title={t(`chats.filter.${filter}`)}
-          count={counts[filter]}
-          active={filter === value}
-          onPress={() => onChange(filter)}
-        />
-      ))}
+    <View style={[styles.chips, styles.gutters]}>
+      {value && (
+        <View
+          role="radiogroup"
+          aria-label={t('chats.filter.label')}
+          style={styles.chips}
+        >
+          {CHAT_FILTERS.map(filter => (
+            <Filter
+              key={filter}
+              filter={filter}
+              active={filter === value}
+              onPress={() => onChange(filter)}
+            />
+          ))}
+        </View>
+      )}
+      <RequestsChip />
     </View>
   );
 }
@@ -45,7 +80,8 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.sm,
-    paddingHorizontal: space.lg,
+    columnGap: 6,
+    maxWidth: '100%',
   },
+  gutters: { paddingLeft: space.lg, paddingRight: space.xs },
 });

@@ -1,7 +1,10 @@
 import type { Chat } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
 import { useRequest } from '../../hooks/chats/useRequest';
+import { space } from '../../theme';
 import { AnswerPanel } from './AnswerPanel';
 
 /** Who is asking, what accepting means, and the three answers. */
@@ -25,3 +28,22 @@ export function RequestAnswers({ chat }: { chat: Chat }): ReactElement {
     />
   );
 }
+
+/** Stands in for the composer until a request is accepted. */
+export function RequestBar({ chat }: { chat: Chat }): ReactElement {
+  return (
+    <View style={useStyles().bar}>
+      <RequestAnswers chat={chat} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: {
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+}));

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useBlocking } from '../../hooks/circle/useBlocking';
 import { useConnecting } from '../../hooks/circle/useConnecting';
 import { useShownName } from '../../hooks/circle/useShownName';
-import { AnswerPanel } from '../chats/AnswerPanel';
-import { RequestSummary } from '../chats/RequestSummary';
+import { AnswerPanel, RequestSummary } from '../chats/AnswerPanel';
 import { Avatar } from '../ui/Avatar';
 import { Row } from '../ui/Row';
 

@@ -88,19 +88,12 @@ export function ContactMenu({ contact, groups, onClose }: Props): ReactElement {
         {removable && (
           <Row
             icon={UserMinus}
-            tint="red"
-            color="red"
+            destructive
             title={t('connect.remove')}
             onPress={closeAnd(remove)}
           />
         )}
-        <Row
-          icon={block.icon}
-          tint="red"
-          color={block.destructive ? 'red' : undefined}
-          title={block.title}
-          onPress={closeAnd(block.onPress)}
-        />
+        <Row {...block} onPress={closeAnd(block.onPress)} />
       </Section>
     </Sheet>
   );

@@ -93,12 +93,11 @@ export function GroupMenu(props: Props): ReactElement {
       <Section close>
         <Row
           icon={Trash}
-          tint="red"
-          color="red"
+          destructive
           title={t('circle.deleteGroup')}
           onPress={remove}
         />
-      </Section>{' '}
+      </Section>
     </Sheet>
   );
 }

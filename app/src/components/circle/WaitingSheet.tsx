@@ -1,15 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useWaitingNumbers } from '../../hooks/circle/useWaitingNumbers';
-import { space } from '../../theme';
 import { formatPhone } from '../../utils/formatPhone';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 /** Numbers whose owners will join the Circle when they sign up. */
 export function WaitingSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -33,10 +30,11 @@ export function WaitingSheet({ onClose }: { onClose(): void }): ReactElement {
   );
 
   return (
-    <Sheet title={t('circle.waiting.title')} onClose={onClose}>
-      <Text color="quiet" style={styles.lead}>
-        {t('circle.waiting.text')}
-      </Text>
+    <Sheet
+      title={t('circle.waiting.title')}
+      lead={t('circle.waiting.text')}
+      onClose={onClose}
+    >
       <Section close>
         {typed.map(({ phone, name, remove }) =>
           row(formatPhone(phone), name, remove),
@@ -51,7 +49,3 @@ export function WaitingSheet({ onClose }: { onClose(): void }): ReactElement {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  lead: { paddingHorizontal: space.xl, paddingBottom: space.sm },
-});

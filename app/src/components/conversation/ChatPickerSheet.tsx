@@ -70,7 +70,7 @@ export function ChatPickerSheet({
     const row = {
       title: name,
       note: memberCount
-        ? t('conversation.members', { count: memberCount })
+        ? t('groups.memberCount', { count: memberCount })
         : !chatId && t('conversation.picker.newChat'),
       leading: <Avatar id={id} name={name} url={avatarUrl} size={48} />,
     };

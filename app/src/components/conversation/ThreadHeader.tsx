@@ -8,8 +8,8 @@ import Info from 'lucide-react-native/icons/info';
 import Search from 'lucide-react-native/icons/search';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslate } from '../../context/LanguageContext';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '../../context/LanguageContext';
 import { useSelectedMessages } from '../../context/SelectedMessages';
 import { makeStyles } from '../../context/ThemeContext';
 import {
@@ -28,8 +28,8 @@ import { selectTypists } from '../../redux/features/typing/typingSlice';
 import { space } from '../../theme';
 import { listNames, wordTimer } from '../../utils/wordMessage';
 import { ChatAvatar } from '../chats/ChatAvatar';
-import { MuteSheet } from '../chats/MuteSheet';
-import { TimerSheet } from '../chats/TimerSheet';
+import { TimerSheet } from '../chats/Disappearing';
+import { MuteSheet } from '../chats/Muting';
 import { SealMark } from '../sealing/SealMark';
 import { ActionSheet } from '../ui/ActionSheet';
 import { Icon } from '../ui/Icon';
@@ -69,7 +69,7 @@ function Subtitle({ chat }: { chat: Heading }): ReactElement | null {
     >
       {count > 0
         ? typing
-        : t('conversation.members', { count: chat.memberCount })}
+        : t('groups.memberCount', { count: chat.memberCount })}
     </RowText>
   );
 }
@@ -161,31 +161,35 @@ const Header = memo(function Header(chat: Heading) {
           onClose={close}
           actions={[
             {
-              title: t(peer ? 'chats.profile' : 'conversation.groupInfo'),
+              title: t(peer ? 'chats.profile' : 'groups.info'),
               icon: Info,
+              tint: 'blue',
               onPress: openInfo,
             },
             {
               title: t('conversation.searchInChat'),
               icon: Search,
+              tint: 'grey',
               onPress: () => navigation.navigate('FindMessages', { chatId }),
             },
             !chat.request && {
               title: t('chats.sharedMedia'),
               icon: Images,
+              tint: 'pink',
               onPress: () => navigation.navigate('SharedMedia', { chatId }),
             },
             timed && {
               title: t('tidying.timer.title'),
               icon: Timer,
+              tint: 'amber',
               onPress: () => setSheet('timer'),
             },
-            seal,
-            !chat.request && mute,
+            seal && { ...seal, tint: 'green' },
+            !chat.request && { ...mute, tint: 'violet' },
           ]}
         />
       )}
-      {sheet === 'timer' && <TimerSheet chatId={chatId} onClose={close} />}
+      {sheet === 'timer' && <TimerSheet chat={chat} onClose={close} />}
       {sheet === 'mute' && <MuteSheet chatId={chatId} onClose={close} />}
     </PlainView>
   );

@@ -1,14 +1,14 @@
 import type { Goal } from '@kith/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../i18n/format';
+import { formatPercent } from '../../i18n/format';
 import { formatAmount, formatDecimal } from '../../utils/decimals';
 import { layout } from '../personal/layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
 export const percentText = (goal: Goal): string =>
-  formatNumber(goal.percent / 100, { style: 'percent' });
+  formatPercent(goal.percent / 100);
 
 /** Two things at the ends of a line, or one above the other when they do not fit. */
 export const Spread = ({ children }: { children: ReactNode }): ReactElement => (

@@ -1,17 +1,53 @@
 import type { Chat } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Link from 'lucide-react-native/icons/link';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/redux';
 import { useReaders } from '../../hooks/sealing/useReaders';
+import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { inListOrder } from '../../utils/chats/memberOrder';
+import { InviteRow } from '../invitations/InviteRow';
+import { Badge } from '../ui/Badge';
 import { Loaded } from '../ui/Loaded';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
-import { AdminRows } from './AdminRows';
 import { MemberRow } from './MemberRow';
+
+function AdminRows({
+  chat: { id: chatId, applicantCount: count },
+}: {
+  chat: Chat;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canInvite = useServerHasLevel(2);
+  return (
+    <>
+      <Row
+        chevron
+        icon={UserPlus}
+        tint="pink"
+        title={t('groups.addMembers')}
+        onPress={() => navigation.navigate('AddMembers', { chatId })}
+      />
+      {canInvite && <InviteRow chatId={chatId} />}
+      <Row
+        chevron
+        icon={Link}
+        tint="blue"
+        title={t('groups.invite.title')}
+        note={count > 0 && t('chats.row.applicants', { count })}
+        trailing={<Badge count={count} />}
+        onPress={() => navigation.navigate('InviteLink', { chatId })}
+      />
+    </>
+  );
+}
 
 const AT_FIRST = 6;
 

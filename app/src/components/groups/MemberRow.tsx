@@ -13,7 +13,7 @@ import { toastError } from '../../hooks/prompts';
 import { useAppSelector } from '../../hooks/redux';
 import { useSealing } from '../../hooks/sealing/useSealing';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
-import { ActionSheet } from '../ui/ActionSheet';
+import { type Action, ActionSheet } from '../ui/ActionSheet';
 import { Avatar } from '../ui/Avatar';
 import { Tag } from '../ui/Badge';
 import { Row } from '../ui/Row';
@@ -40,9 +40,10 @@ export function MemberRow({
 
   const admin = member.role === 'admin';
   const managed = chat.role === 'admin' && !me;
-  const role = {
+  const role: Action = {
     title: t(admin ? 'groups.demote' : 'groups.promote'),
     icon: Crown,
+    tint: 'amber',
     onPress: toggleAdmin,
   };
   const removal = {
@@ -51,14 +52,16 @@ export function MemberRow({
     destructive: true,
     onPress: remove,
   };
-  const admission = outsider && {
+  const admission: Action | false = outsider && {
     title: t('sealing.strip.letIn'),
     icon: LockOpen,
+    tint: 'green',
     onPress: () => act(all => all.letIn(chat.id, [userId])).catch(toastError),
   };
-  const profile = {
+  const profile: Action = {
     title: t('groups.viewProfile'),
     icon: User,
+    tint: 'blue',
     onPress: () => navigation.navigate('Person', { userId }),
   };
   const openMenu = me && !admin ? undefined : () => setChoosing(true);

@@ -1,8 +1,7 @@
 import type { Chat } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { succeeds } from '../../hooks/chats/succeeds';
 import { connectionsApi } from '../../redux/features/circle/connectionsApi';
 import { space } from '../../theme';
@@ -13,7 +12,7 @@ import { Text } from '../ui/Text';
 /** Stands in a group's conversation until it is answered, on any device. */
 export function SharingQuestion({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   const [setSharing, { isLoading, originalArgs }] =
     connectionsApi.useSetSharingMutation();
   const answer = (share: boolean) => ({
@@ -43,7 +42,7 @@ export function SharingQuestion({ chat }: { chat: Chat }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   room: { flexGrow: 0, maxHeight: 220 },
   card: {
     gap: space.xs,
@@ -53,4 +52,4 @@ const useStyles = makeStyles(() => ({
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   button: { flexGrow: 1 },
-}));
+});

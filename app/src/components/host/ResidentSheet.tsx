@@ -13,9 +13,8 @@ import { hostApi } from '../../redux/features/invitations/hostApi';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { formatPhone } from '../../utils/formatPhone';
 import { SharedLink } from '../invitations/SharedLink';
-import { LinkRow } from '../settings/LinkRow';
 import { Avatar } from '../ui/Avatar';
-import { Row } from '../ui/Row';
+import { LinkRow, Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { ResidentNumberSheet } from './ResidentNumberSheet';
@@ -99,8 +98,7 @@ export function ResidentSheet({ person, onClose }: Props): ReactElement {
               ? { icon: Undo2, tint: 'green', title: t('host.suspend.lift') }
               : {
                   icon: Ban,
-                  tint: 'red',
-                  color: 'red',
+                  destructive: true,
                   title: t('host.suspend.action'),
                 })}
             busy={suspension.isLoading}

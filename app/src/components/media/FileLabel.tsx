@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { makeStyles } from '../../context/ThemeContext';
-import { formatBytes, formatNumber } from '../../i18n/format';
+import { formatBytes, formatPercent } from '../../i18n/format';
 import { radius, space } from '../../theme';
 import { type Glyph, Icon } from '../ui/Icon';
 import { PlainView } from '../ui/plain';
@@ -16,9 +16,6 @@ interface Props {
   /** Of a download, from 0 to 1. */
   progress?: number | null;
 }
-
-export const formatPercent = (fraction: number): string =>
-  formatNumber(fraction, { style: 'percent' });
 
 /** The line under a file's name. */
 export const fileFacts = ({ name, bytes, progress }: Props): string =>

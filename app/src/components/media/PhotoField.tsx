@@ -119,7 +119,7 @@ export function PhotoField({
             <Section close>
               <Row
                 icon={Trash}
-                color="red"
+                destructive
                 title={t('media.removePhoto')}
                 onPress={() => {
                   close();

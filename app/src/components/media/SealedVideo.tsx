@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
+import { formatPercent } from '../../i18n/format';
 import type { MediaFile } from '../../services/media/mediaFile';
 import { useLocalUri } from '../../services/media/useLocalUri';
 import { space } from '../../theme';
 import { Text } from '../ui/Text';
-import { formatPercent } from './FileLabel';
 import { ProgressRing } from './ProgressRing';
 
 interface Props {

@@ -9,10 +9,15 @@ import { PlainView } from '../ui/plain';
 const STEP_MS = 5000;
 const BAR = 3;
 const BAR_GAP = 2;
-/** The bars' heights. They are a pattern, and not the note's own loudness. */
-const HEIGHTS = [
-  6, 12, 20, 14, 26, 18, 9, 15, 28, 22, 11, 4, 8, 17, 24, 13, 19,
-];
+/**
+ * From 4 to 28: quick beats inside a slow swell, as in speech. The length picks
+ * the pattern, so each note has its own. It is not the note's loudness.
+ */
+function heightOf(index: number, durationMs: number): number {
+  const beat = Math.sin(index * (1.9 + (durationMs % 7) / 10) + durationMs);
+  const swell = Math.sin(index * 0.45 + durationMs / 3);
+  return Math.round(16 + 6 * (beat + swell));
+}
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const KEY_STEPS: Record<string, number> = {
   ArrowRight: 1,
@@ -88,8 +93,7 @@ export function SeekBar({
               index >= played * bars && styles.rest,
               {
                 backgroundColor,
-                height:
-                  HEIGHTS[(index + Math.round(durationMs)) % HEIGHTS.length],
+                height: heightOf(index, Math.round(durationMs)),
               },
             ]}
           />

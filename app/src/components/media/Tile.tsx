@@ -131,7 +131,7 @@ const useStyles = makeStyles(colors => ({
   // In a browser, what has no position is painted under the picture.
   over: { position: 'relative' },
   fromTop: { position: 'absolute', top: 0, left: 0, width: '100%' },
-  video: { backgroundColor: colors.toast },
+  video: { backgroundColor: colors.slate },
   loaded: { backgroundColor: colors.matte },
   tag: {
     position: 'absolute',

@@ -21,6 +21,7 @@ import { useScreenCopy } from '../../hooks/media/useScreenCopy';
 import type { Pictures } from '../../hooks/media/useViewing';
 import { useAppDispatch } from '../../hooks/redux';
 import { errorText } from '../../i18n/errorText';
+import { formatPercent } from '../../i18n/format';
 import { viewed } from '../../redux/features/media/viewerSlice';
 import { downloads } from '../../services/device/downloads';
 import { SystemBars } from '../../services/device/SystemBars';
@@ -31,11 +32,10 @@ import { Appear } from '../ui/Appear';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 import { Text } from '../ui/Text';
-import { formatPercent } from './FileLabel';
 import { type Stepper, ViewerGallery } from './ViewerGallery';
 import { ViewerVideo } from './ViewerVideo';
 
-const DISC = { color: 'white', disc: 'toast', discSize: 38 } as const;
+const DISC = { color: 'white', disc: 'slate', discSize: 38 } as const;
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 const BAR = TOUCH + 2 * space.sm;
 
@@ -198,7 +198,7 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: 6,
     borderRadius: radius.card,
     overflow: 'hidden',
-    backgroundColor: colors.toast,
+    backgroundColor: colors.slate,
   },
   // The arrows beside it stay under the thumb as its digits change.
   count: { minWidth: 104 },

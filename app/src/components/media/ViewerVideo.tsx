@@ -86,7 +86,7 @@ export function ViewerVideo({
           icon={Play}
           filled
           color="white"
-          disc="toast"
+          disc="slate"
           discSize={64}
           size={28}
           label={t('media.play')}
@@ -94,7 +94,7 @@ export function ViewerVideo({
         />
       ) : (
         <View style={styles.notice}>
-          <Text role="alert" color="onToast" center>
+          <Text role="alert" color="onSlate" center>
             {noCodec ? t('media.noCodec') : why}
           </Text>
           <Button
@@ -120,6 +120,6 @@ const useStyles = makeStyles(colors => ({
     gap: space.lg,
     padding: space.xl,
     borderRadius: radius.card,
-    backgroundColor: colors.toast,
+    backgroundColor: colors.slate,
   },
 }));

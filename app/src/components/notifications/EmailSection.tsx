@@ -11,8 +11,7 @@ import { errorText } from '../../i18n/errorText';
 import { useGetSettingsQuery } from '../../redux/features/account/accountApi';
 import { emailApi } from '../../redux/features/account/emailApi';
 import { ChoiceSetting } from '../settings/ChoiceSetting';
-import { LinkRow } from '../settings/LinkRow';
-import { Row } from '../ui/Row';
+import { LinkRow, Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { EmailSheet } from './EmailSheet';
 
@@ -66,8 +65,7 @@ function RemoveAddress(): ReactElement {
   return (
     <LinkRow
       icon={MailX}
-      tint="red"
-      color="red"
+      destructive
       title={t('notifications.reach.email.remove')}
       busy={isLoading}
       onPress={askAndRemove}

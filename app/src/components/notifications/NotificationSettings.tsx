@@ -14,10 +14,9 @@ import {
   canOpenSettings,
   openSystemSettings,
 } from '../../services/device/links';
-import { LinkRow } from '../settings/LinkRow';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { NoticeStrip } from '../ui/NoticeStrip';
-import { Row } from '../ui/Row';
+import { LinkRow, Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 
 const SWITCHES = [

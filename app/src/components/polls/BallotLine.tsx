@@ -1,11 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
-import { formatNumber } from '../../i18n/format';
+import { formatPercent } from '../../i18n/format';
 import { radius, space } from '../../theme';
-import { Icon } from '../ui/Icon';
+import { CheckRing } from '../ui/ChoiceRow';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
@@ -37,11 +36,10 @@ export function BallotLine({
     <>
       <View style={[styles.bar, { width: `${percent}%` }]} />
       {(touch.onPress || chosen) && (
-        <View
-          style={[styles.ring, multiple && styles.box, chosen && styles.filled]}
-        >
-          {chosen && <Icon of={Check} size={14} color="onFill" bold />}
-        </View>
+        <CheckRing
+          checked={chosen}
+          style={[styles.ring, multiple && styles.box]}
+        />
       )}
       <Text variant="label" style={styles.text}>
         {text}
@@ -52,7 +50,7 @@ export function BallotLine({
           color={chosen ? 'pink' : 'quiet'}
           style={styles.share}
         >
-          {`${formatNumber(percent)}%`}
+          {formatPercent(percent / 100)}
         </Text>
       )}
     </>
@@ -95,18 +93,8 @@ const useStyles = makeStyles(colors => ({
     left: 0,
     backgroundColor: colors.blush,
   },
-  ring: {
-    width: 22,
-    height: 22,
-    marginLeft: 10,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 1.5,
-    borderColor: colors.prompt,
-  },
+  ring: { marginLeft: 10 },
   box: { borderRadius: radius.joint },
-  filled: { backgroundColor: colors.fill, borderColor: colors.fill },
   text: {
     flex: 1,
     minWidth: 0,

@@ -1,3 +1,4 @@
+import type { Message } from '@kith/protocol';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,9 @@ import { useGoToChat } from '../../hooks/chats/useGoToChat';
 import type { MessageSearch } from '../../hooks/search/useMessageSearch';
 import { errorText } from '../../i18n/errorText';
 import { space } from '../../theme';
+import { excerptOf } from '../../utils/search/excerpt';
 import { ChatRow } from '../chats/ChatRow';
+import { MessageLine } from '../chats/MessageLine';
 import { Empty } from '../ui/Empty';
 import { List } from '../ui/List';
 import { Failed } from '../ui/Loaded';
@@ -14,7 +17,28 @@ import { NoticeStrip } from '../ui/NoticeStrip';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { MessageResult } from './MessageResult';
+
+function MessageResult({
+  message,
+  query,
+}: {
+  message: Message;
+  query: string;
+}): ReactElement {
+  return (
+    <MessageLine message={message}>
+      {excerptOf(message, query).map(({ text, match }, at) =>
+        match ? (
+          <Text key={at} variant="preview" style={styles.match}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </MessageLine>
+  );
+}
 
 /** What follows the results so far: more on their way, a failure, or word that there are none. */
 function Footer({ search }: { search: MessageSearch }): ReactElement | null {
@@ -88,4 +112,7 @@ export function SearchResults({
   );
 }
 
-const styles = StyleSheet.create({ footer: { padding: space.lg } });
+const styles = StyleSheet.create({
+  match: { fontWeight: '700' },
+  footer: { padding: space.lg },
+});

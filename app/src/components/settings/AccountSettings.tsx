@@ -13,8 +13,8 @@ import { useAppSelector } from '../../hooks/redux';
 import { useAccountActions } from '../../hooks/settings/useAccountActions';
 import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { selectSealedIds } from '../../redux/features/sealing/looking';
+import { LinkRow } from '../ui/Row';
 import { Section } from '../ui/Section';
-import { LinkRow } from './LinkRow';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
@@ -84,15 +84,13 @@ export function AccountSettings(): ReactElement {
       <Section>
         <LinkRow
           icon={LogOut}
-          tint="red"
-          color="red"
+          destructive
           title={t('settings.signOut')}
           {...signingOut}
         />
         <LinkRow
           icon={Trash}
-          tint="red"
-          color="red"
+          destructive
           title={t('settings.delete')}
           {...deleting}
         />

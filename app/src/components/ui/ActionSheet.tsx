@@ -34,10 +34,7 @@ export function ActionSheet({ title, actions, onClose }: Props): ReactElement {
           {group.map(action => (
             <Row
               key={action.title}
-              title={action.title}
-              icon={action.icon}
-              tint={action.tint}
-              color={action.destructive ? 'red' : undefined}
+              {...action}
               onPress={() => {
                 onClose();
                 action.onPress();

@@ -14,6 +14,8 @@ interface Props extends Pick<TouchProps, 'label' | 'onPress' | 'onLongPress'> {
   title: string;
   /** Given, it makes the chip one choice among several. */
   active?: boolean;
+  /** Tinted, for something that waits for an answer. */
+  calling?: boolean;
   icon?: Glyph;
   /** Stands after the title, unless it is zero. */
   count?: number;
@@ -22,6 +24,7 @@ interface Props extends Pick<TouchProps, 'label' | 'onPress' | 'onLongPress'> {
 export function Chip({
   title,
   active,
+  calling,
   icon,
   count,
   onPress,
@@ -30,7 +33,7 @@ export function Chip({
   const styles = useStyles();
   const { inset } = useSurface();
   const scale = useFontScale();
-  const color = active ? 'page' : 'ink';
+  const color = active ? 'page' : calling ? 'pink' : 'ink';
   return (
     <Touch
       {...touch}
@@ -46,7 +49,7 @@ export function Chip({
       <View
         style={[
           styles.chip,
-          styles[active ? 'active' : inset],
+          styles[active ? 'active' : calling ? 'calling' : inset],
           { maxWidth: 220 * scale },
         ]}
       >
@@ -59,7 +62,7 @@ export function Chip({
           {title}
         </Text>
         {count ? (
-          <Text variant="tag" color={active ? 'page' : 'quiet'}>
+          <Text variant="tag" color={color === 'ink' ? 'quiet' : color}>
             {badgeText(count)}
           </Text>
         ) : null}
@@ -75,9 +78,9 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: 5,
     marginVertical: space.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     minHeight: 34,
     paddingVertical: 6,
     borderRadius: radius.round,
@@ -85,5 +88,6 @@ const useStyles = makeStyles(colors => ({
   page: { backgroundColor: colors.page },
   canvas: { backgroundColor: colors.canvas },
   active: { backgroundColor: colors.ink },
+  calling: { backgroundColor: colors.blush },
   title: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { haptic } from '../../services/device/haptics';
 import { radius, tints } from '../../theme';
@@ -14,10 +14,16 @@ interface Props extends Omit<RowProps, 'role' | 'trailing'> {
   onPress(): void;
 }
 
-export function CheckRing({ checked }: { checked: boolean }): ReactElement {
+export function CheckRing({
+  checked,
+  style,
+}: {
+  checked: boolean;
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.ring, checked && styles.filled]}>
+    <View style={[styles.ring, checked && styles.filled, style]}>
       {checked && <Icon of={Check} size={14} color="onFill" bold />}
     </View>
   );

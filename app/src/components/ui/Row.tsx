@@ -1,13 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { type ColorName, GUTTER, radius, space, type Tint } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { type Glyph, Icon } from './Icon';
-import { TintedIcon } from './TintedIcon';
 import { useSurface } from './Surface';
 import { Text } from './Text';
+import { TintedIcon } from './TintedIcon';
 import { Touch, type TouchProps } from './Touch';
 
 export interface RowProps extends Omit<TouchProps, 'children'> {
@@ -24,6 +24,8 @@ export interface RowProps extends Omit<TouchProps, 'children'> {
   trailing?: ReactNode;
   /** Buttons of their own, beside the row. */
   actions?: ReactNode;
+  /** Red, on a red tile. */
+  destructive?: boolean;
   color?: ColorName;
   highlighted?: boolean;
 }
@@ -33,12 +35,13 @@ export function Row({
   title,
   note,
   icon,
-  tint,
+  destructive,
+  tint = destructive ? 'red' : undefined,
   chevron,
   leading,
   trailing,
   actions,
-  color,
+  color = destructive ? 'red' : undefined,
   highlighted,
   ...touch
 }: RowProps): ReactElement {
@@ -104,6 +107,23 @@ export function Row({
         />
       )}
     </View>
+  );
+}
+
+/** A row that leads on, or that shows a spinner while it works. */
+export function LinkRow({
+  busy,
+  ...row
+}: RowProps & { busy?: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const spinner = busy && <ActivityIndicator aria-hidden color={colors.pink} />;
+  return (
+    <Row
+      {...row}
+      aria-busy={busy}
+      chevron={!busy && !row.destructive}
+      trailing={spinner}
+    />
   );
 }
 

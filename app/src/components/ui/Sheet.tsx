@@ -25,6 +25,8 @@ import { useDragToClose } from './useDragToClose';
 interface Props {
   title: string;
   onClose(): void;
+  /** A quiet line above a sheet's rows. */
+  lead?: string;
   /** Buttons at the title's right. */
   actions?: ReactNode;
   /** Stands above the title, and both are centred. */
@@ -38,6 +40,7 @@ interface Props {
 
 function Panel({
   title,
+  lead,
   onClose,
   actions,
   emblem,
@@ -104,6 +107,11 @@ function Panel({
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           {titleScrolls && heading}
+          {lead && (
+            <Text variant="preview" color="quiet" style={styles.lead}>
+              {lead}
+            </Text>
+          )}
           <View style={padded && styles.padded}>{children}</View>
         </ScrollView>
       )}
@@ -200,6 +208,7 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.xl,
   },
   title: { flex: 1, minWidth: 0, paddingVertical: 11, textAlign: 'left' },
+  lead: { paddingHorizontal: space.xl, paddingBottom: space.sm },
   centredTitle: { maxWidth: '100%', textAlign: 'center' },
   padded: {
     gap: space.lg,

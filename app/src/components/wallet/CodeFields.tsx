@@ -1,4 +1,4 @@
-import { CODE_FORMATS, type CodeFormat } from '@kith/protocol';
+import { CODE_FORMATS, type CodeFormat, tidyCode } from '@kith/protocol';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -6,9 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import type { CardFormState } from '../../hooks/wallet/useCardForm';
 import { Choices } from '../personal/Choices';
+import { CameraSheet } from '../ui/CameraSheet';
 import { FormField } from '../ui/FormField';
 import { IconButton } from '../ui/IconButton';
-import { ScanSheet } from './ScanSheet';
+
+interface Props {
+  onScan(code: string, format: CodeFormat): void;
+  onClose(): void;
+}
+
+function ScanSheet({ onScan, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CameraSheet
+      title={t('wallet.scan')}
+      hint={t('wallet.scanText')}
+      otherwise={t('wallet.typeInstead')}
+      read={code => code}
+      onRead={({ text, format }) => onScan(tidyCode(text, format), format)}
+      onClose={onClose}
+    />
+  );
+}
 
 const EDIT = { shouldDirty: true };
 const DIGITS_ONLY: CodeFormat[] = ['ean13', 'ean8', 'itf'];

@@ -1,7 +1,8 @@
-import Ban from 'lucide-react-native/icons/ban';
 import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 import { selectBlockedIds } from '../../redux/features/session/sessionSelectors';
+import type { Tint } from '../../theme';
 import { useBlocking } from '../circle/useBlocking';
 import { useAppSelector } from '../redux';
 
@@ -9,6 +10,7 @@ interface BlockAction {
   title: string;
   icon: LucideIcon;
   destructive: boolean;
+  tint: Tint;
   onPress(): void;
 }
 
@@ -23,6 +25,7 @@ export function useBlockAction(userId: string, name: string): BlockAction {
     title: t(blocked ? 'chats.unblock' : 'chats.block'),
     icon: Ban,
     destructive: !blocked,
+    tint: blocked ? 'grey' : 'red',
     onPress: () => (blocked ? unblock(userId) : block(userId, name)),
   };
 }

@@ -6,16 +6,19 @@ import type { PendingSend } from '../../redux/features/outbox/outboxItem';
 import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { selectTypists } from '../../redux/features/typing/typingSlice';
-import { listNames, type Wordable } from '../../utils/wordMessage';
+import {
+  listNames,
+  type Wordable,
+  type Wording,
+} from '../../utils/wordMessage';
 import { useAppSelector } from '../redux';
-import { useMessageWording } from './useMessageWording';
+import { useWording } from './useMessageWording';
 import { useNames } from './useNames';
 
 export type SendStatus = Tick | 'queued' | 'failed';
 
-interface Preview {
+interface Preview extends Wording {
   kind: 'typing' | 'draft' | 'message';
-  text: string;
   /** For the user's own message. */
   status?: SendStatus;
 }
@@ -42,7 +45,7 @@ export function useChatPreview(chat: Chat): Preview {
   });
   const group = chat.type === 'group';
   const nameOf = useNames(group && last ? [last.senderId, ...typists] : []);
-  const text = useMessageWording(unsent ? wordableOf(unsent) : last);
+  const wording = useWording(unsent ? wordableOf(unsent) : last);
 
   if (typists.length > 0) {
     const names = listNames(t, typists.map(nameOf));
@@ -57,14 +60,12 @@ export function useChatPreview(chat: Chat): Preview {
     return { kind: 'draft', text: draft };
   }
 
-  const kind = 'message';
-  if (unsent) return { kind, text, status: unsent.error ? 'failed' : 'queued' };
-  if (!last) return { kind, text: t('chats.row.noMessages') };
-  if (last.notice || last.deleted || last.folded) return { kind, text };
-  if (last.senderId === myId) return { kind, text, status: tickOf(last, chat) };
-  if (!group) return { kind, text };
-  return {
-    kind,
-    text: t('chats.row.from', { name: nameOf(last.senderId), text }),
-  };
+  const line = { ...wording, kind: 'message' } as const;
+  if (unsent) return { ...line, status: unsent.error ? 'failed' : 'queued' };
+  if (!last) return { ...line, text: t('chats.row.noMessages') };
+  if (last.notice || last.deleted || last.folded) return line;
+  if (last.senderId === myId) return { ...line, status: tickOf(last, chat) };
+  if (!group) return line;
+  const name = nameOf(last.senderId);
+  return { ...line, text: t('chats.row.from', { name, text: line.text }) };
 }

@@ -9,7 +9,6 @@ import { ChatList } from '../../components/chats/ChatList';
 import { ConnectionStrip } from '../../components/chats/ConnectionStrip';
 import { FilterChips } from '../../components/chats/FilterChips';
 import { NoChats } from '../../components/chats/NoChats';
-import { RequestsRow } from '../../components/chats/RequestsRow';
 import { SearchPill } from '../../components/chats/SearchPill';
 import { StrandedSends } from '../../components/chats/StrandedSends';
 import { WaitingRows } from '../../components/invitations/WaitingRows';
@@ -76,12 +75,15 @@ export function ChatsScreen(): ReactElement {
         header={
           <>
             <SearchPill onPress={search} />
-            {hasChats && <FilterChips value={filter} onChange={setChosen} />}
+            <FilterChips
+              value={hasChats ? filter : null}
+              onChange={setChosen}
+            />
             {hasChats && <NotificationOffer />}
             {hasChats && <HomeScreenOffer unasked />}
             <StrandedSends />
             {filter === 'all' && <WaitingRows />}
-            {filter === 'all' && <RequestsRow />}
+
             {filter === 'all' && <ArchiveRow />}
           </>
         }

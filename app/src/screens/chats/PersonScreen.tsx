@@ -8,8 +8,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MuteRow } from '../../components/chats/MuteRow';
-import { TimerRow } from '../../components/chats/TimerRow';
+import { TimerRow } from '../../components/chats/Disappearing';
+import { MuteRow } from '../../components/chats/Muting';
 import { ProfileHeading } from '../../components/chats/ProfileHeading';
 import { AddNumberSheet } from '../../components/circle/AddNumberSheet';
 import { SealRow } from '../../components/sealing/SealRow';
@@ -36,7 +36,7 @@ function Profile({ userId }: { userId: string }): ReactElement {
   const { person, name, phone, chat, blocked } = useProfile(userId);
   const own = useAppSelector(selectUserId) === userId;
   const openDirectChat = useOpenDirectChat();
-  const { destructive, ...block } = useBlockAction(userId, name);
+  const block = useBlockAction(userId, name);
   const connects = useServerHasLevel(2);
   const { requests, askedIds, removedIds } = useConnections();
   const connecting = useConnecting(userId, name);
@@ -111,17 +111,12 @@ function Profile({ userId }: { userId: string }): ReactElement {
           {connects && phone ? (
             <Row
               icon={UserMinus}
-              tint="red"
-              color="red"
+              destructive
               title={t('connect.remove')}
               onPress={connecting.remove}
             />
           ) : null}
-          <Row
-            {...block}
-            tint={destructive ? 'red' : 'grey'}
-            color={destructive ? 'red' : undefined}
-          />
+          <Row {...block} />
         </Section>
       )}
       {adding && <AddNumberSheet onClose={() => setAdding(false)} />}

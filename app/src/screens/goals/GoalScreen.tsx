@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GoalDetail } from '../../components/goals/GoalDetail';
-import { Gone } from '../../components/personal/Gone';
+import { Gone } from '../../components/personal/ItemScreen';
 import { OwnerActions } from '../../components/personal/OwnerActions';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';

@@ -34,8 +34,7 @@ function GroupDetails({ chat }: { chat: Chat }): ReactElement {
       <Section>
         <Row
           icon={LogOut}
-          tint="red"
-          color="red"
+          destructive
           title={t('groups.leave.action')}
           onPress={leave}
         />

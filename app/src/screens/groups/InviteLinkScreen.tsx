@@ -1,9 +1,8 @@
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApplicantRow } from '../../components/groups/ApplicantRow';
 import { GroupScreen } from '../../components/groups/GroupScreen';
-import { InviteLink } from '../../components/groups/InviteLink';
+import { ApplicantRow, InviteLink } from '../../components/groups/InviteLink';
 import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
 import { Loaded } from '../../components/ui/Loaded';

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { type TextInput, View } from 'react-native';
+import { layout } from '../../components/personal/layout';
 import { Button } from '../../components/ui/Button';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Field, FieldError } from '../../components/ui/Field';
@@ -12,7 +13,6 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useKeepEdits } from '../../hooks/useKeepEdits';
 import { sendMessage } from '../../redux/features/outbox/outboxThunks';
-import { GUTTER } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 
 export function CreatePollScreen({
@@ -65,7 +65,7 @@ export function CreatePollScreen({
           onChangeText={next => typeOption(at, next)}
         />
       ))}
-      <View style={styles.flush}>
+      <View style={layout.bleed}>
         <Section close note={t('polls.named')}>
           <ChoiceRow
             role="switch"
@@ -80,5 +80,3 @@ export function CreatePollScreen({
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ flush: { marginHorizontal: -GUTTER } });

@@ -5,9 +5,9 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow } from '../../components/settings/LinkRow';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Column } from '../../components/ui/Column';
+import { LinkRow } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
@@ -63,8 +63,7 @@ export function SealedChatsScreen(): ReactElement {
           <LinkRow
             {...startOver}
             icon={RotateCcw}
-            tint="red"
-            color="red"
+            destructive
             note={t('sealing.startOver.note')}
           />
         </Section>
