@@ -163,7 +163,7 @@ test('Stay connected comes back after a kill, on Android and with the battery ex
   await app.started;
   const {
     notificationChoices: choices,
-  } = require('../src/redux/features/notifications/notificationChoices');
+  } = require('../src/redux/features/notifications/alertRules');
   const chosen = choices.select(app.store.getState());
   app.store.dispatch(choices.set({ ...chosen, stayConnected: true }));
   await saved();
