@@ -69,3 +69,12 @@ export const confirm = (asked: Question): Promise<boolean> =>
 
 export const copyAndSay = (text: string): Promise<void> =>
   writeClipboard(text).then(() => toast(i18n.t('common.copied')), toastError);
+
+/** Waits for a mutation, and says why if it was refused. */
+export async function succeeds(
+  call: Promise<{ error?: unknown }>,
+): Promise<boolean> {
+  const { error } = await call;
+  if (error) toastError(error);
+  return !error;
+}

@@ -5,7 +5,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockAction } from '../../hooks/chats/useBlockAction';
+import { useBlockAction } from '../../hooks/circle/useBlocking';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useChatSettings } from '../../hooks/chats/useChatSettings';

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { wordTimer } from '../../utils/wordMessage';

@@ -5,7 +5,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockAction } from '../../hooks/chats/useBlockAction';
+import { useBlockAction } from '../../hooks/circle/useBlocking';
 import { useArchiving } from '../../hooks/circle/useArchiving';
 import { useConnecting } from '../../hooks/circle/useConnecting';
 import { useServerHasLevel } from '../../hooks/useServerHasLevel';

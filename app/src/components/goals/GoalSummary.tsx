@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/goals/useToday';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { formatCalendarDate } from '../../i18n/format';
 import { goalsApi } from '../../redux/features/goals/goalsApi';
 import { GUTTER, space } from '../../theme';

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { space } from '../../theme';
 import { ChatAvatar } from '../chats/ChatAvatar';

@@ -3,7 +3,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { ChoiceRow } from '../ui/ChoiceRow';

@@ -2,7 +2,7 @@ import type { Chat } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { useTitleForm } from '../../hooks/groups/useTitleForm';
 import { useKeepEdits } from '../../hooks/useKeepEdits';
 import { groupsApi } from '../../redux/features/groups/groupsApi';

@@ -6,7 +6,7 @@ import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockAction } from '../../hooks/chats/useBlockAction';
+import { useBlockAction } from '../../hooks/circle/useBlocking';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { useMemberActions } from '../../hooks/groups/useMemberActions';
 import { toastError } from '../../hooks/prompts';

@@ -2,7 +2,7 @@ import type { Chat } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { connectionsApi } from '../../redux/features/circle/connectionsApi';
 import { space } from '../../theme';
 import { Button } from '../ui/Button';

@@ -5,7 +5,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { hostApi } from '../../redux/features/invitations/hostApi';
 import { InviteRow } from '../invitations/InviteRow';
 import { ChoiceRow } from '../ui/ChoiceRow';

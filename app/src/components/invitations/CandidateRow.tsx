@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { space } from '../../theme';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';

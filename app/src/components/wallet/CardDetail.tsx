@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { cardsApi } from '../../redux/features/wallet/cardsApi';
 import { keepAwake } from '../../services/device/keepAwake';
 import { Picture } from '../../services/device/Picture';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
 import { NoticeStrip } from '../ui/NoticeStrip';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { toastError } from '../../hooks/prompts';
-import { useIsMine } from '../../hooks/wishes/useIsMine';
+import { useIsMine } from '../../hooks/wishes/useWish';
 import { openLink } from '../../services/device/links';
 import { Picture } from '../../services/device/Picture';
 import { detailOf } from '../../services/media/renditions';

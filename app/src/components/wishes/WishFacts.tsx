@@ -2,7 +2,7 @@ import type { Wish } from '@kith/protocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsMine } from '../../hooks/wishes/useIsMine';
+import { useIsMine } from '../../hooks/wishes/useWish';
 import { space } from '../../theme';
 import { formatPrice } from '../../utils/decimals';
 import { layout } from '../personal/layout';

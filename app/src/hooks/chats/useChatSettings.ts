@@ -1,6 +1,6 @@
 import type { MuteSpan } from '@kith/protocol';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
-import { succeeds } from './succeeds';
+import { succeeds } from '../prompts';
 
 export function useChatSettings(
   id: string,

@@ -8,7 +8,7 @@ import {
   wordingOf,
 } from '../../utils/wordMessage';
 import { useAppSelector } from '../redux';
-import { useWishText } from '../wishes/useWishText';
+import { useWishText } from '../wishes/useWish';
 import { useNames } from './useNames';
 
 type Shown = (Wordable & Pick<ShownMessage, 'folded'>) | null | undefined;

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { useBlocking } from '../circle/useBlocking';
 import { useShownName } from '../circle/useShownName';
-import { confirm } from '../prompts';
-import { succeeds } from './succeeds';
+import { confirm, succeeds } from '../prompts';
 
 interface Request {
   /** Its sender, or whoever added the user to the group. */

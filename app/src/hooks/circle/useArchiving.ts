@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useUpdateContactMutation } from '../../redux/features/circle/circleApi';
 import type { NamedContact } from '../../redux/features/circle/circleSelectors';
-import { succeeds } from '../chats/succeeds';
-import { toast } from '../prompts';
+import { succeeds, toast } from '../prompts';
 
 /** Answers a function that archives a contact, or brings an archived one back. */
 export function useArchiving(): (contact: NamedContact) => Promise<void> {

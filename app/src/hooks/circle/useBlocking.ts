@@ -1,7 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 import { circleApi } from '../../redux/features/circle/circleApi';
-import { succeeds } from '../chats/succeeds';
-import { confirm } from '../prompts';
+import { selectBlockedIds } from '../../redux/features/session/sessionSelectors';
+import type { Tint } from '../../theme';
+import { confirm, succeeds } from '../prompts';
+import { useAppSelector } from '../redux';
 
 /** Each answers whether it was done, and shows a failure itself. */
 interface Blocking {
@@ -23,5 +27,29 @@ export function useBlocking(): Blocking {
         destructive: true,
       })) && succeeds(block({ params: { userId } })),
     unblock: async userId => succeeds(unblock({ params: { userId } })),
+  };
+}
+
+interface BlockAction {
+  title: string;
+  icon: LucideIcon;
+  destructive: boolean;
+  tint: Tint;
+  onPress(): void;
+}
+
+/** "Block" or "Unblock", whichever applies, as a sheet's action. */
+export function useBlockAction(userId: string, name: string): BlockAction {
+  const { t } = useTranslation();
+  const { block, unblock } = useBlocking();
+  const blocked = useAppSelector(state =>
+    selectBlockedIds(state).includes(userId),
+  );
+  return {
+    title: t(blocked ? 'chats.unblock' : 'chats.block'),
+    icon: Ban,
+    destructive: !blocked,
+    tint: blocked ? 'grey' : 'red',
+    onPress: () => (blocked ? unblock(userId) : block(userId, name)),
   };
 }

@@ -2,8 +2,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { connectionsApi } from '../../redux/features/circle/connectionsApi';
-import { succeeds } from '../chats/succeeds';
-import { confirm, toast, toastError } from '../prompts';
+import { confirm, succeeds, toast, toastError } from '../prompts';
 import { errorCode } from '../../i18n/errorText';
 
 type Step = 'ask' | 'accept' | 'decline' | 'remove' | 'restore';

@@ -1,6 +1,6 @@
 import { circleApi } from '../../redux/features/circle/circleApi';
 import { forgetWaiting, ownBook } from '../../redux/features/circle/ownBook';
-import { succeeds } from '../chats/succeeds';
+import { succeeds } from '../prompts';
 import { useAppDispatch, useAppSelector } from '../redux';
 
 interface Waiting {

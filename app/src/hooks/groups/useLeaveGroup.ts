@@ -2,8 +2,7 @@ import type { Chat } from '@kith/protocol';
 import { useTranslation } from 'react-i18next';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
-import { succeeds } from '../chats/succeeds';
-import { confirm } from '../prompts';
+import { confirm, succeeds } from '../prompts';
 import { useAppSelector } from '../redux';
 
 /** Asks first. Resolves to whether the user has left. */

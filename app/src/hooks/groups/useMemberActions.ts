@@ -1,8 +1,7 @@
 import type { Member } from '@kith/protocol';
 import { useTranslation } from 'react-i18next';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
-import { succeeds } from '../chats/succeeds';
-import { confirm } from '../prompts';
+import { confirm, succeeds } from '../prompts';
 
 /** What an admin can do to a member. */
 export function useMemberActions(

@@ -1,6 +1,5 @@
 import { i18n } from '../../i18n';
-import { succeeds } from '../chats/succeeds';
-import { confirm } from '../prompts';
+import { confirm, succeeds } from '../prompts';
 
 export type Sent = Parameters<typeof succeeds>[0];
 

@@ -1,7 +1,10 @@
 import type { Wish } from '@kith/protocol';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslate } from '../../context/LanguageContext';
 import { errorCode } from '../../i18n/errorText';
+import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
+import { useAppSelector } from '../redux';
 
 interface ResolvedWish {
   /** Undefined until known; null for a wish that this user may not see. */
@@ -32,3 +35,15 @@ export function useListedWish(id: string | undefined): ResolvedWish {
   );
   return { wish: listed, query: { ...query, currentData: listed } };
 }
+
+/** A wish in one line, for a preview or a quote. Null when there is no id. */
+export function useWishText(id: string | null | undefined): string | null {
+  const t = useTranslate();
+  const { wish } = useWish(id);
+  if (!id) return null;
+  if (wish === null) return t('wishes.unavailable');
+  return wish?.title ?? t('wishes.wish');
+}
+
+export const useIsMine = (wish: Wish | null | undefined): boolean =>
+  useAppSelector(selectUserId) === wish?.ownerId;

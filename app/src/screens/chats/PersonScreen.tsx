@@ -20,7 +20,7 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { Skeleton } from '../../components/ui/Skeleton';
-import { useBlockAction } from '../../hooks/chats/useBlockAction';
+import { useBlockAction } from '../../hooks/circle/useBlocking';
 import { useOpenDirectChat } from '../../hooks/chats/useGoToChat';
 import { useProfile } from '../../hooks/chats/useProfile';
 import { useConnecting } from '../../hooks/circle/useConnecting';

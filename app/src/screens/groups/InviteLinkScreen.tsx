@@ -7,7 +7,7 @@ import { Column } from '../../components/ui/Column';
 import { Empty } from '../../components/ui/Empty';
 import { Loaded } from '../../components/ui/Loaded';
 import { Section } from '../../components/ui/Section';
-import { succeeds } from '../../hooks/chats/succeeds';
+import { succeeds } from '../../hooks/prompts';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import type { ScreenProps } from '../../types/routes';
 

@@ -6,8 +6,7 @@ import { OwnerActions } from '../../components/personal/OwnerActions';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { WishDetail } from '../../components/wishes/WishDetail';
-import { useIsMine } from '../../hooks/wishes/useIsMine';
-import { useListedWish } from '../../hooks/wishes/useWish';
+import { useIsMine, useListedWish } from '../../hooks/wishes/useWish';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
 import type { ScreenProps } from '../../types/routes';
 
