@@ -33,3 +33,20 @@ test('an answer in pages is the JSON of the whole, also when items have gone sin
     ),
     { seed: 1, numRuns: 50 },
   ));
+
+test('long items come in short pages, and short ones in long pages again', async () => {
+  const ids = Array.from({ length: 400 }, (_, n) => `${n}`);
+  const list = new Pages(ids, async page =>
+    page.map(id => ({ id, note: +id < 200 ? 'x'.repeat(8000) : '' })),
+  );
+  const pages = await Readable.from(list).toArray();
+  expect(pages.flat().map(item => item.id)).toEqual(ids);
+  expect(pages.map(page => page.length)).toEqual([
+    100,
+    ...Array(12).fill(8),
+    8,
+    16,
+    100,
+    80,
+  ]);
+});

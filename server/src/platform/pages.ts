@@ -1,6 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 const PAGE_SIZE = 100;
+/** This many characters take a millisecond or two to load and write, and a message waits that long. */
+const PAGE_TEXT = 64_000;
+
+/** How many items to load next: fewer than the most, if those of this page were long. */
+export function pageSizeAfter(page: object[], most = PAGE_SIZE): number {
+  const length = page
+    .flatMap(item => Object.values(item) as unknown[])
+    .filter(value => typeof value === 'string')
+    .reduce((sum, text) => sum + text.length, 0);
+  if (length === 0) return most;
+  return Math.min(most, Math.ceil((PAGE_TEXT * page.length) / length));
+}
 
 /** Stands for a list in JSON text. No user can guess it. */
 const GAP = randomUUID();
@@ -17,8 +29,10 @@ export class Pages<T> {
   ) {}
 
   async *[Symbol.asyncIterator](): AsyncGenerator<T[]> {
-    for (let at = 0; at < this.ids.length; at += PAGE_SIZE) {
-      yield this.load(this.ids.slice(at, at + PAGE_SIZE));
+    for (let at = 0, size = PAGE_SIZE; at < this.ids.length;) {
+      const page = await this.load(this.ids.slice(at, (at += size)));
+      size = pageSizeAfter(page as object[]);
+      yield page;
     }
   }
 

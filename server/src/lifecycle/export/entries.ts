@@ -29,7 +29,7 @@ import { attachmentView } from '../../media/attachments';
 import { listSavedMessages } from '../../messages/saved';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
-import { jsonOf } from '../../platform/pages';
+import { jsonOf, pageSizeAfter } from '../../platform/pages';
 import { listCards } from '../../wallet/cards';
 import { listOwnWishes } from '../../wishes/views';
 import type { Entry } from './archive';
@@ -46,18 +46,19 @@ async function* messagesOf(
   userId: string,
   chat: Chat,
 ): AsyncGenerator<Message[]> {
-  for (let after = 0; ;) {
+  for (let after = 0, size: number = LIMITS.page; ;) {
     const rows = await visibleMessages(db, userId, after)
       .selectAll('m')
       .where('me.chat_id', '=', chat.id)
       .where('m.seq', '<=', chat.lastSeq)
       .orderBy('m.seq')
-      .limit(LIMITS.page)
+      .limit(size)
       .execute();
     const last = rows.at(-1);
     if (!last) return;
     yield messageViews(db, rows);
-    if (rows.length < LIMITS.page) return;
+    if (rows.length < size) return;
+    size = pageSizeAfter(rows, LIMITS.page);
     after = last.seq;
   }
 }
