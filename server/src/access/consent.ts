@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@kith/protocol';
 import { type RawBuilder, sql } from 'kysely';
+import { idQuery } from '../platform/database/builtOnce';
 import type { Db } from '../platform/database/tables';
 import type { Flag } from '../platform/database/tables/define';
 
@@ -65,11 +66,9 @@ export async function relationsOf(
   );
 }
 
-export async function blockedIdsOf(db: Db, userId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('blocks')
-    .select('user_id')
-    .where('owner_id', '=', userId)
-    .execute();
-  return rows.map(row => row.user_id);
-}
+const blocksBy = idQuery((db, userId) =>
+  db.selectFrom('blocks').select('user_id').where('owner_id', '=', userId),
+);
+
+export const blockedIdsOf = async (db: Db, userId: string): Promise<string[]> =>
+  (await blocksBy(db, userId)).map(row => row.user_id);

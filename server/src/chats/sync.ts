@@ -7,26 +7,19 @@ import {
 import { memberships } from '../access/chats';
 import { blockedIdsOf } from '../access/consent';
 import type { Context } from '../platform/context';
+import { idQuery } from '../platform/database/builtOnce';
 import { inPages, type WithPages } from '../platform/pages';
+import { found } from '../platform/refusal';
 import { isoTime } from '../platform/time';
 import { chatViews } from './chatView';
 import { contradictsHistory } from './rollback';
 
-/** The user's rev is read first, so that a change in between shows as one still to come. */
-export async function standing(
-  ctx: Context,
-  userId: string,
-): Promise<{
-  userRev: number;
-  stamps: Map<string, number>;
-  peerIds: Set<string | null>;
-}> {
-  const { rev } = await ctx.db
-    .selectFrom('users')
-    .select('rev')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const rows = await memberships(ctx.db, userId)
+const userRevOf = idQuery((db, userId) =>
+  db.selectFrom('users').select('rev').where('id', '=', userId),
+);
+
+const countersOf = idQuery((db, userId) =>
+  memberships(db, userId)
     .innerJoin('chats', 'chats.id', 'me.chat_id')
     .select([
       'chats.id',
@@ -37,8 +30,20 @@ export async function standing(
       'me.others_read_seq as readSeq',
       'me.others_delivered_seq as deliveredSeq',
     ])
-    .where('me.listed', '=', 1)
-    .execute();
+    .where('me.listed', '=', 1),
+);
+
+/** The user's rev is read first, so that a change in between shows as one still to come. */
+export async function standing(
+  ctx: Context,
+  userId: string,
+): Promise<{
+  userRev: number;
+  stamps: Map<string, number>;
+  peerIds: Set<string | null>;
+}> {
+  const { rev } = found((await userRevOf(ctx.db, userId))[0]);
+  const rows = await countersOf(ctx.db, userId);
   const stamps = new Map(rows.map(row => [row.id, chatStamp(row)]));
   return {
     userRev: rev,

@@ -2,11 +2,25 @@
 // So it is checked when its work starts, and again in each of its transactions.
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { pipeline, type Readable, Transform } from 'node:stream';
+import { idQuery } from './database/builtOnce';
 import type { Db } from './database/tables';
 import type { Caller } from './realtime';
 import { Refusal } from './refusal';
 
 const acting = new AsyncLocalStorage<Caller | undefined>();
+
+const liveSession = (db: Db, sessionId: string) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .select('sessions.user_id')
+    .where('sessions.id', '=', sessionId)
+    .where('sessions.ended_at', 'is', null)
+    .where('users.deletion_requested_at', 'is', null);
+const findSession = idQuery(liveSession);
+const lockSession = idQuery((db, id) =>
+  liveSession(db, id).forUpdate('sessions'),
+);
 
 /** Refuses a sign-in that has ended. With `lock`, it cannot end before this transaction does. */
 export async function requireSignIn(
@@ -14,15 +28,7 @@ export async function requireSignIn(
   sessionId: string,
   { lock = false } = {},
 ): Promise<Caller> {
-  const session = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select('sessions.user_id')
-    .where('sessions.id', '=', sessionId)
-    .where('sessions.ended_at', 'is', null)
-    .where('users.deletion_requested_at', 'is', null)
-    .$if(lock, query => query.forUpdate('sessions'))
-    .executeTakeFirst();
+  const [session] = await (lock ? lockSession : findSession)(db, sessionId);
   if (!session) throw new Refusal('unauthorized');
   return { userId: session.user_id, sessionId };
 }

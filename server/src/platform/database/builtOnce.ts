@@ -1,5 +1,5 @@
 // Building a query takes longer than the database does to answer a small one,
-// so those on a message's way are built once.
+// so those on the way of a message or a reconnect are built once.
 import {
   type Compilable,
   CompiledQuery,
@@ -7,32 +7,54 @@ import {
   type InsertObject,
   PostgresAdapter,
 } from 'kysely';
+import { keepPrepared } from './postgres';
 import type { Db, Tables } from './tables';
 
 type Built = Map<unknown, CompiledQuery>;
 
 const builtFor = new WeakMap<DialectAdapter, Built>();
 
-function once(db: Db, key: unknown, build: () => Compilable): CompiledQuery {
+/** Stands for an id while a query is built. No id holds a space. */
+const AN_ID = 'an id';
+
+function once(
+  db: Db,
+  key: unknown,
+  build: () => CompiledQuery,
+): CompiledQuery {
   const { adapter } = db.getExecutor();
   const built: Built = builtFor.get(adapter) ?? new Map();
-  const query = built.get(key) ?? build().compile();
+  const known = built.get(key);
+  if (known) return known;
+  const query = build();
+  if (adapter instanceof PostgresAdapter) keepPrepared(query.sql);
   builtFor.set(adapter, built.set(key, query));
   return query;
 }
 
-/** A query whose only input is the list of one `in`. */
-export function listQuery<Row>(
-  build: (db: Db, list: string[]) => Compilable<Row>,
-): (db: Db, list: string[]) => Promise<Row[]> {
-  return async (db, list) => {
-    const query = once(db, build, () => build(db, []));
-    const parameters = query.parameters.map(one =>
-      Array.isArray(one) ? list : one,
-    );
+function queryOf<Input, Row>(
+  build: (db: Db, input: Input) => Compilable<Row>,
+  blank: Input,
+  isInput: (parameter: unknown) => boolean,
+): (db: Db, input: Input) => Promise<Row[]> {
+  return async (db, input) => {
+    const query = once(db, build, () => build(db, blank).compile());
+    const parameters = query.parameters.map(one => (isInput(one) ? input : one));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
+
+/** A query whose only input is the list of one `in`. */
+export const listQuery = <Row>(
+  build: (db: Db, list: string[]) => Compilable<Row>,
+): ((db: Db, list: string[]) => Promise<Row[]>) =>
+  queryOf<string[], Row>(build, [], Array.isArray);
+
+/** A query whose only input is one id. */
+export const idQuery = <Row>(
+  build: (db: Db, id: string) => Compilable<Row>,
+): ((db: Db, id: string) => Promise<Row[]>) =>
+  queryOf<string, Row>(build, AN_ID, one => one === AN_ID);
 
 /**
  * Inserts rows that each have a plain value for every column. Call it in a
@@ -44,15 +66,16 @@ export async function insertRows<T extends keyof Tables>(
   rows: (Tables[T] & InsertObject<Tables, T>)[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[T])[];
-  // PostgreSQL parses each statement anew, and one value takes less than hundreds.
+  // One value takes PostgreSQL less than hundreds, and one statement serves any number of rows.
   if (db.getExecutor().adapter instanceof PostgresAdapter) {
     const names = columns.join();
     const text = `insert into ${table} (${names}) select ${names} from json_populate_recordset(null::${table}, $1)`;
-    await db.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows)]));
+    const query = once(db, text, () => CompiledQuery.raw(text));
+    await db.executeQuery({ ...query, parameters: [JSON.stringify(rows)] });
     return;
   }
   const query = once(db, `${table} ${rows.length} ${columns.join()}`, () =>
-    db.insertInto(table).orFail().values(rows),
+    db.insertInto(table).orFail().values(rows).compile(),
   );
   const parameters: unknown[] = [];
   for (const row of rows) {

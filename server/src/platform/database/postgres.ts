@@ -4,6 +4,7 @@ import {
   type PostgresPoolClient,
   type TransactionSettings,
 } from 'kysely';
+import { createHash } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -18,6 +19,25 @@ const SILENCE_MS = 4000;
 const BEGIN = CompiledQuery.raw(
   `begin; set local idle_in_transaction_session_timeout = ${3 * SILENCE_MS}`,
 );
+
+const statementNames = new Map<string, string>();
+
+/** Has each link plan this statement once. Planning is over a third of what PostgreSQL does for a batch of messages. */
+export function keepPrepared(text: string): void {
+  statementNames.set(text, createHash('sha1').update(text).digest('hex'));
+}
+
+/** A pooler names a process of its own, and may give each transaction a session that lacks what was prepared. */
+async function hasOwnSession(
+  client: pg.PoolClient,
+  link: PostgresPoolClient,
+): Promise<boolean> {
+  const { rows } = await link.query<{ pid: number }>(
+    'select pg_backend_pid() as pid',
+    [],
+  );
+  return rows[0]?.pid === (client as { processID?: number }).processID;
+}
 
 /** The library gives no code to the failures of a link, which are worth another try. */
 function throwCoded(error: Error): never {
@@ -57,6 +77,7 @@ function watched(
   client: pg.PoolClient,
   url: string,
   log: Logger,
+  names?: Map<string, string>,
 ): PostgresPoolClient {
   function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
     let answered = false;
@@ -74,7 +95,7 @@ function watched(
       void client.end();
     }, SILENCE_MS);
     return client
-      .query(text, values)
+      .query({ name: names?.get(text), text, values })
       .catch(throwCoded)
       .finally(() => {
         answered = true;
@@ -87,10 +108,23 @@ function watched(
   } as unknown as PostgresPoolClient;
 }
 
+async function setUp(
+  client: pg.PoolClient,
+  url: string,
+  log: Logger,
+): Promise<PostgresPoolClient> {
+  const link = watched(client, url, log);
+  // Compiling a plan takes longer than any of our queries. PgBouncer refuses it as a start-up option.
+  await link.query('set jit = off', []);
+  return (await hasOwnSession(client, link))
+    ? watched(client, url, log, statementNames)
+    : link;
+}
+
 export class WatchedPostgresDriver extends PostgresDriver {
   readonly pool: pg.Pool;
 
-  constructor(url: string, log: Logger) {
+  constructor(url: string, private readonly log: Logger) {
     // Times and counts are 64-bit there, and all fit a number.
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -109,9 +143,7 @@ export class WatchedPostgresDriver extends PostgresDriver {
       const client = await pool.connect().catch(throwCoded);
       const known = links.get(client);
       if (known) return known;
-      const link = watched(client, url, log);
-      // Compiling a plan takes longer than any of our queries. PgBouncer refuses it as a start-up option.
-      await link.query('set jit = off', []).catch((error: Error) => {
+      const link = await setUp(client, url, log).catch((error: Error) => {
         client.release(error);
         throw error;
       });
@@ -133,6 +165,8 @@ export class WatchedPostgresDriver extends PostgresDriver {
 
   // A lost link has rolled back already, and its complaint would hide the cause.
   override async rollbackTransaction(link: Connection): Promise<void> {
-    await super.rollbackTransaction(link).catch(() => {});
+    await super
+      .rollbackTransaction(link)
+      .catch((err: unknown) => this.log.debug({ err }, 'No rollback'));
   }
 }
