@@ -59,7 +59,7 @@ export async function lockChats(
 ): Promise<Map<string, LockedChat>> {
   const rows = await lockChatRows(tx.db, ids);
   const chats = new Map<string, LockedChat>();
-  for (const row of rows) chats.set(row.id, { ...row, members: [] });
+  for (const row of rows) chats.set(row.id, { members: [], ...row });
   const members = await presentMembers(tx.db, ids);
   for (const member of members) chats.get(member.chat_id)?.members.push(member);
   return chats;

@@ -93,11 +93,10 @@ export class Timeline {
     }
 
     const byChat = groupBy(entries, entry => entry.chat);
-    await advanceChats(
-      tx.db,
-      [...byChat.keys()].map(chat => chat.id),
-    );
+    const chatIds = [...byChat.keys()].map(chat => chat.id);
+    await advanceChats(tx.db, chatIds);
     for (const [chat, own] of byChat) this.announce(chat, own);
+    tx.afterCommit({ kind: 'posted', chatIds });
   }
 
   private announce(chat: LockedChat, entries: Entry[]): void {

@@ -61,10 +61,11 @@ export async function followActivity(ctx: Context): Promise<void> {
     if (!backAt.has(userId)) backAt.set(userId, ctx.now());
   };
 
-  ctx.effects.on('emit', ({ event, userIds, payload }) => {
-    if (event === 'message.new') {
-      chatIds.add((payload as { chatId: string }).chatId);
-    } else if (event === 'read.own') userIds.forEach(noteBack);
+  ctx.effects.on('posted', posted => {
+    for (const id of posted.chatIds) chatIds.add(id);
+  });
+  ctx.effects.on('emit', ({ event, userIds }) => {
+    if (event === 'read.own') userIds.forEach(noteBack);
   });
   ctx.realtime.io.on('connection', ({ handshake, data }) => {
     if (!handshake.auth.unattended) noteBack(data.userId);

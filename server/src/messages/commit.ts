@@ -1,5 +1,6 @@
 import type { Message, MessageAck } from '@kith/protocol';
 import type { Context } from '../platform/context';
+import { type EventText, eventText } from '../platform/eventText';
 import { Refusal, refusalFor } from '../platform/refusal';
 import { commit, type Committed } from '../platform/transaction';
 import { type Send, storeSends } from './store';
@@ -7,9 +8,14 @@ import { type Send, storeSends } from './store';
 const FAULT_RETRY_SECONDS = 2;
 
 /** An ack for each send of a batch, with the effects that are still to be carried out. */
-export type Acked = Committed<MessageAck[]>;
+export type Acked = Committed<EventText<MessageAck>[]>;
 
-export function ackOf(send: Send, outcome: Message | Refusal): MessageAck {
+export const ackText = (
+  send: Send,
+  outcome: Message | Refusal,
+): EventText<MessageAck> => eventText(ackOf(send, outcome));
+
+function ackOf(send: Send, outcome: Message | Refusal): MessageAck {
   const { clientId } = send.payload;
   if (!(outcome instanceof Refusal)) {
     return { clientId, status: 'sent', message: outcome };
@@ -28,7 +34,7 @@ export async function commitSends(ctx: Context, sends: Send[]): Promise<Acked> {
   try {
     return await commit(ctx, async tx => {
       const outcomes = await storeSends(tx, sends);
-      return outcomes.map((outcome, at) => ackOf(sends[at] as Send, outcome));
+      return outcomes.map((outcome, at) => ackText(sends[at] as Send, outcome));
     });
   } catch (err) {
     const refusal = refusalFor(err);
@@ -47,6 +53,6 @@ export async function commitSends(ctx: Context, sends: Send[]): Promise<Acked> {
 }
 
 export const refuseAll = (sends: Send[], refusal: Refusal): Acked => ({
-  result: sends.map(send => ackOf(send, refusal)),
+  result: sends.map(send => ackText(send, refusal)),
   effects: [],
 });

@@ -10,7 +10,7 @@ import {
   refusalFor,
 } from '../platform/refusal';
 import { batchSizeFor, isCrowd, MAX_BATCH } from './crowd';
-import { ackOf } from './commit';
+import { ackText } from './commit';
 import type { Send } from './store';
 import { BATCHES_AT_ONCE, openWriter, type Writer } from './writer';
 
@@ -22,7 +22,7 @@ interface Waiting {
 }
 
 function refuse({ send, socket }: Waiting, refusal: Refusal): void {
-  socket.emit('message.ack', ackOf(send, refusal));
+  socket.emit('message.ack', ackText(send, refusal));
 }
 
 function clientIdIn(input: unknown): string | null {

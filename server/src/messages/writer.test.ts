@@ -18,7 +18,8 @@ async function writing(isCrowded: () => boolean) {
         socketId: 'socket',
         payload: { chatId, clientId: randomUUID(), text: String(++sent) },
       })),
-      ({ result: acks }) => told.push(...acks.map(ack => ack.message)),
+      ({ result: acks }) =>
+        told.push(...acks.map(ack => JSON.parse(ack).message)),
     );
   return { server, write, told };
 }

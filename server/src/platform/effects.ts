@@ -1,5 +1,6 @@
 import type { ServerEvents } from '@kith/protocol';
 import type { Logger } from 'pino';
+import type { EventText } from './eventText';
 
 /** What follows from a commit, as plain data that can pass between threads. */
 export type Effect =
@@ -7,10 +8,11 @@ export type Effect =
       kind: 'emit';
       userIds: string[];
       event: keyof ServerEvents;
-      payload: unknown;
+      payload: EventText;
       /** The id of a socket or of a sign-in. */
       except?: string;
     }
+  | { kind: 'posted'; chatIds: string[] }
   | { kind: 'voted'; messageId: string; rev: number }
   | { kind: 'codeSent'; phone: string; code: string }
   | { kind: 'sessionsEnded'; sessionIds: string[] }

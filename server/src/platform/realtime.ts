@@ -6,6 +6,7 @@ import {
 } from '@kith/protocol';
 import { Server, type Socket } from 'socket.io';
 import { EventGaps } from './eventGaps';
+import { type EventText, eventTextParser } from './eventText';
 
 /** Who is calling, on which sign-in. */
 export interface Caller {
@@ -15,16 +16,23 @@ export interface Caller {
 
 type Untrusted = Record<ClientEventName, (payload: unknown) => void>;
 
-export type UserSocket = Socket<Untrusted, ServerEvents, never, Caller>;
+type Outgoing = {
+  [K in keyof ServerEvents]: (
+    payload: ServerEvent<K> | EventText<ServerEvent<K>>,
+  ) => void;
+};
+
+export type UserSocket = Socket<Untrusted, Outgoing, never, Caller>;
 
 /**
  * Sends events to users. A socket is in two rooms, its user's and its
  * sign-in's; there are no chat rooms for a removed member to linger in.
  */
 export class Realtime {
-  readonly io = new Server<Untrusted, ServerEvents, never, Caller>({
+  readonly io = new Server<Untrusted, Outgoing, never, Caller>({
     transports: ['websocket'],
     serveClient: false,
+    parser: eventTextParser,
     maxHttpBufferSize: LIMITS.eventBytes,
   });
 

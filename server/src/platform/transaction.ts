@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from './context';
 import type { Effect } from './effects';
+import { eventText } from './eventText';
 import type { Realtime } from './realtime';
 import { actForNoOne, holdSignIn } from './signedIn';
 
@@ -31,8 +32,10 @@ export async function commit<T>(
   for (let tries = 1; ; tries++) {
     const effects: Effect[] = [];
     const afterCommit = (effect: Effect): void => void effects.push(effect);
-    const emit: Realtime['emit'] = (userIds, event, payload, except) =>
+    const emit: Realtime['emit'] = (userIds, event, value, except) => {
+      const payload = eventText(value);
       afterCommit({ kind: 'emit', userIds, event, payload, except });
+    };
     try {
       const result = await ctx.db.transaction().execute(async db => {
         await holdSignIn(db);

@@ -17,11 +17,7 @@ const builtFor = new WeakMap<DialectAdapter, Built>();
 /** Stands for an id while a query is built. No id holds a space. */
 const AN_ID = 'an id';
 
-function once(
-  db: Db,
-  key: unknown,
-  build: () => CompiledQuery,
-): CompiledQuery {
+function once(db: Db, key: unknown, build: () => CompiledQuery): CompiledQuery {
   const { adapter } = db.getExecutor();
   const built: Built = builtFor.get(adapter) ?? new Map();
   const known = built.get(key);
@@ -39,7 +35,9 @@ function queryOf<Input, Row>(
 ): (db: Db, input: Input) => Promise<Row[]> {
   return async (db, input) => {
     const query = once(db, build, () => build(db, blank).compile());
-    const parameters = query.parameters.map(one => (isInput(one) ? input : one));
+    const parameters = query.parameters.map(one =>
+      isInput(one) ? input : one,
+    );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

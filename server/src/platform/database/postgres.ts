@@ -124,7 +124,10 @@ async function setUp(
 export class WatchedPostgresDriver extends PostgresDriver {
   readonly pool: pg.Pool;
 
-  constructor(url: string, private readonly log: Logger) {
+  constructor(
+    url: string,
+    private readonly log: Logger,
+  ) {
     // Times and counts are 64-bit there, and all fit a number.
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
