@@ -2,7 +2,7 @@
 import type { Envelope, MarkPurpose } from '@kith/protocol';
 import { type AccountKeys, signingKeyOf } from './accountKeys';
 import { type Bytes, fromJson, joined, labelled, toJson } from './encoding';
-import { decrypt, encrypt, sign, SIGNATURE_BYTES, verify } from './primitives';
+import { decrypt, decrypterOf, encrypt, sign, SIGNATURE_BYTES, verify } from './primitives';
 
 /** Where an envelope belongs. It opens nowhere else. */
 export interface Address {
@@ -46,7 +46,7 @@ export async function sealEnvelope(
   const padding = new Uint8Array(PADDING_BYTES - (json.length % PADDING_BYTES));
   const body = joined(json, padding.fill(SPACE));
   const context = contextOf(address, keyId);
-  const signature = await sign(keys.signing.privateKey, joined(context, body));
+  const signature = await sign(keys.signing, joined(context, body));
   return { keyId, box: await encrypt(key, context, joined(signature, body)) };
 }
 
@@ -68,4 +68,16 @@ export async function openEnvelope(
   );
   const signed = checks.some(({ status }) => status === 'fulfilled');
   return signed ? (fromJson(body) as Letter) : null;
+}
+
+/** Answers an envelope's content with its signature unchecked, so anyone with the key may have written it. */
+export type Peek = (address: Address, envelope: Envelope) => Promise<unknown>;
+
+/** For choosing, among many, which envelopes are worth opening. */
+export async function peekWith(key: string): Promise<Peek> {
+  const decrypter = await decrypterOf(key);
+  return async (address, { keyId, box }) => {
+    const plain = await decrypter(contextOf(address, keyId), box);
+    return (fromJson(plain.subarray(SIGNATURE_BYTES)) as Letter).content;
+  };
 }

@@ -57,7 +57,7 @@ export async function sealLinkBox(
 ): Promise<string> {
   const bytes = toJson(content);
   const signature = await sign(
-    keys.signing.privateKey,
+    keys.signing,
     signedPart(publicKey, bytes),
   );
   return wrap(publicKey, labelled('link'), joined(signature, bytes));

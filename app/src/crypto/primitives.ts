@@ -43,6 +43,9 @@ export async function deriveKey(secret: Bytes, info: Bytes): Promise<string> {
   return toText(new Uint8Array(await subtle.deriveBits(hkdf, key, 256)));
 }
 
+const aesKey = (key: string, way: 'encrypt' | 'decrypt') =>
+  crypto.subtle.importKey('raw', fromText(key), 'AES-GCM', false, [way]);
+
 /** AES-256-GCM. The caller sees to it that no nonce is used twice. */
 export async function aesGcm(
   way: 'encrypt' | 'decrypt',
@@ -51,12 +54,9 @@ export async function aesGcm(
   additionalData: Bytes,
   data: Bytes,
 ): Promise<Bytes> {
-  const { subtle } = crypto;
-  const aes = await subtle.importKey('raw', fromText(key), 'AES-GCM', false, [
-    way,
-  ]);
+  const aes = await aesKey(key, way);
   return new Uint8Array(
-    await subtle[way]({ name: 'AES-GCM', iv, additionalData }, aes, data),
+    await crypto.subtle[way]({ name: 'AES-GCM', iv, additionalData }, aes, data),
   );
 }
 
@@ -72,15 +72,26 @@ export async function encrypt(
   );
 }
 
-export async function decrypt(
+export type Decrypter = (context: Bytes, box: string) => Promise<Bytes>;
+
+/** For many boxes under one key, which is then read once. */
+export async function decrypterOf(key: string): Promise<Decrypter> {
+  const aes = await aesKey(key, 'decrypt');
+  return async (additionalData, box) => {
+    const bytes = fromText(box);
+    const iv = bytes.subarray(0, NONCE_BYTES);
+    const gcm = { name: 'AES-GCM', iv, additionalData };
+    return new Uint8Array(
+      await crypto.subtle.decrypt(gcm, aes, bytes.subarray(NONCE_BYTES)),
+    );
+  };
+}
+
+export const decrypt = async (
   key: string,
   context: Bytes,
   box: string,
-): Promise<Bytes> {
-  const bytes = fromText(box);
-  const nonce = bytes.slice(0, NONCE_BYTES);
-  return aesGcm('decrypt', key, nonce, context, bytes.slice(NONCE_BYTES));
-}
+): Promise<Bytes> => (await decrypterOf(key))(context, box);
 
 export async function newSigningPair(): Promise<KeyPair> {
   const { subtle } = crypto;
@@ -95,16 +106,16 @@ export async function newSigningPair(): Promise<KeyPair> {
   };
 }
 
-export async function sign(privateKey: string, data: Bytes): Promise<Bytes> {
+/** Reading a private key costs more than signing. It is forgotten with its pair. */
+const signers = new WeakMap<KeyPair, Promise<CryptoKey>>();
+
+export async function sign(own: KeyPair, data: Bytes): Promise<Bytes> {
   const { subtle } = crypto;
-  const key = await subtle.importKey(
-    'pkcs8',
-    fromText(privateKey),
-    ECDSA,
-    false,
-    ['sign'],
-  );
-  return new Uint8Array(await subtle.sign(ECDSA, key, data));
+  const key =
+    signers.get(own) ??
+    subtle.importKey('pkcs8', fromText(own.privateKey), ECDSA, false, ['sign']);
+  signers.set(own, key);
+  return new Uint8Array(await subtle.sign(ECDSA, await key, data));
 }
 
 /** Reading a public key costs as much as checking a signature, and a page has few authors. */

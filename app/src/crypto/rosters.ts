@@ -33,7 +33,7 @@ export async function newRoster(
   const unsigned = { ...draft, keyCommitment: await commitmentTo(key) };
   const body = bodyOf(chatId, unsigned);
   const id = await idOf(body);
-  const signature = toText(await sign(keys.signing.privateKey, body));
+  const signature = toText(await sign(keys.signing, body));
   const boxes = await Promise.all(
     draft.members.map(({ identity }) =>
       wrap(wrappingKeyOf(identity), labelled('chat key', id), fromText(key)),

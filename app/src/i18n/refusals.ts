@@ -18,6 +18,7 @@ export const refusalsInSpanish: Partial<
   suspended: 'Esta cuenta está suspendida',
   chat_sealed: 'Este chat está sellado y solo admite contenido sellado',
   chat_not_sealed: 'Este chat no está sellado',
+  stale_copy: 'El mensaje cambió entretanto',
   stale_key: 'La clave del chat no es la de sus miembros actuales',
   not_let_in: 'Falta que un admin te deje entrar en este chat sellado',
   keys_replaced: 'Tus claves cambiaron en otro dispositivo',

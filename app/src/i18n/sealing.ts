@@ -24,6 +24,7 @@ export const sealing = words(
       locked: 'Sealed message. Unlock this device to read it.',
       no_key: 'Not sealed for your keys. Ask the sender to send it again.',
       new_keys: 'Sent with new keys. Accept them to read it.',
+      outsider: 'From someone who has not been let in, so not shown.',
       altered: 'Altered on its way, so not shown. Ask for it again.',
     },
     forward: 'The copy will not be sealed, so the host can read it.',
@@ -54,6 +55,7 @@ export const sealing = words(
       letIn: 'Let in',
       recovery: 'Keep a recovery code, in case you lose your devices.',
       getCode: 'Get one',
+      later: 'Later',
     },
     outsider: 'Not let in',
     signOut:
@@ -139,6 +141,7 @@ export const sealing = words(
       locked: 'Mensaje sellado. Desbloquea este dispositivo para leerlo.',
       no_key: 'No se selló para tus claves. Pide que te lo envíen de nuevo.',
       new_keys: 'Enviado con claves nuevas. Acéptalas para leerlo.',
+      outsider: 'Es de alguien que no tiene acceso, y no se muestra.',
       altered: 'Se alteró por el camino y no se muestra. Pídelo de nuevo.',
     },
     forward: 'La copia no irá sellada, así que el anfitrión podrá leerla.',
@@ -170,6 +173,7 @@ export const sealing = words(
       recovery:
         'Guarda un código de recuperación por si pierdes tus dispositivos.',
       getCode: 'Obtenerlo',
+      later: 'Más tarde',
     },
     outsider: 'Sin acceso',
     signOut:

@@ -1,6 +1,6 @@
 import { routes } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { openEnvelope } from '../../../app/src/crypto';
 import { forwardMessage } from '../../../app/src/redux/features/outbox/outboxThunks';
 import { selectIsSealed } from '../../../app/src/redux/features/sealing/sealingSelectors';
@@ -225,10 +225,19 @@ test('who has no keys is named, and a chat that the setting sealed waits for the
   const chat = await callOn(anas, 'createChat', {
     body: { type: 'direct', userId: ben.id },
   });
+  expect(standingOf(anas, chat).keylessIds).toEqual([ben.id]);
+  await eventually(() => expect(anas.chat(chat)).toBeDefined());
+  const { sealing } = anas.engine.live;
+  const { keyrings } = await sealing.sealer();
+  await sealing.resume();
+  await keyrings.refresh(chat.id);
+  // While nothing waits for them, a heartbeat does not ask for his keys.
+  const asking = vi.spyOn(keyrings, 'keyForSending');
+  await sealing.resume();
+  expect(asking).not.toHaveBeenCalled();
+
   await anas.send(chat, 'When you are ready');
-  await eventually(() =>
-    expect(standingOf(anas, chat)?.keylessIds).toEqual([ben.id]),
-  );
+  await eventually(() => expect(asking).toHaveBeenCalled());
   expect(await ana.messages(chat)).toEqual([]);
   const bens = await keyedPhoneOf(ben);
   await eventually(() =>

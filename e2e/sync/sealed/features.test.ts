@@ -46,6 +46,25 @@ test('pinned and saved messages open, and follow an edit', async () => {
   await eventually(() => expect(messagesOn(bens, chat)).toMatchObject(pinned));
 });
 
+test("a change is made from the device's copy, unless the message has moved on", async () => {
+  const { chat, anas, bens } = await sealedGroup();
+  await anas.send(chat, 'One');
+  await expectSeen(anas, chat, ['One']);
+  const params = { id: messagesOn(anas, chat)[0].id };
+  const edit = text => callOn(anas, 'editMessage', { params, body: { text } });
+  // From here on her store is behind, as after edits on another device.
+  anas.losesIncoming = () => true;
+  const lookUps = () =>
+    anas.wire.requests.filter(line => line.includes('/messages/lookup'));
+  await edit('Two');
+  expect(lookUps()).toEqual([]);
+  await edit('Three');
+  expect((await edit('Four')).seal.counters).toEqual({
+    [`message ${anas.engine.live.context.userId}`]: 3,
+  });
+  await expectSeen(bens, chat, ['Four']);
+});
+
 test('a wish hint opens, and the server is not told which wish', async () => {
   const { chat, ana, anas, bens } = await sealedGroup();
   const wish = await ana.call('createWish', {

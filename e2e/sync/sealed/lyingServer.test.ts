@@ -1,5 +1,5 @@
 // Ben's phone is told lies. Nothing false may be shown as true, and nothing may go out to a wrong key.
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { newAccountKeys, newRoster } from '../../../app/src/crypto';
 import { historyDropped } from '../../../app/src/redux/features/messages/messagesSlice';
 import {
@@ -7,7 +7,7 @@ import {
   selectOwnKeys,
 } from '../../../app/src/redux/features/sealing/sealingSelectors';
 import { eventually } from '../testing/agreement';
-import { Liar } from '../testing/liar';
+import { headOn, lieToBen } from '../testing/liedTo';
 import {
   callOn,
   expectSeen,
@@ -16,44 +16,8 @@ import {
   useSealedWorld,
 } from '../testing/sealed';
 
-const { server, sealedGroup } = useSealedWorld();
-
-async function liedTo() {
-  const group = await sealedGroup();
-  const { bens, chat } = group;
-  const liar = await Liar.before(server.url);
-  onTestFinished(() => liar.close());
-  const sends = [];
-  bens.losesIncoming = (_, payload) => Boolean(liar.alter(payload));
-  bens.losesOutgoing = (event, payload) =>
-    event === 'message.send' && !sends.push(payload);
-  bens.wire.target = liar.url;
-  await bens.restart();
-  await bens.synced();
-  await bens.open(chat);
-  return {
-    ...group,
-    liar,
-    sends,
-    rostersMade: () => liar.heard.flatMap(body => body.roster ?? []),
-    fetchKeys: async () =>
-      (await bens.engine.live.sealing.sealer()).keyrings.refresh(chat.id),
-    /** Adds a roster to the end of the chain. */
-    showRoster(entry, members?) {
-      liar.lie = keys => {
-        if (!keys.rosters) return;
-        keys.rosters.push(entry);
-        Object.assign(
-          keys,
-          { headId: entry.roster.id, headIsCurrent: true },
-          members && { members },
-        );
-      };
-    },
-  };
-}
-
-const headOn = (phone, chat) => phone.state.sealing.keyrings[chat.id].head;
+const world = useSealedWorld();
+const liedTo = () => lieToBen(world);
 
 test.each(['itself', 'the added member', 'a member, with a key of its own'])(
   'it adds a member, in a roster signed by %s',

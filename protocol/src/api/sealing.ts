@@ -8,6 +8,7 @@ export const sealingErrors = {
   chat_sealed: [409, 'This chat is sealed, and takes only sealed content'],
   chat_not_sealed: [409, 'This chat is not sealed'],
   stale_key: [409, "The chat's key is not for its present members"],
+  stale_copy: [409, 'The message has changed meanwhile'],
   not_let_in: [403, 'An admin has yet to let you into this sealed chat'],
   keys_replaced: [409, 'Your keys have changed on another device'],
 } as const;
@@ -43,7 +44,7 @@ export type Sealed = v.InferOutput<typeof Sealed>;
 export interface Seal {
   /** The highest seen, by purpose and author. */
   counters: Record<string, number>;
-  problem?: 'locked' | 'no_key' | 'new_keys' | 'altered';
+  problem?: 'locked' | 'no_key' | 'new_keys' | 'outsider' | 'altered';
   /** If any part stayed shut: how many keys the device had. With more, it tries again. */
   keyCount?: number;
 }
@@ -66,15 +67,20 @@ export const SealedSend = v.object({
 });
 export type SealedSend = v.InferOutput<typeof SealedSend>;
 
+/** The message's rev in the copy that the change was made from. With it, the change is refused if the message has moved on. */
+const CopyRev = v.optional(Count);
+
 export const SealedChange = v.variant('purpose', [
   v.object({
     purpose: v.literal('message'),
     envelope: Envelope,
     mentionedIds: MentionedIds,
+    rev: CopyRev,
   }),
   v.object({
     purpose: MarkPurpose,
     envelope: v.object({ keyId: Digest, box: base64url(1000) }),
+    rev: CopyRev,
   }),
 ]);
 export type SealedChange = v.InferOutput<typeof SealedChange>;

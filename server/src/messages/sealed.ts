@@ -104,7 +104,8 @@ export async function changeSealed(
     rewriteProblem(target) ??
     (row.envelope ? null : 'cannot_change') ??
     purposeProblem(target, change.purpose, tx.now()) ??
-    keyProblem(chat, change.envelope);
+    keyProblem(chat, change.envelope) ??
+    ((change.rev ?? row.rev) === row.rev ? null : 'stale_copy');
   if (problem) throw new Refusal(problem);
 
   const envelope = JSON.stringify(change.envelope);

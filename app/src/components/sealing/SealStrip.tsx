@@ -5,8 +5,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { useNames } from '../../hooks/chats/useNames';
 import { toastError } from '../../hooks/prompts';
-import { useAppSelector } from '../../hooks/redux';
+import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { useSealing } from '../../hooks/sealing/useSealing';
+import { keptValue } from '../../redux/features/kept/keptSlice';
 import {
   selectIsLocked,
   selectIsSealed,
@@ -16,6 +17,10 @@ import {
 import { listNames } from '../../utils/wordMessage';
 import { NoticeStrip } from '../ui/NoticeStrip';
 
+/** The offer of a recovery code stands until one is saved, but can be put away for a while. */
+const offerRestsUntil = keptValue('recoveryOfferRestsUntil', 0);
+const REST_MS = 7 * 24 * 3_600_000;
+
 /** The first thing that stands in a sealed chat's way, and what to do about it. */
 function useNotice({
   id: chatId,
@@ -24,8 +29,9 @@ function useNotice({
   const t = useTranslate();
   const { navigate } = useNavigation();
   const act = useSealing();
+  const dispatch = useAppDispatch();
   const locked = useAppSelector(selectIsLocked);
-  const lacksRecovery = useAppSelector(selectLacksRecovery);
+  const offersRecovery = useAppSelector(state => selectLacksRecovery(state) && offerRestsUntil.select(state) <= Date.now());
   const standing = useAppSelector(state => selectStanding(state, chatId));
   const members = useAppSelector(
     state => state.sealing.keyrings[chatId]?.members,
@@ -79,12 +85,16 @@ function useNotice({
       },
     };
   }
-  if (!lacksRecovery) return null;
+  if (!offersRecovery) return null;
   return {
     text: t('sealing.strip.recovery'),
     action: {
       title: t('sealing.strip.getCode'),
       onPress: () => navigate('RecoveryCode'),
+    },
+    otherAction: {
+      title: t('sealing.strip.later'),
+      onPress: () => dispatch(offerRestsUntil.set(Date.now() + REST_MS)),
     },
   };
 }

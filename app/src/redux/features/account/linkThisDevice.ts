@@ -36,8 +36,8 @@ const finish =
   async (dispatch, getState, engine) => {
     function take(userId: string): void {
       if (handover?.userId !== userId) return;
-      if (handover.trust) dispatch(trustReceived(handover.trust));
       dispatch(keysHeld(handover.keys));
+      if (handover.trust) dispatch(trustReceived(handover.trust));
     }
     const { live } = engine;
     if (!live) {

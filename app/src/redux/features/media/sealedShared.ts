@@ -1,5 +1,6 @@
 // A sealed chat's media, files and links. The server knows which messages carry uploads, and not what they are.
 import {
+  findLinks,
   LIMITS,
   type Message,
   type RouteResponse,
@@ -7,6 +8,7 @@ import {
 } from '@kith/protocol';
 import type { SyncContext } from '../../context';
 import { openedHistory } from '../sealing/openedHistory';
+import type { Sealer } from '../sealing/sealer';
 import { entriesOf, type SharedKind } from './sharedEntries';
 
 type Page = RouteResponse<typeof routes.listShared>;
@@ -35,14 +37,18 @@ async function* carriers(
 }
 
 async function listLinks(
-  context: SyncContext,
+  sealer: Sealer,
   chatId: string,
   before = Infinity,
 ): Promise<Page> {
-  const history = await openedHistory(context, chatId);
+  const history = await openedHistory(sealer, chatId);
+  const find = history.finder(
+    ({ text }) => findLinks(text ?? '').length > 0,
+    MOST_LINKS,
+  );
   for (;;) {
-    const messages = history.find(shares('links'), before, MOST_LINKS);
-    const hasOlder = messages.length === MOST_LINKS || history.oldestSeq > 0;
+    const { hits: messages, oldestSeq } = await find(before);
+    const hasOlder = messages.length === MOST_LINKS || oldestSeq > 0;
     if (messages.length > 0 || !hasOlder) return { messages, hasOlder };
     await history.goBack();
   }
@@ -50,11 +56,12 @@ async function listLinks(
 
 export async function listShared(
   context: SyncContext,
+  sealer: Sealer,
   chatId: string,
   kind: SharedKind,
   before?: number,
 ): Promise<Page> {
-  if (kind === 'links') return listLinks(context, chatId, before);
+  if (kind === 'links') return listLinks(sealer, chatId, before);
   for await (const page of carriers(context, chatId, before)) {
     const messages = page.filter(shares(kind));
     if (messages.length > 0) return { messages, hasOlder: true };

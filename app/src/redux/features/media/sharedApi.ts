@@ -23,9 +23,10 @@ export const { useSharedInfiniteQuery } = api.injectEndpoints({
               params: { id: chatId },
               query: { kind, ...pageParam },
             }),
-          onDevice: async context =>
+          onDevice: async (context, sealer) =>
             (await import('./sealedShared')).listShared(
               context,
+              sealer,
               chatId,
               kind,
               pageParam.before,

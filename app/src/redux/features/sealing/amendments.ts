@@ -1,13 +1,18 @@
+// A change to a sealed message becomes a sealed change.
 import {
+  chatIdFrom,
   type MarkPurpose,
   type Mention,
+  type Message,
   type Route,
   routes,
 } from '@kith/protocol';
-
-export type Amendment =
-  | { purpose: 'message'; text: string; mentions?: Mention[] }
-  | { purpose: MarkPurpose; value: unknown };
+import { FailureError, toFailure } from '../../../services/failure';
+import type { SyncContext } from '../../context';
+import { heldMessages } from './heldMessages';
+import type { Call } from './membership';
+import type { Amendment, Sealer } from './sealer';
+import { selectIsSealed } from './sealingSelectors';
 
 interface Body {
   text: string;
@@ -17,7 +22,7 @@ interface Body {
 }
 
 /** What a call would change in a message, if it is one whose body must not reach the server of a sealed chat. */
-export function amendmentOf(route: Route, given: unknown): Amendment | null {
+function amendmentOf(route: Route, given: unknown): Amendment | null {
   const body = given as Body;
   switch (route) {
     case routes.editMessage:
@@ -31,4 +36,43 @@ export function amendmentOf(route: Route, given: unknown): Amendment | null {
     default:
       return null;
   }
+}
+
+export async function withAmendment(
+  { getState }: SyncContext,
+  loadSealer: () => Promise<Sealer>,
+  call: Call,
+  make: (call: Call) => Promise<unknown>,
+): Promise<unknown> {
+  const id = call.input?.params?.id;
+  const amendment = id && amendmentOf(call.route, call.input?.body);
+  if (!amendment || !selectIsSealed(getState(), chatIdFrom(id))) {
+    return make(call);
+  }
+  const amend = async (copy: Message, rev?: number) => {
+    const change = await (await loadSealer()).amend(copy, amendment);
+    const input = { params: { id }, body: { ...change, rev } };
+    return make({ route: routes.changeSealed, input });
+  };
+
+  // A counter must pass the last one, which the user's other device may have raised. So the server checks the copy.
+  const held = heldMessages(getState(), chatIdFrom(id)).find(
+    one => one.id === id && one.seal && !one.seal.problem,
+  );
+  try {
+    if (held) return await amend(held, held.rev);
+  } catch (error) {
+    if (toFailure(error).code !== 'stale_copy') throw error;
+  }
+  const { messages } = (await make({
+    route: routes.lookUpMessages,
+    input: { body: { ids: [id] } },
+  })) as { messages: Message[] };
+  const message = messages.find(one => one.id === id);
+  if (!message) throw new FailureError('message_unavailable');
+  // One from before the seal stays as it was, and takes marks in the clear, but no new text.
+  const isFromBefore = !message.seal && !message.deleted && !message.notice;
+  return isFromBefore && amendment.purpose !== 'message'
+    ? make(call)
+    : amend(message);
 }

@@ -1,33 +1,18 @@
-import {
-  type RosterChain,
-  type PersonKeys,
-  type Roster,
-  routes,
-} from '@kith/protocol';
-import * as crypto from '../../../crypto';
+import { type PersonKeys, type RosterChain, routes } from '@kith/protocol';
+import { newRoster } from '../../../crypto';
 import { FailureError, toFailure } from '../../../services/failure';
 import { JobQueue } from '../../../services/scheduling';
 import type { SyncContext } from '../../context';
 import { requireOwnKeys } from './ownKeys';
+import type { RosterChains } from './rosterChains';
 import {
+  selectChatTrust,
   selectIdentities,
   selectStanding,
   type Standing,
 } from './sealingSelectors';
-import {
-  chatTrusted,
-  type Keyring,
-  keyringFetched,
-  pinned,
-} from './sealingSlice';
-import {
-  type ChatTrust,
-  following,
-  NO_ROSTER,
-  passingOver,
-  type Pin,
-  requireKeysOf,
-} from './trust';
+import { type Keyring, keyringFetched } from './sealingSlice';
+import { type ChatTrust, requireKeysOf } from './trust';
 
 /** Each lost race means that another member has made a key, which will most likely do. */
 const ROTATION_TRIES = 4;
@@ -37,15 +22,15 @@ export interface ChatKey {
   key: string;
 }
 
-/** Follows each sealed chat's rosters, and makes the next when a send needs it. */
+/** Keeps each sealed chat's keys, and makes the next when a send needs it. */
 export class Keyrings {
   private readonly jobs = new JobQueue();
 
-  constructor(private readonly context: SyncContext) {}
+  constructor(private readonly context: SyncContext, private readonly chains: RosterChains) {}
 
   /** Resolves once the keyring holds all that happened before the call. */
   refresh(chatId: string): Promise<void> {
-    return this.jobs.run(chatId, 'refresh', () => this.fetch(chatId));
+    return this.jobs.run(chatId, 'refresh', () => this.chains.fetch(chatId));
   }
 
   /** A key that only the chat's readers have. Rejects with the reason if there can be none yet. */
@@ -66,7 +51,7 @@ export class Keyrings {
   /** Fetches the chat's keys, and makes the next unless the newest is for just its readers. */
   rotate(chatId: string): Promise<void> {
     return this.inRaces(chatId, 'rotate', async () => {
-      await this.fetch(chatId);
+      await this.chains.fetch(chatId);
       const problem = this.problem(chatId);
       if (problem) throw problem;
       if (this.usableKey(chatId)) return;
@@ -86,26 +71,28 @@ export class Keyrings {
   /** Seals a chat for those who are in it now. The device remembers that only once it is so. */
   seal(chatId: string): Promise<void> {
     return this.inRaces(chatId, 'seal', async () => {
-      const answer = await this.ask(chatId);
-      if (answer.headId) return this.absorb(chatId, answer);
-      requireKeysOf(answer.members);
-      const changed = answer.members.filter(one => this.hasChanged(one));
+      const { getState, userId: me } = this.context;
+      const peer = getState().chats.byId[chatId]?.peer;
+      const answer = await this.chains.ask(chatId);
+      if (answer.headId) return this.chains.absorb(chatId, answer);
+      const readers = requireKeysOf(
+        answer.members.filter(
+          ({ userId }) => !peer || userId === me || userId === peer.id,
+        ),
+      );
+      const changed = readers.filter(one => this.hasChanged(one));
       if (changed.length > 0) {
         throw new FailureError(
           'keys_changed',
           changed.map(one => one.userId),
         );
       }
-      await this.post(chatId, answer, answer.members, []);
+      await this.post(chatId, answer, readers, []);
     });
   }
 
   private trustIn(chatId: string): ChatTrust {
-    return this.context.getState().sealing.chats[chatId] ?? NO_ROSTER;
-  }
-
-  private trust(chatId: string, trust: ChatTrust): void {
-    this.context.dispatch(chatTrusted({ chatId, trust }));
+    return selectChatTrust(this.context.getState(), chatId);
   }
 
   private keyring(chatId: string): Keyring | undefined {
@@ -191,7 +178,7 @@ export class Keyrings {
     const members = requireKeysOf(readers).map(one =>
       one.userId === userId ? { userId, identity: keys.identity } : one,
     );
-    const { roster, key, boxes } = await crypto.newRoster(keys, chatId, {
+    const { roster, key, boxes } = await newRoster(keys, chatId, {
       previousId: seen.headId,
       sealedAfter: seen.headId
         ? (this.trustIn(chatId).sealedAfter ?? 0)
@@ -204,7 +191,7 @@ export class Keyrings {
       params: { id: chatId },
       body: { roster, boxes },
     });
-    this.follow(chatId, roster, this.trustIn(chatId).rosterIds.length === 0);
+    this.chains.follow(chatId, roster);
     const { members: present, lastSeq, memberRev } = seen;
     const keyring = {
       members: present,
@@ -217,121 +204,5 @@ export class Keyrings {
       headIsCurrent: true,
     };
     this.context.dispatch(keyringFetched({ chatId, keyring }));
-  }
-
-  private ask(chatId: string, after?: string) {
-    return this.context.http.call(routes.listRosters, {
-      params: { id: chatId },
-      query: { after },
-    });
-  }
-
-  private async fetch(chatId: string) {
-    const held = this.keyring(chatId);
-    const { rosterIds } = this.trustIn(chatId);
-    // Rosters that wait for someone's new keys to be accepted are fetched again.
-    const followed = Object.keys(held?.keys ?? {}).every(id =>
-      rosterIds.includes(id),
-    );
-    const answer = await this.ask(
-      chatId,
-      (followed && held?.head?.id) || undefined,
-    );
-    // The keyring was dropped meanwhile, and this answer holds only its end.
-    if (held && !this.keyring(chatId)) await this.fetch(chatId);
-    else await this.absorb(chatId, answer);
-  }
-
-  private async absorb(
-    chatId: string,
-    { rosters, ...rest }: RosterChain,
-  ): Promise<void> {
-    const { dispatch, getState } = this.context;
-    const heldKeys = getState().sealing.keys;
-    // What fails a check has no signer, or no key, and is treated accordingly below.
-    const checked = await Promise.all(
-      rosters.map(async ({ roster, box }) => {
-        const signer = await crypto.signerOf(chatId, roster).catch(() => null);
-        const own = roster.members
-          .map(one => heldKeys[one.identity])
-          .find(Boolean);
-        const key =
-          signer && own && box
-            ? await crypto.openChatKey(own, roster, box).catch(() => null)
-            : null;
-        return { roster, signer, key };
-      }),
-    );
-    if (getState().sealing.keys !== heldKeys) {
-      return this.absorb(chatId, { rosters, ...rest });
-    }
-
-    const firstSight = this.trustIn(chatId).rosterIds.length === 0;
-    for (const { roster, signer } of checked) {
-      const trust = this.trustIn(chatId);
-      if (trust.rosterIds.includes(roster.id)) continue;
-      const { signerId } = roster;
-      const isMember = signer !== null && trust.memberIds.includes(signerId);
-      if (
-        signer &&
-        (firstSight ||
-          (isMember && selectIdentities(getState(), signerId).includes(signer)))
-      ) {
-        this.follow(chatId, roster, firstSight);
-      } else if (
-        isMember &&
-        rest.members.some(
-          one => one.userId === signerId && one.identity === signer,
-        )
-      ) {
-        // A member's new keys: this and all that follows wait until the user accepts them.
-        break;
-      } else this.trust(chatId, passingOver(trust, roster));
-    }
-
-    const held = this.keyring(chatId);
-    const signed = checked.filter(one => one.signer).map(one => one.roster);
-    const keyring: Keyring = {
-      ...rest,
-      keys: {
-        ...held?.keys,
-        ...Object.fromEntries(
-          checked.map(({ roster, key }) => [
-            roster.id,
-            key ?? held?.keys[roster.id] ?? null,
-          ]),
-        ),
-      },
-      head:
-        [held?.head, ...signed].findLast(
-          roster => roster?.id === rest.headId,
-        ) ?? null,
-    };
-    dispatch(keyringFetched({ chatId, keyring }));
-    const readerIds = this.standing(chatId)?.readerIds;
-    this.pinUnknown(
-      rest.members.filter(one => readerIds?.includes(one.userId)),
-    );
-  }
-
-  private follow(chatId: string, roster: Roster, firstSight: boolean) {
-    const trust = following(this.trustIn(chatId), roster, firstSight);
-    this.trust(chatId, trust);
-    this.pinUnknown(
-      roster.members.filter(one => trust.memberIds.includes(one.userId)),
-    );
-  }
-
-  /** Trust on first use. */
-  private pinUnknown(people: PersonKeys[]) {
-    const { dispatch, getState, userId: me } = this.context;
-    const { pins } = getState().sealing;
-    const fresh: Record<string, Pin> = {};
-    for (const { userId, identity } of people) {
-      if (identity && userId !== me && !pins[userId]) {
-        fresh[userId] = { identities: [identity], verified: false };
-      }
-    }
-    dispatch(pinned(fresh));
   }
 }

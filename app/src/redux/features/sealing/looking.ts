@@ -7,6 +7,7 @@ import {
 import type { SyncContext } from '../../context';
 import type { Engine } from '../../engine';
 import type { RootState } from '../../state';
+import type { Sealer } from './sealer';
 
 /** The user's sealed chats: all, or the one that is named. */
 export const selectSealedIds = (state: RootState, chatId?: string): string[] =>
@@ -14,10 +15,10 @@ export const selectSealedIds = (state: RootState, chatId?: string): string[] =>
     id => id === (chatId ?? id) && state.chats.byId[id],
   );
 
-type Ways<T> = Record<
-  'onServer' | 'onDevice',
-  (context: SyncContext) => Promise<T>
->;
+interface Ways<T> {
+  onServer(context: SyncContext): Promise<T>;
+  onDevice(context: SyncContext, sealer: Sealer): Promise<T>;
+}
 
 /** For an endpoint's `queryFn`. Without a chat, the question is about all of them. */
 export async function lookingIn<T>(
@@ -28,7 +29,7 @@ export async function lookingIn<T>(
   try {
     const { live } = engine as Engine;
     if (!live) throw new FailureError('unauthorized');
-    const { context, summaries } = live;
+    const { context, summaries, sealing } = live;
     const isKnown = (id: string) => id in context.getState().chats.byId;
     // A chat that the device has yet to hear of may be sealed.
     if (chatId && !isKnown(chatId)) {
@@ -36,7 +37,10 @@ export async function lookingIn<T>(
       if (!isKnown(chatId)) throw new FailureError('not_found');
     }
     const isSealed = selectSealedIds(context.getState(), chatId).length > 0;
-    return { data: await (isSealed ? onDevice : onServer)(context) };
+    const data = isSealed
+      ? await onDevice(context, await sealing.sealer())
+      : await onServer(context);
+    return { data };
   } catch (error) {
     return { error: toFailure(error) };
   }

@@ -4,6 +4,7 @@ import { FailureError, reportIfFault } from '../../../services/failure';
 import type { SyncContext } from '../../context';
 import type { Sealer } from './sealer';
 import {
+  selectChatTrust,
   selectIsSealed,
   selectOwnKeys,
   selectSealsNewChats,
@@ -11,7 +12,6 @@ import {
 import { chatTrusted } from './sealingSlice';
 import {
   type ChatTrust,
-  NO_ROSTER,
   requireKeysOf,
   withNewcomers,
   withoutMember,
@@ -51,7 +51,7 @@ export async function changeReaders(
   chatId: string,
   change: (trust: ChatTrust) => ChatTrust,
 ): Promise<void> {
-  const trust = change(context.getState().sealing.chats[chatId] ?? NO_ROSTER);
+  const trust = change(selectChatTrust(context.getState(), chatId));
   context.dispatch(chatTrusted({ chatId, trust }));
   await context.save();
   await sealer.keyrings.rotate(chatId).catch(reportIfFault);

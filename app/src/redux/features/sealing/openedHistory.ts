@@ -1,9 +1,11 @@
-// A sealed chat's messages, opened for looking through. They are in memory only, and not for long.
+// A sealed chat's messages, decrypted for looking through. They are in memory only, and not for long.
 import { LIMITS, type Message, routes } from '@kith/protocol';
 import { JobQueue } from '../../../services/scheduling';
 import type { SyncContext } from '../../context';
 import type { RootState } from '../../state';
 import { selectSight, shownMessage } from '../messages/shown';
+import type { Glimpse } from './glimpses';
+import type { Sealer } from './sealer';
 import { selectKeyCount } from './sealingSelectors';
 
 const UNUSED_MS = 5 * 60_000;
@@ -17,50 +19,75 @@ const basisOf = (state: RootState, chatId: string): string =>
     selectKeyCount(state),
   ].join();
 
-const newestFirst = (messages: Message[]): Message[] =>
-  [...new Map(messages.map(one => [one.seq, one])).values()].sort(
-    (a, b) => b.seq - a.seq,
+interface Entry {
+  /** As the server gave it. */
+  given: Message;
+  glimpse: Glimpse;
+}
+
+interface Findings {
+  /** Newest first, opened, and without what is gone or folded away. */
+  hits: Message[];
+  /** How far back the history went. 0 once there is nothing older. */
+  oldestSeq: number;
+  /** When that message was sent, or else the chat's newest. */
+  reachedAt: number;
+}
+
+const newestFirst = (entries: Entry[]): Entry[] =>
+  [...new Map(entries.map(one => [one.given.seq, one])).values()].sort(
+    (a, b) => b.given.seq - a.given.seq,
   );
 
 class OpenedHistory {
   /** Newest first, and with no gap down to `oldestSeq`. */
-  private messages: Message[] = [];
-  /** 0 once there is nothing older. */
-  oldestSeq = Infinity;
+  private entries: Entry[] = [];
+  private oldestSeq = Infinity;
   private revs = { rev: 0, memberRev: 0 };
   private basis = '';
   private forgetting: ReturnType<typeof setTimeout> | undefined;
   private readonly jobs = new JobQueue();
+  private readonly context: SyncContext;
 
   constructor(
-    private readonly context: SyncContext,
-    readonly chatId: string,
+    private readonly sealer: Sealer,
+    private readonly chatId: string,
   ) {
-    context.onEnd(() => clearTimeout(this.forgetting));
+    this.context = sealer.context;
+    this.context.onEnd(() => clearTimeout(this.forgetting));
   }
 
-  /** When the oldest message that it holds was sent, or else the chat's newest. */
-  get reachedAt(): number {
-    const chat = this.context.getState().chats.byId[this.chatId];
-    const last = this.messages.at(-1) ?? chat?.lastMessage;
-    return last ? Date.parse(last.createdAt) : Infinity;
-  }
-
-  /** The newest that pass among those it holds, without what is gone or folded away. */
-  find(
-    passes: (message: Message) => boolean,
-    before: number,
+  /** Answers a way to find the newest that pass, below a seq. It goes on from where it last found nothing. */
+  finder(
+    passes: (content: Glimpse, given: Message) => boolean,
     most: number,
-  ): Message[] {
-    const sight = selectSight(this.context.getState(), this.chatId);
-    const found: Message[] = [];
-    for (const message of this.messages) {
-      if (message.seq >= before || !passes(message)) continue;
-      const shown = shownMessage(message, sight);
-      if (!shown || shown.folded || shown.deleted) continue;
-      if (found.push(message) === most) break;
-    }
-    return found;
+  ): (before: number) => Promise<Findings> {
+    let noneFrom = Infinity;
+    return async before => {
+      const { entries, oldestSeq, chatId } = this;
+      const { getState } = this.context;
+      const below = Math.min(before, noneFrom);
+      const hits: Message[] = [];
+      for (let at = 0; at < entries.length && hits.length < most; ) {
+        const likely: Message[] = [];
+        for (; at < entries.length && likely.length < most; at++) {
+          const { given, glimpse } = entries[at]!;
+          if (given.seq < below && passes(glimpse, given)) likely.push(given);
+        }
+        const opened = await this.sealer.open(chatId, likely);
+        const sight = selectSight(getState(), chatId);
+        opened.forEach((message, index) => {
+          const shown = shownMessage(message, sight);
+          const isThere = shown && !shown.folded && !shown.deleted;
+          if (isThere && passes(message, likely[index]!)) hits.push(shown);
+        });
+      }
+      if (hits.length === 0) noneFrom = oldestSeq;
+      const last =
+        entries.at(-1)?.given ?? getState().chats.byId[chatId]?.lastMessage;
+      const reachedAt = last ? Date.parse(last.createdAt) : Infinity;
+      return { hits: hits.slice(0, most), oldestSeq, reachedAt };
+    };
   }
 
   /** Brings what it holds up to the chat's summary. */
@@ -79,10 +106,10 @@ class OpenedHistory {
         });
         if (changes.reset) return this.forget();
         const hidden = new Set(changes.hiddenIds);
-        this.messages = newestFirst([
-          ...this.messages,
-          ...changes.messages,
-        ]).filter(one => one.seq >= this.oldestSeq && !hidden.has(one.id));
+        const changed = await this.entriesOf(changes.messages);
+        this.entries = newestFirst([...this.entries, ...changed]).filter(
+          ({ given }) => given.seq >= this.oldestSeq && !hidden.has(given.id),
+        );
         this.revs = { rev: changes.rev, memberRev: changes.memberRev };
         isBehind = changes.more;
       }
@@ -95,32 +122,39 @@ class OpenedHistory {
       const from = this.oldestSeq;
       if (from === 0) return;
       const count = Math.ceil(
-        Math.min(this.messages.length, from) / LIMITS.page,
+        Math.min(this.entries.length, from) / LIMITS.page,
       );
       // A page is no more than its span of seqs and what lies below, so these leave no gap.
       const pages = await Promise.all(
         Array.from(
           { length: Math.min(Math.max(count, 1), PAGES_AT_ONCE) },
           (_, at) =>
-            this.context.http.call(routes.listMessages, {
-              params: { id: this.chatId },
-              query: {
-                limit: LIMITS.page,
-                before: from === Infinity ? undefined : from - at * LIMITS.page,
-              },
-            }),
+            this.page(from === Infinity ? undefined : from - at * LIMITS.page),
         ),
       );
-      const older = newestFirst(pages.flatMap(page => page.messages)).filter(
-        one => one.seq < from,
+      const older = newestFirst(pages.flatMap(page => page.entries)).filter(
+        one => one.given.seq < from,
       );
       const { rev, memberRev } = pages[0]!;
       if (from === Infinity) this.revs = { rev, memberRev };
-      this.messages = this.messages.concat(older);
+      this.entries = this.entries.concat(older);
       this.oldestSeq = pages.every(page => page.hasOlder)
-        ? (older.at(-1)?.seq ?? 0)
+        ? (older.at(-1)?.given.seq ?? 0)
         : 0;
     });
+  }
+
+  private async page(before: number | undefined) {
+    const page = await this.context.http.call(routes.listMessages, {
+      params: { id: this.chatId },
+      query: { limit: LIMITS.page, before },
+    });
+    return { ...page, entries: await this.entriesOf(page.messages) };
+  }
+
+  private async entriesOf(messages: Message[]): Promise<Entry[]> {
+    const glimpses = await this.sealer.glimpse(this.chatId, messages);
+    return messages.map((given, at) => ({ given, glimpse: glimpses[at]! }));
   }
 
   private inTurn(name: string, job: () => Promise<void>) {
@@ -136,20 +170,20 @@ class OpenedHistory {
   }
 
   private forget() {
-    this.messages = [];
+    this.entries = [];
     this.oldestSeq = Infinity;
   }
 }
 
-const histories = new WeakMap<SyncContext, Map<string, OpenedHistory>>();
+const histories = new WeakMap<Sealer, Map<string, OpenedHistory>>();
 
 export async function openedHistory(
-  context: SyncContext,
+  sealer: Sealer,
   chatId: string,
 ): Promise<OpenedHistory> {
-  const byChat = histories.get(context) ?? new Map<string, OpenedHistory>();
-  const history = byChat.get(chatId) ?? new OpenedHistory(context, chatId);
-  histories.set(context, byChat.set(chatId, history));
+  const byChat = histories.get(sealer) ?? new Map<string, OpenedHistory>();
+  const history = byChat.get(chatId) ?? new OpenedHistory(sealer, chatId);
+  histories.set(sealer, byChat.set(chatId, history));
   await history.catchUp();
   return history;
 }

@@ -17,6 +17,7 @@ import { attachmentOf, MARKS, SealedContent } from './content';
 import {
   selectIdentities,
   selectKeyCount,
+  selectMayHaveWritten,
   selectOwnKeys,
 } from './sealingSelectors';
 
@@ -36,6 +37,9 @@ async function letterIn(
   const key = keyring?.keys[envelope.keyId];
   if (typeof key !== 'string') {
     return selectOwnKeys(state) ? 'no_key' : 'locked';
+  }
+  if (!selectMayHaveWritten(state, address.chatId, address.authorId)) {
+    return 'outsider';
   }
   const identities = selectIdentities(state, address.authorId);
   try {

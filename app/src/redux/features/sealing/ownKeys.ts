@@ -5,7 +5,7 @@ import { FailureError, reportIfFault } from '../../../services/failure';
 import type { SyncContext } from '../../context';
 import { selectOwnKeys, selectTrust } from './sealingSelectors';
 import { keysHeld, ownKeysFetched, trustReceived } from './sealingSlice';
-import type { Trust } from './trust';
+import { merged, type Trust } from './trust';
 
 /** Another device may write the vault between our reading and our writing. */
 const VAULT_TRIES = 3;
@@ -75,7 +75,7 @@ async function syncVault(
       (await crypto.decryptVault(keys, own.vault).catch(reportIfFault));
     const vault = (opened || NO_TRUST) as Trust;
     dispatch(trustReceived(vault));
-    const trust = selectTrust(getState());
+    const trust = merged(selectTrust(getState()), vault);
     if (copyWithStructuralSharing(vault, trust) === vault) return;
     const box = await crypto.encryptVault(keys, trust);
     const body = { identity: keys.identity, vault: { box, rev: own.vaultRev } };
@@ -94,7 +94,10 @@ export async function reconcileKeys(
     const body = { identity: wanted.identity, replaces: own.identity };
     own = await context.http.call(routes.registerKeys, { body });
   }
-  context.dispatch(ownKeysFetched(own));
+  // No answer brings back keys that the user has replaced.
+  const isHeld = (own.identity ?? '') in context.getState().sealing.keys;
+  const { identity } = isHeld && wanted ? wanted : own;
+  context.dispatch(ownKeysFetched({ ...own, identity }));
   const keys = selectOwnKeys(context.getState());
   if (keys) await syncVault(context, keys, own);
 }

@@ -1,5 +1,8 @@
 import {
+  type MarkPurpose,
+  type Mention,
   type Message,
+  messageIdOf,
   parseMessageId,
   type SealedChange,
   type SealedSend,
@@ -11,15 +14,20 @@ import {
   toFailure,
 } from '../../../services/failure';
 import type { SyncContext } from '../../context';
-import type { Amendment } from './amendments';
 import { contentOf, type SealedContent } from './content';
+import { type Glimpse, glimpsesOf } from './glimpses';
 import { heldMessages } from './heldMessages';
 import { Keyrings } from './keyrings';
 import { withMentions } from './mentioning';
 import { counterKey, unsealMessage } from './opening';
 import { requireOwnKeys } from './ownKeys';
+import { RosterChains } from './rosterChains';
 
 export { reconcileKeys } from './ownKeys';
+
+export type Amendment =
+  | { purpose: 'message'; text: string; mentions?: Mention[] }
+  | { purpose: MarkPurpose; value: unknown };
 
 const mentionedIn = ({ mentions = [] }: SealedContent): string[] => [
   ...new Set(mentions.map(one => one.userId)),
@@ -29,34 +37,52 @@ const mentionedIn = ({ mentions = [] }: SealedContent): string[] => [
 export class Sealer {
   readonly keyrings: Keyrings;
 
-  constructor(private readonly context: SyncContext) {
-    this.keyrings = new Keyrings(context);
+  constructor(
+    /** Its calls answer messages unopened. */
+    readonly context: SyncContext,
+    vaultIsRead: () => Promise<void>,
+  ) {
+    this.keyrings = new Keyrings(context, new RosterChains(context, vaultIsRead));
   }
 
   /** Only a bad link makes it reject. What does not open becomes a message that says why. */
   async open(
     chatId: string,
-    messages: Message[],
+    given: Message[],
     { afterLoss = false } = {},
   ): Promise<Message[]> {
-    const { getState } = this.context;
-    const keys = getState().sealing.keyrings[chatId]?.keys;
-    const keyIds = messages.flatMap(({ sealed }) =>
-      sealed ? [sealed, ...sealed.marks].map(one => one.envelope.keyId) : [],
-    );
-    if (!keys || keyIds.some(id => !(id in keys))) {
-      await this.keyrings.refresh(chatId).catch((error: unknown) => {
-        if (isRetryable(toFailure(error))) throw error;
-      });
-    }
-    const state = getState();
+    await this.fetchKeysOf(chatId, given);
+    const state = this.context.getState();
+    const messages = given.map(one => ({
+      ...one,
+      chatId,
+      id: messageIdOf(chatId, one.seq),
+      seal: undefined,
+    }));
     const known = [
       ...(afterLoss ? [] : heldMessages(state, chatId)),
-      ...messages.map(one => ({ ...one, seal: undefined })),
+      ...messages,
     ];
     return Promise.all(
       messages.map(message => unsealMessage(state, message, known)),
     );
+  }
+
+  async glimpse(chatId: string, messages: Message[]): Promise<Glimpse[]> {
+    await this.fetchKeysOf(chatId, messages);
+    const keyring = this.context.getState().sealing.keyrings[chatId];
+    return glimpsesOf(keyring?.keys ?? {}, chatId, messages);
+  }
+
+  private async fetchKeysOf(chatId: string, messages: Message[]) {
+    const keys = this.context.getState().sealing.keyrings[chatId]?.keys;
+    const keyIds = messages.flatMap(({ sealed }) =>
+      sealed ? [sealed, ...sealed.marks].map(one => one.envelope.keyId) : [],
+    );
+    if (keys && keyIds.every(id => id in keys)) return;
+    await this.keyrings.refresh(chatId).catch((error: unknown) => {
+      if (isRetryable(toFailure(error))) throw error;
+    });
   }
 
   async seal(

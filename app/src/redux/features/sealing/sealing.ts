@@ -2,18 +2,17 @@ import {
   type Chat,
   chatIdFrom,
   type Message,
-  messageIdOf,
   type Route,
   routes,
   type RouteResponse,
 } from '@kith/protocol';
-import { FailureError, toFailure } from '../../../services/failure';
+import { toFailure } from '../../../services/failure';
 import type { Http } from '../../../services/http';
 import { inBackground, JobQueue } from '../../../services/scheduling';
 import { api } from '../../api';
 import type { SyncContext } from '../../context';
 import { historyDropped } from '../messages/messagesSlice';
-import { amendmentOf } from './amendments';
+import { withAmendment } from './amendments';
 import { findIn, type Found } from './answers';
 import { heldMessages } from './heldMessages';
 import { type Call, withMembership } from './membership';
@@ -21,6 +20,7 @@ import type { Sealer } from './sealer';
 import {
   selectIsSealed,
   selectKeyCount,
+  selectStanding,
   selectTrust,
 } from './sealingSelectors';
 import { ownKeysFetched, sealSeen } from './sealingSlice';
@@ -43,7 +43,12 @@ export class Sealing {
     private readonly refetch: (chatId: string) => Promise<void>,
   ) {
     const call = (route: Route, input?: unknown) =>
-      this.call({ route, input } as Call);
+      withAmendment(
+        context,
+        () => this.sealer(),
+        { route, input } as Call,
+        one => this.call(one),
+      );
     this.http = { ...context.http, call } as Http;
     let seen = context.getState();
     context.onEnd(
@@ -61,13 +66,13 @@ export class Sealing {
     );
   }
 
-  /** Ready to use: the account's keys and its vault have been fetched. */
+  /** The account's keys are known by then. Whatever decides on trust waits for the vault by itself. */
   async sealer(): Promise<Sealer> {
     if (!this.context.getState().sealing.account.own || this.keysAreStale) {
       await this.refreshKeys();
     }
     return (this.loaded ??= import('./sealer').then(
-      ({ Sealer }) => new Sealer(this.context),
+      ({ Sealer }) => new Sealer(this.context, () => this.refreshKeys()),
       (error: unknown) => {
         this.loaded = undefined;
         throw error;
@@ -101,45 +106,16 @@ export class Sealing {
 
   /** For events. A sealed chat's are handed on in their order. One that a bad link loses is found at the next heartbeat. */
   receive(chatId: string, messages: Message[], handOn: () => void): void {
-    const found = {
+    const sealed = this.sealedIn({
       chats: [],
       messages: messages.map(message => ({ message, chatId })),
-    };
-    if (this.sealedIn(found).length === 0) return handOn();
-    const open = () => this.open(found).then(handOn);
+    });
+    if (sealed.length === 0) return handOn();
+    const open = () => this.open(sealed).then(handOn);
     inBackground(this.jobs.run(chatId, `batch ${this.batches++}`, open));
   }
 
-  /** A change to a sealed message becomes a sealed change. */
-  private async outgoing(call: Call): Promise<Call> {
-    const id = call.input?.params?.id;
-    const amendment = id && amendmentOf(call.route, call.input?.body);
-    if (
-      !amendment ||
-      !selectIsSealed(this.context.getState(), chatIdFrom(id))
-    ) {
-      return call;
-    }
-    const { messages } = await this.http.call(routes.lookUpMessages, {
-      body: { ids: [id] },
-    });
-    const message: Message | undefined = messages.find(one => one.id === id);
-    if (!message) throw new FailureError('message_unavailable');
-    // One from before the seal stays as it was, and takes marks in the clear, but no new text.
-    if (
-      !message.seal &&
-      !message.deleted &&
-      !message.notice &&
-      amendment.purpose !== 'message'
-    ) {
-      return call;
-    }
-    const body = await (await this.sealer()).amend(message, amendment);
-    return { route: routes.changeSealed, input: { params: { id }, body } };
-  }
-
-  private async call(given: Call): Promise<unknown> {
-    const call = await this.outgoing(given);
+  private async call(call: Call): Promise<unknown> {
     const { route, input } = call;
     const ask = () =>
       this.context.http.call(route, input as never) as Promise<unknown>;
@@ -157,7 +133,7 @@ export class Sealing {
       inOneChat ? chatIdFrom(id) : undefined,
     );
     await this.open(
-      found,
+      this.sealedIn(found),
       route === routes.sync && this.tellsOfLoss(answer as never),
     );
     return answer;
@@ -194,8 +170,7 @@ export class Sealing {
   }
 
   /** Changes the answer in place, which no one else has seen yet. */
-  private async open(found: Found, afterLoss = false) {
-    const sealed = this.sealedIn(found);
+  private async open(sealed: Found['messages'], afterLoss = false) {
     if (sealed.length === 0) return;
     const sealer = await this.sealer();
     await Promise.all(
@@ -203,12 +178,7 @@ export class Sealing {
         const messages = sealed
           .filter(one => one.chatId === chatId)
           .map(one => one.message);
-        const placed = messages.map(one => ({
-          ...one,
-          chatId,
-          id: messageIdOf(chatId, one.seq),
-        }));
-        const opened = await sealer.open(chatId, placed, { afterLoss });
+        const opened = await sealer.open(chatId, messages, { afterLoss });
         messages.forEach((message, at) => {
           for (const field of Object.keys(message)) {
             Reflect.deleteProperty(message, field);
@@ -249,14 +219,19 @@ export class Sealing {
 
   /** Fetches a chat's keys if its members may have changed, and gives a key to those whom the user has let in. */
   private async follow(chat: Chat) {
-    const { keyrings, chats } = this.context.getState().sealing;
-    const keyring = keyrings[chat.id];
+    const state = this.context.getState();
+    const keyring = state.sealing.keyrings[chat.id];
     const isBehind = (keyring?.memberRev ?? -1) < chat.memberRev;
-    const owesKey =
-      !chat.sealed ||
-      chats[chat.id]?.pendingIds.some(id =>
-        keyring?.members.some(one => one.userId === id),
-      );
+    // Nothing tells of the other's first keys, so it asks while they may be needed. A waiting send asks by itself.
+    const restsKeyless =
+      selectStanding(state, chat.id)?.keylessIds.length &&
+      keyring?.lastSeq === chat.lastSeq &&
+      !(chat.id in state.messages.open);
+    const owesKey = chat.sealed
+      ? state.sealing.chats[chat.id]?.pendingIds.some(id =>
+          keyring?.members.some(one => one.userId === id),
+        )
+      : !restsKeyless;
     if (!isBehind && !owesKey) return;
     const sealer = await this.sealer();
     if (isBehind) await sealer.keyrings.refresh(chat.id);

@@ -2,11 +2,14 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { AccountKeys } from '../../../crypto';
 import type { RootState } from '../../state';
 import { selectUserId } from '../session/sessionSelectors';
-import { idsIn, type Trust } from './trust';
+import { type ChatTrust, idsIn, NO_ROSTER, type Trust } from './trust';
 
 /** Once true, no answer of the server makes it false. */
 export const selectIsSealed = (state: RootState, chatId: string): boolean =>
   chatId in state.sealing.chats;
+
+export const selectChatTrust = (state: RootState, chatId: string): ChatTrust =>
+  state.sealing.chats[chatId] ?? NO_ROSTER;
 
 export const selectSealsNewChats = (state: RootState): boolean =>
   state.sealing.choices.sealNew?.on ?? false;
@@ -63,11 +66,30 @@ export const selectIdentities = (state: RootState, userId: string): string[] =>
     : (state.sealing.pins[userId]?.identities ?? []);
 
 /** Rises whenever a message that would not open may have come to. */
-export const selectKeyCount = ({ sealing }: RootState): number =>
-  Object.values(sealing.pins).reduce(
-    (sum, pin) => sum + pin.identities.length,
-    Object.keys(sealing.keys).length,
+export const selectKeyCount = createSelector(
+  [selectTrust, (state: RootState) => state.sealing.keys],
+  ({ pins, chats }, keys): number =>
+    [
+      Object.keys(keys),
+      ...Object.values(pins).map(pin => pin.identities),
+      ...Object.values(chats).flatMap(one => [one.memberIds, one.formerIds]),
+    ].reduce((sum, list) => sum + list.length, 0),
+);
+
+/** Whether someone has ever been let in. A direct chat names no authors on screen, so there it is one person only. */
+export function selectMayHaveWritten(
+  state: RootState,
+  chatId: string,
+  userId: string,
+): boolean {
+  const { memberIds, formerIds } = selectChatTrust(state, chatId);
+  const peerId = state.chats.byId[chatId]?.peer?.id ?? userId;
+  return (
+    userId === selectUserId(state) ||
+    (userId === peerId &&
+      (memberIds.includes(userId) || formerIds.includes(userId)))
   );
+}
 
 /** Who stands where in a sealed chat. All are present members. */
 export interface Standing {
@@ -94,7 +116,9 @@ export const selectStanding = createSelector(
   (me, keyring, trust, peerId, pins): Standing | null => {
     if (!keyring || !trust) return null;
     const { members, head, headId } = keyring;
-    const trustedIds = [me, ...(peerId ? [peerId] : trust.memberIds)];
+    // The server says whom a direct chat is with. After the first roster that can only narrow the readers.
+    const letIn = trust.memberIds.length > 0 ? trust.memberIds : [peerId];
+    const trustedIds = [me, ...letIn.filter(id => id === (peerId ?? id))];
     const readers = members.filter(one => trustedIds.includes(one.userId));
     const others = readers.filter(one => one.userId !== me);
     const idsOf = (people: typeof members): string[] =>

@@ -10,7 +10,7 @@ import {
 } from '../../events';
 import {
   type ChatTrust,
-  merged,
+  taken,
   NO_ROSTER,
   type Pin,
   type Trust,
@@ -61,6 +61,11 @@ export const sealingSlice = createSlice({
       state.account.own = own;
     },
     keysHeld(state, { payload }: PayloadAction<AccountKeys[]>) {
+      // A device that never had keys has had only the server's word.
+      if (Object.keys(state.keys).length === 0) {
+        state.pins = {};
+        for (const id of Object.keys(state.chats)) state.chats[id] = NO_ROSTER;
+      }
       for (const keys of payload) state.keys[keys.identity] = keys;
       // They may open boxes that stayed shut.
       state.keyrings = {};
@@ -97,7 +102,7 @@ export const sealingSlice = createSlice({
       const own = original(state) as SealingState;
       return copyWithStructuralSharing(own, {
         ...own,
-        ...merged(own, payload),
+        ...taken(own, payload),
       });
     },
   },

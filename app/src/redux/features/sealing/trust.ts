@@ -18,9 +18,11 @@ export interface ChatTrust {
   memberIds: string[];
   /** Of those, the ones whom this user has let in, and no roster lists yet. */
   pendingIds: string[];
+  /** Others who have had a key, and so may have written. */
+  formerIds: string[];
   /** Each roster counts once, so that an old one cannot bring anyone back. */
   rosterIds: string[];
-  /** Of two copies, the one that was changed more often wins. */
+  /** Of two copies, the vault keeps the one that was changed more often. */
   changes: number;
 }
 
@@ -34,6 +36,7 @@ export const NO_ROSTER: ChatTrust = {
   sealedAfter: null,
   memberIds: [],
   pendingIds: [],
+  formerIds: [],
   rosterIds: [],
   changes: 0,
 };
@@ -44,30 +47,37 @@ const union = (...lists: string[][]): string[] =>
 export const idsIn = (roster: Roster): string[] =>
   roster.members.map(({ userId }) => userId);
 
+/** `listed` were given a key, whether or not they are to get the next. */
+const withMembers = (
+  trust: ChatTrust,
+  memberIds: string[],
+  listed: string[] = [],
+): ChatTrust => ({
+  ...trust,
+  memberIds,
+  formerIds: union(trust.formerIds, trust.memberIds, listed).filter(
+    id => !memberIds.includes(id),
+  ),
+  changes: trust.changes + 1,
+});
+
 export const withNewcomers = (
   trust: ChatTrust,
   userIds: string[],
 ): ChatTrust => ({
-  ...trust,
-  memberIds: union(trust.memberIds, userIds),
+  ...withMembers(trust, union(trust.memberIds, userIds)),
   pendingIds: union(trust.pendingIds, userIds),
-  changes: trust.changes + 1,
 });
 
 export const withoutMember = (trust: ChatTrust, userId: string): ChatTrust => ({
-  ...trust,
-  memberIds: trust.memberIds.filter(id => id !== userId),
+  ...withMembers(trust, trust.memberIds.filter(id => id !== userId)),
   pendingIds: trust.pendingIds.filter(id => id !== userId),
-  changes: trust.changes + 1,
 });
 
-/** For a roster that is forged, or signed by no one whom the user trusts. */
+/** For a roster that is signed by no one whom the user trusts. What it says of other rosters counts for nothing. */
 export const passingOver = (trust: ChatTrust, roster: Roster): ChatTrust => ({
   ...trust,
-  rosterIds: union(trust.rosterIds, [
-    roster.id,
-    roster.previousId ?? roster.id,
-  ]),
+  rosterIds: union(trust.rosterIds, [roster.id]),
   changes: trust.changes + 1,
 });
 
@@ -89,9 +99,9 @@ export function following(
       roster.addedIds.includes(id),
   );
   return {
-    ...passingOver(trust, roster),
+    ...withMembers(trust, union(kept, pendingIds), listed),
+    rosterIds: union(trust.rosterIds, [roster.id, roster.previousId ?? roster.id]),
     sealedAfter: Math.min(roster.sealedAfter, trust.sealedAfter ?? Infinity),
-    memberIds: union(kept, pendingIds),
     pendingIds,
   };
 }
@@ -113,7 +123,7 @@ const changedMore = (
   vault: { changes: number },
 ): boolean => own.changes > vault.changes;
 
-/** Where two devices differ for no deed of the user's, the vault wins: it was there first. */
+/** What the vault should hold. Where two devices differ for no deed of the user's, it stays as it is. */
 export const merged = (own: Trust, vault: Trust): Trust => ({
   pins: mergedRows(
     own.pins,
@@ -123,6 +133,26 @@ export const merged = (own: Trust, vault: Trust): Trust => ({
       (mine.verified && mine.identities.join() === theirs.identities.join()),
   ),
   chats: mergedRows(own.chats, vault.chats, changedMore),
+  choices: mergedRows(own.choices, vault.choices, changedMore),
+});
+
+/** Whether `later` is the same pin, after the user has accepted new keys or verified them. */
+const grewFrom = (later: Pin, pin: Pin): boolean =>
+  later.identities.length > pin.identities.length
+    ? pin.identities.every(one => later.identities.includes(one))
+    : later.verified && later.identities.join() === pin.identities.join();
+
+/**
+ * What a device takes from the vault. Another device may have been lied to at
+ * its first sight, so this one keeps its pins, and follows its chats by itself.
+ */
+export const taken = (own: Trust, vault: Trust): Trust => ({
+  pins: mergedRows(own.pins, vault.pins, (mine, theirs) => !grewFrom(theirs, mine)),
+  chats: mergedRows(
+    own.chats,
+    vault.chats,
+    (mine, theirs) => mine.rosterIds.length > 0 || changedMore(mine, theirs),
+  ),
   choices: mergedRows(own.choices, vault.choices, changedMore),
 });
 

@@ -8,6 +8,7 @@ import {
 import type { SyncContext } from '../../context';
 import { selectSealedIds } from '../sealing/looking';
 import { openedHistory } from '../sealing/openedHistory';
+import type { Sealer } from '../sealing/sealer';
 import type { Place, SearchPage, Wanted } from './searchPage';
 
 const MOST_FROM_A_CHAT = 30;
@@ -16,7 +17,7 @@ const END = -Infinity;
 
 /** Hits in their order. It has told of all that were sent since `reachedAt`. */
 interface Source {
-  look(): { hits: Message[]; reachedAt: number };
+  look(): Promise<{ hits: Message[]; reachedAt: number }>;
   goBack(): Promise<void>;
   /** Notes in the place that these first hits are given out. */
   give(hits: Message[]): void;
@@ -34,7 +35,7 @@ function serverSource(
   place: Place,
 ): Source {
   return {
-    look: () => ({
+    look: async () => ({
       hits: place.waiting,
       reachedAt: place.cursor === null ? END : earliest(place.waiting),
     }),
@@ -49,36 +50,34 @@ function serverSource(
 }
 
 async function chatSource(
-  context: SyncContext,
+  sealer: Sealer,
   chatId: string,
   wanted: Wanted,
   place: Place,
 ): Promise<Source> {
-  const history = await openedHistory(context, chatId);
+  const history = await openedHistory(sealer, chatId);
   const terms = searchTerms(wanted.q);
   // In a search of all chats, the server finds what was said before the seal.
   const after = wanted.chatId
     ? 0
-    : (context.getState().sealing.chats[chatId]?.sealedAfter ?? 0);
-  const passes = (message: Message) =>
-    Boolean(wanted.chatId || message.seal) &&
-    message.senderId === (wanted.senderId ?? message.senderId) &&
-    matchesTerms(message, terms);
+    : (sealer.context.getState().sealing.chats[chatId]?.sealedAfter ?? 0);
+  const find = history.finder(
+    (content, { sealed, senderId }) =>
+      Boolean(wanted.chatId || sealed) &&
+      senderId === (wanted.senderId ?? senderId) &&
+      matchesTerms(content, terms),
+    MOST_FROM_A_CHAT,
+  );
   return {
-    look() {
-      const hits = history.find(
-        passes,
+    async look() {
+      const { hits, oldestSeq, reachedAt } = await find(
         place.before[chatId] ?? Infinity,
-        MOST_FROM_A_CHAT,
       );
       if (hits.length === MOST_FROM_A_CHAT) {
         return { hits, reachedAt: earliest(hits) };
       }
-      const isWhole = history.oldestSeq <= after + 1;
-      return {
-        hits,
-        reachedAt: isWhole ? END : earliest(hits, history.reachedAt),
-      };
+      const isWhole = oldestSeq <= after + 1;
+      return { hits, reachedAt: isWhole ? END : earliest(hits, reachedAt) };
     },
     goBack: () => history.goBack(),
     give(hits) {
@@ -91,18 +90,19 @@ async function chatSource(
 /** Answers as soon as any hit is sure of its place. A query for one chat is never sent. */
 export async function searchSealed(
   context: SyncContext,
+  sealer: Sealer,
   wanted: Wanted,
   from: Place,
 ): Promise<SearchPage> {
   const place = { ...from };
   const sources = await Promise.all(
     selectSealedIds(context.getState(), wanted.chatId).map(id =>
-      chatSource(context, id, wanted, place),
+      chatSource(sealer, id, wanted, place),
     ),
   );
   if (!wanted.chatId) sources.push(serverSource(context, wanted, place));
   for (;;) {
-    const looks = sources.map(source => ({ source, ...source.look() }));
+    const looks = await Promise.all(sources.map(async source => ({ source, ...(await source.look()) })));
     const sureSince = Math.max(...looks.map(one => one.reachedAt));
     const results = looks.flatMap(({ source, hits }) => {
       const unsure = hits.findIndex(hit => timeOf(hit) < sureSince);

@@ -20,9 +20,10 @@ export const searchApi = api.injectEndpoints({
             );
             return { results, next: cursor ? { ...START, cursor } : null };
           },
-          onDevice: async context =>
+          onDevice: async (context, sealer) =>
             (await import('./sealedSearch')).searchSealed(
               context,
+              sealer,
               wanted,
               place,
             ),
