@@ -2,7 +2,14 @@
 import type { Envelope, MarkPurpose } from '@kith/protocol';
 import { type AccountKeys, signingKeyOf } from './accountKeys';
 import { type Bytes, fromJson, joined, labelled, toJson } from './encoding';
-import { decrypt, decrypterOf, encrypt, sign, SIGNATURE_BYTES, verify } from './primitives';
+import {
+  decrypt,
+  decrypterOf,
+  encrypt,
+  sign,
+  SIGNATURE_BYTES,
+  verify,
+} from './primitives';
 
 /** Where an envelope belongs. It opens nowhere else. */
 export interface Address {

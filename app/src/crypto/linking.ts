@@ -56,10 +56,7 @@ export async function sealLinkBox(
   content: unknown,
 ): Promise<string> {
   const bytes = toJson(content);
-  const signature = await sign(
-    keys.signing,
-    signedPart(publicKey, bytes),
-  );
+  const signature = await sign(keys.signing, signedPart(publicKey, bytes));
   return wrap(publicKey, labelled('link'), joined(signature, bytes));
 }
 

@@ -56,7 +56,11 @@ export async function aesGcm(
 ): Promise<Bytes> {
   const aes = await aesKey(key, way);
   return new Uint8Array(
-    await crypto.subtle[way]({ name: 'AES-GCM', iv, additionalData }, aes, data),
+    await crypto.subtle[way](
+      { name: 'AES-GCM', iv, additionalData },
+      aes,
+      data,
+    ),
   );
 }
 

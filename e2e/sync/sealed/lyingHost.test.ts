@@ -143,7 +143,10 @@ test.for(['id', 'previousId'])(
     if (field === 'id') forged.roster.id = chain.headId;
     liar.lie = one =>
       one.rosters &&
-      Object.assign(one, { rosters: [forged, ...one.rosters], members: before });
+      Object.assign(one, {
+        rosters: [forged, ...one.rosters],
+        members: before,
+      });
     await told.fetchKeys();
     expect(standingOf(bens, chat).outsiderIds).toEqual([cy.id]);
   },

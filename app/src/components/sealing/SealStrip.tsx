@@ -31,7 +31,10 @@ function useNotice({
   const act = useSealing();
   const dispatch = useAppDispatch();
   const locked = useAppSelector(selectIsLocked);
-  const offersRecovery = useAppSelector(state => selectLacksRecovery(state) && offerRestsUntil.select(state) <= Date.now());
+  const offersRecovery = useAppSelector(
+    state =>
+      selectLacksRecovery(state) && offerRestsUntil.select(state) <= Date.now(),
+  );
   const standing = useAppSelector(state => selectStanding(state, chatId));
   const members = useAppSelector(
     state => state.sealing.keyrings[chatId]?.members,

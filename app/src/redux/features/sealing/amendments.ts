@@ -1,7 +1,6 @@
 // A change to a sealed message becomes a sealed change.
 import {
   chatIdFrom,
-  type MarkPurpose,
   type Mention,
   type Message,
   type Route,

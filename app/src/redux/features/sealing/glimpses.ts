@@ -26,7 +26,12 @@ export function glimpsesOf(
     const authorId = message.senderId;
     const address = { purpose: 'message', chatId, authorId, message } as const;
     try {
-      const content = v.parse(SealedContent, await (await peek)(address, envelope));
+      const content = v.parse(
+        SealedContent,
+        await (
+          await peek
+        )(address, envelope),
+      );
       return {
         text: textOf(content),
         attachments: content.attachments.map(attachmentOf),

@@ -26,7 +26,10 @@ export interface ChatKey {
 export class Keyrings {
   private readonly jobs = new JobQueue();
 
-  constructor(private readonly context: SyncContext, private readonly chains: RosterChains) {}
+  constructor(
+    private readonly context: SyncContext,
+    private readonly chains: RosterChains,
+  ) {}
 
   /** Resolves once the keyring holds all that happened before the call. */
   refresh(chatId: string): Promise<void> {

@@ -68,7 +68,7 @@ class OpenedHistory {
       const { getState } = this.context;
       const below = Math.min(before, noneFrom);
       const hits: Message[] = [];
-      for (let at = 0; at < entries.length && hits.length < most; ) {
+      for (let at = 0; at < entries.length && hits.length < most;) {
         const likely: Message[] = [];
         for (; at < entries.length && likely.length < most; at++) {
           const { given, glimpse } = entries[at]!;

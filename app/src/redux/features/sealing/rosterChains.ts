@@ -41,7 +41,7 @@ export class RosterChains {
       query: { after },
     });
     // Keys that come meanwhile open a vault that has yet to be read.
-    for (let keys; keys !== getState().sealing.keys; ) {
+    for (let keys; keys !== getState().sealing.keys;) {
       keys = getState().sealing.keys;
       await this.vaultIsRead();
     }

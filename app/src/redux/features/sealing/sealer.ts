@@ -42,7 +42,10 @@ export class Sealer {
     readonly context: SyncContext,
     vaultIsRead: () => Promise<void>,
   ) {
-    this.keyrings = new Keyrings(context, new RosterChains(context, vaultIsRead));
+    this.keyrings = new Keyrings(
+      context,
+      new RosterChains(context, vaultIsRead),
+    );
   }
 
   /** Only a bad link makes it reject. What does not open becomes a message that says why. */

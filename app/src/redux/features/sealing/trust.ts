@@ -70,7 +70,10 @@ export const withNewcomers = (
 });
 
 export const withoutMember = (trust: ChatTrust, userId: string): ChatTrust => ({
-  ...withMembers(trust, trust.memberIds.filter(id => id !== userId)),
+  ...withMembers(
+    trust,
+    trust.memberIds.filter(id => id !== userId),
+  ),
   pendingIds: trust.pendingIds.filter(id => id !== userId),
 });
 
@@ -100,7 +103,10 @@ export function following(
   );
   return {
     ...withMembers(trust, union(kept, pendingIds), listed),
-    rosterIds: union(trust.rosterIds, [roster.id, roster.previousId ?? roster.id]),
+    rosterIds: union(trust.rosterIds, [
+      roster.id,
+      roster.previousId ?? roster.id,
+    ]),
     sealedAfter: Math.min(roster.sealedAfter, trust.sealedAfter ?? Infinity),
     pendingIds,
   };
@@ -147,7 +153,11 @@ const grewFrom = (later: Pin, pin: Pin): boolean =>
  * its first sight, so this one keeps its pins, and follows its chats by itself.
  */
 export const taken = (own: Trust, vault: Trust): Trust => ({
-  pins: mergedRows(own.pins, vault.pins, (mine, theirs) => !grewFrom(theirs, mine)),
+  pins: mergedRows(
+    own.pins,
+    vault.pins,
+    (mine, theirs) => !grewFrom(theirs, mine),
+  ),
   chats: mergedRows(
     own.chats,
     vault.chats,

@@ -102,7 +102,9 @@ export async function searchSealed(
   );
   if (!wanted.chatId) sources.push(serverSource(context, wanted, place));
   for (;;) {
-    const looks = await Promise.all(sources.map(async source => ({ source, ...(await source.look()) })));
+    const looks = await Promise.all(
+      sources.map(async source => ({ source, ...(await source.look()) })),
+    );
     const sureSince = Math.max(...looks.map(one => one.reachedAt));
     const results = looks.flatMap(({ source, hits }) => {
       const unsure = hits.findIndex(hit => timeOf(hit) < sureSince);
