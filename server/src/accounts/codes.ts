@@ -1,5 +1,4 @@
 import { LIMITS } from '@kith/protocol';
-import ipaddr from 'ipaddr.js';
 import { randomInt, randomUUID } from 'node:crypto';
 import {
   checkAllowance,
@@ -9,6 +8,7 @@ import {
 } from '../platform/allowance';
 import type { Context } from '../platform/context';
 import { writeMeta } from '../platform/database/meta';
+import { networkOf } from '../platform/http/network';
 import { Refusal } from '../platform/refusal';
 import { actForNoOne } from '../platform/signedIn';
 import { requireAllowedCountry, STAND_IN_CODE } from '../platform/sms';
@@ -19,12 +19,6 @@ type Origin = 'asked' | 'host';
 
 export const phoneKey = (ctx: Context, phone: string): string =>
   ctx.secrets.sign('phone', phone);
-
-/** One household gets a whole IPv6 /64, so that is what counts as its address. */
-function networkOf(address: string): string {
-  if (!ipaddr.isValid(address)) return address;
-  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
-}
 
 export const addressKey = (ctx: Context, address: string): string =>
   ctx.secrets.sign('address', networkOf(address));

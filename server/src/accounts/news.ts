@@ -1,5 +1,6 @@
 import type { NewsItem, RouteResponse, routes } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
+import { profileColumns } from '../access/people';
 import { touchUsers } from '../platform/announce';
 import type { Context } from '../platform/context';
 import type { Caller } from '../platform/realtime';
@@ -38,7 +39,8 @@ export async function listNews(
   const rows = await db
     .selectFrom('news')
     .leftJoin('users', 'users.id', 'news.host_id')
-    .select(['news.id', 'kind', 'title', 'display_name', 'news.created_at'])
+    .select(['news.id', 'kind', 'title', 'news.created_at'])
+    .select(profileColumns(userId))
     .where('user_id', '=', userId)
     .where('news.created_at', '>', now() - NEWS_KEPT_MS)
     // A group's answer is stale to a device that signed in after it.

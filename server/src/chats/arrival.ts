@@ -48,6 +48,8 @@ export async function admit(
     read_seq: chat.last_seq,
     delivered_seq: chat.last_seq,
     pinned: 0,
+    archived: 0,
+    marked_unread: 0,
     muted_until: null,
     shares_number: null,
   } as const;

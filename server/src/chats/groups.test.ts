@@ -173,6 +173,19 @@ test('pin and mute are for oneself', async () => {
   expect((await ana.chat(group)).pinned).toBe(false);
 });
 
+test('a group that was archived is in sight again for someone who comes back', async () => {
+  const [ana, ben] = await server.family('Ana', 'Ben');
+  const params = await ana.group('Trip', [ben]);
+  const body = { archived: true, markedUnread: true };
+  await ben.call('updateChatSettings', { params, body });
+  await ana.call('removeMember', { params: { ...params, userId: ben.id } });
+  await ana.call('addMembers', { params, body: { userIds: [ben.id] } });
+  expect(await ben.chat(params)).toMatchObject({
+    archived: false,
+    markedUnread: false,
+  });
+});
+
 describe('invite links', () => {
   async function invited() {
     const [ana, eve] = [await server.person('Ana'), await server.person('Eve')];

@@ -57,6 +57,18 @@ describe('requests', () => {
     expect((await max.send(chat, 'm11')).status).toBe('sent');
   });
 
+  test('saving the number makes nothing read that went with a deleted request', async () => {
+    const { ana, max } = await strangers();
+    const chat = await max.direct(ana);
+    await max.say(chat, 'deleted');
+    await ana.call('deleteRequest', { params: chat });
+    await ana.save(max);
+    await ana.read(await max.say(chat, 'kept'));
+    const marks = await max.chat(chat);
+    const ticks = (await max.messages(chat)).map(one => tickOf(one, marks));
+    expect(ticks).toEqual(['sent', 'read']);
+  });
+
   test("a stranger's group is a request, and so is one that was left", async () => {
     const { ana, max } = await strangers();
     const group = await max.group('Deals', [ana]);

@@ -1,4 +1,4 @@
-import type { Contact, RouteResponse, routes } from '@kith/protocol';
+import type { Contact, RouteResponse, routes, TickGap } from '@kith/protocol';
 import { sql } from 'kysely';
 import { hasBlocked, hasInCircle, hasRemoved } from '../access/consent';
 import { photoUrl, profileColumns } from '../access/people';
@@ -22,19 +22,47 @@ export async function lockCircles(
   for (const id of [...ownerIds].sort()) await lockKey(tx, `circle:${id}`);
 }
 
-/** What these people asked, or were asked, is settled once each has the other. */
-async function settleRequests(tx: Transaction, ids: string[]): Promise<void> {
+/** What these people asked, or were asked, has its answer once each has the other. */
+async function dropConnectionRequests(tx: Transaction, ids: string[]): Promise<void> {
   const asker = sql.ref('connection_requests.owner_id');
   const asked = sql.ref('connection_requests.user_id');
-  const settled = await tx.db
+  const answered = await tx.db
     .deleteFrom('connection_requests')
     .where(eb => eb('owner_id', 'in', ids).or('user_id', 'in', ids))
     .where(hasInCircle(asker, asked))
     .where(hasInCircle(asked, asker))
     .returning(['owner_id', 'user_id'])
     .execute();
-  const told = settled.flatMap(row => [row.owner_id, row.user_id]);
+  const told = answered.flatMap(row => [row.owner_id, row.user_id]);
   await touchUsers(tx, told, ['circle']);
+}
+
+async function acceptDirectRequests(
+  tx: Transaction,
+  ownerIds: string[],
+  senderIds: string[],
+): Promise<void> {
+  const accepted = await tx.db
+    .updateTable('members')
+    .set({ request: 0 })
+    .where('user_id', 'in', ownerIds)
+    .where('peer_id', 'in', senderIds)
+    .where('request', '=', 1)
+    .where(hasInCircle(sql.ref('members.user_id'), sql.ref('members.peer_id')))
+    .returning(['chat_id', 'visible_after'])
+    .execute();
+  for (const { chat_id, visible_after: upTo } of accepted) {
+    if (upTo === 0) continue;
+    // Their marks count from here on, and pass over what went with a deleted request.
+    const gaps: TickGap[] = [{ after: 0, upTo, tick: 'sent' }];
+    await tx.db
+      .updateTable('chats')
+      .set({ tick_gaps: JSON.stringify(gaps) })
+      .where('id', '=', chat_id)
+      .execute();
+  }
+  const chatIds = accepted.map(row => row.chat_id);
+  await touchMemberships(tx, eb => eb('chat_id', 'in', chatIds));
 }
 
 /**
@@ -73,19 +101,8 @@ export async function addUnlessRemoved(
   if (rows.length === 0) return;
   const owners = [...new Set(rows.map(row => row.owner_id))];
   const added = [...new Set(rows.map(row => row.user_id))];
-  const accepted = await tx.db
-    .updateTable('members')
-    .set({ request: 0 })
-    .where('user_id', 'in', owners)
-    .where('peer_id', 'in', added)
-    .where(hasInCircle(sql.ref('members.user_id'), sql.ref('members.peer_id')))
-    .returning('chat_id')
-    .execute();
-  const chatIds = accepted.map(row => row.chat_id);
-  await touchMemberships(tx, eb =>
-    eb('user_id', 'in', owners).and('chat_id', 'in', chatIds),
-  );
-  await settleRequests(tx, owners);
+  await acceptDirectRequests(tx, owners, added);
+  await dropConnectionRequests(tx, owners);
   await touchUsers(tx, owners, ['circle', 'wishes']);
   // They may now see the owners' wishes.
   await touchUsers(tx, added, ['wishes']);

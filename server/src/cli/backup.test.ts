@@ -55,6 +55,10 @@ test('a restore ends sign-ins, changes the epoch, repeats deletions, and can be 
   const group = await ana.group('Family', [ben, cy]);
   await ana.say(group, 'Before');
   await cy.say(group, 'zanzibar');
+  await kithOk('host', ana.phone, ...place);
+  const link = await ana.call('createSignInLink', {
+    params: { userId: ben.id },
+  });
   await kithOk('backup', backup, ...place);
   const file = await upload(ana, 'file', Buffer.from('later'));
   await ana.say(group, { text: 'After', attachmentIds: [file.id] });
@@ -75,6 +79,9 @@ test('a restore ends sign-ins, changes the epoch, repeats deletions, and can be 
   expect((await ana.try('getMe')).status).toBe(401);
   const anaAgain = await server.person('Ana', ana.phone);
   expect(await epochOf(anaAgain)).not.toBe(epoch);
+  expect((await anaAgain.try('redeemInvitation', { body: link })).code).toBe(
+    'invitation_expired',
+  );
   expect(await anaAgain.texts(group)).toEqual(['Before', null]);
   expect(await kithOk('users', ...place)).not.toContain(cy.phone);
   expect(

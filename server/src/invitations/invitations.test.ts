@@ -172,6 +172,16 @@ describe("a member's invitation", () => {
     expect((await guest('previewLink', body, on)).code).toBe('invitation_used');
   });
 
+  test('gives neither their number nor their groups to someone whom they block', async () => {
+    const [ana, max] = [await server.person('Ana'), await server.person('Max')];
+    const group = await ana.group('Club', []);
+    const { token } = await invite(ana, { chatIds: [group.id] });
+    await ana.call('block', { params: { userId: max.id } });
+    await max.call('acceptInvitation', { body: { token } });
+    expect([await circleOf(ana), await circleOf(max)]).toEqual([[], []]);
+    expect(await max.chats()).toEqual([]);
+  });
+
   test('names only groups that they run', async () => {
     const [ana, ben] = await server.family('Ana', 'Ben');
     const body = { chatIds: [(await ana.group('Club', [ben])).id] };

@@ -1,4 +1,5 @@
 import type { RouteRequest, routes } from '@kith/protocol';
+import { relationsOf } from '../access/consent';
 import { admissionProblem } from '../accounts/admission';
 import { redeemCode } from '../accounts/codes';
 import { setHost } from '../accounts/standing';
@@ -56,7 +57,13 @@ async function grantWhatItOffers(
   if (link.kind === 'signIn') return;
   if (link.kind === 'host') await setHost(tx, userId, true);
   if (link.kind !== 'group' && link.inviter_id && link.inviter_id !== userId) {
-    await connect(tx, userId, [link.inviter_id]);
+    const relations = await relationsOf(tx.db, userId, [link.inviter_id]);
+    const inviter = relations.get(link.inviter_id);
+    // A link can be passed on, also to someone whom its maker blocks.
+    if (inviter?.theirs.blocks) return;
+    if (inviter && !inviter.mine.blocks) {
+      await connect(tx, userId, [link.inviter_id]);
+    }
   }
   await enterGroups(tx, link, userId);
 }

@@ -94,7 +94,7 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
   await db.deleteFrom('spending').where('key', '=', userId).execute();
   await db
     .updateTable('members')
-    .set({ pinned: 0, muted_until: null })
+    .set({ pinned: 0, archived: 0, marked_unread: 0, muted_until: null, shares_number: null })
     .where('user_id', '=', userId)
     .execute();
   await db

@@ -79,7 +79,10 @@ async function prepare(staged: Context, old: Db): Promise<void> {
   }
   await repeatDeletions(staged, old);
   await db.deleteFrom('sessions').execute();
+  // What lets someone in once may have done so since the backup.
   await db.deleteFrom('codes').execute();
+  await db.deleteFrom('connect_codes').execute();
+  await db.deleteFrom('invitations').where('kind', '=', 'signIn').execute();
   await writeMeta(db, 'epoch', randomUUID());
 
   // Newer media stays for as long as the snapshot that refers to it.

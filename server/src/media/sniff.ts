@@ -25,7 +25,12 @@ const BY_EXTENSION: Record<string, string> = {
 
 export async function sniff(file: string): Promise<string> {
   const { fileTypeFromFile } = await import('file-type');
-  const type = await fileTypeFromFile(file).catch(() => undefined);
+  const type = await fileTypeFromFile(file).catch(
+    (error: NodeJS.ErrnoException) => {
+      // Its parsers throw on a damaged file, which then has no type.
+      if (error.syscall) throw error;
+    },
+  );
   return type?.mime ?? UNKNOWN;
 }
 

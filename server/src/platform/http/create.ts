@@ -13,9 +13,12 @@ import { Refusal, refusalFor } from '../refusal';
 import { followRenewals, readCertificate } from './certificate';
 import { setSecurityHeaders } from './headers';
 import { limitTime } from './lifetime';
+import { pacePages } from './pacing';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
+    /** It takes its turns in `handle`. */
+    isCall?: boolean;
     untimed?: boolean;
   }
 }
@@ -61,6 +64,7 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
     if (!request.routeOptions.config.untimed) limitTime(reply);
     done();
   });
+  pacePages(ctx, http);
   await http.register(cookie);
   await setSecurityHeaders(http, ctx.config);
   return http;

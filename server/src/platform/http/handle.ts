@@ -20,6 +20,7 @@ import {
 } from '../tokens';
 import { streamOf } from '../turns';
 import { endOf, holdTurn } from './lifetime';
+import { networkOf } from './network';
 
 export type Call<R extends Route> = RouteRequest<R> &
   (R extends { auth: 'public' } ? unknown : Caller) & {
@@ -49,7 +50,7 @@ async function authenticate(
 ): Promise<Caller> {
   const bearer = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '');
   const cookie = auth === 'download' && request.cookies[DOWNLOAD_COOKIE];
-  const caller = await ctx.shares.arrivals.run(request.ip, () =>
+  const caller = await ctx.shares.arrivals.run(networkOf(request.ip), () =>
     !bearer && cookie
       ? callerOfDownloadToken(ctx, cookie)
       : callerOfAccessToken(ctx, bearer?.[1] ?? ''),
@@ -74,7 +75,7 @@ export function createApi(ctx: Context, http: FastifyInstance): Api {
     job: () => T | Promise<T>,
     signal?: AbortSignal,
   ): Promise<T> =>
-    work.run(callers.get(request)?.userId ?? request.ip, job, signal);
+    work.run(callers.get(request)?.userId ?? networkOf(request.ip), job, signal);
 
   const asCaller = <T>(request: FastifyRequest, job: () => Promise<T>) =>
     actFor(ctx.db, callers.get(request), job);
@@ -116,7 +117,7 @@ export function createApi(ctx: Context, http: FastifyInstance): Api {
         method: route.method,
         url: route.path,
         bodyLimit: isPublic ? LIMITS.publicJsonBytes : LIMITS.jsonBytes,
-        config: { untimed: isTransfer },
+        config: { isCall: true, untimed: isTransfer },
         // Before the body is read, so that it costs nothing until it has a turn.
         async onRequest(request, reply) {
           reply.header('cache-control', 'no-store');

@@ -37,16 +37,17 @@ export function endOf(reply: FastifyReply): AbortSignal {
   return ending.signal;
 }
 
-/** Waits for a turn, which the call then holds until it ends. */
+/** Waits for a turn, which the call then holds until it ends. Answers what ends it sooner. */
 export async function holdTurn(
   turns: Turns,
   userId: string,
   reply: FastifyReply,
-): Promise<void> {
+): Promise<() => void> {
   const ended = endOf(reply);
   const endTurn = await turns.take(userId, ended);
   if (ended.aborted) endTurn();
   else ended.addEventListener('abort', endTurn);
+  return endTurn;
 }
 
 /** The body must have come, and the answer begun, within the time limit of a call. */
