@@ -12,6 +12,8 @@ export interface Route {
   auth?: 'public' | 'download';
   /** It carries or processes a file, so like a download it has no limit on its time. */
   upload?: true;
+  /** It waits for the SMS gateway or the mail server. */
+  sendsCode?: true;
   params?: v.GenericSchema;
   query?: v.GenericSchema;
   body?: v.GenericSchema;

@@ -10,7 +10,7 @@ import { purge } from './lifecycle/purge';
 import { upload } from './media/testing/uploads';
 import type { Client } from './testing/client';
 import { expectErrors } from './testing/logged';
-import { useServer } from './testing/server';
+import { freshPhone, useServer } from './testing/server';
 
 const server = useServer();
 afterEach(() => void vi.useRealTimers());
@@ -95,6 +95,39 @@ test("calls beyond a user's share wait, then are refused, and hold up nobody els
 
   held[0]!.outgoing.destroy();
   for (const { answer } of waiting) expect((await answer).statusCode).toBe(200);
+});
+
+test("files and 404s beyond an address's share wait, then are refused, and hold up no call", async () => {
+  const ana = await server.person('Ana');
+  const { pages } = server.ctx.shares;
+  const busy = await Promise.all(times(4, () => pages.take('127.0.0.1')));
+  let waiting: ReturnType<typeof open>[] = [];
+  await asking(pages, AT_ONCE.waiting, () => {
+    waiting = times(AT_ONCE.waiting / 2, () => [
+      open(ana, 'GET', '/nowhere'),
+      open(ana, 'GET', '/app/assets/nothing.js'),
+    ]).flat();
+  });
+  expect((await ana.fetch('/health')).status).toBe(429);
+  await ana.call('getMe');
+
+  for (const end of busy) end();
+  for (const { answer } of waiting) expect((await answer).statusCode).toBe(404);
+});
+
+test('a gateway that hangs holds up only those who ask for a code', async () => {
+  const guest = server.guest();
+  let answer: () => void;
+  const hanging = new Promise<void>(resolve => (answer = resolve));
+  const send = vi.spyOn(server.ctx.courier, 'send').mockReturnValue(hanging);
+  const asked = times(4, () =>
+    guest.call('requestCode', { body: { phone: freshPhone() } }),
+  );
+  await vi.waitFor(() => expect(send).toHaveBeenCalledTimes(4), 20_000);
+  await guest.call('getSettings');
+  answer!();
+  await Promise.all(asked);
+  send.mockRestore();
 });
 
 test('calls that were pipelined on a link that broke give their turns back', async () => {

@@ -112,8 +112,8 @@ test('nothing of a blocked person shows in a group until it is asked for', async
   await max.call('updateMe', { body: { displayName: 'Buy more' } });
   await max.call('updateGroup', { params: group, body: { title: 'Road' } });
 
-  await expect(chatRow(page, 'Road')).toContainText('from a blocked person');
-  await chatRow(page, 'Road').click();
+  await expect(chatRow(page, 'Street')).toContainText('from a blocked person');
+  await chatRow(page, 'Street').click();
   await expect(bubble(page, 'No thanks')).toContainText(
     'from a blocked person',
   );

@@ -93,6 +93,7 @@ export const accountRoutes = {
   requestCode: {
     method: 'POST',
     path: '/auth/code',
+    sendsCode: true,
     summary: 'Send a one-time code to a number',
     auth: 'public',
     body: v.object({ phone: Phone }),
@@ -147,6 +148,7 @@ export const accountRoutes = {
   requestNumberCode: {
     method: 'POST',
     path: '/me/phone/code',
+    sendsCode: true,
     summary: "Send a one-time code to the caller's new number",
     body: v.object({ phone: Phone }),
     response: v.object({ resendAfter: v.number() }),

@@ -63,6 +63,7 @@ export const emailRoutes = {
   setEmail: {
     method: 'PUT',
     path: '/me/email',
+    sendsCode: true,
     summary:
       'Mail a code to an address. A verified one stays in use until this one is',
     body: v.object({ email: EmailAddress, language: v.optional(MailLanguage) }),

@@ -103,6 +103,7 @@ export const invitationRoutes = {
   requestInvitedCode: {
     method: 'POST',
     path: '/auth/invitation/code',
+    sendsCode: true,
     summary:
       'Send a code to someone who holds a link, also where strangers may not register',
     auth: 'public',

@@ -2,6 +2,7 @@ import { LIMITS, type Role } from '@kith/protocol';
 import { reachProblem, relationsOf } from '../access/consent';
 import { spend } from '../platform/allowance';
 import { touchUsers } from '../platform/announce';
+import { NO_CHOICES } from '../platform/database/tables/chats';
 import { flag } from '../platform/database/tables/define';
 import { Refusal } from '../platform/refusal';
 import { DAY_MS } from '../platform/time';
@@ -47,11 +48,7 @@ export async function admit(
     visible_after: chat.last_seq,
     read_seq: chat.last_seq,
     delivered_seq: chat.last_seq,
-    pinned: 0,
-    archived: 0,
-    marked_unread: 0,
-    muted_until: null,
-    shares_number: null,
+    ...NO_CHOICES,
   } as const;
   await tx.db
     .insertInto('members')

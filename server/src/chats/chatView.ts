@@ -148,10 +148,14 @@ export async function chatViews(
     return {
       id: row.chat_id,
       type: row.type,
-      title: peer?.deleted ? DELETED_ACCOUNT : (peer?.displayName ?? row.title),
-      photoUrl: peer ? peer.avatarUrl : photoUrl(row.photo_id),
+      title: peer?.deleted
+        ? DELETED_ACCOUNT
+        : (peer?.displayName ?? row.known_title ?? row.title),
+      photoUrl: peer
+        ? peer.avatarUrl
+        : photoUrl(row.photo_changed ? null : row.photo_id),
       peer,
-      description: row.description ?? undefined,
+      description: (row.known_description ?? row.description) || undefined,
       onlyAdminsPost: row.only_admins_post ? true : undefined,
       onlyAdminsPin: row.only_admins_pin ? true : undefined,
       pinnedIds: pinsOf

@@ -1,9 +1,4 @@
-import {
-  chatIdFrom,
-  type GroupRules,
-  type Member,
-  type Role,
-} from '@kith/protocol';
+import { chatIdFrom, type Member, type Role } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
 import { requireMembership } from '../access/chats';
 import { personColumns, personView } from '../access/people';
@@ -15,7 +10,7 @@ import { isoTime } from '../platform/time';
 import { lockKey, type Transaction } from '../platform/transaction';
 import { addFromCircle, admit } from './arrival';
 import { removeMember } from './departure';
-import { setGroupRules } from './groupRules';
+import { updateGroup } from './groupProfile';
 import { lockAsAdmin, lockChat, type LockedChat, memberOf } from './lock';
 import { postNotice } from './notices';
 
@@ -107,35 +102,6 @@ export async function addMembers(
   const added = await addAndTell(tx, chat, adminId, wanted);
   if (!added && wanted.some(id => !memberOf(chat, id))) {
     throw new Refusal('cannot_add');
-  }
-}
-
-export async function updateGroup(
-  tx: Transaction,
-  chatId: string,
-  adminId: string,
-  {
-    title,
-    photoId,
-    ...rules
-  }: { title?: string; photoId?: string | null } & GroupRules,
-): Promise<void> {
-  await lockAsAdmin(tx, chatId, adminId);
-  await setGroupRules(tx, chatId, rules);
-  const chat = tx.db.updateTable('chats').where('id', '=', chatId);
-  if (title !== undefined) {
-    const { numUpdatedRows } = await chat
-      .set({ title })
-      .where('title', '!=', title)
-      .executeTakeFirst();
-    if (numUpdatedRows > 0) {
-      await postNotice(tx, chatId, adminId, { kind: 'renamed', title });
-    }
-  }
-  if (photoId !== undefined) {
-    await requireOwnPhoto(tx.db, adminId, photoId);
-    await chat.set({ photo_id: photoId }).execute();
-    await postNotice(tx, chatId, adminId, { kind: 'photoChanged' });
   }
 }
 

@@ -2,7 +2,7 @@ import type { MuteSpan, RouteRequest, routes } from '@kith/protocol';
 import type { Updateable } from 'kysely';
 import { touchMemberships } from '../platform/announce';
 import type { Tables } from '../platform/database/tables';
-import { flag } from '../platform/database/tables/define';
+import { flagIfGiven } from '../platform/database/tables/define';
 import { DAY_MS, HOUR_MS } from '../platform/time';
 import type { Transaction } from '../platform/transaction';
 import { lockAsMember } from './lock';
@@ -15,9 +15,6 @@ const MUTED_UNTIL: Record<MuteSpan, (now: number) => number | null> = {
   week: now => now + 7 * DAY_MS,
   always: () => FOREVER,
 };
-
-const flagIfGiven = (value: boolean | undefined) =>
-  value === undefined ? undefined : flag(value);
 
 /** Changes what is one member's alone, and tells their devices. */
 export async function updateMembership(

@@ -5,13 +5,8 @@ import { transact, type Transaction } from '../platform/transaction';
 import { chatView, listChats } from './chatView';
 import { removeMember } from './departure';
 import { openDirectChat } from './direct';
-import {
-  addMembers,
-  createGroup,
-  listMembers,
-  setRole,
-  updateGroup,
-} from './groups';
+import { updateGroup } from './groupProfile';
+import { addMembers, createGroup, listMembers, setRole } from './groups';
 import { answerHeartbeats } from './heartbeat';
 import {
   createInvite,

@@ -1,5 +1,7 @@
 import { tickOf } from '@kith/protocol';
 import { describe, expect, test } from 'vitest';
+import { photo } from '../media/testing/fixtures';
+import { upload } from '../media/testing/uploads';
 import { DAY_MS, HOUR_MS } from '../platform/time';
 import { useServer } from '../testing/server';
 
@@ -222,6 +224,30 @@ describe('blocking', () => {
     ]);
     await unblock(ana, max);
     expect(await answers()).toEqual(Array(5).fill('Call me now'));
+  });
+
+  test('what they call a group reaches the blocker only after an unblock', async () => {
+    const [ana, ben, max] = await server.family('Ana', 'Ben', 'Max');
+    const params = await max.group('Street', [ana, ben]);
+    await max.call('setRole', {
+      params: { ...params, userId: ben.id },
+      body: { role: 'admin' },
+    });
+    const update = (admin, body) => admin.call('updateGroup', { params, body });
+    const seenBy = async person => {
+      const { title, description, photoUrl } = await person.chat(params);
+      return [title, description, Boolean(photoUrl)];
+    };
+    await block(ana, max);
+    const { id: photoId } = await upload(max, 'photo', await photo());
+    await update(max, { title: 'Call me', description: 'Soon', photoId });
+    await update(max, { title: 'Call me now' });
+    expect(await seenBy(ana)).toEqual(['Street', undefined, false]);
+    expect(await seenBy(ben)).toEqual(['Call me now', 'Soon', true]);
+    await update(ben, { title: 'Road' });
+    expect(await seenBy(ana)).toEqual(['Road', undefined, false]);
+    await unblock(ana, max);
+    expect(await seenBy(ana)).toEqual(['Road', 'Soon', true]);
   });
 
   test('a block takes their requests with it', async () => {

@@ -2,17 +2,21 @@ import type { Person } from '@kith/protocol';
 import { personColumns, personView } from '../access/people';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import type { Db } from '../platform/database/tables';
-import { WITHHELD } from '../platform/database/tables/chats';
+import { NOTHING_KEPT, WITHHELD } from '../platform/database/tables/chats';
 import { invalidateChats } from '../platform/invalidate';
+import { inPages, type List } from '../platform/pages';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { declineConnection } from './requests';
 
-export async function listBlocked(db: Db, ownerId: string): Promise<Person[]> {
+export async function listBlocked(
+  db: Db,
+  ownerId: string,
+): Promise<List<Person>> {
   const rows = await db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.user_id')
-    .select(personColumns(ownerId))
+    .select('users.id')
     .where('owner_id', '=', ownerId)
     // A number that has registered again is listed under its new account.
     .where(eb =>
@@ -24,7 +28,14 @@ export async function listBlocked(db: Db, ownerId: string): Promise<Person[]> {
     )
     .orderBy('blocks.created_at', 'desc')
     .execute();
-  return rows.map(personView);
+  return inPages(rows, async ids => {
+    const people = await db
+      .selectFrom('users')
+      .select(personColumns(ownerId))
+      .where('id', 'in', ids)
+      .execute();
+    return people.map(personView);
+  });
 }
 
 async function announceBlock(
@@ -100,6 +111,26 @@ async function markUndelivered(
   if (numUpdatedRows > 0) await invalidateChats(tx, [direct.chat_id]);
 }
 
+/** The owner sees this person's groups as they are, unless someone else whom they block was in one too. */
+async function showGroups(
+  tx: Transaction,
+  ownerId: string,
+  userId: string,
+): Promise<void> {
+  const chats = tx.db.selectFrom('members as them').select('them.chat_id');
+  const blocked = tx.db
+    .selectFrom('blocks')
+    .select('blocks.user_id')
+    .where('owner_id', '=', ownerId);
+  await tx.db
+    .updateTable('members')
+    .set(NOTHING_KEPT)
+    .where('user_id', '=', ownerId)
+    .where('chat_id', 'in', chats.where('them.user_id', '=', userId))
+    .where('chat_id', 'not in', chats.where('them.user_id', 'in', blocked))
+    .execute();
+}
+
 export async function unblock(
   tx: Transaction,
   ownerId: string,
@@ -112,5 +143,6 @@ export async function unblock(
     .executeTakeFirst();
   if (numDeletedRows === 0n) return;
   await markUndelivered(tx, ownerId, userId);
+  await showGroups(tx, ownerId, userId);
   await announceBlock(tx, ownerId, userId);
 }

@@ -23,7 +23,10 @@ export async function lockCircles(
 }
 
 /** What these people asked, or were asked, has its answer once each has the other. */
-async function dropConnectionRequests(tx: Transaction, ids: string[]): Promise<void> {
+async function dropConnectionRequests(
+  tx: Transaction,
+  ids: string[],
+): Promise<void> {
   const asker = sql.ref('connection_requests.owner_id');
   const asked = sql.ref('connection_requests.user_id');
   const answered = await tx.db

@@ -15,7 +15,7 @@ const REQUEST_MS = 30 * DAY_MS;
 
 /** The title of a group that the user and the row `users` have both accepted. */
 const groupWith = (userId: string): RawBuilder<string | null> => sql`(
-  select min(chats.title) from members them
+  select min(coalesce(me.known_title, chats.title)) from members them
   join members me on me.chat_id = them.chat_id and me.user_id = ${userId}
   join chats on chats.id = them.chat_id
   where them.user_id = users.id and them.peer_id is null

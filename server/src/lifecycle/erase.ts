@@ -5,6 +5,7 @@ import { eraseGoals } from '../goals/changes';
 import { eraseInvitations } from '../invitations/erase';
 import { dropSaved } from '../messages/saved';
 import type { Context } from '../platform/context';
+import { NO_CHOICES } from '../platform/database/tables/chats';
 import { invalidateChats } from '../platform/invalidate';
 import { lockKey, transact, type Transaction } from '../platform/transaction';
 import { eraseKeys } from '../sealing/accountKeys';
@@ -94,7 +95,7 @@ async function eraseRest(tx: Transaction, userId: string): Promise<void> {
   await db.deleteFrom('spending').where('key', '=', userId).execute();
   await db
     .updateTable('members')
-    .set({ pinned: 0, archived: 0, marked_unread: 0, muted_until: null, shares_number: null })
+    .set(NO_CHOICES)
     .where('user_id', '=', userId)
     .execute();
   await db

@@ -18,10 +18,15 @@ export interface Shares {
   transfers: Turns;
   /** Work on the main thread and the database. A turn of it never waits for a client. */
   work: Turns;
+  /** The same for calls that wait for the SMS gateway or the mail server, which may hang. */
+  codes: Turns;
+  /** The app's files, other pages and 404s, by network address. */
+  pages: Turns;
 }
 
 export function openShares(time: Rate): Shares {
   const { calls, transfers, waiting } = AT_ONCE;
+  const work = { each: WORK_OF_ONE, total: WORK_OF_ALL, waiting, time };
   return {
     arrivals: new Turns({
       each: ARRIVALS,
@@ -30,6 +35,8 @@ export function openShares(time: Rate): Shares {
     }),
     calls: new Turns({ each: calls, waiting }),
     transfers: new Turns({ each: transfers, waiting }),
-    work: new Turns({ each: WORK_OF_ONE, total: WORK_OF_ALL, waiting, time }),
+    work: new Turns(work),
+    codes: new Turns(work),
+    pages: new Turns(work),
   };
 }

@@ -3,6 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import type * as v from 'valibot';
 import type { Context } from './context';
+import { networkOf } from './http/network';
 import { limitLinks } from './links';
 import type { UserSocket } from './realtime';
 import { parseInput, Refusal, refusalFor } from './refusal';
@@ -29,14 +30,14 @@ export function guardSockets(ctx: Context): void {
       // Until the upgrade is answered, nobody else hears that its link broke.
       socket.on('error', cutLink);
       ctx.shares.arrivals
-        .run(socket.remoteAddress ?? '', () => next())
+        .run(networkOf(socket.remoteAddress ?? ''), () => next())
         .catch(next);
     },
   );
   io.use((socket, next) => {
     const { token } = socket.handshake.auth as { token?: unknown };
     ctx.shares.arrivals
-      .run(socket.handshake.address, () =>
+      .run(networkOf(socket.handshake.address), () =>
         callerOfAccessToken(ctx, typeof token === 'string' ? token : ''),
       )
       .then(

@@ -24,9 +24,9 @@ interface Contents {
   user: User & { email: string | null };
   chats: ExportedChat[];
   saved: List<Message>;
-  contacts: Contact[];
+  contacts: List<Contact>;
   waiting: WaitingNumber[];
-  blocked: Person[];
+  blocked: List<Person>;
   wishes: List<Wish>;
   goals: List<History>;
   cards: List<Card>;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Blobs } from './blobs';
+import { unlessMissing } from './folder';
 import { type NewFileOptions, withNewFile } from './newFile';
 
 /** Lends a folder of its own to a job, and clears it away however the job ends. */
@@ -43,9 +44,9 @@ export async function clearScratch(
   { scratchDir }: Blobs,
   untouchedSince: number,
 ): Promise<void> {
-  for (const name of await readdir(scratchDir).catch(() => [])) {
+  for (const name of (await readdir(scratchDir).catch(unlessMissing)) ?? []) {
     const folder = join(scratchDir, name);
-    const stats = await stat(folder).catch(() => null);
+    const stats = await stat(folder).catch(unlessMissing);
     if (stats && stats.mtimeMs < untouchedSince) {
       await rm(folder, { recursive: true, force: true });
     }

@@ -96,7 +96,9 @@ export class ImmediateDriver extends SqliteDriver {
   // After some errors, a full disk among them, SQLite has rolled back already,
   // and its complaint about that would hide the cause.
   override async rollbackTransaction(link: DatabaseConnection): Promise<void> {
-    await super.rollbackTransaction(link).catch(() => {});
+    await super.rollbackTransaction(link).catch((error: Error) => {
+      if (!error.message.includes('no transaction is active')) throw error;
+    });
   }
 }
 

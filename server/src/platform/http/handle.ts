@@ -66,7 +66,7 @@ function parseParams(schema: v.GenericSchema, params: unknown): unknown {
 }
 
 export function createApi(ctx: Context, http: FastifyInstance): Api {
-  const { calls, transfers, work } = ctx.shares;
+  const { calls, transfers, work, codes } = ctx.shares;
   const callers = new WeakMap<FastifyRequest, Caller>();
 
   /** Callers who are not signed in take turns by their address. */
@@ -74,8 +74,13 @@ export function createApi(ctx: Context, http: FastifyInstance): Api {
     request: FastifyRequest,
     job: () => T | Promise<T>,
     signal?: AbortSignal,
+    turns = work,
   ): Promise<T> =>
-    work.run(callers.get(request)?.userId ?? networkOf(request.ip), job, signal);
+    turns.run(
+      callers.get(request)?.userId ?? networkOf(request.ip),
+      job,
+      signal,
+    );
 
   const asCaller = <T>(request: FastifyRequest, job: () => Promise<T>) =>
     actFor(ctx.db, callers.get(request), job);
@@ -113,6 +118,7 @@ export function createApi(ctx: Context, http: FastifyInstance): Api {
     handle(route, handler) {
       const isTransfer = route.upload ?? route.auth === 'download';
       const isPublic = route.auth === 'public';
+      const turns = route.sendsCode ? codes : work;
       http.route({
         method: route.method,
         url: route.path,
@@ -142,7 +148,7 @@ export function createApi(ctx: Context, http: FastifyInstance): Api {
             });
           await (isTransfer
             ? respond()
-            : inTurn(request, respond, endOf(reply)));
+            : inTurn(request, respond, endOf(reply), turns));
           return reply;
         },
       });

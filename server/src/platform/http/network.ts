@@ -2,6 +2,6 @@ import ipaddr from 'ipaddr.js';
 
 /** One household gets a whole IPv6 /64, so that is what counts as its address. */
 export function networkOf(address: string): string {
-  if (!ipaddr.isValid(address)) return address;
+  if (!address.includes(':') || !ipaddr.isValid(address)) return address;
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }

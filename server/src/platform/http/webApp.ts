@@ -31,7 +31,7 @@ export async function serveWebApp(http: FastifyInstance): Promise<void> {
           throw new Refusal('not_found');
         }
         asked.add(request);
-        return reply.status(200).sendFile('index.html');
+        void reply.status(200).sendFile('index.html');
       });
     },
     { prefix: '/app' },

@@ -17,6 +17,23 @@ export const WITHHELD = { no: 0, secretly: 1, openly: 2 } as const;
 /** The `expires_at` of a message that has disappeared, and has been erased. */
 export const EXPIRED = 0;
 
+/** A member who sees the group as it is. */
+export const NOTHING_KEPT = {
+  known_title: null,
+  known_description: null,
+  photo_changed: null,
+} as const;
+
+/** A member who has made no choice about the chat. */
+export const NO_CHOICES = {
+  ...NOTHING_KEPT,
+  pinned: 0,
+  archived: 0,
+  marked_unread: 0,
+  muted_until: null,
+  shares_number: null,
+} as const;
+
 export interface MessageRow {
   chat_id: string;
   seq: number;
@@ -103,6 +120,10 @@ export interface ChatTables {
     muted_until: number | null;
     /** Null until they have answered. */
     shares_number: Flag | null;
+    /** What they knew of the group, once an admin whom they block has changed it. */
+    known_title: string | null;
+    known_description: string | null;
+    photo_changed: 1 | null;
     rev: Generated<number>;
   };
   applicants: { chat_id: string; user_id: string; created_at: number };

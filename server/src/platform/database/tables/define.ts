@@ -8,6 +8,10 @@ export type Flag = 0 | 1;
 
 export const flag = (value: unknown): Flag => (value ? 1 : 0);
 
+/** For a change that leaves out what stays. */
+export const flagIfGiven = (value: boolean | undefined): Flag | undefined =>
+  value === undefined ? undefined : flag(value);
+
 /**
  * Runs DDL written in what both databases share. Times are `bigint`
  * milliseconds. `without rowid` stores a SQLite table in key order, and is
