@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { expectOnline } from '../support/device';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { button } from '../support/locators';
 import { qrTextOn, showToCamera } from '../support/scanning';
@@ -26,7 +27,7 @@ test('members of a club share a number, ask to connect, and remove someone', asy
   await expectAccessible(page);
   await press(page, 'Share my number');
   await expect(page.getByText('Share your number here?')).toBeHidden();
-  expect(await circleOf(me)).toEqual(['Ana', 'Sam']);
+  await expect.poll(() => circleOf(me)).toEqual(['Ana', 'Sam']);
 
   await page.goto(`./person/${ben.id}`);
   await press(page, 'Ask to connect');
@@ -58,9 +59,9 @@ test('a personal QR code connects two people, once', async ({ kith }) => {
   await showToCamera(bens, await card.screenshot());
   await press(bens, 'Scan their code');
   await shown(bens, 'Ana');
-  await press(bens, 'Connect');
+  await expectOnline(anas);
+  await Promise.all([shown(anas, 'Ben is in your Circle'), press(bens, 'Connect')]);
   await shown(bens, 'Remove from Circle');
-  await shown(anas, 'Ben is in your Circle');
   await expect.poll(() => qrTextOn(card)).not.toBe(link);
 
   // As when a phone's own camera opens the link.

@@ -31,6 +31,7 @@ test('a sheet takes the focus, holds it, and gives it back on Escape', async ({
   await expect(opener).toBeFocused();
 
   await opener.press('Enter');
+  await expect(button(sheet, 'Close')).toBeFocused();
   await page.mouse.click(5, 5);
   await expect(sheet).toBeHidden();
 });

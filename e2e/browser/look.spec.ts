@@ -38,10 +38,10 @@ test('the last chat scrolls clear of the tab bar, and search stays at hand', asy
   for (let n = 1; n <= 12; n++) await ana.group(`Club ${n}`, []);
   const page = await kith.open(ana);
   await chatRow(page, 'Club 12').hover();
-  await page.mouse.wheel(0, 2000);
   const bar = await page.getByRole('tablist').boundingBox();
   await expect
     .poll(async () => {
+      await page.mouse.wheel(0, 2000);
       const { y, height } = await chatRow(page, 'Club 1').boundingBox();
       return y + height;
     })
@@ -81,10 +81,10 @@ test('a sheet that is dragged down closes, but asks first about what was typed',
   const page = await kith.open(await kith.person('Ana'));
   const link = page.getByRole('dialog').getByRole('textbox');
   async function drag(distance: number) {
-    const { x, y } = await page
-      .getByRole('dialog')
-      .getByRole('heading')
-      .boundingBox();
+    const heading = page.getByRole('dialog').getByRole('heading');
+    // It waits until the sheet has sprung back.
+    await heading.scrollIntoViewIfNeeded();
+    const { x, y } = await heading.boundingBox();
     await page.mouse.move(x + 9, y + 9);
     await page.mouse.down();
     await page.mouse.move(x + 9, y + 9 + distance, { steps: 5 });
@@ -131,6 +131,6 @@ for (const [reducedMotion, expected] of [
     await button(page, /^Language/).click({ delay: 200 });
     await expect(page.getByRole('dialog')).toBeVisible();
     // Neither of the two needs a layout or a paint.
-    expect(await moved.evaluate(set => [...set].sort())).toEqual(expected);
+    await expect.poll(() => moved.evaluate(set => [...set].sort())).toEqual(expected);
   });
 }

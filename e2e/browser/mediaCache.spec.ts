@@ -8,6 +8,7 @@ import {
   recordWebm,
   watchRequests,
 } from '../support/attachments';
+import { expectStored } from '../support/device';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { keptMedia } from '../support/keptMedia';
 import { answer, button, seen } from '../support/locators';
@@ -71,6 +72,11 @@ test('pictures are fetched once, show offline, and go with what carries them', a
   await expect.poll(() => isKept(front)).toBe(true);
   await button(page, /^Kitchen/).click();
   await expect.poll(() => shownWidths(page)).toEqual([60, 720]);
+
+  for (const one of [small, long]) {
+    await expect.poll(() => isKept(one)).toBe(true);
+    await expectStored(page, one.id);
+  }
 
   await page.route('**/media/**', route => route.abort());
   const requests = watchRequests(page, /^\/media\//);

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { expectOnline } from '../support/device';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { button, seen } from '../support/locators';
 
@@ -26,6 +27,8 @@ async function trayOf(page: Page, permission = 'granted') {
   }, permission);
   await page.reload();
   await page.getByRole('tablist').waitFor();
+  // What a device's first sync brings is no news.
+  await expectOnline(page);
   return {
     shown: expect.poll(() =>
       page.evaluate('[...tray.values()].map(one => one.text)'),

@@ -1,5 +1,6 @@
 import { startKith } from '../../server/src/testing/command';
 import { MailServer } from '../../server/src/testing/mailServer';
+import { expectOnline } from '../support/device';
 import {
   test as base,
   expect,
@@ -97,11 +98,11 @@ test("the unread count is in the tab's title and icon, and on the installed app'
   const last = await ben.say(chat, 'Two');
   await expect(page).toHaveTitle('(2) Kith');
   await expect(icon).toHaveAttribute('href', /^data:image\/png/);
-  expect(await page.evaluate('badge')).toBe(2);
+  await expect.poll(() => page.evaluate('window.badge')).toBe(2);
   await ana.read(last);
   await expect(page).toHaveTitle('Kith');
   await expect(icon).toHaveAttribute('href', /icon\.svg$/);
-  expect(await page.evaluate('badge')).toBe(0);
+  await expect.poll(() => page.evaluate('window.badge')).toBe(0);
 });
 
 test('a notification outlasts its page, and then opens its chat in a new window', async ({
@@ -115,6 +116,7 @@ test('a notification outlasts its page, and then opens its chat in a new window'
     permissions: ['notifications'],
   });
   await seen(page, 'Earlier').waitFor();
+  await expectOnline(page);
   await page.evaluate('navigator.serviceWorker.ready.then(() => {})');
   const context = page.context();
   const [worker] = context.serviceWorkers();

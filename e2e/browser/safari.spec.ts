@@ -99,7 +99,7 @@ test('a sign-in outlasts cleared storage, and a home-screen app gets its own', a
   await installed.goto('./');
   await expect(seen(installed, 'Show me')).toBeVisible();
   expect(await signIns()).toBe(before + 1);
-  expect(await installed.evaluate('askedToKeep')).toBe(true);
+  await expect.poll(() => installed.evaluate('window.askedToKeep')).toBe(true);
 });
 
 test("an iPhone's keyboard hides neither header, composer nor sheet, and the Home Screen is offered", async ({

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { expectOnline } from '../support/device';
 import { expect, signIn, test } from '../support/fixtures';
 import { answer, button, seen } from '../support/locators';
 import { pickPhoto } from '../support/pickPhoto';
@@ -86,6 +87,7 @@ test('a new sign-in is announced, and can be signed out from another device', as
 }) => {
   const ana = await kith.person('Ana');
   const first = await kith.open(ana);
+  await expectOnline(first);
   await expect(first.getByText('New sign-in')).toBeHidden();
   const second = await kith.open(ana, '', { userAgent: 'Firefox Windows' });
   await expect(
@@ -97,7 +99,7 @@ test('a new sign-in is announced, and can be signed out from another device', as
   await button(first, 'Sign out Firefox, Windows').click();
   await answer(first, 'Sign out');
   await expect(second.getByLabel('Phone number')).toBeVisible();
-  await expect(first.getByText('Firefox, Windows')).toBeHidden();
+  await expect(seen(first, /Firefox, Windows/)).toHaveCount(0);
 });
 
 test('signing out warns of unsent messages, then wipes the device', async ({

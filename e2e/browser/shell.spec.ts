@@ -1,3 +1,4 @@
+import { expectStored } from '../support/device';
 import {
   expect,
   expectAccessible,
@@ -170,6 +171,7 @@ test('the app can be installed, and opens offline with its chats', async ({
     installabilityErrors.filter(one => one.errorId !== 'in-incognito'),
   ).toEqual([]);
 
+  await expectStored(page, `history/${chat.id}`);
   await page.context().setOffline(true);
   await page.reload();
   await expect(seen(page, 'Picnic?')).toBeVisible();

@@ -1,18 +1,6 @@
 import type { Page } from '@playwright/test';
+import { expectStored, storedText } from '../support/device';
 import { expect, signIn, test } from '../support/fixtures';
-
-/** All that scripts can read of what the page has stored. */
-const storedText = (page: Page) =>
-  page.evaluate(async () => {
-    const result = request =>
-      new Promise<any>(
-        done => (request.onsuccess = () => done(request.result)),
-      );
-    const db = await result(indexedDB.open('kith-records'));
-    const store = db.transaction('records').objectStore('records');
-    const records = await result(store.getAll());
-    return JSON.stringify([records, { ...localStorage }, document.cookie]);
-  });
 
 async function anotherTab(page: Page, path = '') {
   const tab = await page.context().newPage();
@@ -39,8 +27,9 @@ test('tabs sign in and out together, and leave nothing behind', async ({
 
   await signIn(first, ana.phone);
   await expect(second.getByText('a private word')).toBeVisible();
-  await expect.poll(() => storedText(first)).toContain('a private word');
-  expect(await storedText(first)).not.toMatch(/token|eyJ/i);
+  await expectStored(first, 'a private word');
+  // A JWT's first two parts both start so. One alone can turn up in a key.
+  expect(await storedText(first)).not.toMatch(/token|eyJ[\w-]+\.eyJ/i);
 
   await first.getByRole('button', { name: 'Settings' }).click();
   await signOut(first);

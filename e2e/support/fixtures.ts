@@ -8,6 +8,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { Person } from '../../server/src/testing/client';
 import { type Reachable, startKith } from '../../server/src/testing/command';
+import { watchConnection } from './device';
 import { controlFaults } from './layout';
 import { Link } from './link';
 
@@ -76,7 +77,16 @@ export const test = base.extend<{ kith: Kith }, { server: Reachable }>({
           baseURL: `${url}/app/`,
           ...options,
         });
-        closing.push(context);
+        closing.push({
+          async close() {
+            // A route that is still fetching would fail the test.
+            for (const page of context.pages()) {
+              await page.unrouteAll({ behavior: 'ignoreErrors' });
+            }
+            await context.close();
+          },
+        });
+        context.on('page', watchConnection);
         context.on('weberror', error => errors.push(`${error.error().stack}`));
         context.on('console', line => {
           if (line.text().includes('Content Security')) {
@@ -100,7 +110,7 @@ export const test = base.extend<{ kith: Kith }, { server: Reachable }>({
       },
     };
     await use(kith);
-    for (const one of closing) await one.close();
+    for (const one of closing.reverse()) await one.close();
     expect(errors).toEqual([]);
   },
 });
@@ -110,17 +120,20 @@ const AXE = readFileSync(
   'utf8',
 );
 
-/** axe finds nothing serious in what is on screen, and each control suits a thumb and a keyboard. */
-export async function expectAccessible(page: Page) {
-  await page.evaluate(AXE);
+async function seriousViolations(page: Page) {
   const { violations } = await page.evaluate<any>(
     'axe.run({ resultTypes: ["violations"] })',
   );
-  const serious = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(
       ({ id, nodes }) => `${id}: ${nodes[0].failureSummary}\n${nodes[0].html}`,
     );
-  expect(serious).toEqual([]);
+}
+
+/** axe finds nothing serious in what is on screen, and each control suits a thumb and a keyboard. */
+export async function expectAccessible(page: Page) {
+  if (!(await page.evaluate('"axe" in window'))) await page.evaluate(AXE);
+  await expect.poll(() => seriousViolations(page)).toEqual([]);
   await expect.poll(() => controlFaults(page)).toEqual([]);
 }

@@ -9,6 +9,8 @@ async function family(kith) {
   const mine = await ana.say(chat, 'Picnic at noon');
   const theirs = await ben.say(chat, 'I bring bread');
   const page = await kith.open(ana, `chat/${chat.id}`);
+  // It comes a moment after the messages, and moves them.
+  await button(page, 'Share my number').waitFor();
   return { ana, ben, cy, chat, mine, theirs, page };
 }
 
@@ -17,11 +19,13 @@ test('a long press, the keyboard and a swipe each reach a message', async ({
 }) => {
   const { page } = await family(kith);
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await seen(page, 'I bring bread').click({ delay: 700 });
+  await seen(page, 'I bring bread').hover();
+  await page.mouse.down();
   await expect(button(page, 'Quote')).toBeVisible();
+  await page.mouse.up();
   await expectAccessible(page);
   await answer(page, 'Copy');
-  expect(await page.evaluate('navigator.clipboard.readText()')).toBe(
+  await expect.poll(() => page.evaluate('navigator.clipboard.readText()')).toBe(
     'I bring bread',
   );
 
@@ -144,6 +148,7 @@ test('an edit waits while another chat is open', async ({ kith }) => {
   });
   await chatRow(page, 'Ben').click();
   await choose(page, 'Picnic at noon', 'Edit');
+  await expect(composer(page)).toHaveValue('Picnic at noon');
   await composer(page).fill('Picnic at one');
   await chatRow(page, 'Cy').click();
   await expect(bubble(page, 'from Cy')).toBeVisible();
@@ -158,6 +163,7 @@ test('a refused edit says why, and hands its text back', async ({ kith }) => {
   const { ana, mine, page } = await family(kith);
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await choose(page, 'Picnic at noon', 'Edit');
+  await expect(composer(page)).toHaveValue('Picnic at noon');
   await composer(page).fill('Picnic at one');
   await page.context().setOffline(true);
   await button(page, 'Save edit').click();
@@ -170,7 +176,7 @@ test('a refused edit says why, and hands its text back', async ({ kith }) => {
   await expect(strip).toBeVisible();
   await button(page, 'Copy my text').click();
   await expect(strip).toBeHidden();
-  expect(await page.evaluate('navigator.clipboard.readText()')).toBe(
+  await expect.poll(() => page.evaluate('navigator.clipboard.readText()')).toBe(
     'Picnic at one',
   );
 });
@@ -186,21 +192,23 @@ test('a finger swipes inwards to quote, and outwards does nothing', async ({
   const devtools = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  async function swipe(text, way) {
+  async function swipe(text, way, follows) {
     const words = bubble(page, text).getByText(text);
+    // It waits until the bubble stands still.
+    await words.scrollIntoViewIfNeeded();
     const { x, y } = (await words.boundingBox())!;
     const at = step => ({ x: x + 20 + step * 10 * way, y: y + 10 });
     await touch('touchStart', at(0));
     for (let step = 1; step <= 8; step++) await touch('touchMove', at(step));
-    const moved = (await words.boundingBox())!.x - x;
+    const moved = async () => Math.sign((await words.boundingBox())!.x - x);
+    await expect.poll(moved).toBe(follows ? way : 0);
     await touch('touchEnd');
-    await expect.poll(async () => (await words.boundingBox())!.x).toBe(x);
-    return Math.sign(moved);
+    await expect.poll(moved).toBe(0);
   }
-  expect(await swipe('Mine', 1)).toBe(0);
+  await swipe('Mine', 1, false);
   await expect(button(page, 'Remove quote')).toBeHidden();
-  expect(await swipe('Theirs', 1)).toBe(1);
+  await swipe('Theirs', 1, true);
   await button(page, 'Remove quote').click();
-  expect(await swipe('Mine', -1)).toBe(-1);
+  await swipe('Mine', -1, true);
   await expect(button(page, 'Remove quote')).toBeVisible();
 });

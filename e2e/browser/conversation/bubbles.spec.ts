@@ -50,9 +50,9 @@ test('a run names its sender once, and the time shares a last line that has room
     const time = (await row.getByText(TIME).boundingBox())!;
     return time.y < words.y + words.height;
   }
-  expect(await timeIsBeside('Hi')).toBe(true);
-  expect(await timeIsBeside('And hats')).toBe(true);
-  expect(await timeIsBeside(full)).toBe(false);
+  await expect.poll(() => timeIsBeside('Hi')).toBe(true);
+  await expect.poll(() => timeIsBeside('And hats')).toBe(true);
+  await expect.poll(() => timeIsBeside(full)).toBe(false);
 });
 
 test('an album shows four of its ten photos, and the viewer has the rest', async ({
@@ -120,13 +120,13 @@ test('the menu lifts its bubble in place, and makes room for every action', asyn
   for (const text of ['Here', ...'123456789abcde']) await ana.say(chat, text);
   const page = await open();
   const menu = page.getByRole('dialog');
+  // It comes a moment after the messages, and moves them.
+  await button(page, 'Share my number').waitFor();
   await expect(bubble(page, 'e')).toBeInViewport();
   const words = bubble(page, '1').getByText('1', { exact: true });
   await words.click({ button: 'right' });
   const { x, y } = (await words.boundingBox())!;
-  expect(
-    await menu.getByText('1', { exact: true }).boundingBox(),
-  ).toMatchObject({ x: expect.closeTo(x, -0.5), y: expect.closeTo(y, -0.5) });
+  await expect.poll(() => menu.getByText('1', { exact: true }).boundingBox()).toMatchObject({ x: expect.closeTo(x, -0.5), y: expect.closeTo(y, -0.5) });
   await page.keyboard.press('Escape');
 
   await page.setViewportSize({ width: 320, height: 640 });

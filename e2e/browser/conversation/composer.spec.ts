@@ -8,9 +8,10 @@ import {
   named,
 } from '../../support/attachments';
 import { chatRow } from '../../support/chatList';
+import { expectStored } from '../../support/device';
 import { expect, expectAccessible, test } from '../../support/fixtures';
 import { answer, button, seen } from '../../support/locators';
-import { bubble, choose, composer, write } from './locators';
+import { bubble, choose, composer, mark, write } from './locators';
 
 /** Ana has a group with Ben open, on a link that can be spoilt. */
 async function inChat(kith) {
@@ -144,7 +145,7 @@ test('Discard does not say "never sent" of what may have arrived', async ({
 }) => {
   const { page, link, latest } = await inChat(kith);
   await write(page, 'Are you there?');
-  await expect.poll(latest).toMatchObject({ text: 'Are you there?' });
+  await expect(mark(page, 'Are you there?', 'Sent')).toBeVisible();
   link.stall('down');
   await write(page, 'Arrived');
   await expect.poll(latest).toMatchObject({ text: 'Arrived' });
@@ -195,10 +196,9 @@ test.describe('the microphone', () => {
     await expect(chatRow(page, 'Family')).toContainText('Draft:Voice note');
     await chatRow(page, 'Family').click();
     await expect(button(page, 'Play')).toBeVisible();
-    await expect(async () => {
-      await page.reload();
-      await expect(button(page, 'Play')).toBeVisible({ timeout: 5000 });
-    }).toPass();
+    await expectStored(page, 'audio/mpeg');
+    await page.reload();
+    await expect(button(page, 'Play')).toBeVisible();
     await button(page, 'Send voice note').click();
     await expect
       .poll(latest)
@@ -220,7 +220,7 @@ test.describe('the microphone', () => {
 
     await choose(page, 'Picnic at noon', 'Edit');
     await expect(composer(page)).toHaveValue('Picnic at noon');
-    expect(await on()).toBe(0);
+    await expect.poll(on).toBe(0);
     await button(page, 'Cancel edit').click();
     await expect(button(page, 'Play')).toHaveCount(2);
     await button(page, 'Discard voice note').click();
@@ -237,7 +237,7 @@ test.describe('the microphone', () => {
     await longEnough(page);
     await button(page, 'Send voice note').dblclick({ delay: 120 });
     await expect(button(page, 'Record a voice note')).toBeVisible();
-    expect(await on()).toBe(0);
+    await expect.poll(on).toBe(0);
     const notes = async () =>
       (await ben.messages(chat)).flatMap(one => one.attachments);
     await expect.poll(notes).toHaveLength(1);

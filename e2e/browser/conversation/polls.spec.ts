@@ -22,8 +22,10 @@ test('a poll is written, voted in offline and from elsewhere, and closed', async
   await button(page, 'Send poll').click();
 
   const option = (name: string) => page.getByRole('radio', { name });
+  const latest = async () => (await ben.messages(chat)).at(-1);
+  await expect.poll(latest).toHaveProperty('poll');
+  const poll = await latest();
   await option('Friday, 0 votes').click();
-  const poll = (await ben.messages(chat)).at(-1);
   await ben.call('vote', { params: poll, body: { options: [1] } });
   await expect(option('Saturday, 1 vote')).not.toBeChecked();
   await page.context().setOffline(true);

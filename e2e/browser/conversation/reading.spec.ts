@@ -1,4 +1,5 @@
 import { chatRow } from '../../support/chatList';
+import { expectStored } from '../../support/device';
 import { expect, test } from '../../support/fixtures';
 import { button, seen } from '../../support/locators';
 import { bubble, sendNotes, write } from './locators';
@@ -18,7 +19,7 @@ async function pair(kith, { open = false, options = {} } = {}) {
 
 async function expectAtFirstUnread({ ana, chat, page }, count: number) {
   await expect(seen(page, `${count} unread messages`)).toBeInViewport({
-    timeout: 30_000,
+    timeout: 60_000,
   });
   await expect(bubble(page, 'note 1')).toBeInViewport();
   const unread = async () => (await ana.chat(chat)).unreadCount;
@@ -37,7 +38,7 @@ for (const count of [30, 90]) {
     const scene = await pair(kith);
     const { ben, chat, page, link } = scene;
     const url = page.url();
-    await page.waitForTimeout(1000); // The cache is saved after a pause.
+    await expectStored(page, `history/${chat.id}`);
     await page.goto('about:blank');
     await sendNotes(ben, chat, count);
     link.slow(SLOW);

@@ -1,3 +1,4 @@
+import { expectStored } from '../../support/device';
 import { expect, expectAccessible, test } from '../../support/fixtures';
 import { answer, button, seen } from '../../support/locators';
 import { bubble, composer, mark, write } from './locators';
@@ -73,6 +74,7 @@ test('a text that is too long says so, and is kept as a draft', async ({
   );
   await button(page, 'Back').click();
   await expect(page.getByText('Draft:')).toBeVisible();
+  await expectStored(page, long);
   await page.goto(`./chat/${chat.id}`);
   await expect(composer(page)).toHaveValue(long);
   await write(page, long.slice(3));
@@ -87,6 +89,7 @@ test('offline, a reload keeps the chat and its queue', async ({ kith }) => {
   await page.context().setOffline(true);
   await write(page, 'In a tunnel');
   await expect(mark(page, 'In a tunnel', 'Waiting to send')).toBeVisible();
+  for (const text of ['Safe trip', 'In a tunnel']) await expectStored(page, text);
   await page.reload();
   await expect(bubble(page, 'Safe trip')).toBeVisible();
   await expect(mark(page, 'In a tunnel', 'Waiting to send')).toBeVisible();
