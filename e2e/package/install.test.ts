@@ -1,5 +1,5 @@
 // Installs Kith as a host would, outside the checkout. From git, that is the last commit.
-import { execFile, execSync } from 'node:child_process';
+import { execFile, execFileSync, execSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -9,7 +9,7 @@ import { tempFolder } from '../../server/src/cli/testing/kith';
 import { photo } from '../../server/src/media/testing/fixtures';
 import { download, upload } from '../../server/src/media/testing/uploads';
 import { Person } from '../../server/src/testing/client';
-import { freePort, Service } from '../../server/src/testing/processes';
+import { freePort, scratchFolder, Service } from '../../server/src/testing/processes';
 
 const checkout = process.cwd();
 
@@ -17,7 +17,18 @@ const checkout = process.cwd();
 const PATH = process.env.PATH.split(':')
   .filter(folder => !folder.startsWith(checkout))
   .join(':');
-// Where SQLite has to be compiled, optimising it would take minutes each time.
+/** A host's install downloads SQLite ready built. These get the checkout's, by the same name. */
+function prebuiltSqlite() {
+  const sqlite = join(checkout, 'node_modules/better-sqlite3');
+  const { version } = JSON.parse(readFileSync(join(sqlite, 'package.json'), 'utf8'));
+  const { versions, platform, arch } = process;
+  const folder = scratchFolder('sqlite');
+  const name = `better-sqlite3-v${version}-node-v${versions.modules}-${platform}-${arch}.tar.gz`;
+  execFileSync('tar', ['-czf', join(folder, name), 'build/Release/better_sqlite3.node'], { cwd: sqlite });
+  return folder;
+}
+
+// Where a newer SQLite has to be compiled, optimising it would take minutes each time.
 const quickBuild = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
 const env = {
   ...process.env,
@@ -25,6 +36,7 @@ const env = {
   PATH,
   NODE_ENV: undefined,
   npm_config_prefer_offline: 'true',
+  npm_config_better_sqlite3_local_prebuilds: prebuiltSqlite(),
 };
 
 async function run(cwd: string, program: string, ...args: string[]) {
