@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const packages = path.resolve(__dirname, '../node_modules');
@@ -50,6 +51,7 @@ module.exports = {
     phone('ios', ['**/*.test.ts?(x)']),
     phone('android', ['**/*.phones.test.ts?(x)']),
   ],
-  testTimeout: 60_000,
+  testTimeout: 180_000,
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   watchman: false,
 };

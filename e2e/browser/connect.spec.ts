@@ -60,7 +60,10 @@ test('a personal QR code connects two people, once', async ({ kith }) => {
   await press(bens, 'Scan their code');
   await shown(bens, 'Ana');
   await expectOnline(anas);
-  await Promise.all([shown(anas, 'Ben is in your Circle'), press(bens, 'Connect')]);
+  await Promise.all([
+    shown(anas, 'Ben is in your Circle'),
+    press(bens, 'Connect'),
+  ]);
   await shown(bens, 'Remove from Circle');
   await expect.poll(() => qrTextOn(card)).not.toBe(link);
 

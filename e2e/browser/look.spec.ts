@@ -131,6 +131,8 @@ for (const [reducedMotion, expected] of [
     await button(page, /^Language/).click({ delay: 200 });
     await expect(page.getByRole('dialog')).toBeVisible();
     // Neither of the two needs a layout or a paint.
-    await expect.poll(() => moved.evaluate(set => [...set].sort())).toEqual(expected);
+    await expect
+      .poll(() => moved.evaluate(set => [...set].sort()))
+      .toEqual(expected);
   });
 }

@@ -35,7 +35,10 @@ test('a timer is set with a notice, and its messages leave a chat and a search o
   await search.getByRole('radio', { name: /Ben/ }).click();
   await expect(button(search, /Linden/)).toHaveText([/14 Linden/]);
 
-  await ben.call('updateGroup', { params: chat, body: { disappearAfter: 600 } });
+  await ben.call('updateGroup', {
+    params: chat,
+    body: { disappearAfter: 600 },
+  });
   await ben.say(chat, 'The code is 4711');
   await search.getByRole('searchbox').fill('4711');
   await expect(button(search, /4711/)).toBeVisible();
@@ -74,9 +77,9 @@ test('several messages are copied, forwarded in order and deleted', async ({
   await selectTwo();
   await expectAccessible(page);
   await button(page, 'Copy').click();
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /^\[.+\] Ben: Cake\n\[.+\] Ana: Candles$/,
-  );
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/^\[.+\] Ben: Cake\n\[.+\] Ana: Candles$/);
 
   await selectTwo();
   await button(page, 'Forward').click();

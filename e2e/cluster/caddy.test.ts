@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { served, tempFolder } from '../../server/src/cli/testing/kith';
 import { freePort, Service } from '../../server/src/testing/processes';
 
@@ -38,6 +38,6 @@ test('the shipped Caddyfile passes calls, and its errors quote no URL', async ()
   const headers = { referer: `${url}/app/join/zanzibar` };
   const { status } = await fetch(`${url}/search?q=zanzibar`, { headers });
   expect(status).toBeGreaterThanOrEqual(502);
-  await vi.waitFor(() => expect(caddy.output).toContain('http.log.error'));
+  await expect.poll(() => caddy.output).toContain('http.log.error');
   expect(caddy.output).not.toContain('zanzibar');
 });

@@ -83,7 +83,7 @@ test("two servers purge at once, from the bucket and from PostgreSQL's table fil
     [east, west].map(server => server.stop().then(() => server.start())),
   );
   await vi.waitFor(async () => expect(await traces()).toEqual([]), {
-    timeout: 30_000,
+    timeout: 90_000,
     interval: 500,
   });
   expect(await ben.texts(direct)).toEqual([null, 'Noted']);

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { rmSync, writeFileSync } from 'node:fs';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { tempFolder } from '../../server/src/cli/testing/kith';
 import { tryUpload } from '../../server/src/media/testing/uploads';
 import { Client, Person } from '../../server/src/testing/client';
@@ -25,7 +25,9 @@ test.runIf(canMount)(
     const [, url] = /running at (\S+)\/app\//.exec(server.output);
     const phone = '+12025550143';
     await new Client(url).call('requestCode', { body: { phone } });
-    const code = await vi.waitFor(() => /: (\d{6})\n/.exec(server.output)[1]);
+    const printed = /: (\d{6})\n/;
+    await expect.poll(() => server.output).toMatch(printed);
+    const [, code] = printed.exec(server.output);
     const ana = await Person.signIn(url, 'Ana', phone, code);
     onTestFinished(() => ana.close());
     const chat = await ana.group('Notes', []);

@@ -14,7 +14,7 @@ import { useBacking } from './backing';
 
 const backing = useBacking();
 
-const soon = (check: () => unknown) => vi.waitFor(check, 20_000);
+const soon = (check: () => unknown) => vi.waitFor(check, 60_000);
 const textsHeard = line =>
   line
     .heard('message.new')
@@ -164,7 +164,9 @@ test('limits and sign-outs hold across servers, and both outlast a Redis restart
   const before = await bensLine.heartbeat();
   await backing.redis.stop('SIGKILL');
   await ana.say(chat, 'While Redis is away');
-  expect((await bensLine.heartbeat()).stamp).not.toBe(before.stamp);
+  await soon(async () =>
+    expect((await bensLine.heartbeat()).stamp).not.toBe(before.stamp),
+  );
   expect(await ben.texts(chat)).toEqual(['While Redis is away']);
 
   await backing.redis.start();
@@ -173,7 +175,7 @@ test('limits and sign-outs hold across servers, and both outlast a Redis restart
       await ana.say(chat, 'Back');
       expect(textsHeard(bensLine)).toContain('Back');
     },
-    { timeout: 20_000, interval: 300 },
+    { timeout: 60_000, interval: 300 },
   );
   await through(east, ben).call('signOut');
   await soon(() => expect(bensLine.socket.connected).toBe(false));

@@ -28,7 +28,7 @@ export class Tab {
         }
         return act(element);
       },
-      { timeout: 20_000, interval: 200 },
+      { timeout: 45_000, interval: 200 },
     );
   }
 

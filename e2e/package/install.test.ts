@@ -9,7 +9,11 @@ import { tempFolder } from '../../server/src/cli/testing/kith';
 import { photo } from '../../server/src/media/testing/fixtures';
 import { download, upload } from '../../server/src/media/testing/uploads';
 import { Person } from '../../server/src/testing/client';
-import { freePort, scratchFolder, Service } from '../../server/src/testing/processes';
+import {
+  freePort,
+  scratchFolder,
+  Service,
+} from '../../server/src/testing/processes';
 
 const checkout = process.cwd();
 
@@ -20,11 +24,17 @@ const PATH = process.env.PATH.split(':')
 /** A host's install downloads SQLite ready built. These get the checkout's, by the same name. */
 function prebuiltSqlite() {
   const sqlite = join(checkout, 'node_modules/better-sqlite3');
-  const { version } = JSON.parse(readFileSync(join(sqlite, 'package.json'), 'utf8'));
+  const { version } = JSON.parse(
+    readFileSync(join(sqlite, 'package.json'), 'utf8'),
+  );
   const { versions, platform, arch } = process;
   const folder = scratchFolder('sqlite');
   const name = `better-sqlite3-v${version}-node-v${versions.modules}-${platform}-${arch}.tar.gz`;
-  execFileSync('tar', ['-czf', join(folder, name), 'build/Release/better_sqlite3.node'], { cwd: sqlite });
+  execFileSync(
+    'tar',
+    ['-czf', join(folder, name), 'build/Release/better_sqlite3.node'],
+    { cwd: sqlite },
+  );
   return folder;
 }
 

@@ -35,7 +35,9 @@ export const storedText = (page: Page) =>
       );
     const db = await result(indexedDB.open('kith-records'));
     const store = db.transaction('records').objectStore('records');
-    const records = await Promise.all([store.getAllKeys(), store.getAll()].map(result));
+    const records = await Promise.all(
+      [store.getAllKeys(), store.getAll()].map(result),
+    );
     db.close();
     return JSON.stringify([records, { ...localStorage }, document.cookie]);
   });

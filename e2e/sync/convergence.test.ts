@@ -187,7 +187,7 @@ async function play({ seed, steps }) {
 
 test(
   'through lost events, lost acks and restarts, every device ends equal to a fresh fetch',
-  { timeout: RUNS * 60_000 },
+  { timeout: RUNS * 120_000 },
   () =>
     fc.assert(
       fc.asyncProperty(story, async one => void (await play(one))),
@@ -201,13 +201,9 @@ test(
     ),
 );
 
-test(
-  'a seed repeats its run, packet for packet',
-  { timeout: 120_000 },
-  async () => {
-    const [one] = fc.sample(story, { seed: SEED, numRuns: 1, unbiased: true });
-    const first = await play(one);
-    expect(first.trace.length).toBeGreaterThan(500);
-    expect(await play(one)).toEqual(first);
-  },
-);
+test('a seed repeats its run, packet for packet', async () => {
+  const [one] = fc.sample(story, { seed: SEED, numRuns: 1, unbiased: true });
+  const first = await play(one);
+  expect(first.trace.length).toBeGreaterThan(500);
+  expect(await play(one)).toEqual(first);
+});

@@ -21,13 +21,13 @@ import { useWorld } from './testing/world';
 
 const { server, phoneOf, pair } = useWorld();
 
-async function longChat(count: number) {
+async function longChat(count: number, overrides?: object) {
   const { ana, ben, chat } = await pair();
   await ben.line();
   const messages = await Promise.all(
     Array.from({ length: count }, (_, at) => ben.say(chat, `${at + 1}`)),
   );
-  const phone = await phoneOf(ana);
+  const phone = await phoneOf(ana, overrides);
   await phone.open(chat);
   return { ana, ben, chat, phone, messages };
 }
@@ -60,7 +60,8 @@ test('a long scroll holds a bounded window, and the way back needs no network', 
 });
 
 test('an arrival and a reaction leave every other message the same object, and cost no request', async () => {
-  const { ben, chat, phone, messages } = await longChat(5);
+  // A heartbeat that overtook an event would ask.
+  const { ben, chat, phone, messages } = await longChat(5, { timeScale: 10 });
   const before = phone.thread(chat).messages;
   await ben.say(chat, 'new');
   await ben.call('react', { params: messages[0], body: { emoji: '👍' } });

@@ -105,7 +105,7 @@ test('no route answers bad input with a 5xx', async () => {
     );
   }
   await world.ana.call('setRegistration', { body: { open: true } });
-}, 180_000);
+});
 
 test('a bad event gets an answer, and the socket lives on', async () => {
   const world = await furnish(server);
@@ -131,51 +131,40 @@ test('a bad event gets an answer, and the socket lives on', async () => {
   expect(codes).not.toContain('internal');
 });
 
-test(
-  'huge and deeply nested input is refused by a server with a 96 MB heap',
-  { timeout: 240_000 },
-  async () => {
-    process.env.NODE_OPTIONS = '--max-old-space-size=96';
-    const capped = await startKith(['--stand-in']).finally(
-      () => delete process.env.NODE_OPTIONS,
-    );
-    onTestFinished(() => capped.stop());
-    const ana = await Person.signIn(
-      capped.url,
-      'Ana',
-      '+12025550143',
-      '123456',
-    );
-    onTestFinished(() => ana.close());
-    const nested = depth => `{"text":${'['.repeat(depth)}${']'.repeat(depth)}}`;
+test('huge and deeply nested input is refused by a server with a 96 MB heap', async () => {
+  process.env.NODE_OPTIONS = '--max-old-space-size=96';
+  const capped = await startKith(['--stand-in']).finally(
+    () => delete process.env.NODE_OPTIONS,
+  );
+  onTestFinished(() => capped.stop());
+  const ana = await Person.signIn(capped.url, 'Ana', '+12025550143', '123456');
+  onTestFinished(() => ana.close());
+  const nested = depth => `{"text":${'['.repeat(depth)}${']'.repeat(depth)}}`;
 
-    for (const { method, path, auth, body: takesBody } of Object.values(
-      routes,
-    )) {
-      if (!takesBody) continue;
-      const send = body =>
-        ana.fetch(path.replace(/:index/, '0').replace(/:\w+/g, ana.id), {
-          method,
-          body,
-          headers: { 'content-type': 'application/json' },
-        });
-      const depth = auth === 'public' ? 5000 : 100_000;
-      expect((await send(nested(depth))).status, path).toBe(400);
-      expect((await send('{"a":')).status, path).toBe(400);
-      // The server may hang up before the client has written it all.
-      const huge = await send(`"${'x'.repeat(2e6)}"`).catch(() => ({
-        status: 413,
-      }));
-      expect(huge.status, path).toBe(413);
-    }
+  for (const { method, path, auth, body: takesBody } of Object.values(routes)) {
+    if (!takesBody) continue;
+    const send = body =>
+      ana.fetch(path.replace(/:index/, '0').replace(/:\w+/g, ana.id), {
+        method,
+        body,
+        headers: { 'content-type': 'application/json' },
+      });
+    const depth = auth === 'public' ? 5000 : 100_000;
+    expect((await send(nested(depth))).status, path).toBe(400);
+    expect((await send('{"a":')).status, path).toBe(400);
+    // The server may hang up before the client has written it all.
+    const huge = await send(`"${'x'.repeat(2e6)}"`).catch(() => ({
+      status: 413,
+    }));
+    expect(huge.status, path).toBe(413);
+  }
 
-    const line = await ana.line();
-    const ack = line.next('message.ack');
-    line.socket.io.engine.write(`2["message.send",${nested(50_000)}]`);
-    expect((await ack).error.message).toBe('The request nests too deeply');
-    const closed = line.next('disconnect');
-    line.socket.emit('message.send', { text: 'x'.repeat(20e6) });
-    await closed;
-    expect((await ana.fetch('/health')).status).toBe(200);
-  },
-);
+  const line = await ana.line();
+  const ack = line.next('message.ack');
+  line.socket.io.engine.write(`2["message.send",${nested(50_000)}]`);
+  expect((await ack).error.message).toBe('The request nests too deeply');
+  const closed = line.next('disconnect');
+  line.socket.emit('message.send', { text: 'x'.repeat(20e6) });
+  await closed;
+  expect((await ana.fetch('/health')).status).toBe(200);
+});

@@ -25,9 +25,9 @@ test('a long press, the keyboard and a swipe each reach a message', async ({
   await page.mouse.up();
   await expectAccessible(page);
   await answer(page, 'Copy');
-  await expect.poll(() => page.evaluate('navigator.clipboard.readText()')).toBe(
-    'I bring bread',
-  );
+  await expect
+    .poll(() => page.evaluate('navigator.clipboard.readText()'))
+    .toBe('I bring bread');
 
   await button(bubble(page, 'Picnic at noon'), 'Message actions').press(
     'Enter',
@@ -176,9 +176,9 @@ test('a refused edit says why, and hands its text back', async ({ kith }) => {
   await expect(strip).toBeVisible();
   await button(page, 'Copy my text').click();
   await expect(strip).toBeHidden();
-  await expect.poll(() => page.evaluate('navigator.clipboard.readText()')).toBe(
-    'Picnic at one',
-  );
+  await expect
+    .poll(() => page.evaluate('navigator.clipboard.readText()'))
+    .toBe('Picnic at one');
 });
 
 test('a finger swipes inwards to quote, and outwards does nothing', async ({

@@ -126,7 +126,9 @@ test('the menu lifts its bubble in place, and makes room for every action', asyn
   const words = bubble(page, '1').getByText('1', { exact: true });
   await words.click({ button: 'right' });
   const { x, y } = (await words.boundingBox())!;
-  await expect.poll(() => menu.getByText('1', { exact: true }).boundingBox()).toMatchObject({ x: expect.closeTo(x, -0.5), y: expect.closeTo(y, -0.5) });
+  await expect
+    .poll(() => menu.getByText('1', { exact: true }).boundingBox())
+    .toMatchObject({ x: expect.closeTo(x, -0.5), y: expect.closeTo(y, -0.5) });
   await page.keyboard.press('Escape');
 
   await page.setViewportSize({ width: 320, height: 640 });

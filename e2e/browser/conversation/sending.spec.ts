@@ -89,7 +89,9 @@ test('offline, a reload keeps the chat and its queue', async ({ kith }) => {
   await page.context().setOffline(true);
   await write(page, 'In a tunnel');
   await expect(mark(page, 'In a tunnel', 'Waiting to send')).toBeVisible();
-  for (const text of ['Safe trip', 'In a tunnel']) await expectStored(page, text);
+  for (const text of ['Safe trip', 'In a tunnel']) {
+    await expectStored(page, text);
+  }
   await page.reload();
   await expect(bubble(page, 'Safe trip')).toBeVisible();
   await expect(mark(page, 'In a tunnel', 'Waiting to send')).toBeVisible();

@@ -1,6 +1,6 @@
 import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { freePort, Service } from '../testing/processes';
 import { KITH } from '../testing/command';
 import { Resumable } from '../media/testing/uploads';
@@ -93,7 +93,8 @@ test('what was acked outlasts kill -9, and so does the sign-in', async () => {
 });
 
 test('a shutdown lets a call under way finish', async () => {
-  const server = await served(['--data', tempFolder()]);
+  const data = tempFolder();
+  const server = await served(['--data', data]);
   const ana = await server.person('Ana');
   const line = await ana.line();
   const upload = await Resumable.start(ana, 'file', 2);
@@ -106,10 +107,12 @@ test('a shutdown lets a call under way finish', async () => {
     duplex: 'half',
   });
   await writer.write(Buffer.from('a'));
-  await line.heartbeat();
+  await expect
+    .poll(() => readdirSync(join(data, 'media/incoming')))
+    .toHaveLength(1);
 
   const stopped = server.stop('SIGTERM');
-  await vi.waitFor(() => expect(line.socket.connected).toBe(false), 10_000);
+  await expect.poll(() => line.socket.connected).toBe(false);
   await writer.write(Buffer.from('b'));
   await writer.close();
   expect((await answer).headers.get('upload-offset')).toBe('2');
@@ -122,7 +125,7 @@ test('the host lists accounts, and suspends one while the server runs', async ()
   const ana = await server.person('Ana');
   const line = await ana.line();
   await kithOk('suspend', ana.phone, ...place);
-  await vi.waitFor(() => expect(line.socket.connected).toBe(false), 10_000);
+  await expect.poll(() => line.socket.connected).toBe(false);
   expect((await ana.try('getMe')).status).toBe(401);
   await expect(server.person('Ana', ana.phone)).rejects.toThrow('suspended');
   expect(await kithOk('users', ...place)).toMatch(

@@ -23,4 +23,4 @@ test('kith host works while the server runs, and ends the printed link', async (
   );
   const { news } = await ana.call('getNews');
   expect(news.map(one => one.kind)).toEqual(['madeHost', 'hostLifted']);
-}, 120_000);
+});

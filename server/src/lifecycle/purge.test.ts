@@ -129,17 +129,14 @@ describe('the purge', () => {
     await ben.say(second, { forwardedFromId: sent.id });
     await ana.call('deleteMe');
     await server.restart();
-    await vi.waitFor(
-      async () => expect(await ben.texts(first)).toEqual([null]),
-      10_000,
-    );
+    await expect.poll(() => ben.texts(first)).toEqual([null]);
     await purge(server.ctx);
     expect(await cy.texts(second)).toEqual(['Hi']);
     expect(`${(await download(cy, file.url)).bytes}`).toBe('recipe');
   });
 
   test('takes a name and a seat as admin from an account that was purged with them', async () => {
-    const [ivy, jo] = await server.family('Ivy', 'Jo');
+    const [ivy, jo] = await server.family('Ivy Lane', 'Jo');
     const group = await ivy.group('Ours', [jo]);
     const { db, now } = server.ctx;
     await db
@@ -149,7 +146,7 @@ describe('the purge', () => {
       .execute();
     await purge(server.ctx);
     expect((await jo.chat(group)).role).toBe('admin');
-    expect(placesOf(await dump(server.ctx), 'Ivy')).toEqual([]);
+    expect(placesOf(await dump(server.ctx), 'Ivy Lane')).toEqual([]);
   });
 
   test('goes on to the next account when one fails', async () => {

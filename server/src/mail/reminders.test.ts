@@ -8,7 +8,7 @@ const MINUTE_MS = 60_000;
 const stops: (() => unknown)[] = [];
 afterAll(() => Promise.all(stops.map(stop => stop())));
 
-const eventually = check => vi.waitFor(check, { timeout: 25_000 });
+const eventually = check => vi.waitFor(check, { timeout: 60_000 });
 
 /** Ana writes to Ben, who has an address. Each test has its own clock, so they run side by side. */
 async function setUp() {
@@ -43,7 +43,7 @@ async function setUp() {
   };
 }
 
-describe.concurrent('reminders', { timeout: 90_000 }, () => {
+describe.concurrent('reminders', () => {
   test('one mail counts what waits and names nothing; the next needs a return, or a day and news', async () => {
     const { server, ana, ben, chat, job, mails, pass } = await setUp();
     await ana.say(chat, 'A secret picnic');

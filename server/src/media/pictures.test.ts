@@ -118,7 +118,7 @@ test('a JPEG of 200 megapixels is turned upright, at half its size', async () =>
     .toBuffer();
   const item = await upload(ana, 'photo', jpeg);
   expect(item).toMatchObject({ width: 6120, height: 8160 });
-}, 120_000);
+});
 
 test('what would not fit in memory is refused from its header', async () => {
   for (const bytes of [

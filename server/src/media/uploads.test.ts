@@ -61,7 +61,7 @@ describe('POST /uploads', () => {
     expect([over.status, over.code]).toEqual([413, 'upload_too_large']);
     const { sizeBytes } = await upload(ana, 'file', bytes.subarray(1));
     expect(sizeBytes).toBe(LIMITS.fileBytes);
-    expect(arriving()).toEqual([]);
+    await expect.poll(arriving).toEqual([]);
   });
 
   test('refuses what is not a whole form with a kind and a file', async () => {

@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { purge } from '../lifecycle/purge';
+import { keysOf } from '../media/testing/blobs';
 import { download, upload } from '../media/testing/uploads';
 import { DAY_MS, HOUR_MS } from '../platform/time';
 import { useServer } from '../testing/server';
@@ -77,7 +78,7 @@ test('on time a message is in no answer, and then its bytes go', async () => {
     await ben.call('listChanges', { params, query: { rev, memberRev } }),
   ).toMatchObject({ messages: [], hiddenIds: [sent.id] });
   expect(JSON.stringify(await rowsOf(chat))).not.toContain('surprise');
-  await expect.poll(() => server.ctx.blobs.read(file.id)).toBeNull();
+  await expect.poll(() => keysOf(server.ctx.blobs)).not.toContain(file.id);
 
   // A send whose ack was lost does not come back, and a late answer is not lost.
   await ana.say(chat, { ...content, clientId: sent.clientId });

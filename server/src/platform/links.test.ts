@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { useServer } from '../testing/server';
 import { Pace, SOCKETS_PER_USER } from './links';
 
@@ -38,7 +38,7 @@ test('a socket that sends in a loop is refused and read slowly, and others go on
   }
   expect((await refused).error.code).toBe('rate_limited');
   const { websocket } = serverSideOf(line).request as any;
-  await vi.waitFor(() => expect(websocket.isPaused).toBe(true), 10_000);
+  await expect.poll(() => websocket.isPaused).toBe(true);
   expect((await ana.send(chat, 'Hello')).status).toBe('sent');
   expect(line.heard('message.ack').length).toBeLessThan(30_000);
 });
@@ -61,6 +61,6 @@ test("one socket too many closes the user's oldest", async () => {
   const ana = await server.person('Ana');
   const lines = [];
   while (lines.length <= SOCKETS_PER_USER) lines.push(await ana.connect());
-  await vi.waitFor(() => expect(lines[0].socket.connected).toBe(false), 5000);
+  await expect.poll(() => lines[0].socket.connected).toBe(false);
   expect(lines.slice(1).every(line => line.socket.connected)).toBe(true);
 });

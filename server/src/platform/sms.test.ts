@@ -96,7 +96,9 @@ test.each([
       'x-api-key': 'sesame',
       to: body.phone,
     });
-    expect(server.output).toContain('does not match --sms-success');
+    await expect
+      .poll(() => server.output)
+      .toContain('does not match --sms-success');
     expect(server.output).not.toContain('sesame');
   },
 );

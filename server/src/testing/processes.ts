@@ -4,6 +4,7 @@ import {
   type SpawnOptions,
 } from 'node:child_process';
 import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
@@ -23,12 +24,17 @@ export function scratchFolder(name: string): string {
 export const removeFolder = (folder: string): void =>
   rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
 
-/** Below the ports that the system hands out, so that none is taken while its program starts. */
+/**
+ * Below the ports that the system hands out, so that none is taken while its program starts.
+ * This process holds the same UDP port until it ends, which keeps other tests off it.
+ */
 export async function freePort(): Promise<number> {
   const port = randomInt(20_000, 32_000);
-  const server = createServer().listen(port, '127.0.0.1');
+  const claim = createSocket('udp4').unref();
+  const server = createServer();
   try {
-    await once(server, 'listening');
+    await once(claim.bind(port, '127.0.0.1'), 'listening');
+    await once(server.listen(port, '127.0.0.1'), 'listening');
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     return freePort();

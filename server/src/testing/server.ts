@@ -11,6 +11,7 @@ import { type Config, defaultConfig } from '../platform/config';
 import { type Context, openContext } from '../platform/context';
 import { serve } from '../server';
 import { Client, Person } from './client';
+import { freePort } from './processes';
 
 async function asPostgresAdmin(statement: string) {
   const admin = new pg.Client(process.env.TEST_POSTGRES_URL);
@@ -38,7 +39,6 @@ export class TestServer {
   constructor(config: Partial<Config> = {}) {
     this.config = {
       ...defaultConfig,
-      port: 0,
       logLevel: 'error',
       reserveBytes: 0,
       ...config,
@@ -48,6 +48,7 @@ export class TestServer {
   }
 
   async start() {
+    this.config.port = await freePort();
     this.config.dataDir = mkdtempSync(join(tmpdir(), 'kith-test-'));
     if (process.env.TEST_POSTGRES_URL) {
       await asPostgresAdmin(`create database ${this.database}`);
@@ -68,7 +69,6 @@ export class TestServer {
       },
     });
     this.url = await serve(this.ctx);
-    this.config.port = Number(new URL(this.url).port);
   }
 
   /** On the same port and data. */
