@@ -14,6 +14,7 @@ import {
   attach,
   attachAndSend,
   downloadedBy,
+  holdUploads,
   named,
   recordWebm,
   watchRequests,
@@ -224,6 +225,20 @@ test('a video of which only the sound would play is offered as a download', asyn
   await button(page, /^Video/).click();
   await expect(seen(page, 'This device cannot play this video.')).toBeVisible();
   expect((await downloadedBy(page, 'Download')).name).toBe('phone.mp4');
+});
+
+test('Cancel upload asks before a voice note is lost', async ({ kith }) => {
+  const { page } = await inChat(kith);
+  await holdUploads(page);
+  await button(page, 'Record a voice note').click();
+  await expect(page.getByRole('timer')).toHaveText(/0:(0[3-9]|[1-5])/);
+  await button(page, 'Send voice note').click();
+  await button(page, 'Cancel upload').click();
+  await expect(seen(page, /saved nowhere else/)).toBeVisible();
+  await answer(page, 'Cancel');
+  await button(page, 'Cancel upload').click();
+  await answer(page, 'Discard');
+  await expect(button(page, 'Cancel upload')).toHaveCount(0);
 });
 
 test('a voice note is recorded, heard, sent and played', async ({ kith }) => {
