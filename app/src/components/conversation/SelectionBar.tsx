@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { useSelectedMessages } from '../../context/SelectedMessages';
 import { copyAndSay, toastError } from '../../hooks/prompts';
-import { useNames } from '../../hooks/chats/useNames';
+import { useNames } from '../../hooks/circle/useShownName';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { useAppDispatch } from '../../hooks/redux';
 import { formatDate, formatTime } from '../../i18n/format';

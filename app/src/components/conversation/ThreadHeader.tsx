@@ -18,7 +18,7 @@ import {
 } from '../../hooks/chats/useChatIdentity';
 import { useIsMuted } from '../../hooks/chats/useIsMuted';
 import { useMuteAction } from '../../hooks/chats/useMuteAction';
-import { useNames } from '../../hooks/chats/useNames';
+import { useNames } from '../../hooks/circle/useShownName';
 import { useAppSelector } from '../../hooks/redux';
 import { useSealAction } from '../../hooks/sealing/useSealAction';
 import { useChatBeside } from '../../hooks/useChatBeside';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
-import { useNames } from '../../hooks/chats/useNames';
+import { useNames } from '../../hooks/circle/useShownName';
 import { toastError } from '../../hooks/prompts';
 import { useAppDispatch, useAppSelector } from '../../hooks/redux';
 import { useSealing } from '../../hooks/sealing/useSealing';

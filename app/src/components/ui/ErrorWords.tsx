@@ -1,5 +1,5 @@
 import { useTranslate } from '../../context/LanguageContext';
-import { useNames } from '../../hooks/chats/useNames';
+import { useNames } from '../../hooks/circle/useShownName';
 import { errorText } from '../../i18n/errorText';
 import type { Failure } from '../../services/failure';
 import { listNames } from '../../utils/wordMessage';

@@ -13,7 +13,7 @@ import {
 } from '../../utils/wordMessage';
 import { useAppSelector } from '../redux';
 import { useWording } from './useMessageWording';
-import { useNames } from './useNames';
+import { useNames } from '../circle/useShownName';
 
 export type SendStatus = Tick | 'queued' | 'failed';
 

@@ -9,7 +9,7 @@ import {
 } from '../../utils/wordMessage';
 import { useAppSelector } from '../redux';
 import { useWishText } from '../wishes/useWish';
-import { useNames } from './useNames';
+import { useNames } from '../circle/useShownName';
 
 type Shown = (Wordable & Pick<ShownMessage, 'folded'>) | null | undefined;
 

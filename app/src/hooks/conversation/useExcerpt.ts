@@ -1,7 +1,7 @@
 import type { Attachment, Message } from '@kith/protocol';
 import { useTranslate } from '../../context/LanguageContext';
 import { useMessageWording } from '../chats/useMessageWording';
-import { useNames } from '../chats/useNames';
+import { useNames } from '../circle/useShownName';
 import { useQuoted } from '../useQuoted';
 import { useThreadScope } from './useThreadScope';
 

@@ -1,6 +1,6 @@
 import type { Member } from '@kith/protocol';
 import { selectStanding } from '../../redux/features/sealing/sealingSelectors';
-import { useNames } from '../chats/useNames';
+import { useNames } from '../circle/useShownName';
 import { useAppSelector } from '../redux';
 
 /** A group's members. In a sealed one the signed roster says who reads, whomever the server lists. */
