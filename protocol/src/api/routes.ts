@@ -6,12 +6,15 @@ import { connectionRoutes } from './connections';
 import { emailRoutes } from './email';
 import { deviceLinkRoutes } from './deviceLinks';
 import { goalRoutes } from './goals';
+import { groupRoutes } from './groups';
+import { historyRoutes } from './history';
 import { hostRoutes } from './host';
 import { invitationRoutes } from './invitations';
 import { mediaRoutes } from './media';
-import { messageRoutes } from './messages';
+import { messageChangeRoutes } from './messageChanges';
 import { newsRoutes } from './news';
 import { sealingRoutes } from './sealing';
+import { searchRoutes } from './search';
 import { wishRoutes } from './wishes';
 
 /** Every HTTP call, by name. */
@@ -21,8 +24,11 @@ export const routes = {
   ...deviceLinkRoutes,
   ...circleRoutes,
   ...chatRoutes,
+  ...groupRoutes,
   ...connectionRoutes,
-  ...messageRoutes,
+  ...historyRoutes,
+  ...messageChangeRoutes,
+  ...searchRoutes,
   ...mediaRoutes,
   ...sealingRoutes,
   ...wishRoutes,

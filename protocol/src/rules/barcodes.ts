@@ -1,4 +1,4 @@
-import { withPlainDigits } from './digits';
+import { withPlainDigits } from './phone';
 
 export const CODE_FORMATS = [
   'ean13',

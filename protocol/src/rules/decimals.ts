@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { withPlainDigits } from './digits';
+import { withPlainDigits } from './phone';
 
 export const decimalIssueTexts = {
   'invalid.decimal': 'Enter a number, such as 49.90',

@@ -1,5 +1,5 @@
 import { isEan13 } from './barcodes';
-import { withPlainDigits } from './digits';
+import { withPlainDigits } from './phone';
 
 // Many loyalty numbers pass the Luhn check too, so a number must also have the
 // prefix and length of a payment network. General-purpose detectors count

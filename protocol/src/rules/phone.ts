@@ -1,8 +1,4 @@
-import {
-  type CountryCode,
-  parseDigits,
-  parsePhoneNumberFromString,
-} from 'libphonenumber-js';
+import { type CountryCode, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
 
 export type { CountryCode };
 
@@ -50,3 +46,10 @@ export function regionOf(phone: string): CountryCode | undefined {
   const parsed = parsePhoneNumberFromString(phone);
   return parsed?.country ?? parsed?.getPossibleCountries()[0];
 }
+
+/** The text with its digits as 0 to 9, and without invisible marks. */
+export const withPlainDigits = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Nd}/gu, digit => normaliseDigits(digit) || digit);

@@ -1,11 +1,5 @@
 import type { MessageKey } from '@kith/protocol';
-import {
-  type RawBuilder,
-  type Selectable,
-  type SelectQueryBuilder,
-  sql,
-  type SqlBool,
-} from 'kysely';
+import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { NOW } from '../platform/database/dialects';
 import { isAmong } from '../platform/database/rows';
 import type { Db, Tables } from '../platform/database/tables';
@@ -152,4 +146,45 @@ export async function requireMembership(
       .where('me.chat_id', '=', chatId)
       .executeTakeFirst(),
   );
+}
+
+/**
+ * What a user has deleted only for themselves is still there for those they
+ * answer, and an answer is not lost because its original disappeared on the way.
+ */
+export async function mayQuote(
+  db: Db,
+  userId: string,
+  key: MessageKey,
+): Promise<boolean> {
+  const quotable =
+    (await messagesInReach(db, userId, key.chatId)
+      .select('m.seq')
+      .where('m.seq', '=', key.seq)
+      .executeTakeFirst()) ??
+    (await db
+      .selectFrom('hidden_messages')
+      .select('seq')
+      .where('user_id', '=', userId)
+      .where('chat_id', '=', key.chatId)
+      .where('seq', '=', key.seq)
+      .executeTakeFirst());
+  return quotable !== undefined;
+}
+
+/** The pinned messages that a user may see in these chats, the newest pin first. */
+export function pinsIn(
+  db: Db,
+  userId: string,
+  chatIds: string[],
+): ReturnType<typeof visibleMessages> {
+  // Asked on its own, this reads the small index of pins and not the chats.
+  const pins = db
+    .selectFrom('messages')
+    .select(['chat_id', 'seq'])
+    .where('chat_id', 'in', chatIds)
+    .where('pinned_rev', 'is not', null);
+  return visibleMessages(db, userId)
+    .where(sql<SqlBool>`(m.chat_id, m.seq) in ${pins}`)
+    .orderBy('m.pinned_rev', 'desc');
 }

@@ -90,3 +90,13 @@ export async function acquaintancesOf(
   `.execute(db);
   return rows.map(row => row.id).filter(id => id !== userId);
 }
+
+/** The id of the account that has this number. */
+export async function holderOf(db: Db, phone: string): Promise<string | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  return user?.id;
+}

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { hasBlocked, hasInCircle } from '../access/consent';
+import { holderOf } from '../access/people';
 import { lockNumber } from '../circle/numbers';
 import type { Db } from '../platform/database/tables';
 import { found, Refusal } from '../platform/refusal';
@@ -7,12 +8,7 @@ import type { Transaction } from '../platform/transaction';
 import { announceProfile, phoneColumns, takeOverNumber } from './users';
 
 export async function requireFreeNumber(db: Db, phone: string): Promise<void> {
-  const holder = await db
-    .selectFrom('users')
-    .select('id')
-    .where('phone', '=', phone)
-    .executeTakeFirst();
-  if (holder) throw new Refusal('number_taken');
+  if (await holderOf(db, phone)) throw new Refusal('number_taken');
 }
 
 /** Only those in the user's own Circle are given the new number. The others go on seeing the one they had. */

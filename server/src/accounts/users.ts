@@ -1,6 +1,6 @@
 import type { User } from '@kith/protocol';
 import { createHash, randomUUID } from 'node:crypto';
-import { acquaintancesOf, photoUrl } from '../access/people';
+import { acquaintancesOf, holderOf, photoUrl } from '../access/people';
 import { joinWaitingCircles } from '../circle/numbers';
 import { requireOwnPhoto } from '../media/attachments';
 import { touchMemberships, touchUsers } from '../platform/announce';
@@ -79,12 +79,8 @@ export async function findOrRegister(
   tx: Transaction,
   phone: string,
 ): Promise<string> {
-  const known = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('phone', '=', phone)
-    .executeTakeFirst();
-  if (known) return known.id;
+  const known = await holderOf(tx.db, phone);
+  if (known) return known;
 
   const id = randomUUID();
   await tx.db

@@ -1,13 +1,6 @@
-import {
-  type Chat,
-  DELETED_ACCOUNT,
-  type Message,
-  messageIdOf,
-  packExpiries,
-  type Unread,
-} from '@kith/protocol';
+import { type Chat, DELETED_ACCOUNT, type Message, messageIdOf, packExpiries, type Unread } from '@kith/protocol';
 import { sql } from 'kysely';
-import { isUnread, isVisible, memberships } from '../access/chats';
+import { isUnread, isVisible, memberships, pinsIn } from '../access/chats';
 import { hasBlocked } from '../access/consent';
 import { personView, photoUrl, profileColumns } from '../access/people';
 import { groupBy } from '../platform/collections';
@@ -17,7 +10,6 @@ import { inPages, type List } from '../platform/pages';
 import { found } from '../platform/refusal';
 import { isoTime } from '../platform/time';
 import { messageViews } from './messageView';
-import { pinsIn } from './pinned';
 import { parseGaps } from './tickGaps';
 
 const me = sql.ref('me.user_id');

@@ -1,5 +1,5 @@
 import { memberships } from '../access/chats';
-import { addToCircle } from '../circle/contacts';
+import { addToCircle } from '../circle/entry';
 import { touchMemberships, touchUsers } from '../platform/announce';
 import { Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';

@@ -1,5 +1,5 @@
 import { relationsOf } from '../access/consent';
-import { addUnlessRemoved } from '../circle/contacts';
+import { addUnlessRemoved } from '../circle/entry';
 import { flag } from '../platform/database/tables/define';
 import { Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';

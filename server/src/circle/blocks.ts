@@ -1,9 +1,8 @@
 import type { Person } from '@kith/protocol';
 import { personColumns, personView } from '../access/people';
-import { touchMemberships, touchUsers } from '../platform/announce';
+import { invalidateChats, touchMemberships, touchUsers } from '../platform/announce';
 import type { Db } from '../platform/database/tables';
 import { NOTHING_KEPT, WITHHELD } from '../platform/database/tables/chats';
-import { invalidateChats } from '../platform/invalidate';
 import { inPages, type List } from '../platform/pages';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { findOrRegister } from '../accounts/users';
+import { transact } from '../platform/transaction';
 import { hashOf } from '../testing/client';
 import { freshPhone, useServer } from '../testing/server';
 
@@ -34,6 +36,18 @@ test('a book of 10,000 passes again and again; a sweep does not, even after a re
   const refused = await match(ana, book('c', 1));
   expect(refused.body.error).toMatchObject({ limit: 'contactHashes' });
   expect((await match(ana, own)).status).toBe(200);
+});
+
+test('a large Circle comes whole, a page at a time', async () => {
+  const ana = await server.person('Ana');
+  const phones = Array.from({ length: 130 }, freshPhone);
+  await transact(server.ctx, async tx => {
+    for (const phone of phones) await findOrRegister(tx, phone);
+  });
+  await match(ana, phones.map(hashOf));
+  const { headers, body } = await ana.try('getCircle');
+  expect(headers.get('transfer-encoding')).toBe('chunked');
+  expect(body.contacts.map(one => one.phone).sort()).toEqual(phones);
 });
 
 test('groups, names and archiving outlast a sync', async () => {

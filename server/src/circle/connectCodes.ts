@@ -1,19 +1,15 @@
-import {
-  type Contact,
-  LIMITS,
-  type RouteResponse,
-  type routes,
-} from '@kith/protocol';
+import { type Contact, LIMITS, type RouteResponse, type routes } from '@kith/protocol';
 import { randomBytes } from 'node:crypto';
 import { relationsOf } from '../access/consent';
 import { profileColumns } from '../access/people';
+import { tryCode } from '../platform/allowance';
 import { touchUsers } from '../platform/announce';
 import type { Context } from '../platform/context';
-import { tryCode } from '../platform/guesses';
 import { found, Refusal } from '../platform/refusal';
 import { isoTime } from '../platform/time';
 import type { Transaction } from '../platform/transaction';
-import { connect, listContacts } from './contacts';
+import { findContact } from './contacts';
+import { connect } from './entry';
 
 type Owner = RouteResponse<typeof routes.previewConnectCode>;
 
@@ -93,5 +89,5 @@ export const redeemConnectCode = (
       // Their screen needs its next code, even if their Circle is as it was.
       await touchUsers(tx, [owner.userId], ['circle']);
     }
-    return found((await listContacts(tx.db, userId, owner.userId))[0]);
+    return found(await findContact(tx.db, userId, owner.userId));
   });

@@ -1,11 +1,13 @@
 import { type Contact, LIMITS, type WaitingNumber } from '@kith/protocol';
 import { randomUUID } from 'node:crypto';
+import { holderOf } from '../access/people';
 import { spend } from '../platform/allowance';
 import { touchUsers } from '../platform/announce';
 import type { Db } from '../platform/database/tables';
 import { found, Refusal } from '../platform/refusal';
 import { lockKey, type Transaction } from '../platform/transaction';
-import { addToCircle, addUnlessRemoved, updateContact } from './contacts';
+import { updateContact } from './contacts';
+import { addToCircle, addUnlessRemoved } from './entry';
 
 interface TypedNumber {
   phone: string;
@@ -65,18 +67,14 @@ export async function addNumber(
   const { phone, localName } = typed;
   await spend(tx, { limit: 'contactHashes', key: ownerId });
   await lockNumber(tx, phone);
-  const user = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('phone', '=', phone)
-    .executeTakeFirst();
-  if (user?.id === ownerId) throw new Refusal('own_number');
-  if (!user) {
+  const userId = await holderOf(tx.db, phone);
+  if (userId === ownerId) throw new Refusal('own_number');
+  if (!userId) {
     await waitFor(tx, ownerId, typed);
     return null;
   }
-  await addToCircle(tx, ownerId, [user.id]);
-  return updateContact(tx, ownerId, user.id, {
+  await addToCircle(tx, ownerId, [userId]);
+  return updateContact(tx, ownerId, userId, {
     archived: false,
     ...(localName && { localName }),
   });

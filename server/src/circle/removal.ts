@@ -1,7 +1,8 @@
 import { touchUsers } from '../platform/announce';
 import { found } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import { addToCircle, listContacts, lockCircles } from './contacts';
+import { findContact } from './contacts';
+import { addToCircle, lockCircles } from './entry';
 
 /** Repeating it is fine. They are not told, and their chat stays. */
 export async function removeContact(
@@ -62,7 +63,7 @@ export async function restoreContact(
   user_id: string,
 ): Promise<void> {
   await lockCircles(tx, [owner_id]);
-  if ((await listContacts(tx.db, owner_id, user_id)).length > 0) return;
+  if (await findContact(tx.db, owner_id, user_id)) return;
   const removed = await requireRemoved(tx, owner_id, user_id);
   await addToCircle(tx, owner_id, [user_id]);
   await tx.db

@@ -9,7 +9,7 @@ import { flag } from '../platform/database/tables/define';
 import { found, Refusal } from '../platform/refusal';
 import { DAY_MS } from '../platform/time';
 import type { Transaction } from '../platform/transaction';
-import { connect, lockCircles } from './contacts';
+import { connect, lockCircles } from './entry';
 
 const REQUEST_MS = 30 * DAY_MS;
 

@@ -1,6 +1,7 @@
 import { normalisePhone } from '@kith/protocol';
 import { Command } from 'commander';
 import { existsSync } from 'node:fs';
+import { holderOf } from '../access/people';
 import { type Config, SetupError } from '../platform/config';
 import { type Context, joinContext, withContext } from '../platform/context';
 import { sqliteFile } from '../platform/database/open';
@@ -40,11 +41,7 @@ export function phoneArgument(text: string): string {
 }
 
 export async function accountOf(ctx: Context, phone: string): Promise<string> {
-  const user = await ctx.db
-    .selectFrom('users')
-    .select('id')
-    .where('phone', '=', phone)
-    .executeTakeFirst();
-  if (!user) throw new SetupError(`${phone} has no account`);
-  return user.id;
+  const userId = await holderOf(ctx.db, phone);
+  if (!userId) throw new SetupError(`${phone} has no account`);
+  return userId;
 }

@@ -1,5 +1,6 @@
 import type { Invitation, RouteRequest, routes } from '@kith/protocol';
 import { hostIds, isHost, requireHost, touchHosts } from '../access/hosts';
+import { holderOf } from '../access/people';
 import { lockAsAdmin } from '../chats/lock';
 import { spend } from '../platform/allowance';
 import { touchUsers } from '../platform/announce';
@@ -37,12 +38,7 @@ export async function requireNoAccount(
   { db }: Context,
   phone: string,
 ): Promise<void> {
-  const user = await db
-    .selectFrom('users')
-    .select('id')
-    .where('phone', '=', phone)
-    .executeTakeFirst();
-  if (user) throw new Refusal('has_account');
+  if (await holderOf(db, phone)) throw new Refusal('has_account');
 }
 
 async function announce(tx: Transaction, row: InvitationRow): Promise<void> {

@@ -7,7 +7,7 @@ import { type Grant, startSession, unusedGrant } from '../accounts/sessions';
 import { findOrRegister, loadUser, updateProfile } from '../accounts/users';
 import { followInvite, letIn } from '../chats/invites';
 import { lockChat, memberOf } from '../chats/lock';
-import { connect } from '../circle/contacts';
+import { connect } from '../circle/entry';
 import { lockNumber } from '../circle/numbers';
 import { Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';

@@ -1,17 +1,14 @@
-import {
-  contentProblem,
-  editProblem,
-  mayDeleteForEveryone,
-  type Mention,
-  type Message,
-} from '@kith/protocol';
+import { contentProblem, editProblem, mayDeleteForEveryone, type Mention, type Message, parseMessageId } from '@kith/protocol';
+import { findVisible, requireMembership } from '../access/chats';
 import { contentColumns, erasedColumns, MESSAGE_PARTS } from '../chats/content';
-import { Refusal } from '../platform/refusal';
+import { lockAsMember } from '../chats/lock';
+import { touchMemberships } from '../platform/announce';
+import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { mentionsIn } from './mentions';
 import { isBehindBlock, lockTarget, revise, rewriteProblem } from './revision';
 import { postProblem } from './rules';
-import { dropSaved, refreshSaved } from './saved';
+import { dropSaved, refreshSaved, removeFromSaved } from './saved';
 
 export async function editMessage(
   tx: Transaction,
@@ -89,4 +86,29 @@ export async function deleteForEveryone(
   }
   await dropSaved(tx, eb => eb.and({ chat_id: chat.id, seq: row.seq }));
   await revise(tx, target, erasedColumns('message'));
+}
+
+/** Delete for me. Doing it twice is fine, as an outbox may have lost the answer. */
+export async function hideMessage(
+  tx: Transaction,
+  userId: string,
+  messageId: string,
+): Promise<void> {
+  const { chatId, seq } = parseMessageId(messageId);
+  await lockAsMember(tx, chatId, userId);
+  const member = { user_id: userId, chat_id: chatId };
+  const hidden = await tx.db
+    .selectFrom('hidden_messages')
+    .select('seq')
+    .where(eb => eb.and({ ...member, seq }))
+    .executeTakeFirst();
+  if (hidden) return;
+  found(await findVisible(tx.db, userId, { chatId, seq }));
+  await removeFromSaved(tx, userId, messageId);
+  await touchMemberships(tx, eb => eb.and(member));
+  const { rev } = await requireMembership(tx.db, userId, chatId);
+  await tx.db
+    .insertInto('hidden_messages')
+    .values({ ...member, seq, member_rev: rev })
+    .execute();
 }

@@ -1,16 +1,5 @@
-import {
-  type Content,
-  contentProblem,
-  type KindFields,
-  kindFieldsOf,
-  kindOf,
-  ownTextOf,
-  parseMessageId,
-  SEALED_MIME,
-  type SendMessage,
-} from '@kith/protocol';
-import { findVisible } from '../access/chats';
-import { mayQuote } from '../access/quotes';
+import { type Content, contentProblem, type KindFields, kindFieldsOf, kindOf, ownTextOf, parseMessageId, SEALED_MIME, type SendMessage } from '@kith/protocol';
+import { findVisible, mayQuote } from '../access/chats';
 import { maySeeWish } from '../access/wishes';
 import type { LockedChat } from '../chats/lock';
 import { oneMessageView } from '../chats/messageView';

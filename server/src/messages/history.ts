@@ -1,29 +1,12 @@
-import {
-  type ChatChanges,
-  LIMITS,
-  messageIdOf,
-  type MessagePage,
-  type RouteRequest,
-  type RouteResponse,
-  type routes,
-} from '@kith/protocol';
+import { type ChatChanges, LIMITS, messageIdOf, type MessagePage, type RouteRequest, type routes } from '@kith/protocol';
 import { sql, type SqlBool } from 'kysely';
-import {
-  isFolded,
-  messagesInReach,
-  requireMembership,
-  visibleMessages,
-} from '../access/chats';
+import { messagesInReach, requireMembership, visibleMessages } from '../access/chats';
 import { messageViews } from '../chats/messageView';
 import type { Db } from '../platform/database/tables';
-import {
-  CONTENTS,
-  EXPIRED,
-  type MessageRow,
-} from '../platform/database/tables/chats';
+import { EXPIRED, type MessageRow } from '../platform/database/tables/chats';
 import { Refusal } from '../platform/refusal';
 
-type Query<K extends 'listMessages' | 'listChanges' | 'listShared'> =
+type Query<K extends 'listMessages' | 'listChanges'> =
   RouteRequest<(typeof routes)[K]>['query'];
 
 /** Each read takes the chat's revs first, so its messages are at least that new. */
@@ -145,32 +128,5 @@ export async function listChanges(
     hiddenIds: [...hidden, ...expired].map(({ seq }) =>
       messageIdOf(chatId, seq),
     ),
-  };
-}
-
-export async function listShared(
-  db: Db,
-  userId: string,
-  chatId: string,
-  { kind, before, limit }: Query<'listShared'>,
-): Promise<RouteResponse<typeof routes.listShared>> {
-  const { last_seq } = await requireMembership(db, userId, chatId);
-  // Asked on its own, this reads the small index of such messages and not the chat.
-  const sharing = db
-    .selectFrom('messages')
-    .select('seq')
-    .where('chat_id', '=', chatId)
-    .where('seq', '<', before ?? last_seq + 1)
-    .where(sql<SqlBool>`contents > 0 and contents & ${CONTENTS[kind]} > 0`);
-  const rows = await inChat(db, userId, chatId)
-    .selectAll('m')
-    .where('m.seq', 'in', sharing)
-    .where(eb => eb.not(isFolded))
-    .orderBy('m.seq', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return {
-    messages: await messageViews(db, rows.slice(0, limit)),
-    hasOlder: rows.length > limit,
   };
 }

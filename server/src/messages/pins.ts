@@ -1,18 +1,11 @@
 import { LIMITS, mayPin, type Message } from '@kith/protocol';
-import { isFolded, requireMembership } from '../access/chats';
+import { isFolded, pinsIn, requireMembership } from '../access/chats';
 import { peerOf } from '../chats/lock';
 import { messageViews } from '../chats/messageView';
-import { pinsIn } from '../chats/pinned';
 import type { Db } from '../platform/database/tables';
 import { Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import {
-  acceptByActing,
-  lockTarget,
-  revise,
-  rewriteProblem,
-  type Target,
-} from './revision';
+import { acceptByActing, lockTarget, revise, rewriteProblem, type Target } from './revision';
 
 /** The newest pin first. */
 export async function listPins(

@@ -1,7 +1,7 @@
 import type { RateName } from '@kith/protocol';
 import type { Context } from './context';
-import { rateRefusal } from './refusal';
-import { lockKey, type Transaction } from './transaction';
+import { rateRefusal, Refusal } from './refusal';
+import { lockKey, transact, type Transaction } from './transaction';
 
 /**
  * A limit by the minute, hour or day. What was spent is a log in the database,
@@ -68,4 +68,25 @@ export async function refund(
     .where('key', '=', key)
     .$if(tag !== undefined, query => query.where('tag', '=', tag ?? null))
     .execute();
+}
+
+/**
+ * Runs a job that tries a code. A refusal that it answers, and does not throw,
+ * counts against the limits. Past them even the right code is refused.
+ */
+export async function tryCode<T>(
+  ctx: Context,
+  penalties: Spending[],
+  job: (tx: Transaction) => Promise<T | Refusal>,
+): Promise<T> {
+  const outcome = await transact(ctx, async tx => {
+    for (const penalty of penalties) await checkAllowance(tx, penalty);
+    const result = await job(tx);
+    if (result instanceof Refusal) {
+      for (const penalty of penalties) await spend(tx, penalty);
+    }
+    return result;
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }

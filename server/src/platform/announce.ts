@@ -1,4 +1,4 @@
-import type { Topic } from '@kith/protocol';
+import { LIMITS, type Topic } from '@kith/protocol';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { groupBy } from './collections';
 import type { Tables } from './database/tables';
@@ -40,4 +40,20 @@ export async function touchMemberships(
     const userIds = rows.map(row => row.user_id);
     tx.emit(userIds, 'member.changed', { chatId });
   }
+}
+
+/**
+ * For a change to many of a chat's messages at once. It leaves every device too
+ * far behind to catch up, so each drops its copy and loads the chat afresh.
+ */
+export async function invalidateChats(
+  tx: Transaction,
+  chatIds: string[],
+): Promise<void> {
+  await tx.db
+    .updateTable('chats')
+    .set(eb => ({ rev: eb('rev', '+', LIMITS.catchUp + 1) }))
+    .where('id', 'in', chatIds)
+    .execute();
+  await touchMemberships(tx, eb => eb('chat_id', 'in', chatIds));
 }

@@ -70,12 +70,15 @@ export const pagesOf = <T extends { id: string }>(
   load: Load<T>,
 ): Pages<T> => new Pages(idsOf(rows), inOrder(load));
 
-/** The same, loaded at once if it is a single page. */
-export const inPages = async <T extends { id: string }>(
+/** Loaded at once if it is a single page. `load` keeps the order of the ids. */
+export const listOf = async <T>(ids: string[], load: Load<T>): Promise<List<T>> =>
+  ids.length > PAGE_SIZE ? new Pages(ids, load) : load(ids);
+
+/** Like `pagesOf`, but loaded at once if it is a single page. */
+export const inPages = <T extends { id: string }>(
   rows: { id: string }[],
   load: Load<T>,
-): Promise<List<T>> =>
-  rows.length > PAGE_SIZE ? pagesOf(rows, load) : inOrder(load)(idsOf(rows));
+): Promise<List<T>> => listOf(idsOf(rows), inOrder(load));
 
 type Outline = [json: string, lists: Pages<unknown>[]];
 

@@ -1,9 +1,9 @@
 // Linking a device, as the signed-in one does it.
 import type { DeviceLink } from '@kith/protocol';
 import type { Selectable } from 'kysely';
+import { tryCode } from '../../platform/allowance';
 import type { Context } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
-import { tryCode } from '../../platform/guesses';
 import type { Caller } from '../../platform/realtime';
 import { found, Refusal } from '../../platform/refusal';
 import type { Transaction } from '../../platform/transaction';
