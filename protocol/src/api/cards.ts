@@ -1,7 +1,20 @@
 import * as v from 'valibot';
-import { ById, Count, freeText, Id, idList, lineText, nameText } from '../fields';
+import {
+  ById,
+  Count,
+  freeText,
+  Id,
+  idList,
+  lineText,
+  nameText,
+} from '../fields';
 import type { RouteTable } from '../route';
-import { CODE_FORMATS, codeIssueTexts, codeProblem, tidyCode } from '../rules/barcodes';
+import {
+  CODE_FORMATS,
+  codeIssueTexts,
+  codeProblem,
+  tidyCode,
+} from '../rules/barcodes';
 import { holdsBankSecret, holdsPaymentCard } from '../rules/paymentCards';
 import { withPlainDigits } from '../rules/phone';
 import { LIST_LIMITS, RetryKey } from './lists';

@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { ById, Count, freeText, Id, idList, nameText, Timestamp } from '../fields';
+import {
+  ById,
+  Count,
+  freeText,
+  Id,
+  idList,
+  nameText,
+  Timestamp,
+} from '../fields';
 import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
 import { Person } from './accounts';

@@ -4,7 +4,11 @@ import { LIMITS } from '../limits';
 import type { RouteTable } from '../route';
 import { Message } from './messages';
 
-export const PageSize = v.pipe(QueryCount, v.minValue(1), v.maxValue(LIMITS.page));
+export const PageSize = v.pipe(
+  QueryCount,
+  v.minValue(1),
+  v.maxValue(LIMITS.page),
+);
 
 export const MessagePage = v.object({
   /** Oldest first. */

@@ -1,4 +1,8 @@
-import { type CountryCode, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  type CountryCode,
+  parseDigits,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 
 export type { CountryCode };
 

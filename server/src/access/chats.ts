@@ -1,5 +1,11 @@
 import type { MessageKey } from '@kith/protocol';
-import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import {
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import { NOW } from '../platform/database/dialects';
 import { isAmong } from '../platform/database/rows';
 import type { Db, Tables } from '../platform/database/tables';

@@ -92,7 +92,10 @@ export async function acquaintancesOf(
 }
 
 /** The id of the account that has this number. */
-export async function holderOf(db: Db, phone: string): Promise<string | undefined> {
+export async function holderOf(
+  db: Db,
+  phone: string,
+): Promise<string | undefined> {
   const user = await db
     .selectFrom('users')
     .select('id')

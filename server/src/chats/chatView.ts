@@ -1,4 +1,11 @@
-import { type Chat, DELETED_ACCOUNT, type Message, messageIdOf, packExpiries, type Unread } from '@kith/protocol';
+import {
+  type Chat,
+  DELETED_ACCOUNT,
+  type Message,
+  messageIdOf,
+  packExpiries,
+  type Unread,
+} from '@kith/protocol';
 import { sql } from 'kysely';
 import { isUnread, isVisible, memberships, pinsIn } from '../access/chats';
 import { hasBlocked } from '../access/consent';

@@ -1,6 +1,10 @@
 import type { Person } from '@kith/protocol';
 import { personColumns, personView } from '../access/people';
-import { invalidateChats, touchMemberships, touchUsers } from '../platform/announce';
+import {
+  invalidateChats,
+  touchMemberships,
+  touchUsers,
+} from '../platform/announce';
 import type { Db } from '../platform/database/tables';
 import { NOTHING_KEPT, WITHHELD } from '../platform/database/tables/chats';
 import { inPages, type List } from '../platform/pages';

@@ -1,4 +1,9 @@
-import { type Contact, LIMITS, type RouteResponse, type routes } from '@kith/protocol';
+import {
+  type Contact,
+  LIMITS,
+  type RouteResponse,
+  type routes,
+} from '@kith/protocol';
 import { randomBytes } from 'node:crypto';
 import { relationsOf } from '../access/consent';
 import { profileColumns } from '../access/people';

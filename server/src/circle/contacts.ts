@@ -90,9 +90,13 @@ export const findContact = async (
   db: Db,
   ownerId: string,
   userId: string,
-): Promise<Contact | undefined> => (await contactsAmong(db, ownerId, [userId]))[0];
+): Promise<Contact | undefined> =>
+  (await contactsAmong(db, ownerId, [userId]))[0];
 
-export async function listContacts(db: Db, ownerId: string): Promise<List<Contact>> {
+export async function listContacts(
+  db: Db,
+  ownerId: string,
+): Promise<List<Contact>> {
   const rows = await db
     .selectFrom('contacts')
     .select('user_id')

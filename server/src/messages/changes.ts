@@ -1,4 +1,11 @@
-import { contentProblem, editProblem, mayDeleteForEveryone, type Mention, type Message, parseMessageId } from '@kith/protocol';
+import {
+  contentProblem,
+  editProblem,
+  mayDeleteForEveryone,
+  type Mention,
+  type Message,
+  parseMessageId,
+} from '@kith/protocol';
 import { findVisible, requireMembership } from '../access/chats';
 import { contentColumns, erasedColumns, MESSAGE_PARTS } from '../chats/content';
 import { lockAsMember } from '../chats/lock';

@@ -1,4 +1,14 @@
-import { type Content, contentProblem, type KindFields, kindFieldsOf, kindOf, ownTextOf, parseMessageId, SEALED_MIME, type SendMessage } from '@kith/protocol';
+import {
+  type Content,
+  contentProblem,
+  type KindFields,
+  kindFieldsOf,
+  kindOf,
+  ownTextOf,
+  parseMessageId,
+  SEALED_MIME,
+  type SendMessage,
+} from '@kith/protocol';
 import { findVisible, mayQuote } from '../access/chats';
 import { maySeeWish } from '../access/wishes';
 import type { LockedChat } from '../chats/lock';

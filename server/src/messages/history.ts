@@ -1,13 +1,25 @@
-import { type ChatChanges, LIMITS, messageIdOf, type MessagePage, type RouteRequest, type routes } from '@kith/protocol';
+import {
+  type ChatChanges,
+  LIMITS,
+  messageIdOf,
+  type MessagePage,
+  type RouteRequest,
+  type routes,
+} from '@kith/protocol';
 import { sql, type SqlBool } from 'kysely';
-import { messagesInReach, requireMembership, visibleMessages } from '../access/chats';
+import {
+  messagesInReach,
+  requireMembership,
+  visibleMessages,
+} from '../access/chats';
 import { messageViews } from '../chats/messageView';
 import type { Db } from '../platform/database/tables';
 import { EXPIRED, type MessageRow } from '../platform/database/tables/chats';
 import { Refusal } from '../platform/refusal';
 
-type Query<K extends 'listMessages' | 'listChanges'> =
-  RouteRequest<(typeof routes)[K]>['query'];
+type Query<K extends 'listMessages' | 'listChanges'> = RouteRequest<
+  (typeof routes)[K]
+>['query'];
 
 /** Each read takes the chat's revs first, so its messages are at least that new. */
 const inChat = (

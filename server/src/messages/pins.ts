@@ -5,7 +5,13 @@ import { messageViews } from '../chats/messageView';
 import type { Db } from '../platform/database/tables';
 import { Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
-import { acceptByActing, lockTarget, revise, rewriteProblem, type Target } from './revision';
+import {
+  acceptByActing,
+  lockTarget,
+  revise,
+  rewriteProblem,
+  type Target,
+} from './revision';
 
 /** The newest pin first. */
 export async function listPins(

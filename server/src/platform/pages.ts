@@ -71,7 +71,10 @@ export const pagesOf = <T extends { id: string }>(
 ): Pages<T> => new Pages(idsOf(rows), inOrder(load));
 
 /** Loaded at once if it is a single page. `load` keeps the order of the ids. */
-export const listOf = async <T>(ids: string[], load: Load<T>): Promise<List<T>> =>
+export const listOf = async <T>(
+  ids: string[],
+  load: Load<T>,
+): Promise<List<T>> =>
   ids.length > PAGE_SIZE ? new Pages(ids, load) : load(ids);
 
 /** Like `pagesOf`, but loaded at once if it is a single page. */

@@ -1,11 +1,22 @@
 // Linking a device, as the new one does it.
-import { LIMITS, LINK_CODE_LENGTH, LINK_CODE_LETTERS, type LinkProgress, type RouteResponse, type routes } from '@kith/protocol';
+import {
+  LIMITS,
+  LINK_CODE_LENGTH,
+  LINK_CODE_LETTERS,
+  type LinkProgress,
+  type RouteResponse,
+  type routes,
+} from '@kith/protocol';
 import { randomInt, randomUUID } from 'node:crypto';
 import { spend, tryCode } from '../../platform/allowance';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { isoTime } from '../../platform/time';
-import { lockKey, transact, type Transaction } from '../../platform/transaction';
+import {
+  lockKey,
+  transact,
+  type Transaction,
+} from '../../platform/transaction';
 import { addressKey, byAddress } from '../codes';
 import { type Grant, startSession, unusedGrant } from '../sessions';
 import { codeHash } from './approver';
