@@ -11,16 +11,10 @@ export interface Task {
 }
 
 const ctx = await joinContext(workerData as Config);
-const isSqlite = ctx.dialect === 'sqlite';
 // Else each bulk update writes its undo log to a temporary file.
-if (isSqlite) await sql`pragma temp_store = memory`.execute(ctx.db);
-
-let latest: Promise<Acked> | undefined;
-
-/** On SQLite a chat's next batch may arrive before the last one is done, and must not overtake it. */
-export default function commitInTurn({ sends, now }: Task): Promise<Acked> {
-  const commit = (): Promise<Acked> =>
-    commitSends({ ...ctx, now: () => now }, sends);
-  if (!isSqlite) return commit();
-  return (latest = Promise.resolve(latest).then(commit, commit));
+if (ctx.dialect === 'sqlite') {
+  await sql`pragma temp_store = memory`.execute(ctx.db);
 }
+
+export default ({ sends, now }: Task): Promise<Acked> =>
+  commitSends({ ...ctx, now: () => now }, sends);

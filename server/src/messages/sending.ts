@@ -9,10 +9,10 @@ import {
   Refusal,
   refusalFor,
 } from '../platform/refusal';
-import { batchSizeFor, isCrowd, MAX_BATCH } from './crowd';
+import { batchSizeFor, MAX_BATCH } from './crowd';
 import { ackText } from './commit';
 import type { Send } from './store';
-import { BATCHES_AT_ONCE, openWriter, type Writer } from './writer';
+import { BATCHES_AT_ONCE, openWriter } from './writer';
 
 const MAX_BACKLOG = 20_000;
 
@@ -32,18 +32,14 @@ function clientIdIn(input: unknown): string | null {
 
 /** Takes the sends that are waiting in batches: one commit, then their acks. */
 export async function acceptSends(ctx: Context): Promise<void> {
-  const write: Writer = await openWriter(ctx, () =>
-    lanes.some(lane => isCrowd(lane.backlog)),
-  );
-  const store = (batch: Waiting[]): Promise<void> =>
-    write(
-      batch.map(({ send }) => send),
-      ({ result: acks, effects }) =>
-        inTurn(() => {
-          ctx.effects.carryOut(effects);
-          acks.forEach((ack, at) => batch[at]?.socket.emit('message.ack', ack));
-        }),
-    );
+  const write = await openWriter(ctx);
+  async function store(batch: Waiting[]): Promise<void> {
+    const { result: acks, effects } = await write(batch.map(one => one.send));
+    inTurn(() => {
+      ctx.effects.carryOut(effects);
+      acks.forEach((ack, at) => batch[at]?.socket.emit('message.ack', ack));
+    });
+  }
   // PostgreSQL stores several batches at once. A chat keeps to one lane, and so keeps its order.
   const lanes =
     ctx.dialect === 'postgres'

@@ -1,6 +1,7 @@
 /**
  * Hands what has piled up to `run`, one batch at a time and in order. `run`
- * deals with its own failures. `sizeFor` says how many of those waiting to take.
+ * deals with its own failures. `sizeFor` says how many of those waiting to take,
+ * and is told the size of the batch that has just run, if any.
  */
 export class Batcher<T> {
   private readonly waiting: T[] = [];
@@ -8,7 +9,7 @@ export class Batcher<T> {
 
   constructor(
     private readonly run: (batch: T[]) => Promise<void>,
-    private readonly sizeFor: (backlog: readonly T[]) => number,
+    private readonly sizeFor: (backlog: readonly T[], last: number) => number,
   ) {}
 
   get backlog(): readonly T[] {
@@ -27,8 +28,9 @@ export class Batcher<T> {
   private async runAll(): Promise<void> {
     // Lets the rest of what the sockets hold arrive first.
     await new Promise(setImmediate);
-    while (this.waiting.length > 0) {
-      await this.run(this.waiting.splice(0, this.sizeFor(this.backlog)));
+    for (let batch: T[] = []; this.waiting.length > 0;) {
+      batch = this.waiting.splice(0, this.sizeFor(this.backlog, batch.length));
+      await this.run(batch);
     }
     this.running = null;
   }

@@ -79,14 +79,6 @@ class PostgresCompiler extends PostgresQueryCompiler {
 }
 
 export class ImmediateDriver extends SqliteDriver {
-  /** How many callers wait for the one connection. */
-  waiting = 0;
-
-  override acquireConnection(): Promise<DatabaseConnection> {
-    this.waiting++;
-    return super.acquireConnection().finally(() => this.waiting--);
-  }
-
   // Takes the write lock first, so that a `kith` command beside the server
   // makes a transaction wait and not fail halfway.
   override async beginTransaction(link: DatabaseConnection): Promise<void> {

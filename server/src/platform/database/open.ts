@@ -26,8 +26,6 @@ export interface Database {
   file?: SqliteFile;
   /** For reads that may take long, such as a search. */
   slowReads: Db;
-  /** How many wait for a connection. */
-  queriesWaiting(): number;
   close(): Promise<void>;
 }
 
@@ -41,7 +39,6 @@ function openPostgres(url: string, log: Logger, now: Clock): Database {
     dialect: 'postgres',
     db,
     slowReads: db,
-    queriesWaiting: () => driver.pool.waitingCount,
     close: () => db.destroy(),
   };
 }
@@ -72,7 +69,6 @@ export function openSqlite(
         }
       : undefined,
     slowReads,
-    queriesWaiting: () => driver.waiting,
     async close() {
       if (file) await slowReads.destroy();
       await db.destroy();
