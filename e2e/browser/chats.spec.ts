@@ -1,3 +1,4 @@
+import { expectOnline } from '../support/device';
 import {
   expect,
   expectAccessible,
@@ -74,6 +75,7 @@ test('the list follows messages, typing, pins and mutes', async ({ kith }) => {
   await fromRowMenu(page, 'Cy', 'Unmute');
   await expect(chatRow(page, 'Cy')).not.toHaveAccessibleName(/Muted/);
 
+  await expectOnline(page);
   (await ben.line()).socket.emit('typing', { chatId: withBen.id });
   await expect(chatRow(page, 'Ben')).toContainText('typing…');
   await expectAccessible(page);

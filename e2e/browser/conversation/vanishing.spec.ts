@@ -1,6 +1,7 @@
 import { photo, silence } from '../../../server/src/media/testing/fixtures';
 import { upload } from '../../../server/src/media/testing/uploads';
 import { chatRow } from '../../support/chatList';
+import { expectStored } from '../../support/device';
 import { expect, test } from '../../support/fixtures';
 import { answer, button, seen } from '../../support/locators';
 import { bubble, sendNotes } from './locators';
@@ -83,7 +84,7 @@ test('a device that was signed out while closed never shows its chats', async ({
   const { page, link } = await kith.openLinked(ana);
   await chatRow(page, 'Ben').waitFor();
   const url = page.url();
-  await page.waitForTimeout(1000); // The cache is saved after a pause.
+  await expectStored(page, 'A secret');
   await page.goto('about:blank');
   const { sessions } = await ana.call('listSessions');
   for (const { id } of sessions.filter(one => !one.current)) {
@@ -93,7 +94,13 @@ test('a device that was signed out while closed never shows its chats', async ({
     window.leaked ||= document.body?.textContent.includes('A secret');
   }).observe(document, { childList: true, subtree: true })`);
   link.slow({ latencyMs: 150 });
+  // The start waits only a moment for the server's answer, which a busy machine could outlast.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const refused = page.waitForResponse(answer => answer.status() === 401);
   await page.goto(url);
+  await refused;
+  await page.clock.resume();
   await expect(button(page, 'Send code')).toBeVisible();
   expect(await page.evaluate('window.leaked')).toBe(false);
 });
