@@ -3,7 +3,11 @@ import { expect, type Page, test } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { resolve } from 'node:path';
 import { KITH } from '../../server/src/testing/command';
-import { freePort, scratchFolder, Service } from '../../server/src/testing/processes';
+import {
+  freePort,
+  scratchFolder,
+  Service,
+} from '../../server/src/testing/processes';
 import { composer, mark, write } from '../browser/conversation/locators';
 import { chatRow } from '../support/chatList';
 import { expectStored } from '../support/device';
@@ -17,7 +21,9 @@ const buildOn = (page: Page) =>
 
 test.use({ serviceWorkers: 'allow' });
 
-test('data, sign-ins, an unsent message and a draft outlast an upgrade', async ({ context }) => {
+test('data, sign-ins, an unsent message and a draft outlast an upgrade', async ({
+  context,
+}) => {
   test.slow();
   expect(process.env.RELEASED, 'RELEASED must name a checkout').toBeTruthy();
   const released = (path: string) => resolve(process.env.RELEASED, path);
@@ -30,11 +36,20 @@ test('data, sign-ins, an unsent message and a draft outlast an upgrade', async (
   const url = `http://127.0.0.1:${port}`;
   const serve = (kith: string) =>
     new Service(
-      [process.execPath, kith, 'serve', data, `--port=${port}`, '--reserve-mb=0'],
+      [
+        process.execPath,
+        kith,
+        'serve',
+        data,
+        `--port=${port}`,
+        '--reserve-mb=0',
+      ],
       /Kith is running/,
     ).start();
   const codeFor = (phone: string) =>
-    /\b\d{6}\b/.exec(`${execFileSync(process.execPath, [olderKith, 'code', phone, data])}`)[0];
+    /\b\d{6}\b/.exec(
+      `${execFileSync(process.execPath, [olderKith, 'code', phone, data])}`,
+    )[0];
 
   const older = await serve(olderKith);
   const people = [];
@@ -44,7 +59,11 @@ test('data, sign-ins, an unsent message and a draft outlast an upgrade', async (
   }
   const [ana, ben, cy, max] = people;
   for (const one of [ana, ben, cy]) await one.save(ana, ben, cy);
-  const { direct, group } = await life.useEverything('quince', [ana, ben, cy], max);
+  const { direct, group } = await life.useEverything(
+    'quince',
+    [ana, ben, cy],
+    max,
+  );
 
   const before = await context.newPage();
   await before.goto(`${url}/app/`);
@@ -70,7 +89,9 @@ test('data, sign-ins, an unsent message and a draft outlast an upgrade', async (
   await before.close();
 
   const newer = await serve(KITH);
-  expect(await Promise.all(people.map(life.everythingSeenBy))).toMatchObject(views);
+  expect(await Promise.all(people.map(life.everythingSeenBy))).toMatchObject(
+    views,
+  );
 
   // With no socket until then, it is the new app that sends the old one's outbox.
   let isNew = false;
@@ -85,7 +106,9 @@ test('data, sign-ins, an unsent message and a draft outlast an upgrade', async (
   await expect(seen(page, UNSENT)).toBeVisible();
   expect(await ben.texts(direct)).not.toContain(UNSENT);
   isNew = true;
-  await expect.poll(() => ben.texts(direct), { timeout: 60_000 }).toEqual(['quince edited', 'Noted', UNSENT]);
+  await expect
+    .poll(() => ben.texts(direct), { timeout: 60_000 })
+    .toEqual(['quince edited', 'Noted', UNSENT]);
 
   await page.goto(`${url}/app/chat/${group.id}`);
   await expect(composer(page)).toHaveValue(DRAFT);
