@@ -57,7 +57,12 @@ export function MuteRow({ chat }: { chat: Chat }): ReactElement {
       : t('chats.mutedUntil', { date: formatDate(end), time: formatTime(end) });
   return (
     <>
-      <Row {...action} tint="violet" note={until && noteOf(until)} />
+      <Row
+        {...action}
+        tint="violet"
+        chevron={!until}
+        note={until && noteOf(until)}
+      />
       {choosing && (
         <MuteSheet chatId={chat.id} onClose={() => setChoosing(false)} />
       )}

@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: space.sm,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
   },
   emoji: { fontSize: 22, lineHeight: 30 },
 });

@@ -55,6 +55,6 @@ export function GroupRename({
 }
 
 const styles = StyleSheet.create({
-  form: { width: '100%', maxWidth: 420, gap: space.xs },
+  form: { width: '100%', maxWidth: 420, gap: space.xs, marginTop: space.md },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
 });

@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { FieldError } from '../ui/Field';
 import { FormField } from '../ui/FormField';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 export function GroupSetup({ group }: { group: CreateGroup }): ReactElement {
@@ -43,15 +44,17 @@ export function GroupSetup({ group }: { group: CreateGroup }): ReactElement {
         {names ? t('groups.with', { names }) : t('groups.alone')}
       </Text>
       {seals && (
-        <ChoiceRow
-          role="switch"
-          icon={Lock}
-          tint="green"
-          title={t('sealing.seal.newGroup')}
-          note={t('sealing.seal.newGroupNote')}
-          checked={group.seal}
-          onPress={() => group.setSeal(!group.seal)}
-        />
+        <Section flush>
+          <ChoiceRow
+            role="switch"
+            icon={Lock}
+            tint="green"
+            title={t('sealing.seal.newGroup')}
+            note={t('sealing.seal.newGroupNote')}
+            checked={group.seal}
+            onPress={() => group.setSeal(!group.seal)}
+          />
+        </Section>
       )}
       <FieldError of={error} />
       <Button

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: TOUCH + space.xs,
     columnGap: space.sm,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingTop: space.xs,
   },
 });

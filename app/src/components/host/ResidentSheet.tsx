@@ -45,13 +45,22 @@ export function ResidentSheet({ person, onClose }: Props): ReactElement {
     (suspended || (await sure('suspend'))) &&
     succeeds(setSuspension({ params, body: { suspended: !suspended } }));
 
+  if (renumbering) {
+    return (
+      <ResidentNumberSheet
+        person={person}
+        name={name}
+        onClose={() => setRenumbering(false)}
+      />
+    );
+  }
   return (
     <Sheet
       title={name}
       emblem={<Avatar id={id} name={name} size={64} />}
       onClose={onClose}
     >
-      <Section>
+      <Section close>
         <Row title={t('auth.phone')} note={formatPhone(person.phone)} />
         <Row
           title={t('host.people.joined')}
@@ -104,13 +113,6 @@ export function ResidentSheet({ person, onClose }: Props): ReactElement {
             onPress={toggleSuspension}
           />
         </Section>
-      )}
-      {renumbering && (
-        <ResidentNumberSheet
-          person={person}
-          name={name}
-          onClose={() => setRenumbering(false)}
-        />
       )}
       {made.data && (
         <Sheet title={t('host.link.title', { name })} onClose={made.reset}>

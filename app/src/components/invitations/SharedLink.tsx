@@ -3,8 +3,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { copyAndSay, toast, toastError } from '../../hooks/prompts';
 import { useLinkOrigin } from '../../hooks/invitations/useLinkOrigin';
+import { copyAndSay, toast, toastError } from '../../hooks/prompts';
 import { shareText } from '../../services/device/shareText';
 import { space } from '../../theme';
 import {
@@ -13,10 +13,9 @@ import {
   type JoinLink,
   webLink,
 } from '../../utils/chats/inviteLinks';
+import { Button } from '../ui/Button';
 import { NoticeStrip } from '../ui/NoticeStrip';
 import { QrCard } from '../ui/QrCard';
-import { Row } from '../ui/Row';
-import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -48,27 +47,34 @@ export function SharedLink({
       )}
       <View style={styles.link}>
         <QrCard value={url} label={t('invitations.qr')} face={face} />
-        <Text variant="note" color="pink" center selectable style={styles.text}>
-          {url}
-        </Text>
+        <View style={[styles.text, styles.buttons]}>
+          <Button
+            icon={Share2}
+            title={t('common.share')}
+            onPress={share}
+            style={styles.button}
+          />
+          <Button
+            kind="outline"
+            icon={Copy}
+            title={t('common.copy')}
+            onPress={() => copyAndSay(url)}
+            style={styles.button}
+          />
+        </View>
         <Text variant="preview" color="quiet" center style={styles.text}>
           {explanation}
         </Text>
+        <Text
+          variant="caption"
+          color="quiet"
+          center
+          selectable
+          style={styles.text}
+        >
+          {url}
+        </Text>
       </View>
-      <Section close>
-        <Row
-          icon={Copy}
-          tint="blue"
-          title={t('common.copy')}
-          onPress={() => copyAndSay(url)}
-        />
-        <Row
-          icon={Share2}
-          tint="green"
-          title={t('common.share')}
-          onPress={share}
-        />
-      </Section>
     </>
   );
 }
@@ -76,4 +82,6 @@ export function SharedLink({
 const styles = StyleSheet.create({
   link: { alignItems: 'center', gap: space.md, padding: space.lg },
   text: { width: '100%', maxWidth: 420 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
 });

@@ -59,7 +59,7 @@ export function PhotoField({
   return (
     <View style={[styles.field, round && styles.centred]}>
       {!round && (
-        <Text aria-hidden variant="section" color="quiet">
+        <Text aria-hidden variant="section" color="quiet" style={styles.label}>
           {label}
         </Text>
       )}
@@ -136,6 +136,7 @@ export function PhotoField({
 
 const useStyles = makeStyles(colors => ({
   field: { gap: space.sm, alignItems: 'flex-start' },
+  label: { paddingHorizontal: space.xs },
   centred: { alignItems: 'center' },
   frame: {
     height: 96,

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { tooLargeText } from '../../hooks/media/pickProblems';
@@ -10,12 +9,13 @@ import { sendChoices } from '../../redux/features/media/mediaThunks';
 import { downloads } from '../../services/device/downloads';
 import { keepAwake } from '../../services/device/keepAwake';
 import { isTooLarge, type Staged } from '../../services/media/staging';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 import { isVisual } from '../../utils/media/picks';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { FieldError } from '../ui/Field';
 import { ProgressBar } from '../ui/ProgressBar';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -95,7 +95,7 @@ export function Preparation({ picks, onRemove }: Props): ReactElement | null {
       {media.filter(isTooLarge).map(pick => (
         <TooLarge key={pick.id} pick={pick} />
       ))}
-      <View style={styles.choice}>
+      <Section flush>
         <ChoiceRow
           role="switch"
           title={t('media.quality.title')}
@@ -107,7 +107,7 @@ export function Preparation({ picks, onRemove }: Props): ReactElement | null {
             )
           }
         />
-      </View>
+      </Section>
     </>
   );
 }
@@ -115,11 +115,4 @@ export function Preparation({ picks, onRemove }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   progress: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   bar: { flex: 1, gap: space.xs },
-  // The row brings its own gutters.
-  choice: {
-    marginHorizontal: -space.lg,
-    marginVertical: -space.sm,
-    borderRadius: radius.field,
-    overflow: 'hidden',
-  },
 });

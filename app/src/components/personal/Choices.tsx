@@ -4,6 +4,8 @@ import { space } from '../../theme';
 import { Chip } from '../ui/Chip';
 import { Labelled } from '../ui/Field';
 
+export const CHOICE_GAP = 6;
+
 export function RadioGroup({
   label,
   children,
@@ -48,7 +50,7 @@ const styles = StyleSheet.create({
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 6,
+    columnGap: CHOICE_GAP,
     marginVertical: -space.xs,
   },
 });

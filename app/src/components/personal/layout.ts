@@ -16,6 +16,4 @@ export const layout = StyleSheet.create({
   },
   grow: { flex: 1, gap: space.xs },
   title: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
-  /** Lets a group of rows stand in line with a form's fields. */
-  bleed: { marginHorizontal: -GUTTER },
 });

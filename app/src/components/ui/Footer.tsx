@@ -12,7 +12,7 @@ export function Footer({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   footer: {
     gap: space.sm,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.md,
     width: '100%',
     maxWidth: 680,

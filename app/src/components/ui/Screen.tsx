@@ -60,7 +60,9 @@ export function Screen({
             ]}
           >
             {!tab && (
-              <View style={centred && styles.side}>
+              <View
+                style={centred && [styles.side, !!actions && styles.opposite]}
+              >
                 <IconButton
                   icon={ChevronLeft}
                   size={26}
@@ -120,6 +122,8 @@ const useStyles = makeStyles(colors => ({
   // The two sides share what the title leaves, which centres it.
   side: { flexGrow: 1, flexDirection: 'row' },
   balance: { width: TOUCH },
+  // As wide as two actions, until the title needs the room.
+  opposite: { width: 2 * TOUCH + space.xs, minWidth: TOUCH, flexShrink: 1e4 },
   title: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   actions: {
     flexDirection: 'row',

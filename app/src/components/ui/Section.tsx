@@ -15,6 +15,8 @@ interface Props {
   label?: string;
   /** Nearer to what is above it, as in a sheet. */
   close?: boolean;
+  /** In a form, in line with its fields. */
+  flush?: boolean;
   children: ReactNode;
 }
 
@@ -25,12 +27,17 @@ export function Section({
   role,
   label = title,
   close,
+  flush,
   children,
 }: Props): ReactElement {
   const { inset } = useSurface();
   const backgroundColor = useTheme().colors[inset];
   return (
-    <View style={!title && (close ? styles.close : styles.apart)}>
+    <View
+      style={
+        flush ? styles.flush : !title && (close ? styles.close : styles.apart)
+      }
+    >
       {title && <SectionTitle indented>{title}</SectionTitle>}
       <View style={[styles.card, { backgroundColor }]}>
         <View role={role} aria-label={role && label} style={styles.rows}>
@@ -51,6 +58,7 @@ export function Section({
 const styles = StyleSheet.create({
   apart: { marginTop: space.lg },
   close: { marginTop: space.xs, marginBottom: space.sm },
+  flush: { marginHorizontal: -GUTTER },
   card: {
     marginHorizontal: GUTTER,
     borderRadius: radius.card,

@@ -60,6 +60,7 @@ function Panel({
     <View
       style={[
         emblem ? styles.stacked : styles.heading,
+        !emblem && !padded && styles.overRows,
         wide && !emblem && styles.besideCross,
       ]}
     >
@@ -200,15 +201,17 @@ const useStyles = makeStyles(colors => ({
     paddingLeft: space.xl,
     paddingRight: space.sm,
   },
+  overRows: { paddingLeft: space.lg },
   besideCross: { paddingRight: space.sm + TOUCH },
   stacked: {
     alignItems: 'center',
     gap: space.lg,
     paddingTop: space.lg,
+    paddingBottom: space.xs,
     paddingHorizontal: space.xl,
   },
   title: { flex: 1, minWidth: 0, paddingVertical: 11, textAlign: 'left' },
-  lead: { paddingHorizontal: space.xl, paddingBottom: space.sm },
+  lead: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   centredTitle: { maxWidth: '100%', textAlign: 'center' },
   padded: {
     gap: space.lg,

@@ -3,13 +3,11 @@ import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAppDispatch } from '../../hooks/redux';
 import { useCardForm } from '../../hooks/wallet/useCardForm';
 import { discardUpload } from '../../redux/features/media/mediaThunks';
 import { Choices } from '../personal/Choices';
 import { FormPhoto } from '../personal/FormPhoto';
-import { layout } from '../personal/layout';
 import { SaveButton } from '../personal/SaveButton';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { FormField } from '../ui/FormField';
@@ -72,18 +70,16 @@ export function CardForm({ card }: { card?: Card }): ReactElement {
         </>
       )}
       <ColourChoices value={colour.value} onChange={colour.onChange} />
-      <View style={layout.bleed}>
-        <Section close>
-          <ChoiceRow
-            icon={Star}
-            tint="amber"
-            role="switch"
-            title={t('wallet.favourite')}
-            checked={Boolean(favourite.value)}
-            onPress={() => favourite.onChange(!favourite.value)}
-          />
-        </Section>
-      </View>
+      <Section flush>
+        <ChoiceRow
+          icon={Star}
+          tint="amber"
+          role="switch"
+          title={t('wallet.favourite')}
+          checked={Boolean(favourite.value)}
+          onPress={() => favourite.onChange(!favourite.value)}
+        />
+      </Section>
       <SaveButton {...saving} disabled={uploading && !bank} />
     </FormScreen>
   );

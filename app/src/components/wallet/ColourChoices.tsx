@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { radius } from '../../theme';
 import { CARD_COLOURS, inkOn } from '../../utils/wallet/colours';
-import { RadioGroup } from '../personal/Choices';
+import { CHOICE_GAP, RadioGroup } from '../personal/Choices';
 import { Icon } from '../ui/Icon';
 import { Touch } from '../ui/Touch';
 
@@ -40,8 +40,8 @@ export function ColourChoices({ value, onChange }: Props): ReactElement {
 }
 
 const useStyles = makeStyles(colors => ({
-  // Two even rows, wherever six fit.
-  place: { width: '14.5%' },
+  // Two rows of six, without the gap that chips have.
+  place: { width: '16.6%', marginRight: -CHOICE_GAP },
   swatch: {
     width: 36,
     height: 36,

@@ -6,6 +6,7 @@ import type { WishFormState } from '../../hooks/wishes/useWishForm';
 import { ContactPicker } from '../circle/ContactPicker';
 import { Choices } from '../personal/Choices';
 import { Button } from '../ui/Button';
+import { Footer } from '../ui/Footer';
 import { Sheet } from '../ui/Sheet';
 import { AudienceNote } from './AudienceNote';
 
@@ -38,13 +39,11 @@ export function VisibilityFields({
         </>
       )}
       {picking && (
-        <Sheet
-          tall
-          title={t('wishes.choose')}
-          onClose={close}
-          actions={<Button small title={t('common.done')} onPress={close} />}
-        >
+        <Sheet tall title={t('wishes.choose')} onClose={close}>
           <ContactPicker chosen={chosen} onChange={viewers.onChange} />
+          <Footer>
+            <Button title={t('common.done')} onPress={close} />
+          </Footer>
         </Sheet>
       )}
     </>

@@ -1,7 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
-import { layout } from '../../components/personal/layout';
+import type { TextInput } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Field, FieldError } from '../../components/ui/Field';
@@ -65,16 +64,14 @@ export function CreatePollScreen({
           onChangeText={next => typeOption(at, next)}
         />
       ))}
-      <View style={layout.bleed}>
-        <Section close note={t('polls.named')}>
-          <ChoiceRow
-            role="switch"
-            title={t('polls.multiple')}
-            checked={typed.multiple}
-            onPress={() => change({ multiple: !typed.multiple })}
-          />
-        </Section>
-      </View>
+      <Section flush note={t('polls.named')}>
+        <ChoiceRow
+          role="switch"
+          title={t('polls.multiple')}
+          checked={typed.multiple}
+          onPress={() => change({ multiple: !typed.multiple })}
+        />
+      </Section>
       <FieldError of={error} />
       <Button title={t('polls.send')} busy={busy} onPress={send} />
     </FormScreen>

@@ -12,6 +12,7 @@ import { Loaded } from '../../components/ui/Loaded';
 import { QrCard } from '../../components/ui/QrCard';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { useShownName } from '../../hooks/circle/useShownName';
 import { useAppSelector } from '../../hooks/redux';
@@ -55,11 +56,13 @@ function Comparison({ userId, identity, groups }: Props): ReactElement {
         {differs ? t('sealing.verify.differs', { name }) : null}
       </FieldError>
       {pin?.verified && pin.identities[0] === identity ? (
-        <Row
-          icon={ShieldCheck}
-          tint="green"
-          title={t('sealing.verify.verified')}
-        />
+        <Section flush>
+          <Row
+            icon={ShieldCheck}
+            tint="green"
+            title={t('sealing.verify.verified')}
+          />
+        </Section>
       ) : (
         <>
           <Button
