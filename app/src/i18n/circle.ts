@@ -8,7 +8,8 @@ export const circle = words(
     noOneToPickText:
       'Add people in the Circle tab. Archived people show when you search for them.',
     emptyTitle: 'No one in your Circle yet',
-    emptyText: 'People whose number you have appear here once they use Kith.',
+    emptyText:
+      'People appear here once you invite them, or when someone whose number you have uses Kith.',
     accessText:
       'Kith uses your contacts to find people you know. Names stay on this phone, and numbers are sent only as hashes.',
     allow: 'Allow contacts',
@@ -104,7 +105,7 @@ export const circle = words(
       'Añade personas en la pestaña Círculo. Las archivadas aparecen al buscarlas.',
     emptyTitle: 'Aún no hay nadie en tu Círculo',
     emptyText:
-      'Las personas cuyo número tienes aparecen aquí cuando usan Kith.',
+      'Aquí aparecerán las personas que invites, y aquellas cuyo número tengas cuando usen Kith.',
     accessText:
       'Kith usa tus contactos para encontrar a quienes conoces. Los nombres se quedan en este teléfono y los números solo se envían como hashes.',
     allow: 'Permitir contactos',

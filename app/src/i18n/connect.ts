@@ -83,7 +83,7 @@ export const connect = words(
       explain:
         'Quien lo escanee entra en tu Círculo, y tú en el suyo. Cada uno verá el número y los deseos del otro. Sirve una vez, y se renueva solo.',
       scan: 'Escanear su código',
-      scanHint: 'Lo encuentra en Círculo, en Añadir personas.',
+      scanHint: 'Su código está en Círculo, en Añadir personas.',
       noCamera: 'Deja que escanee tu código, o añade su número.',
       connect: 'Conectar',
       refused: 'Este código no sirve',

@@ -106,7 +106,7 @@ export const conversation = words(
     searchInChat: 'Buscar en el chat',
     intro: {
       direct: 'Aquí empieza este chat.',
-      group: 'Ves lo que se escribe desde que te uniste.',
+      group: 'Ves los mensajes enviados desde que te uniste.',
     },
     unread_one: '{{count}} mensaje sin leer',
     unread_other: '{{count}} mensajes sin leer',

@@ -125,8 +125,8 @@ export const media = words(
     preparing: 'Preparando {{name}}',
     quality: {
       title: 'Calidad original',
-      off: 'No: se envía más rápido · {{size}}',
-      on: 'Sí: todos los píxeles · {{size}}',
+      off: 'Desactivada: se envía más rápido · {{size}}',
+      on: 'Activada: con todos los píxeles · {{size}}',
       working: 'preparando…',
     },
     saveToDevice: 'Guardarlo en este dispositivo',

@@ -48,10 +48,8 @@ export const sealing = words(
       waits: 'Your messages wait until then.',
       notLetIn:
         'An admin has yet to let you in. Until then you cannot read here, and your messages wait.',
-      outsiders_one:
-        '{{names}} can read nothing here yet. Let in only people you expect.',
-      outsiders_other:
-        '{{names}} can read nothing here yet. Let in only people you expect.',
+      outsider:
+        '{{name}} can read nothing here yet. Let in only people you expect.',
       letIn: 'Let in',
       recovery: 'Keep a recovery code, in case you lose your devices.',
       getCode: 'Get one',
@@ -165,10 +163,8 @@ export const sealing = words(
       waits: 'Tus mensajes esperan hasta entonces.',
       notLetIn:
         'Un administrador aún tiene que darte acceso. Hasta entonces no puedes leer aquí y tus mensajes esperan.',
-      outsiders_one:
-        '{{names}} aún no puede leer nada aquí. Da acceso solo a quien conozcas.',
-      outsiders_other:
-        '{{names}} aún no pueden leer nada aquí. Da acceso solo a quien conozcas.',
+      outsider:
+        '{{name}} aún no puede leer nada aquí. Da acceso solo a quien conozcas.',
       letIn: 'Dar acceso',
       recovery:
         'Guarda un código de recuperación por si pierdes tus dispositivos.',
@@ -217,7 +213,7 @@ export const sealing = words(
       title: 'Número de seguridad',
       rowNote: 'Comprueba que nadie se interpone',
       explain:
-        'Compáralo con el número que {{name}} ve para ti, en persona o por llamada. Si son iguales, nadie ha suplantado las claves.',
+        'Compáralo con el número que le aparece a {{name}}, en persona o por llamada. Si son iguales, nadie ha suplantado las claves.',
       qr: 'Código QR del número de seguridad',
       scan: 'Escanear su código',
       scanHint: 'Apunta la cámara al código de su pantalla.',

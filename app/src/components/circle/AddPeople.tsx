@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Phone from 'lucide-react-native/icons/phone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactImport } from '../../hooks/circle/useContactImport';
 import { useWaitingNumbers } from '../../hooks/circle/useWaitingNumbers';
@@ -13,6 +14,7 @@ import { useAppDispatch } from '../../hooks/redux';
 import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { syncBooks } from '../../redux/features/circle/bookThunks';
 import { addressBook } from '../../services/device/addressBook';
+import { InviteSheet } from '../invitations/InviteSheet';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
@@ -24,7 +26,7 @@ import { WaitingSheet } from './WaitingSheet';
 export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [step, setStep] = useState<'typing' | 'waiting'>();
+  const [step, setStep] = useState<'typing' | 'inviting' | 'waiting'>();
   const { typed, imported } = useWaitingNumbers();
   const waiting = typed.length + imported.count > 0;
   const { navigate } = useNavigation();
@@ -37,6 +39,7 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
   }
 
   if (step === 'typing') return <AddNumberSheet onClose={onClose} />;
+  if (step === 'inviting') return <InviteSheet onClose={onClose} />;
   if (step === 'waiting' && waiting) return <WaitingSheet onClose={onClose} />;
   if (importing.state) {
     return <ImportSheet state={importing.state} onClose={onClose} />;
@@ -50,6 +53,15 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
           title={t('circle.addNumber')}
           onPress={() => setStep('typing')}
         />
+        {connects && (
+          <Row
+            icon={MailPlus}
+            tint="violet"
+            title={t('invitations.invite')}
+            note={t('invitations.inviteNote')}
+            onPress={() => setStep('inviting')}
+          />
+        )}
         {connects && (
           <Row
             icon={QrCode}
@@ -73,7 +85,7 @@ export function AddPeople({ onClose }: { onClose(): void }): ReactElement {
         )}
         <Row
           icon={RefreshCw}
-          tint="violet"
+          tint="grey"
           title={t('circle.refresh')}
           onPress={refresh}
         />

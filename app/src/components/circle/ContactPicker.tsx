@@ -92,7 +92,11 @@ export function ContactPicker({
               <Empty
                 icon={Users}
                 title={t(searching ? 'circle.noMatch' : 'circle.noOneToPick')}
-                text={t('circle.noOneToPickText')}
+                text={t(
+                  query.currentData?.length
+                    ? 'circle.noOneToPickText'
+                    : 'circle.emptyText',
+                )}
               />
             }
           />

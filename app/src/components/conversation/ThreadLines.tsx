@@ -1,8 +1,9 @@
 // The rows of a thread that are not bubbles.
 import type { Message } from '@kith/protocol';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslate } from '../../context/LanguageContext';
 import { ActivityIndicator, View } from 'react-native';
+import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
@@ -11,6 +12,7 @@ import type { Paging } from '../../hooks/conversation/usePaging';
 import { formatDay } from '../../i18n/format';
 import { radius, space, TOUCH } from '../../theme';
 import { ChatAvatar } from '../chats/ChatAvatar';
+import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { Description } from './Description';
@@ -18,6 +20,7 @@ import { Description } from './Description';
 export const Intro = memo(function Intro({ chatId }: { chatId: string }) {
   const t = useTranslate();
   const styles = useStyles();
+  const { navigate } = useNavigation();
   const chat = useChat(chatId);
   const { title } = useChatIdentity(chat);
   return (
@@ -31,6 +34,14 @@ export const Intro = memo(function Intro({ chatId }: { chatId: string }) {
       </Text>
       {chat?.description && (
         <Description chat={chat} style={styles.description} />
+      )}
+      {chat?.role === 'admin' && chat.memberCount === 1 && (
+        <Button
+          small
+          kind="outline"
+          title={t('circle.addPeople')}
+          onPress={() => navigate('GroupDetails', { chatId })}
+        />
       )}
     </View>
   );

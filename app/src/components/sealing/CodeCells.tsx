@@ -17,6 +17,8 @@ interface Props {
 export function CodeCells({ groups, label, tiled }: Props): ReactElement {
   const styles = useStyles();
   const large = useLargeText();
+  // One line of small digits would look like a button.
+  const variant = groups.length < 3 ? 'hero' : tiled ? 'name' : 'sheetTitle';
   return (
     <Card role="group" aria-label={label} style={styles.card}>
       {groups.map((group, at) => (
@@ -24,7 +26,7 @@ export function CodeCells({ groups, label, tiled }: Props): ReactElement {
           key={at}
           style={[styles.cell, large && styles.wide, tiled && styles.tile]}
         >
-          <Text variant={tiled ? 'name' : 'sheetTitle'} style={styles.code}>
+          <Text variant={variant} style={styles.code}>
             {group}
           </Text>
         </View>

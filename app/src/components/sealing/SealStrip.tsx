@@ -41,10 +41,6 @@ function useNotice({
   );
   const { changedIds = [], keylessIds = [], outsiderIds = [] } = standing ?? {};
   const nameOf = useNames([...changedIds, ...keylessIds, ...outsiderIds]);
-  const about = (ids: string[]) => ({
-    count: ids.length,
-    names: listNames(t, ids.map(nameOf)),
-  });
 
   if (locked) {
     return {
@@ -74,17 +70,21 @@ function useNotice({
     };
   }
   if (keylessIds.length > 0) {
+    const who = {
+      count: keylessIds.length,
+      names: listNames(t, keylessIds.map(nameOf)),
+    };
     return {
-      text: `${t('sealing.keys_missing', about(keylessIds))} ${t('sealing.strip.waits')}`,
+      text: `${t('sealing.keys_missing', who)} ${t('sealing.strip.waits')}`,
     };
   }
-  const next = outsiderIds.slice(0, 1);
-  if (role === 'admin' && next.length > 0) {
+  const [next] = outsiderIds;
+  if (role === 'admin' && next) {
     return {
-      text: t('sealing.strip.outsiders', about(next)),
+      text: t('sealing.strip.outsider', { name: nameOf(next) }),
       action: {
         title: t('sealing.strip.letIn'),
-        onPress: () => act(all => all.letIn(chatId, next)).catch(toastError),
+        onPress: () => act(all => all.letIn(chatId, [next])).catch(toastError),
       },
     };
   }

@@ -1,7 +1,8 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
 import {
   CodeScanner,
   type ScannedCode,
@@ -15,6 +16,26 @@ import { radius, space } from '../../theme';
 import { Empty } from './Empty';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+
+/** Four corners that say where to hold the code. */
+function Sights(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.sights}>
+      {[0, 90, 180, 270].map(turn => (
+        <View
+          key={turn}
+          style={[
+            StyleSheet.absoluteFill,
+            { transform: [{ rotate: `${turn}deg` }] },
+          ]}
+        >
+          <View style={styles.corner} />
+        </View>
+      ))}
+    </View>
+  );
+}
 
 interface Props<T> {
   title: string;
@@ -37,6 +58,7 @@ export function CameraSheet<T>({
   onClose,
 }: Props<T>): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [error, setError] = useState<DeviceError | null>(null);
   const [foreign, setForeign] = useState(false);
   const denied = error?.reason === 'permission';
@@ -60,12 +82,15 @@ export function CameraSheet<T>({
         />
       ) : (
         <>
-          <CodeScanner
-            label={t('wallet.camera')}
-            style={styles.camera}
-            onError={setError}
-            onScan={take}
-          />
+          <View style={styles.camera}>
+            <CodeScanner
+              label={t('wallet.camera')}
+              style={StyleSheet.absoluteFill}
+              onError={setError}
+              onScan={take}
+            />
+            <Sights />
+          </View>
           {foreign && (
             <Text role="alert" color="red" center style={styles.text}>
               {t('connect.foreignCode')}
@@ -80,12 +105,24 @@ export function CameraSheet<T>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   camera: {
     flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
     margin: space.lg,
     overflow: 'hidden',
     borderRadius: radius.card,
+    backgroundColor: colors.black,
+  },
+  sights: { width: 250, height: 250, pointerEvents: 'none' },
+  corner: {
+    width: 40,
+    height: 40,
+    borderTopWidth: 4,
+    borderLeftWidth: 4,
+    borderTopLeftRadius: radius.field,
+    borderColor: colors.white,
   },
   text: { paddingHorizontal: space.lg },
-});
+}));

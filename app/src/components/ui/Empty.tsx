@@ -4,6 +4,7 @@ import { space } from '../../theme';
 import { Button } from './Button';
 import type { Glyph } from './Icon';
 import { IconDisc } from './IconButton';
+import { useSurface } from './Surface';
 import { useTabBarInset } from './tabBarInset';
 import { Text } from './Text';
 
@@ -24,12 +25,13 @@ export function Empty({
   children,
 }: Props): ReactElement {
   const paddingBottom = useTabBarInset() + space.xxl;
+  const disc = useSurface().ground === 'page' ? 'blush' : 'page';
   return (
     <ScrollView
       contentContainerStyle={[styles.empty, { paddingBottom }]}
       keyboardShouldPersistTaps="handled"
     >
-      <IconDisc icon={icon} disc="blush" color="pink" discSize={88} size={36} />
+      <IconDisc icon={icon} disc={disc} color="pink" discSize={88} size={36} />
       <Text variant="header" center style={styles.title}>
         {title}
       </Text>

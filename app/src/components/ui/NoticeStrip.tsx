@@ -29,19 +29,26 @@ export function NoticeStrip({
       <Text
         variant="preview"
         color="onNotice"
-        style={[styles.text, large && styles.roomy]}
+        style={[
+          styles.text,
+          (large || (action && otherAction)) && styles.roomy,
+        ]}
       >
         {text}
       </Text>
-      {[action, otherAction].map(
-        choice =>
-          choice && (
-            <Touch key={choice.title} onPress={choice.onPress}>
-              <Text variant="pill" color="onNotice" center>
-                {choice.title}
-              </Text>
-            </Touch>
-          ),
+      {(action ?? otherAction) && (
+        <View style={styles.choices}>
+          {[action, otherAction].map(
+            choice =>
+              choice && (
+                <Touch key={choice.title} onPress={choice.onPress}>
+                  <Text variant="pill" color="onNotice" center>
+                    {choice.title}
+                  </Text>
+                </Touch>
+              ),
+          )}
+        </View>
       )}
     </View>
   );
@@ -61,5 +68,12 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.notice,
   },
   text: { flex: 1, minWidth: 0, paddingVertical: space.sm },
+  // Buttons that would squeeze the text go below it.
   roomy: { minWidth: '70%' },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.lg,
+    maxWidth: '100%',
+  },
 }));
