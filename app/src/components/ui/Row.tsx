@@ -57,7 +57,7 @@ export function Row({
         <Icon of={icon} color={color} />
       </View>
     ));
-  const lines = leading ? (large ? 6 : 2) : undefined;
+  const lines = leading ? (large ? 6 : 3) : undefined;
   const content = (
     <>
       {leading ?? symbol}
