@@ -7,6 +7,7 @@ import { OverlayHost } from './src/components/ui/Overlay';
 import { ToastHost } from './src/components/ui/ToastHost';
 import { LanguageProvider } from './src/context/LanguageContext';
 import { ThemeProvider } from './src/context/ThemeContext';
+import { useCrashReports } from './src/hooks/useCrashReports';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { store } from './src/redux/appStore';
 import { startBackgroundWork } from './src/redux/backgroundWork';
@@ -17,6 +18,12 @@ import { AppRoot } from './src/services/device/AppRoot';
 startNotifications();
 startBackgroundWork();
 void store.dispatch(startSession());
+
+/** Outside the error boundary, so that it outlasts a crash of the first screen. */
+function CrashReports(): null {
+  useCrashReports();
+  return null;
+}
 
 export function App(): ReactElement {
   return (
@@ -29,6 +36,7 @@ export function App(): ReactElement {
                 <ErrorBoundary>
                   <RootNavigator />
                 </ErrorBoundary>
+                <CrashReports />
                 <ConfirmHost />
                 <ToastHost />
               </OverlayHost>

@@ -51,9 +51,6 @@
           background-color: #0b0b0f;
         }
       }
-      div:has(> [data-cell]) {
-        reading-flow: source-order;
-      }
       [data-cell] {
         position: absolute;
         top: 0;

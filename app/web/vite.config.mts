@@ -4,6 +4,7 @@ import { VitePWA } from 'vite-plugin-pwa';
 import { compileAhead } from './compileAhead.mts';
 import { plainIcons } from './plainIcons.mts';
 import { precompress } from './precompress.mts';
+import { reactAsModule } from './reactAsModule.mts';
 import { reactNativeSources } from './reactNativeSources.mts';
 
 const here = (path: string): string =>
@@ -31,6 +32,7 @@ export default defineConfig(({ mode }) => ({
   },
   plugins: [
     reactNativeSources,
+    reactAsModule,
     plainIcons,
     compileAhead,
     precompress,

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ShareHost } from '../components/media/ShareHost';
 import { ViewerHost } from '../components/media/ViewerHost';
+import { Afterwards } from '../components/ui/Afterwards';
+import { circleApi } from '../redux/features/circle/circleApi';
 import type { StackRoutes } from '../types/routes';
 import { Panes } from './Panes';
 import { screenLayout } from './screenLayout';
@@ -13,6 +15,8 @@ import { WhileSignedIn } from './WhileSignedIn';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function MemberNavigator(): ReactElement {
+  // Every screen calls people by the names in the Circle.
+  circleApi.endpoints.getCircle.useQuerySubscription();
   return (
     <Stack.Navigator
       // From iOS 26 a swipe anywhere would go back, and take those that quote or seek.
@@ -22,9 +26,11 @@ export function MemberNavigator(): ReactElement {
         // What stands outside the screens steers this stack, whichever tab is in front.
         <NavigationContext value={navigation as never}>
           <Panes state={state}>{children}</Panes>
-          <WhileSignedIn />
-          <ViewerHost />
-          <ShareHost />
+          <Afterwards>
+            <WhileSignedIn />
+            <ViewerHost />
+            <ShareHost />
+          </Afterwards>
         </NavigationContext>
       )}
     >

@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTheme } from '../context/ThemeContext';
 import { useAppSelector } from '../hooks/redux';
-import { useCrashReports } from '../hooks/useCrashReports';
 import {
   selectSessionStatus,
   selectUser,
@@ -17,7 +16,6 @@ import { MemberNavigator } from './MemberNavigator';
 const TITLE = { enabled: false };
 
 export function RootNavigator(): ReactElement | null {
-  useCrashReports();
   const { dark, colors } = useTheme();
   const status = useAppSelector(selectSessionStatus);
   const named = useAppSelector(state =>

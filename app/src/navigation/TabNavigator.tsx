@@ -8,6 +8,7 @@ import { NewsStrip } from '../components/invitations/NewsStrip';
 import { NewSignInStrip } from '../components/settings/NewSignInStrip';
 import { NewVersionStrip } from '../components/shell/NewVersionStrip';
 import { TabBar } from '../components/shell/TabBar';
+import { Afterwards } from '../components/ui/Afterwards';
 import { Empty } from '../components/ui/Empty';
 import { TabBarInset } from '../components/ui/tabBarInset';
 import { useWide } from '../hooks/useWide';
@@ -36,25 +37,27 @@ export function TabNavigator(): ReactElement {
       <TabBarInset value={height && height + bottom + space.sm}>
         <Tabs.Navigator
           tabBar={({ state, navigation }) => (
-            <View
-              onLayout={({ nativeEvent }) =>
-                setHeight(nativeEvent.layout.height)
-              }
-              style={[styles.foot, { bottom }]}
-            >
-              <NewVersionStrip />
-              <NewSignInStrip />
-              <NewsStrip />
-              {!wide && (
-                <TabBar
-                  active={state.routeNames[state.index] as TabName}
-                  // Merged, a tab keeps its segment or filter.
-                  onChoose={name =>
-                    navigation.navigate(name, undefined, { merge: true })
-                  }
-                />
-              )}
-            </View>
+            <Afterwards>
+              <View
+                onLayout={({ nativeEvent }) =>
+                  setHeight(nativeEvent.layout.height)
+                }
+                style={[styles.foot, { bottom }]}
+              >
+                <NewVersionStrip />
+                <NewSignInStrip />
+                <NewsStrip />
+                {!wide && (
+                  <TabBar
+                    active={state.routeNames[state.index] as TabName}
+                    // Merged, a tab keeps its segment or filter.
+                    onChoose={name =>
+                      navigation.navigate(name, undefined, { merge: true })
+                    }
+                  />
+                )}
+              </View>
+            </Afterwards>
           )}
           screenOptions={{ headerShown: false }}
           screenLayout={screenLayout}

@@ -6,6 +6,7 @@ import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookSync } from '../hooks/circle/useBookSync';
 import { useOpenNotice } from '../hooks/invitations/useOpenNotice';
+import { usePersonalLists } from '../hooks/personal/usePersonalLists';
 import { toast } from '../hooks/prompts';
 import { useAppDispatch } from '../hooks/redux';
 import { sessionStarted } from '../redux/events';
@@ -21,6 +22,7 @@ export function WhileSignedIn(): null {
   const navigation = useNavigation();
   const openNotice = useOpenNotice();
   useBookSync();
+  usePersonalLists();
   usePreloading();
 
   // The tap that started the app is reported at once, and the stack mounts after this.

@@ -1,5 +1,5 @@
 import type { Chat, Message, ServerEvent } from '@kith/protocol';
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, weakMapMemoize } from '@reduxjs/toolkit';
 import { parseRecordKey, type Records } from '../services/storage/records';
 
 /** Unread messages from others that this device has just learnt of. */
@@ -49,6 +49,16 @@ export const recordsRead = createAction<Records>('events/recordsRead');
 const unlessDamaged = <T>(_id: string, value: unknown): T | null =>
   typeof value === 'string' ? null : (value as T);
 
+// A start reads a dozen tables out of thousands of records.
+const byTable = weakMapMemoize((records: Records) => {
+  const tables: Record<string, Records> = {};
+  for (const key in records) {
+    const { table, id } = parseRecordKey(key);
+    (tables[table] ??= {})[id] = records[key];
+  }
+  return tables;
+});
+
 /** Copies one table's part of `recordsRead` into its slice. */
 export function readTable<T>(
   records: Records,
@@ -56,9 +66,7 @@ export function readTable<T>(
   rows: Record<string, T>,
   read: (id: string, value: unknown) => T | null = unlessDamaged,
 ): void {
-  for (const [key, value] of Object.entries(records)) {
-    const { table, id } = parseRecordKey(key);
-    if (table !== name) continue;
+  for (const [id, value] of Object.entries(byTable(records)[name] ?? {})) {
     const row = value === null ? null : read(id, value);
     if (row === null) delete rows[id];
     // Frozen, so that Immer does not walk every cached message at start.

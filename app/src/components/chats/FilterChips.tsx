@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../../context/LanguageContext';
 import { useConnections } from '../../hooks/circle/useConnections';
 import { useAppSelector } from '../../hooks/redux';
 import {
@@ -15,7 +15,7 @@ import { Chip } from '../ui/Chip';
 
 /** It leads to a screen of its own, where each request has its answers. */
 function RequestsChip(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const chats = useAppSelector(state => selectRequestIds(state).length);
   const count = chats + useConnections().requests.length;
@@ -38,7 +38,7 @@ function Filter({
   active: boolean;
   onPress(): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const count = useAppSelector(state =>
     filter === 'all' ? 0 : selectFiltered[filter](state).length,
   );
@@ -52,7 +52,7 @@ interface Props {
 }
 
 export function FilterChips({ value, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={[styles.chips, styles.gutters]}>
       {value && (

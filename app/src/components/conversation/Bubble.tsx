@@ -27,7 +27,7 @@ import { MessageText } from './MessageText';
 import { Quote } from './Quote';
 import { Remark } from './Remark';
 import { SenderName } from './Sender';
-import { type Ground, Stamp } from './Stamp';
+import { type Ground, groundOf, Stamp } from './Stamp';
 
 export interface MessageBubbleProps extends RunPlace {
   item: ThreadMessage;
@@ -61,14 +61,13 @@ export function Bubble({
     stored?.editedAt && !deleted
       ? `${t('conversation.edited')} · ${sentAt}`
       : sentAt;
-  const timed = Boolean(stored?.expiresAt);
+  const stamped = {
+    time,
+    timed: Boolean(stored?.expiresAt),
+    sent: own && !deleted ? item : null,
+  };
   const stampOn = (ground: Ground): ReactElement => (
-    <Stamp
-      time={time}
-      timed={timed}
-      sent={own && !deleted ? item : null}
-      ground={ground}
-    />
+    <Stamp {...stamped} ground={ground} />
   );
   const name = group && startsRun && stored && !own && (
     <SenderName userId={stored.senderId} />
@@ -140,14 +139,13 @@ export function Bubble({
       )}
     </>
   );
-  const stamp = stampOn(own ? 'fill' : 'plain');
   const body = (
     <>
       {hasFiles && (
         <MessageFiles
           item={item}
           own={own}
-          stamp={text ? null : stamp}
+          stamp={text ? null : stampOn(groundOf(own))}
           onLongPress={onLongPress}
         />
       )}
@@ -156,8 +154,7 @@ export function Bubble({
           text={text}
           mentions={item.mentions}
           own={own}
-          stamp={stamp}
-          stampDigits={time.length + (own ? 4 : 1) + (timed ? 2 : 0)}
+          {...stamped}
           onLongPress={onLongPress}
         />
       ) : null}

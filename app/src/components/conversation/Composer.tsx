@@ -14,6 +14,7 @@ import { formatNumber } from '../../i18n/format';
 import { space } from '../../theme';
 import { AttachmentSheet } from '../media/AttachmentSheet';
 import { RecordingBar } from '../media/RecordingBar';
+import { Afterwards } from '../ui/Afterwards';
 import { FieldError } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { PlainView } from '../ui/plain';
@@ -169,14 +170,16 @@ export const Composer = memo(function Composer({
             onKey={onKey}
             onBlur={composer.save}
           >
-            <ComposerTools
-              chatId={chatId}
-              quotedMessageId={quotedMessageId}
-              writing={purpose !== 'record'}
-              onEmoji={insert}
-              onPick={attaching.pick}
-              onWishSent={composer.dropQuote}
-            />
+            <Afterwards>
+              <ComposerTools
+                chatId={chatId}
+                quotedMessageId={quotedMessageId}
+                writing={purpose !== 'record'}
+                onEmoji={insert}
+                onPick={attaching.pick}
+                onWishSent={composer.dropQuote}
+              />
+            </Afterwards>
           </ComposerInput>
         )}
         <SendButton

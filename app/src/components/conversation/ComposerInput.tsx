@@ -2,13 +2,13 @@ import {
   type ReactElement,
   type ReactNode,
   type RefObject,
+  useDeferredValue,
   useEffect,
   useMemo,
   useState,
 } from 'react';
 import {
   Platform,
-  StyleSheet,
   TextInput,
   type TextInputKeyPressEvent,
   type TextStyle,
@@ -18,9 +18,19 @@ import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { enterSends } from '../../services/device/enterSends';
 import { radius, space, TOUCH } from '../../theme';
 import { textSize } from '../../theme/textSize';
-import { PlainText, PlainView } from '../ui/plain';
+import { PlainText, PlainView, selfContained } from '../ui/plain';
 
 const IN_BROWSER = Platform.OS === 'web';
+
+/** A textarea does not grow by itself, so it lies over this, which follows once the key is drawn. */
+function UnseenCopy({ text }: { text: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <PlainText style={[styles.text, styles.copy]}>
+      {`${useDeferredValue(text)}\u200b`}
+    </PlainText>
+  );
+}
 
 interface Props {
   ref: RefObject<TextInput | null>;
@@ -78,12 +88,7 @@ export function ComposerInput({
   return (
     <PlainView style={[styles.pill, invalid && styles.invalid]}>
       <PlainView style={styles.box}>
-        {/* A textarea does not grow by itself, so it lies over an unseen copy of its text. */}
-        {IN_BROWSER && (
-          <PlainText style={[styles.text, styles.copy]}>
-            {`${text || label}\u200b`}
-          </PlainText>
-        )}
+        {IN_BROWSER && <UnseenCopy text={text || label} />}
         <TextInput
           ref={ref}
           multiline
@@ -97,7 +102,7 @@ export function ComposerInput({
           onSelectionChange={event => onCaret(event.nativeEvent.selection.end)}
           onKeyPress={desktop ? onKeyPress : undefined}
           onBlur={onBlur}
-          style={[styles.text, IN_BROWSER && StyleSheet.absoluteFill]}
+          style={[styles.text, IN_BROWSER && selfContained]}
         />
       </PlainView>
       {children}

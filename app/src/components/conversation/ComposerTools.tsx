@@ -1,12 +1,15 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Smile from 'lucide-react-native/icons/smile';
 import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import type { Attaching } from '../../hooks/media/useAttaching';
+import { useSteady } from '../../hooks/useSteady';
 import { enterSends } from '../../services/device/enterSends';
 import { hasCamera } from '../../services/device/pickers';
 import { useLargeText } from '../../theme/useLargeText';
 import { IconButton } from '../ui/IconButton';
+import { PlainView } from '../ui/plain';
 import { WishButton } from '../wishes/WishButton';
 import { EmojiGridSheet } from './EmojiGrid';
 
@@ -33,23 +36,28 @@ export const ComposerTools = memo(function ComposerTools({
   // Large text needs the room, and the camera is under Attach too.
   const roomy = !useLargeText();
   const [choosing, setChoosing] = useState(false);
+  const takePhoto = useSteady(() => onPick('camera'));
+  const choose = useSteady(() => setChoosing(true));
   return (
     <>
-      {!writing && <WishButton {...place} onSent={onWishSent} />}
-      {!writing && roomy && hasCamera && (
-        <IconButton
-          icon={Camera}
-          color="quiet"
-          label={t('media.sources.camera')}
-          onPress={() => onPick('camera')}
-        />
-      )}
+      {/* Kept while unseen, so that a send has nothing to make anew. */}
+      <PlainView style={writing ? styles.unseen : styles.row}>
+        <WishButton {...place} onSent={onWishSent} />
+        {roomy && hasCamera && (
+          <IconButton
+            icon={Camera}
+            color="quiet"
+            label={t('media.sources.camera')}
+            onPress={takePhoto}
+          />
+        )}
+      </PlainView>
       {desktop && (roomy || writing) && (
         <IconButton
           icon={Smile}
           color="quiet"
           label={t('media.emoji')}
-          onPress={() => setChoosing(true)}
+          onPress={choose}
         />
       )}
       {choosing && (
@@ -64,4 +72,9 @@ export const ComposerTools = memo(function ComposerTools({
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  unseen: { display: 'none' },
 });

@@ -24,7 +24,7 @@ import { KeyboardAvoidingView } from '../../services/device/keyboard';
 import { isStored } from '../../redux/features/conversation/rows';
 import { ConnectionStrip } from '../chats/ConnectionStrip';
 import { SealStrip } from '../sealing/SealStrip';
-import { PlainView } from '../ui/plain';
+import { PlainView, selfContained } from '../ui/plain';
 import type { ComposerHandle } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageSheets, type OpenSheet } from './MessageSheets';
@@ -92,7 +92,11 @@ export function Conversation({
         behavior="padding"
         // The keyboard covers the home bar, which the foot already clears.
         keyboardVerticalOffset={-bottom}
-        style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+        style={[
+          selfContained,
+          styles.screen,
+          { paddingLeft: left, paddingRight: right },
+        ]}
       >
         <ThreadHeader chat={chat} />
         {!request && <PinStrip chatId={chat.id} />}
@@ -135,8 +139,8 @@ export function Conversation({
 }
 
 const useStyles = makeStyles(colors => ({
-  screen: { flex: 1, backgroundColor: colors.page },
-  thread: { flex: 1, minHeight: 60 },
+  screen: { backgroundColor: colors.page },
+  thread: { position: 'relative', flex: 1, minHeight: 60 },
   above: { flex: 1, overflow: 'hidden' },
   foot: { flexShrink: 1 },
 }));

@@ -18,6 +18,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { FLASH_MS } from '../../hooks/conversation/useJumps';
 import { useJustSent } from '../../hooks/conversation/useJustSent';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
+import { useSteady } from '../../hooks/useSteady';
 import { isStored } from '../../redux/features/conversation/rows';
 import { haptic } from '../../services/device/haptics';
 import { space, TOUCH } from '../../theme';
@@ -76,11 +77,11 @@ export const MessageRow = memo(function MessageRow({
   const quotable = scope.canPost && stored && !stored.deleted;
   const faced = scope.group && !own;
 
-  function openMenu(): void {
+  const openMenu = useSteady(() => {
     // React Native's views have this as a page's elements do, but its types lack it.
     const frame = (held.current as unknown as Element).getBoundingClientRect();
     scope.openMenu(item, { frame, own, startsRun, endsRun });
-  }
+  });
   const inBrowsers = {
     onContextMenu(event: MouseEvent) {
       event.preventDefault();

@@ -1,29 +1,31 @@
 import { findLinks, type Mention } from '@kith/protocol';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { isRightToLeft } from '../../utils/conversation/textSpans';
 import { RowText, Text } from '../ui/Text';
-import { StampedText, type StampedTextProps } from './StampedText';
+import { groundOf, Stamp, type Stamped } from './Stamp';
+import { StampedText } from './StampedText';
 import { useMarkedText } from './useMarkedText';
 
 // The parser builds its tables at its first link: as this code loads ahead, not as a chat opens.
 findLinks('example.org');
 
-interface Props extends Pick<StampedTextProps, 'stamp' | 'stampDigits'> {
+interface Props extends Stamped {
   text: string;
   mentions: Mention[] | undefined;
   own: boolean;
   onLongPress?: () => void;
 }
 
-export function MessageText({
+/** It stays as it is when the next message joins its run. */
+export const MessageText = memo(function MessageText({
   text,
   mentions,
   own,
   onLongPress,
-  ...corner
-}: Props): ReactElement {
+  ...stamped
+}: Props) {
   const { myId, request, region } = useThreadScope();
   const { words, nested } = useMarkedText(text, {
     request,
@@ -34,9 +36,12 @@ export function MessageText({
     onLongPress,
   });
   const look = { variant: 'message', color: own ? 'onFill' : 'ink' } as const;
+  const stamp = <Stamp {...stamped} ground={groundOf(own)} />;
   if (!isRightToLeft(text)) {
+    const digits =
+      stamped.time.length + (own ? 4 : 1) + (stamped.timed ? 2 : 0);
     return (
-      <StampedText {...look} {...corner} nested={nested}>
+      <StampedText {...look} stamp={stamp} stampDigits={digits} nested={nested}>
         {words}
       </StampedText>
     );
@@ -48,10 +53,10 @@ export function MessageText({
       <Words {...look} style={styles.rightToLeft}>
         {words}
       </Words>
-      {corner.stamp}
+      {stamp}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },

@@ -18,6 +18,8 @@ import { RowText } from '../ui/Text';
 /** What a stamp stands on: the page or an incoming bubble, one's own bubble, or a photo. */
 export type Ground = 'plain' | 'fill' | 'photo';
 
+export const groundOf = (own: boolean): Ground => (own ? 'fill' : 'plain');
+
 /** It alone hears of receipts, so that they render no bubble. */
 function Ticks({
   item,
@@ -50,17 +52,21 @@ function Ticks({
   );
 }
 
-interface Props {
+export interface Stamped {
   time: string;
   /** The message will disappear. */
   timed: boolean;
   /** One's own message, whose ticks follow the time. */
   sent: ThreadMessage | null;
-  ground: Ground;
 }
 
 /** A message's time and ticks, at its bottom right. */
-export function Stamp({ time, timed, sent, ground }: Props): ReactElement {
+export function Stamp({
+  time,
+  timed,
+  sent,
+  ground,
+}: Stamped & { ground: Ground }): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
   const light = ground !== 'plain';

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type RowText, Text } from '../ui/Text';
 
-export interface StampedTextProps extends ComponentProps<typeof RowText> {
+interface StampedTextProps extends ComponentProps<typeof RowText> {
   /** It holds other Texts, and not only strings. */
   nested: boolean;
   stamp: ReactNode;

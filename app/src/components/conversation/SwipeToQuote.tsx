@@ -23,7 +23,7 @@ import { useThreadScope } from '../../hooks/conversation/useThreadScope';
 import { haptic } from '../../services/device/haptics';
 import { Appear } from '../ui/Appear';
 import { IconDisc } from '../ui/IconButton';
-import { PlainView } from '../ui/plain';
+import { PlainView, selfContained } from '../ui/plain';
 
 const BEGINS_AT = 12;
 const QUOTE_AT = 40;
@@ -127,7 +127,7 @@ export function SwipeToQuote({ children }: PropsWithChildren): ReactElement {
       <PlainView
         {...{ [`${DOWN}Capture`]: () => grip(null) }}
         collapsable={false}
-        style={styles.fill}
+        style={selfContained}
       >
         <Gripping value={grip}>{children}</Gripping>
       </PlainView>
@@ -181,7 +181,6 @@ export function SwipeLine({ own, onQuote, children }: LineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   line: {
     flexDirection: 'row',
     ...(Platform.OS === 'web' && { touchAction: 'pan-y pinch-zoom' }),

@@ -4,10 +4,10 @@ import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles } from '../../context/ThemeContext';
-import { usePersonalLists } from '../../hooks/personal/usePersonalLists';
+import { useLostCount } from '../../hooks/personal/usePersonalLists';
 import { useAppSelector } from '../../hooks/redux';
 import { selectUnreadTotal } from '../../redux/features/chats/chatSelectors';
 import { FLOATING, GUTTER, radius, space } from '../../theme';
@@ -43,10 +43,10 @@ interface Props {
 }
 
 export function TabBar({ active, onChoose, rail }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const styles = useStyles();
   const unread = useAppSelector(selectUnreadTotal);
-  const lost = usePersonalLists();
+  const lost = useLostCount();
   const badges: Partial<Record<TabName, { count: number; label: string }>> = {
     Chats: { count: unread, label: t('common.unreadTab', counted(unread)) },
     Wishes: { count: lost, label: t('wishes.lostTab', counted(lost)) },
@@ -84,9 +84,11 @@ export function TabBar({ active, onChoose, rail }: Props): ReactElement {
             >
               {title}
             </Text>
-            <View style={styles.badge}>
-              <Badge small count={count} />
-            </View>
+            {count > 0 && (
+              <View style={styles.badge}>
+                <Badge small count={count} />
+              </View>
+            )}
           </Touch>
         );
       })}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTheme } from '../../context/ThemeContext';
 import type { ColorName } from '../../theme';
 
@@ -14,13 +14,13 @@ interface Props {
 }
 
 /** Decoration only: whatever holds it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   of: Shape,
   size = 22,
   color = 'ink',
   bold,
   filled,
-}: Props): ReactElement {
+}: Props) {
   const shade = useTheme().colors[color];
   return (
     <Shape
@@ -32,6 +32,6 @@ export function Icon({
       style={FIXED}
     />
   );
-}
+});
 
 const FIXED = { flexShrink: 0 };

@@ -31,6 +31,8 @@ export const ListCell: typeof Phone.ListCell = function ListCell({
   useLayoutEffect(() => void listeners.set(cell.current!, onLayout));
   useLayoutEffect(() => {
     const element = cell.current!;
+    // A :has() rule would have each change in the page restyle all that holds it.
+    element.parentElement!.style.setProperty('reading-flow', 'source-order');
     observer.observe(element);
     return () => observer.unobserve(element);
   }, []);

@@ -1,7 +1,13 @@
 // The parts of a list's rows. On a phone they are React Native's own. In a
 // browser they are bare elements, which cost a fraction of react-native-web's.
 import type { ComponentType, Ref } from 'react';
-import { Text, type TextProps, View, type ViewProps } from 'react-native';
+import {
+  Text,
+  type TextProps,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { Touch, type TouchProps } from './Touch';
 
 export interface PlainViewProps extends Pick<
@@ -32,3 +38,6 @@ export const PlainText: ComponentType<PlainTextProps> = Text;
 export const PlainButton: ComponentType<
   Pick<TouchProps, 'label' | 'onPress' | 'style'>
 > = Touch;
+
+/** Fills a positioned parent. A browser lays out a change inside it with no look at the page around. */
+export const selfContained: ViewStyle = { flex: 1 };

@@ -93,4 +93,7 @@ const styles = StyleSheet.create({
   oneLine: { ...CUT, whiteSpace: 'nowrap', wordWrap: 'normal' },
   clamped: { ...CUT, display: '-webkit-box', WebkitBoxOrient: 'vertical' },
   button: { cursor: 'pointer' },
+  contained: { position: 'absolute', inset: 0, contain: 'size layout' },
 } as Record<string, unknown> as Record<string, TextStyle>);
+
+export const selfContained: typeof Phone.selfContained = styles.contained!;

@@ -1,7 +1,7 @@
 import type { Wish } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toastError } from '../../hooks/prompts';
 import { useAppDispatch } from '../../hooks/redux';
@@ -63,7 +63,10 @@ interface Props {
 }
 
 /** In the composer: sends one of the user's own wishes as a card. */
-export function WishButton({ onSent, ...place }: Props): ReactElement {
+export const WishButton = memo(function WishButton({
+  onSent,
+  ...place
+}: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [picking, setPicking] = useState(false);
@@ -89,4 +92,4 @@ export function WishButton({ onSent, ...place }: Props): ReactElement {
       )}
     </>
   );
-}
+});

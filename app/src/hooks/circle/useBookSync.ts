@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { selectRequestIds } from '../../redux/features/chats/chatSelectors';
 import { syncBooks } from '../../redux/features/circle/bookThunks';
-import { useGetCircleQuery } from '../../redux/features/circle/circleApi';
 import {
   selectConnection,
   selectIsForeground,
@@ -11,8 +10,8 @@ import { useAppDispatch, useAppSelector } from '../redux';
 import { useServerHasLevel } from '../useServerHasLevel';
 
 /**
- * Mounted once while signed in: it keeps names at hand, and matches the book on
- * each return, and at each request, which may come from someone in it who has just joined.
+ * Mounted once while signed in: it matches the book on each return, and at each
+ * request, which may come from someone in it who has just joined.
  */
 export function useBookSync(): void {
   const dispatch = useAppDispatch();
@@ -27,7 +26,6 @@ export function useBookSync(): void {
   );
   // Once the server is known to keep typed numbers, they are handed over.
   const keepsTyped = useServerHasLevel(2);
-  useGetCircleQuery();
 
   useEffect(() => {
     // The next return tries again, and the Circle's Refresh shows the cause.

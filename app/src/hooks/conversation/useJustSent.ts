@@ -11,9 +11,10 @@ const wasJustQueued = (item: ThreadMessage): boolean =>
 
 /** The id of a row's message if it came there from the composer, also once it is stored. */
 export function useJustSent(item: ThreadMessage): string | null {
-  const [known, setKnown] = useState<string | null>(null);
+  const queued = wasJustQueued(item) ? item.id : null;
+  const [known, setKnown] = useState(queued);
   const id = isStored(item) ? item.clientId : item.id;
-  const sent = id && (id === known || wasJustQueued(item)) ? id : null;
+  const sent = id === known ? known : queued;
   if (sent !== known) setKnown(sent);
   return sent;
 }

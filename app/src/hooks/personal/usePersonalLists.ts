@@ -1,15 +1,20 @@
 import { cardsApi } from '../../redux/features/wallet/cardsApi';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
+import { useAppSelector } from '../redux';
 import { useKeptCardPhotos } from '../wallet/useKeptCardPhotos';
 
 /**
  * Keeps two lists fresh while their tabs are unopened: the cards, to be on the
- * device at a till, and reservations of wishes that are gone, whose count it answers.
+ * device at a till, and friends' wishes, for the tab's count of lost reservations.
  */
-export function usePersonalLists(): number {
+export function usePersonalLists(): void {
   const { data: wallet, fulfilledTimeStamp } = cardsApi.useListCardsQuery();
   useKeptCardPhotos(wallet?.cards, fulfilledTimeStamp);
-  return wishesApi.useListFriendsWishesQuery(undefined, {
-    selectFromResult: ({ data }) => ({ lost: data?.lost.length ?? 0 }),
-  }).lost;
+  wishesApi.endpoints.listFriendsWishes.useQuerySubscription();
 }
+
+const selectFriendsWishes = wishesApi.endpoints.listFriendsWishes.select();
+
+/** How many wishes that the user had reserved are gone. */
+export const useLostCount = (): number =>
+  useAppSelector(state => selectFriendsWishes(state).data?.lost.length ?? 0);

@@ -14,6 +14,7 @@ import { StrandedSends } from '../../components/chats/StrandedSends';
 import { WaitingRows } from '../../components/invitations/WaitingRows';
 import { NotificationOffer } from '../../components/notifications/NotificationOffer';
 import { HomeScreenOffer } from '../../components/shell/HomeScreenOffer';
+import { Afterwards } from '../../components/ui/Afterwards';
 import { Appear } from '../../components/ui/Appear';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
@@ -82,8 +83,7 @@ export function ChatsScreen(): ReactElement {
             {hasChats && <NotificationOffer />}
             {hasChats && <HomeScreenOffer unasked />}
             <StrandedSends />
-            {filter === 'all' && <WaitingRows />}
-
+            <Afterwards>{filter === 'all' && <WaitingRows />}</Afterwards>
             {filter === 'all' && <ArchiveRow />}
           </>
         }
