@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from '../support/fixtures';
+import { giveKeys } from '../support/keys';
 import { answer, button, seen } from '../support/locators';
 import { showToCamera } from '../support/scanning';
 import { bubble, choose, mark, write } from './conversation/locators';
@@ -21,6 +22,19 @@ async function seal(page: Page) {
   await press(page, 'Chat options');
   await answer(page, 'Seal this chat');
   await answer(page, 'Seal');
+}
+
+async function typeLinkCode(from: Page, into: Page) {
+  await into.goto('./settings/link');
+  await into
+    .getByLabel('Or type its letters')
+    .fill(await from.getByText(/^[A-Z]{4}-[A-Z]{4}$/).innerText());
+  await press(into, 'Continue');
+  expect(await cellsOf(from, 'Digits to compare')).toBe(
+    await cellsOf(into, 'Digits to compare'),
+  );
+  await press(into, 'Link this device');
+  await press(from, 'They match');
 }
 
 async function startOver(page: Page) {
@@ -109,16 +123,7 @@ test('a sealed group outlasts its devices: by linking, by the recovery code, and
     viewport: { width: 320, height: 640 },
   });
   await press(laptop, 'Use my other device');
-  await phone.goto('./settings/link');
-  await phone
-    .getByLabel('Or type its letters')
-    .fill(await laptop.getByText(/^[A-Z]{4}-[A-Z]{4}$/).innerText());
-  await press(phone, 'Continue');
-  expect(await cellsOf(laptop, 'Digits to compare')).toBe(
-    await cellsOf(phone, 'Digits to compare'),
-  );
-  await press(phone, 'Link this device');
-  await press(laptop, 'They match');
+  await typeLinkCode(laptop, phone);
   await shows(laptop, 'Secret');
   await laptop.close();
 
@@ -188,4 +193,58 @@ test('someone whom only the server lists reads nothing until an admin lets them 
   await shows(page, /^Ben has new keys/);
   await answer(page, 'Accept and seal');
   await shows(page, /^You sealed this chat/);
+});
+
+test('the setting seals a new chat, linking unlocks a second device, and what will not open says why', async ({
+  kith,
+}) => {
+  test.slow();
+  const [ana, ben] = await kith.family('Ana', 'Ben');
+  await giveKeys(ben);
+  const phone = await kith.open(ana, 'settings/sealed');
+  await hasKeys(ana);
+  const setting = phone.getByRole('switch', { name: /^Seal every chat/ });
+  await setting.click();
+  await expect(setting).toBeChecked();
+  await expect
+    .poll(async () => (await ana.call('getOwnKeys')).vault)
+    .toBeTruthy();
+  await phone.goto(`./person/${ben.id}`);
+  await press(phone, 'Message');
+  await shows(phone, /^You sealed this chat/);
+  await write(phone, 'Secret');
+  await expect(mark(phone, 'Secret', 'Sent')).toBeVisible();
+  await press(phone, 'Later');
+  await expect(button(phone, 'Get one')).toBeHidden();
+  const chatPath = phone.url().split('/app/')[1];
+
+  const laptop = await kith.open(ana, chatPath);
+  await shows(laptop, /^This device is locked/);
+  await expect(bubble(laptop, LOCKED)).toBeVisible();
+  await press(laptop, 'Unlock');
+  await press(laptop, 'Use my other device');
+  await typeLinkCode(laptop, phone);
+  await press(laptop, 'Done');
+  await expect(bubble(laptop, 'Secret')).toBeVisible();
+  await phone.close();
+
+  const fresh = await kith.open(ben);
+  await startOver(fresh);
+  await fresh.goto(`./${chatPath}`);
+  await shows(fresh, /^Not sealed for your keys/);
+  await shows(laptop, /^Ben has new keys/);
+  await write(fresh, 'It is me');
+  await shows(laptop, 'Sent with new keys. Accept them to read it.');
+
+  // Accepting fetches the messages again, and the older one comes altered.
+  await laptop.route(/\/chats\/[^/]+\/messages/, async route => {
+    const json = await (await route.fetch()).json();
+    const { envelope } = json.messages.find(one => one.sealed).sealed;
+    envelope.box = envelope.box.slice(4);
+    await route.fulfill({ json });
+  });
+  await press(laptop, 'Accept');
+  await expect(bubble(laptop, 'It is me')).toBeVisible();
+  await shows(laptop, /^Altered on its way/);
+  await laptop.unrouteAll({ behavior: 'ignoreErrors' });
 });

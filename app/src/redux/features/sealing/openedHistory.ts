@@ -1,5 +1,5 @@
 // A sealed chat's messages, decrypted for looking through. They are in memory only, and not for long.
-import { LIMITS, type Message, routes } from '@kith/protocol';
+import { LIMITS, type Message, type MessagePage, routes } from '@kith/protocol';
 import { JobQueue } from '../../../services/scheduling';
 import type { SyncContext } from '../../context';
 import type { RootState } from '../../state';
@@ -25,6 +25,8 @@ interface Entry {
   glimpse: Glimpse;
 }
 
+type Page = MessagePage & { entries: Entry[] };
+
 interface Findings {
   /** Newest first, opened, and without what is gone or folded away. */
   hits: Message[];
@@ -43,6 +45,8 @@ class OpenedHistory {
   /** Newest first, and with no gap down to `oldestSeq`. */
   private entries: Entry[] = [];
   private oldestSeq = Infinity;
+  /** Pages that have been asked for, in their order. */
+  private ahead: { before: number; page: Promise<Page> }[] = [];
   private revs = { rev: 0, memberRev: 0 };
   private basis = '';
   private forgetting: ReturnType<typeof setTimeout> | undefined;
@@ -100,6 +104,8 @@ class OpenedHistory {
       const rev = getState().chats.byId[this.chatId]?.rev ?? 0;
       let isBehind = this.oldestSeq < Infinity && this.revs.rev < rev;
       while (isBehind) {
+        // They may be older than these changes.
+        this.ahead = [];
         const changes = await http.call(routes.listChanges, {
           params: { id: this.chatId },
           query: this.revs,
@@ -116,35 +122,45 @@ class OpenedHistory {
     });
   }
 
-  /** Fetches about as much again as it holds, so that what is recent is found soon, and what is old in few round trips. */
+  /** Adds a page. It asks ahead for about as many as it holds, so that what is recent costs little, and what is old few round trips. */
   goBack(): Promise<void> {
     return this.inTurn('go back', async () => {
       const from = this.oldestSeq;
       if (from === 0) return;
-      const count = Math.ceil(
-        Math.min(this.entries.length, from) / LIMITS.page,
-      );
-      // A page is no more than its span of seqs and what lies below, so these leave no gap.
-      const pages = await Promise.all(
-        Array.from(
-          { length: Math.min(Math.max(count, 1), PAGES_AT_ONCE) },
-          (_, at) =>
-            this.page(from === Infinity ? undefined : from - at * LIMITS.page),
-        ),
-      );
-      const older = newestFirst(pages.flatMap(page => page.entries)).filter(
+      const page = await this.nextPage().catch((error: unknown) => {
+        this.ahead = [];
+        throw error;
+      });
+      if (from === Infinity) {
+        this.revs = { rev: page.rev, memberRev: page.memberRev };
+      }
+      const older = newestFirst(page.entries).filter(
         one => one.given.seq < from,
       );
-      const { rev, memberRev } = pages[0]!;
-      if (from === Infinity) this.revs = { rev, memberRev };
       this.entries = this.entries.concat(older);
-      this.oldestSeq = pages.every(page => page.hasOlder)
-        ? (older.at(-1)?.given.seq ?? 0)
-        : 0;
+      const oldest = page.hasOlder ? (page.messages[0]?.seq ?? 0) : 0;
+      this.oldestSeq = Math.min(oldest, from);
     });
   }
 
-  private async page(before: number | undefined) {
+  private nextPage(): Promise<Page> {
+    const { ahead, oldestSeq, entries } = this;
+    if (oldestSeq === Infinity) return this.page(undefined);
+    const count = Math.min(entries.length / LIMITS.page, PAGES_AT_ONCE);
+    while (ahead.length < Math.max(count, 1)) {
+      // A page is no less than its span of seqs, so these leave no gap.
+      const last = ahead.at(-1)?.before ?? Infinity;
+      const before = Math.min(last - LIMITS.page, oldestSeq);
+      if (before <= 1 && ahead.length > 0) break;
+      const page = this.page(before);
+      // Its failure is thrown when its turn comes, if it does.
+      page.catch(() => {});
+      ahead.push({ before, page });
+    }
+    return ahead.shift()!.page;
+  }
+
+  private async page(before: number | undefined): Promise<Page> {
     const page = await this.context.http.call(routes.listMessages, {
       params: { id: this.chatId },
       query: { limit: LIMITS.page, before },
@@ -171,6 +187,7 @@ class OpenedHistory {
 
   private forget() {
     this.entries = [];
+    this.ahead = [];
     this.oldestSeq = Infinity;
   }
 }
