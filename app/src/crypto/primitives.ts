@@ -76,7 +76,7 @@ export async function encrypt(
   );
 }
 
-export type Decrypter = (context: Bytes, box: string) => Promise<Bytes>;
+type Decrypter = (context: Bytes, box: string) => Promise<Bytes>;
 
 /** For many boxes under one key, which is then read once. */
 export async function decrypterOf(key: string): Promise<Decrypter> {
