@@ -151,3 +151,31 @@ test('an older page keeps the place, also when newer ones are let go', async ({
     await expect(bubble(page, `note ${first}`)).toBeInViewport();
   }
 });
+
+test('a chat keeps to its end when the phone is turned or the window resized', async ({
+  kith,
+}) => {
+  const { ana, ben, chat } = await longChat(kith, 20);
+  for (let n = 0; n < 40; n++) {
+    await (n % 3 ? ben : ana).say(chat, 'A long thought. '.repeat(1 + (n % 5)));
+  }
+  await ana.read(await ben.say(chat, 'The end'));
+  const page = await kith.open(ana, `chat/${chat.id}`, {
+    viewport: { width: 1280, height: 800 },
+  });
+  await expect(bubble(page, 'The end')).toBeInViewport();
+  for (const [width, height] of [
+    [320, 640],
+    [390, 844],
+    [320, 844],
+    [844, 390],
+    [390, 844],
+  ]) {
+    await page.setViewportSize({ width, height });
+    // The rows take their new heights over several frames.
+    await page.evaluate(async () => {
+      for (let n = 0; n < 30; n++) await new Promise(requestAnimationFrame);
+    });
+    await expect(bubble(page, 'The end')).toBeInViewport({ ratio: 1 });
+  }
+});

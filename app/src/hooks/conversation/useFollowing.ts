@@ -36,7 +36,7 @@ export function useFollowing(
   },
 ): Following {
   const following = useRef(now.atStart);
-  const last = useRef({ offset: 0, height: 0 });
+  const last = useRef({ offset: 0, height: 0, width: 0, rewrapping: false });
 
   function trackScroll({
     contentOffset,
@@ -48,8 +48,14 @@ export function useFollowing(
     // When rows above go, the offset falls with no one scrolling.
     const shrink = Math.max(0, last.current.height - height);
     const rise = last.current.offset - offset - shrink;
-    last.current = { offset, height };
-    if (now.hasNewer || (rise > 1 && distance > 1)) following.current = false;
+    // At a new width the list shifts itself, until its rows have their new heights.
+    const { width } = layoutMeasurement;
+    const rewrapping =
+      (last.current.width > 0 && width !== last.current.width) ||
+      (last.current.rewrapping && height !== last.current.height);
+    last.current = { offset, height, width, rewrapping };
+    if (rewrapping) keepUp();
+    else if (now.hasNewer || (rise > 1 && distance > 1)) following.current = false;
     else if (distance <= (rise < 0 ? NEAR_END : 1)) following.current = true;
   }
 
