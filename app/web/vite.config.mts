@@ -4,7 +4,6 @@ import { VitePWA } from 'vite-plugin-pwa';
 import { compileAhead } from './compileAhead.mts';
 import { plainIcons } from './plainIcons.mts';
 import { precompress } from './precompress.mts';
-import { reactAsModule } from './reactAsModule.mts';
 import { reactNativeSources } from './reactNativeSources.mts';
 
 const here = (path: string): string =>
@@ -32,7 +31,6 @@ export default defineConfig(({ mode }) => ({
   },
   plugins: [
     reactNativeSources,
-    reactAsModule,
     plainIcons,
     compileAhead,
     precompress,
