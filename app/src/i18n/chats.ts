@@ -75,6 +75,8 @@ export const chats = words(
     },
     requests: {
       title: 'Requests',
+      label_one: 'Requests {{count}} request',
+      label_other: 'Requests {{count}} requests',
       explain:
         'These come from outside your Circle, or from a group you left. They never notify you.',
       emptyTitle: 'No requests',
@@ -193,6 +195,8 @@ export const chats = words(
     },
     requests: {
       title: 'Solicitudes',
+      label_one: 'Solicitudes {{count}} solicitud',
+      label_other: 'Solicitudes {{count}} solicitudes',
       explain:
         'Vienen de fuera de tu Círculo o de un grupo que dejaste. Nunca recibes avisos de ellas.',
       emptyTitle: 'No hay solicitudes',

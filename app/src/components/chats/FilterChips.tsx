@@ -24,6 +24,7 @@ function RequestsChip(): ReactElement | null {
     <Chip
       calling
       title={t('chats.requests.title')}
+      label={t('chats.requests.label', { count })}
       count={count}
       onPress={() => navigation.navigate('Requests')}
     />
