@@ -55,8 +55,9 @@ export function useFollowing(
       (last.current.rewrapping && height !== last.current.height);
     last.current = { offset, height, width, rewrapping };
     if (rewrapping) keepUp();
-    else if (now.hasNewer || (rise > 1 && distance > 1)) following.current = false;
-    else if (distance <= (rise < 0 ? NEAR_END : 1)) following.current = true;
+    else if (now.hasNewer || (rise > 1 && distance > 1)) {
+      following.current = false;
+    } else if (distance <= (rise < 0 ? NEAR_END : 1)) following.current = true;
   }
 
   function keepUp(): void {
