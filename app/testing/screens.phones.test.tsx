@@ -91,7 +91,7 @@ test('a new user signs in, refuses the address book, and later allows it', async
   ]);
   await press('Continue');
   await screen.findByText('No chats yet', {}, PATIENCE);
-  fireEvent.press(screen.getByRole('tab', { name: 'Circle' }));
+  fireEvent.press(await screen.findByRole('tab', { name: 'Circle' }, PATIENCE));
   await screen.findByText('Aunt Ana', {}, PATIENCE);
   expect(screen.getAllByTestId('contact')).toHaveLength(1);
   Contacts.getAllWithoutPhotos.mockResolvedValue([]);
