@@ -7,6 +7,7 @@ import {
   waitFor,
 } from '@testing-library/react-native/pure';
 import { readdirSync } from 'node:fs';
+import { setTimeout as pause } from 'node:timers/promises';
 import { BackHandler, Linking } from 'react-native';
 import Contacts from 'react-native-contacts';
 import { check } from 'react-native-permissions';
@@ -71,6 +72,8 @@ afterAll(async () => {
   await act(() => store.dispatch(signOut()));
   screen.unmount();
   await family.stop();
+  // RTK Query notes the ended subscriptions half a second later, and Jest would take its timer for a leak.
+  await pause(500);
 });
 
 afterEach(() => expect(crashes.mock.calls.splice(0)).toEqual([]));
