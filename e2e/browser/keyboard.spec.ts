@@ -64,6 +64,8 @@ test('a long list keeps Tab in order, and its place and focus after Back', async
   await page.keyboard.press('Enter');
   await button(page, 'Log progress').waitFor();
   await page.evaluate(() => new Promise(done => setTimeout(done, 200)));
+  // Covered, each row measures nothing, and all would seem to fit.
+  expect(await page.locator('[data-cell]').count()).toBeLessThan(40);
   await page.goBack();
   await expect(goal(30)).toBeFocused();
   await expect(goal(30)).toBeInViewport();

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   type ReactElement,
@@ -9,16 +8,8 @@ import {
   useState,
 } from 'react';
 import { useTranslate } from '../../context/LanguageContext';
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  StyleSheet,
-  View,
-} from 'react-native';
-import {
-  distanceToEnd,
-  useFollowing,
-} from '../../hooks/conversation/useFollowing';
+import { StyleSheet, View } from 'react-native';
+import { useFollowing } from '../../hooks/conversation/useFollowing';
 import { useJumps } from '../../hooks/conversation/useJumps';
 import { useOnSend } from '../../hooks/conversation/useOnSend';
 import { usePaging } from '../../hooks/conversation/usePaging';
@@ -32,13 +23,12 @@ import { useAppSelector } from '../../hooks/redux';
 import { useSteady } from '../../hooks/useSteady';
 import { selectChat } from '../../redux/features/chats/chatSelectors';
 import { selectThread } from '../../redux/features/messages/messageSelectors';
-import { space } from '../../theme';
+import type { ThreadScroll, ThreadView } from '../../types/threadView';
 import {
   newestSeqUpTo,
   oldestSeqFrom,
   type Row,
 } from '../../redux/features/conversation/rows';
-import { List } from '../ui/List';
 import { JumpButton } from './JumpButton';
 import { MessageRow } from './MessageRow';
 import { Selectable } from './Selectable';
@@ -51,21 +41,11 @@ import {
   PageEdge,
   UnreadLine,
 } from './ThreadLines';
+import { ThreadList } from './ThreadList';
 
 /** The next page is asked for this many rows before it is needed. */
 const PAGE_AHEAD = 25;
-const DRAW_AHEAD = 250;
 const FAR_FROM_END = 160;
-const FROM_BOTTOM = { startRenderingFromBottom: true };
-
-const keyOf = (row: Row): string => row.key;
-
-/** A row is reused for one of the same build, so that little of it is made anew. */
-function typeOf(row: Row): string {
-  if (!('item' in row)) return row.type;
-  if (row.item.attachments.length > 0) return `${row.type} media`;
-  return row.item.quotedMessageId ? `${row.type} quote` : row.type;
-}
 
 interface Props {
   chatId: string;
@@ -84,7 +64,7 @@ function Messages({
   goTo,
 }: Props): ReactElement {
   const t = useTranslate();
-  const list = useRef<FlashListRef<Row>>(null);
+  const list = useRef<ThreadView>(null);
   const watching = useWatching();
   const thread = useAppSelector(state => selectThread(state, chatId));
   const { hasOlder, hasNewer } = thread;
@@ -119,16 +99,16 @@ function Messages({
   const surveySoon: () => void = useThrottled(() => {
     const view = list.current;
     if (!view || moving) return;
-    const { startIndex, endIndex } = view.computeVisibleIndices();
+    const { startIndex, endIndex } = view.visibleIndices();
     if (endIndex < 0) return;
-    const distance = distanceToEnd(view);
+    const distance = view.distanceToEnd();
     const atBottom = !hasNewer && endIndex >= rows.length - 1;
     // A thread shorter than the screen never scrolls.
     if (atBottom && distance <= 0) following.current = true;
     setFar(!following.current && distance > FAR_FROM_END);
     // While rows are measured, the list's offset lags behind their places,
     // and what it takes for the lower half may lie below the screen.
-    const { height } = view.getChildContainerDimensions();
+    const height = view.height();
     const settled = following.current || height === surveyedHeight.current;
     surveyedHeight.current = height;
     if (!settled) surveySoon();
@@ -203,17 +183,9 @@ function Messages({
     if (!moving) keepUp();
     surveySoon();
   });
-  const onScroll = useSteady(
-    (event: NativeSyntheticEvent<NativeScrollEvent>) => {
-      trackScroll(event.nativeEvent);
-      surveySoon();
-    },
-  );
-  // A new row is in view in the frame that draws it.
-  const placed = useRef(rows);
-  const onRowsPlaced = useSteady(() => {
-    if (placed.current !== rows) onResize();
-    placed.current = rows;
+  const onScroll = useSteady((scroll: ThreadScroll) => {
+    trackScroll(scroll);
+    surveySoon();
   });
 
   return (
@@ -222,24 +194,16 @@ function Messages({
       testID="thread"
       aria-label={t('conversation.messages')}
       style={styles.fill}
-      onLayout={onResize}
     >
-      <List
-        {...opening}
+      <ThreadList
         ref={list}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        maintainVisibleContentPosition={FROM_BOTTOM}
+        rows={rows}
+        renderRow={renderRow}
         // The top edge keeps its height when it is empty, or the list would jump.
-        ListHeaderComponent={topEdge}
-        ListFooterComponent={bottomEdge}
-        drawDistance={DRAW_AHEAD}
-        contentContainerStyle={styles.content}
-        onLoad={surveySoon}
-        onCommitLayoutEffect={onRowsPlaced}
-        onContentSizeChange={onResize}
+        header={topEdge}
+        footer={bottomEdge}
+        opening={opening}
+        onResize={onResize}
         onScroll={onScroll}
       />
       {(far || hasNewer) && <JumpButton chatId={chatId} onPress={toLatest} />}
@@ -256,7 +220,4 @@ export const MessageList = memo(function MessageList(props: Props) {
   );
 });
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  content: { paddingBottom: space.sm },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,23 +1,14 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef } from 'react';
-import type { NativeScrollEvent } from 'react-native';
-import type { Row } from '../../redux/features/conversation/rows';
+import type { ThreadScroll, ThreadView } from '../../types/threadView';
 
-export type ListRef = RefObject<FlashListRef<Row> | null>;
+export type ListRef = RefObject<ThreadView | null>;
 
 /** Scrolling down to within this of the end counts as reaching it. */
 const NEAR_END = 48;
 
-/** How much of the list lies below what is on screen. */
-export const distanceToEnd = (list: FlashListRef<Row>): number =>
-  list.getFirstItemOffset() +
-  list.getChildContainerDimensions().height -
-  list.getAbsoluteLastScrollOffset() -
-  list.getWindowSize().height;
-
 interface Following {
   following: RefObject<boolean>;
-  trackScroll(event: NativeScrollEvent): void;
+  trackScroll(scroll: ThreadScroll): void;
   keepUp(): void;
 }
 
@@ -42,7 +33,7 @@ export function useFollowing(
     contentOffset,
     contentSize,
     layoutMeasurement,
-  }: NativeScrollEvent): void {
+  }: ThreadScroll): void {
     const [offset, height] = [contentOffset.y, contentSize.height];
     const distance = height - offset - layoutMeasurement.height;
     // When rows above go, the offset falls with no one scrolling.
@@ -63,17 +54,10 @@ export function useFollowing(
   function keepUp(): void {
     const view = list.current;
     if (!view || !following.current || now.hasNewer) return;
-    const divider =
-      now.unseenIndex < 0 ? undefined : view.getLayout(now.unseenIndex);
-    const below = divider
-      ? view.getChildContainerDimensions().height - divider.y
-      : 0;
-    if (divider && below > view.getWindowSize().height) {
+    if (now.unseenIndex >= 0 && view.overflowsFrom(now.unseenIndex)) {
       following.current = false;
-      void view.scrollToIndex({ index: now.unseenIndex });
-    } else {
-      view.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    }
+      view.scrollToIndex(now.unseenIndex, 0);
+    } else view.keepToEnd();
   }
 
   return { following, trackScroll, keepUp };

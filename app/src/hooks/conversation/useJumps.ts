@@ -1,6 +1,7 @@
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { indexOfSeq, type Row } from '../../redux/features/conversation/rows';
+import type { Opening } from '../../types/threadView';
 import type { ListRef } from './useFollowing';
 import type { Place } from './useThreadPlace';
 
@@ -11,11 +12,7 @@ const MIDDLE = 0.37;
 const ABOVE_DIVIDER = 56;
 
 interface Jumps {
-  /** Where the list begins; with no index, at its end. */
-  opening: {
-    initialScrollIndex?: number;
-    initialScrollIndexParams?: { viewOffset: number };
-  };
+  opening: Opening | undefined;
   flashingKey: string | undefined;
 }
 
@@ -45,9 +42,8 @@ export function useJumps(
     if (reached.current === place) return;
     reached.current = place;
     following.current = index < 0;
-    void (index < 0
-      ? list.current?.scrollToEnd({ animated: false })
-      : list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+    if (index < 0) list.current?.jumpToEnd();
+    else list.current?.scrollToIndex(index, 0.5);
   }, [place, index, list, following]);
   useEffect(() => {
     if (typeof place.target !== 'number') return undefined;
@@ -55,15 +51,9 @@ export function useJumps(
     return () => clearTimeout(timer);
   }, [place]);
 
-  const viewOffset = toMessage ? -height * MIDDLE : -ABOVE_DIVIDER;
+  const top = toMessage ? height * MIDDLE : ABOVE_DIVIDER;
   return {
-    opening:
-      place === first && index >= 0
-        ? {
-            initialScrollIndex: index,
-            initialScrollIndexParams: { viewOffset },
-          }
-        : {},
+    opening: place === first && index >= 0 ? { index, top } : undefined,
     flashingKey: toMessage && faded !== place ? rows[index]?.key : undefined,
   };
 }

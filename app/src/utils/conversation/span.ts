@@ -1,0 +1,44 @@
+// Which of a list's rows are drawn. It goes by keys, since rows come and go anywhere.
+
+interface Keyed {
+  key: string;
+}
+
+/** The rows from `start` up to, but without, `end`. */
+export interface Range {
+  start: number;
+  end: number;
+}
+
+export interface Span {
+  keys: ReadonlySet<string>;
+  /** It held the last row, so it takes in those that arrive. */
+  open: boolean;
+}
+
+/** About what a screen holds of messages of all kinds. */
+export const SCREENFUL = 10;
+
+export const spanOf = (rows: readonly Keyed[], range: Range): Span => ({
+  keys: new Set(
+    rows.slice(Math.max(0, range.start), range.end).map(row => row.key),
+  ),
+  open: range.end >= rows.length,
+});
+
+/** A screenful around a row. */
+export function spanAround(rows: readonly Keyed[], index: number): Span {
+  const end = Math.min(rows.length, index + SCREENFUL / 2);
+  return spanOf(rows, { start: end - SCREENFUL, end });
+}
+
+/** Where a span stands among today's rows. With none of its own left, it is the last screenful. */
+export function rangeOf(rows: readonly Keyed[], { keys, open }: Span): Range {
+  const held = (row: Keyed): boolean => keys.has(row.key);
+  const start = rows.findIndex(held);
+  if (start < 0) {
+    return { start: Math.max(0, rows.length - SCREENFUL), end: rows.length };
+  }
+  const end = rows.findLastIndex(held) + 1 + (open ? SCREENFUL : 0);
+  return { start, end: Math.min(rows.length, end) };
+}
