@@ -33,7 +33,8 @@ async function readPieces(
 ) {
   const total = Number(headers.get('content-length')) || Infinity;
   const reader = body!.getReader();
-  const piece = new Uint8Array(pieceBytes);
+  // A whole piece for each thumbnail would keep the garbage collector busy.
+  let piece = new Uint8Array(0);
   let [filled, loaded] = [0, 0];
   try {
     for (;;) {
@@ -43,6 +44,13 @@ async function readPieces(
       onProgress(Math.min(1, Math.floor((100 * loaded) / total) / 100));
       while (rest.length > 0) {
         const count = Math.min(rest.length, pieceBytes - filled);
+        if (filled + count > piece.length) {
+          const larger = new Uint8Array(
+            Math.min(pieceBytes, 2 * (filled + count)),
+          );
+          larger.set(piece);
+          piece = larger;
+        }
         piece.set(rest.subarray(0, count), filled);
         rest = rest.subarray(count);
         filled = (filled + count) % pieceBytes;
@@ -102,12 +110,12 @@ export const mediaStore: typeof Phone.mediaStore = {
         );
         opener?.end();
       },
-      async untyped => {
-        const whole = untyped.slice(0, untyped.size, type);
+      async whole => {
         // With no room on the disk, or in a private window, it is still shown.
         const blob = await keep(key, whole).catch(() => whole);
         return { uri: URL.createObjectURL(blob), bytes: blob.size };
       },
+      type,
     );
   },
 

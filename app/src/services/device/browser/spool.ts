@@ -19,17 +19,23 @@ const onDisk = (piece: Blob, key: IDBValidKey): Promise<Blob> =>
 export async function withSpool<T>(
   fill: (append: (bytes: Uint8Array) => Promise<void>) => Promise<void>,
   work: (whole: Blob) => Promise<T>,
+  type?: string,
 ): Promise<T> {
   const name = [Date.now(), uuid()];
-  const pieces: Blob[] = [];
+  const pieces: BlobPart[] = [];
   let size = 0;
   try {
     await fill(async bytes => {
-      const piece = new Blob([bytes as Uint8Array<ArrayBuffer>]);
-      const fits = (size += piece.size) <= IN_MEMORY_BYTES;
-      pieces.push(fits ? piece : await onDisk(piece, [...name, pieces.length]));
+      const fits = (size += bytes.length) <= IN_MEMORY_BYTES;
+      // Each Blob costs the page a call to another process.
+      const key = [...name, pieces.length];
+      pieces.push(
+        fits
+          ? bytes.slice()
+          : await onDisk(new Blob([bytes as Uint8Array<ArrayBuffer>]), key),
+      );
     });
-    return await work(new Blob(pieces));
+    return await work(new Blob(pieces, { type }));
   } finally {
     if (size > IN_MEMORY_BYTES) {
       const own = IDBKeyRange.bound(name, [...name, Infinity]);
