@@ -90,6 +90,19 @@ test('a sign-in outlasts cleared storage, and a home-screen app gets its own', a
   await expect(seen(cleared, 'Show me')).toBeVisible();
   expect(await signIns()).toBe(before);
 
+  // The records alone can go too, while the settings stay.
+  await cleared.goto('./icon.svg');
+  await cleared.evaluate(
+    () =>
+      new Promise(done => {
+        indexedDB.deleteDatabase('kith-records').onsuccess = done;
+      }),
+  );
+  await cleared.goto('./');
+  await expect(seen(cleared, 'Show me')).toBeVisible();
+  expect(await signIns()).toBe(before);
+  storageState.cookies = await cleared.context().cookies();
+
   const installed = await kith.open(null, 'icon.svg', { storageState });
   await installed.addInitScript(() => {
     const real = window.matchMedia;

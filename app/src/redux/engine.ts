@@ -11,7 +11,7 @@ import { reportIfFault } from '../services/failure';
 import { createHttp, type Http } from '../services/http';
 import type { Platform } from '../services/platform';
 import { request } from '../services/request';
-import { inBackground, JobQueue, pause } from '../services/scheduling';
+import { inBackground, JobQueue } from '../services/scheduling';
 import { parseServerAddress, requireKithAt } from '../services/serverAddress';
 import type { Records } from '../services/storage/records';
 import { Tokens } from '../services/tokens';
@@ -26,6 +26,12 @@ import {
   signOutOnServer,
 } from './features/session/endSignIn';
 import { pendingSignOut } from './features/session/pendingSignOut';
+import {
+  askAbout,
+  lastSignIn,
+  patience,
+  type SavedSignIn,
+} from './features/session/savedSignIn';
 import {
   addressSet,
   signedIn,
@@ -48,8 +54,6 @@ type SignInRoute = Route & {
 };
 
 const ADDRESS_KEY = 'serverAddress';
-/** How long a start waits to hear that the sign-in has ended, before it shows what the device holds. */
-const SIGN_IN_CHECK_MS = 1200;
 
 /** Starts and ends sign-ins. Thunks get it as their extra argument. */
 export class Engine implements Caller {
@@ -176,28 +180,35 @@ export class Engine implements Caller {
   }
 
   private async restore() {
+    const { platform } = this;
     const { address } = this.session;
-    let tokens: Tokens | null = null;
+    let saved: SavedSignIn | null = null;
     try {
+      if (lastSignIn.stands(platform))
+        saved = await askAbout(platform, address);
       await this.load();
       const { user, owner } = this.session.saved;
       if (user && owner?.address === address) {
-        tokens = await Tokens.restore(this.platform, address);
+        saved ??= await askAbout(platform, address);
+      } else {
+        saved?.tokens.end();
+        saved = null;
       }
     } catch (error) {
       reportIfFault(error);
+      saved?.tokens.end();
       // What cannot be read now may be readable later, so nothing is wiped.
       this.unread = true;
       return this.reset({ keepUnsent: true });
     }
     const { user, owner } = this.session.saved;
     if (!owner) return this.startEmpty();
-    if (tokens && user && !(await this.hasEnded(tokens))) {
-      return this.run(tokens, user);
+    if (saved && user && !(await saved.hasEnded)) {
+      return this.run(saved.tokens, user);
     }
-    tokens?.end();
-    await this.wipe(endingOf(tokens));
-    inBackground(pendingSignOut.send(this.platform, address));
+    saved?.tokens.end();
+    await this.wipe(endingOf(saved?.tokens));
+    inBackground(pendingSignOut.send(platform, address));
   }
 
   private async startEmpty() {
@@ -205,22 +216,15 @@ export class Engine implements Caller {
     const { address } = this.session;
     const asking = signInByCookie(platform, address);
     const waiting = new AbortController();
-    const patience = pause(
-      SIGN_IN_CHECK_MS * (platform.timeScale ?? 1),
-      waiting.signal,
-    );
-    const atOnce = await Promise.race([asking, patience]);
+    const atOnce = await Promise.race([
+      asking,
+      patience(platform, waiting.signal),
+    ]);
     waiting.abort();
     if (!atOnce) await this.wipe({ keepUnsent: true });
     const found = await asking;
     if (found) this.run(found.tokens, found.user);
     else inBackground(pendingSignOut.send(platform, address));
-  }
-
-  private async hasEnded(tokens: Tokens) {
-    const { online, timeScale = 1 } = this.platform;
-    const patience = pause(SIGN_IN_CHECK_MS * timeScale, tokens.signal);
-    return online.now() && Promise.race([tokens.hasEnded(), patience]);
   }
 
   private run(tokens: Tokens, user: User) {
@@ -233,6 +237,7 @@ export class Engine implements Caller {
     });
     tokens.onExpired = () => inBackground(this.end(endingOf(tokens)));
     this.tokens = tokens;
+    lastSignIn.note(platform);
     this.live = startLiveSession(context, tokens);
     store.dispatch(signedIn(user));
     platform.keepStorage?.().catch(reportIfFault);
@@ -264,6 +269,7 @@ export class Engine implements Caller {
 
   private async wipe(ending: Ending) {
     const { platform, persistence, store } = this;
+    lastSignIn.forget(platform);
     const hadUser = this.session.saved.user !== undefined;
     store.dispatch(accountCleared(ending));
     store.dispatch(api.util.resetApiState());

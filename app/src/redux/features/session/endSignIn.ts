@@ -16,7 +16,7 @@ const LINK_RECOVERY_MS = 1500;
 export const DELETED: Ending = { keepUnsent: false, accountDeleted: true };
 
 /** Of a sign-in that the server has ended. */
-export const endingOf = (tokens: Tokens | null): Ending =>
+export const endingOf = (tokens: Tokens | undefined): Ending =>
   tokens?.accountDeleted
     ? DELETED
     : { keepUnsent: true, accountSuspended: tokens?.accountSuspended };
