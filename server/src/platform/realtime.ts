@@ -32,6 +32,8 @@ export class Realtime {
   readonly io = new Server<Untrusted, Outgoing, never, Caller>({
     transports: ['websocket'],
     serveClient: false,
+    // As seldom as a proxy allows, most of which cut a link after a minute's silence.
+    pingInterval: 50_000,
     parser: eventTextParser,
     maxHttpBufferSize: LIMITS.eventBytes,
   });

@@ -12,7 +12,9 @@ import type { SyncContext } from '../../context';
 import { connectionChanged, foregroundChanged } from './connectionSlice';
 
 const HEARTBEAT_MS = 10_000;
-const BACKGROUND_HEARTBEAT_MS = 45_000;
+/** In the background, and once five minutes have passed with nothing but heartbeats. */
+const IDLE_HEARTBEAT_MS = 45_000;
+const IDLE_AFTER_BEATS = 30;
 const ANSWER_MS = 8000;
 /** A longer silence means that the app was not running, or had no connection. */
 const AWAY_MS = 60_000;
@@ -30,6 +32,7 @@ export class Link {
   private attempt = new AbortController();
   private sleep = new AbortController();
   private failures = 0;
+  private quietBeats = 0;
   private heard = false;
   private heardAt = -Infinity;
 
@@ -60,8 +63,10 @@ export class Link {
   }
 
   /** Lost if the socket is closed: whatever matters is sent until it is confirmed. */
-  readonly emit: Socket['emit'] = (event, payload) =>
+  readonly emit: Socket['emit'] = (event, payload) => {
     this.socket?.emit(event, payload);
+    if (event !== 'heartbeat') this.stir();
+  };
 
   start(): void {
     const { platform, dispatch, onEnd } = this.context;
@@ -90,8 +95,15 @@ export class Link {
     this.sleep.abort();
   }
 
+  /** The link is in use. If it was idle, it is checked at once. */
+  private stir() {
+    if (this.quietBeats >= IDLE_AFTER_BEATS) this.wake();
+    this.quietBeats = 0;
+  }
+
   private comeBack() {
     const { foreground, online } = this.context.platform;
+    this.quietBeats = 0;
     this.wake();
     const wasAway = Date.now() - this.heardAt > AWAY_MS;
     if (!wasAway || !foreground.now() || !online.now()) return;
@@ -152,6 +164,7 @@ export class Link {
         received: (event, payload) => {
           this.hear();
           this.failures = 0;
+          if (event !== 'heartbeat') this.stir();
           this.announce(event, payload);
         },
       });
@@ -171,12 +184,14 @@ export class Link {
     const { platform, wait } = this.context;
     const { signal } = attempt;
     this.failures = 0;
+    this.quietBeats = 0;
     while (!signal.aborted) {
       inBackground(this.tokens.renewIfOld());
-      await this.rest(
-        platform.foreground.now() ? HEARTBEAT_MS : BACKGROUND_HEARTBEAT_MS,
-      );
+      const inUse =
+        platform.foreground.now() && this.quietBeats < IDLE_AFTER_BEATS;
+      await this.rest(inUse ? HEARTBEAT_MS : IDLE_HEARTBEAT_MS);
       if (signal.aborted) return;
+      this.quietBeats++;
       this.heard = false;
       this.emit('heartbeat', {});
       void wait(ANSWER_MS, signal).then(() => this.heard || attempt.abort());
