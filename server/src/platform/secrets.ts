@@ -1,4 +1,10 @@
-import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import {
+  createHmac,
+  createSecretKey,
+  type KeyObject,
+  randomBytes,
+  timingSafeEqual,
+} from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { type Config, SetupError } from './config';
@@ -24,6 +30,8 @@ type Purpose =
 export interface Secrets {
   sign(purpose: Purpose, value: string): string;
   verify(purpose: Purpose, value: string, signature: string): boolean;
+  /** Signs access tokens. */
+  accessKey: KeyObject;
 }
 
 const MINIMUM_LENGTH = 32;
@@ -59,6 +67,7 @@ export async function openSecrets(config: Config, db: Db): Promise<Secrets> {
   }
   return {
     sign,
+    accessKey: createSecretKey(sign('access', ''), 'base64url'),
     verify(purpose, value, signature) {
       const expected = Buffer.from(sign(purpose, value));
       const given = Buffer.from(signature);

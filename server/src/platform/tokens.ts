@@ -9,15 +9,12 @@ const ACCESS_SECONDS = 15 * 60;
 
 export const DOWNLOAD_COOKIE = 'kith_download';
 
-const accessKey = (ctx: Context): Uint8Array =>
-  Buffer.from(ctx.secrets.sign('access', ''), 'base64url');
-
 export const accessToken = (ctx: Context, sessionId: string): Promise<string> =>
   new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setIssuedAt(Math.floor(ctx.now() / 1000))
     .setExpirationTime(Math.floor(ctx.now() / 1000) + ACCESS_SECONDS)
-    .sign(accessKey(ctx));
+    .sign(ctx.secrets.accessKey);
 
 /** Good only for downloads, and only while its sign-in lasts. */
 export const downloadToken = (ctx: Context, sessionId: string): string =>
@@ -26,7 +23,7 @@ export const downloadToken = (ctx: Context, sessionId: string): string =>
 /** jose's own check goes through the thread pool, which costs more than the rest of a small call. */
 function isSignedByUs(ctx: Context, token: string): boolean {
   const signed = token.slice(0, token.lastIndexOf('.'));
-  const mac = createHmac('sha256', accessKey(ctx)).update(signed);
+  const mac = createHmac('sha256', ctx.secrets.accessKey).update(signed);
   const ours = Buffer.from(`${signed}.${mac.digest('base64url')}`);
   const given = Buffer.from(token);
   return given.length === ours.length && timingSafeEqual(given, ours);

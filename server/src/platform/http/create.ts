@@ -66,6 +66,6 @@ export async function createHttp(ctx: Context): Promise<FastifyInstance> {
   });
   pacePages(ctx, http);
   await http.register(cookie);
-  await setSecurityHeaders(http, ctx.config);
+  setSecurityHeaders(http, ctx.config);
   return http;
 }

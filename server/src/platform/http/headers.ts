@@ -1,17 +1,18 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../config';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
 /** The app may load from, and talk to, this server alone, and Sentry if the host set it. */
-export async function setSecurityHeaders(
+export function setSecurityHeaders(
   http: FastifyInstance,
   { sentryDsn, tlsCert, proxy }: Config,
-): Promise<void> {
+): void {
   const sentry = sentryDsn ? [new URL(sentryDsn).origin] : [];
-  await http.register(helmet, {
+  // Fastify's plugin for it would work the headers out again for each call.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -34,4 +35,9 @@ export async function setSecurityHeaders(
     strictTransportSecurity:
       tlsCert || proxy.length > 0 ? { includeSubDomains: false } : false,
   });
+  http.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, error =>
+      done(error as Error | undefined),
+    ),
+  );
 }
