@@ -7,19 +7,28 @@ import {
   type InsertObject,
   PostgresAdapter,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { keepPrepared } from './postgres';
 import type { Db, Tables } from './tables';
 
-type Built = Map<unknown, CompiledQuery>;
+type Built = LRUCache<object | string, CompiledQuery>;
+
+/** Inserts differ by their rows and columns, so there is no end to them. */
+const MOST_BUILT = 600;
 
 const builtFor = new WeakMap<DialectAdapter, Built>();
 
 /** Stands for an id while a query is built. No id holds a space. */
 const AN_ID = 'an id';
 
-function once(db: Db, key: unknown, build: () => CompiledQuery): CompiledQuery {
+function once(
+  db: Db,
+  key: object | string,
+  build: () => CompiledQuery,
+): CompiledQuery {
   const { adapter } = db.getExecutor();
-  const built: Built = builtFor.get(adapter) ?? new Map();
+  const built: Built =
+    builtFor.get(adapter) ?? new LRUCache({ max: MOST_BUILT });
   const known = built.get(key);
   if (known) return known;
   const query = build();
@@ -55,26 +64,32 @@ export const idQuery = <Row>(
   queryOf<string, Row>(build, AN_ID, one => one === AN_ID);
 
 /**
- * Inserts rows that each have a plain value for every column. Call it in a
- * transaction, as `or fail` spares SQLite an undo log for the statement itself.
+ * Inserts rows that each have a plain value for every column, into a table with
+ * no defaults. Call it in a transaction, as `or fail` spares SQLite an
+ * undo log for the statement itself.
  */
 export async function insertRows<T extends keyof Tables>(
   db: Db,
   table: T,
   rows: (Tables[T] & InsertObject<Tables, T>)[],
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[T])[];
+  const all = Object.keys(rows[0] ?? {}) as (keyof Tables[T] & string)[];
+  // Most columns of most messages are null, and each value costs the same to hand over.
+  const columns = all.filter(name => rows.some(row => row[name] !== null));
   // One value takes PostgreSQL less than hundreds, and one statement serves any number of rows.
   if (db.getExecutor().adapter instanceof PostgresAdapter) {
-    const names = columns.join();
+    const names = all.join();
     const text = `insert into ${table} (${names}) select ${names} from json_populate_recordset(null::${table}, $1)`;
     const query = once(db, text, () => CompiledQuery.raw(text));
-    await db.executeQuery({ ...query, parameters: [JSON.stringify(rows)] });
+    const parameters = [JSON.stringify(rows, columns)];
+    await db.executeQuery({ ...query, parameters });
     return;
   }
-  const query = once(db, `${table} ${rows.length} ${columns.join()}`, () =>
-    db.insertInto(table).orFail().values(rows).compile(),
-  );
+  const query = once(db, `${table} ${rows.length} ${columns.join()}`, () => {
+    const blank = Object.fromEntries(columns.map(name => [name, '']));
+    const blanks = rows.map(() => blank as InsertObject<Tables, T>);
+    return db.insertInto(table).orFail().values(blanks).compile();
+  });
   const parameters: unknown[] = [];
   for (const row of rows) {
     for (const name of columns) parameters.push(row[name]);
