@@ -82,6 +82,7 @@ test('a device is linked by its QR code or its letters, and follows a change of 
   });
   await press(laptop, 'Use my other device');
   const letters = await laptop.getByText(/^[A-Z]{4}-[A-Z]{4}$/).innerText();
+  await shown(laptop, /^The code works for (10:00|[1-9]:\d\d)$/);
   await expectAccessible(laptop);
 
   await phone.getByRole('button', { name: /^Link a device/ }).click();

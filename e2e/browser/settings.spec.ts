@@ -71,6 +71,15 @@ test('a new name and avatar reach other people, and edits are not dropped unaske
   expect((await ben.fetch(peer.avatarUrl)).status).toBe(200);
 });
 
+test('Help says who can read a chat, also offline', async ({ kith }) => {
+  const page = await kith.open(await kith.person('Ana'), 'settings');
+  const question = button(page, 'Who can read my chats?');
+  await question.waitFor();
+  await page.context().setOffline(true);
+  await question.click();
+  await expect(page.getByRole('dialog')).toContainText('hosts this server');
+});
+
 test('Settings lists blocked people, and unblocks them', async ({ kith }) => {
   const [ana, max] = await kith.family('Ana', 'Max');
   await ana.call('block', { params: { userId: max.id } });

@@ -11,6 +11,8 @@ export const linking = words(
       steps:
         'On a device where you are signed in, open Settings, then Link a device. Scan this, or type the letters.',
       qr: 'QR code that links this device',
+      waiting: 'Waiting for your other device',
+      lapses: 'The code works for {{time}}',
       claimed: 'Confirm on {{name}}’s device',
       claimedText: 'This one will then sign in as {{name}}.',
       again: 'Show a new code',
@@ -52,6 +54,8 @@ export const linking = words(
       steps:
         'En un dispositivo con tu sesión iniciada, abre Ajustes y luego Vincular un dispositivo. Escanea esto o escribe las letras.',
       qr: 'Código QR que vincula este dispositivo',
+      waiting: 'Esperando a tu otro dispositivo',
+      lapses: 'El código vale {{time}} más',
       claimed: 'Confirma en el dispositivo de {{name}}',
       claimedText: 'Después, este iniciará sesión como {{name}}.',
       again: 'Mostrar otro código',

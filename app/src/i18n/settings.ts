@@ -15,6 +15,23 @@ export const settings = words(
     },
     language: 'Language',
     languages: { system: 'Same as this device', en: 'English', es: 'Español' },
+    help: {
+      title: 'Help',
+      readers: {
+        question: 'Who can read my chats?',
+        answer:
+          'The people in them, and whoever hosts this server. Nothing is read for ads.',
+        ifSealed:
+          'The host cannot read a chat with a lock, though they still see who writes and when. To get one, choose “Seal this chat” in the chat’s menu.',
+      },
+      lostDevice: {
+        question: 'What if I lose my phone?',
+        answer:
+          'Your chats are on the server. Sign in with your number on another device, and sign the lost one out under “Signed-in devices”.',
+        ifSealed:
+          'Sealed chats open again only with your recovery code, or with another device that can read them. Keep that code somewhere safe.',
+      },
+    },
     privacy: 'Privacy',
     blocked: {
       title: 'Blocked people',
@@ -82,6 +99,23 @@ export const settings = words(
       system: 'El de este dispositivo',
       en: 'English',
       es: 'Español',
+    },
+    help: {
+      title: 'Ayuda',
+      readers: {
+        question: '¿Quién puede leer mis chats?',
+        answer:
+          'Quienes están en ellos y el anfitrión de este servidor. Nada se lee para anuncios.',
+        ifSealed:
+          'El anfitrión no puede leer un chat con candado, aunque sí ve quién escribe y cuándo. Para tener uno, elige «Sellar este chat» en el menú del chat.',
+      },
+      lostDevice: {
+        question: '¿Y si pierdo el teléfono?',
+        answer:
+          'Tus chats están en el servidor. Entra con tu número en otro dispositivo y cierra la sesión del perdido en «Sesiones abiertas».',
+        ifSealed:
+          'Los chats sellados solo vuelven a abrirse con tu código de recuperación o con otro dispositivo que pueda leerlos. Guarda ese código en un lugar seguro.',
+      },
     },
     privacy: 'Privacidad',
     blocked: {

@@ -3,21 +3,43 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import MonitorX from 'lucide-react-native/icons/monitor-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { useSecondsUntil } from '../../hooks/auth/useSecondsUntil';
 import { useShownLink } from '../../hooks/auth/useShownLink';
 import { errorCode, errorText } from '../../i18n/errorText';
+import { formatDuration } from '../../i18n/format';
 import { CodeCells } from '../sealing/CodeCells';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { Empty } from '../ui/Empty';
 import { NoticeStrip } from '../ui/NoticeStrip';
 import { QrCard } from '../ui/QrCard';
+import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
 interface Props {
   /** The words for signing in, or for unlocking. */
   area: 'linking.show' | 'sealing.unlock';
+}
+
+function Countdown({ until }: { until: number }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const time = formatDuration(useSecondsUntil(until) * 1000);
+  return (
+    <Section flush>
+      <Row
+        icon={MonitorSmartphone}
+        tint="violet"
+        title={t('linking.show.waiting')}
+        note={t('linking.show.lapses', { time })}
+        trailing={<ActivityIndicator aria-hidden color={colors.pink} />}
+      />
+    </Section>
+  );
 }
 
 function Attempt({ area, onAgain }: Props & { onAgain(): void }): ReactElement {
@@ -85,6 +107,7 @@ function Attempt({ area, onAgain }: Props & { onAgain(): void }): ReactElement {
           <Text color="quiet" center>
             {t(`${area}.steps`)}
           </Text>
+          <Countdown until={link.lapsesAt} />
         </Column>
       )}
     </>

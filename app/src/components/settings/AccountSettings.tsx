@@ -15,6 +15,7 @@ import { useServerHasLevel } from '../../hooks/useServerHasLevel';
 import { selectSealedIds } from '../../redux/features/sealing/looking';
 import { LinkRow } from '../ui/Row';
 import { Section } from '../ui/Section';
+import { Help } from './Help';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
@@ -81,6 +82,7 @@ export function AccountSettings(): ReactElement {
           />
         )}
       </Section>
+      <Help />
       <Section>
         <LinkRow
           icon={LogOut}

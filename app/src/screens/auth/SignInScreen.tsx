@@ -87,6 +87,21 @@ export function SignInScreen(): ReactElement {
           ? t('auth.signIn')
           : undefined
       }
+      foot={
+        <>
+          <Button
+            kind="link"
+            title={t('auth.haveCode')}
+            onPress={() => goOn({ ask: false })}
+          />
+          <Button
+            kind="quiet"
+            icon={MonitorSmartphone}
+            title={t('linking.entry')}
+            onPress={showLinkCode}
+          />
+        </>
+      }
     >
       <Welcome logo title={t('auth.welcome')} text={t('auth.welcomeText')} />
       {deleted && <NoticeStrip text={t('settings.deleted')} />}
@@ -140,17 +155,6 @@ export function SignInScreen(): ReactElement {
         )}
         busy={busy}
         onPress={submit}
-      />
-      <Button
-        kind="link"
-        title={t('auth.haveCode')}
-        onPress={() => goOn({ ask: false })}
-      />
-      <Button
-        kind="quiet"
-        icon={MonitorSmartphone}
-        title={t('linking.entry')}
-        onPress={showLinkCode}
       />
     </FormScreen>
   );

@@ -1,4 +1,4 @@
-import { type LinkProgress, routes } from '@kith/protocol';
+import { LIMITS, type LinkProgress, routes } from '@kith/protocol';
 import type { AccountKeys } from '../../../crypto';
 import {
   FailureError,
@@ -23,6 +23,8 @@ export interface ShownLink {
   code: string;
   /** For the QR code. */
   key: string;
+  /** By this device's clock, which the server's need not match. */
+  lapsesAt: number;
   progress?: LinkProgress;
   /** After a typed code. Keys are taken only once the user says that the other device shows these too. */
   comparison?: { digits: string[]; matched: boolean; match(): void };
@@ -63,13 +65,14 @@ export const linkThisDevice =
     const crypto = await import('../../../crypto');
     const pairs = await crypto.newLinkPairs();
     const { publicKey } = pairs.typed;
+    const lapsesAt = Date.now() + LIMITS.codeLifetimeMs;
     const { code, secret } = await http.call(routes.startLink, {
       body: {
         deviceName: platform.deviceName(),
         commitment: await crypto.linkCommitment(publicKey),
       },
     });
-    let shown: ShownLink = { code, key: pairs.scanned.publicKey };
+    let shown: ShownLink = { code, lapsesAt, key: pairs.scanned.publicKey };
     const update = (change: Partial<ShownLink>): void =>
       show((shown = { ...shown, ...change }));
     // Only the first counts: a later one could be chosen to fit the revealed key.
