@@ -88,3 +88,17 @@ test('a deletion whose answer is lost ends as a deletion', async ({ kith }) => {
   await expect(seen(page, 'Your account was deleted')).toBeVisible();
   await expect(seen(page, /signed out|connection|No answer/)).toBeHidden();
 });
+
+test('a screen that a first visit has yet to fetch says that it is offline', async ({
+  kith,
+}) => {
+  const page = await kith.open(await kith.person('Ana'));
+  await page.context().setOffline(true);
+  await button(page, 'Settings').click();
+  await expect(
+    seen(page, 'Check your connection and try again.'),
+  ).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, 'Retry').last().click();
+  await expect(button(page, /^Export my data/)).toBeVisible();
+});

@@ -1,6 +1,8 @@
 import { type ComponentType, createElement, useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { i18n } from '../i18n';
+import { StyleSheet } from 'react-native';
+import { Spinner } from '../components/ui/Spinner';
+import { online } from '../services/device/presence';
+import { FailureError } from '../services/failure';
 import type { StackRoutes, TabName } from '../types/routes';
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each screen has its own route
@@ -35,17 +37,12 @@ export function lazyScreen<Name extends string>(
         // Thrown while rendering, it reaches the screen's error boundary.
         error =>
           setScreen(() => {
-            throw error;
+            throw online.now() ? error : new FailureError('offline');
           }),
       );
     }, [screen]);
     if (screen) return createElement(screen, props);
-    return (
-      <ActivityIndicator
-        aria-label={i18n.t('common.loading')}
-        style={StyleSheet.absoluteFill}
-      />
-    );
+    return <Spinner style={StyleSheet.absoluteFill} />;
   }
   return Object.assign(LazyScreen, { preload });
 }

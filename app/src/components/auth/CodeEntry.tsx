@@ -1,10 +1,10 @@
 import { LIMITS } from '@kith/protocol';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { OneTimeCodeField } from './OneTimeCodeField';
 import { Welcome } from './Welcome';
 import { Button } from '../ui/Button';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { useSecondsUntil } from '../../hooks/auth/useSecondsUntil';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -88,7 +88,7 @@ export function CodeEntry({
           {t('notifications.reach.email.codeToo')}
         </Text>
       )}
-      {busy && <ActivityIndicator aria-label={t('common.loading')} />}
+      {busy && <Spinner />}
       {error ? (
         <Text role="alert" color="red" center>
           {errorText(error)}

@@ -3,8 +3,7 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import MonitorX from 'lucide-react-native/icons/monitor-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { StyleSheet } from 'react-native';
 import { useSecondsUntil } from '../../hooks/auth/useSecondsUntil';
 import { useShownLink } from '../../hooks/auth/useShownLink';
 import { errorCode, errorText } from '../../i18n/errorText';
@@ -18,6 +17,7 @@ import { QrCard } from '../ui/QrCard';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -27,7 +27,6 @@ interface Props {
 
 function Countdown({ until }: { until: number }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const time = formatDuration(useSecondsUntil(until) * 1000);
   return (
     <Section flush>
@@ -36,7 +35,7 @@ function Countdown({ until }: { until: number }): ReactElement {
         tint="violet"
         title={t('linking.show.waiting')}
         note={t('linking.show.lapses', { time })}
-        trailing={<ActivityIndicator aria-hidden color={colors.pink} />}
+        trailing={<Spinner aria-hidden />}
       />
     </Section>
   );

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
 import type { ImportState } from '../../hooks/circle/useContactImport';
 import { formatNumber } from '../../i18n/format';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
 const TITLES = {
@@ -23,7 +22,6 @@ export function ImportSheet({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Sheet title={t(TITLES[state.step])} onClose={onClose} padded>
       {state.step === 'failed' && <Text role="alert">{state.reason}</Text>}
@@ -50,10 +48,7 @@ export function ImportSheet({
         </>
       )}
       {state.step === 'matching' ? (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.pink}
-        />
+        <Spinner />
       ) : (
         <Button title={t('common.done')} onPress={onClose} />
       )}

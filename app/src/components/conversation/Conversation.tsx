@@ -61,8 +61,9 @@ export function Conversation({
   const canWrite = !request && !blocked && !peer?.deleted;
   const canPost = canWrite && mayPost(chat);
   const group = chat.type === 'group';
+  const wide = useWide();
   // At a desk, dragging across a bubble selects its text.
-  const swipes = !(useWide() && enterSends());
+  const swipes = !(wide && enterSends());
   const scope = useMemo<ThreadScope>(
     () => ({
       myId,
@@ -100,7 +101,8 @@ export function Conversation({
       >
         <ThreadHeader chat={chat} />
         {!request && <PinStrip chatId={chat.id} />}
-        <ConnectionStrip />
+        {/* On a wide window the chat list says so. */}
+        {!wide && <ConnectionStrip />}
         {!request && <SealStrip chat={chat} />}
         <PlainView style={styles.thread}>
           {place && ready ? (

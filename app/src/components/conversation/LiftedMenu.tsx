@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import {
   Pressable,
   ScrollView,
@@ -82,6 +82,12 @@ export function LiftedMenu({
   const window = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const scale = useFontScale();
+  // At another width the bubble is no longer where it was lifted from.
+  const [liftedAt] = useState(window.width);
+  const moved = window.width !== liftedAt;
+  useEffect(() => {
+    if (moved) onClose();
+  }, [moved, onClose]);
   const { own } = look;
   const edge = own ? window.width - frame.x - frame.width : frame.x;
 

@@ -2,9 +2,9 @@
 import type { Message } from '@kith/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
-import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { makeStyles } from '../../context/ThemeContext';
 import { useChat } from '../../hooks/chats/useChat';
 import { useChatIdentity } from '../../hooks/chats/useChatIdentity';
 import { useMessageWording } from '../../hooks/chats/useMessageWording';
@@ -13,6 +13,7 @@ import { formatDay } from '../../i18n/format';
 import { radius, space, TOUCH } from '../../theme';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { Button } from '../ui/Button';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { Description } from './Description';
@@ -112,7 +113,6 @@ export function PageEdge({
 }: Paging & { more: boolean }): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <View style={styles.edge}>
       {more && failed && (
@@ -123,12 +123,7 @@ export function PageEdge({
         </Touch>
       )}
       {/* Even out of sight, a spinner costs each frame something. */}
-      {more && loading && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.accent}
-        />
-      )}
+      {more && loading && <Spinner />}
     </View>
   );
 }

@@ -26,7 +26,7 @@ import {
 import type * as Phone from './ThreadList';
 
 /** So many more rows are drawn, between frames, once their end is so many screens away. */
-const ABOVE = { rows: 20, screens: 1.5 };
+const ABOVE = { rows: 8, screens: 1.5 };
 /** These move the scroll, which ends a fling in Safari, so they come early and seldom. */
 const BELOW = { rows: 30, screens: 3 };
 /** Rows further away are let go, once the list has come to rest. */

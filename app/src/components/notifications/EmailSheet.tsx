@@ -84,7 +84,7 @@ function CodeStep({
     });
   return (
     <>
-      <Text color="quiet" center>
+      <Text color="quiet">
         {t('notifications.reach.email.sent', { email })}
       </Text>
       <OneTimeCodeField

@@ -2,7 +2,7 @@ import type { Message } from '@kith/protocol';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useGoToChat } from '../../hooks/chats/useGoToChat';
 import type { MessageSearch } from '../../hooks/search/useMessageSearch';
 import { errorText } from '../../i18n/errorText';
@@ -16,6 +16,7 @@ import { Failed } from '../ui/Loaded';
 import { NoticeStrip } from '../ui/NoticeStrip';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Skeleton } from '../ui/Skeleton';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
 function MessageResult({
@@ -44,12 +45,7 @@ function MessageResult({
 function Footer({ search }: { search: MessageSearch }): ReactElement | null {
   const { t } = useTranslation();
   if (search.loading) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        style={styles.footer}
-      />
-    );
+    return <Spinner style={styles.footer} />;
   }
   if (search.error) {
     return (

@@ -1,43 +1,64 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { i18n } from '../../i18n';
+import { errorCode, errorText } from '../../i18n/errorText';
 import { crashReports } from '../../services/device/crashReports';
 import { dismissSplash } from '../../services/device/splash';
 import { makeStyles } from '../../context/ThemeContext';
 import { Empty } from '../ui/Empty';
 import { restartApp } from './restartApp';
 
-function Crashed({ onRetry }: { onRetry(): void }): ReactNode {
+const isOffline = (error: unknown): boolean => errorCode(error) === 'offline';
+
+function Crashed({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): void;
+}): ReactNode {
+  const reason = isOffline(error)
+    ? { icon: WifiOff, title: i18n.t('common.offline'), text: errorText(error) }
+    : {
+        icon: CircleAlert,
+        title: i18n.t('common.crashed'),
+        text: i18n.t('common.crashedText'),
+      };
   return (
     <View style={useStyles().page}>
       <Empty
-        icon={CircleAlert}
-        title={i18n.t('common.crashed')}
-        text={i18n.t('common.crashedText')}
+        {...reason}
         action={{ title: i18n.t('common.retry'), onPress: onRetry }}
       />
     </View>
   );
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren> {
-  state = { crashed: false };
+interface State {
+  crash: { error: unknown } | null;
+}
 
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
+export class ErrorBoundary extends Component<PropsWithChildren, State> {
+  state: State = { crash: null };
+
+  static getDerivedStateFromError(error: unknown): State {
+    return { crash: { error } };
   }
 
   componentDidCatch(error: unknown): void {
     dismissSplash();
-    crashReports.capture(error);
+    if (!isOffline(error)) crashReports.capture(error);
   }
 
   render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
+    const { crash } = this.state;
+    if (!crash) return this.props.children;
     return (
       <Crashed
-        onRetry={() => restartApp(() => this.setState({ crashed: false }))}
+        error={crash.error}
+        onRetry={() => restartApp(() => this.setState({ crash: null }))}
       />
     );
   }

@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { StyleSheet, View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
 import { type ColorName, GUTTER, radius, space, type Tint } from '../../theme';
 import { useLargeText } from '../../theme/useLargeText';
 import { type Glyph, Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { useSurface } from './Surface';
 import { Text } from './Text';
 import { TintedIcon } from './TintedIcon';
@@ -115,8 +116,7 @@ export function LinkRow({
   busy,
   ...row
 }: RowProps & { busy?: boolean }): ReactElement {
-  const { colors } = useTheme();
-  const spinner = busy && <ActivityIndicator aria-hidden color={colors.pink} />;
+  const spinner = busy && <Spinner aria-hidden />;
   return (
     <Row
       {...row}
