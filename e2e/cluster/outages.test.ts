@@ -86,6 +86,28 @@ test('behind PgBouncer it serves, and a slow query is not taken for a lost one',
   expect((await slow).rows).toEqual([{ done: 1 }]);
 });
 
+test('a send that waits long for its chat keeps its link, and sees who was removed meanwhile', async () => {
+  const databaseUrl = await backing.postgres.freshDatabase();
+  const server = await served([data(), `--database-url=${databaseUrl}`]);
+  const [ana, ben] = await server.family('Ana', 'Ben');
+  const chat = await ana.group('Ours', [ben]);
+  await ben.say(chat, 'Before');
+
+  const { ack } = await connect(databaseUrl)
+    .transaction()
+    .execute(async tx => {
+      await sql`select from chats for update`.execute(tx);
+      const waiting = ben.send(chat, 'After');
+      await sql`select pg_sleep(6)`.execute(tx);
+      await sql`update members set departure = 'removed' where user_id = ${ben.id}`.execute(
+        tx,
+      );
+      return { ack: waiting };
+    });
+  expect(await ack).toMatchObject({ error: { code: 'not_a_member' } });
+  expect(server.output).not.toContain('went silent');
+});
+
 test('a link to Redis that goes silent is opened again', async () => {
   const { link, url } = await linked(backing.redis.url);
   const { ana, ben } = await backing.twoServers(url);

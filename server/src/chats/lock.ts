@@ -1,7 +1,7 @@
 import type { Role } from '@kith/protocol';
 import { sql } from 'kysely';
 import { hasBlocked, hasInCircle, type Stance } from '../access/consent';
-import { listQuery } from '../platform/database/builtOnce';
+import { listQuery, together } from '../platform/database/builtOnce';
 import type { Flag } from '../platform/database/tables/define';
 import { found, Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
@@ -57,10 +57,13 @@ export async function lockChats(
   tx: Transaction,
   ids: string[],
 ): Promise<Map<string, LockedChat>> {
-  const rows = await lockChatRows(tx.db, ids);
+  const [rows, members] = await together(
+    tx.db,
+    () => lockChatRows(tx.db, ids),
+    () => presentMembers(tx.db, ids),
+  );
   const chats = new Map<string, LockedChat>();
   for (const row of rows) chats.set(row.id, { members: [], ...row });
-  const members = await presentMembers(tx.db, ids);
   for (const member of members) chats.get(member.chat_id)?.members.push(member);
   return chats;
 }

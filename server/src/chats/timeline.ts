@@ -1,7 +1,11 @@
 import type { Message, Notice } from '@kith/protocol';
 import { sql } from 'kysely';
 import { groupBy } from '../platform/collections';
-import { insertRows, listQuery } from '../platform/database/builtOnce';
+import {
+  insertRows,
+  listQuery,
+  together,
+} from '../platform/database/builtOnce';
 import { type MessageRow, WITHHELD } from '../platform/database/tables/chats';
 import { flag } from '../platform/database/tables/define';
 import type { Transaction } from '../platform/transaction';
@@ -75,10 +79,13 @@ export class Timeline {
   async store(): Promise<void> {
     const { entries, tx } = this;
     if (entries.length === 0) return;
-    await insertRows(
+    const rows = entries.map(entry => entry.row);
+    const byChat = groupBy(entries, entry => entry.chat);
+    const chatIds = [...byChat.keys()].map(chat => chat.id);
+    await together(
       tx.db,
-      'messages',
-      entries.map(entry => entry.row),
+      () => insertRows(tx.db, 'messages', rows),
+      () => advanceChats(tx.db, chatIds),
     );
     const carried = entries.flatMap(({ row, message }) =>
       message.attachments.map(({ id }, position) => ({
@@ -91,10 +98,6 @@ export class Timeline {
     if (carried.length > 0) {
       await tx.db.insertInto('message_attachments').values(carried).execute();
     }
-
-    const byChat = groupBy(entries, entry => entry.chat);
-    const chatIds = [...byChat.keys()].map(chat => chat.id);
-    await advanceChats(tx.db, chatIds);
     for (const [chat, own] of byChat) this.announce(chat, own);
     tx.afterCommit({ kind: 'posted', chatIds });
   }

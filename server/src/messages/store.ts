@@ -4,7 +4,7 @@ import { lockChats, type LockedChat, memberOf } from '../chats/lock';
 import { messageViews } from '../chats/messageView';
 import { takePart } from '../chats/requests';
 import { Timeline } from '../chats/timeline';
-import { listQuery } from '../platform/database/builtOnce';
+import { listQuery, together } from '../platform/database/builtOnce';
 import { Refusal } from '../platform/refusal';
 import type { Transaction } from '../platform/transaction';
 import { draftOf } from './draft';
@@ -46,8 +46,11 @@ export async function storeSends(
   sends: Send[],
 ): Promise<(Message | Refusal)[]> {
   const chatIds = new Set(sends.map(send => send.payload.chatId));
-  const chats = await lockChats(tx, [...chatIds]);
-  const stored = await findRepeats(tx, sends);
+  const [chats, stored] = await together(
+    tx.db,
+    () => lockChats(tx, [...chatIds]),
+    () => findRepeats(tx, sends),
+  );
   const timeline = new Timeline(tx);
   const accepting: [LockedChat, string][] = [];
 

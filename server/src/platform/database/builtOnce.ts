@@ -21,6 +21,36 @@ const builtFor = new WeakMap<DialectAdapter, Built>();
 /** Stands for an id while a query is built. No id holds a space. */
 const AN_ID = 'an id';
 
+const isPostgres = (db: Db): boolean =>
+  db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** In a transaction on PostgreSQL, the link is free for the next query as soon as this one is sent. */
+async function run<Row>(db: Db, query: CompiledQuery): Promise<Row[]> {
+  if (!db.isTransaction || !isPostgres(db)) {
+    return (await db.executeQuery<Row>(query)).rows;
+  }
+  const executor = db.getExecutor();
+  const { answer } = await executor.provideConnection(async link => ({
+    answer: executor
+      .withConnectionProvider({ provideConnection: use => use(link) })
+      .executeQuery<Row>(query),
+  }));
+  return (await answer).rows;
+}
+
+/**
+ * Runs two of these queries in order, in a transaction. PostgreSQL gets both in
+ * one round trip, and refuses the second if the first fails.
+ */
+export const together = async <First, Second>(
+  db: Db,
+  first: () => Promise<First>,
+  second: () => Promise<Second>,
+): Promise<[First, Second]> =>
+  isPostgres(db)
+    ? Promise.all([first(), second()])
+    : [await first(), await second()];
+
 function once(
   db: Db,
   key: object | string,
@@ -32,7 +62,7 @@ function once(
   const known = built.get(key);
   if (known) return known;
   const query = build();
-  if (adapter instanceof PostgresAdapter) keepPrepared(query.sql);
+  if (isPostgres(db)) keepPrepared(query.sql);
   builtFor.set(adapter, built.set(key, query));
   return query;
 }
@@ -42,12 +72,12 @@ function queryOf<Input, Row>(
   blank: Input,
   isInput: (parameter: unknown) => boolean,
 ): (db: Db, input: Input) => Promise<Row[]> {
-  return async (db, input) => {
+  return (db, input) => {
     const query = once(db, build, () => build(db, blank).compile());
     const parameters = query.parameters.map(one =>
       isInput(one) ? input : one,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return run<Row>(db, { ...query, parameters });
   };
 }
 
@@ -77,12 +107,12 @@ export async function insertRows<T extends keyof Tables>(
   // Most columns of most messages are null, and each value costs the same to hand over.
   const columns = all.filter(name => rows.some(row => row[name] !== null));
   // One value takes PostgreSQL less than hundreds, and one statement serves any number of rows.
-  if (db.getExecutor().adapter instanceof PostgresAdapter) {
+  if (isPostgres(db)) {
     const names = all.join();
     const text = `insert into ${table} (${names}) select ${names} from json_populate_recordset(null::${table}, $1)`;
     const query = once(db, text, () => CompiledQuery.raw(text));
     const parameters = [JSON.stringify(rows, columns)];
-    await db.executeQuery({ ...query, parameters });
+    await run(db, { ...query, parameters });
     return;
   }
   const query = once(db, `${table} ${rows.length} ${columns.join()}`, () => {
@@ -94,5 +124,5 @@ export async function insertRows<T extends keyof Tables>(
   for (const row of rows) {
     for (const name of columns) parameters.push(row[name]);
   }
-  await db.executeQuery({ ...query, parameters });
+  await run(db, { ...query, parameters });
 }

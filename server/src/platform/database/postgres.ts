@@ -79,7 +79,7 @@ function watched(
   log: Logger,
   names?: Map<string, string>,
 ): PostgresPoolClient {
-  function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+  function watch(text: string, answer: Promise<unknown>): Promise<unknown> {
     let answered = false;
     const timer = setTimeout(async () => {
       const running = await isRunning(url, text).catch((err: unknown) => {
@@ -92,15 +92,23 @@ function watched(
       await pause(SILENCE_MS / 8);
       if (answered) return;
       log.warn('A link to PostgreSQL went silent, and was cut');
-      void client.end();
+      // Ending it would wait for the answers.
+      client.connection.stream.destroy();
     }, SILENCE_MS);
-    return client
+    function stop(): void {
+      answered = true;
+      clearTimeout(timer);
+    }
+    return answer.then(stop, stop);
+  }
+  let watching: Promise<unknown> = Promise.resolve();
+  function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    const answer = client
       .query({ name: names?.get(text), text, values })
-      .catch(throwCoded)
-      .finally(() => {
-        answered = true;
-        clearTimeout(timer);
-      });
+      .catch(throwCoded);
+    // A query that was sent behind another starts once that is answered.
+    watching = watching.then(() => watch(text, answer));
+    return answer;
   }
   return {
     query,
@@ -137,6 +145,7 @@ export class WatchedPostgresDriver extends PostgresDriver {
       types,
       connectionTimeoutMillis: 10_000,
       keepAlive: true,
+      pipeline: true,
     });
     // Unheard, a lost link would end the process. Its query fails by itself.
     pool.on('error', err => log.warn({ err }, 'Lost a link to PostgreSQL'));
