@@ -94,4 +94,30 @@ describe.each(Object.keys(ENGINES))('%s', (name: any) => {
       .poll(() => tab.read('[role=slider]', 'getAttribute("aria-valuenow")'))
       .not.toBe('0');
   });
+
+  test('they scroll into the past, and no new row moves what they read', async () => {
+    const group = await ben.group('Notes', [ana]);
+    const notes = [];
+    for (let n = 1; n <= 150; n++)
+      notes.push(await ben.say(group, `note ${n}`));
+    await ana.read(notes.at(-1));
+    await tab.browser.get(`${server.url}/app/chat/${group.id}`);
+    await tab.shows('note 150');
+    const row = `[...document.querySelectorAll('article span')].find(one => one.textContent === arguments[0])`;
+    const topOf = (text: string) =>
+      tab.run(`${row}?.getBoundingClientRect().top ?? -1`, text);
+    const scrollUp = () =>
+      tab.run(
+        `document.querySelector('[data-testid=thread] > div').scrollBy(0, -100)`,
+      );
+    await expect
+      .poll(() => scrollUp().then(() => topOf('note 80')), { timeout: 90_000 })
+      .toBeGreaterThan(150);
+
+    const before = await topOf('note 80');
+    const text = 'Taller\nby\nthree\nlines';
+    await ben.call('editMessage', { params: notes[104], body: { text } });
+    await expect.poll(() => topOf(text)).toBeGreaterThan(0);
+    expect(Math.abs((await topOf('note 80')) - before)).toBeLessThan(2);
+  });
 });

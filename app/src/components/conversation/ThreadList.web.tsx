@@ -32,8 +32,8 @@ const BELOW = { rows: 30, screens: 3 };
 /** Rows further away are let go, once the list has come to rest. */
 const KEPT_SCREENS = 4;
 const REST_MS = 400;
-/** With more rows than this it does not wait, as each one adds to every change of the page. */
-const MOST_ROWS = 120;
+/** A longer fling does not wait for that, as each row adds to every change of the page. */
+const MOST_SCREENS = 10;
 
 /** Where to scroll, once the row is drawn and the screen is not covered. */
 type Aim = 'end' | { key: string; top: number; viewPosition: number };
@@ -109,12 +109,15 @@ export const ThreadList: typeof Phone.ThreadList = function ThreadList({
     return true;
   }
 
+  /** Answers whether any row was far enough. */
   const letGo = useSteady(() => {
     const view = scroller.current;
-    if (view.height === 0) return;
+    if (view.height === 0) return false;
     const [first, last] = view.rowsWithin(view.height * KEPT_SCREENS);
     const kept = { start: start + first, end: start + last + 1 };
-    if (kept.end - kept.start < end - start) setSpan(spanOf(rows, kept));
+    const fewer = kept.end - kept.start < end - start;
+    if (fewer) setSpan(spanOf(rows, kept));
+    return fewer;
   });
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
   function letGoAtRest(): void {
@@ -140,14 +143,17 @@ export const ThreadList: typeof Phone.ThreadList = function ThreadList({
   }
 
   function onScrolled(): void {
-    if (scroller.current.height === 0 || !scroller.current.follow()) return;
+    const { above, below, height } = scroller.current;
+    if (height === 0 || !scroller.current.follow()) return;
     cancelRest();
-    if (end - start > MOST_ROWS) letGo();
-    else drawAhead();
+    const long = Math.max(above, below) > height * MOST_SCREENS;
+    if (!(long && letGo())) drawAhead();
     report();
   }
 
+  const settledAt = useRef('');
   const settle = useSteady(() => {
+    settledAt.current = scroller.current.size;
     if (scroller.current.height === 0) return;
     scroller.current.hold();
     place();
@@ -192,7 +198,9 @@ export const ThreadList: typeof Phone.ThreadList = function ThreadList({
   });
   useLayoutEffect(() => {
     scroller.current = new EndScroller(box.current!, cells.current!);
-    const sizes = new ResizeObserver(settle);
+    const sizes = new ResizeObserver(() => {
+      if (scroller.current.size !== settledAt.current) settle();
+    });
     sizes.observe(box.current!);
     sizes.observe(box.current!.firstElementChild!);
     return () => sizes.disconnect();

@@ -25,6 +25,12 @@ export class EndScroller {
     return this.box.clientHeight;
   }
 
+  /** Differs whenever the box or what scrolls in it has another size. */
+  get size(): string {
+    const { clientWidth, clientHeight, firstElementChild } = this.box;
+    return [clientWidth, clientHeight, firstElementChild!.clientHeight].join();
+  }
+
   /** How much lies below the screen. */
   get below(): number {
     const scrolled = -this.box.scrollTop;
