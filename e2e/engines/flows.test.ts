@@ -98,8 +98,9 @@ describe.each(Object.keys(ENGINES))('%s', (name: any) => {
   test('they scroll into the past, and no new row moves what they read', async () => {
     const group = await ben.group('Notes', [ana]);
     const notes = [];
-    for (let n = 1; n <= 150; n++)
+    for (let n = 1; n <= 150; n++) {
       notes.push(await ben.say(group, `note ${n}`));
+    }
     await ana.read(notes.at(-1));
     await tab.browser.get(`${server.url}/app/chat/${group.id}`);
     await tab.shows('note 150');

@@ -184,8 +184,9 @@ export class Engine implements Caller {
     const { address } = this.session;
     let saved: SavedSignIn | null = null;
     try {
-      if (lastSignIn.stands(platform))
+      if (lastSignIn.stands(platform)) {
         saved = await askAbout(platform, address);
+      }
       await this.load();
       const { user, owner } = this.session.saved;
       if (user && owner?.address === address) {
