@@ -204,7 +204,7 @@ export class Engine implements Caller {
     }
     const { user, owner } = this.session.saved;
     if (!owner) return this.startEmpty();
-    if (saved && user && !(await saved.hasEnded)) {
+    if (saved && user && !(await saved.hasEnded())) {
       return this.run(saved.tokens, user);
     }
     saved?.tokens.end();

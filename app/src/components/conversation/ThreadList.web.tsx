@@ -39,13 +39,13 @@ const MOST_SCREENS = 10;
 type Aim = 'end' | { key: string; top: number; viewPosition: number };
 
 const Cell = memo(function Cell({
-  row,
+  item,
   renderRow,
 }: {
-  row: Row;
+  item: Row;
   renderRow(cell: { item: Row }): ReactElement;
 }) {
-  return <div style={CELL}>{renderRow({ item: row })}</div>;
+  return <div style={CELL}>{renderRow({ item })}</div>;
 });
 
 export const ThreadList: typeof Phone.ThreadList = function ThreadList({
@@ -214,7 +214,7 @@ export const ThreadList: typeof Phone.ThreadList = function ThreadList({
         {header}
         <div ref={cells}>
           {rows.slice(start, end).map(row => (
-            <Cell key={row.key} row={row} renderRow={renderRow} />
+            <Cell key={row.key} item={row} renderRow={renderRow} />
           ))}
         </div>
         {footer}

@@ -94,9 +94,9 @@ export const idQuery = <Row>(
   queryOf<string, Row>(build, AN_ID, one => one === AN_ID);
 
 /**
- * Inserts rows that each have a plain value for every column, into a table with
- * no defaults. Call it in a transaction, as `or fail` spares SQLite an
- * undo log for the statement itself.
+ * Inserts rows that each have a plain value for every column, into a table with no
+ * defaults. Call it in a transaction, as `or fail` spares SQLite an undo log for
+ * the statement itself.
  */
 export async function insertRows<T extends keyof Tables>(
   db: Db,

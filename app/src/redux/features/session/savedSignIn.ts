@@ -29,8 +29,8 @@ export const lastSignIn = {
 
 export interface SavedSignIn {
   tokens: Tokens;
-  /** No answer in time is not a yes. */
-  hasEnded: Promise<boolean | void>;
+  /** Waits a while for the answer. None in time is not a yes. */
+  hasEnded(): Promise<boolean | void>;
 }
 
 export async function askAbout(
@@ -39,8 +39,8 @@ export async function askAbout(
 ): Promise<SavedSignIn | null> {
   const tokens = await Tokens.restore(platform, address);
   if (!tokens) return null;
-  const hasEnded = platform.online.now()
-    ? Promise.race([tokens.hasEnded(), patience(platform, tokens.signal)])
-    : Promise.resolve(false);
+  const answer = platform.online.now() && tokens.hasEnded();
+  const hasEnded = async () =>
+    answer && Promise.race([answer, patience(platform, tokens.signal)]);
   return { tokens, hasEnded };
 }

@@ -27,8 +27,8 @@ export async function withSpool<T>(
   try {
     await fill(async bytes => {
       const fits = (size += bytes.length) <= IN_MEMORY_BYTES;
-      // Each Blob costs the page a call to another process.
       const key = [...name, pieces.length];
+      // Each Blob costs the page a call to another process.
       pieces.push(
         fits
           ? bytes.slice()
