@@ -168,7 +168,7 @@ test("what it told Ben's new device while that was locked counts on neither devi
   );
   liar.lie = one => one.rosters && Object.assign(one, { rosters, members });
   const laptop = await world.newPhone();
-  laptop.wire.target = liar.url;
+  laptop.wire.leadTo(liar.url);
   await world.signIn(await laptop.start(), ben);
   await fetchKeys(laptop);
 

@@ -15,7 +15,7 @@ export async function lieToBen(world: ReturnType<typeof useSealedWorld>) {
   bens.losesIncoming = (_, payload) => Boolean(liar.alter(payload));
   bens.losesOutgoing = (event, payload) =>
     event === 'message.send' && !sends.push(payload);
-  bens.wire.target = liar.url;
+  bens.wire.leadTo(liar.url);
   await bens.restart();
   await bens.synced();
   await bens.open(chat);

@@ -11,7 +11,7 @@ export class Wire {
   /** The first line of each HTTP request that came by. */
   readonly requests: string[] = [];
 
-  constructor(public target: string) {}
+  constructor(private target: string) {}
 
   async open() {
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
@@ -23,6 +23,12 @@ export class Wire {
     // A connection that has lost bytes cannot go on.
     if (mode === 'down' || this.mode !== 'up') this.cut();
     this.mode = mode;
+  }
+
+  /** A connection that was kept alive would still lead to the last target. */
+  leadTo(target: string) {
+    this.target = target;
+    this.cut();
   }
 
   cut() {
