@@ -1,7 +1,47 @@
 import type { ChatHead } from '@kith/protocol';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { memberships } from '../access/chats';
-import { isAmong } from '../platform/database/rows';
+import { rowsQuery } from '../platform/database/builtOnce';
 import type { Db } from '../platform/database/tables';
+
+interface HeadRow {
+  chat_id: string;
+  rev: number;
+  last_seq: number;
+  /** Of the last message that the device holds, or 0. */
+  seq: number;
+  created_at: number;
+}
+
+/** Its last message is another here, or the next one was there by its rev. */
+const otherMessage = sql<SqlBool>`exists (
+  select 1 from messages m
+  where m.chat_id = head.chat_id
+  and m.seq in (head.seq, head.last_seq + 1) and m.seq > me.visible_after
+  and case when m.seq = head.seq then m.created_at != head.created_at else m.rev <= head.rev end
+)`;
+
+const contradicted = rowsQuery(
+  {
+    chat_id: 'text',
+    rev: 'integer',
+    last_seq: 'integer',
+    seq: 'integer',
+    created_at: 'bigint',
+  },
+  (db, userId, heads: RawBuilder<HeadRow>) =>
+    memberships(db, userId)
+      .innerJoin(heads.as('head'), 'head.chat_id', 'me.chat_id')
+      .innerJoin('chats', 'chats.id', 'me.chat_id')
+      .select('chats.id')
+      .where(eb =>
+        eb.or([
+          eb('chats.rev', '<', eb.ref('head.rev')),
+          eb('chats.last_seq', '<', eb.ref('head.seq')),
+          otherMessage,
+        ]),
+      ),
+);
 
 /**
  * Whether a device remembers a past that this data never had, as when the data
@@ -13,38 +53,12 @@ export async function contradictsHistory(
   heads: ChatHead[],
 ): Promise<boolean> {
   if (heads.length === 0) return false;
-  const keys = heads.flatMap(({ chatId, lastSeq, lastMessage }) =>
-    [lastSeq + 1, lastMessage?.seq ?? 0].map(seq => ({ chatId, seq })),
-  );
-  const visible = memberships(db, userId);
-  const chats = await visible
-    .innerJoin('chats', 'chats.id', 'me.chat_id')
-    .select(['chats.id', 'chats.rev', 'chats.last_seq'])
-    .where(
-      'me.chat_id',
-      'in',
-      heads.map(head => head.chatId),
-    )
-    .execute();
-  const messages = await visible
-    .innerJoin('messages', 'messages.chat_id', 'me.chat_id')
-    .select(['messages.chat_id', 'seq', 'messages.rev', 'created_at'])
-    .where(isAmong('messages', keys))
-    .whereRef('seq', '>', 'me.visible_after')
-    .execute();
-  return heads.some(
-    ({ chatId, rev, lastSeq, lastMessage }) =>
-      chats.some(
-        chat =>
-          chat.id === chatId &&
-          (chat.rev < rev || chat.last_seq < (lastMessage?.seq ?? 0)),
-      ) ||
-      messages.some(
-        row =>
-          row.chat_id === chatId &&
-          (row.seq === lastMessage?.seq
-            ? row.created_at !== Date.parse(lastMessage.createdAt)
-            : row.seq > lastSeq && row.rev <= rev),
-      ),
-  );
+  const rows = heads.map(({ chatId, rev, lastSeq, lastMessage }) => ({
+    chat_id: chatId,
+    rev,
+    last_seq: lastSeq,
+    seq: lastMessage?.seq ?? 0,
+    created_at: lastMessage ? Date.parse(lastMessage.createdAt) : 0,
+  }));
+  return (await contradicted(db, userId, rows)).length > 0;
 }

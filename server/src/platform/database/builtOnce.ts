@@ -6,9 +6,11 @@ import {
   type DialectAdapter,
   type InsertObject,
   PostgresAdapter,
+  type RawBuilder,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { keepPrepared } from './postgres';
+import { rowsAsText, rowsInText, type Shape } from './rows';
 import type { Db, Tables } from './tables';
 
 type Built = LRUCache<object | string, CompiledQuery>;
@@ -18,8 +20,9 @@ const MOST_BUILT = 600;
 
 const builtFor = new WeakMap<DialectAdapter, Built>();
 
-/** Stands for an id while a query is built. No id holds a space. */
+/** These stand for inputs while a query is built. No id holds a space. */
 const AN_ID = 'an id';
+const SOME_ROWS = 'some rows';
 
 const isPostgres = (db: Db): boolean =>
   db.getExecutor().adapter instanceof PostgresAdapter;
@@ -67,16 +70,14 @@ function once(
   return query;
 }
 
-function queryOf<Input, Row>(
-  build: (db: Db, input: Input) => Compilable<Row>,
-  blank: Input,
-  isInput: (parameter: unknown) => boolean,
-): (db: Db, input: Input) => Promise<Row[]> {
-  return (db, input) => {
-    const query = once(db, build, () => build(db, blank).compile());
-    const parameters = query.parameters.map(one =>
-      isInput(one) ? input : one,
-    );
+/** `fill` answers a parameter's value: an input where it stood for one, or else itself. */
+function queryOf<Inputs extends unknown[], Row>(
+  build: (db: Db) => Compilable<Row>,
+  fill: (parameter: unknown, ...inputs: Inputs) => unknown,
+): (db: Db, ...inputs: Inputs) => Promise<Row[]> {
+  return (db, ...inputs) => {
+    const query = once(db, build, () => build(db).compile());
+    const parameters = query.parameters.map(one => fill(one, ...inputs));
     return run<Row>(db, { ...query, parameters });
   };
 }
@@ -85,13 +86,32 @@ function queryOf<Input, Row>(
 export const listQuery = <Row>(
   build: (db: Db, list: string[]) => Compilable<Row>,
 ): ((db: Db, list: string[]) => Promise<Row[]>) =>
-  queryOf<string[], Row>(build, [], Array.isArray);
+  queryOf(
+    db => build(db, []),
+    (one, list: string[]) => (Array.isArray(one) ? list : one),
+  );
 
 /** A query whose only input is one id. */
 export const idQuery = <Row>(
   build: (db: Db, id: string) => Compilable<Row>,
 ): ((db: Db, id: string) => Promise<Row[]>) =>
-  queryOf<string, Row>(build, AN_ID, one => one === AN_ID);
+  queryOf(
+    db => build(db, AN_ID),
+    (one, id: string) => (one === AN_ID ? id : one),
+  );
+
+/** A query whose inputs are one id and a list of rows. */
+export const rowsQuery = <Given, Row>(
+  shape: Shape<Given>,
+  build: (db: Db, id: string, rows: RawBuilder<Given>) => Compilable<Row>,
+): ((db: Db, id: string, rows: Given[]) => Promise<Row[]>) =>
+  queryOf(
+    db => build(db, AN_ID, rowsInText(SOME_ROWS, shape)),
+    (one, id: string, rows: Given[]) => {
+      if (one === SOME_ROWS) return rowsAsText(rows, shape);
+      return one === AN_ID ? id : one;
+    },
+  );
 
 /**
  * Inserts rows that each have a plain value for every column, into a table with no

@@ -1,22 +1,37 @@
 import type { MessageKey } from '@kith/protocol';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
-/**
- * A list of rows as a subquery, bound as one parameter. `shape` names each
- * column and its type. Both databases can walk a JSON object with `json_each`.
- */
-export function rowsOf<Row extends object>(
+/** Names each column and its type. */
+export type Shape<Row> = { [K in keyof Row]?: 'text' | 'integer' | 'bigint' };
+
+const namesOf = <Row>(shape: Shape<Row>) =>
+  Object.keys(shape) as (keyof Row & string)[];
+
+export function rowsAsText<Row>(
   rows: readonly Row[],
-  shape: { [K in keyof Row]?: 'text' | 'integer' },
+  shape: Shape<Row>,
+): string {
+  const names = namesOf(shape);
+  return JSON.stringify({ ...rows.map(row => names.map(name => row[name])) });
+}
+
+/** Both databases can walk a JSON object with `json_each`. */
+export function rowsInText<Row>(
+  text: string,
+  shape: Shape<Row>,
 ): RawBuilder<Row> {
-  const names = Object.keys(shape) as (keyof Row & string)[];
-  const columns = names.map(
+  const columns = namesOf(shape).map(
     (name, index) =>
       sql`cast(value ->> ${sql.lit(index)} as ${sql.raw(shape[name] ?? 'text')}) as ${sql.id(name)}`,
   );
-  const tuples = rows.map(row => names.map(name => row[name]));
-  return sql`(select ${sql.join(columns)} from json_each(${JSON.stringify({ ...tuples })}))`;
+  return sql`(select ${sql.join(columns)} from json_each(${text}))`;
 }
+
+/** A list of rows as a subquery, bound as one parameter. */
+export const rowsOf = <Row extends object>(
+  rows: readonly Row[],
+  shape: Shape<Row>,
+): RawBuilder<Row> => rowsInText(rowsAsText(rows, shape), shape);
 
 /** True for the rows of `table` that belong to one of these messages. */
 export const isAmong = (
