@@ -1,5 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { requestSync } from '../../app/src/redux/features/connection/connectionThunks';
 import { openSocket } from '../../app/src/services/socket';
+import { eventually } from './testing/agreement';
 import { useWorld } from './testing/world';
 
 const { server, phoneOf } = useWorld();
@@ -57,4 +59,27 @@ test('after an hour away, a new token, a sync and the changes are all that it wa
     .slice(before)
     .flatMap(line => /refresh|sync|changes/.exec(line) ?? []);
   expect(asked).toEqual(['refresh', 'sync', 'changes']);
+});
+
+test('a reconnect syncs only if it has missed something', async () => {
+  const { phone, ben, chat } = await reader();
+  await eventually(async () => {
+    await phone.dispatch(requestSync());
+    expect(phone.chat(chat).lastDeliveredSeq).toBe(1);
+  });
+  const isOnline = () => phone.state.connection.status === 'online';
+  async function syncsOfReconnect(meanwhile = async () => {}) {
+    phone.setAirplaneMode(true);
+    await eventually(() => expect(isOnline()).toBe(false));
+    await meanwhile();
+    const before = phone.wire.requests.length;
+    phone.setAirplaneMode(false);
+    await eventually(() => expect(isOnline()).toBe(true));
+    return phone.wire.requests.slice(before).filter(one => /sync/.test(one));
+  }
+  expect(await syncsOfReconnect()).toEqual([]);
+  expect(await syncsOfReconnect(() => ben.say(chat, 'Meanwhile'))).not.toEqual(
+    [],
+  );
+  await phone.shows(chat, ['Before', 'Meanwhile']);
 });

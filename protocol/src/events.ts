@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { HeldState } from './api/chats';
 import { Mentions, type Message } from './api/messages';
 import { NewPoll } from './api/polls';
 import { SealedSend } from './api/sealing';
@@ -33,7 +34,13 @@ export const clientEvents = {
   delivered: v.object({ chatId: Id, seq: Count }),
   typing: v.object({ chatId: Id }),
   /** Answered by a `heartbeat` event. */
-  heartbeat: v.object({}),
+  heartbeat: v.object({
+    /** From now on the server sends one this often, unasked. */
+    everySeconds: v.optional(
+      v.pipe(v.number(), v.integer(), v.minValue(10), v.maxValue(600)),
+    ),
+    held: v.optional(HeldState),
+  }),
 };
 
 export type ClientEventName = keyof typeof clientEvents;
@@ -92,6 +99,8 @@ export interface Heartbeat {
   userRev: number;
   /** The sum of `chatStamp` over the user's chats. */
   stamp: number;
+  /** In the answer to `held`, if `/sync` would have nothing new for it. */
+  current?: true;
 }
 
 /** What the server emits. Each is only the fast path: a heartbeat reveals any that was lost. */

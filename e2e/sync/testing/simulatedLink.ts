@@ -90,7 +90,9 @@ export class SimulatedLink {
     };
     up('socket', () => new Promise<void>(shakeHands));
     return {
-      emit: (event, payload) => up(event, () => far.emit(event, payload)),
+      // The server's rounds keep the real time, so here each heartbeat is asked for.
+      emit: (event, { everySeconds: _, ...payload }: any) =>
+        up(event, () => far.emit(event, payload)),
       close: hangUp,
     };
   };

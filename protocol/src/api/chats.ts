@@ -126,6 +126,17 @@ export const ChatHead = v.object({
 });
 export type ChatHead = v.InferOutput<typeof ChatHead>;
 
+/** What a device holds, for the server to compare. */
+export const HeldState = v.object({
+  /** With another epoch than the server's, `stamps` is ignored. */
+  epoch: v.nullable(v.pipe(v.string(), v.maxLength(64))),
+  stamps: v.record(Id, v.number()),
+  /** These two let the server notice that it has lost what the device knows. */
+  userRev: v.optional(Count),
+  heads: v.optional(v.pipe(v.array(ChatHead), v.maxLength(SYNC_HEADS))),
+});
+export type HeldState = v.InferOutput<typeof HeldState>;
+
 export const chatRoutes = {
   listChats: {
     method: 'GET',
@@ -137,14 +148,7 @@ export const chatRoutes = {
     method: 'POST',
     path: '/sync',
     summary: 'The chats whose stamps differ from those that a device holds',
-    body: v.object({
-      /** With another epoch than the server's, `stamps` is ignored. */
-      epoch: v.nullable(v.pipe(v.string(), v.maxLength(64))),
-      stamps: v.record(Id, v.number()),
-      /** These two let the server notice that it has lost what the device knows. */
-      userRev: v.optional(Count),
-      heads: v.optional(v.pipe(v.array(ChatHead), v.maxLength(SYNC_HEADS))),
-    }),
+    body: HeldState,
     response: v.object({
       epoch: v.string(),
       /** The data was put back to an earlier copy. As with a new epoch, every chat follows. */

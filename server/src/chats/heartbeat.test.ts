@@ -1,4 +1,5 @@
 import { chatStamp } from '@kith/protocol';
+import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { touchUsers } from '../platform/announce';
 import { joinContext, withContext } from '../platform/context';
@@ -59,4 +60,56 @@ test('a heartbeat shows what a command beside the server changed', async () => {
     async () => expect((await line.heartbeat()).userRev).toBe(userRev + 1),
     { timeout: 10_000, interval: 200 },
   );
+});
+
+test('a socket that asks once goes on getting true heartbeats, and no other does', async () => {
+  const [ana, ben] = await server.family('Ana', 'Ben');
+  const chat = await ana!.direct(ben!);
+  const [anasLine, bensLine] = [await ana!.line(), await ben!.line()];
+  await bensLine.heartbeat();
+  const first = await anasLine.heartbeat({ everySeconds: 10 });
+  await ben!.say(chat, 'Hello');
+  await vi.waitFor(
+    () => expect(anasLine.heard('heartbeat')).toHaveLength(2),
+    30_000,
+  );
+  const [, repeated] = anasLine.heard('heartbeat');
+  expect(repeated.stamp).toBeGreaterThan(first.stamp);
+  expect(repeated).toEqual(await anasLine.heartbeat());
+  expect(bensLine.heard('heartbeat')).toHaveLength(1);
+}, 40_000);
+
+test('a heartbeat says that a device is current only if it holds just what the server does', async () => {
+  const [ana, ben, cy] = await server.family('Ana', 'Ben', 'Cy');
+  await ben!.say(await ana!.direct(ben!), 'Hello');
+  await cy!.say(await ana!.direct(cy!), 'Hello');
+  const line = await ana!.line();
+  const { epoch, userRev } = await line.heartbeat();
+  const [one, other] = await ana!.chats();
+  const stamps = { [one.id]: chatStamp(one), [other.id]: chatStamp(other) };
+  const head = { ...one, chatId: one.id };
+  const held = { epoch, userRev, stamps, heads: [head] };
+  expect(await line.heartbeat({ held })).toHaveProperty('current', true);
+  expect(await line.heartbeat()).not.toHaveProperty('current');
+
+  const elsewhen = { seq: one.lastSeq, createdAt: '2020-01-01T00:00:00Z' };
+  for (const change of [
+    { epoch: 'another' },
+    { userRev: userRev - 1 },
+    { stamps: { [one.id]: stamps[one.id] } },
+    { stamps: { ...stamps, [randomUUID()]: 0 } },
+    // The same sum.
+    {
+      stamps: {
+        [one.id]: stamps[one.id] + 1,
+        [other.id]: stamps[other.id] - 1,
+      },
+    },
+    { heads: [{ ...head, lastMessage: elsewhen }] },
+    { heads: [{ ...head, rev: one.rev + 1 }] },
+    { heads: [{ ...head, lastSeq: 0, lastMessage: null }] },
+  ]) {
+    const answer = await line.heartbeat({ held: { ...held, ...change } });
+    expect(answer, JSON.stringify(change)).not.toHaveProperty('current');
+  }
 });

@@ -1,17 +1,24 @@
-import type { Heartbeat } from '@kith/protocol';
+import type { Heartbeat, HeldState } from '@kith/protocol';
 import { blockedIdsOf } from '../access/consent';
 import type { Context } from '../platform/context';
 import type { UserSocket } from '../platform/realtime';
-import { onEvent } from '../platform/sockets';
+import { onEvent, reportFailure } from '../platform/sockets';
 import { every } from '../platform/time';
-import { standing } from './sync';
+import { beatInRounds } from './heartbeatRounds';
+import { isCurrent, standing } from './sync';
 
 const GAP_POLL_MS = 2000;
 /** Covers a server that died between a commit and its events, and never came back. */
 const LONGEST_KEPT_MS = 10 * 60_000;
 
+interface Answer {
+  beat: Heartbeat;
+  /** For the one who asked with what they hold. */
+  current?: boolean;
+}
+
 interface Kept {
-  answer: Promise<Heartbeat>;
+  answer: Promise<Answer>;
   gapMark: number | null;
   until: number;
   /** Only a socket with an answer kept is listened to, so a busy one pays nothing. */
@@ -26,14 +33,18 @@ export function answerHeartbeats(ctx: Context): void {
   const { gaps } = ctx.realtime;
   const kept = new WeakMap<UserSocket, Kept>();
 
-  async function lookUp(socket: UserSocket): Promise<Heartbeat> {
+  async function lookUp(socket: UserSocket, held?: HeldState): Promise<Answer> {
     const { userId } = socket.data;
-    const { userRev, stamps, peerIds } = await standing(ctx, userId);
+    const stands = await standing(ctx, userId);
+    const { userRev, stamps, peerIds } = stands;
     // What a blocked person sends raises their chat's stamp in silence.
     const blockedIds = await blockedIdsOf(ctx.db, userId);
     if (blockedIds.some(id => peerIds.has(id))) forget(socket);
     const stamp = [...stamps.values()].reduce((sum, one) => sum + one, 0);
-    return { epoch: ctx.epoch, userRev, stamp };
+    return {
+      beat: { epoch: ctx.epoch, userRev, stamp },
+      current: held && (await isCurrent(ctx, userId, stands, held)),
+    };
   }
 
   function forget(socket: UserSocket): void {
@@ -42,8 +53,8 @@ export function answerHeartbeats(ctx: Context): void {
     kept.delete(socket);
   }
 
-  function answerFor(socket: UserSocket): Promise<Heartbeat> {
-    const last = kept.get(socket);
+  function answerFor(socket: UserSocket, held?: HeldState): Promise<Answer> {
+    const last = held ? undefined : kept.get(socket);
     const { mark } = gaps;
     if (mark !== null && last?.gapMark === mark && ctx.now() < last.until) {
       return last.answer;
@@ -55,7 +66,7 @@ export function answerHeartbeats(ctx: Context): void {
     socket.onAnyOutgoing(listener);
     // A failure goes out as `event.error`, which drops it too.
     const answer = ctx.shares.work.run(socket.data.userId, () =>
-      lookUp(socket),
+      lookUp(socket, held),
     );
     // Spread out, so that devices that came together do not stay together.
     const until = ctx.now() + LONGEST_KEPT_MS * (1 - Math.random() / 2);
@@ -63,8 +74,17 @@ export function answerHeartbeats(ctx: Context): void {
     return answer;
   }
 
-  onEvent(ctx, 'heartbeat', async (_, socket) => {
-    socket.emit('heartbeat', await answerFor(socket));
+  async function send(socket: UserSocket, held?: HeldState): Promise<void> {
+    const { beat, current } = await answerFor(socket, held);
+    socket.emit('heartbeat', held && current ? { ...beat, current } : beat);
+  }
+
+  const setPace = beatInRounds(ctx, socket => {
+    send(socket).catch(error => reportFailure(ctx, socket, 'heartbeat', error));
+  });
+  onEvent(ctx, 'heartbeat', ({ everySeconds, held }, socket) => {
+    if (everySeconds) setPace(socket, everySeconds);
+    return send(socket, held);
   });
 
   // A server that starts may have died with events unsent.

@@ -1,6 +1,6 @@
 import {
   chatStamp,
-  type RouteRequest,
+  type HeldState,
   type RouteResponse,
   type routes,
 } from '@kith/protocol';
@@ -33,15 +33,17 @@ const countersOf = idQuery((db, userId) =>
     .where('me.listed', '=', 1),
 );
 
+interface Standing {
+  userRev: number;
+  stamps: Map<string, number>;
+  peerIds: Set<string | null>;
+}
+
 /** The user's rev is read first, so that a change in between shows as one still to come. */
 export async function standing(
   ctx: Context,
   userId: string,
-): Promise<{
-  userRev: number;
-  stamps: Map<string, number>;
-  peerIds: Set<string | null>;
-}> {
+): Promise<Standing> {
   const { rev } = found((await userRevOf(ctx.db, userId))[0]);
   const rows = await countersOf(ctx.db, userId);
   const stamps = new Map(rows.map(row => [row.id, chatStamp(row)]));
@@ -52,10 +54,23 @@ export async function standing(
   };
 }
 
+/** Whether a sync would have nothing new for this device. */
+export const isCurrent = async (
+  ctx: Context,
+  userId: string,
+  { userRev, stamps }: Standing,
+  device: HeldState,
+): Promise<boolean> =>
+  device.epoch === ctx.epoch &&
+  device.userRev === userRev &&
+  Object.keys(device.stamps).length === stamps.size &&
+  [...stamps].every(([id, stamp]) => device.stamps[id] === stamp) &&
+  !(await contradictsHistory(ctx.db, userId, device.heads ?? []));
+
 export async function sync(
   ctx: Context,
   userId: string,
-  device: RouteRequest<typeof routes.sync>['body'],
+  device: HeldState,
 ): Promise<WithPages<RouteResponse<typeof routes.sync>>> {
   const { userRev, stamps } = await standing(ctx, userId);
   const sameEpoch = device.epoch === ctx.epoch;

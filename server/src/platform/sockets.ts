@@ -67,6 +67,16 @@ export function guardSockets(ctx: Context): void {
   });
 }
 
+export function reportFailure(
+  ctx: Context,
+  socket: UserSocket,
+  event: ClientEventName,
+  err: unknown,
+): void {
+  if (!(err instanceof Refusal)) ctx.log.error({ err }, `${event} failed`);
+  socket.emit('event.error', { event, error: refusalFor(err).body });
+}
+
 /** Handles an event once it has passed its schema and the caller's limit. */
 export function onEvent<K extends Exclude<ClientEventName, 'message.send'>>(
   ctx: Context,
@@ -81,8 +91,7 @@ export function onEvent<K extends Exclude<ClientEventName, 'message.send'>>(
       await ctx.throttle.require('events', this.data.userId);
       await handler(parseInput(clientEvents[event], input ?? {}), this);
     } catch (err) {
-      if (!(err instanceof Refusal)) ctx.log.error({ err }, `${event} failed`);
-      this.emit('event.error', { event, error: refusalFor(err).body });
+      reportFailure(ctx, this, event, err);
     }
   }
   ctx.realtime.io.on('connection', socket => {

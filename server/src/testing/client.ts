@@ -62,9 +62,9 @@ class Line {
   }
 
   /** A round trip: once it is back, all that was emitted to this socket before has arrived. */
-  heartbeat() {
+  heartbeat(ask = {}) {
     const answer = this.next('heartbeat');
-    this.socket.emit('heartbeat', {});
+    this.socket.emit('heartbeat', ask);
     return answer;
   }
 }

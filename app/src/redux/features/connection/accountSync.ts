@@ -4,6 +4,7 @@ import {
   TOPICS,
   type ChatHead,
   type Heartbeat,
+  type HeldState,
   type ServerEvent,
   type Topic,
 } from '@kith/protocol';
@@ -23,7 +24,7 @@ import type { HistorySync } from '../messages/historySync';
 import type { PeopleSync } from '../people/peopleSync';
 import type { Sealing } from '../sealing/sealing';
 import { userChanged } from '../session/sessionSlice';
-import { connectionChanged } from './connectionSlice';
+import { connectionChanged, selectConnection } from './connectionSlice';
 import type { Link } from './link';
 
 interface Parts {
@@ -38,6 +39,8 @@ interface Parts {
 
 /** No chat has this stamp, so the server sends the chat. */
 const UNKNOWN_STAMP = -1;
+/** With more, one is likely to have changed, and their stamps would go up twice. */
+const CHATS_TO_COMPARE = 200;
 
 /** The one catch-up routine, for a first connect, a reconnect and a heartbeat that shows a gap. */
 export class AccountSync {
@@ -65,11 +68,17 @@ export class AccountSync {
     this.noteHeads();
     dispatch(connectionChanged('syncing'));
     dispatch(api.internalActions.onOnline());
-    inBackground(this.sync());
+    // After a server's restart all devices come at once, and most have missed nothing.
+    const held = this.held();
+    if (this.syncIsDue || Object.keys(held.stamps).length > CHATS_TO_COMPARE) {
+      inBackground(this.sync());
+    } else this.parts.link.compare(held);
   }
 
   compare(server: Heartbeat): void {
-    const { byId, account } = this.context.getState().chats;
+    const { dispatch, getState } = this.context;
+    const { byId, account } = getState().chats;
+    const isNew = selectConnection(getState()) !== 'online';
     const stamp = Object.values(byId).reduce(
       (sum, chat) => sum + chatStamp(chat),
       0,
@@ -77,10 +86,17 @@ export class AccountSync {
     const agrees =
       server.epoch === account.synced?.epoch &&
       server.userRev === account.synced.userRev &&
-      server.stamp === stamp;
+      server.stamp === stamp &&
+      // Equal sums prove nothing if the server's data was put back meanwhile.
+      (server.current || !isNew);
     if (this.syncIsDue || !agrees || this.parts.marks.inDoubt()) {
-      inBackground(this.sync());
-    } else this.resume();
+      return inBackground(this.sync());
+    }
+    if (isNew) {
+      this.heads = undefined;
+      dispatch(connectionChanged('online'));
+    }
+    this.resume();
   }
 
   changed({ userRev, topics }: ServerEvent<'account.changed'>): void {
@@ -97,20 +113,27 @@ export class AccountSync {
     this.heads ??= headsOf(this.context.getState());
   }
 
-  private async pull() {
-    const { http, dispatch, getState } = this.context;
-    const { link, summaries, marks } = this.parts;
-    const { byId, account } = getState().chats;
+  private held(): HeldState {
+    const { byId, account } = this.context.getState().chats;
     const stamps: Record<string, number> = {};
     for (const chat of Object.values(byId)) stamps[chat.id] = chatStamp(chat);
     // A stamp leaves out the user's own delivered mark.
-    for (const { id } of marks.unconfirmed()) stamps[id] = UNKNOWN_STAMP;
-    const body = {
+    for (const { id } of this.parts.marks.unconfirmed()) {
+      stamps[id] = UNKNOWN_STAMP;
+    }
+    return {
       epoch: account.synced?.epoch ?? null,
       stamps,
       userRev: account.synced?.userRev,
       heads: this.heads,
     };
+  }
+
+  private async pull() {
+    const { http, dispatch, getState } = this.context;
+    const { link, summaries } = this.parts;
+    const { account } = getState().chats;
+    const body = this.held();
     const askedAt = Date.now();
     // A socket that opens later is followed by a sync of its own.
     const wasOpen = link.isOpen;

@@ -1,6 +1,7 @@
 import {
   LIMITS,
   routes,
+  type HeldState,
   type ServerEvent,
   type ServerEvents,
 } from '@kith/protocol';
@@ -10,12 +11,8 @@ import type { Socket } from '../../../services/socket';
 import type { Tokens } from '../../../services/tokens';
 import type { SyncContext } from '../../context';
 import { connectionChanged, foregroundChanged } from './connectionSlice';
+import { Pulse } from './pulse';
 
-const HEARTBEAT_MS = 10_000;
-/** In the background, and once five minutes have passed with nothing but heartbeats. */
-const IDLE_HEARTBEAT_MS = 45_000;
-const IDLE_AFTER_BEATS = 30;
-const ANSWER_MS = 8000;
 /** A longer silence means that the app was not running, or had no connection. */
 const AWAY_MS = 60_000;
 
@@ -25,15 +22,14 @@ type LinkEvents = { [K in keyof ServerEvents]: ServerEvent<K> } & {
   returned: undefined;
 };
 
-/** Keeps one socket open: reconnects with backoff, and distrusts a silent one. */
+/** Keeps one socket open, and reconnects with backoff. */
 export class Link {
   private readonly listeners = new Map<string, ((payload: never) => void)[]>();
   private socket: Socket | null = null;
+  private pulse: Pulse | null = null;
   private attempt = new AbortController();
   private sleep = new AbortController();
   private failures = 0;
-  private quietBeats = 0;
-  private heard = false;
   private heardAt = -Infinity;
 
   constructor(
@@ -47,7 +43,7 @@ export class Link {
 
   /** Open, and heard from since it was last checked. */
   get answers(): boolean {
-    return this.isOpen && this.heard;
+    return this.pulse?.answers ?? false;
   }
 
   /** Aborts when the present connection closes. */
@@ -65,7 +61,7 @@ export class Link {
   /** Lost if the socket is closed: whatever matters is sent until it is confirmed. */
   readonly emit: Socket['emit'] = (event, payload) => {
     this.socket?.emit(event, payload);
-    if (event !== 'heartbeat') this.stir();
+    this.pulse?.stir();
   };
 
   start(): void {
@@ -93,17 +89,17 @@ export class Link {
   /** Checks an open socket, or tries a closed one, without further waiting. */
   wake(): void {
     this.sleep.abort();
+    this.pulse?.check();
   }
 
-  /** The link is in use. If it was idle, it is checked at once. */
-  private stir() {
-    if (this.quietBeats >= IDLE_AFTER_BEATS) this.wake();
-    this.quietBeats = 0;
+  /** Asks for a heartbeat that says whether this is all that the server has. */
+  compare(held: HeldState): void {
+    this.pulse?.check(held);
   }
 
   private comeBack() {
     const { foreground, online } = this.context.platform;
-    this.quietBeats = 0;
+    this.pulse?.stir();
     this.wake();
     const wasAway = Date.now() - this.heardAt > AWAY_MS;
     if (!wasAway || !foreground.now() || !online.now()) return;
@@ -152,10 +148,11 @@ export class Link {
       const socket = platform.openSocket(this.tokens.address, token, {
         opened: () => {
           this.socket = socket;
+          this.pulse = new Pulse(this.context, socket, attempt);
           this.hear();
           this.tokens.share();
+          inBackground(this.tokens.renewIfOld());
           this.announce('opened');
-          void this.beat(attempt);
         },
         closed: refusal => {
           resolve(refusal);
@@ -163,15 +160,15 @@ export class Link {
         },
         received: (event, payload) => {
           this.hear();
-          this.failures = 0;
-          if (event !== 'heartbeat') this.stir();
+          this.pulse?.hear(event);
+          if (event === 'heartbeat') inBackground(this.tokens.renewIfOld());
           this.announce(event, payload);
         },
       });
       signal.addEventListener('abort', () => {
         this.socket = null;
+        this.pulse = null;
         socket.close();
-        this.wake();
         resolve(undefined);
       });
       void wait(LIMITS.requestTimeoutMs, signal).then(() => {
@@ -180,26 +177,8 @@ export class Link {
     });
   }
 
-  private async beat(attempt: AbortController) {
-    const { platform, wait } = this.context;
-    const { signal } = attempt;
-    this.failures = 0;
-    this.quietBeats = 0;
-    while (!signal.aborted) {
-      inBackground(this.tokens.renewIfOld());
-      const inUse =
-        platform.foreground.now() && this.quietBeats < IDLE_AFTER_BEATS;
-      await this.rest(inUse ? HEARTBEAT_MS : IDLE_HEARTBEAT_MS);
-      if (signal.aborted) return;
-      this.quietBeats++;
-      this.heard = false;
-      this.emit('heartbeat', {});
-      void wait(ANSWER_MS, signal).then(() => this.heard || attempt.abort());
-    }
-  }
-
   private hear() {
-    this.heard = true;
+    this.failures = 0;
     this.heardAt = Date.now();
   }
 
