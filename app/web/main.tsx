@@ -3,10 +3,12 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { i18n } from '../src/i18n';
 import { stayAboveKeyboard } from './aboveKeyboard';
+import { wordUnfetchedCode } from './unfetchedCode';
 
 // Otherwise a tab that was left stays underneath, where the keyboard still reaches it.
 enableScreens();
 stayAboveKeyboard(window.visualViewport!);
+wordUnfetchedCode();
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);
 

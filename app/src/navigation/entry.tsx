@@ -1,8 +1,6 @@
 import { type ComponentType, createElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spinner } from '../components/ui/Spinner';
-import { online } from '../services/device/presence';
-import { FailureError } from '../services/failure';
 import type { StackRoutes, TabName } from '../types/routes';
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each screen has its own route
@@ -37,7 +35,7 @@ export function lazyScreen<Name extends string>(
         // Thrown while rendering, it reaches the screen's error boundary.
         error =>
           setScreen(() => {
-            throw online.now() ? error : new FailureError('offline');
+            throw error;
           }),
       );
     }, [screen]);

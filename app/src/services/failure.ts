@@ -60,7 +60,8 @@ function isFailure(value: unknown): value is Failure {
 
 /** Null for what no part of the app foresaw. */
 function foreseenFailure(error: unknown): Failure | null {
-  if (error instanceof FailureError) return error.failure;
+  const { failure } = (error ?? {}) as Partial<FailureError>;
+  if (isFailure(failure)) return failure;
   if (!isAxiosError(error)) {
     return isFailure(error) && !(error instanceof Error) ? error : null;
   }
