@@ -254,3 +254,31 @@ test.describe('the microphone', () => {
     await expect(seen(page, /may not use the microphone/)).toBeVisible();
   });
 });
+
+test('Enter in the very moment of the last key sends all that was typed', async ({
+  kith,
+}) => {
+  const { page, latest } = await inChat(kith);
+  await composer(page).fill('See you');
+  await composer(page).evaluate(box => {
+    document.execCommand('insertText', false, ' there');
+    const enter = { key: 'Enter', bubbles: true, cancelable: true };
+    box.dispatchEvent(new KeyboardEvent('keydown', enter));
+  });
+  await expect.poll(async () => (await latest()).text).toBe('See you there');
+  await expect(composer(page)).toHaveValue('');
+});
+
+test('typing in the middle keeps the caret there, also for an emoji', async ({
+  kith,
+}) => {
+  const { page } = await inChat(kith);
+  await composer(page).pressSequentially('ad');
+  await composer(page).press('ArrowLeft');
+  await composer(page).pressSequentially('bc');
+  await button(page, 'Emoji').click();
+  await answer(page, '🥳');
+  await expect(composer(page)).toBeFocused();
+  await page.keyboard.type('!');
+  await expect(composer(page)).toHaveValue('abc🥳!d');
+});

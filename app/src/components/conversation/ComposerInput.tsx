@@ -1,10 +1,8 @@
 import {
   type ReactElement,
   type ReactNode,
-  type RefObject,
   useDeferredValue,
   useEffect,
-  useMemo,
   useState,
 } from 'react';
 import {
@@ -15,6 +13,8 @@ import {
 } from 'react-native';
 import { useTranslate } from '../../context/LanguageContext';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { type Typing, useTextBox } from '../../hooks/conversation/useTextBox';
+import { useSteady } from '../../hooks/useSteady';
 import { enterSends } from '../../services/device/enterSends';
 import { radius, space, TOUCH } from '../../theme';
 import { textSize } from '../../theme/textSize';
@@ -32,14 +32,8 @@ function UnseenCopy({ text }: { text: string }): ReactElement {
   );
 }
 
-interface Props {
-  ref: RefObject<TextInput | null>;
-  text: string;
+interface Props extends Typing {
   invalid: boolean;
-  /** Given only to move the caret. */
-  caret: number | undefined;
-  onText(text: string): void;
-  onCaret(caret: number): void;
   /** A desktop keyboard's key. Answers whether it was used. */
   onKey(key: string): boolean;
   onBlur(): void;
@@ -49,26 +43,21 @@ interface Props {
 
 /** The pill that one types in. It grows with the text. */
 export function ComposerInput({
-  ref,
-  text,
   invalid,
-  caret,
-  onText,
-  onCaret,
   onKey,
   onBlur,
   children,
+  ...typing
 }: Props): ReactElement {
+  const { ref, text } = typing;
   const t = useTranslate();
   const styles = useStyles();
   const { colors } = useTheme();
   const [desktop] = useState(enterSends);
+  const { props, settle } = useTextBox(typing);
+  // Settling renders the composer, which gives another.
+  const press = useSteady(onKey);
 
-  // Each new object would move the caret again.
-  const selection = useMemo(
-    () => (caret === undefined ? undefined : { start: caret, end: caret }),
-    [caret],
-  );
   useEffect(() => {
     if (!desktop) return undefined;
     // With autoFocus, the screen's first frame would wait for it.
@@ -81,7 +70,10 @@ export function ComposerInput({
       event.nativeEvent as KeyboardEvent;
     // Safari ends a composition before the Enter that confirms it, and marks that key 229.
     if (shiftKey || isComposing || keyCode === 229) return;
-    if (onKey(key)) event.preventDefault();
+    // A character's key has no other use here.
+    if (key.length === 1) return;
+    settle();
+    if (press(key)) event.preventDefault();
   }
 
   const label = t('conversation.composer.label');
@@ -96,12 +88,12 @@ export function ComposerInput({
           aria-invalid={invalid}
           placeholder={label}
           placeholderTextColor={colors.prompt}
-          value={text}
-          selection={selection}
-          onChangeText={onText}
-          onSelectionChange={event => onCaret(event.nativeEvent.selection.end)}
+          {...props}
           onKeyPress={desktop ? onKeyPress : undefined}
-          onBlur={onBlur}
+          onBlur={() => {
+            settle();
+            onBlur();
+          }}
           style={[styles.text, IN_BROWSER && selfContained]}
         />
       </PlainView>
