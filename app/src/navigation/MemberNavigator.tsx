@@ -7,6 +7,7 @@ import { Afterwards } from '../components/ui/Afterwards';
 import { circleApi } from '../redux/features/circle/circleApi';
 import type { StackRoutes } from '../types/routes';
 import { Panes } from './Panes';
+import { Rehearsal } from './Rehearsal';
 import { screenLayout } from './screenLayout';
 import { stacked } from './screens';
 import { TabNavigator } from './TabNavigator';
@@ -30,6 +31,7 @@ export function MemberNavigator(): ReactElement {
             <WhileSignedIn />
             <ViewerHost />
             <ShareHost />
+            <Rehearsal />
           </Afterwards>
         </NavigationContext>
       )}
