@@ -9,7 +9,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Platform, StyleSheet, type View } from 'react-native';
+import { Platform, StyleSheet, type View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
   setNativeProps,
@@ -30,6 +30,7 @@ const QUOTE_AT = 40;
 const FURTHEST = 64;
 
 const AT_REST = { transform: [{ translateX: 0 }] };
+const SWIPED = { touchAction: 'pan-y', userSelect: 'none' } as const;
 const DOWN = Platform.OS === 'web' ? 'onPointerDown' : 'onTouchStart';
 
 /** The line under the finger. */
@@ -119,15 +120,11 @@ export function SwipeToQuote({ children }: PropsWithChildren): ReactElement {
   );
 
   return (
-    <GestureDetector
-      gesture={pan}
-      touchAction="pan-y"
-      userSelect={swipes ? 'none' : 'auto'}
-    >
+    <GestureDetector gesture={pan} {...SWIPED}>
       <PlainView
         {...{ [`${DOWN}Capture`]: () => grip(null) }}
         collapsable={false}
-        style={selfContained}
+        style={[selfContained, swipes && styles.swiped]}
       >
         <Gripping value={grip}>{children}</Gripping>
       </PlainView>
@@ -185,6 +182,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     ...(Platform.OS === 'web' && { touchAction: 'pan-y pinch-zoom' }),
   },
+  // The detector sets these only after the rows are styled, which would style them all again.
+  swiped: (Platform.OS === 'web' ? SWIPED : {}) as ViewStyle,
   own: { flexDirection: 'row-reverse' },
   holding: { position: 'relative' },
   disc: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },

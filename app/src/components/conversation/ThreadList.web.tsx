@@ -16,6 +16,7 @@ import { useSteady } from '../../hooks/useSteady';
 import type { Row } from '../../redux/features/conversation/rows';
 import { EndScroller } from '../../services/device/browser/endScroller';
 import { space, TOUCH } from '../../theme';
+import type { Opening } from '../../types/threadView';
 import {
   rangeOf,
   SCREENFUL,
@@ -23,6 +24,7 @@ import {
   spanAround,
   spanOf,
 } from '../../utils/conversation/span';
+import { guessHeight } from './guessHeight';
 import type * as Phone from './ThreadList';
 
 /** So many more rows are drawn, between frames, once their end is so many screens away. */
@@ -37,6 +39,14 @@ const MOST_SCREENS = 10;
 
 /** Where to scroll, once the row is drawn and the screen is not covered. */
 type Aim = 'end' | { key: string; top: number; viewPosition: number };
+
+/** The header and the composer take this much of the window, at the least. */
+const BARS = 100;
+
+const screenfulAt = (rows: readonly Row[], opening: Opening): Span =>
+  spanAround(rows, opening, window.innerHeight - BARS, row =>
+    guessHeight(row, window.innerWidth),
+  );
 
 const Cell = memo(function Cell({
   item,
@@ -62,7 +72,7 @@ export const ThreadList: typeof Phone.ThreadList = function ThreadList({
   const cells = useRef<HTMLDivElement>(null);
   const scroller = useRef<EndScroller>(null!);
   const [span, setSpan] = useState(() =>
-    spanAround(rows, opening?.index ?? rows.length),
+    screenfulAt(rows, opening ?? { index: rows.length, top: 0 }),
   );
   const { start, end } = useMemo(() => rangeOf(rows, span), [rows, span]);
   const aim = useRef<Aim | null>(
@@ -94,8 +104,8 @@ export const ThreadList: typeof Phone.ThreadList = function ThreadList({
     const grow = (up: number, down: number): void =>
       setSpan(spanOf(rows, { start: start - up, end: end + down }));
     const [older, newer] = [start > 0, end < rows.length];
-    const bareAbove = older && above < TOUCH;
-    const bareBelow = newer && below < TOUCH;
+    const bareAbove = older && above < 1;
+    const bareBelow = newer && below < 1;
     if (bareAbove || bareBelow) {
       grow(bareAbove ? SCREENFUL : 0, bareBelow ? SCREENFUL : 0);
       return false;
@@ -166,7 +176,7 @@ export const ThreadList: typeof Phone.ThreadList = function ThreadList({
   const goTo = useSteady((wanted: Aim, index: number) => {
     aim.current = wanted;
     if (index >= 0 && (index < start || index >= end)) {
-      setSpan(spanAround(rows, index));
+      setSpan(screenfulAt(rows, { index, top: window.innerHeight / 2 }));
     } else if (scroller.current.height > 0) {
       place();
       if (drawAhead()) aim.current = null;
@@ -239,4 +249,6 @@ const CELL: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
   contain: 'layout style',
+  // Chromium then keeps a row's painting when rows above move it.
+  transform: 'translate(0)',
 };

@@ -4,14 +4,28 @@ import { rangeOf, SCREENFUL, spanAround, spanOf } from './span';
 const rowsOf = (from: number, to: number) =>
   Array.from({ length: to - from }, (_, at) => ({ key: String(from + at) }));
 
-test('a list opens on a screenful that holds its row', () => {
+test('a list opens on the rows that fill its screen, and on no other', () => {
+  const heights = fc.array(fc.integer({ min: 20, max: 300 }), {
+    size: 'large',
+  });
   fc.assert(
-    fc.property(fc.nat(80), fc.nat(80), (above, below) => {
-      const rows = rowsOf(0, above + 1 + below);
-      const { start, end } = rangeOf(rows, spanAround(rows, above));
-      expect(start).toBeLessThanOrEqual(above);
-      expect(end).toBeGreaterThan(above);
-      expect(end - start).toBeLessThanOrEqual(SCREENFUL);
+    fc.property(heights, fc.nat(), fc.nat(799), (pixels, pick, top) => {
+      const rows = rowsOf(0, pixels.length);
+      const index = pick % (rows.length + 1);
+      const span = spanAround(
+        rows,
+        { index, top },
+        800,
+        row => pixels[+row.key]!,
+      );
+
+      const topOf = (at: number) =>
+        pixels.slice(0, at).reduce((sum, one) => sum + one, 0);
+      const scrolled = Math.min(topOf(index) - top, topOf(rows.length) - 800);
+      const inView = rows.filter(
+        (_, at) => topOf(at + 1) > scrolled && topOf(at) <= scrolled + 800,
+      );
+      expect([...span.keys]).toEqual(inView.map(row => row.key));
     }),
     { seed: 1 },
   );

@@ -26,10 +26,20 @@ export const spanOf = (rows: readonly Keyed[], range: Range): Span => ({
   open: range.end >= rows.length,
 });
 
-/** A screenful around a row. */
-export function spanAround(rows: readonly Keyed[], index: number): Span {
-  const end = Math.min(rows.length, index + SCREENFUL / 2);
-  return spanOf(rows, { start: end - SCREENFUL, end });
+/** The rows that fill a screen on which the one at `index` stands `top` pixels down, or as near that as the last row allows. */
+export function spanAround<Row extends Keyed>(
+  rows: readonly Row[],
+  { index, top }: { index: number; top: number },
+  screen: number,
+  heightOf: (row: Row) => number,
+): Span {
+  let [start, end, below] = [index, index, 0];
+  while (end < rows.length && below <= Math.max(0, screen - top)) {
+    below += heightOf(rows[end++]!);
+  }
+  let bare = Math.max(top, screen - below);
+  while (start > 0 && bare > 0) bare -= heightOf(rows[--start]!);
+  return spanOf(rows, { start, end });
 }
 
 /** Where a span stands among today's rows. With none of its own left, it is the last screenful. */
