@@ -7,15 +7,10 @@ import { ErrorBoundary } from '../components/shell/ErrorBoundary';
 import { useAppSelector } from '../hooks/redux';
 import { selectChatsByActivity } from '../redux/features/chats/chatSelectors';
 import { selectWindow } from '../redux/features/messages/messageSelectors';
-import { conversationScreens } from './areas/conversation';
 import type * as Phone from './Rehearsal';
+import { screens } from './screens';
 
-/** The start has more pressing things to do. */
-const AFTER_MS = 300;
-/** Enough for a slow device to get round to it. */
-const FOR_MS = 5000;
-
-const Conversation = conversationScreens.Conversation!.component;
+const Conversation = screens.Conversation!.component;
 
 export const Rehearsal: typeof Phone.Rehearsal = function Rehearsal() {
   const [stage, setStage] = useState<'before' | 'on' | 'over'>('before');
@@ -27,18 +22,13 @@ export const Rehearsal: typeof Phone.Rehearsal = function Rehearsal() {
   const ready = chatId !== null;
   useEffect(() => {
     if (!ready) return undefined;
-    const begin = () =>
-      Conversation.preload!().then(
-        () => setStage('on'),
-        // Opening a chat tries again, and says what is wrong.
-        () => setStage('over'),
-      );
-    const timer =
-      stage === 'on'
-        ? setTimeout(setStage, FOR_MS, 'over')
-        : setTimeout(begin, AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [ready, stage]);
+    const end = (): void => setStage('over');
+    const rendered = new MutationObserver(end);
+    rendered.observe(nowhere, { childList: true });
+    // If its code does not load, opening a chat tries again and says so.
+    Conversation.preload!().then(() => setStage('on'), end);
+    return () => rendered.disconnect();
+  }, [ready, nowhere]);
 
   if (!ready || stage !== 'on') return null;
   const route = { key: 'rehearsal', name: 'Conversation', params: { chatId } };
