@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { chunks } from './chunks.mts';
 import { compileAhead } from './compileAhead.mts';
 import { plainIcons } from './plainIcons.mts';
 import { precompress } from './precompress.mts';
@@ -95,8 +96,10 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
-    // 'use client' means nothing here.
     rolldownOptions: {
+      preserveEntrySignatures: false,
+      output: { codeSplitting: { groups: chunks } },
+      // 'use client' means nothing here.
       checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },

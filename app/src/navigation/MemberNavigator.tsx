@@ -11,6 +11,7 @@ import { Rehearsal } from './Rehearsal';
 import { screenLayout } from './screenLayout';
 import { stacked } from './screens';
 import { TabNavigator } from './TabNavigator';
+import { usePreloading } from './usePreloading';
 import { WhileSignedIn } from './WhileSignedIn';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -18,6 +19,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function MemberNavigator(): ReactElement {
   // Every screen calls people by the names in the Circle.
   circleApi.endpoints.getCircle.useQuerySubscription();
+  usePreloading();
   return (
     <Stack.Navigator
       // From iOS 26 a swipe anywhere would go back, and take those that quote or seek.

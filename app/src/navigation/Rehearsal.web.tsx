@@ -18,6 +18,10 @@ export const Rehearsal: typeof Phone.Rehearsal = function Rehearsal() {
     const id = stage !== 'over' && selectChatsByActivity(state)[0]?.id;
     return id && selectWindow(state, id) ? id : null;
   });
+  const anyOpen = useAppSelector(
+    state => Object.keys(state.messages.open).length > 0,
+  );
+  if (anyOpen && stage !== 'over') setStage('over');
   const [nowhere] = useState(() => document.createElement('div'));
   const ready = chatId !== null;
   useEffect(() => {
@@ -26,7 +30,10 @@ export const Rehearsal: typeof Phone.Rehearsal = function Rehearsal() {
     const rendered = new MutationObserver(end);
     rendered.observe(nowhere, { childList: true });
     // If its code does not load, opening a chat tries again and says so.
-    Conversation.preload!().then(() => setStage('on'), end);
+    Conversation.preload!().then(
+      () => setStage(now => (now === 'before' ? 'on' : now)),
+      end,
+    );
     return () => rendered.disconnect();
   }, [ready, nowhere]);
 

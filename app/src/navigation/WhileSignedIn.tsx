@@ -13,7 +13,6 @@ import { sessionStarted } from '../redux/events';
 import { reviewedSessions } from '../redux/features/account/reviewedSessions';
 import { addAppListener } from '../redux/listeners';
 import { pushGateway } from '../redux/notifications';
-import { usePreloading } from './usePreloading';
 
 /** What runs, unseen, for as long as someone is signed in. */
 export function WhileSignedIn(): null {
@@ -23,7 +22,6 @@ export function WhileSignedIn(): null {
   const openNotice = useOpenNotice();
   useBookSync();
   usePersonalLists();
-  usePreloading();
 
   // The tap that started the app is reported at once, and the stack mounts after this.
   const root = useContext(NavigationContainerRefContext);
