@@ -55,7 +55,7 @@ export function ComposerInput({
   const { colors } = useTheme();
   const [desktop] = useState(enterSends);
   const { props, settle } = useTextBox(typing);
-  // Settling renders the composer, which gives another.
+  // Settling renders the composer, and the key is for the `onKey` of that render.
   const press = useSteady(onKey);
 
   useEffect(() => {
@@ -70,8 +70,6 @@ export function ComposerInput({
       event.nativeEvent as KeyboardEvent;
     // Safari ends a composition before the Enter that confirms it, and marks that key 229.
     if (shiftKey || isComposing || keyCode === 229) return;
-    // A character's key has no other use here.
-    if (key.length === 1) return;
     settle();
     if (press(key)) event.preventDefault();
   }
