@@ -37,7 +37,12 @@ export const clientEvents = {
   heartbeat: v.object({
     /** From now on the server sends one this often, unasked. */
     everySeconds: v.optional(
-      v.pipe(v.number(), v.integer(), v.minValue(10), v.maxValue(600)),
+      v.pipe(
+        v.number(),
+        v.integer(),
+        v.minValue(10),
+        v.maxValue(LIMITS.silentSeconds),
+      ),
     ),
     held: v.optional(HeldState),
   }),

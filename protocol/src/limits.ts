@@ -44,6 +44,8 @@ export const LIMITS = {
   codeLifetimeMs: 10 * 60_000,
   jsonBytes: MB,
   jsonDepth: 8,
+  /** A socket is sent something this often, since most proxies cut a link after a minute's silence. */
+  silentSeconds: 45,
   eventBytes: 128 * 1024,
   requestTimeoutMs: 15_000,
   /** The body of a call that needs no sign-in. */

@@ -1,10 +1,11 @@
-import type { Heartbeat, HeldState } from '@kith/protocol';
+import { type Heartbeat, type HeldState, LIMITS } from '@kith/protocol';
 import { blockedIdsOf } from '../access/consent';
 import type { Context } from '../platform/context';
+import { keepAlive } from '../platform/links';
 import type { UserSocket } from '../platform/realtime';
+import { startRounds } from '../platform/rounds';
 import { onEvent, reportFailure } from '../platform/sockets';
 import { every } from '../platform/time';
-import { beatInRounds } from './heartbeatRounds';
 import { isCurrent, standing } from './sync';
 
 const GAP_POLL_MS = 2000;
@@ -79,11 +80,16 @@ export function answerHeartbeats(ctx: Context): void {
     socket.emit('heartbeat', held && current ? { ...beat, current } : beat);
   }
 
-  const setPace = beatInRounds(ctx, socket => {
+  function sendUnasked(socket: UserSocket): void {
     send(socket).catch(error => reportFailure(ctx, socket, 'heartbeat', error));
-  });
+  }
+
+  const repeat = startRounds(ctx);
+  ctx.realtime.io.on('connection', socket =>
+    repeat(socket, keepAlive, LIMITS.silentSeconds),
+  );
   onEvent(ctx, 'heartbeat', ({ everySeconds, held }, socket) => {
-    if (everySeconds) setPace(socket, everySeconds);
+    if (everySeconds) repeat(socket, sendUnasked, everySeconds);
     return send(socket, held);
   });
 

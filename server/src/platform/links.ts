@@ -17,7 +17,15 @@ type Engine = UserSocket['conn'];
 interface WebSocket {
   pause(): void;
   resume(): void;
+  pong(): void;
 }
+
+const webSocketOf = (engine: Engine): WebSocket =>
+  (engine.request as Engine['request'] & { websocket: WebSocket }).websocket;
+
+/** A pong that nobody asked for is WebSocket's own sign of life. It gets no answer, and no client shows it. */
+export const keepAlive = ({ conn }: UserSocket): void =>
+  webSocketOf(conn).pong();
 
 /** A leaky bucket of bytes. */
 export class Pace {
@@ -44,9 +52,8 @@ class Link {
     engine: Engine,
     public pace: Pace,
   ) {
-    const { socket, websocket } = engine.request as Engine['request'] & {
-      websocket: WebSocket;
-    };
+    const { socket } = engine.request;
+    const websocket = webSocketOf(engine);
     this.stream = socket.on('data', ({ length }: Buffer) => {
       if (socket.writableLength > MAX_UNREAD_BYTES) return this.cut();
       const waitMs = this.pace.take(length, performance.now());

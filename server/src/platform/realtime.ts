@@ -8,6 +8,8 @@ import { Server, type Socket } from 'socket.io';
 import { EventGaps } from './eventGaps';
 import { type EventText, eventTextParser } from './eventText';
 
+export const PING_MS = 180_000;
+
 /** Who is calling, on which sign-in. */
 export interface Caller {
   userId: string;
@@ -32,8 +34,8 @@ export class Realtime {
   readonly io = new Server<Untrusted, Outgoing, never, Caller>({
     transports: ['websocket'],
     serveClient: false,
-    // As seldom as a proxy allows, most of which cut a link after a minute's silence.
-    pingInterval: 50_000,
+    // Each ping wakes the server twice, and only finds the sockets of devices that are gone.
+    pingInterval: PING_MS,
     parser: eventTextParser,
     maxHttpBufferSize: LIMITS.eventBytes,
   });

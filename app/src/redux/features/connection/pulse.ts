@@ -4,7 +4,7 @@ import type { SyncContext } from '../../context';
 
 const IN_USE_SECONDS = 10;
 /** In the background, and once five minutes have passed with nothing but heartbeats. */
-const IDLE_SECONDS = 45;
+const IDLE_SECONDS = LIMITS.silentSeconds;
 const IDLE_AFTER_BEATS = 30;
 /** A heartbeat this late is asked for, as each must be from a server of release 0.1. */
 const LATE_MS = 2000;
