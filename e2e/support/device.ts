@@ -9,9 +9,10 @@ export function watchConnection(page: Page) {
   );
   page.on('websocket', socket => {
     const connection = connections.get(page)!;
-    // Socket.IO's word that the sign-in is accepted.
     socket.on('framereceived', ({ payload }) => {
+      // Socket.IO's word that the sign-in is accepted.
       connection.open ||= `${payload}`.startsWith('40');
+      connection.synced ||= /^42\["heartbeat".*"current"/.test(`${payload}`);
     });
   });
   page.on('request', async request => {
