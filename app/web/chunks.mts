@@ -18,8 +18,9 @@ function loadedWith(
 ): Set<string> {
   const ids = new Set(roots);
   for (const id of ids) {
-    for (const next of graph.getModuleInfo(id)?.importedIds ?? [])
+    for (const next of graph.getModuleInfo(id)?.importedIds ?? []) {
       ids.add(next);
+    }
   }
   return ids;
 }
