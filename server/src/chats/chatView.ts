@@ -11,7 +11,8 @@ import { isUnread, isVisible, memberships, pinsIn } from '../access/chats';
 import { hasBlocked } from '../access/consent';
 import { personView, photoUrl, profileColumns } from '../access/people';
 import { groupBy } from '../platform/collections';
-import { isAmong } from '../platform/database/rows';
+import { idQuery, listQuery, rowsQuery } from '../platform/database/builtOnce';
+import { isAmongRows, MESSAGE_KEY } from '../platform/database/rows';
 import type { Db } from '../platform/database/tables';
 import { inPages, type List } from '../platform/pages';
 import { found } from '../platform/refusal';
@@ -74,32 +75,9 @@ const APPLICANT_COUNT = sql<number>`(
     and not ${hasBlocked(me, sql.ref('a.user_id'))}
 )`;
 
-async function lastMessages(
-  db: Db,
-  chats: { chat_id: string; last_visible_seq: number | null }[],
-): Promise<Map<string, Message>> {
-  const keys = chats.map(chat => ({
-    chatId: chat.chat_id,
-    seq: chat.last_visible_seq ?? 0,
-  }));
-  const rows = await db
-    .selectFrom('messages')
-    .selectAll()
-    .where(isAmong('messages', keys))
-    .execute();
-  const messages = await messageViews(db, rows);
-  return new Map(messages.map(message => [message.chatId, message]));
-}
-
-/** The given chats, or all listed ones, as this user sees them. */
-export async function chatViews(
-  db: Db,
-  userId: string,
-  chatIds?: string[],
-): Promise<Chat[]> {
-  if (chatIds?.length === 0) return [];
-  // One statement, so that the counts are those of the revs beside them.
-  const rows = await memberships(db, userId)
+// One statement, so that the counts are those of the revs beside them.
+const summaries = (db: Db, userId: string) =>
+  memberships(db, userId)
     .innerJoin('chats', 'chats.id', 'me.chat_id')
     .leftJoin('users', 'users.id', 'me.peer_id')
     .selectAll('me')
@@ -123,20 +101,50 @@ export async function chatViews(
       LAST_VISIBLE_SEQ.as('last_visible_seq'),
       MEMBER_COUNT.as('member_count'),
       APPLICANT_COUNT.as('applicant_count'),
-    ])
-    .where(eb =>
-      chatIds ? eb('me.chat_id', 'in', chatIds) : eb('me.listed', '=', 1),
-    )
-    .execute();
+    ]);
+
+const listedChats = idQuery((db, userId) =>
+  summaries(db, userId).where('me.listed', '=', 1),
+);
+const givenChats = listQuery((db, chatIds, userId) =>
+  summaries(db, userId).where('me.chat_id', 'in', chatIds),
+);
+const pinsAmong = listQuery((db, chatIds, userId) =>
+  pinsIn(db, userId, chatIds).select(['m.chat_id', 'm.seq']),
+);
+const messagesAt = rowsQuery(MESSAGE_KEY, (db, keys) =>
+  db.selectFrom('messages').selectAll().where(isAmongRows('messages', keys)),
+);
+
+async function lastMessages(
+  db: Db,
+  chats: { chat_id: string; last_visible_seq: number | null }[],
+): Promise<Map<string, Message>> {
+  const keys = chats.map(chat => ({
+    chatId: chat.chat_id,
+    seq: chat.last_visible_seq ?? 0,
+  }));
+  const messages = await messageViews(db, await messagesAt(db, keys));
+  return new Map(messages.map(message => [message.chatId, message]));
+}
+
+/** The given chats, or all listed ones, as this user sees them. */
+export async function chatViews(
+  db: Db,
+  userId: string,
+  chatIds?: string[],
+): Promise<Chat[]> {
+  if (chatIds?.length === 0) return [];
+  const rows = await (chatIds
+    ? givenChats(db, chatIds, userId)
+    : listedChats(db, userId));
   if (rows.length === 0) return [];
   const latest = await lastMessages(db, rows);
-  const pins = await pinsIn(
+  const pins = await pinsAmong(
     db,
-    userId,
     rows.map(row => row.chat_id),
-  )
-    .select(['m.chat_id', 'm.seq'])
-    .execute();
+    userId,
+  );
   const pinsOf = groupBy(pins, pin => pin.chat_id);
 
   return rows.map(row => {

@@ -29,7 +29,7 @@ const contradicted = rowsQuery(
     seq: 'integer',
     created_at: 'bigint',
   },
-  (db, userId, heads: RawBuilder<HeadRow>) =>
+  (db, heads: RawBuilder<HeadRow>, userId) =>
     memberships(db, userId)
       .innerJoin(heads.as('head'), 'head.chat_id', 'me.chat_id')
       .innerJoin('chats', 'chats.id', 'me.chat_id')
@@ -60,5 +60,5 @@ export async function contradictsHistory(
     seq: lastMessage?.seq ?? 0,
     created_at: lastMessage ? Date.parse(lastMessage.createdAt) : 0,
   }));
-  return (await contradicted(db, userId, rows)).length > 0;
+  return (await contradicted(db, rows, userId)).length > 0;
 }

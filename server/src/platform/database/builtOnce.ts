@@ -9,6 +9,7 @@ import {
   type RawBuilder,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { type Clock, compileForLater } from './dialects';
 import { keepPrepared } from './postgres';
 import { rowsAsText, rowsInText, type Shape } from './rows';
 import type { Db, Tables } from './tables';
@@ -70,48 +71,46 @@ function once(
   return query;
 }
 
-/** `fill` answers a parameter's value: an input where it stood for one, or else itself. */
-function queryOf<Inputs extends unknown[], Row>(
+/** Its inputs are an id and one other, which `isOther` knows among the parameters that it was built with. */
+function queryOf<Row>(
   build: (db: Db) => Compilable<Row>,
-  fill: (parameter: unknown, ...inputs: Inputs) => unknown,
-): (db: Db, ...inputs: Inputs) => Promise<Row[]> {
-  return (db, ...inputs) => {
-    const query = once(db, build, () => build(db).compile());
-    const parameters = query.parameters.map(one => fill(one, ...inputs));
+  isOther: (parameter: unknown) => boolean = () => false,
+): (db: Db, id?: string, other?: unknown) => Promise<Row[]> {
+  return (db, id, other) => {
+    const query = once(db, build, () => compileForLater(build(db)));
+    const parameters = query.parameters.map(one => {
+      if (typeof one === 'function') return (one as Clock)();
+      if (one === AN_ID) return id;
+      return isOther(one) ? other : one;
+    });
     return run<Row>(db, { ...query, parameters });
   };
 }
 
-/** A query whose only input is the list of one `in`. */
-export const listQuery = <Row>(
-  build: (db: Db, list: string[]) => Compilable<Row>,
-): ((db: Db, list: string[]) => Promise<Row[]>) =>
-  queryOf(
-    db => build(db, []),
-    (one, list: string[]) => (Array.isArray(one) ? list : one),
-  );
-
 /** A query whose only input is one id. */
 export const idQuery = <Row>(
   build: (db: Db, id: string) => Compilable<Row>,
-): ((db: Db, id: string) => Promise<Row[]>) =>
-  queryOf(
-    db => build(db, AN_ID),
-    (one, id: string) => (one === AN_ID ? id : one),
-  );
+): ((db: Db, id: string) => Promise<Row[]>) => queryOf(db => build(db, AN_ID));
 
-/** A query whose inputs are one id and a list of rows. */
-export const rowsQuery = <Given, Row>(
+/** A query whose inputs are the list of one `in`, and an id if it needs one. */
+export function listQuery<Row>(
+  build: (db: Db, list: string[], id: string) => Compilable<Row>,
+): (db: Db, list: string[], id?: string) => Promise<Row[]> {
+  const query = queryOf(db => build(db, [], AN_ID), Array.isArray);
+  return (db, list, id) => query(db, id, list);
+}
+
+/** A query whose inputs are a list of rows, and an id if it needs one. */
+export function rowsQuery<Given, Row>(
   shape: Shape<Given>,
-  build: (db: Db, id: string, rows: RawBuilder<Given>) => Compilable<Row>,
-): ((db: Db, id: string, rows: Given[]) => Promise<Row[]>) =>
-  queryOf(
-    db => build(db, AN_ID, rowsInText(SOME_ROWS, shape)),
-    (one, id: string, rows: Given[]) => {
-      if (one === SOME_ROWS) return rowsAsText(rows, shape);
-      return one === AN_ID ? id : one;
-    },
+  build: (db: Db, rows: RawBuilder<Given>, id: string) => Compilable<Row>,
+): (db: Db, rows: Given[], id?: string) => Promise<Row[]> {
+  const query = queryOf(
+    db => build(db, rowsInText(SOME_ROWS, shape), AN_ID),
+    one => one === SOME_ROWS,
   );
+  return (db, rows, id) => query(db, id, rowsAsText(rows, shape));
+}
 
 /**
  * Inserts rows that each have a plain value for every column, into a table with no

@@ -1,5 +1,6 @@
 import {
   type BinaryOperationNode,
+  type Compilable,
   CompiledQuery,
   type DatabaseConnection,
   type Driver,
@@ -25,8 +26,25 @@ export type Clock = () => number;
 
 const CLOCK = Symbol('clock');
 
-/** The server's time when the query is built. Not for one that is built once. */
+/** The server's time when the query is run. */
 export const NOW = sql<number>`${CLOCK}`;
+
+let forLater = false;
+
+/** For a query that is kept. Where it has `NOW`, its parameter is the clock itself, to be read at each run. */
+export function compileForLater(query: Compilable): CompiledQuery {
+  forLater = true;
+  try {
+    return query.compile();
+  } finally {
+    forLater = false;
+  }
+}
+
+function bound(value: unknown, now: Clock): unknown {
+  if (value !== CLOCK) return value;
+  return forLater ? now : now();
+}
 
 function listIn(node: BinaryOperationNode): readonly unknown[] | null {
   return OperatorNode.is(node.operator) &&
@@ -42,7 +60,7 @@ class SqliteCompiler extends SqliteQueryCompiler {
   }
 
   protected override appendValue(value: unknown): void {
-    super.appendValue(value === CLOCK ? this.now() : value);
+    super.appendValue(bound(value, this.now));
   }
 
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
@@ -65,7 +83,7 @@ class PostgresCompiler extends PostgresQueryCompiler {
   }
 
   protected override appendValue(value: unknown): void {
-    super.appendValue(value === CLOCK ? this.now() : value);
+    super.appendValue(bound(value, this.now));
   }
 
   protected override visitBinaryOperation(node: BinaryOperationNode): void {

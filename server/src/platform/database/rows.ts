@@ -33,9 +33,19 @@ export const rowsOf = <Row extends object>(
   shape: Shape<Row>,
 ): RawBuilder<Row> => rowsInText(rowsAsText(rows, shape), shape);
 
-/** True for the rows of `table` that belong to one of these messages. */
+export const MESSAGE_KEY: Shape<MessageKey> = {
+  chatId: 'text',
+  seq: 'integer',
+};
+
+/** True for the rows of `table` that belong to one of the messages in this subquery. */
+export const isAmongRows = (
+  table: string,
+  keys: RawBuilder<MessageKey>,
+): RawBuilder<SqlBool> =>
+  sql`(${sql.id(table, 'chat_id')}, ${sql.id(table, 'seq')}) in ${keys}`;
+
 export const isAmong = (
   table: string,
   keys: readonly MessageKey[],
-): RawBuilder<SqlBool> =>
-  sql`(${sql.id(table, 'chat_id')}, ${sql.id(table, 'seq')}) in ${rowsOf(keys, { chatId: 'text', seq: 'integer' })}`;
+): RawBuilder<SqlBool> => isAmongRows(table, rowsOf(keys, MESSAGE_KEY));
