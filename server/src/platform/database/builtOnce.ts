@@ -80,7 +80,10 @@ function queryOf<Row>(
     const query = once(db, build, () => compileForLater(build(db)));
     const parameters = query.parameters.map(one => {
       if (typeof one === 'function') return (one as Clock)();
-      if (one === AN_ID) return id;
+      if (one === AN_ID) {
+        if (id === undefined) throw new Error(`No id for: ${query.sql}`);
+        return id;
+      }
       return isOther(one) ? other : one;
     });
     return run<Row>(db, { ...query, parameters });
