@@ -65,6 +65,14 @@ test('heartbeats are slow in the background', async () => {
   expect(await asksIn(0)).toEqual([10]);
 });
 
+test('a return after a long while in the background asks once', async () => {
+  const { foreground, asksIn } = await openLink();
+  foreground.set(false);
+  await asksIn(60 * MINUTE_MS);
+  foreground.set(true);
+  expect(await asksIn(0)).toEqual([10]);
+});
+
 test('a server that sends none by itself is asked for each', async () => {
   const { server, asksIn } = await openLink({ repeats: false });
   expect(await asksIn(MINUTE_MS)).toEqual([10, 10, 10, 10, 10]);

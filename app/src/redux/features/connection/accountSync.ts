@@ -64,15 +64,14 @@ export class AccountSync {
   }
 
   connected(): void {
-    const { dispatch } = this.context;
+    const { dispatch, getState } = this.context;
     this.noteHeads();
     dispatch(connectionChanged('syncing'));
     dispatch(api.internalActions.onOnline());
     // After a server's restart all devices come at once, and most have missed nothing.
-    const held = this.held();
-    if (this.syncIsDue || Object.keys(held.stamps).length > CHATS_TO_COMPARE) {
-      inBackground(this.sync());
-    } else this.parts.link.compare(held);
+    const chats = Object.keys(getState().chats.byId).length;
+    if (this.syncIsDue || chats > CHATS_TO_COMPARE) inBackground(this.sync());
+    else this.parts.link.compare(this.held());
   }
 
   compare(server: Heartbeat): void {

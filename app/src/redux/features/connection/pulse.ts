@@ -27,8 +27,9 @@ export class Pulse {
     this.lookAgainIn(this.seconds * 1000);
   }
 
-  /** Asks for a heartbeat now. */
+  /** Asks for a heartbeat now, unless the same question is on its way. */
   check(held?: HeldState): void {
+    if (!this.answers && !held && this.askedSeconds === this.seconds) return;
     // A comparison may wait behind all the devices of a server that has just started.
     const ms = held ? LIMITS.requestTimeoutMs : ANSWER_MS;
     if (this.answers) this.lookAgainIn(ms);
