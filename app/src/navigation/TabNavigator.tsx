@@ -8,8 +8,8 @@ import { NewsStrip } from '../components/invitations/NewsStrip';
 import { NewSignInStrip } from '../components/settings/NewSignInStrip';
 import { NewVersionStrip } from '../components/shell/NewVersionStrip';
 import { TabBar } from '../components/shell/TabBar';
-import { Afterwards } from '../components/ui/Afterwards';
 import { Empty } from '../components/ui/Empty';
+import { Later } from '../components/ui/Later';
 import { TabBarInset } from '../components/ui/tabBarInset';
 import { useWide } from '../hooks/useWide';
 import { space } from '../theme';
@@ -37,27 +37,27 @@ export function TabNavigator(): ReactElement {
       <TabBarInset value={height && height + bottom + space.sm}>
         <Tabs.Navigator
           tabBar={({ state, navigation }) => (
-            <Afterwards>
-              <View
-                onLayout={({ nativeEvent }) =>
-                  setHeight(nativeEvent.layout.height)
-                }
-                style={[styles.foot, { bottom }]}
-              >
+            <View
+              onLayout={({ nativeEvent }) =>
+                setHeight(nativeEvent.layout.height)
+              }
+              style={[styles.foot, { bottom }]}
+            >
+              <Later>
                 <NewVersionStrip />
                 <NewSignInStrip />
                 <NewsStrip />
-                {!wide && (
-                  <TabBar
-                    active={state.routeNames[state.index] as TabName}
-                    // Merged, a tab keeps its segment or filter.
-                    onChoose={name =>
-                      navigation.navigate(name, undefined, { merge: true })
-                    }
-                  />
-                )}
-              </View>
-            </Afterwards>
+              </Later>
+              {!wide && (
+                <TabBar
+                  active={state.routeNames[state.index] as TabName}
+                  // Merged, a tab keeps its segment or filter.
+                  onChoose={name =>
+                    navigation.navigate(name, undefined, { merge: true })
+                  }
+                />
+              )}
+            </View>
           )}
           screenOptions={{ headerShown: false }}
           screenLayout={screenLayout}

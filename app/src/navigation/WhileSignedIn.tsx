@@ -2,8 +2,9 @@ import {
   NavigationContainerRefContext,
   useNavigation,
 } from '@react-navigation/native';
-import { useContext, useEffect, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Later } from '../components/ui/Later';
 import { useBookSync } from '../hooks/circle/useBookSync';
 import { useOpenNotice } from '../hooks/invitations/useOpenNotice';
 import { usePersonalLists } from '../hooks/personal/usePersonalLists';
@@ -14,14 +15,18 @@ import { reviewedSessions } from '../redux/features/account/reviewedSessions';
 import { addAppListener } from '../redux/listeners';
 import { pushGateway } from '../redux/notifications';
 
+function KeptFresh(): null {
+  useBookSync();
+  usePersonalLists();
+  return null;
+}
+
 /** What runs, unseen, for as long as someone is signed in. */
-export function WhileSignedIn(): null {
+export function WhileSignedIn(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const openNotice = useOpenNotice();
-  useBookSync();
-  usePersonalLists();
 
   // The tap that started the app is reported at once, and the stack mounts after this.
   const root = useContext(NavigationContainerRefContext);
@@ -49,5 +54,9 @@ export function WhileSignedIn(): null {
       ) as unknown as () => void,
     [dispatch, navigation, t],
   );
-  return null;
+  return (
+    <Later>
+      <KeptFresh />
+    </Later>
+  );
 }

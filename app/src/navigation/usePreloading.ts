@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
+import { LATER_MS } from '../components/ui/Later';
 import type { Entry } from './entry';
 import { screens, tabs } from './screens';
 
-/** Most starts go on to a chat, whose opening the tabs must not hold up. */
-const TABS_AFTER_MS = 2000;
 const PAUSE_MS = 300;
 
 // One that fails is tried again when it is opened.
@@ -16,7 +15,7 @@ export function usePreloading(): void {
     const timers = [
       preloadIn(0, screens.Conversation!),
       ...tabs.map(([, tab], turn) =>
-        preloadIn(TABS_AFTER_MS + turn * PAUSE_MS, tab),
+        preloadIn(LATER_MS + (turn + 1) * PAUSE_MS, tab),
       ),
     ];
     return () => timers.forEach(clearTimeout);
