@@ -7,9 +7,9 @@ import { Afterwards } from '../components/ui/Afterwards';
 import { circleApi } from '../redux/features/circle/circleApi';
 import type { StackRoutes } from '../types/routes';
 import { Panes } from './Panes';
-import { Rehearsal } from './Rehearsal';
 import { screenLayout } from './screenLayout';
 import { stacked } from './screens';
+import { SpareChats, UnlessSpare } from './spares/SpareChats';
 import { TabNavigator } from './TabNavigator';
 import { usePreloading } from './usePreloading';
 import { WhileSignedIn } from './WhileSignedIn';
@@ -24,16 +24,25 @@ export function MemberNavigator(): ReactElement {
     <Stack.Navigator
       // From iOS 26 a swipe anywhere would go back, and take those that quote or seek.
       screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-      screenLayout={screenLayout}
-      layout={({ state, navigation, children }) => (
+      screenLayout={({ route, children }) =>
+        screenLayout({
+          children: <UnlessSpare routeKey={route.key}>{children}</UnlessSpare>,
+        })
+      }
+      layout={({ state, descriptors, navigation, children }) => (
         // What stands outside the screens steers this stack, whichever tab is in front.
         <NavigationContext value={navigation as never}>
-          <Panes state={state}>{children}</Panes>
+          <Panes state={state}>
+            {children}
+            <SpareChats
+              open={descriptors}
+              topKey={state.routes[state.index]!.key}
+            />
+          </Panes>
           <Afterwards>
             <WhileSignedIn />
             <ViewerHost />
             <ShareHost />
-            <Rehearsal />
           </Afterwards>
         </NavigationContext>
       )}

@@ -3,9 +3,9 @@ import {
   NavigationContainerRefContext,
 } from '@react-navigation/native';
 import { useCallback, useContext } from 'react';
+import { type ChatRoute, showChat } from '../../navigation/spares/spares';
 import { selectDirectChatId } from '../../redux/features/chats/chatSelectors';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
-import { uuid } from '../../services/device/random';
 import { toastError } from '../prompts';
 import { useAppStore } from '../redux';
 
@@ -13,25 +13,32 @@ import { useAppStore } from '../redux';
 export function useGoToChat(): (chatId: string) => void {
   // Not useNavigation: beside a wide window's screens, the list belongs to no navigator.
   const root = useContext(NavigationContainerRefContext);
+  const store = useAppStore();
   return useCallback(
     chatId => {
       if (!root) return;
-      const state = root.getRootState();
-      const tabs = state.routes.filter(({ name }) => name === 'Tabs');
-      const chat = state.routes.find(
-        ({ name, params }) =>
-          name === 'Conversation' &&
-          (params as { chatId: string }).chatId === chatId,
-      ) ?? { key: uuid(), name: 'Conversation', params: { chatId } };
-      // The stack keeps its key, or a browser would add this to its history.
-      const reset = CommonActions.reset({
-        ...state,
-        index: tabs.length,
-        routes: [...tabs, chat],
-      });
-      root.dispatch({ ...reset, target: state.key });
+      const enter = (chat: ChatRoute): void => {
+        const state = root.getRootState();
+        const tabs = state.routes.filter(({ name }) => name === 'Tabs');
+        // The stack keeps its key, or a browser would add this to its history.
+        const reset = CommonActions.reset({
+          ...state,
+          index: tabs.length,
+          routes: [...tabs, chat],
+        });
+        root.dispatch({ ...reset, target: state.key });
+      };
+      const open = root
+        .getRootState()
+        .routes.find(
+          (route): route is ChatRoute =>
+            route.name === 'Conversation' &&
+            (route as ChatRoute).params.chatId === chatId,
+        );
+      if (open) enter(open);
+      else showChat(store.getState(), chatId, enter);
     },
-    [root],
+    [root, store],
   );
 }
 

@@ -1,0 +1,74 @@
+import { NavigationProvider, useNavigation } from '@react-navigation/native';
+import {
+  Activity,
+  type CSSProperties,
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { createPortal } from 'react-dom';
+import { ErrorBoundary } from '../../components/shell/ErrorBoundary';
+import { ChatBeside } from '../../hooks/useChatBeside';
+import { useWide } from '../../hooks/useWide';
+import { screens } from '../screens';
+import type { OpenScreen } from './SpareChats';
+import { dropSpare, type Spare } from './spares';
+
+const Conversation = memo(screens.Conversation!.component);
+
+const FILL: CSSProperties = { position: 'absolute', inset: 0, display: 'flex' };
+const COVERED: CSSProperties = { display: 'none' };
+
+/** It has a route and a navigation while it is on the stack. */
+interface Props extends Partial<OpenScreen> {
+  spare: Spare;
+  onTop: boolean;
+}
+
+/** Until it is taken it is hidden, so it renders when nothing else does, and runs no effect. */
+export const SpareChat = memo(function SpareChat({
+  spare,
+  onTop,
+  ...screen
+}: Props) {
+  const { enter, element } = spare;
+  const wide = useWide();
+  const stack = useNavigation<OpenScreen['navigation']>();
+  const offStack = useMemo(
+    () => ({ ...stack, isFocused: () => false, addListener: () => () => {} }),
+    [stack],
+  );
+  const { route = spare.route, navigation = offStack } = screen;
+  const seat = useCallback(
+    (at: HTMLElement | null) => at?.append(element),
+    [element],
+  );
+
+  const [entered, setEntered] = useState(false);
+  if (screen.route && !entered) setEntered(true);
+  const left = entered && !screen.route;
+  useEffect(() => void enter?.(), [enter]);
+  useEffect(() => void (left && dropSpare(spare)), [left, spare]);
+  if (left) return null;
+
+  return (
+    <>
+      {/* It comes first, so that the thread is in the page when it measures itself. */}
+      {enter && <div ref={seat} style={entered && !onTop ? COVERED : FILL} />}
+      {createPortal(
+        <ErrorBoundary>
+          <ChatBeside value={wide ? spare.route.params.chatId : null}>
+            <NavigationProvider route={route} navigation={navigation}>
+              <Activity mode={enter ? 'visible' : 'hidden'}>
+                <Conversation route={route} />
+              </Activity>
+            </NavigationProvider>
+          </ChatBeside>
+        </ErrorBoundary>,
+        element,
+      )}
+    </>
+  );
+});
