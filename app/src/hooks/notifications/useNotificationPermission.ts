@@ -11,7 +11,7 @@ interface NotificationPermission {
 }
 
 export function useNotificationPermission(): NotificationPermission {
-  const [permission, setPermission] = useState<Permission>();
+  const [permission, setPermission] = useState(notifier.permissionAtOnce);
   const foreground = useAppSelector(selectIsForeground);
   // It can be changed in the system's settings while the app is away.
   useEffect(() => {

@@ -93,6 +93,8 @@ const asText = (text: string) =>
 export const notifier = {
   supported: true,
   permission: (): Promise<Permission> => checkPermission('notifications'),
+  /** Only a browser can tell without a wait. */
+  permissionAtOnce: (): Permission | undefined => undefined,
   ask: (): Promise<Permission> => askPermission('notifications'),
 
   /** Does nothing without permission. */

@@ -31,6 +31,7 @@ async function close(id?: string) {
 export const notifier: typeof Phone.notifier = {
   supported: 'Notification' in window,
   permission: async () => currentPermission(),
+  permissionAtOnce: currentPermission,
 
   async ask() {
     if ('Notification' in window) await Notification.requestPermission();
