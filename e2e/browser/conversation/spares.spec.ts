@@ -1,7 +1,7 @@
 // The latest chats are rendered before they are opened.
 import { chatRow } from '../../support/chatList';
 import { expect, test } from '../../support/fixtures';
-import { button, seen } from '../../support/locators';
+import { answer, button, seen } from '../../support/locators';
 import { bubble, composer, sendNotes, write } from './locators';
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
@@ -155,4 +155,39 @@ test('on a wide window one spare takes the place of another', async ({
     await expect(composer(page)).toBeFocused();
     await expect(button(page, 'Back')).toHaveCount(0);
   }
+});
+
+test('a chat stays shut, and unread, while a form keeps its edits', async ({
+  kith,
+}) => {
+  const { ana, ben, chat, page } = await onList(kith, WIDE);
+  const group = await ana.group('Hikers', [ben]);
+  await page.goto(`./chat/${group.id}/poll`);
+  await page.getByLabel('Question').fill('Where to?');
+  await ben.say(chat, 'Unseen');
+  await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/1 unread/);
+  await chatRow(page, 'Ben').click();
+  await answer(page, 'Cancel');
+  await expect(page.getByLabel('Question')).toHaveValue('Where to?');
+  await expect(page.locator('article')).toHaveCount(0);
+  expect((await ana.chat(chat)).unreadCount).toBe(1);
+
+  await chatRow(page, 'Ben').click();
+  await answer(page, 'Discard');
+  await expect(bubble(page, 'Unseen')).toBeInViewport();
+});
+
+test('of two chats tapped at once, the second stays and Back shows the list', async ({
+  kith,
+}) => {
+  const { page, spareOf } = await onList(kith);
+  await spareOf('Hello');
+  const second = await chatRow(page, 'Cem').elementHandle();
+  await chatRow(page, 'Ben').evaluate((first, next) => {
+    first.click();
+    next.click();
+  }, second);
+  await expect(page.locator('article')).toHaveText([/Morning/]);
+  await button(page, 'Back').click();
+  await expect(page.locator('article')).toHaveCount(0);
 });

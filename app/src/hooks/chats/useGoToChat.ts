@@ -1,45 +1,44 @@
 import {
   CommonActions,
   NavigationContainerRefContext,
+  PreventRemoveContext,
 } from '@react-navigation/native';
-import { useCallback, useContext } from 'react';
-import { type ChatRoute, showChat } from '../../navigation/spares/spares';
+import { useContext } from 'react';
+import { type ChatRoute, newRoute } from '../../navigation/chatRoute';
+import { showChat } from '../../navigation/spares/showChat';
 import { selectDirectChatId } from '../../redux/features/chats/chatSelectors';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { toastError } from '../prompts';
 import { useAppStore } from '../redux';
+import { useSteady } from '../useSteady';
 
 /** Opens a chat straight over the tabs, so that Back leads to the list and not to a picker. */
 export function useGoToChat(): (chatId: string) => void {
   // Not useNavigation: beside a wide window's screens, the list belongs to no navigator.
   const root = useContext(NavigationContainerRefContext);
   const store = useAppStore();
-  return useCallback(
-    chatId => {
-      if (!root) return;
-      const enter = (chat: ChatRoute): void => {
-        const state = root.getRootState();
-        const tabs = state.routes.filter(({ name }) => name === 'Tabs');
-        // The stack keeps its key, or a browser would add this to its history.
-        const reset = CommonActions.reset({
-          ...state,
-          index: tabs.length,
-          routes: [...tabs, chat],
-        });
-        root.dispatch({ ...reset, target: state.key });
-      };
-      const open = root
-        .getRootState()
-        .routes.find(
-          (route): route is ChatRoute =>
-            route.name === 'Conversation' &&
-            (route as ChatRoute).params.chatId === chatId,
-        );
-      if (open) enter(open);
-      else showChat(store.getState(), chatId, enter);
-    },
-    [root, store],
-  );
+  const guards = useContext(PreventRemoveContext)?.preventedRoutes ?? {};
+  return useSteady((chatId: string) => {
+    if (!root) return;
+    function enter(chat: ChatRoute): void {
+      const state = root!.getRootState();
+      const tabs = state.routes.filter(({ name }) => name === 'Tabs');
+      // The stack keeps its key, or a browser would add this to its history.
+      const reset = CommonActions.reset({
+        ...state,
+        index: tabs.length,
+        routes: [...tabs, chat],
+      });
+      root!.dispatch({ ...reset, target: state.key });
+    }
+    const open = (root.getRootState().routes as ChatRoute[]).find(
+      ({ name, params }) => name === 'Conversation' && params.chatId === chatId,
+    );
+    // A screen with unsaved edits asks first, and may stay.
+    const guarded = Object.values(guards).some(one => one.preventRemove);
+    if (open || guarded) enter(open ?? newRoute(chatId));
+    else showChat(store.getState(), chatId, enter);
+  });
 }
 
 /** Opens the chat with a person, and starts it if there is none. */

@@ -47,16 +47,21 @@ export const SpareChat = memo(function SpareChat({
   );
 
   const [entered, setEntered] = useState(false);
-  if (screen.route && !entered) setEntered(true);
+  useEffect(() => {
+    if (!enter) return;
+    enter();
+    setEntered(true);
+  }, [enter]);
   const left = entered && !screen.route;
-  useEffect(() => void enter?.(), [enter]);
   useEffect(() => void (left && dropSpare(spare)), [left, spare]);
   if (left) return null;
 
   return (
     <>
       {/* It comes first, so that the thread is in the page when it measures itself. */}
-      {enter && <div ref={seat} style={entered && !onTop ? COVERED : FILL} />}
+      {enter && (
+        <div ref={seat} style={screen.route && !onTop ? COVERED : FILL} />
+      )}
       {createPortal(
         <ErrorBoundary>
           <ChatBeside value={wide ? spare.route.params.chatId : null}>

@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/redux';
 import { useWide } from '../../hooks/useWide';
@@ -17,7 +17,7 @@ import {
   addSpare,
   dropSpare,
   hasSpare,
-  newRoute,
+  newSpare,
   selectBasis,
   type Spare,
   spares,
@@ -51,11 +51,7 @@ const Upkeep = memo(function Upkeep({
     state => selectBasis(state, chatId),
     shallowEqual,
   );
-  const spare = useMemo((): Spare => {
-    const element = document.createElement('div');
-    element.style.display = 'contents';
-    return { route: newRoute(chatId), basis, element };
-  }, [chatId, basis]);
+  const spare = useMemo(() => newSpare(chatId, basis), [chatId, basis]);
   useEffect(() => () => dropSpare(spare), [spare]);
   useEffect(() => {
     if (afterMs === null) return undefined;
@@ -84,10 +80,8 @@ function useCodeIsLoaded(): boolean {
 function useSpares(): Spare[] {
   const [all, setAll] = useState<Spare[]>([]);
   useEffect(() => {
-    // Outside a transition, the effects of one that is taken would run before it is drawn.
-    const stop = spares.subscribe(() =>
-      startTransition(() => setAll(spares.get())),
-    );
+    // Within a tap's own task, React would run a chat's effects before it is drawn.
+    const stop = spares.subscribe(() => setTimeout(() => setAll(spares.get())));
     return () => {
       stop();
       spares.set(() => []);

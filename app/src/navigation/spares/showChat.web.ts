@@ -1,0 +1,19 @@
+import { shallowEqual } from 'react-redux';
+import type * as Phone from './showChat';
+import { addSpare, dropSpare, newSpare, selectBasis, spares } from './spares';
+
+// The chat is drawn first, since changing the stack is a third of the work.
+export const showChat: typeof Phone.showChat = (state, chatId, enter) => {
+  const basis = selectBasis(state, chatId);
+  const spare =
+    spares
+      .get()
+      .find(
+        one =>
+          !one.enter &&
+          one.route.params.chatId === chatId &&
+          shallowEqual(one.basis, basis),
+      ) ?? newSpare(chatId, basis);
+  dropSpare(spare);
+  addSpare({ ...spare, enter: () => enter(spare.route) });
+};
