@@ -79,7 +79,7 @@ const NATIVE_LIBRARIES = [
 ];
 
 const TESTS = ['**/*.test.*', '**/testing/**'];
-const BROWSER_ONLY = ['**/*.web.*', 'app/web/**', '**/device/browser/**'];
+const BROWSER_ONLY = ['**/*.web.*', 'app/web/**', 'app/src/**/browser/**'];
 const message = 'Phones lack this. Use it only in a .web file.';
 
 export default [

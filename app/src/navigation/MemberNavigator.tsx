@@ -9,7 +9,7 @@ import type { StackRoutes } from '../types/routes';
 import { Panes } from './Panes';
 import { screenLayout } from './screenLayout';
 import { stacked } from './screens';
-import { SpareChats, UnlessSpare } from './spares/SpareChats';
+import { SpareChats, UnlessSpare } from './SpareChats';
 import { TabNavigator } from './TabNavigator';
 import { usePreloading } from './usePreloading';
 import { WhileSignedIn } from './WhileSignedIn';

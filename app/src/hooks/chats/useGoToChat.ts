@@ -4,13 +4,13 @@ import {
   PreventRemoveContext,
 } from '@react-navigation/native';
 import { useContext } from 'react';
-import { type ChatRoute, newRoute } from '../../navigation/chatRoute';
-import { showChat } from '../../navigation/spares/showChat';
 import { selectDirectChatId } from '../../redux/features/chats/chatSelectors';
 import { groupsApi } from '../../redux/features/groups/groupsApi';
 import { toastError } from '../prompts';
 import { useAppStore } from '../redux';
 import { useSteady } from '../useSteady';
+import { type ChatRoute, newRoute } from './chatRoute';
+import { showChat } from './showChat';
 
 /** Opens a chat straight over the tabs, so that Back leads to the list and not to a picker. */
 export function useGoToChat(): (chatId: string) => void {

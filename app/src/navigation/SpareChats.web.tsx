@@ -1,18 +1,5 @@
 import { memo, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { useAppSelector } from '../../hooks/redux';
-import { useWide } from '../../hooks/useWide';
-import { selectChatsByActivity } from '../../redux/features/chats/chatSelectors';
-import { selectIsForeground } from '../../redux/features/connection/connectionSlice';
-import {
-  selectIsChatOpen,
-  selectWindow,
-} from '../../redux/features/messages/messageSelectors';
-import { createListSelector } from '../../redux/stableList';
-import type { RootState } from '../../redux/state';
-import { screens } from '../screens';
-import { SpareChat } from './SpareChat';
-import type * as Phone from './SpareChats';
 import {
   addSpare,
   dropSpare,
@@ -21,7 +8,20 @@ import {
   selectBasis,
   type Spare,
   spares,
-} from './spares';
+} from '../hooks/chats/browser/spares';
+import { useAppSelector } from '../hooks/redux';
+import { useWide } from '../hooks/useWide';
+import { selectChatsByActivity } from '../redux/features/chats/chatSelectors';
+import { selectIsForeground } from '../redux/features/connection/connectionSlice';
+import {
+  selectIsChatOpen,
+  selectWindow,
+} from '../redux/features/messages/messageSelectors';
+import { createListSelector } from '../redux/stableList';
+import type { RootState } from '../redux/state';
+import { SpareChat } from './browser/SpareChat';
+import { screens } from './screens';
+import type * as Phone from './SpareChats';
 
 /** For each spare, the latest chat's first: how long its chat must be quiet before it is made. */
 const QUIET_MS = [100, 1500, 2000];

@@ -1,4 +1,4 @@
-import { uuid } from '../services/device/random';
+import { uuid } from '../../services/device/random';
 
 export interface ChatRoute {
   key: string;

@@ -1,10 +1,10 @@
 // A spare is a conversation that is rendered before it is on the stack.
-import { selectChat } from '../../redux/features/chats/chatSelectors';
-import { selectDraft } from '../../redux/features/drafts/draftsSlice';
-import { selectThread } from '../../redux/features/messages/messageSelectors';
-import { selectPendingSends } from '../../redux/features/outbox/outboxSelectors';
-import type { RootState } from '../../redux/state';
-import { observable } from '../../utils/observable';
+import { selectChat } from '../../../redux/features/chats/chatSelectors';
+import { selectDraft } from '../../../redux/features/drafts/draftsSlice';
+import { selectThread } from '../../../redux/features/messages/messageSelectors';
+import { selectPendingSends } from '../../../redux/features/outbox/outboxSelectors';
+import type { RootState } from '../../../redux/state';
+import { observable } from '../../../utils/observable';
 import { type ChatRoute, newRoute } from '../chatRoute';
 
 export interface Spare {

@@ -10,11 +10,11 @@ import {
 } from 'react';
 import { createPortal } from 'react-dom';
 import { ErrorBoundary } from '../../components/shell/ErrorBoundary';
+import { dropSpare, type Spare } from '../../hooks/chats/browser/spares';
 import { ChatBeside } from '../../hooks/useChatBeside';
 import { useWide } from '../../hooks/useWide';
 import { screens } from '../screens';
-import type { OpenScreen } from './SpareChats';
-import { dropSpare, type Spare } from './spares';
+import type { OpenScreen } from '../SpareChats';
 
 const Conversation = memo(screens.Conversation!.component);
 

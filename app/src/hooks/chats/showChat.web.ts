@@ -1,6 +1,12 @@
 import { shallowEqual } from 'react-redux';
+import {
+  addSpare,
+  dropSpare,
+  newSpare,
+  selectBasis,
+  spares,
+} from './browser/spares';
 import type * as Phone from './showChat';
-import { addSpare, dropSpare, newSpare, selectBasis, spares } from './spares';
 
 // The chat is drawn first, since changing the stack is a third of the work.
 export const showChat: typeof Phone.showChat = (state, chatId, enter) => {

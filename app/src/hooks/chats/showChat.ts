@@ -1,5 +1,5 @@
 import type { RootState } from '../../redux/state';
-import { type ChatRoute, newRoute } from '../chatRoute';
+import { type ChatRoute, newRoute } from './chatRoute';
 
 /** Has `enter` called with a route for the chat, which it must put on the stack. */
 export function showChat(
