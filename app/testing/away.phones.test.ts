@@ -185,6 +185,22 @@ test('Stay connected comes back after a kill, on Android and with the battery ex
   expect(fetchSystem.tasks.has(ALARM)).toBe(true);
 });
 
+test('a check calls people what the user calls them', async () => {
+  await family.ana.call('updateContact', {
+    params: { userId: family.ben.id },
+    body: { localName: 'Dad' },
+  });
+  launch('active');
+  await app.started;
+  const { circleApi } = require('../src/redux/features/circle/circleApi');
+  await app.store.dispatch(circleApi.endpoints.getCircle.initiate());
+  await saved();
+  kill();
+  await family.ben.say(direct, 'Call me');
+  await wakeFor(FETCH);
+  expect(texts()).toContainEqual(expect.stringMatching(/^Dad \| .*Call me/s));
+});
+
 test('signing out ends every check', async () => {
   const { notifeeSystem: phone, fetchSystem } = globalThis;
   await app.store.dispatch(app.session.signOut());

@@ -1,4 +1,4 @@
-import { expectOnline } from '../support/device';
+import { expectOnline, expectStored } from '../support/device';
 import {
   expect,
   expectAccessible,
@@ -30,6 +30,31 @@ test('a first chat starts from the picker', async ({ kith }) => {
   await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/Sent Hello Ben/);
   await ben.read((await ben.chats())[0].lastMessage);
   await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/Read Hello Ben/);
+});
+
+test('the first frame of a start is whole, and has the user’s own names for people', async ({
+  kith,
+}) => {
+  const [ana, ben] = await kith.family('Ana', 'Benedict');
+  await ben.say(await ben.direct(ana), 'Hello');
+  await ana.call('updateContact', {
+    params: { userId: ben.id },
+    body: { localName: 'Dad' },
+  });
+  const page = await kith.open(ana);
+  await expectStored(page, 'Hello');
+  await expectStored(page, 'Dad');
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      const text = document.body?.textContent;
+      if (text?.includes('Hello')) window.firstFrame ??= text;
+    }).observe(document, { subtree: true, childList: true }),
+  );
+  await page.reload();
+  await chatRow(page, 'Dad').waitFor();
+  const text = await page.evaluate(() => window.firstFrame);
+  expect(text).toContain('Dad');
+  expect(text).toContain('Wallet');
 });
 
 test('the 31st new chat in an hour says how long to wait', async ({ kith }) => {

@@ -1,3 +1,4 @@
+import { keptAnswer } from '../../redux/features/cache/keptAnswer';
 import { cardsApi } from '../../redux/features/wallet/cardsApi';
 import { wishesApi } from '../../redux/features/wishes/wishesApi';
 import { useAppSelector } from '../redux';
@@ -13,8 +14,8 @@ export function usePersonalLists(): void {
   wishesApi.endpoints.listFriendsWishes.useQuerySubscription();
 }
 
-const selectFriendsWishes = wishesApi.endpoints.listFriendsWishes.select();
+const selectFriendsWishes = keptAnswer(wishesApi.endpoints.listFriendsWishes);
 
 /** How many wishes that the user had reserved are gone. */
 export const useLostCount = (): number =>
-  useAppSelector(state => selectFriendsWishes(state).data?.lost.length ?? 0);
+  useAppSelector(state => selectFriendsWishes(state)?.lost.length ?? 0);

@@ -1,6 +1,7 @@
 import { FIRST_LEVEL, type Level, routes } from '@kith/protocol';
 import { api, mutation, query } from '../../api';
 import type { RootState } from '../../state';
+import { keptAnswer } from '../cache/keptAnswer';
 
 export const accountApi = api.injectEndpoints({
   endpoints: build => ({
@@ -23,8 +24,8 @@ export const {
   useEndSessionMutation,
 } = accountApi;
 
-const selectSettings = accountApi.endpoints.getSettings.select();
+const selectSettings = keptAnswer(accountApi.endpoints.getSettings);
 
 /** Whether the server has all that this level added. Until it has said so, it has not. */
 export const selectServerHasLevel = (state: RootState, level: Level): boolean =>
-  (selectSettings(state).data?.level ?? FIRST_LEVEL) >= level;
+  (selectSettings(state)?.level ?? FIRST_LEVEL) >= level;

@@ -4,7 +4,7 @@ const contacts = [
   ['ben', '+447911123456'],
   ['ivan', '+79161234567'],
   ['flat 12', '+5491123456789'],
-].map(([name, phone]) => ({ name, phone, searchText: `${name} ${phone}` }));
+].map(([name, phone]) => ({ name, phone }));
 
 test.each([
   ['07911 123456', ['ben']],

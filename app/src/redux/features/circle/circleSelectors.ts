@@ -4,8 +4,9 @@ import {
   type Contact,
   type Person,
 } from '@kith/protocol';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../../state';
+import { keptAnswer } from '../cache/keptAnswer';
 import { keptValue } from '../kept/keptSlice';
 import { circleApi } from './circleApi';
 
@@ -15,33 +16,37 @@ export const bookNames = keptValue<Record<string, string>>('bookNames', {});
 export interface NamedContact extends Contact {
   /** The name to show. */
   name: string;
-  /** Their names and number, folded for searching. */
-  searchText: string;
 }
 
 const NOBODY: Contact[] = [];
-const selectCircle = circleApi.endpoints.getCircle.select();
+const selectCircle = keptAnswer(circleApi.endpoints.getCircle);
 const selectContacts = (state: RootState) =>
-  selectCircle(state).data?.contacts ?? NOBODY;
+  selectCircle(state)?.contacts ?? NOBODY;
+
+export const selectContactsById = createSelector(
+  [selectContacts, bookNames.select],
+  (contacts, inBook) =>
+    new Map<string, NamedContact>(
+      contacts.map(contact => {
+        const { localName, userId, displayName, phone } = contact;
+        const name = localName || inBook[userId] || displayName || phone;
+        return [userId, { ...contact, name }];
+      }),
+    ),
+);
 
 /** In alphabetical order. */
 export const selectNamedContacts = createSelector(
-  [selectContacts, bookNames.select],
-  (contacts, inBook): NamedContact[] => {
-    const named = contacts.map(contact => {
-      const { localName, userId, displayName, phone } = contact;
-      const name = localName || inBook[userId] || displayName || phone;
-      const searchText = foldText(`${name} ${displayName ?? ''} ${phone}`);
-      return { ...contact, name, searchText };
-    });
+  [selectContactsById],
+  byId => {
     const { compare } = new Intl.Collator();
-    return named.sort((a, b) => compare(a.name, b.name));
+    return [...byId.values()].sort((a, b) => compare(a.name, b.name));
   },
 );
 
-export const selectContactsById = createSelector(
-  [selectNamedContacts],
-  contacts => new Map(contacts.map(contact => [contact.userId, contact])),
+const searchTextOf = weakMapMemoize(
+  ({ name, displayName, phone }: NamedContact) =>
+    foldText(`${name} ${displayName ?? ''} ${phone}`),
 );
 
 const NUMBER = /^[\p{Nd}\p{Cf}\s()+.-]+$/u;
@@ -66,7 +71,7 @@ export function searchContacts(
   const number = NUMBER.test(text);
   return contacts.filter(
     contact =>
-      words.every(word => contact.searchText.includes(word)) ||
+      words.every(word => searchTextOf(contact).includes(word)) ||
       (number && isNumberOf(contact, text)),
   );
 }
