@@ -33,11 +33,12 @@ export function MemberNavigator(): ReactElement {
         // What stands outside the screens steers this stack, whichever tab is in front.
         <NavigationContext value={navigation as never}>
           <Panes state={state}>
-            {children}
             <SpareChats
               open={descriptors}
               topKey={state.routes[state.index]!.key}
-            />
+            >
+              {children}
+            </SpareChats>
           </Panes>
           <Afterwards>
             <WhileSignedIn />

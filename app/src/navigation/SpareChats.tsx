@@ -11,14 +11,14 @@ export interface OpenScreen {
   navigation: NavigationProp<ParamListBase>;
 }
 
-interface Props {
+interface Props extends PropsWithChildren {
   /** The stack's screens, by their keys. */
   open: Record<string, OpenScreen>;
   topKey: string;
 }
 
-/** Renders the latest chats out of sight, and shows one over the stack once it is taken. */
-export const SpareChats = (_: Props): ReactNode => null;
+/** Renders the latest chats out of sight, and shows one in place of the stack once it is taken. */
+export const SpareChats = ({ children }: Props): ReactNode => children;
 
 /** Leaves a screen empty if a spare stands in for it. */
 export const UnlessSpare = ({

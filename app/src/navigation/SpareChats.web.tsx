@@ -90,16 +90,43 @@ function useSpares(): Spare[] {
   return all;
 }
 
+/** Answers the spare that was just taken, until its route is on the stack. */
+function useArrival(all: Spare[], open: object): Spare | undefined {
+  const [entered, setEntered] = useState<Spare[]>([]);
+  const last = all.findLast(({ enter }) => enter);
+  const due = last && !(last.route.key in open) && !entered.includes(last);
+  const arriving = due ? last : undefined;
+  useEffect(() => {
+    if (!arriving) return;
+    arriving.enter!();
+    setEntered(now => [
+      ...now.filter(one => hasSpare(one.route.key)),
+      arriving,
+    ]);
+  }, [arriving]);
+  return arriving;
+}
+
 export const SpareChats: typeof Phone.SpareChats = function SpareChats({
   open,
   topKey,
+  children,
 }) {
   const loaded = useCodeIsLoaded();
   const listShows = useWide() || Object.keys(open).length === 1;
   const wanted = useAppSelector(selectIsForeground) && listShows && loaded;
   const chatIds = useAppSelector(selectIdsToSpare, shallowEqual);
+
+  const all = useSpares();
+  const arriving = useArrival(all, open);
+  const frontKey = arriving?.route.key ?? topKey;
+  const hasLeft = (spare: Spare): boolean =>
+    Boolean(spare.enter) && spare !== arriving && !(spare.route.key in open);
+  useEffect(() => all.filter(hasLeft).forEach(dropSpare));
+
   return (
     <>
+      <div style={{ display: arriving ? 'none' : 'contents' }}>{children}</div>
       {chatIds.map((chatId, rank) => (
         <Upkeep
           key={chatId}
@@ -107,15 +134,17 @@ export const SpareChats: typeof Phone.SpareChats = function SpareChats({
           afterMs={wanted ? QUIET_MS[rank]! : null}
         />
       ))}
-      {useSpares().map(spare => {
+      {all.map(spare => {
         const { key } = spare.route;
         const { route, navigation } = open[key] ?? {};
         return (
-          <SpareChat
-            key={key}
-            onTop={key === topKey}
-            {...{ spare, route, navigation }}
-          />
+          !hasLeft(spare) && (
+            <SpareChat
+              key={key}
+              covered={key !== frontKey}
+              {...{ spare, route, navigation }}
+            />
+          )
         );
       })}
     </>

@@ -5,6 +5,11 @@ import { answer, button, seen } from '../../support/locators';
 import { bubble, composer, sendNotes, write } from './locators';
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
+const TURNS = [
+  ['Ben', 'Hello'],
+  ['Cem', 'Morning'],
+  ['Ben', 'Hello'],
+];
 
 /** Ana has read "Hello" from Ben, and is on her list, in a page that notes each row it makes. */
 async function onList(kith, options = {}) {
@@ -144,17 +149,32 @@ test('on a wide window one spare takes the place of another', async ({
   kith,
 }) => {
   const { page, spareOf } = await onList(kith, WIDE);
-  for (const [name, text] of [
-    ['Ben', 'Hello'],
-    ['Cem', 'Morning'],
-    ['Ben', 'Hello'],
-  ]) {
+  for (const [name, text] of TURNS) {
     await spareOf(text);
     await chatRow(page, name).click();
     await expect(page.locator('article')).toHaveText([new RegExp(text)]);
     await expect(composer(page)).toBeFocused();
     await expect(button(page, 'Back')).toHaveCount(0);
   }
+});
+
+test('no frame shows a chat together with what it replaces', async ({
+  kith,
+}) => {
+  const { page } = await onList(kith, WIDE);
+  await page.evaluate(() => {
+    window.most = 0;
+    new MutationObserver(() => {
+      const boxes = [...document.querySelectorAll('textarea')];
+      const shown = boxes.filter(one => one.checkVisibility()).length;
+      window.most = Math.max(window.most, shown);
+    }).observe(document, { subtree: true, childList: true, attributes: true });
+  });
+  for (const [name, text] of TURNS) {
+    await chatRow(page, name).click();
+    await expect(bubble(page, text)).toBeVisible();
+  }
+  expect(await page.evaluate(() => window.most)).toBe(1);
 });
 
 test('a chat stays shut, and unread, while a form keeps its edits', async ({

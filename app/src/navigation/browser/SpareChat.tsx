@@ -1,16 +1,18 @@
-import { NavigationProvider, useNavigation } from '@react-navigation/native';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+  useNavigation,
+} from '@react-navigation/native';
 import {
   Activity,
   type CSSProperties,
   memo,
   useCallback,
-  useEffect,
   useMemo,
-  useState,
 } from 'react';
 import { createPortal } from 'react-dom';
 import { ErrorBoundary } from '../../components/shell/ErrorBoundary';
-import { dropSpare, type Spare } from '../../hooks/chats/browser/spares';
+import type { Spare } from '../../hooks/chats/browser/spares';
 import { ChatBeside } from '../../hooks/useChatBeside';
 import { useWide } from '../../hooks/useWide';
 import { screens } from '../screens';
@@ -24,20 +26,21 @@ const COVERED: CSSProperties = { display: 'none' };
 /** It has a route and a navigation while it is on the stack. */
 interface Props extends Partial<OpenScreen> {
   spare: Spare;
-  onTop: boolean;
+  covered: boolean;
 }
 
 /** Until it is taken it is hidden, so it renders when nothing else does, and runs no effect. */
 export const SpareChat = memo(function SpareChat({
   spare,
-  onTop,
+  covered,
   ...screen
 }: Props) {
   const { enter, element } = spare;
   const wide = useWide();
   const stack = useNavigation<OpenScreen['navigation']>();
+  // Off the stack its effects run only as it arrives, and then it is in front.
   const offStack = useMemo(
-    () => ({ ...stack, isFocused: () => false, addListener: () => () => {} }),
+    () => ({ ...stack, isFocused: () => true, addListener: () => () => {} }),
     [stack],
   );
   const { route = spare.route, navigation = offStack } = screen;
@@ -45,31 +48,20 @@ export const SpareChat = memo(function SpareChat({
     (at: HTMLElement | null) => at?.append(element),
     [element],
   );
-
-  const [entered, setEntered] = useState(false);
-  useEffect(() => {
-    if (!enter) return;
-    enter();
-    setEntered(true);
-  }, [enter]);
-  const left = entered && !screen.route;
-  useEffect(() => void (left && dropSpare(spare)), [left, spare]);
-  if (left) return null;
-
   return (
     <>
       {/* It comes first, so that the thread is in the page when it measures itself. */}
-      {enter && (
-        <div ref={seat} style={screen.route && !onTop ? COVERED : FILL} />
-      )}
+      {enter && <div ref={seat} style={covered ? COVERED : FILL} />}
       {createPortal(
         <ErrorBoundary>
           <ChatBeside value={wide ? spare.route.params.chatId : null}>
-            <NavigationProvider route={route} navigation={navigation}>
-              <Activity mode={enter ? 'visible' : 'hidden'}>
-                <Conversation route={route} />
-              </Activity>
-            </NavigationProvider>
+            <NavigationContext value={navigation}>
+              <NavigationRouteContext value={route}>
+                <Activity mode={enter ? 'visible' : 'hidden'}>
+                  <Conversation route={route} />
+                </Activity>
+              </NavigationRouteContext>
+            </NavigationContext>
           </ChatBeside>
         </ErrorBoundary>,
         element,
