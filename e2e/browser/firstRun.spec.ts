@@ -179,7 +179,7 @@ test('a lost answer strands no one, and a person is told what a host did', async
   // The link that she joined with is her way back.
   await page.goto(`./invitation#${token}`);
   await expect(composer(page)).toBeVisible();
-  expect(page.url()).not.toContain(token);
+  await expect(page).not.toHaveURL(new RegExp(token));
   await page.goto('./');
 
   await sams.goto('./settings/host/people');

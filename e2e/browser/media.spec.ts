@@ -281,6 +281,7 @@ test('a voice note plays on while its bubble is scrolled away, until the chat is
   const page = await kith.open(ana, `chat/${chat.id}`);
   await button(page, 'Play').click();
   await expect(button(page, 'Pause')).toBeVisible();
+  await expect.poll(async () => (await ana.chat(chat)).unreadCount).toBe(0);
 
   // Other notes, for which the list reuses its bubble.
   const other = await upload(ben, 'voice', silence(50));

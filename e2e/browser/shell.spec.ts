@@ -105,6 +105,7 @@ test('Back from the first chat opened after a reload leads to the list', async (
   await page.reload();
   await seen(page, 'Picnic?').click();
   await page.getByRole('textbox', { name: 'Message' }).waitFor();
+  await page.waitForURL(/chat\//);
   await page.goBack();
   await expect(page).toHaveURL(`${kith.url}/app/`);
   await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();

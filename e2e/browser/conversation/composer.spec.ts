@@ -197,6 +197,7 @@ test.describe('the microphone', () => {
     await chatRow(page, 'Family').click();
     await expect(button(page, 'Play')).toBeVisible();
     await expectStored(page, 'audio/mpeg');
+    await page.waitForURL(/chat\//);
     await page.reload();
     await expect(button(page, 'Play')).toBeVisible();
     await button(page, 'Send voice note').click();

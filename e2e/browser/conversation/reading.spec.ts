@@ -67,6 +67,7 @@ test('so does one that was opened offline, and written in', async ({
   const { ben, chat, page, link } = scene;
   await chatRow(page, 'Ben').click();
   await bubble(page, 'Hello').waitFor();
+  await page.waitForURL(/chat\//);
   await page.goBack();
   link.cut();
   await sendNotes(ben, chat, 90);
