@@ -96,6 +96,8 @@ describe.each(Object.keys(ENGINES))('%s', (name: any) => {
   });
 
   test('they scroll into the past, and no new row moves what they read', async () => {
+    // Or the page might keep the group as it stood before it was read.
+    await tab.browser.get('about:blank');
     const group = await ben.group('Notes', [ana]);
     const notes = [];
     for (let n = 1; n <= 150; n++) {
