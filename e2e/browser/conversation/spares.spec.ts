@@ -145,6 +145,24 @@ test('a spare is covered, left and come back to like any chat', async ({
   await expect(composer(page)).toHaveValue('Half a thought');
 });
 
+test('a spare reads nothing while another screen covers it', async ({
+  kith,
+}) => {
+  const { ana, ben, chat, page, spareOf } = await onList(kith);
+  const unread = async () => (await ana.chat(chat)).unreadCount;
+  await spareOf('Hello');
+  await chatRow(page, 'Ben').click();
+  await page.getByRole('heading', { name: 'Ben' }).click();
+  await expect(composer(page)).toBeHidden();
+  await ben.say(chat, 'Meanwhile');
+  await expect(page).toHaveTitle(/1/);
+  await page.waitForTimeout(500);
+  expect(await unread()).toBe(1);
+  await page.goBack();
+  await expect(seen(page, '1 unread message')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
+});
+
 test('on a wide window one spare takes the place of another', async ({
   kith,
 }) => {
