@@ -65,8 +65,13 @@ test('a spare is neither shown nor read until it is opened', async ({
   const { ana, ben, chat, page, spareOf } = await onList(kith);
   const faults = [];
   page.on('pageerror', error => faults.push(error.message));
+  page.on(
+    'console',
+    line => line.type() === 'error' && faults.push(line.text()),
+  );
   await ben.say(chat, 'Unseen');
   await spareOf('Unseen');
+  await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/1 unread/);
   await expect(page.locator('article')).toHaveCount(0);
   expect((await ana.chat(chat)).unreadCount).toBe(1);
 

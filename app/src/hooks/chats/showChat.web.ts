@@ -8,7 +8,7 @@ import {
 } from './browser/spares';
 import type * as Phone from './showChat';
 
-// The chat is drawn first, since changing the stack is a third of the work.
+// The chat is drawn first, so that it does not wait for the stack to change.
 export const showChat: typeof Phone.showChat = (state, chatId, enter) => {
   const basis = selectBasis(state, chatId);
   const spare =
