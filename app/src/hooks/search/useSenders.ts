@@ -1,5 +1,5 @@
 import type { Message } from '@kith/protocol';
-import { selectContactsById } from '../../redux/features/circle/circleSelectors';
+import { selectNamedContacts } from '../../redux/features/circle/circleSelectors';
 import { selectUserId } from '../../redux/features/session/sessionSelectors';
 import { useMembers } from '../groups/useMembers';
 import { useAppSelector } from '../redux';
@@ -10,8 +10,10 @@ export function useSenders(
   found: Message[],
 ): string[] {
   const myId = useAppSelector(selectUserId) ?? '';
-  const contacts = useAppSelector(selectContactsById);
+  const contacts = useAppSelector(selectNamedContacts);
   const { members } = useMembers(chatId);
-  const others = chatId ? members.map(({ id }) => id) : contacts.keys();
+  const others = chatId
+    ? members.map(({ id }) => id)
+    : contacts.map(({ userId }) => userId);
   return [...new Set([myId, ...found.map(one => one.senderId), ...others])];
 }
